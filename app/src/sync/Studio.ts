@@ -1,0 +1,40 @@
+import type { Day } from '@pbm/shared/dates/day';
+import type { CustomerRecords } from '@pbm/shared/history/customerHistory';
+import type { CustomerTotals } from '@pbm/shared/history/customerTotals';
+import type { LinkOf, RecordOf, Resource } from '@pbm/shared/records/resources';
+import type { Customer, User } from '@pbm/shared/records/types';
+
+export interface CustomerRow {
+  customer: Customer;
+  totals: CustomerTotals;
+}
+
+export interface CustomerQuery {
+  today: Day;
+  search?: string;
+  /** `all`, the default, leaves out hidden customers. So do `owing` and `overdue`. */
+  filter?: 'all' | 'owing' | 'overdue' | 'hidden';
+  sort?: 'name' | 'owed';
+}
+
+/**
+ * What screens read: the replica with the queue laid over it, all in memory.
+ * Each change gives a new Studio object, so that React can tell by identity.
+ * A record, a `list` result and a CustomerRow keep their identity until they change.
+ */
+export interface Studio {
+  user: User;
+  get<R extends Resource>(resource: R, id: string): RecordOf[R] | undefined;
+  /** The records whose `link` field is `id`, in no set order. */
+  list<R extends Resource>(
+    resource: R,
+    link: LinkOf<R>,
+    id: string,
+  ): readonly RecordOf[R][];
+  all<R extends Resource>(resource: R): readonly RecordOf[R][];
+  /** True while a write to this record waits in the queue. */
+  isPending(id: string): boolean;
+  recordsOf(customerId: string): CustomerRecords;
+  totalsOf(customerId: string, today: Day): CustomerTotals;
+  customerRows(query: CustomerQuery): readonly CustomerRow[];
+}

@@ -1,0 +1,64 @@
+import type { Day } from '../dates/day';
+import { sumBy, type Milli } from '../money/amount';
+import type { DocumentStatus } from '../records/kinds';
+import { DOCUMENT_STATUS_LABELS } from '../records/labels';
+import type { BillingDocument, Payment } from '../records/types';
+
+export interface InvoiceBalance {
+  /** Payments less refunds. */
+  paid: Milli;
+  credited: Milli;
+  outstanding: Milli;
+}
+
+/** What a row adds to the amount paid, which is also its cash flow. */
+export const cashMoved = ({ kind, amount }: Payment): Milli =>
+  kind === 'payment' ? amount : kind === 'refund' ? -amount : 0;
+
+/** What a row takes off the amount billed. */
+export const amountCredited = ({ kind, amount, credited }: Payment): Milli =>
+  kind === 'credit' || credited ? amount : 0;
+
+/** True for an invoice that counts towards a customer's totals. */
+export const isLiveInvoice = ({ kind, status }: BillingDocument): boolean =>
+  kind === 'invoice' && status !== 'void';
+
+/** True for an invoice that its client has, and has not settled. */
+export const isAwaitingPayment = ({ kind, status }: BillingDocument): boolean =>
+  kind === 'invoice' && (status === 'sent' || status === 'partially_paid');
+
+export const isOverdue = (document: BillingDocument, today: Day): boolean =>
+  isAwaitingPayment(document) && document.dueDate < today;
+
+/** `rows` are the invoice's own. A quotation or a void invoice has nothing outstanding. */
+export function invoiceBalance(
+  invoice: BillingDocument,
+  rows: readonly Payment[],
+): InvoiceBalance {
+  const paid = sumBy(rows, cashMoved);
+  const credited = sumBy(rows, amountCredited);
+  const outstanding = isLiveInvoice(invoice)
+    ? invoice.total - credited - paid
+    : 0;
+  return { paid, credited, outstanding };
+}
+
+export function invoiceStatus(
+  invoice: BillingDocument,
+  rows: readonly Payment[],
+): DocumentStatus {
+  if (invoice.status === 'void') return 'void';
+  if (invoice.sentAt === null && rows.length === 0) return 'draft';
+  const { paid, outstanding } = invoiceBalance(invoice, rows);
+  if (outstanding === 0) return 'paid';
+  return paid > 0 ? 'partially_paid' : 'sent';
+}
+
+export function documentStatusLabel(
+  document: BillingDocument,
+  { paid, credited }: InvoiceBalance,
+): string {
+  return document.status === 'paid' && paid === 0 && credited > 0
+    ? 'Credited'
+    : DOCUMENT_STATUS_LABELS[document.status];
+}

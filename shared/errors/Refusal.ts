@@ -1,0 +1,45 @@
+import { ERRORS, type ErrorCode } from './registry';
+
+export interface FieldIssue {
+  /** A dotted path into the body, such as `lines.0.qty`. */
+  field: string;
+  message: string;
+}
+
+export interface ErrorBody {
+  code: string;
+  message: string;
+  field?: string;
+}
+
+interface RefusalOptions {
+  field?: string;
+  detail?: string;
+  issues?: FieldIssue[];
+}
+
+/** Something that the product declines to do, with words for the user. */
+export class Refusal extends Error {
+  readonly code: ErrorCode;
+  readonly status: number;
+  readonly field: string | undefined;
+  /** Every field at fault, so that a form can mark them all at once. */
+  readonly issues: FieldIssue[];
+
+  constructor(code: ErrorCode, options: RefusalOptions = {}) {
+    const { field, detail = '', issues } = options;
+    super(ERRORS[code].words.replace('{}', () => detail));
+    this.name = 'Refusal';
+    this.code = code;
+    this.status = ERRORS[code].status;
+    this.field = field;
+    this.issues = issues ?? (field ? [{ field, message: this.message }] : []);
+  }
+
+  toBody(): ErrorBody {
+    return { code: this.code, message: this.message, field: this.field };
+  }
+}
+
+export const invalid = (field: string, detail: string): Refusal =>
+  new Refusal('invalid', { field, detail });

@@ -1,0 +1,119 @@
+interface ErrorEntry {
+  status: number;
+  /** What the user reads. `{}` stands for the detail that the thrower supplies. */
+  words: string;
+}
+
+export const ERRORS = {
+  invalid: { status: 400, words: '{}' },
+  unreadable_body: { status: 400, words: 'The request is not valid JSON.' },
+
+  not_signed_in: { status: 401, words: 'Please sign in again.' },
+  wrong_code: {
+    status: 401,
+    words: 'That code is wrong or has expired. Check it, or ask for a new one.',
+  },
+
+  not_found: { status: 404, words: 'This {} no longer exists.' },
+
+  field_fixed: { status: 409, words: 'This cannot be changed once saved.' },
+  payment_too_large: {
+    status: 409,
+    words: 'That is more than the {} outstanding on this invoice.',
+  },
+  refund_too_large: {
+    status: 409,
+    words: 'That is more than the {} paid on this invoice.',
+  },
+  refunds_exceed_payments: {
+    status: 409,
+    words: 'More would be refunded than was paid. Change the refund first.',
+  },
+  invoice_overpaid: {
+    status: 409,
+    words:
+      'More would be paid than was billed. Change the later payment or credit first.',
+  },
+  total_below_settled: {
+    status: 409,
+    words: 'The total cannot go below the {} already paid or credited.',
+  },
+  not_an_invoice: {
+    status: 409,
+    words: 'A quotation takes no payments. Convert it to an invoice first.',
+  },
+  not_a_quotation: {
+    status: 409,
+    words: 'Only a quotation can be accepted, declined or converted.',
+  },
+  already_converted: {
+    status: 409,
+    words: 'This quotation already has an invoice. Void or delete that first.',
+  },
+  document_void: {
+    status: 409,
+    words: 'This document is void, so it and its payments cannot change.',
+  },
+  void_needs_refund: {
+    status: 409,
+    words: 'Refund the {} paid on this invoice before you void it.',
+  },
+  not_a_draft: {
+    status: 409,
+    words: 'Only a draft can be deleted. Void this one instead.',
+  },
+  status_derived: {
+    status: 409,
+    words: 'This status follows from sending and payments. It cannot be set.',
+  },
+  order_cancelled: {
+    status: 409,
+    words: 'This order was cancelled, which is final.',
+  },
+  status_skipped: {
+    status: 409,
+    words: 'An order moves forward one step at a time.',
+  },
+  order_billed: {
+    status: 409,
+    words:
+      'This order has an invoice that is sent or paid, so it stays with its customer.',
+  },
+  order_of_other_customer: {
+    status: 409,
+    words: 'That order belongs to another customer.',
+  },
+  currency_locked: {
+    status: 409,
+    words:
+      'The currency cannot change while an invoice is sent or has a payment.',
+  },
+  album_not_ready: {
+    status: 409,
+    words: 'This album is not ready to share yet.',
+  },
+  cursor_unknown: {
+    status: 409,
+    words: 'The server was restored from a backup. Everything is read again.',
+  },
+
+  link_ended: { status: 410, words: 'This preview is no longer available.' },
+
+  too_large: { status: 413, words: 'This is too large. The limit is {}.' },
+
+  too_often: {
+    status: 429,
+    words: 'Too many tries. Wait a few minutes, then try again.',
+  },
+
+  server_error: {
+    status: 500,
+    words: 'The server had a problem. Try again in a moment.',
+  },
+  mail_failed: {
+    status: 502,
+    words: 'The server could not send the e-mail. Try again in a moment.',
+  },
+} as const satisfies Record<string, ErrorEntry>;
+
+export type ErrorCode = keyof typeof ERRORS;

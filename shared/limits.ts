@@ -1,0 +1,18 @@
+const MIB = 1024 * 1024;
+
+export const LIMITS = {
+  bodyBytes: MIB,
+  nameLength: 200,
+  textLength: 20_000,
+  lines: 500,
+  events: 50,
+  quantity: 100_000,
+  /** Exclusive, in whole currency units. */
+  amount: 100_000_000_000,
+  reminderLeads: 10,
+  leadMinutes: 365 * 24 * 60,
+  pdfBytes: 200 * MIB,
+  pdfPages: 1000,
+  linkMinHours: 1,
+  linkMaxDays: 90,
+} as const;

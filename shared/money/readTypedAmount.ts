@@ -1,0 +1,73 @@
+import { minorUnit, parseDecimal, tooManyDecimals, type Milli } from './amount';
+import { isCurrency } from './currency';
+
+export interface TypingStyle {
+  /** The phone's own decimal mark. */
+  decimalMark: '.' | ',';
+  /** How many decimals the value may have. */
+  digits: number;
+}
+
+export type TypedAmount = { amount: Milli } | { problem: string };
+
+const SIGN =
+  /^(?:[a-z]{0,3}[$¢£¥฿₠-₿]|kr|zł|kč|ft|lei|rs|rp|rm|r|fr|s\/|円|元|원|%)\.?$/i;
+const AROUND_NUMBER = /^(\D*?)([.,]?\d(?:[\d.,' ]*\d)?[.,]?)(\D*)$/;
+// Threes, or the lakh and crore's twos before a last three.
+const GROUPED =
+  /^(?:[1-9]\d{0,2}([.,' ])\d{3}(?:\1\d{3})*|[1-9]\d?(?:,\d{2})+,\d{3})$/;
+
+const isSign = (text: string): boolean =>
+  text === '' || SIGN.test(text) || isCurrency(text.toUpperCase());
+
+function toPlainCharacters(text: string): string {
+  return text
+    .normalize('NFKC')
+    .replace(/[\u200e\u200f\u061c]/g, '')
+    .replace(/[٠-٩۰-۹]/g, (digit) => String(digit.charCodeAt(0) % 16))
+    .replace(/٫/g, '.')
+    .replace(/[’٬]/g, "'")
+    .replace(/\s+/g, ' ')
+    .replace(/^(rs|rp|kr|fr)\./i, '$1 ')
+    .trim();
+}
+
+function splitAtDecimalMark(
+  number: string,
+  ownMark: string,
+): [whole: string, fraction: string] {
+  const at = Math.max(number.lastIndexOf('.'), number.lastIndexOf(','));
+  const mark = number.charAt(at);
+  if (at < 0 || number.indexOf(mark) !== at) return [number, ''];
+  const [whole, fraction] = [number.slice(0, at), number.slice(at + 1)];
+  const groups =
+    mark !== ownMark && /^\d+$/.test(whole) && fraction.length === 3;
+  return groups ? [number, ''] : [whole, fraction];
+}
+
+/** Reads an amount as people type it: either decimal mark, group marks, a currency sign. */
+export function readTypedAmount(text: string, style: TypingStyle): TypedAmount {
+  const plain = toPlainCharacters(text);
+  if (plain === '') return { problem: 'Enter an amount.' };
+  if (/^\D*[-−]/.test(plain)) return { problem: 'This must be 0 or more.' };
+
+  const unreadable = {
+    problem: `Type a plain number, such as 1250${style.digits ? `${style.decimalMark}50` : ''}.`,
+  };
+  const [, before = '', number, after = ''] = AROUND_NUMBER.exec(plain) ?? [];
+  if (!number || !isSign(before.trim()) || !isSign(after.trim())) {
+    return unreadable;
+  }
+
+  const [whole, fraction] = splitAtDecimalMark(number, style.decimalMark);
+  if (!/^\d*$/.test(fraction)) return unreadable;
+  if (!/^\d*$/.test(whole) && !GROUPED.test(whole)) return unreadable;
+
+  const amount = parseDecimal(`0${whole.replace(/\D/g, '')}.${fraction}0`);
+  // "1.000" may well mean a thousand, so its zeros are not passed over.
+  const looksGrouped = fraction.length === 3 && style.digits < 3;
+  if (amount === null || amount % minorUnit(style.digits) || looksGrouped) {
+    return { problem: tooManyDecimals(style.digits) };
+  }
+  return { amount };
+}

@@ -1,0 +1,23 @@
+import type { RecordOf, Resource } from './resources';
+import type { User } from './types';
+
+export interface ResourceChanges<R extends Resource> {
+  items: RecordOf[R][];
+  removed: string[];
+}
+
+/** One reply of `GET /sync`, before `toWire`. */
+export interface SyncPage {
+  changes: { [R in Resource]: ResourceChanges<R> };
+  user: User;
+  cursor: string;
+  more: boolean;
+  /** How many changes follow this page. Given on the first page of a first sync, for its progress. */
+  remaining?: number;
+}
+
+/**
+ * A phone sends its cursor with each write. A restored backend then answers
+ * `cursor_unknown` before it can give out a number for the second time.
+ */
+export const CURSOR_HEADER = 'X-Sync-Cursor';

@@ -1,0 +1,48 @@
+import type { Instant } from '../dates/day';
+import { Refusal } from '../errors/Refusal';
+import type { Milli } from '../money/amount';
+import { currencyDigits } from '../money/currency';
+import { moneyFormatter } from '../money/formatMoney';
+import { RESOURCE_NOUNS } from '../records/labels';
+import type { RecordOf, Resource } from '../records/resources';
+import type { Change, RecordSource, WriteContext, WriteOutcome } from './write';
+
+/** Collects what one write changes. Reads see the records as they were before it. */
+export class WritePlan {
+  readonly outcome: WriteOutcome = { changes: [], editedFields: [] };
+  readonly source: RecordSource;
+  readonly context: WriteContext;
+  /** When the user made this write. */
+  readonly at: Instant;
+  readonly digits: number;
+
+  constructor(context: WriteContext, at: Instant) {
+    this.context = context;
+    this.source = context.source;
+    this.at = at;
+    this.digits = currencyDigits(context.source.user.currency);
+  }
+
+  async require<R extends Resource>(
+    resource: R,
+    id: string,
+    field?: string,
+  ): Promise<RecordOf[R]> {
+    const record = await this.source.get(resource, id);
+    if (record) return record;
+    throw new Refusal('not_found', { field, detail: RESOURCE_NOUNS[resource] });
+  }
+
+  put<R extends Resource>(resource: R, record: RecordOf[R]): void {
+    this.outcome.changes.push({ resource, id: record.id, record } as Change);
+  }
+
+  remove(resource: Resource, id: string): void {
+    this.outcome.changes.push({ resource, id, record: null });
+  }
+
+  /** An amount as it reads in a refusal. */
+  money(amount: Milli): string {
+    return moneyFormatter(this.source.user.currency, 'en-US')(amount);
+  }
+}

@@ -1,0 +1,67 @@
+import type { BillTo, Customer } from '../records/types';
+import { removeOrderAlone } from './orderRemoval';
+import type { ResourceRules } from './ResourceRules';
+
+export const billToOf = ({ name, address }: Customer): BillTo => ({
+  name,
+  address,
+});
+
+export const customerRules: ResourceRules<'customers'> = {
+  create(plan, input) {
+    plan.put('customers', {
+      phone: null,
+      email: null,
+      address: null,
+      notes: '',
+      deletedAt: null,
+      ...input,
+    });
+  },
+
+  async update(plan, current, { deletedAt, ...patch }) {
+    const customer = { ...current, ...patch };
+    // A patch can restore. Hiding is a delete, which first looks for invoices.
+    if (deletedAt === null) customer.deletedAt = null;
+    plan.put('customers', customer);
+
+    if (!('name' in patch || 'address' in patch)) return;
+    const { source } = plan;
+    for (const each of await source.list(
+      'documents',
+      'customerId',
+      current.id,
+    )) {
+      if (each.billToFixed) continue;
+      plan.put('documents', { ...each, billTo: billToOf(customer) });
+    }
+  },
+
+  async remove(plan, customer) {
+    const { source, at } = plan;
+    const documents = await source.list('documents', 'customerId', customer.id);
+    if (documents.some(({ kind }) => kind === 'invoice')) {
+      if (customer.deletedAt) return;
+      plan.put('customers', { ...customer, deletedAt: at, updatedAt: at });
+      plan.outcome.editedFields = ['deletedAt'];
+      return;
+    }
+
+    for (const { id } of documents) plan.remove('documents', id);
+    for (const { id } of await source.list(
+      'notes',
+      'customerId',
+      customer.id,
+    )) {
+      plan.remove('notes', id);
+    }
+    for (const { id } of await source.list(
+      'orders',
+      'customerId',
+      customer.id,
+    )) {
+      await removeOrderAlone(plan, id);
+    }
+    plan.remove('customers', customer.id);
+  },
+};

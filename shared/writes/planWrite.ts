@@ -1,0 +1,112 @@
+import type { z } from 'zod';
+import { later } from '../dates/day';
+import { Refusal } from '../errors/Refusal';
+import type { Resource } from '../records/resources';
+import {
+  CREATE_BODIES,
+  PATCH_BODIES,
+  type CreateInput,
+  type PatchInput,
+} from '../schemas/bodies';
+import { parseInput } from '../schemas/parseInput';
+import { albumRules, shareLinkRules } from './albumRules';
+import { catalogRules, packageRules } from './catalogRules';
+import { checkDecimals } from './checkAmounts';
+import { customerRules } from './customerRules';
+import { documentRules } from './documentRules';
+import { expenseRules } from './expenseRules';
+import { noteRules } from './noteRules';
+import { orderRules } from './orderRules';
+import { paymentRules } from './paymentRules';
+import type { ResourceRules } from './ResourceRules';
+import { updateSettings } from './settingsRules';
+import type { Write, WriteContext, WriteOutcome } from './write';
+import { WritePlan } from './WritePlan';
+
+const RULES: { [R in Resource]: ResourceRules<R> } = {
+  customers: customerRules,
+  notes: noteRules,
+  catalog: catalogRules,
+  packages: packageRules,
+  orders: orderRules,
+  expenses: expenseRules,
+  documents: documentRules,
+  payments: paymentRules,
+  albums: albumRules,
+  'share-links': shareLinkRules,
+};
+
+// These follow their own transitions, not the clock.
+const UNTIMED_FIELDS = ['status', 'revokedAt'];
+
+function parseBody(plan: WritePlan, schema: z.ZodObject, write: Write): object {
+  const input = parseInput(schema, write.body);
+  checkDecimals(input, plan.digits);
+  return input;
+}
+
+/** The fields of a patch that win, or null when none does. */
+function winningFields<R extends Write['resource']>(
+  plan: WritePlan,
+  resource: R,
+  write: Write,
+): PatchInput<R> | null {
+  const { fieldWins = () => true } = plan.context;
+  const won = Object.entries(
+    parseBody(plan, PATCH_BODIES[resource], write),
+  ).filter(([field]) => UNTIMED_FIELDS.includes(field) || fieldWins(field));
+  plan.outcome.editedFields = won.map(([field]) => field);
+  return won.length ? (Object.fromEntries(won) as PatchInput<R>) : null;
+}
+
+async function planRecordWrite<R extends Resource>(
+  plan: WritePlan,
+  resource: R,
+  write: Write,
+): Promise<void> {
+  const rules: ResourceRules<R> = RULES[resource];
+  const { id, updatedAt } = write;
+
+  if (write.op === 'create') {
+    const input = parseBody(plan, CREATE_BODIES[resource], write);
+    const base = { id, createdAt: updatedAt, updatedAt };
+    return rules.create(plan, { ...(input as CreateInput<R>), ...base });
+  }
+
+  if (write.op === 'delete') {
+    const current = await plan.source.get(resource, id);
+    if (!current || current.updatedAt > updatedAt) return;
+    return rules.remove
+      ? rules.remove(plan, current)
+      : plan.remove(resource, id);
+  }
+
+  const current = await plan.require(resource, id);
+  const field = rules.fixed?.find(
+    (name) => name in write.body && write.body[name] !== current[name],
+  );
+  if (field) throw new Refusal('field_fixed', { field });
+  const patch = winningFields(plan, resource, write);
+  if (!patch) return;
+  const edited = { ...current, updatedAt: later(current.updatedAt, updatedAt) };
+  return rules.update(plan, edited, patch);
+}
+
+/**
+ * Validates one write against an account's records and works out everything that it changes,
+ * or throws a Refusal. It stores nothing: the backend commits the outcome, and a phone shows it
+ * while the write waits. The caller has already passed over a create whose id is known.
+ */
+export async function planWrite(
+  context: WriteContext,
+  write: Write,
+): Promise<WriteOutcome> {
+  const plan = new WritePlan(context, write.updatedAt);
+  if (write.resource === 'me') {
+    const patch = winningFields(plan, 'me', write);
+    if (patch) await updateSettings(plan, patch);
+  } else {
+    await planRecordWrite(plan, write.resource, write);
+  }
+  return plan.outcome;
+}

@@ -1,0 +1,70 @@
+import { later } from '../dates/day';
+import { documentTotal, linesTotal } from '../documents/documentTotal';
+import { isLiveInvoice } from '../documents/invoiceBalance';
+import { Refusal } from '../errors/Refusal';
+import { roundAmount } from '../money/amount';
+import { currencyDigits } from '../money/currency';
+import { mapDecimals } from '../records/amountFields';
+import type { AnyRecord } from '../records/resources';
+import type { BillingDocument } from '../records/types';
+import type { PatchInput } from '../schemas/bodies';
+import type { WritePlan } from './WritePlan';
+
+// Payment rows are not here: only a void invoice can have any, and those never change.
+const ROUNDED_RESOURCES = [
+  'catalog',
+  'packages',
+  'orders',
+  'expenses',
+  'documents',
+] as const;
+
+/** A live invoice leaves draft exactly when it is sent or gets a payment row. */
+export const locksCurrency = (document: BillingDocument): boolean =>
+  isLiveInvoice(document) && document.status !== 'draft';
+
+function roundRecord<T extends AnyRecord>(record: T, digits: number): T {
+  const rounded = mapDecimals(record, (value, kind) =>
+    kind === 'amount' ? roundAmount(Number(value), digits) : value,
+  ) as AnyRecord;
+  if ('lines' in rounded) {
+    rounded.discount = Math.min(rounded.discount, linesTotal(rounded.lines));
+  }
+  if ('total' in rounded) rounded.total = documentTotal(rounded, digits);
+  return rounded as T;
+}
+
+async function changeCurrency(
+  plan: WritePlan,
+  currency: string,
+): Promise<void> {
+  if ((await plan.source.all('documents')).some(locksCurrency)) {
+    throw new Refusal('currency_locked', { field: 'currency' });
+  }
+  const digits = currencyDigits(currency);
+  if (digits === plan.digits) return;
+  for (const resource of ROUNDED_RESOURCES) {
+    for (const record of await plan.source.all(resource)) {
+      const rounded = roundRecord(record, digits);
+      if (JSON.stringify(rounded) !== JSON.stringify(record)) {
+        plan.put(resource, rounded);
+      }
+    }
+  }
+}
+
+export async function updateSettings(
+  plan: WritePlan,
+  patch: PatchInput<'me'>,
+): Promise<void> {
+  const { user } = plan.source;
+  if (patch.currency && patch.currency !== user.currency) {
+    await changeCurrency(plan, patch.currency);
+  }
+  plan.outcome.user = {
+    ...user,
+    ...patch,
+    currencyConfirmed: user.currencyConfirmed || 'currency' in patch,
+    updatedAt: later(user.updatedAt, plan.at),
+  };
+}
