@@ -36,6 +36,13 @@ export class Refusal extends Error {
     this.issues = issues ?? (field ? [{ field, message: this.message }] : []);
   }
 
+  /** The backend's refusal, in its own words. A newer backend may send a code that is not listed here. */
+  static fromBody(status: number, body: ErrorBody): Refusal {
+    const { code, message, field } = body;
+    const refusal = new Refusal('invalid', { field, detail: message });
+    return Object.assign(refusal, { code, status });
+  }
+
   toBody(): ErrorBody {
     return { code: this.code, message: this.message, field: this.field };
   }

@@ -14,6 +14,11 @@ export const ERRORS = {
     words: 'That code is wrong or has expired. Check it, or ask for a new one.',
   },
 
+  image_expired: {
+    status: 403,
+    words: 'This image address has expired. Open the preview again.',
+  },
+
   not_found: { status: 404, words: 'This {} no longer exists.' },
 
   field_fixed: { status: 409, words: 'This cannot be changed once saved.' },
@@ -92,6 +97,7 @@ export const ERRORS = {
     status: 409,
     words: 'This album is not ready to share yet.',
   },
+  album_busy: { status: 409, words: 'This album already has its PDF.' },
   cursor_unknown: {
     status: 409,
     words: 'The server was restored from a backup. Everything is read again.',
@@ -100,6 +106,10 @@ export const ERRORS = {
   link_ended: { status: 410, words: 'This preview is no longer available.' },
 
   too_large: { status: 413, words: 'This is too large. The limit is {}.' },
+  album_quota: {
+    status: 413,
+    words: 'Your albums would pass {}. Delete an album first.',
+  },
 
   too_often: {
     status: 429,
@@ -117,3 +127,6 @@ export const ERRORS = {
 } as const satisfies Record<string, ErrorEntry>;
 
 export type ErrorCode = keyof typeof ERRORS;
+
+/** A failed album's `error`. */
+export const PDF_UNREADABLE = 'Could not read this PDF';
