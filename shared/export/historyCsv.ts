@@ -1,0 +1,59 @@
+import { billedAndPaid } from '../history/billedAndPaid';
+import type { HistoryEntry } from '../history/customerHistory';
+import { flattenEntry } from '../history/flattenEntry';
+import {
+  DOCUMENT_STATUS_LABELS,
+  KIND_LABELS,
+  METHOD_LABELS,
+  ORDER_STATUS_LABELS,
+} from '../records/labels';
+import { toCsv, type Cell } from './toCsv';
+
+const HEADINGS = [
+  'Date',
+  'Type',
+  'Number',
+  'Description',
+  'Status',
+  'Due date',
+  'Method',
+  'Reference',
+  'Amount',
+  'Billed',
+  'Paid',
+  'Balance',
+  'Currency',
+];
+
+const STATUS_LABELS = { ...ORDER_STATUS_LABELS, ...DOCUMENT_STATUS_LABELS };
+
+function historyRow(entry: HistoryEntry): Cell[] {
+  const flat = flattenEntry(entry);
+  const { billed, paid } = billedAndPaid(entry);
+  const status = flat.void ? 'void' : flat.status;
+  return [
+    flat.date,
+    KIND_LABELS[flat.kind],
+    flat.number,
+    flat.text,
+    status ? STATUS_LABELS[status] : flat.credited ? 'Credited' : null,
+    flat.dueDate,
+    flat.method && flat.kind !== 'credit' ? METHOD_LABELS[flat.method] : null,
+    flat.reference,
+    flat.amount,
+    billed || null,
+    paid || null,
+    flat.balance,
+  ];
+}
+
+/** One customer's history. The Billed and Paid columns add up to that customer's totals. */
+export const historyCsv = (
+  entries: readonly HistoryEntry[],
+  currency: string,
+): string =>
+  toCsv(
+    HEADINGS,
+    entries.map((entry) => [...historyRow(entry), currency]),
+    currency,
+  );
