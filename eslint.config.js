@@ -1,0 +1,105 @@
+import expo from 'eslint-config-expo/flat.js';
+import { defineConfig, globalIgnores } from 'eslint/config';
+import typescript from 'typescript-eslint';
+
+const tests = ['**/*.test.{ts,tsx}', 'tests/**', 'app/jest/**'];
+
+const app = {
+  regex: '^(@/|@pbm/app|(\\.\\./)+app/)',
+  message: 'Only the app imports app code. Move the rule to shared/.',
+};
+const backend = {
+  regex: '^(@pbm/backend|(\\.\\./)+backend/)',
+  message: 'Only the backend imports backend code. Move the rule to shared/.',
+};
+const sharedByPath = {
+  regex: '^(\\.\\./)+shared/',
+  message: 'Import it as @pbm/shared/….',
+};
+const reactOrExpo = {
+  regex: '^(react($|[-/])|@react-native|expo($|[-/])|@expo|jotai)',
+  message: 'This code is plain TypeScript, so that it also runs under Node.',
+};
+const node = {
+  regex: '^node:',
+  message: 'This code also runs on a phone.',
+};
+
+const forbidImports = (files, ...patterns) => ({
+  files: [files],
+  ignores: tests,
+  rules: { 'no-restricted-imports': ['error', { patterns }] },
+});
+
+export default defineConfig(
+  globalIgnores([
+    '**/dist/',
+    '**/.expo/',
+    'app/{android,ios}/',
+    'app/expo-env.d.ts',
+    'test-results/',
+    'playwright-report/',
+  ]),
+  { linterOptions: { reportUnusedDisableDirectives: 'error' } },
+  {
+    files: ['app/**'],
+    extends: [expo],
+    rules: {
+      // TypeScript checks these, and much faster.
+      'import/namespace': 'off',
+      'import/no-unresolved': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+    },
+  },
+  {
+    files: ['app/*.js', 'app/plugins/**/*.js'],
+    languageOptions: { globals: { __dirname: 'readonly' } },
+  },
+  {
+    extends: [typescript.configs.strict],
+    rules: {
+      eqeqeq: ['error', 'smart'],
+      '@typescript-eslint/no-require-imports': 'off',
+      '@typescript-eslint/no-unused-vars': [
+        'error',
+        { argsIgnorePattern: '^_', ignoreRestSiblings: true },
+      ],
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'TSAsExpression > TSAsExpression.expression',
+          message: 'A double cast hides a wrong type. Narrow or parse it.',
+        },
+      ],
+    },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    ignores: tests,
+    languageOptions: {
+      parserOptions: {
+        projectService: true,
+        tsconfigRootDir: import.meta.dirname,
+      },
+    },
+    rules: {
+      '@typescript-eslint/await-thenable': 'error',
+      '@typescript-eslint/explicit-function-return-type': [
+        'error',
+        { allowExpressions: true },
+      ],
+      '@typescript-eslint/no-floating-promises': 'error',
+      '@typescript-eslint/no-misused-promises': 'error',
+      '@typescript-eslint/no-unsafe-argument': 'error',
+      '@typescript-eslint/no-unsafe-assignment': 'error',
+      '@typescript-eslint/no-unsafe-call': 'error',
+      '@typescript-eslint/no-unsafe-member-access': 'error',
+      '@typescript-eslint/no-unsafe-return': 'error',
+    },
+  },
+  forbidImports('app/src/**', backend, sharedByPath, node),
+  forbidImports('app/src/sync/**', backend, sharedByPath, node, reactOrExpo),
+  forbidImports('backend/**', app, sharedByPath),
+  forbidImports('shared/**', app, backend, node, reactOrExpo),
+);

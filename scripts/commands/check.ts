@@ -1,0 +1,16 @@
+import { runTool } from '../runCommand';
+import { runExpo } from '../runExpo';
+import { runSteps } from '../runSteps';
+
+const checkTypes = (project: string) => (): Promise<void> =>
+  runTool('tsc', ['--project', project]);
+
+await runSteps({
+  'Route types': () => runExpo(['customize', 'tsconfig.json']),
+  Format: () => runTool('prettier', ['--check', '.']),
+  Lint: () => runTool('eslint', ['--max-warnings', '0', '.']),
+  'Types of shared': checkTypes('shared'),
+  'Types of the backend': checkTypes('backend'),
+  'Types of the app': checkTypes('app'),
+  'Types of scripts and benchmarks': checkTypes('.'),
+});

@@ -1,0 +1,54 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { createRequire } from 'node:module';
+import { dirname, join } from 'node:path';
+import { rootDir } from './paths';
+
+export interface CommandOptions {
+  cwd?: string;
+  env?: Record<string, string>;
+}
+
+/** Runs a program on this terminal, and rejects unless it exits with 0. */
+export async function runCommand(
+  program: string,
+  args: string[],
+  { cwd = rootDir, env }: CommandOptions = {},
+): Promise<void> {
+  const child = spawn(program, args, {
+    cwd,
+    env: { ...process.env, ...env },
+    stdio: 'inherit',
+  });
+  await once(child, 'exit');
+  if (child.exitCode !== 0) {
+    throw new Error(`Failed: ${[program, ...args].join(' ')}`);
+  }
+}
+
+const tools = {
+  eslint: ['eslint', 'bin/eslint.js'],
+  expo: ['expo', 'bin/cli'],
+  jest: ['jest', 'bin/jest.js'],
+  playwright: ['@playwright/test', 'cli.js'],
+  prettier: ['prettier', 'bin/prettier.cjs'],
+  tsc: ['typescript', 'bin/tsc'],
+  vitest: ['vitest', 'vitest.mjs'],
+} as const;
+
+/** Runs an installed tool by its script, which needs no shell on any system. */
+export function runTool(
+  tool: keyof typeof tools,
+  args: string[],
+  options?: CommandOptions,
+): Promise<void> {
+  const [name, script] = tools[tool];
+  const manifest = createRequire(import.meta.url).resolve(
+    `${name}/package.json`,
+  );
+  return runCommand(
+    process.execPath,
+    [join(dirname(manifest), script), ...args],
+    options,
+  );
+}

@@ -1,0 +1,19 @@
+/** Runs every step, also after one has failed, so that one run shows all faults. */
+export async function runSteps(
+  steps: Record<string, () => Promise<void>>,
+): Promise<void> {
+  const failed: string[] = [];
+  for (const [name, step] of Object.entries(steps)) {
+    console.log(`\n▶ ${name}`);
+    try {
+      await step();
+    } catch (error) {
+      console.error(error instanceof Error ? error.message : error);
+      failed.push(name);
+    }
+  }
+  if (failed.length > 0) {
+    console.error(`\nFailed: ${failed.join(', ')}`);
+    process.exitCode = 1;
+  }
+}

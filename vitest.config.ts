@@ -1,0 +1,16 @@
+import { fileURLToPath } from 'node:url';
+import { defineConfig } from 'vitest/config';
+
+export default defineConfig({
+  resolve: {
+    alias: { '@': fileURLToPath(new URL('app/src', import.meta.url)) },
+  },
+  test: {
+    include: [
+      '{shared,backend,app/src,app/plugins,scripts,tests}/**/*.test.ts',
+    ],
+    // Creating an embedded database takes seconds, and longer on a busy machine.
+    testTimeout: 60_000,
+    hookTimeout: 120_000,
+  },
+});
