@@ -6,7 +6,7 @@ export type Day = string;
 /** A moment, as ISO 8601 in UTC with milliseconds. It sorts as text. */
 export type Instant = string;
 
-const DAY_MS = 24 * 60 * 60 * 1000;
+export const DAY_MS = 24 * 60 * 60 * 1000;
 
 /** The day that a moment falls on in this device's time zone. */
 export const localDay = (moment: Date | Instant | number): Day =>

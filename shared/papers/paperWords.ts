@@ -1,6 +1,7 @@
 import type { Milli } from '../money/amount';
 import { KIND_LABELS, METHOD_LABELS } from '../records/labels';
 import type { Payment, User } from '../records/types';
+import { joinDetails } from '../text/joinDetails';
 import type { Labelled } from './PaperContent';
 
 export const rowName = ({ kind, credited }: Payment): string =>
@@ -12,9 +13,6 @@ export const rowDetail = ({ kind, method, reference }: Payment): string =>
     kind !== 'credit' && method !== 'other' ? METHOD_LABELS[method] : null,
     reference,
   );
-
-export const joinDetails = (...parts: (string | null)[]): string =>
-  parts.filter(Boolean).join(' · ');
 
 /** Empty once nothing is owed, so that no client pays twice. */
 export const howToPay = (user: User, owed: Milli): Labelled => ({

@@ -6,9 +6,10 @@ import { sumBy } from '../money/amount';
 import { moneyFormatter, type MoneyFormatter } from '../money/formatMoney';
 import { numberLabel } from '../records/labels';
 import type { Customer } from '../records/types';
+import { joinDetails } from '../text/joinDetails';
 import type { Paper, PaperContext } from './Paper';
 import type { PaperRow } from './PaperContent';
-import { howToPay, joinDetails, rowDetail, rowName } from './paperWords';
+import { howToPay, rowDetail, rowName } from './paperWords';
 import { renderPaper } from './renderPaper';
 
 function describePeriod({ from, to }: Period): string {

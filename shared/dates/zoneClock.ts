@@ -1,0 +1,64 @@
+import { DAY_MS } from './day';
+
+/**
+ * Converts between moments and a time zone's wall clock, both in milliseconds.
+ * A wall time is the number that the same reading would have in UTC.
+ */
+export interface ZoneClock {
+  toWall(moment: number): number;
+  /** A reading that occurs twice is the first one; one that is skipped moves on by the gap. */
+  toMoment(wall: number): number;
+}
+
+/**
+ * Throws a RangeError for an unknown zone. Not dayjs's timezone plugin, which
+ * relies on date parsing and `formatToParts` that Hermes gets wrong.
+ */
+export function zoneClock(timeZone: string): ZoneClock {
+  const format = new Intl.DateTimeFormat('en-US', {
+    timeZone,
+    hour12: false,
+    year: 'numeric',
+    month: 'numeric',
+    day: 'numeric',
+    hour: 'numeric',
+    minute: 'numeric',
+  });
+
+  function readOffset(moment: number): number {
+    const text = format.format(moment);
+    const [month = 1, day, year = 0, hour = 0, minute] =
+      text.match(/\d+/g)?.map(Number) ?? [];
+    // Some engines call midnight 24, and iOS can impose the phone's 12-hour clock.
+    const hours = /[AP]M/i.test(text)
+      ? (hour % 12) + (/PM/i.test(text) ? 12 : 0)
+      : hour % 24;
+    const wall = Date.UTC(year, month - 1, day, hours, minute);
+    return wall - Math.floor(moment / 60_000) * 60_000;
+  }
+
+  // Intl is slow on a phone, so it is asked once a day, except where the clocks change.
+  const dayOffsets = new Map<number, number>();
+  function offsetOnDay(day: number): number {
+    const offset = dayOffsets.get(day) ?? readOffset(day * DAY_MS);
+    dayOffsets.set(day, offset);
+    return offset;
+  }
+
+  function offsetAt(moment: number): number {
+    const day = Math.floor(moment / DAY_MS);
+    const offset = offsetOnDay(day);
+    return offset === offsetOnDay(day + 1) ? offset : readOffset(moment);
+  }
+
+  return {
+    toWall: (moment) => moment + offsetAt(moment),
+    toMoment(wall) {
+      const before = offsetAt(wall - DAY_MS);
+      const after = offsetAt(wall + DAY_MS);
+      const isAfterChange =
+        offsetAt(wall - before) !== before && offsetAt(wall - after) === after;
+      return wall - (isAfterChange ? after : before);
+    },
+  };
+}
