@@ -4,6 +4,10 @@ import { version } from '../package.json';
 const identifier = 'app.photographerbusinessmanager';
 const brand = '#14555A';
 
+const serverIsPlainHttp = /^http:/i.test(
+  process.env.EXPO_PUBLIC_SERVER_URL ?? '',
+);
+
 const config: ExpoConfig = {
   name: 'Photographer Business Manager',
   slug: 'photographer-business-manager',
@@ -37,6 +41,11 @@ const config: ExpoConfig = {
     'expo-image',
     'expo-localization',
     '@react-native-community/datetimepicker',
+    // Android's release builds block plain http unless they are made for such a server.
+    [
+      'expo-build-properties',
+      { android: { usesCleartextTraffic: serverIsPlainHttp } },
+    ],
     ['expo-secure-store', { faceIDPermission: false }],
     [
       'expo-notifications',

@@ -5,3 +5,4 @@ export const rootDir = fileURLToPath(new URL('..', import.meta.url));
 export const appDir = join(rootDir, 'app');
 export const distDir = join(rootDir, 'dist');
 export const webDir = join(distDir, 'web');
+export const cliFile = join(distDir, 'cli.js');

@@ -7,17 +7,19 @@ import { rootDir } from './paths';
 export interface CommandOptions {
   cwd?: string;
   env?: Record<string, string>;
+  signal?: AbortSignal;
 }
 
 /** Runs a program on this terminal, and rejects unless it exits with 0. */
 export async function runCommand(
   program: string,
   args: string[],
-  { cwd = rootDir, env }: CommandOptions = {},
+  { cwd = rootDir, env, signal }: CommandOptions = {},
 ): Promise<void> {
   const child = spawn(program, args, {
     cwd,
     env: { ...process.env, ...env },
+    signal,
     stdio: 'inherit',
   });
   await once(child, 'exit');

@@ -1,7 +1,7 @@
-/** Runs every step, also after one has failed, so that one run shows all faults. */
+/** Runs every step, also after one has failed, so that one run shows all faults. Returns those that failed. */
 export async function runSteps(
   steps: Record<string, () => Promise<void>>,
-): Promise<void> {
+): Promise<string[]> {
   const failed: string[] = [];
   for (const [name, step] of Object.entries(steps)) {
     console.log(`\n▶ ${name}`);
@@ -16,4 +16,5 @@ export async function runSteps(
     console.error(`\nFailed: ${failed.join(', ')}`);
     process.exitCode = 1;
   }
+  return failed;
 }

@@ -2,6 +2,7 @@ import { cp, mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { runExpo } from '../runExpo';
+import { addOfflineShell } from './addOfflineShell';
 
 /** Replaces `outputDir` with the app's web build, and leaves it alone if the build fails. */
 export async function exportWeb(
@@ -14,6 +15,7 @@ export async function exportWeb(
       ['export', '--platform', 'web', '--output-dir', draftDir, ...expoArgs],
       { WEB_BASE_URL: '/app' },
     );
+    await addOfflineShell(draftDir);
     await rm(outputDir, { recursive: true, force: true });
     await cp(draftDir, outputDir, { recursive: true });
   } finally {

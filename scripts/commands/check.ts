@@ -11,6 +11,7 @@ await runSteps({
   Lint: () => runTool('eslint', ['--max-warnings', '0', '.']),
   'Types of shared': checkTypes('shared'),
   'Types of the backend': checkTypes('backend'),
+  'Types of the album viewer': checkTypes('backend/viewer/client'),
   'Types of the app': checkTypes('app'),
   'Types of scripts and benchmarks': checkTypes('.'),
 });
