@@ -1,0 +1,107 @@
+import { fstatSync, openSync, readFileSync, readSync } from 'node:fs';
+import { createRequire } from 'node:module';
+import { init } from '@embedpdf/pdfium';
+import { isWholePdf } from './isWholePdf';
+import { screenSize, type PageSize } from './screenSize';
+import { UnusablePdf } from './UnusablePdf';
+
+// From PDFium's fpdfview.h.
+const FPDF_ANNOT = 0x01;
+const FPDF_REVERSE_BYTE_ORDER = 0x10;
+const FPDF_RENDER_LIMITEDIMAGECACHE = 0x200;
+const RENDER_FLAGS =
+  FPDF_ANNOT | FPDF_REVERSE_BYTE_ORDER | FPDF_RENDER_LIMITEDIMAGECACHE;
+const OPAQUE_WHITE = 0xffffffff;
+
+export interface DrawnPage extends PageSize {
+  /** Four bytes a pixel: red, green, blue and one unused. */
+  pixels: Uint8Array;
+}
+
+export interface Pdf {
+  pageCount: number;
+  /** Draws a page at screen size. Pages count from 1. */
+  draw(page: number): DrawnPage;
+}
+
+/** Opens a PDF for the rest of this process's life. PDFium reads only the parts that it needs. */
+export async function openPdf(path: string): Promise<Pdf> {
+  const descriptor = openSync(path, 'r');
+  const fileSize = fstatSync(descriptor).size;
+  if (!isWholePdf(descriptor, fileSize)) throw new UnusablePdf();
+
+  const wasmPath = createRequire(import.meta.url).resolve(
+    '@embedpdf/pdfium/pdfium.wasm',
+  );
+  const api = await init({
+    wasmBinary: new Uint8Array(readFileSync(wasmPath)).buffer,
+  });
+  const { pdfium } = api;
+  api.PDFiumExt_Init();
+
+  const readBlock = pdfium.addFunction(
+    (_: number, position: number, target: number, length: number) =>
+      Number(
+        readSync(descriptor, pdfium.HEAPU8, target, length, position) ===
+          length,
+      ),
+    'iiiii',
+  );
+  // struct FPDF_FILEACCESS: the length, the reader and the reader's own argument.
+  const fileAccess = pdfium.wasmExports.malloc(12);
+  [fileSize, readBlock, 0].forEach((value, index) =>
+    pdfium.setValue(fileAccess + 4 * index, value, 'i32'),
+  );
+
+  // An open document keeps every photo that it has read, so it is opened anew for each page.
+  function withDocument<T>(use: (document: number) => T): T {
+    const document = api.FPDF_LoadCustomDocument(fileAccess, '');
+    if (!document) throw new UnusablePdf();
+    try {
+      return use(document);
+    } finally {
+      api.FPDF_CloseDocument(document);
+    }
+  }
+
+  function withPage<T>(page: number, use: (handle: number) => T): T {
+    return withDocument((document) => {
+      const handle = api.FPDF_LoadPage(document, page - 1);
+      if (!handle) throw new UnusablePdf();
+      try {
+        return use(handle);
+      } finally {
+        api.FPDF_ClosePage(handle);
+      }
+    });
+  }
+
+  return {
+    pageCount: withDocument(api.FPDF_GetPageCount),
+
+    draw: (page) =>
+      withPage(page, (handle) => {
+        const { width, height } = screenSize({
+          width: api.FPDF_GetPageWidthF(handle),
+          height: api.FPDF_GetPageHeightF(handle),
+        });
+        const bitmap = api.FPDFBitmap_Create(width, height, 0);
+        if (!bitmap) throw new UnusablePdf();
+        api.FPDFBitmap_FillRect(bitmap, 0, 0, width, height, OPAQUE_WHITE);
+        api.FPDF_RenderPageBitmap(
+          bitmap,
+          handle,
+          0,
+          0,
+          width,
+          height,
+          0,
+          RENDER_FLAGS,
+        );
+        const start = api.FPDFBitmap_GetBuffer(bitmap);
+        const pixels = pdfium.HEAPU8.slice(start, start + width * height * 4);
+        api.FPDFBitmap_Destroy(bitmap);
+        return { width, height, pixels };
+      }),
+  };
+}

@@ -1,0 +1,60 @@
+const PAGES_BEHIND = 2;
+const PAGES_AHEAD = 2;
+
+interface ImageSource {
+  load(page: number): Promise<Blob>;
+  /** Null takes the image away again. */
+  show(page: number, address: string | null): void;
+  onTrouble(troubled: boolean): void;
+}
+
+/** Holds the images of the pages near those shown, and lets the others go. */
+export class NearbyImages {
+  private readonly source: ImageSource;
+  private readonly pageCount: number;
+  private readonly held = new Map<number, string>();
+  private wanted: number[] = [];
+  private loading = false;
+
+  constructor(pageCount: number, source: ImageSource) {
+    this.pageCount = pageCount;
+    this.source = source;
+  }
+
+  moveTo(first: number, last: number): void {
+    const run = (from: number, count: number): number[] =>
+      Array.from({ length: count }, (_, index) => from + index);
+    this.wanted = [
+      ...run(first, last - first + 1 + PAGES_AHEAD),
+      ...run(first - PAGES_BEHIND, PAGES_BEHIND).reverse(),
+    ].filter((page) => page >= 0 && page < this.pageCount);
+
+    for (const [page, address] of this.held) {
+      if (this.wanted.includes(page)) continue;
+      this.source.show(page, null);
+      URL.revokeObjectURL(address);
+      this.held.delete(page);
+    }
+    void this.loadMissing();
+  }
+
+  /** One at a time, so that on a slow connection the page in view comes first. */
+  async loadMissing(): Promise<void> {
+    if (this.loading) return;
+    this.loading = true;
+    try {
+      for (;;) {
+        const page = this.wanted.find((each) => !this.held.has(each));
+        if (page === undefined) break;
+        const address = URL.createObjectURL(await this.source.load(page));
+        this.held.set(page, address);
+        this.source.show(page, address);
+      }
+      this.source.onTrouble(false);
+    } catch {
+      this.source.onTrouble(true);
+    } finally {
+      this.loading = false;
+    }
+  }
+}
