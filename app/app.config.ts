@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import { withEntitlementsPlist } from 'expo/config-plugins';
 import { version } from '../package.json';
 
 const identifier = 'app.photographerbusinessmanager';
@@ -64,4 +65,8 @@ const config: ExpoConfig = {
   },
 };
 
-export default config;
+// Reminders are local. The push entitlement would rule out signing with a free Apple account.
+export default withEntitlementsPlist(config, (project) => {
+  delete project.modResults['aps-environment'];
+  return project;
+});
