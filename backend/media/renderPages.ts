@@ -1,92 +1,42 @@
-import { fork, type ChildProcess } from 'node:child_process';
-import { createRequire } from 'node:module';
-import { pathToFileURL } from 'node:url';
-import { BUNDLED } from './bundled';
+import { runWorker, type RenderedPages } from './runWorker';
 import type { PageSize } from './screenSize';
-import { UnusablePdf } from './UnusablePdf';
 
+/** Each holds a few hundred megabytes while it draws a print-size photo. */
+const WORKERS = 2;
 const PAGE_TIME_LIMIT_MS = 60_000;
-
-export type WorkerMessage =
-  | { type: 'page'; size: PageSize }
-  | { type: 'done'; peakBytes: number }
-  | { type: 'unusable'; message: string };
-
-export interface RenderedPages {
-  pages: PageSize[];
-  /** The most memory that the worker held. */
-  peakBytes: number;
-}
 
 interface RenderOptions {
   signal?: AbortSignal;
   pageTimeLimitMs?: number;
 }
 
-function startWorker(folder: string): ChildProcess {
-  const entry = BUNDLED ? './renderWorker.js' : './renderWorker.ts';
-  const execArgv = BUNDLED
-    ? []
-    : [
-        '--import',
-        pathToFileURL(createRequire(import.meta.url).resolve('tsx')).href,
-      ];
-  return fork(new URL(entry, import.meta.url), [folder], {
-    execArgv,
-    stdio: ['ignore', 'ignore', 'pipe', 'ipc'],
-  });
-}
-
 /**
- * Renders the folder's PDF in a process of its own, which can be ended in the
- * middle of a page and whose crash leaves the backend standing.
+ * Writes an image of every page of the folder's PDF, with the workers taking turns.
  * Resolves with null when the work was stopped from outside, and can be resumed.
- * It settles only once the process is gone, so nothing writes to the folder afterwards.
  */
-export function renderPages(
+export async function renderPages(
   folder: string,
   { signal, pageTimeLimitMs = PAGE_TIME_LIMIT_MS }: RenderOptions = {},
 ): Promise<RenderedPages | null> {
-  if (signal?.aborted) return Promise.resolve(null);
-  const worker = startWorker(folder);
+  const failure = new AbortController();
+  const stop = AbortSignal.any([failure.signal, ...(signal ? [signal] : [])]);
+  const shares = await Promise.all(
+    Array.from({ length: WORKERS }, (_, index) =>
+      runWorker(
+        { folder, firstPage: index + 1, step: WORKERS },
+        stop,
+        pageTimeLimitMs,
+      ).catch((error: unknown) => failure.abort(error)),
+    ),
+  );
+  failure.signal.throwIfAborted();
+
   const pages: PageSize[] = [];
-  let outcome: RenderedPages | Error | null | undefined;
-  let errorOutput = '';
-
-  function end(result: RenderedPages | Error | null): void {
-    if (outcome === undefined) outcome = result;
-    worker.kill('SIGKILL');
+  let peakBytes = 0;
+  for (const [index, share] of shares.entries()) {
+    if (!share) return null;
+    share.pages.forEach((size, turn) => (pages[turn * WORKERS + index] = size));
+    peakBytes = Math.max(peakBytes, share.peakBytes);
   }
-  const stop = (): void => end(null);
-  const watchdog = setTimeout(() => {
-    const words = `Page ${pages.length + 1} of this PDF takes too long to draw. Export it with flattened pages.`;
-    end(new UnusablePdf(words));
-  }, pageTimeLimitMs);
-
-  signal?.addEventListener('abort', stop);
-  worker.on('error', end);
-  worker.stderr?.on('data', (chunk: Buffer) => {
-    errorOutput = (errorOutput + chunk.toString()).slice(-2000);
-  });
-  worker.on('message', (message: WorkerMessage) => {
-    watchdog.refresh();
-    if (message.type === 'page') pages.push(message.size);
-    else if (message.type === 'unusable') end(new UnusablePdf(message.message));
-    else end({ pages, peakBytes: message.peakBytes });
-  });
-
-  return new Promise((resolve, reject) => {
-    worker.on('close', (code, killedBy) => {
-      clearTimeout(watchdog);
-      signal?.removeEventListener('abort', stop);
-      if (outcome instanceof Error) reject(outcome);
-      else if (outcome !== undefined) resolve(outcome);
-      // Ctrl-C and service managers signal the workers along with the backend.
-      else if (killedBy === 'SIGINT' || killedBy === 'SIGTERM') resolve(null);
-      else
-        reject(
-          new Error(`The renderer ended (${killedBy ?? code}): ${errorOutput}`),
-        );
-    });
-  });
+  return { pages, peakBytes };
 }

@@ -1,7 +1,7 @@
-// The entry point of the process that renders one album. `renderPages` starts it.
+// The entry point of the process that renders pages. `runWorker` starts it.
 import { constants, getPriority, setPriority } from 'node:os';
 import sharp from 'sharp';
-import type { WorkerMessage } from './renderPages';
+import type { PageShare, WorkerMessage } from './runWorker';
 import { UnusablePdf } from './UnusablePdf';
 import { writePages } from './writePages';
 
@@ -13,7 +13,8 @@ process.on('disconnect', () => process.exit());
 sharp.cache(false);
 
 try {
-  for await (const size of writePages(String(process.argv[2]))) {
+  const share = JSON.parse(String(process.argv[2])) as PageShare;
+  for await (const size of writePages(share)) {
     report({ type: 'page', size });
   }
   report({ type: 'done', peakBytes: process.resourceUsage().maxRSS * 1024 });

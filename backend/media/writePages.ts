@@ -5,6 +5,7 @@ import { LIMITS } from '@pbm/shared/limits';
 import sharp from 'sharp';
 import { PDF_FILE, pageFile } from './albumFiles';
 import { openPdf, type DrawnPage } from './openPdf';
+import type { PageShare } from './runWorker';
 import type { PageSize } from './screenSize';
 import { UnusablePdf } from './UnusablePdf';
 
@@ -27,8 +28,12 @@ async function savedSize(path: string): Promise<PageSize> {
   return { width, height };
 }
 
-/** Writes an image of each page beside the folder's PDF, and yields its size. */
-export async function* writePages(folder: string): AsyncGenerator<PageSize> {
+/** Writes an image of each of these pages beside the PDF, and yields its size. */
+export async function* writePages({
+  folder,
+  firstPage,
+  step,
+}: PageShare): AsyncGenerator<PageSize> {
   const pdf = await openPdf(join(folder, PDF_FILE));
   if (pdf.pageCount < 1) throw new UnusablePdf();
   if (pdf.pageCount > LIMITS.pdfPages) {
@@ -36,7 +41,7 @@ export async function* writePages(folder: string): AsyncGenerator<PageSize> {
       `This PDF has ${pdf.pageCount} pages. The limit is ${LIMITS.pdfPages}.`,
     );
   }
-  for (let page = 1; page <= pdf.pageCount; page++) {
+  for (let page = firstPage; page <= pdf.pageCount; page += step) {
     const path = join(folder, pageFile(page));
     yield existsSync(path) ? savedSize(path) : saveImage(path, pdf.draw(page));
   }
