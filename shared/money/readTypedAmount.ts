@@ -1,4 +1,11 @@
-import { minorUnit, parseDecimal, tooManyDecimals, type Milli } from './amount';
+import { AMOUNT_TOO_LARGE } from '../schemas/fields';
+import {
+  AMOUNT_CEILING,
+  minorUnit,
+  parseDecimal,
+  tooManyDecimals,
+  type Milli,
+} from './amount';
 import { isCurrency } from './currency';
 
 export interface TypingStyle {
@@ -6,12 +13,15 @@ export interface TypingStyle {
   decimalMark: '.' | ',';
   /** How many decimals the value may have. */
   digits: number;
+  /** True for a tax rate, which alone may carry a percent sign. */
+  percent?: boolean;
 }
 
 export type TypedAmount = { amount: Milli } | { problem: string };
 
+// Not ¢, k€ or m$: those change what the number means.
 const SIGN =
-  /^(?:[a-z]{0,3}[$¢£¥฿₠-₿]|kr|zł|kč|ft|lei|rs|rp|rm|r|fr|s\/|円|元|원|%)\.?$/i;
+  /^(?:(?![km][^a-z])[a-z]{0,3}[$£¥฿₠-₿]|kr|zł|kč|ft|lei|rs|rp|rm|r|fr|s\/|円|元|원)\.?$/i;
 const AROUND_NUMBER = /^(\D*?)([.,]?\d(?:[\d.,' ]*\d)?[.,]?)(\D*)$/;
 // Threes, or the lakh and crore's twos before a last three.
 const GROUPED =
@@ -28,8 +38,9 @@ function toPlainCharacters(text: string): string {
     .replace(/٫/g, '.')
     .replace(/[’٬]/g, "'")
     .replace(/\s+/g, ' ')
-    .replace(/^(rs|rp|kr|fr)\./i, '$1 ')
-    .trim();
+    .trim()
+    .replace(/^(rs|rp|kr|fr|s\/)\./i, '$1 ')
+    .replace(/(\d)[.,/][-–]{1,2}(?=\D*$)/, '$1'); // 500,- and 500/- are 500.
 }
 
 function splitAtDecimalMark(
@@ -47,9 +58,15 @@ function splitAtDecimalMark(
 
 /** Reads an amount as people type it: either decimal mark, group marks, a currency sign. */
 export function readTypedAmount(text: string, style: TypingStyle): TypedAmount {
-  const plain = toPlainCharacters(text);
+  const plain = toPlainCharacters(
+    style.percent ? text.replace(/[%％٪]/, '') : text,
+  );
   if (plain === '') return { problem: 'Enter an amount.' };
   if (/^\D*[-−]/.test(plain)) return { problem: 'This must be 0 or more.' };
+
+  if (plain.includes('%') && !style.percent) {
+    return { problem: 'Enter an amount, not a percentage.' };
+  }
 
   const unreadable = {
     problem: `Type a plain number, such as 1250${style.digits ? `${style.decimalMark}50` : ''}.`,
@@ -64,6 +81,9 @@ export function readTypedAmount(text: string, style: TypingStyle): TypedAmount {
   if (!/^\d*$/.test(whole) && !GROUPED.test(whole)) return unreadable;
 
   const amount = parseDecimal(`0${whole.replace(/\D/g, '')}.${fraction}0`);
+  if (amount !== null && amount >= AMOUNT_CEILING) {
+    return { problem: `An amount ${AMOUNT_TOO_LARGE}` };
+  }
   // "1.000" may well mean a thousand, so its zeros are not passed over.
   const looksGrouped = fraction.length === 3 && style.digits < 3;
   if (amount === null || amount % minorUnit(style.digits) || looksGrouped) {
