@@ -55,8 +55,13 @@ async function moveToCustomer(
         throw new Refusal('order_billed', { field: 'customerId' });
       }
     }
-    const billTo = each.sentAt ? each.billTo : billToOf(customer);
-    plan.put('documents', { ...each, customerId, orderTitle, billTo });
+    const moved = { ...each, customerId, orderTitle };
+    if (!each.sentAt) {
+      // A correction that was meant for the former customer goes with their name.
+      moved.billTo = billToOf(customer);
+      moved.billToFixed = each.status === 'void';
+    }
+    plan.put('documents', moved);
   }
   for (const each of await plan.source.list('notes', 'orderId', id)) {
     plan.put('notes', { ...each, customerId });

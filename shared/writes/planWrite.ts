@@ -99,9 +99,14 @@ async function planRecordWrite<R extends Resource>(
  */
 export async function planWrite(
   context: WriteContext,
-  write: Write,
+  given: Write,
 ): Promise<WriteOutcome> {
-  const plan = new WritePlan(context, write.updatedAt);
+  const plan = new WritePlan(context, given.updatedAt);
+  // JSON drops an undefined field on the way to the backend, so a phone must not see it either.
+  const sent = Object.entries(given.body).filter(
+    ([, value]) => value !== undefined,
+  );
+  const write = { ...given, body: Object.fromEntries(sent) };
   if (write.resource === 'me') {
     const patch = winningFields(plan, 'me', write);
     if (patch) await updateSettings(plan, patch);

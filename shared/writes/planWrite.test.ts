@@ -1,0 +1,187 @@
+import { beforeEach, describe, expect, test } from 'vitest';
+import { oneLine, TestStudio, TODAY } from '../testing/TestStudio';
+
+let studio: TestStudio;
+beforeEach(() => {
+  studio = new TestStudio();
+});
+
+async function orderWithNoteAndExpense() {
+  const order = await studio.order();
+  const link = { orderId: order.id, date: TODAY };
+  await studio.create('notes', {
+    ...link,
+    customerId: order.customerId,
+    text: 'Rang',
+  });
+  await studio.create('expenses', { ...link, amount: 50, category: 'Travel' });
+  return order;
+}
+
+describe('the currency', () => {
+  test('case 13: a change keeps face values, and a sent invoice locks it', async () => {
+    const service = await studio.create('catalog', {
+      type: 'service',
+      name: 'Portraits',
+      price: 500,
+      cost: '10.50',
+    });
+    await studio.settings({ currency: 'JPY' });
+    expect(studio.read('catalog', service.id)).toMatchObject({
+      price: 500_000,
+      cost: 11_000,
+    });
+
+    const invoice = await studio.sent(500);
+    await expect(studio.settings({ currency: 'EUR' })).rejects.toThrow(
+      'while an invoice is sent',
+    );
+    await studio.update('documents', invoice.id, { status: 'void' });
+    await studio.settings({ currency: 'eur' });
+    expect(studio.user.currency).toBe('EUR');
+  });
+
+  test('rounding never leaves a discount above the lines', async () => {
+    await studio.draft(0, {
+      lines: [...oneLine('0.40'), ...oneLine('0.40')],
+      discount: '0.80',
+    });
+    await studio.settings({ currency: 'JPY' });
+    expect(studio.rows('documents')).toMatchObject([{ discount: 0, total: 0 }]);
+  });
+});
+
+describe('deleting', () => {
+  test('case 15: a customer with invoices is hidden, and restored whole', async () => {
+    const invoice = await studio.sent(2000);
+    await studio.pay(invoice, 1500);
+    const history = studio.history();
+
+    await studio.remove('customers', invoice.customerId);
+    expect(
+      studio.read('customers', invoice.customerId).deletedAt,
+    ).not.toBeNull();
+    expect(studio.header()).toEqual([2000, 1500, 500]);
+
+    expect(
+      await studio.update('customers', invoice.customerId, { deletedAt: null }),
+    ).toMatchObject({ deletedAt: null });
+    expect(studio.history()).toEqual(history);
+  });
+
+  test('a customer without invoices goes with all but the expenses', async () => {
+    const order = await orderWithNoteAndExpense();
+    await studio.sent(900, { kind: 'quotation' });
+    await studio.create('albums', { orderId: order.id, title: 'Proofs' });
+    await studio.remove('customers', order.customerId);
+
+    expect([
+      ...studio.history(),
+      ...studio.rows('customers'),
+      ...studio.rows('albums'),
+    ]).toEqual([]);
+    expect(studio.rows('expenses')).toMatchObject([{ orderId: null }]);
+  });
+
+  test('an order leaves its documents, notes and expenses, and no total moves', async () => {
+    const order = await orderWithNoteAndExpense();
+    await studio.pay(await studio.sent(1000), 400);
+    await studio.remove('orders', order.id);
+
+    expect(studio.header()).toEqual([1000, 400, 600]);
+    expect([
+      ...studio.rows('documents'),
+      ...studio.rows('notes'),
+      ...studio.rows('expenses'),
+    ]).toMatchObject([
+      { orderId: null, orderTitle: 'Wedding' },
+      { orderId: null },
+      { orderId: null },
+    ]);
+  });
+
+  test('a delete loses to a later edit', async () => {
+    const { id, updatedAt } = await studio.order();
+    await studio.update('orders', id, { title: 'Elopement' });
+    await studio.write({
+      resource: 'orders',
+      id,
+      op: 'delete',
+      body: {},
+      updatedAt,
+    });
+    expect(studio.rows('orders')).toHaveLength(1);
+  });
+});
+
+describe('an order', () => {
+  test('moves one step at a time, repeats a step harmlessly, and stays cancelled', async () => {
+    const { id } = await studio.order({ status: 'booked' });
+    const move = async (status: string) =>
+      (await studio.update('orders', id, { status })).status;
+    await expect(move('editing')).rejects.toMatchObject({
+      code: 'status_skipped',
+    });
+    expect([
+      await move('shot'),
+      await move('booked'),
+      await move('cancelled'),
+    ]).toEqual(['shot', 'shot', 'cancelled']);
+    await expect(move('editing')).rejects.toMatchObject({
+      code: 'order_cancelled',
+    });
+  });
+
+  test('moves to another customer with its records, until an invoice is sent', async () => {
+    const order = await orderWithNoteAndExpense();
+    const draft = await studio.draft(100, { billTo: { name: 'Quinn Ltd' } });
+    const { id: customerId } = await studio.create('customers', { name: 'Bo' });
+    await studio.update('orders', order.id, { customerId });
+    await studio.update('customers', customerId, { name: 'Bo Lind' });
+    expect(studio.records()).toMatchObject({
+      notes: [{ customerId }],
+      documents: [{ customerId, billTo: { name: 'Bo Lind' } }],
+    });
+
+    await studio.update('documents', draft.id, { status: 'sent' });
+    await expect(
+      studio.update('orders', order.id, { customerId: order.customerId }),
+    ).rejects.toMatchObject({ code: 'order_billed' });
+  });
+});
+
+describe('a patch', () => {
+  test('changes only the fields that win, and a status whatever the clock', async () => {
+    const { id } = await studio.order();
+    const body = { title: 'Stale', notes: 'Fresh', status: 'booked' };
+    await studio.write(
+      { resource: 'orders', id, op: 'update', body },
+      (field) => field === 'notes',
+    );
+    expect(studio.read('orders', id)).toMatchObject({
+      ...body,
+      title: 'Wedding',
+    });
+  });
+
+  test('ignores a field that is undefined or that the backend owns', async () => {
+    const draft = await studio.draft(100, {
+      discount: undefined,
+      notes: 'Thanks',
+      total: 1,
+    });
+    const body = {
+      notes: undefined,
+      orderId: undefined,
+      total: 1,
+      number: 'INV-1',
+      taxRate: 10,
+    };
+    expect(await studio.update('documents', draft.id, body)).toMatchObject({
+      notes: 'Thanks',
+      discount: 0,
+      total: 110_000,
+      number: null,
+    });
+  });
+});
