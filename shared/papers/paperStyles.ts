@@ -7,6 +7,7 @@ const SERIF = `'Iowan Old Style', Georgia, 'Noto Serif', serif`;
 
 // Nothing depends on a background colour, since print dialogs drop those by default.
 // The page's size is the printer's. The empty top box keeps a browser's own header off.
+// The tables in .items run on as one, except in WebKit, where each takes a page: see splitRows.
 export const PAPER_STYLES = `
 @page {
   margin: ${PAGE_MARGIN}pt;
@@ -42,16 +43,26 @@ table { border-collapse: collapse; }
 tr { break-inside: avoid; }
 th, td { padding: 6pt 0 6pt 14pt; text-align: left; vertical-align: top; }
 th:first-child, td:first-child { padding-left: 0; }
-.items { width: 100%; }
+.items { display: table; width: 100%; border-collapse: collapse; }
+.items table { display: contents; }
+.items table + table thead { display: none; }
+@supports (font: -apple-system-body) or (-webkit-hyphens: none) {
+  .items { display: block; }
+  .items table { display: table; width: 100%; }
+  .items table + table { break-before: page; }
+  .items table + table thead { display: table-header-group; }
+}
 .items th { border-bottom: 0.75pt solid ${TEAL}; }
 .items td { border-bottom: 0.5pt solid #d5dddd; }
 .text { width: 100%; }
 .detail { font-size: 8.5pt; }
 .date, .figure { white-space: nowrap; }
+.items .figure { min-width: 62pt; }
 .figure { text-align: right; font-variant-numeric: tabular-nums; }
 
 .sums { min-width: 46%; margin: 8pt 0 0 auto; break-inside: avoid; }
 .sums td { padding-top: 3pt; padding-bottom: 3pt; }
 .sums .strong td { font-weight: 600; border-top: 0.5pt solid ${TEAL}; padding-top: 5pt; padding-bottom: 6pt; }
-.remark { margin-top: 18pt; max-width: 400pt; break-inside: avoid; }
+.remarks { display: flex; gap: 28pt; padding-top: 22pt; break-inside: avoid; }
+.remarks section { flex: 1; }
 `;

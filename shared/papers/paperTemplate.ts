@@ -32,7 +32,9 @@ export const PAPER_TEMPLATE = `<!doctype html>
   </div>
   <div class="headline"><h2>{{headline.label}}</h2><p>{{headline.value}}</p></div>
 </div>
-<table class="items">
+<div class="items">
+{{#pages}}
+<table>
   <thead><tr>{{#columns}}<th class="{{style}}">{{heading}}</th>{{/columns}}</tr></thead>
   <tbody>
     {{#rows}}
@@ -40,14 +42,18 @@ export const PAPER_TEMPLATE = `<!doctype html>
     {{/rows}}
   </tbody>
 </table>
+{{/pages}}
+</div>
 <table class="sums">
   {{#sums}}
   <tr{{#strong}} class="strong"{{/strong}}><td>{{label}}</td><td class="figure">{{value}}</td></tr>
   {{/sums}}
 </table>
+<div class="remarks">
 {{#remarks}}
-<section class="remark"><h2>{{label}}</h2><p class="typed">{{value}}</p></section>
+<section><h2>{{label}}</h2><p class="typed">{{value}}</p></section>
 {{/remarks}}
+</div>
 </body>
 </html>
 `;
