@@ -1,0 +1,12 @@
+import { atom } from 'jotai';
+import type { ReactElement } from 'react';
+
+export interface Toast {
+  message: string;
+  action?: { label: string; onPress: () => void };
+}
+
+export const toastAtom = atom<Toast | null>(null);
+
+/** The bottom sheet on show: an element that renders a `Sheet`. */
+export const sheetAtom = atom<ReactElement | null>(null);

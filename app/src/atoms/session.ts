@@ -1,0 +1,36 @@
+import type { User } from '@pbm/shared/records/types';
+import { atom } from 'jotai';
+import type { createTransport } from '@/sync/createTransport';
+import type { StudioSync, SyncStatus } from '@/sync/StudioSync';
+
+export interface Session {
+  serverUrl: string;
+  /** For the calls that need a connection. Everything else goes through `sync`. */
+  transport: ReturnType<typeof createTransport>;
+  token: string;
+  sync: StudioSync;
+}
+
+/** Undefined while the stored sign-in is being read; null when signed out. */
+export const sessionAtom = atom<Session | null | undefined>(undefined);
+
+export const userAtom = atom<User | null>(null);
+
+export const syncStatusAtom = atom<SyncStatus | null>(null);
+
+/** Takes the sync object's current user and status, which most of the app follows. */
+export const publishSyncAtom = atom(
+  null,
+  (_get, set, sync: StudioSync | null) => {
+    set(userAtom, sync?.studio().user ?? null);
+    set(syncStatusAtom, sync?.status() ?? null);
+  },
+);
+
+export const themeChoiceAtom = atom((get) => get(userAtom)?.theme ?? 'system');
+
+export const currencyAtom = atom((get) => get(userAtom)?.currency ?? 'USD');
+
+export const firstSyncDoneAtom = atom(
+  (get) => get(syncStatusAtom)?.firstSync === null,
+);

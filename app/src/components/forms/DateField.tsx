@@ -1,0 +1,48 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { DateInput } from '@/platform/DateInput';
+import { IconButton } from '../ui/IconButton';
+import { layout } from '../ui/layout';
+import { FieldFrame, type FieldProps } from './FieldFrame';
+import { useTextValue } from './useTextValue';
+
+interface Props extends FieldProps {
+  /** A date is held as `YYYY-MM-DD`, a time as `HH:mm`. */
+  mode?: 'date' | 'time';
+  optional?: boolean;
+}
+
+export function DateField({
+  name,
+  mode = 'date',
+  optional,
+  ...frame
+}: Props): ReactNode {
+  const {
+    field: { value, onChange },
+    fieldState,
+  } = useTextValue(name);
+  return (
+    <FieldFrame {...frame} error={fieldState.error?.message}>
+      <View style={layout.row}>
+        <View style={layout.fill}>
+          <DateInput
+            mode={mode}
+            label={frame.label}
+            value={value}
+            invalid={fieldState.invalid}
+            onChange={onChange}
+          />
+        </View>
+        {optional && value !== '' && (
+          <IconButton
+            icon="close"
+            color="muted"
+            label={`Clear ${frame.label}`}
+            onPress={() => onChange('')}
+          />
+        )}
+      </View>
+    </FieldFrame>
+  );
+}

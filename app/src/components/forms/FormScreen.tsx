@@ -1,0 +1,68 @@
+import { useNavigation } from 'expo-router';
+import {
+  useHeaderHeight,
+  usePreventRemove,
+} from 'expo-router/react-navigation';
+import type { ReactNode } from 'react';
+import { FormProvider, useFormState, type FieldValues } from 'react-hook-form';
+import { KeyboardAvoidingView, ScrollView } from 'react-native';
+import { DISCARD_QUESTION, useConfirm } from '@/hooks/useConfirm';
+import type { EditForm } from '@/hooks/useEditForm';
+import { SPACE } from '@/theme/tokens';
+import { ActionBar } from '../ui/ActionBar';
+import { Column, layout } from '../ui/layout';
+import { ScreenHeader } from '../ui/ScreenHeader';
+import { SubmitButton } from './SubmitButton';
+
+export interface FormProps<Typed extends FieldValues, Body> {
+  title: string;
+  form: EditForm<Typed, Body>;
+  submitLabel?: string;
+  /** Stays in sight above the button, such as a live total. */
+  summary?: ReactNode;
+  children: ReactNode;
+}
+
+function LeaveGuard({ isSaved }: { isSaved: () => boolean }): ReactNode {
+  const { isDirty } = useFormState();
+  const navigation = useNavigation();
+  const confirm = useConfirm();
+  usePreventRemove(isDirty, ({ data }) => {
+    const leave = (): void => navigation.dispatch(data.action);
+    if (isSaved()) leave();
+    else void confirm(DISCARD_QUESTION).then((discard) => discard && leave());
+  });
+  return null;
+}
+
+/** A form as a whole screen. It keeps clear of the keyboard, and asks before typed text is lost. */
+export function FormScreen<Typed extends FieldValues, Body>(
+  props: FormProps<Typed, Body>,
+): ReactNode {
+  const { title, form, submitLabel = 'Save', summary, children } = props;
+  const headerHeight = useHeaderHeight();
+  return (
+    <FormProvider {...form.methods}>
+      <ScreenHeader title={title} />
+      <LeaveGuard isSaved={form.isSaved} />
+      <KeyboardAvoidingView
+        style={layout.fill}
+        behavior="padding"
+        keyboardVerticalOffset={headerHeight}
+      >
+        <ScrollView keyboardShouldPersistTaps="handled">
+          <Column
+            padded
+            style={[layout.content, { paddingVertical: SPACE.md }]}
+          >
+            {children}
+          </Column>
+        </ScrollView>
+        <ActionBar>
+          {summary}
+          <SubmitButton label={submitLabel} onPress={form.submit} />
+        </ActionBar>
+      </KeyboardAvoidingView>
+    </FormProvider>
+  );
+}

@@ -1,0 +1,39 @@
+import { SplashScreen } from 'expo-router';
+import type { ReactNode } from 'react';
+import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
+import { View } from 'react-native';
+import { useTheme } from '@/hooks/useTheme';
+import { EmptyState } from '../ui/EmptyState';
+
+function CrashScreen({ resetErrorBoundary }: FallbackProps): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <View
+      style={{
+        flex: 1,
+        justifyContent: 'center',
+        backgroundColor: colors.ground,
+      }}
+    >
+      <EmptyState
+        icon="warning-outline"
+        title="Something went wrong"
+        message="Everything that you saved is still on this device."
+        action={{ label: 'Start again', onPress: resetErrorBoundary }}
+      />
+    </View>
+  );
+}
+
+export const CrashBoundary = ({
+  children,
+}: {
+  children: ReactNode;
+}): ReactNode => (
+  <ErrorBoundary
+    FallbackComponent={CrashScreen}
+    onError={() => SplashScreen.hide()}
+  >
+    {children}
+  </ErrorBoundary>
+);

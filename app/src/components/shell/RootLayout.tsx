@@ -1,0 +1,89 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { Signika_600SemiBold } from '@expo-google-fonts/signika/600SemiBold';
+import { useFonts } from 'expo-font';
+import { DefaultTheme, SplashScreen, Stack, ThemeProvider } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { Provider, useAtomValue, useStore } from 'jotai';
+import { useEffect, type ReactNode } from 'react';
+import { useErrorBoundary } from 'react-error-boundary';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { sessionAtom, themeChoiceAtom } from '@/atoms/session';
+import { useSessionControls } from '@/hooks/useSessionControls';
+import { useTheme } from '@/hooks/useTheme';
+import { DialogHost } from '@/platform/dialog';
+import { applyNativeScheme } from '@/platform/nativeScheme';
+import { HEADING_FONT } from '@/theme/tokens';
+import { layout } from '../ui/layout';
+import { CrashBoundary } from './CrashBoundary';
+import { ToastHost } from './ToastHost';
+
+void SplashScreen.preventAutoHideAsync();
+
+function useResumedSession(): boolean | undefined {
+  const store = useStore();
+  const session = useAtomValue(sessionAtom);
+  const { resume } = useSessionControls();
+  const { showBoundary } = useErrorBoundary();
+  useEffect(() => {
+    resume().catch(showBoundary);
+    return () => void store.get(sessionAtom)?.sync.close();
+  }, [store, resume, showBoundary]);
+  return session === undefined ? undefined : session !== null;
+}
+
+function ThemedRoutes(): ReactNode {
+  const signedIn = useResumedSession();
+  const [fontsLoaded, fontError] = useFonts({
+    [HEADING_FONT]: Signika_600SemiBold,
+    ...Ionicons.font,
+  });
+  const { scheme, colors } = useTheme();
+  const choice = useAtomValue(themeChoiceAtom);
+  const ready = signedIn !== undefined && (fontsLoaded || fontError !== null);
+
+  useEffect(() => applyNativeScheme(choice), [choice]);
+  useEffect(() => {
+    if (ready) SplashScreen.hide();
+  }, [ready]);
+  if (!ready) return null;
+
+  const navigationTheme = {
+    ...DefaultTheme,
+    dark: scheme === 'dark',
+    colors: {
+      primary: colors.brand,
+      background: colors.ground,
+      card: colors.ground,
+      text: colors.text,
+      border: colors.hairline,
+      notification: colors.danger,
+    },
+  };
+  return (
+    <ThemeProvider value={navigationTheme}>
+      <StatusBar style={scheme === 'dark' || !signedIn ? 'light' : 'dark'} />
+      <Stack screenOptions={{ headerShown: false }}>
+        <Stack.Protected guard={signedIn}>
+          <Stack.Screen name="(studio)" />
+        </Stack.Protected>
+        <Stack.Protected guard={!signedIn}>
+          <Stack.Screen name="sign-in" />
+        </Stack.Protected>
+      </Stack>
+      <ToastHost />
+      <DialogHost />
+    </ThemeProvider>
+  );
+}
+
+export function RootLayout(): ReactNode {
+  return (
+    <GestureHandlerRootView style={layout.fill}>
+      <CrashBoundary>
+        <Provider>
+          <ThemedRoutes />
+        </Provider>
+      </CrashBoundary>
+    </GestureHandlerRootView>
+  );
+}

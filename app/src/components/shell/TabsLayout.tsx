@@ -1,0 +1,54 @@
+import { BottomTabBar, Tabs } from 'expo-router/js-tabs';
+import type { ReactNode } from 'react';
+import { useTheme } from '@/hooks/useTheme';
+import { SPACE } from '@/theme/tokens';
+import { SyncStrip } from '../sync/SyncStrip';
+import { Icon } from '../ui/Icon';
+import { useHeaderOptions } from './useHeaderOptions';
+
+const TABS = [
+  { name: 'index', title: 'Dashboard', icon: 'stats-chart' },
+  { name: 'customers', title: 'Customers', icon: 'people' },
+  { name: 'orders', title: 'Orders', icon: 'camera' },
+  { name: 'calendar', title: 'Calendar', icon: 'calendar' },
+  { name: 'settings', title: 'Settings', icon: 'settings' },
+] as const;
+
+export function TabsLayout(): ReactNode {
+  const { colors } = useTheme();
+  const header = useHeaderOptions('title');
+  return (
+    <Tabs
+      screenOptions={{
+        ...header,
+        headerTitleAlign: 'left',
+        headerRightContainerStyle: { paddingRight: SPACE.xs },
+        tabBarInactiveTintColor: colors.muted,
+      }}
+      tabBar={(props) => (
+        <>
+          <SyncStrip />
+          <BottomTabBar {...props} />
+        </>
+      )}
+    >
+      {TABS.map(({ name, title, icon }) => (
+        <Tabs.Screen
+          key={name}
+          name={name}
+          options={{
+            title,
+            tabBarAccessibilityLabel: title,
+            tabBarIcon: ({ focused }) => (
+              <Icon
+                name={focused ? icon : `${icon}-outline`}
+                color={focused ? 'brand' : 'muted'}
+                size={22}
+              />
+            ),
+          }}
+        />
+      ))}
+    </Tabs>
+  );
+}

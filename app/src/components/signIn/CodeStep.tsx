@@ -1,0 +1,54 @@
+import type { User } from '@pbm/shared/records/types';
+import { fromWire, type Wire } from '@pbm/shared/records/wire';
+import { verifyRequest } from '@pbm/shared/schemas/signIn';
+import type { ReactNode } from 'react';
+import { FormProvider } from 'react-hook-form';
+import { useEditForm } from '@/hooks/useEditForm';
+import { useSessionControls } from '@/hooks/useSessionControls';
+import { callApi } from '@/sync/callApi';
+import { createTransport } from '@/sync/createTransport';
+import { SubmitButton } from '../forms/SubmitButton';
+import { TextField } from '../forms/TextField';
+import { Button } from '../ui/Button';
+import { ThemedText } from '../ui/ThemedText';
+import type { CodeRequest } from './EmailStep';
+
+interface Props {
+  request: CodeRequest;
+  onBack: () => void;
+}
+
+export function CodeStep({ request, onBack }: Props): ReactNode {
+  const { serverUrl, email, delivery } = request;
+  const { start } = useSessionControls();
+  const { methods, submit } = useEditForm({
+    schema: verifyRequest,
+    defaults: { email, code: '' },
+    async save(body) {
+      const { token, user } = await callApi<{
+        token: string;
+        user: Wire<User>;
+      }>(createTransport(serverUrl), 'POST', '/auth/verify', body);
+      await start(serverUrl, token, fromWire<User>(user));
+    },
+  });
+  return (
+    <FormProvider {...methods}>
+      <ThemedText color="muted" variant="small">
+        {delivery === 'email'
+          ? `We sent a six-digit code to ${email}. It lasts 10 minutes.`
+          : `This server sends no e-mail. Look for the code for ${email} in the terminal where the server runs.`}
+      </ThemedText>
+      <TextField
+        name="code"
+        label="Code"
+        inputMode="numeric"
+        autoComplete="one-time-code"
+        autoFocus
+        onSubmitEditing={submit}
+      />
+      <SubmitButton label="Sign in" onPress={submit} />
+      <Button label="Ask for a new one" kind="plain" onPress={onBack} />
+    </FormProvider>
+  );
+}

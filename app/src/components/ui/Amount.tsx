@@ -1,0 +1,24 @@
+import type { Milli } from '@pbm/shared/money/amount';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useMoney } from '@/hooks/useMoney';
+import { ThemedText, type ThemedTextProps } from './ThemedText';
+
+interface Props extends ThemedTextProps {
+  value: Milli;
+  /** Words before the figure, such as "Balance". */
+  prefix?: string;
+}
+
+export function Amount({ value, prefix, style, ...props }: Props): ReactNode {
+  const text = useMoney().format(value);
+  return (
+    <ThemedText {...props} style={[styles.amount, style]}>
+      {prefix ? `${prefix} ${text}` : text}
+    </ThemedText>
+  );
+}
+
+const styles = StyleSheet.create({
+  amount: { fontVariant: ['tabular-nums'], textAlign: 'right' },
+});

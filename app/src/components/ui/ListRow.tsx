@@ -1,0 +1,97 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from '@/hooks/useTheme';
+import type { Tone } from '@/theme/palettes';
+import { SPACE } from '@/theme/tokens';
+import { BadgeRow, type Badges } from './Badge';
+import { Disc } from './Disc';
+import { Icon, type IconName } from './Icon';
+import { layout } from './layout';
+import { Tappable } from './Tappable';
+import { ThemedText } from './ThemedText';
+
+export interface ListRowProps {
+  title: string;
+  subtitle?: string;
+  icon?: IconName;
+  tone?: Tone;
+  /** In place of the icon. */
+  leading?: ReactNode;
+  /** At the right, such as an `Amount`. It moves under the text when both do not fit. */
+  trailing?: ReactNode;
+  badges?: Badges;
+  struck?: boolean;
+  /** Cuts a long title short, where the row opens the whole text. */
+  titleLines?: number;
+  /** Full-width content under the text. */
+  children?: ReactNode;
+  onPress?: () => void;
+}
+
+export function ListRow(props: ListRowProps): ReactNode {
+  const {
+    title,
+    subtitle,
+    icon,
+    tone = 'brand',
+    trailing,
+    struck,
+    onPress,
+  } = props;
+  const { colors } = useTheme();
+  const Frame = onPress ? Tappable : View;
+  return (
+    <Frame style={styles.row} onPress={onPress && (() => onPress())}>
+      <View style={styles.leading}>
+        {props.leading}
+        {icon && (
+          <Disc tone={tone} size={36}>
+            <Icon name={icon} color={tone} size={18} />
+          </Disc>
+        )}
+      </View>
+      <View
+        style={[
+          styles.body,
+          icon || props.leading ? styles.indented : null,
+          { borderColor: colors.hairline },
+        ]}
+      >
+        <View style={styles.main}>
+          <View style={styles.text}>
+            <ThemedText
+              struck={struck}
+              color={struck ? 'muted' : 'text'}
+              numberOfLines={props.titleLines}
+            >
+              {title}
+            </ThemedText>
+            {subtitle ? (
+              <ThemedText variant="small" color="muted">
+                {subtitle}
+              </ThemedText>
+            ) : null}
+            {props.badges && <BadgeRow badges={props.badges} />}
+          </View>
+          {trailing ? <View style={layout.trailing}>{trailing}</View> : null}
+        </View>
+        {props.children}
+      </View>
+    </Frame>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', paddingHorizontal: SPACE.md },
+  leading: { paddingVertical: SPACE.sm + 2 },
+  body: {
+    flex: 1,
+    justifyContent: 'center',
+    gap: SPACE.sm,
+    paddingVertical: SPACE.sm + 2,
+    borderBottomWidth: StyleSheet.hairlineWidth,
+  },
+  indented: { marginLeft: SPACE.sm + SPACE.xs },
+  main: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.sm },
+  text: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
+});

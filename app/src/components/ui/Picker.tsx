@@ -1,0 +1,109 @@
+import { foldText, wordMatcher } from '@pbm/shared/search/foldText';
+import { FlashList } from '@shopify/flash-list';
+import { useState, type ReactNode } from 'react';
+import { Modal, View } from 'react-native';
+import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
+import { useTheme } from '@/hooks/useTheme';
+import { SPACE } from '@/theme/tokens';
+import { EmptyState } from './EmptyState';
+import { Icon } from './Icon';
+import { IconButton } from './IconButton';
+import { Column, layout, Row } from './layout';
+import { ListRow } from './ListRow';
+import { SearchBox } from './SearchBox';
+import type { Option } from './Segments';
+import { ThemedText } from './ThemedText';
+
+export interface PickerOption extends Option<string> {
+  detail?: string;
+}
+
+interface Props {
+  title: string;
+  options: readonly PickerOption[];
+  value?: string;
+  /** What to say when there are no options at all. */
+  empty?: string;
+  onPick: (value: string) => void;
+  onClose: () => void;
+}
+
+const SEARCH_FROM = 8;
+
+/** A full-screen list to choose one option from. Render it while it is open. */
+export function Picker({
+  title,
+  options,
+  value,
+  empty,
+  onPick,
+  onClose,
+}: Props): ReactNode {
+  const { colors } = useTheme();
+  const [search, setSearch] = useState('');
+  const matches = wordMatcher(search);
+  const shown = search
+    ? options.filter(({ label, detail = '' }) =>
+        matches(foldText(`${label} ${detail}`)),
+      )
+    : options;
+
+  return (
+    <Modal
+      aria-label={title}
+      presentationStyle="pageSheet"
+      onRequestClose={onClose}
+    >
+      <SafeAreaProvider>
+        <SafeAreaView style={[layout.fill, { backgroundColor: colors.ground }]}>
+          <View style={[layout.fill, layout.content]}>
+            <Column padded gap="sm" style={{ paddingVertical: SPACE.sm }}>
+              <Row>
+                <ThemedText role="heading" variant="title" style={layout.fill}>
+                  {title}
+                </ThemedText>
+                <IconButton
+                  icon="close"
+                  label="Close"
+                  color="muted"
+                  onPress={onClose}
+                />
+              </Row>
+              {options.length >= SEARCH_FROM && (
+                <SearchBox label="Search" value={search} onChange={setSearch} />
+              )}
+            </Column>
+            <FlashList
+              data={shown}
+              keyExtractor={(option) => option.value}
+              keyboardShouldPersistTaps="handled"
+              maintainVisibleContentPosition={{ disabled: true }}
+              ListEmptyComponent={
+                <EmptyState
+                  icon="search-outline"
+                  title="Nothing to choose"
+                  message={search ? undefined : empty}
+                />
+              }
+              renderItem={({ item }) => (
+                <ListRow
+                  title={item.label}
+                  subtitle={item.detail}
+                  trailing={
+                    item.value === value && (
+                      <Icon name="checkmark" color="brand" />
+                    )
+                  }
+                  onPress={() => {
+                    onClose();
+                    onPick(item.value);
+                  }}
+                />
+              )}
+            />
+          </View>
+        </SafeAreaView>
+      </SafeAreaProvider>
+    </Modal>
+  );
+}

@@ -1,0 +1,58 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, TextInput, View } from 'react-native';
+import { useTheme } from '@/hooks/useTheme';
+import { FONT_SIZE, RADIUS, SPACE, TOUCH_TARGET } from '@/theme/tokens';
+import { Icon } from './Icon';
+import { IconButton } from './IconButton';
+import { layout } from './layout';
+
+interface Props {
+  label: string;
+  placeholder?: string;
+  value: string;
+  onChange: (value: string) => void;
+}
+
+export function SearchBox({
+  label,
+  placeholder = label,
+  value,
+  onChange,
+}: Props): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <View style={[layout.row, styles.box, { backgroundColor: colors.surface }]}>
+      <Icon name="search-outline" size={18} />
+      <TextInput
+        aria-label={label}
+        placeholder={placeholder}
+        placeholderTextColor={colors.muted}
+        value={value}
+        onChangeText={onChange}
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="search"
+        style={[styles.input, { color: colors.text }]}
+      />
+      {value !== '' && (
+        <IconButton
+          icon="close"
+          label="Clear search"
+          color="muted"
+          onPress={() => onChange('')}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  box: { paddingLeft: SPACE.sm + SPACE.xs, borderRadius: RADIUS.control },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: TOUCH_TARGET,
+    paddingHorizontal: SPACE.sm,
+    fontSize: FONT_SIZE.body,
+  },
+});

@@ -1,0 +1,45 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SPACE, TOUCH_TARGET } from '@/theme/tokens';
+import { Button, type ButtonProps } from './Button';
+import { layout } from './layout';
+import { ThemedText } from './ThemedText';
+
+interface Props {
+  title: string;
+  action?: Pick<ButtonProps, 'label' | 'onPress' | 'icon'>;
+  /** Said in place of the children when there is nothing to list. */
+  empty?: string | false;
+  children?: ReactNode;
+}
+
+/** A heading with an optional action, over full-width rows. */
+export function Section({ title, action, empty, children }: Props): ReactNode {
+  return (
+    <View>
+      <View style={[layout.row, layout.wrap, styles.heading]}>
+        <ThemedText role="heading" variant="heading">
+          {title}
+        </ThemedText>
+        {action && <Button {...action} kind="plain" small />}
+      </View>
+      {empty ? (
+        <ThemedText color="muted" variant="small" style={layout.padded}>
+          {empty}
+        </ThemedText>
+      ) : (
+        children
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: {
+    justifyContent: 'space-between',
+    alignContent: 'center',
+    minHeight: TOUCH_TARGET,
+    paddingLeft: SPACE.md,
+    paddingRight: SPACE.sm,
+  },
+});

@@ -1,0 +1,111 @@
+import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { createContext, useEffect, type ReactNode } from 'react';
+import {
+  BackHandler,
+  Platform,
+  Pressable,
+  StyleSheet,
+  View,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { DISCARD_QUESTION, useConfirm } from '@/hooks/useConfirm';
+import { useSheet } from '@/hooks/useSheet';
+import { useTheme } from '@/hooks/useTheme';
+import { RADIUS, SPACE } from '@/theme/tokens';
+import { IconButton } from './IconButton';
+import { Column, layout, Row } from './layout';
+import { ThemedText } from './ThemedText';
+
+export const InSheetContext = createContext(false);
+
+interface Props {
+  title: string;
+  /** Typed text would be lost, so closing asks first. */
+  dirty?: boolean;
+  children: ReactNode;
+}
+
+/** A bottom sheet as tall as its content. Show one with `useSheet().open`. */
+export function Sheet({ title, dirty, children }: Props): ReactNode {
+  const { colors } = useTheme();
+  const { top, bottom } = useSafeAreaInsets();
+  const { close } = useSheet();
+  const confirm = useConfirm();
+
+  function requestClose(): boolean {
+    if (!dirty) close();
+    else void confirm(DISCARD_QUESTION).then((discard) => discard && close());
+    return true;
+  }
+
+  useEffect(() => {
+    if (Platform.OS !== 'android') return;
+    const back = BackHandler.addEventListener(
+      'hardwareBackPress',
+      requestClose,
+    );
+    return () => back.remove();
+  });
+
+  return (
+    <View
+      role="dialog"
+      aria-modal
+      aria-label={title}
+      style={StyleSheet.absoluteFill}
+    >
+      <Pressable
+        aria-hidden
+        tabIndex={-1}
+        onPress={requestClose}
+        style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]}
+      />
+      <BottomSheet
+        // The library's own accessibility roles would hide the fields from a screen reader.
+        accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
+        backgroundComponent={null}
+        handleComponent={null}
+        animationConfigs={{ duration: 180 }}
+        topInset={top + SPACE.md}
+        enablePanDownToClose={!dirty}
+        keyboardBlurBehavior="restore"
+        onClose={close}
+        style={[styles.sheet, { backgroundColor: colors.ground }]}
+      >
+        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+          <Column
+            padded
+            style={[layout.content, { paddingBottom: bottom + SPACE.md }]}
+          >
+            <Row style={styles.heading}>
+              <ThemedText role="heading" variant="title" style={layout.fill}>
+                {title}
+              </ThemedText>
+              <IconButton
+                icon="close"
+                label="Close"
+                color="muted"
+                onPress={requestClose}
+              />
+            </Row>
+            <InSheetContext value>{children}</InSheetContext>
+          </Column>
+        </BottomSheetScrollView>
+      </BottomSheet>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  sheet: {
+    borderTopLeftRadius: RADIUS.panel,
+    borderTopRightRadius: RADIUS.panel,
+  },
+  heading: {
+    marginTop: SPACE.sm,
+    marginRight: -SPACE.sm,
+    marginBottom: -SPACE.sm,
+  },
+});

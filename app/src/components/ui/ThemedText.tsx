@@ -1,0 +1,46 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, Text, type TextProps } from 'react-native';
+import { useTheme } from '@/hooks/useTheme';
+import type { ColorName } from '@/theme/palettes';
+import { FONT_SIZE, HEADING_FONT } from '@/theme/tokens';
+
+export interface ThemedTextProps extends TextProps {
+  variant?: keyof typeof FONT_SIZE;
+  color?: ColorName;
+  strong?: boolean;
+  struck?: boolean;
+}
+
+export function ThemedText({
+  variant = 'body',
+  color = 'text',
+  strong,
+  struck,
+  style,
+  ...props
+}: ThemedTextProps): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <Text
+      {...props}
+      style={[
+        styles[variant],
+        { color: colors[color] },
+        strong && styles.strong,
+        struck && styles.struck,
+        style,
+      ]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  figure: { fontSize: FONT_SIZE.figure, fontFamily: HEADING_FONT },
+  title: { fontSize: FONT_SIZE.title, fontFamily: HEADING_FONT },
+  heading: { fontSize: FONT_SIZE.heading, fontFamily: HEADING_FONT },
+  body: { fontSize: FONT_SIZE.body, lineHeight: 22 },
+  small: { fontSize: FONT_SIZE.small, lineHeight: 19 },
+  caption: { fontSize: FONT_SIZE.caption, lineHeight: 16 },
+  strong: { fontWeight: '600' },
+  struck: { textDecorationLine: 'line-through' },
+});

@@ -1,0 +1,47 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+import { CONTENT_WIDTH, SPACE } from '@/theme/tokens';
+
+interface Props extends ViewProps {
+  gap?: keyof typeof SPACE;
+}
+
+/** Children one under another. `padded` adds the screen's side margins. */
+export function Column({
+  gap = 'md',
+  padded,
+  style,
+  ...props
+}: Props & { padded?: boolean }): ReactNode {
+  return (
+    <View
+      {...props}
+      style={[{ gap: SPACE[gap] }, padded && layout.padded, style]}
+    />
+  );
+}
+
+/** Children side by side. With `wrap`, those that do not fit move to the next line. */
+export function Row({
+  gap = 'sm',
+  wrap,
+  style,
+  ...props
+}: Props & { wrap?: boolean }): ReactNode {
+  return (
+    <View
+      {...props}
+      style={[layout.row, { gap: SPACE[gap] }, wrap && layout.wrap, style]}
+    />
+  );
+}
+
+export const layout = StyleSheet.create({
+  fill: { flex: 1 },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  wrap: { flexWrap: 'wrap' },
+  padded: { paddingHorizontal: SPACE.md },
+  content: { width: '100%', maxWidth: CONTENT_WIDTH, alignSelf: 'center' },
+  /** Keeps to the right, also after wrapping. */
+  trailing: { marginLeft: 'auto', alignItems: 'flex-end', maxWidth: '100%' },
+});

@@ -1,0 +1,27 @@
+import { Refusal } from '@pbm/shared/errors/Refusal';
+import { Unreachable } from '@/sync/callApi';
+import { useToast } from './useToast';
+
+export const OFFLINE_MESSAGE = "You're offline";
+
+export type Attempt = (action: () => Promise<unknown>) => void;
+
+function describeFailure(error: unknown): string {
+  if (error instanceof Unreachable) return 'Could not reach the server.';
+  const cause = error instanceof Error ? error.message : String(error);
+  return `That did not work. ${cause}`;
+}
+
+/** Runs what a tap asks for. A refusal shows its reason in a toast; any other failure also offers Retry. */
+export function useAttempt(): Attempt {
+  const toast = useToast();
+  return function attempt(action) {
+    action().catch((error: unknown) => {
+      if (error instanceof Refusal) return toast({ message: error.message });
+      toast({
+        message: describeFailure(error),
+        action: { label: 'Retry', onPress: () => attempt(action) },
+      });
+    });
+  };
+}

@@ -1,0 +1,23 @@
+import { currencyDigits } from '@pbm/shared/money/currency';
+import {
+  moneyFormatter,
+  type MoneyFormatter,
+} from '@pbm/shared/money/formatMoney';
+import { useAtomValue } from 'jotai';
+import { currencyAtom } from '@/atoms/session';
+import { LOCALE } from '@/platform/locale';
+
+export interface Money {
+  currency: string;
+  digits: number;
+  format: MoneyFormatter;
+}
+
+export function useMoney(): Money {
+  const currency = useAtomValue(currencyAtom);
+  return {
+    currency,
+    digits: currencyDigits(currency),
+    format: moneyFormatter(currency, LOCALE),
+  };
+}

@@ -1,0 +1,53 @@
+import type { Resource } from '@pbm/shared/records/resources';
+import type { CreateBody, PatchBody } from '@pbm/shared/schemas/bodies';
+import { useState } from 'react';
+import type { FieldValues } from 'react-hook-form';
+import { newId } from '@/platform/newId';
+import type { Edit } from '@/sync/StudioSync';
+import {
+  useEditForm,
+  type EditForm,
+  type EditFormOptions,
+} from './useEditForm';
+import { useSession } from './useSession';
+
+interface RecordFormOptions<R extends Resource, Typed, Body> extends Pick<
+  EditFormOptions<Typed, Body>,
+  'schema' | 'defaults'
+> {
+  resource: R;
+  /** The record to edit. Left out, the form creates one. */
+  id?: string;
+  /** What a new record takes from where the form was opened. */
+  origin?: Partial<CreateBody<R>>;
+  /** A last question before saving. */
+  approve?: (body: Body, changed: Partial<Body>) => Promise<boolean>;
+  onSaved: (id: string) => void;
+}
+
+/** A form that creates or edits one record. An edit sends only the fields that changed. */
+export function useRecordForm<
+  R extends Resource,
+  Typed extends FieldValues,
+  Body extends PatchBody<R>,
+>(options: RecordFormOptions<R, Typed, Body>): EditForm<Typed, Body> {
+  const { resource, schema, defaults, origin, approve, onSaved } = options;
+  const { sync } = useSession();
+  // Made as the form opens, so that saving twice cannot create two records.
+  const [id] = useState(() => options.id ?? newId());
+
+  async function save(body: Body, changed: Partial<Body>): Promise<boolean> {
+    if (approve && !(await approve(body, changed))) return false;
+    const edit = options.id
+      ? { op: 'update', body: changed }
+      : sync.studio().get(resource, id)
+        ? { op: 'update', body }
+        : { op: 'create', body: { ...origin, ...body } };
+    if (Object.keys(edit.body).length > 0) {
+      await sync.save({ ...edit, resource, id } as Edit);
+    }
+    return true;
+  }
+
+  return useEditForm({ schema, defaults, save, onSaved: () => onSaved(id) });
+}

@@ -1,0 +1,88 @@
+import { toInstant } from '@pbm/shared/dates/day';
+import { newUser } from '@pbm/shared/records/newUser';
+import type { User } from '@pbm/shared/records/types';
+import { useStore } from 'jotai';
+import { sheetAtom } from '@/atoms/overlays';
+import { publishSyncAtom, sessionAtom, type Session } from '@/atoms/session';
+import { isConnected } from '@/platform/connection';
+import { newId } from '@/platform/newId';
+import { secrets } from '@/platform/secrets';
+import { storage } from '@/platform/storage';
+import { createTransport } from '@/sync/createTransport';
+import { openStudioSync } from '@/sync/openStudioSync';
+
+const SIGN_IN_KEY = 'sign-in.v1';
+
+// The secure store holds only small values, so the rest of the user is in the cache.
+interface StoredSignIn {
+  serverUrl: string;
+  token: string | null;
+  userId: string;
+  email: string;
+}
+
+export async function readSignIn(): Promise<StoredSignIn | null> {
+  const text = await secrets.get(SIGN_IN_KEY);
+  return text ? (JSON.parse(text) as StoredSignIn) : null;
+}
+
+const storeSignIn = (signIn: StoredSignIn): Promise<void> =>
+  secrets.set(SIGN_IN_KEY, JSON.stringify(signIn));
+
+export interface SessionControls {
+  /** Opens the stored sign-in, if there is one. */
+  resume: () => Promise<void>;
+  start: (serverUrl: string, token: string, user: User) => Promise<void>;
+  /** Forgets the token, and wipes the account's cache and queue. */
+  end: () => Promise<void>;
+}
+
+export function useSessionControls(): SessionControls {
+  const store = useStore();
+
+  function show(session: Session | null): void {
+    store.set(sheetAtom, null);
+    store.set(publishSyncAtom, session?.sync ?? null);
+    store.set(sessionAtom, session);
+  }
+
+  async function open(
+    serverUrl: string,
+    token: string,
+    user: User,
+  ): Promise<void> {
+    await store.get(sessionAtom)?.sync.close();
+    const transport = createTransport(serverUrl, token);
+    const online = await isConnected();
+    const options = { storage, transport, newId, serverUrl, user, online };
+    show({ serverUrl, token, transport, sync: await openStudioSync(options) });
+  }
+
+  return {
+    async resume() {
+      const stored = await readSignIn();
+      if (!stored?.token) return show(null);
+      const user = newUser(stored.userId, stored.email, toInstant(0));
+      await open(stored.serverUrl, stored.token, user);
+    },
+
+    async start(serverUrl, token, user) {
+      await storeSignIn({
+        serverUrl,
+        token,
+        userId: user.id,
+        email: user.email,
+      });
+      await open(serverUrl, token, user);
+    },
+
+    async end() {
+      const session = store.get(sessionAtom);
+      if (!session) return;
+      await session.sync.wipe();
+      const { serverUrl } = session;
+      await storeSignIn({ serverUrl, token: null, userId: '', email: '' });
+      show(null);
+    },
+  };
+}

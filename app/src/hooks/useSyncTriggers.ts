@@ -1,0 +1,61 @@
+import { countOf } from '@pbm/shared/text/countOf';
+import { router } from 'expo-router';
+import { useSetAtom } from 'jotai';
+import { useEffect } from 'react';
+import { AppState } from 'react-native';
+import type { Toast } from '@/atoms/overlays';
+import { publishSyncAtom } from '@/atoms/session';
+import { onConnectionChange } from '@/platform/connection';
+import type { StudioSync, SyncNotice } from '@/sync/StudioSync';
+import { useToast } from './useToast';
+
+function toastFor(notice: SyncNotice, sync: StudioSync): Toast {
+  const review = { label: 'Review', onPress: () => router.navigate('/sync') };
+  const retry = { label: 'Retry', onPress: () => void sync.syncNow() };
+  switch (notice.type) {
+    case 'refused':
+      return {
+        message: `Not saved. ${notice.notSaved.reason.message}`,
+        action: review,
+      };
+    case 'unreachable':
+      return {
+        message:
+          'Could not reach the server. Your changes are kept on this device.',
+        action: retry,
+      };
+    case 'restored':
+      return notice.missing
+        ? {
+            message: `The server was restored from a backup that lacks ${countOf(notice.missing, 'record')}.`,
+            action: review,
+          }
+        : { message: 'The server was restored from a backup.' };
+    case 'storage_failed':
+      return {
+        message:
+          'This device could not store the latest records. Free some space.',
+        action: retry,
+      };
+  }
+}
+
+/** Connects the sync object to the device, and to the app's state and toasts. */
+export function useSyncTriggers(sync: StudioSync): void {
+  const publish = useSetAtom(publishSyncAtom);
+  const toast = useToast();
+
+  useEffect(() => {
+    publish(sync);
+    const wake = AppState.addEventListener('change', (state) => {
+      if (state === 'active') void sync.syncNow();
+    });
+    const stops = [
+      sync.subscribe(() => publish(sync)),
+      sync.onNotice((notice) => toast(toastFor(notice, sync))),
+      onConnectionChange((online) => sync.setOnline(online)),
+      () => wake.remove(),
+    ];
+    return () => stops.forEach((stop) => stop());
+  }, [sync, publish, toast]);
+}

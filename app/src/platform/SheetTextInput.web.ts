@@ -1,0 +1,1 @@
+export { TextInput as SheetTextInput } from 'react-native';

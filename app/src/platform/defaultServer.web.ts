@@ -1,0 +1,2 @@
+export const DEFAULT_SERVER: string =
+  process.env.EXPO_PUBLIC_SERVER_URL ?? window.location.origin;

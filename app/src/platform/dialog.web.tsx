@@ -1,0 +1,77 @@
+import { atom, useAtom, useSetAtom } from 'jotai';
+import { Modal, StyleSheet, View } from 'react-native';
+import { Button } from '@/components/ui/Button';
+import { ThemedText } from '@/components/ui/ThemedText';
+import { useTheme } from '@/hooks/useTheme';
+import { RADIUS, SPACE } from '@/theme/tokens';
+import type * as Native from './dialog';
+
+type OpenDialog = Native.Dialog & { resolve: (choice: number | null) => void };
+
+const dialogAtom = atom<OpenDialog | null>(null);
+
+export const useDialog: typeof Native.useDialog = () => {
+  const setDialog = useSetAtom(dialogAtom);
+  return (dialog) =>
+    new Promise((resolve) => setDialog({ ...dialog, resolve }));
+};
+
+export const DialogHost: typeof Native.DialogHost = () => {
+  const [dialog, setDialog] = useAtom(dialogAtom);
+  const { colors } = useTheme();
+  if (!dialog) return null;
+
+  const answer = (choice: number | null): void => {
+    setDialog(null);
+    dialog.resolve(choice);
+  };
+
+  return (
+    <Modal
+      transparent
+      aria-label={dialog.title}
+      onRequestClose={() => answer(null)}
+    >
+      <View style={[styles.scrim, { backgroundColor: colors.scrim }]}>
+        <View style={[styles.box, { backgroundColor: colors.surface }]}>
+          <ThemedText variant="heading">{dialog.title}</ThemedText>
+          {dialog.message ? (
+            <ThemedText color="muted">{dialog.message}</ThemedText>
+          ) : null}
+          <View style={styles.buttons}>
+            {dialog.choices.map(({ label, destructive }, index) => (
+              <Button
+                key={label}
+                label={label}
+                kind={destructive ? 'danger' : 'primary'}
+                onPress={() => answer(index)}
+              />
+            ))}
+            <Button
+              label={dialog.cancel ?? 'Cancel'}
+              kind="plain"
+              onPress={() => answer(null)}
+            />
+          </View>
+        </View>
+      </View>
+    </Modal>
+  );
+};
+
+const styles = StyleSheet.create({
+  scrim: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    padding: SPACE.lg,
+  },
+  box: {
+    width: '100%',
+    maxWidth: 400,
+    padding: SPACE.lg,
+    gap: SPACE.sm,
+    borderRadius: RADIUS.panel,
+  },
+  buttons: { gap: SPACE.sm, marginTop: SPACE.sm },
+});

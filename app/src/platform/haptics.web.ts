@@ -1,0 +1,3 @@
+import type * as Native from './haptics';
+
+export const confirmByTouch: typeof Native.confirmByTouch = () => undefined;

@@ -1,0 +1,15 @@
+import { isCurrency } from '@pbm/shared/money/currency';
+import currencyOfRegion from 'country-to-currency';
+import { getLocales } from 'expo-localization';
+
+const [{ languageTag, decimalSeparator, regionCode }] = getLocales();
+
+export const LOCALE = languageTag;
+
+export const DECIMAL_MARK = decimalSeparator === ',' ? ',' : '.';
+
+export function regionCurrency(): string {
+  const table: Partial<Record<string, string>> = currencyOfRegion;
+  const currency = table[regionCode ?? ''];
+  return currency && isCurrency(currency) ? currency : 'USD';
+}

@@ -1,0 +1,7 @@
+import type { ThemeChoice } from '@pbm/shared/records/kinds';
+import { Appearance } from 'react-native';
+
+/** Makes the system's own pickers, alerts and scroll bars follow the chosen theme. */
+export function applyNativeScheme(choice: ThemeChoice): void {
+  Appearance.setColorScheme(choice === 'system' ? 'unspecified' : choice);
+}

@@ -1,0 +1,2 @@
+// Hermes has no crypto.randomUUID.
+export { randomUUID as newId } from 'expo-crypto';

@@ -1,0 +1,19 @@
+export const SPACE = { xs: 4, sm: 8, md: 16, lg: 24, xl: 32 } as const;
+
+export const RADIUS = { control: 10, panel: 16, pill: 999 } as const;
+
+export const FONT_SIZE = {
+  figure: 30,
+  title: 22,
+  heading: 18,
+  body: 16,
+  small: 14,
+  caption: 12,
+} as const;
+
+export const HEADING_FONT = 'Signika_600SemiBold';
+
+export const TOUCH_TARGET = 44;
+
+/** On a desk or a tablet, content stays this wide. */
+export const CONTENT_WIDTH = 720;
