@@ -1,0 +1,119 @@
+import type { Instant } from '@pbm/shared/dates/day';
+import type { User } from '@pbm/shared/records/types';
+import type { KeyValueStorage } from '../KeyValueStorage';
+import {
+  decodeBucket,
+  encodeBucket,
+  type BucketContents,
+} from './bucketFormat';
+import { Replica } from './Replica';
+
+const FORMAT = 1;
+// At three bytes a character, this stays under Android's 2 MB a key.
+const PART_LENGTH = 600_000;
+
+type BucketRef = [revision: string, parts: number];
+
+export interface CacheState {
+  /** Names this state of the cache. */
+  revision: string;
+  cursor: string;
+  user: User;
+  syncedAt: Instant;
+  recordCount: number;
+  /** The highest number ever seen, of each kind and year. */
+  numbers: string[];
+}
+
+/** Writing this one key commits a pull: until then, nothing refers to its buckets. */
+export interface Manifest extends CacheState {
+  format: typeof FORMAT;
+  buckets: BucketRef[];
+}
+
+function splitIntoParts(text: string): string[] {
+  const parts: string[] = [];
+  for (let start = 0; start < text.length;) {
+    let end = start + PART_LENGTH;
+    // Half of a surrogate pair would not survive storage.
+    if ((text.codePointAt(end - 1) ?? 0) > 0xffff) end--;
+    parts.push(text.slice(start, end));
+    start = end;
+  }
+  return parts;
+}
+
+/** The replica in storage. */
+export class CacheStore {
+  private readonly storage: KeyValueStorage;
+  private readonly manifestKey: string;
+  private readonly bucketPrefix: string;
+
+  constructor(storage: KeyValueStorage, prefix: string) {
+    this.storage = storage;
+    this.manifestKey = `${prefix}manifest`;
+    this.bucketPrefix = `${prefix}bucket/`;
+  }
+
+  /** Null where there is none that this release can read. */
+  async readManifest(): Promise<Manifest | null> {
+    const [text] = await this.storage.read([this.manifestKey]);
+    try {
+      const manifest = JSON.parse(text ?? '') as Manifest;
+      return manifest.format === FORMAT ? manifest : null;
+    } catch {
+      return null;
+    }
+  }
+
+  async readReplica({ user, buckets }: Manifest): Promise<Replica> {
+    try {
+      const parts = await this.storage.read(this.keysOf(buckets));
+      if (parts.includes(null)) throw new Error('A bucket is missing');
+      const stored = buckets.map(([, count]) =>
+        decodeBucket(parts.splice(0, count).join('')),
+      );
+      return new Replica(user, buckets.length, stored);
+    } catch {
+      return Object.assign(new Replica(user), { damaged: true });
+    }
+  }
+
+  /** Stores the changed buckets beside the `kept` ones, and then the cursor. */
+  async commit(
+    state: CacheState,
+    kept: readonly BucketRef[],
+    changed: Map<number, BucketContents>,
+  ): Promise<Manifest> {
+    const manifest: Manifest = { ...state, format: FORMAT, buckets: [...kept] };
+    for (const [bucket, contents] of changed) {
+      const parts = splitIntoParts(encodeBucket(contents));
+      manifest.buckets[bucket] = [state.revision, parts.length];
+      for (const [part, text] of parts.entries()) {
+        await this.storage.write(this.key(bucket, state.revision, part), text);
+      }
+    }
+    await this.storage.write(this.manifestKey, JSON.stringify(manifest));
+    return manifest;
+  }
+
+  /** Frees replaced buckets, and those of a commit that never ended. */
+  async sweep(manifest: Manifest | null): Promise<void> {
+    const live = new Set(this.keysOf(manifest?.buckets ?? []));
+    const keys = await this.storage.keys(this.bucketPrefix);
+    const dead = keys.filter((key) => !live.has(key));
+    if (dead.length > 0) await this.storage.remove(dead);
+  }
+
+  private keysOf(buckets: readonly BucketRef[]): string[] {
+    return buckets.flatMap(([revision, parts], bucket) =>
+      Array.from({ length: parts }, (_, part) =>
+        this.key(bucket, revision, part),
+      ),
+    );
+  }
+
+  private key(bucket: number, revision: string, part: number): string {
+    return `${this.bucketPrefix}${bucket}.${revision}.${part}`;
+  }
+}

@@ -1,0 +1,155 @@
+import type { BalanceSheet } from '@pbm/shared/history/balanceSheet';
+import {
+  RESOURCES,
+  type LinkOf,
+  type RecordOf,
+  type Resource,
+} from '@pbm/shared/records/resources';
+import type { User } from '@pbm/shared/records/types';
+import type { Change } from '@pbm/shared/writes/write';
+import { getOrAdd } from '../getOrAdd';
+import {
+  bucketOf,
+  decodeShelf,
+  filingKey,
+  type BucketContents,
+  type StoredBucket,
+} from './bucketFormat';
+import { RecordIndex } from './RecordIndex';
+import { changeOf, type Records } from './Records';
+
+// By then, searching the text again would cost more than parsing it.
+const SEARCHES_BEFORE_PARSING = 16;
+
+/** What the backend last said. Stored text is parsed when it is first needed. */
+export class Replica implements Records {
+  user: User;
+  readonly bucketCount: number;
+  /** Part of the cache could not be read, so everything must be pulled again. */
+  damaged = false;
+  /** Each customer's balances as they were stored. */
+  readonly storedSheets = new Map<string, BalanceSheet>();
+  private readonly index = new RecordIndex();
+  private readonly contents = new Map<number, BucketContents>();
+  private readonly unparsed = new Map<Resource, Map<number, string>>();
+  private searches = 0;
+
+  constructor(user: User, bucketCount = 1, stored: StoredBucket[] = []) {
+    this.user = user;
+    this.bucketCount = bucketCount;
+    stored.forEach(({ shelves, lines, sheets, removed }, bucket) => {
+      shelves.forEach((resource, line) =>
+        this.shelves(resource).set(bucket, lines[line] ?? ''),
+      );
+      for (const each of sheets) this.storedSheets.set(each[0], each[1]);
+      for (const id of removed) this.bucket(bucket).set(id, null);
+    });
+  }
+
+  get<R extends Resource>(resource: R, id: string): RecordOf[R] | undefined {
+    if (resource === 'customers') this.parse(resource, this.bucketOf(id));
+    else if (!this.index.get(resource, id)) this.parseMentions(resource, id);
+    return this.index.get(resource, id);
+  }
+
+  list<R extends Resource>(
+    resource: R,
+    link: LinkOf<R>,
+    id: string,
+  ): RecordOf[R][] {
+    if (link === 'customerId') this.parse(resource, this.bucketOf(id));
+    else this.parseMentions(resource, id);
+    return this.index.list(resource, link, id);
+  }
+
+  all<R extends Resource>(resource: R): RecordOf[R][] {
+    for (const bucket of this.shelves(resource).keys()) {
+      this.parse(resource, bucket);
+    }
+    return this.index.all(resource);
+  }
+
+  wasRemoved(id: string): boolean {
+    return this.bucket(this.bucketOf(id)).get(id) === null;
+  }
+
+  /** One bucket, parsed whole. */
+  contentsOf(bucket: number): BucketContents {
+    for (const resource of RESOURCES) this.parse(resource, bucket);
+    return this.bucket(bucket);
+  }
+
+  /** The buckets that `changes` touch, as they would then be. Nothing here changes. */
+  bucketsAfter(changes: Iterable<Change>): Map<number, BucketContents> {
+    const copies = new Map<number, BucketContents>();
+    const copyOf = (bucket: number): BucketContents =>
+      getOrAdd(copies, bucket, () => new Map(this.contentsOf(bucket)));
+    for (const change of changes) this.file(change, copyOf);
+    return copies;
+  }
+
+  apply(changes: Iterable<Change>): void {
+    for (const change of changes) {
+      this.file(change, (bucket) => this.contentsOf(bucket));
+      this.index.set(change.resource, change.id, change.record);
+    }
+  }
+
+  /** The same records, spread over another number of buckets. */
+  spreadOver(bucketCount: number): Replica {
+    const spread = new Replica(this.user, bucketCount);
+    for (let bucket = 0; bucket < this.bucketCount; bucket++) {
+      for (const [id, change] of this.contentsOf(bucket)) {
+        if (change) spread.apply([change]);
+        else spread.bucket(spread.bucketOf(id)).set(id, null);
+      }
+    }
+    return spread;
+  }
+
+  private file(change: Change, open: (bucket: number) => BucketContents): void {
+    const { resource, id, record } = change;
+    const old = this.get(resource, id);
+    if (old || this.wasRemoved(id)) {
+      open(this.bucketOf(filingKey(id, old ?? null))).delete(id);
+    }
+    open(this.bucketOf(filingKey(id, record))).set(id, record && change);
+  }
+
+  private parseMentions(resource: Resource, id: string): void {
+    const shelves = this.shelves(resource);
+    if (shelves.size === 0) return;
+    const parseAll = ++this.searches > SEARCHES_BEFORE_PARSING;
+    for (const [bucket, line] of shelves) {
+      if (parseAll || line.includes(id)) this.parse(resource, bucket);
+    }
+  }
+
+  private parse(resource: Resource, bucket: number): void {
+    const shelves = this.shelves(resource);
+    const line = shelves.get(bucket);
+    if (line === undefined) return;
+    shelves.delete(bucket);
+    const contents = this.bucket(bucket);
+    try {
+      for (const record of decodeShelf(line)) {
+        contents.set(record.id, changeOf(resource, record.id, record));
+        this.index.set(resource, record.id, record);
+      }
+    } catch {
+      this.damaged = true;
+    }
+  }
+
+  private bucketOf(key: string): number {
+    return bucketOf(key, this.bucketCount);
+  }
+
+  private bucket(bucket: number): BucketContents {
+    return getOrAdd(this.contents, bucket, () => new Map());
+  }
+
+  private shelves(resource: Resource): Map<number, string> {
+    return getOrAdd(this.unparsed, resource, () => new Map());
+  }
+}

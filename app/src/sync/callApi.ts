@@ -1,0 +1,49 @@
+import { Refusal } from '@pbm/shared/errors/Refusal';
+import { z } from 'zod';
+import type { Method, Transport } from './Transport';
+
+/** No answer, a failure of the server's own, or an answer from something that is not this API. */
+export class Unreachable extends Error {
+  /** The HTTP status, if anything answered. */
+  readonly status: number | undefined;
+
+  constructor(
+    status?: number,
+    message = 'The server could not be reached. Try again in a moment.',
+  ) {
+    super(message);
+    this.name = 'Unreachable';
+    this.status = status;
+  }
+}
+
+const errorReply = z.object({
+  error: z.object({
+    code: z.string(),
+    message: z.string(),
+    field: z.string().optional(),
+  }),
+});
+
+/** One call. It throws a Refusal for this API's 4xx errors, and Unreachable for any other failure. */
+export async function callApi<T>(
+  transport: Transport,
+  method: Method,
+  path: string,
+  body?: unknown,
+  headers?: Record<string, string>,
+): Promise<T> {
+  const reply = await transport({ method, path, body, headers }).catch(() => {
+    throw new Unreachable();
+  });
+  const { status } = reply;
+  if (status === 204) return undefined as T;
+  const isJson = typeof reply.body === 'object' && reply.body !== null;
+  if (status >= 200 && status < 300 && isJson) return reply.body as T;
+
+  const error = errorReply.safeParse(reply.body).data?.error;
+  if (error && status >= 400 && status < 500) {
+    throw Refusal.fromBody(status, error);
+  }
+  throw new Unreachable(status, error?.message);
+}

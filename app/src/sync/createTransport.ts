@@ -1,0 +1,24 @@
+import axios from 'axios';
+import type { Transport } from './Transport';
+
+const WRITE_TIMEOUT_MS = 20_000;
+// A page of a first sync is large, and a venue's signal is poor.
+const READ_TIMEOUT_MS = 60_000;
+
+export function createTransport(serverUrl: string, token?: string): Transport {
+  const client = axios.create({
+    baseURL: serverUrl,
+    headers: token ? { Authorization: `Bearer ${token}` } : {},
+    validateStatus: null,
+  });
+  return async ({ method, path, body, headers }) => {
+    const { status, data } = await client.request<unknown>({
+      method,
+      url: path,
+      data: body,
+      headers,
+      timeout: method === 'GET' ? READ_TIMEOUT_MS : WRITE_TIMEOUT_MS,
+    });
+    return { status, body: data };
+  };
+}

@@ -1,0 +1,86 @@
+import { callApi, Unreachable } from '../callApi';
+import { isWaiting } from '../queue/Queued';
+import { listLost } from '../restore/listLost';
+import { wasUndone } from '../restore/wasUndone';
+import { Download, type Pulled } from './Download';
+import { isRestored, push } from './push';
+import type { Session } from './Session';
+import { numbersSeen, recordsAfter, storePull } from './storePull';
+
+/** Push, then pull. It keeps no progress that a crash could not work out again. */
+export class Cycle {
+  download: Download | null = null;
+  private readonly session: Session;
+
+  constructor(session: Session) {
+    this.session = session;
+  }
+
+  async run(): Promise<void> {
+    try {
+      await this.pushThenPull();
+    } catch (error) {
+      if (!isRestored(error)) throw error;
+      await this.recover();
+    }
+  }
+
+  private async pushThenPull(): Promise<void> {
+    try {
+      await push(this.session);
+    } catch (error) {
+      // One write that the backend fails on must not hide other phones' changes.
+      if (error instanceof Unreachable && error.status === 500) {
+        this.session.forms.releaseAll();
+        await this.pull();
+      }
+      throw error;
+    }
+    await this.pull();
+  }
+
+  private async pull(): Promise<void> {
+    const { local } = this.session;
+    const since = local.hasWholeCache ? local.manifest?.cursor : null;
+    const pulled = await this.fetch(since ?? null);
+    const sent = local.pending().filter((change) => change.sent);
+    if (sent.length > 0) {
+      // A backup taken after the last pull knows the cursor, but not what was sent since.
+      const after = recordsAfter(local, pulled);
+      if (sent.some((each) => wasUndone(each, after))) return this.recover();
+    }
+    await local.change(() => storePull(local, pulled));
+    if (!local.hasWholeCache) await this.pull();
+  }
+
+  /** The old cursor is replaced last, so until then a restored backend refuses every write. */
+  private async recover(): Promise<void> {
+    const { local, notify } = this.session;
+    const pulled = await this.fetch(null);
+    await local.change(async () => {
+      const missing = await listLost(local, recordsAfter(local, pulled));
+      await storePull(local, pulled);
+      notify({ type: 'restored', missing });
+    });
+    if (local.pending().some(isWaiting)) await this.pushThenPull();
+  }
+
+  private async fetch(since: string | null): Promise<Pulled> {
+    const { local, transport } = this.session;
+    const numbers = since ? [] : numbersSeen(local);
+    if (numbers.length > 0) {
+      await callApi(transport, 'POST', '/numbering', { numbers });
+    }
+    const download =
+      this.download?.since === since ? this.download : new Download(since);
+    this.download = download;
+    try {
+      const pulled = await download.finish(transport, () => local.onChange());
+      this.download = null;
+      return pulled;
+    } catch (error) {
+      if (isRestored(error)) this.download = null;
+      throw error;
+    }
+  }
+}

@@ -1,0 +1,97 @@
+import { Refusal } from '@pbm/shared/errors/Refusal';
+import { Unreachable } from '../callApi';
+import { isWaiting } from '../queue/Queued';
+import type { SyncNotice } from '../StudioSync';
+import type { Session } from './Session';
+
+const FIRST_DELAY_MS = 2000;
+const LONGEST_DELAY_MS = 5 * 60_000;
+
+/** Runs one cycle at a time, and tries again after a failure, ever later. */
+export class CycleRunner {
+  online: boolean;
+  signInEnded = false;
+  failures = 0;
+  private readonly session: Session;
+  private readonly cycle: () => Promise<void>;
+  private running: Promise<void> | null = null;
+  private wanted = false;
+  private told: SyncNotice['type'] | null = null;
+  private stopTimer = (): void => {};
+
+  constructor(session: Session, cycle: () => Promise<void>, online: boolean) {
+    this.session = session;
+    this.cycle = cycle;
+    this.online = online;
+  }
+
+  get syncing(): boolean {
+    return this.running !== null;
+  }
+
+  get canRun(): boolean {
+    return this.online && !this.signInEnded && !this.session.local.closed;
+  }
+
+  /** Resolves after a cycle that began later than this call. */
+  run(): Promise<void> {
+    if (!this.canRun) return Promise.resolve();
+    this.wanted = true;
+    if (!this.running) {
+      this.running = Promise.resolve().then(() => this.runWhileWanted());
+      this.session.local.onChange();
+    }
+    return this.running;
+  }
+
+  /** Like `run`, for something that the user did: a failure is told even if it was told before. */
+  runForUser(): void {
+    this.told = null;
+    void this.run();
+  }
+
+  stop(): void {
+    this.stopTimer();
+    this.session.forms.releaseAll();
+  }
+
+  private async runWhileWanted(): Promise<void> {
+    while (this.wanted && this.canRun) {
+      this.wanted = false;
+      this.stopTimer();
+      try {
+        await this.cycle();
+        this.failures = 0;
+        this.told = null;
+      } catch (error) {
+        this.fail(error);
+      }
+    }
+    this.running = null;
+    this.session.forms.releaseAll();
+    this.session.local.onChange();
+  }
+
+  private fail(error: unknown): void {
+    const { local } = this.session;
+    const delay = FIRST_DELAY_MS * 2 ** this.failures++;
+    if (error instanceof Refusal && error.status === 401) {
+      this.signInEnded = true;
+    }
+    if (!this.canRun) return;
+    this.stopTimer = local.clock.after(
+      Math.min(delay, LONGEST_DELAY_MS),
+      () => void this.run(),
+    );
+    if (!(error instanceof Unreachable || error instanceof Refusal)) {
+      this.tell('storage_failed');
+    } else if (local.pending().some(isWaiting)) {
+      this.tell('unreachable');
+    }
+  }
+
+  private tell(type: 'unreachable' | 'storage_failed'): void {
+    if (this.told !== type) this.session.notify({ type });
+    this.told = type;
+  }
+}

@@ -1,0 +1,66 @@
+import { RESOURCES, type AnyRecord } from '@pbm/shared/records/resources';
+import type { SyncPage } from '@pbm/shared/records/syncPage';
+import type { User } from '@pbm/shared/records/types';
+import { fromWire, type Wire } from '@pbm/shared/records/wire';
+import type { Change } from '@pbm/shared/writes/write';
+import { changeOf } from '../cache/Records';
+import { callApi, Unreachable } from '../callApi';
+import type { Transport } from '../Transport';
+
+export interface Pulled {
+  /** Where the pull began. Null means that `changes` is everything. */
+  since: string | null;
+  changes: Map<string, Change>;
+  user: User;
+  cursor: string;
+}
+
+async function fetchPage(
+  transport: Transport,
+  cursor: string | null,
+): Promise<SyncPage> {
+  const query = cursor ? `?updatedSince=${encodeURIComponent(cursor)}` : '';
+  const page = await callApi<Wire<SyncPage> | undefined>(
+    transport,
+    'GET',
+    `/sync${query}`,
+  );
+  if (!page?.changes || !page.user || typeof page.cursor !== 'string') {
+    throw new Unreachable(200);
+  }
+  return fromWire<SyncPage>(page);
+}
+
+/** Gathers a pull's pages, so that they land together. After a failure it goes on where it stopped. */
+export class Download {
+  readonly since: string | null;
+  readonly changes = new Map<string, Change>();
+  total: number | null = null;
+  private cursor: string | null;
+
+  constructor(since: string | null) {
+    this.since = since;
+    this.cursor = since;
+  }
+
+  async finish(transport: Transport, onPage: () => void): Promise<Pulled> {
+    const { since, changes } = this;
+    for (;;) {
+      const page = await fetchPage(transport, this.cursor);
+      for (const resource of RESOURCES) {
+        const items: AnyRecord[] = page.changes[resource].items;
+        for (const item of items) {
+          changes.set(item.id, changeOf(resource, item.id, item));
+        }
+        for (const id of page.changes[resource].removed) {
+          changes.set(id, changeOf(resource, id, null));
+        }
+      }
+      const { cursor, user, remaining, more } = page;
+      this.cursor = cursor;
+      if (!more) return { since, changes, user, cursor };
+      if (remaining !== undefined) this.total = changes.size + remaining;
+      onPage();
+    }
+  }
+}

@@ -1,0 +1,12 @@
+import type { LocalStudio } from '../LocalStudio';
+import type { WaitingForms } from '../queue/WaitingForms';
+import type { SyncNotice } from '../StudioSync';
+import type { Transport } from '../Transport';
+
+/** What the steps of a cycle work with. */
+export interface Session {
+  local: LocalStudio;
+  transport: Transport;
+  forms: WaitingForms;
+  notify(notice: SyncNotice): void;
+}

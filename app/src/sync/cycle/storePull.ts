@@ -1,0 +1,108 @@
+import { toInstant } from '@pbm/shared/dates/day';
+import type { BucketContents } from '../cache/bucketFormat';
+import { highestNumbers } from '../cache/highestNumbers';
+import { Layer } from '../cache/Layer';
+import { Replica } from '../cache/Replica';
+import type { LocalStudio } from '../LocalStudio';
+import { sameJson } from '../sameJson';
+import type { Pulled } from './Download';
+
+// Buckets double in number as a studio grows, so a small pull always writes about as much.
+const RECORDS_PER_BUCKET = 400;
+
+const bucketsFor = (recordCount: number): number =>
+  2 ** Math.max(0, Math.ceil(Math.log2(recordCount / RECORDS_PER_BUCKET)));
+
+/** The highest numbers in the cache's past and in the backend's replies since. */
+export const numbersSeen = (local: LocalStudio): string[] =>
+  highestNumbers([
+    ...(local.manifest?.numbers ?? []),
+    ...local.queue.inOrder().map(({ sent }) => sent?.number),
+  ]);
+
+/** The backend's records as they stand after `pulled`. */
+export function recordsAfter(local: LocalStudio, pulled: Pulled): Layer {
+  const { user, since, changes } = pulled;
+  const after = new Layer(since ? local.view.replica : new Replica(user));
+  after.apply(changes.values(), user);
+  return after;
+}
+
+function countAfter(local: LocalStudio, { since, changes }: Pulled): number {
+  if (!since) return changes.size;
+  let count = local.manifest?.recordCount ?? 0;
+  for (const { resource, id } of changes.values()) {
+    if (!local.view.replica.get(resource, id)) count++;
+  }
+  return count;
+}
+
+/** A new replica, where the old one is replaced or has outgrown its buckets. */
+function rebuilt(old: Replica, pulled: Pulled, count: number): Replica | null {
+  const bucketCount = bucketsFor(count);
+  if (pulled.since && bucketCount <= old.bucketCount) return null;
+  const replica = pulled.since
+    ? old.spreadOver(bucketCount)
+    : new Replica(pulled.user, bucketCount);
+  replica.apply(pulled.changes.values());
+  replica.user = pulled.user;
+  return replica;
+}
+
+const everyBucket = (replica: Replica): Map<number, BucketContents> =>
+  new Map(
+    Array.from({ length: replica.bucketCount }, (_, bucket) => [
+      bucket,
+      replica.contentsOf(bucket),
+    ]),
+  );
+
+/** Stores a pull in this order: records, cursor, then the removal of acknowledged writes. */
+export async function storePull(
+  local: LocalStudio,
+  pulled: Pulled,
+): Promise<void> {
+  const { cache, queue, manifest } = local;
+  const { changes, cursor, user, since } = pulled;
+  const old = local.view.replica;
+  const acknowledged = queue.inOrder().filter(({ sent }) => sent);
+  const isNews =
+    !since ||
+    changes.size > 0 ||
+    acknowledged.length > 0 ||
+    !sameJson(user, old.user);
+
+  const recordCount = countAfter(local, pulled);
+  const fresh = rebuilt(old, pulled, recordCount);
+  const buckets = fresh
+    ? everyBucket(fresh)
+    : old.bucketsAfter(changes.values());
+  // Working out the buckets may have come upon damage, which must not be stored as the truth.
+  if (since && old.damaged) return;
+
+  const numbers = Array.from(changes.values(), ({ resource, record }) =>
+    resource === 'documents' ? record?.number : null,
+  );
+  const state = {
+    revision: isNews ? local.newId().slice(-12) : local.revision,
+    cursor,
+    user,
+    syncedAt: toInstant(local.clock.now()),
+    recordCount,
+    numbers: highestNumbers(numbers.concat(numbersSeen(local))),
+  };
+  const kept = fresh ? [] : (manifest?.buckets ?? []);
+  try {
+    local.manifest = await cache.commit(state, kept, buckets);
+  } catch (error) {
+    // Half a commit would take the room that the queue needs.
+    await cache.sweep(await cache.readManifest());
+    throw error;
+  }
+  if (!isNews) return;
+
+  if (fresh) await local.show(fresh);
+  else await local.show(old, recordsAfter(local, pulled));
+  await queue.remove(acknowledged);
+  await cache.sweep(local.manifest);
+}

@@ -1,0 +1,146 @@
+import type { User } from '@pbm/shared/records/types';
+import { parseInBackground } from './cache/parseInBackground';
+import { systemClock, type Clock } from './Clock';
+import { Cycle } from './cycle/Cycle';
+import { CycleRunner } from './cycle/CycleRunner';
+import type { Session } from './cycle/Session';
+import type { KeyValueStorage } from './KeyValueStorage';
+import { LocalStudio } from './LocalStudio';
+import {
+  discardGroup,
+  dropReplaced,
+  retryGroup,
+} from './queue/notSavedActions';
+import { queueEdits } from './queue/queueEdits';
+import { WaitingForms } from './queue/WaitingForms';
+import { readStatus } from './readStatus';
+import type { StudioSync, SyncNotice } from './StudioSync';
+import type { Transport } from './Transport';
+
+export interface StudioSyncOptions {
+  storage: KeyValueStorage;
+  transport: Transport;
+  clock?: Clock;
+  newId: () => string;
+  serverUrl: string;
+  /** Used until the cache has one. */
+  user: User;
+  online: boolean;
+}
+
+const storagePrefix = (serverUrl: string, user: User): string =>
+  `studio/${encodeURIComponent(serverUrl.replace(/\/+$/, ''))}/${user.id}/`;
+
+function listen<T>(listeners: Set<T>, listener: T): () => void {
+  listeners.add(listener);
+  return () => void listeners.delete(listener);
+}
+
+/** Resolves once stored data can be read, without waiting for the network, and starts a cycle. */
+export async function openStudioSync(
+  options: StudioSyncOptions,
+): Promise<StudioSync> {
+  const { storage, newId, user, clock = systemClock } = options;
+  const { tabs } = storage;
+  const prefix = storagePrefix(options.serverUrl, user);
+  const local = new LocalStudio({ storage, prefix, user, clock, newId });
+  await local.load();
+
+  const listeners = new Set<() => void>();
+  const noticeListeners = new Set<(notice: SyncNotice) => void>();
+  const forms = new WaitingForms(clock);
+  const session: Session = {
+    local,
+    forms,
+    transport: (request) =>
+      local.closed
+        ? Promise.reject(new Error('This sign-in has been closed.'))
+        : options.transport(request),
+    notify: (notice) => noticeListeners.forEach((each) => each(notice)),
+  };
+  const cycle = new Cycle(session);
+  const runner = new CycleRunner(
+    session,
+    () =>
+      tabs?.exclusive(`${prefix}cycle`, async () => {
+        await local.load();
+        await cycle.run();
+      }) ?? cycle.run(),
+    options.online,
+  );
+
+  let status = readStatus(local, runner, null);
+  local.onChange = () => {
+    status = readStatus(local, runner, cycle.download, status);
+    if (!local.closed) listeners.forEach((each) => each());
+  };
+  const storageFailed = (): void => {
+    if (!local.closed) session.notify({ type: 'storage_failed' });
+  };
+
+  let isLoadDue = false;
+  const stopWatching = tabs?.watch(prefix, () => {
+    // Another tab that empties a long queue announces each write.
+    if (isLoadDue) return;
+    isLoadDue = true;
+    clock.after(50, () => {
+      isLoadDue = false;
+      local.load().catch(storageFailed);
+    });
+  });
+  const stopParsing = parseInBackground(local, () => void runner.run());
+
+  async function close(): Promise<void> {
+    const closing = local.close();
+    stopWatching?.();
+    stopParsing();
+    runner.stop();
+    await closing;
+  }
+
+  void runner.run();
+  return {
+    studio: () => local.studio,
+    status: () => status,
+    subscribe: (listener) => listen(listeners, listener),
+    onNotice: (listener) => listen(noticeListeners, listener),
+
+    async save(...edits) {
+      const { answer } = await local.change(async () => {
+        const saved = await queueEdits(local, edits);
+        // The save stands even if its refused forerunner cannot be cleared away.
+        await dropReplaced(local, saved).catch(storageFailed);
+        if (runner.canRun) forms.add(saved);
+        runner.runForUser();
+        return { answer: forms.answerFor(edits) };
+      });
+      const refusal = await answer;
+      if (refusal) throw refusal;
+    },
+
+    syncNow: () => runner.run(),
+
+    setOnline(online) {
+      if (online === runner.online) return;
+      runner.online = online;
+      if (online) void runner.run();
+      else runner.stop();
+      local.onChange();
+    },
+
+    async retryNotSaved(key) {
+      await local.change(() => retryGroup(local, key));
+      runner.runForUser();
+    },
+
+    discardNotSaved: (key) => local.change(() => discardGroup(local, key)),
+
+    close,
+
+    async wipe() {
+      await close();
+      await storage.remove(await storage.keys(prefix));
+      tabs?.announce(prefix);
+    },
+  };
+}

@@ -1,0 +1,83 @@
+import { toInstant } from '@pbm/shared/dates/day';
+import type { ErrorBody } from '@pbm/shared/errors/Refusal';
+import type { LocalStudio } from '../LocalStudio';
+import { dependants } from './dependants';
+import { isWaiting, type Queued } from './Queued';
+import { nextPlace } from './queueEdits';
+
+const membersOf = (local: LocalStudio, group: string): Queued[] =>
+  local.queue.inOrder().filter(({ refused }) => refused?.group === group);
+
+/** Shows whatever reached storage, also when only a part did. */
+async function reviseAndShow(
+  local: LocalStudio,
+  changes: readonly Queued[],
+  revise: (change: Queued) => Queued | null,
+): Promise<void> {
+  try {
+    await local.queue.revise(changes, revise);
+  } finally {
+    await local.show();
+  }
+}
+
+/** Moves a refused write to Not saved, with all that depends on it. */
+export function setAside(
+  local: LocalStudio,
+  change: Queued,
+  reason: ErrorBody,
+): Promise<void> {
+  const at = toInstant(local.clock.now());
+  const refused = { group: change.key, reason, at };
+  const others = local
+    .pending()
+    .filter((each) => isWaiting(each) && each.key !== change.key);
+  // The cause goes last: after a crash it is refused again, and joins the same group.
+  const group = [...dependants([change.write], others).reverse(), change];
+  return reviseAndShow(local, group, (each) => ({ ...each, refused }));
+}
+
+export function retryGroup(local: LocalStudio, group: string): Promise<void> {
+  const members = membersOf(local, group);
+  const places = new Map(
+    members.map(({ key, write }) => [
+      key,
+      nextPlace(local, local.view.overlay, write),
+    ]),
+  );
+  return reviseAndShow(local, members, (change) => {
+    const place = places.get(change.key);
+    if (!change.refused || place === undefined) return change;
+    const write = change.recreates
+      ? change.write
+      : { ...change.write, updatedAt: toInstant(place) };
+    return { ...change, place, write, refused: undefined };
+  });
+}
+
+const dropIfRefused = (change: Queued): Queued | null =>
+  change.refused ? null : change;
+
+export const discardGroup = (
+  local: LocalStudio,
+  group: string,
+): Promise<void> =>
+  reviseAndShow(local, membersOf(local, group), dropIfRefused);
+
+/** A record that has been created anew replaces its refused create, and the edits behind that. */
+export async function dropReplaced(
+  local: LocalStudio,
+  saved: readonly Queued[],
+): Promise<void> {
+  const created = new Set(
+    saved.flatMap(({ write }) => (write.op === 'create' ? write.id : [])),
+  );
+  const isListed = local.notSaved.some(({ writes }) =>
+    writes.some(({ id }) => created.has(id)),
+  );
+  if (!isListed) return;
+  const replaced = local.queue
+    .inOrder()
+    .filter(({ refused, write }) => refused && created.has(write.id));
+  await reviseAndShow(local, replaced, dropIfRefused);
+}

@@ -1,0 +1,60 @@
+import { toInstant } from '@pbm/shared/dates/day';
+import { Refusal } from '@pbm/shared/errors/Refusal';
+import { LIMITS } from '@pbm/shared/limits';
+import type { Write } from '@pbm/shared/writes/write';
+import { Layer } from '../cache/Layer';
+import type { Records } from '../cache/Records';
+import type { LocalStudio } from '../LocalStudio';
+import type { Edit } from '../StudioSync';
+import { isRepeat, layWrite } from './layWrite';
+import type { Queued } from './Queued';
+
+/** The clock, or 1 ms after this phone's last write or the record's last edit if that is later. */
+export function nextPlace(
+  local: LocalStudio,
+  records: Records,
+  { resource, id }: Pick<Write, 'resource' | 'id'>,
+): number {
+  const seen = resource === 'me' ? records.user : records.get(resource, id);
+  const edited = seen ? Date.parse(seen.updatedAt) : 0;
+  local.lastPlace = Math.max(
+    Math.floor(local.clock.now()),
+    local.lastPlace + 1,
+    edited + 1,
+  );
+  return local.lastPlace;
+}
+
+// A request adds the id and a stamp to a body.
+const STAMP_BYTES = 64;
+
+/** The edits as the backend will read them. One save is one stored value, so the limit is on all of it. */
+function throughJson(edits: readonly Edit[]): Omit<Write, 'updatedAt'>[] {
+  const text = JSON.stringify(edits.map((edit) => ({ body: {}, ...edit })));
+  if (new TextEncoder().encode(text).length + STAMP_BYTES > LIMITS.bodyBytes) {
+    throw new Refusal('too_large', { detail: '1 MB' });
+  }
+  return JSON.parse(text) as Omit<Write, 'updatedAt'>[];
+}
+
+/** Checks one save and stores it as one item. Returns its writes, less any repeated create. */
+export async function queueEdits(
+  local: LocalStudio,
+  edits: readonly Edit[],
+): Promise<Queued[]> {
+  const item = local.newId();
+  const layer = new Layer(local.view.overlay);
+  const saved: Queued[] = [];
+  for (const edit of throughJson(edits)) {
+    if (isRepeat(layer, edit)) continue;
+    const place = nextPlace(local, layer, edit);
+    const write = { ...edit, updatedAt: toInstant(place) };
+    await layWrite(layer, write, local);
+    saved.push({ key: `${item}.${saved.length}`, item, place, write });
+  }
+  if (saved.length > 0) {
+    await local.queue.put(item, saved);
+    local.showSaved(saved, layer);
+  }
+  return saved;
+}

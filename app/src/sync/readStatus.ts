@@ -1,0 +1,30 @@
+import type { CycleRunner } from './cycle/CycleRunner';
+import type { Download } from './cycle/Download';
+import type { LocalStudio } from './LocalStudio';
+import { sameJson } from './sameJson';
+import type { SyncStatus } from './StudioSync';
+
+/** The present status. It is `last` itself where nothing has changed. */
+export function readStatus(
+  local: LocalStudio,
+  runner: CycleRunner,
+  download: Download | null,
+  last?: SyncStatus,
+): SyncStatus {
+  const status: SyncStatus = {
+    online: runner.online,
+    syncing: runner.syncing,
+    failing: runner.failures > 0,
+    signInEnded: runner.signInEnded,
+    pendingCount: local.pendingCount,
+    lastSyncedAt: local.manifest?.syncedAt ?? null,
+    firstSync: local.hasWholeCache
+      ? null
+      : { done: download?.changes.size ?? 0, total: download?.total ?? null },
+    notSaved: local.notSaved,
+  };
+  const isSame =
+    last?.notSaved === status.notSaved &&
+    sameJson({ ...last, notSaved: null }, { ...status, notSaved: null });
+  return isSame ? last : status;
+}

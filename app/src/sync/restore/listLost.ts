@@ -1,0 +1,45 @@
+import { toInstant } from '@pbm/shared/dates/day';
+import type { Records } from '../cache/Records';
+import type { LocalStudio } from '../LocalStudio';
+import { dependants } from '../queue/dependants';
+import { replay } from '../queue/layWrite';
+import { isWaiting, type Rejection } from '../queue/Queued';
+import { lostWrites } from './lostWrites';
+
+const LOST = {
+  code: 'cursor_unknown',
+  message: 'The server was restored from a backup that does not have this.',
+};
+
+/** Lists what a restore took under Not saved, as one group. Returns how many records that is. */
+export async function listLost(
+  local: LocalStudio,
+  after: Records,
+): Promise<number> {
+  const { queue, newId } = local;
+  const pending = local.pending();
+  const sent = pending.filter((change) => change.sent);
+  const before = await replay(local.view.replica, sent, local);
+  const lost = lostWrites(before, after, newId);
+
+  const group = `restored-${local.revision}`;
+  const at = toInstant(local.clock.now());
+  const refused: Rejection = { group, reason: LOST, at };
+  // A crash may have cut an earlier listing short.
+  await queue.remove(
+    queue
+      .inOrder()
+      .filter((each) => each.recreates && each.refused?.group === group),
+  );
+  for (const [place, write] of lost.entries()) {
+    const item = newId();
+    await queue.put(item, [
+      { key: item, item, place, write, recreates: true, refused },
+    ]);
+  }
+  await queue.revise(dependants(lost, pending.filter(isWaiting)), (change) => ({
+    ...change,
+    refused,
+  }));
+  return new Set(lost.map(({ id }) => id)).size;
+}

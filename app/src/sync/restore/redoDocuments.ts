@@ -1,0 +1,133 @@
+import { later } from '@pbm/shared/dates/day';
+import {
+  amountCredited,
+  cashMoved,
+} from '@pbm/shared/documents/invoiceBalance';
+import { sumBy, type Milli } from '@pbm/shared/money/amount';
+import type { BillingDocument, Payment } from '@pbm/shared/records/types';
+import { msAfter, type Redo } from './Redo';
+
+interface RowStep {
+  row: Payment;
+  removes: boolean;
+  /** What the step adds to the amount paid, and to all that is settled. */
+  cash: Milli;
+  settled: Milli;
+}
+
+const settledBy = (row: Payment): Milli => cashMoved(row) + amountCredited(row);
+
+/** Money in comes first, so that no refund arrives before its payment. */
+function rowSteps(redo: Redo, invoiceId: string): RowStep[] {
+  const { before, after } = redo;
+  const step = (row: Payment, removes: boolean): RowStep => {
+    const current = after.get('payments', row.id);
+    const added = (measure: (row: Payment) => Milli): Milli =>
+      (removes ? 0 : measure(row)) - (current ? measure(current) : 0);
+    return { row, removes, cash: added(cashMoved), settled: added(settledBy) };
+  };
+  return [
+    ...before
+      .list('payments', 'documentId', invoiceId)
+      .filter((row) => redo.isLost('payments', row))
+      .map((row) => step(row, false)),
+    ...after
+      .list('payments', 'documentId', invoiceId)
+      .filter(({ id }) => before.wasRemoved(id))
+      .map((row) => step(row, true)),
+  ].sort((a, b) => b.cash - a.cash);
+}
+
+function redoRows(redo: Redo, steps: readonly RowStep[]): void {
+  for (const { row, removes } of steps) {
+    if (removes) redo.add('delete', 'payments', row.id, row.updatedAt);
+    else redo.put('payments', row);
+  }
+}
+
+/** The most that is settled at any point on the way. */
+function peakSettled(redo: Redo, id: string, steps: readonly RowStep[]): Milli {
+  let settled = sumBy(redo.after.list('payments', 'documentId', id), settledBy);
+  let peak = settled;
+  for (const step of steps) peak = Math.max(peak, (settled += step.settled));
+  return peak;
+}
+
+/** A document is made from an order, so one that outlived its order gets one for a moment. */
+function putDocument(
+  redo: Redo,
+  document: BillingDocument,
+  newId: () => string,
+): void {
+  const { id, orderId, sourceQuotationId, customerId, createdAt } = document;
+  if (orderId || sourceQuotationId || redo.after.get('documents', id)) {
+    return redo.put('documents', document);
+  }
+  const standIn = newId();
+  const order = { customerId, title: document.orderTitle };
+  redo.add('create', 'orders', standIn, createdAt, order);
+  redo.put('documents', { ...document, orderId: standIn });
+  redo.add('delete', 'orders', standIn, createdAt);
+}
+
+function redoDocument(
+  redo: Redo,
+  document: BillingDocument,
+  newId: () => string,
+): void {
+  const { id, sentAt } = document;
+  const current = redo.after.get('documents', id);
+  const isLost = redo.isLost('documents', document);
+  const steps = rowSteps(redo, id);
+  const peak = peakSettled(redo, id, steps);
+  // An invoice that was lowered after a refund cannot take its first payment as it now is.
+  const needsRoom = steps.length > 0 && peak > document.total;
+
+  if (isLost && !(current && needsRoom)) putDocument(redo, document, newId);
+  if (isLost && sentAt && !current?.sentAt) {
+    redo.add('update', 'documents', id, sentAt, { status: 'sent' });
+  }
+  if (!needsRoom) return redoRows(redo, steps);
+
+  const final = isLost || !current ? document : current;
+  const edited = later(document.updatedAt, final.updatedAt);
+  const room = { description: document.orderTitle, qty: 1, unitPrice: peak };
+  redo.add('update', 'documents', id, msAfter(edited, 1), {
+    lines: [room],
+    discount: 0,
+  });
+  redoRows(redo, steps);
+  redo.patch('documents', { ...final, updatedAt: msAfter(edited, 2) });
+}
+
+function redoStatus(redo: Redo, document: BillingDocument): void {
+  const { id, status, updatedAt } = document;
+  const isChosen = ['void', 'accepted', 'declined'].includes(status);
+  if (!isChosen || !redo.isLost('documents', document)) return;
+  // Converting a quotation marks it accepted, so its own status is always set again.
+  redo.add('update', 'documents', id, updatedAt, { status });
+}
+
+export function redoDocuments(redo: Redo, newId: () => string): void {
+  const { before, after } = redo;
+  for (const { id, kind, customerId, updatedAt } of after.all('documents')) {
+    const goesWithCustomer =
+      kind === 'quotation' && before.wasRemoved(customerId);
+    if (!before.wasRemoved(id) || goesWithCustomer) continue;
+    redoRows(redo, rowSteps(redo, id));
+    redo.add('delete', 'documents', id, updatedAt);
+  }
+
+  const documents = before.all('documents');
+  const quotations = documents.filter(({ kind }) => kind === 'quotation');
+  // A quotation can be converted again only once its earlier invoice is void.
+  const invoices = documents
+    .filter(({ kind }) => kind === 'invoice')
+    .sort((a, b) => Number(b.status === 'void') - Number(a.status === 'void'));
+  for (const quotation of quotations) redoDocument(redo, quotation, newId);
+  for (const invoice of invoices) {
+    redoDocument(redo, invoice, newId);
+    redoStatus(redo, invoice);
+  }
+  for (const quotation of quotations) redoStatus(redo, quotation);
+}

@@ -1,0 +1,112 @@
+import { compareText, type Day } from '@pbm/shared/dates/day';
+import {
+  balanceSheet,
+  type BalanceSheet,
+} from '@pbm/shared/history/balanceSheet';
+import {
+  totalsOn,
+  type CustomerTotals,
+} from '@pbm/shared/history/customerTotals';
+import type { Customer } from '@pbm/shared/records/types';
+import {
+  customerMatcher,
+  searchKey,
+  type SearchKey,
+} from '@pbm/shared/search/customerSearch';
+import { foldText } from '@pbm/shared/search/foldText';
+import { getOrAdd } from '../getOrAdd';
+import type { CustomerQuery, CustomerRow, Studio } from '../Studio';
+
+interface Entry {
+  customer: Customer;
+  sortName: string;
+  key: SearchKey | null;
+  row: CustomerRow | null;
+}
+
+type Source = Pick<Studio, 'all' | 'list'>;
+
+const byName = (a: Entry, b: Entry): number =>
+  compareText(a.sortName, b.sortName) ||
+  compareText(a.customer.id, b.customer.id);
+
+/** The customers in name order with their totals. A change recomputes only its own customer. */
+export class CustomerList {
+  private readonly source: Source;
+  private readonly sheets: Map<string, BalanceSheet>;
+  private readonly totals = new Map<string, CustomerTotals>();
+  private readonly entries = new Map<string, Entry>();
+  private sorted: Entry[] | null = null;
+  private today: Day = '';
+
+  constructor(source: Source, storedSheets: Map<string, BalanceSheet>) {
+    this.source = source;
+    this.sheets = storedSheets;
+  }
+
+  moneyChanged(customerId: string): void {
+    this.sheets.delete(customerId);
+    this.totals.delete(customerId);
+    const entry = this.entries.get(customerId);
+    if (entry) entry.row = null;
+  }
+
+  customerChanged(customerId: string): void {
+    this.entries.delete(customerId);
+    this.sorted = null;
+  }
+
+  totalsOf(id: string, today: Day): CustomerTotals {
+    this.turnTo(today);
+    return getOrAdd(this.totals, id, () => totalsOn(this.sheetOf(id), today));
+  }
+
+  rows({ today, search, filter, sort }: CustomerQuery): CustomerRow[] {
+    this.turnTo(today);
+    const matches = search?.trim() ? customerMatcher(search) : null;
+    const wantsHidden = filter === 'hidden';
+    const rows: CustomerRow[] = [];
+    for (const entry of (this.sorted ??= this.sort())) {
+      const { customer } = entry;
+      if (matches && !matches((entry.key ??= searchKey(customer)))) continue;
+      if ((customer.deletedAt !== null) !== wantsHidden) continue;
+      entry.row ??= { customer, totals: this.totalsOf(customer.id, today) };
+      if (filter === 'owing' && entry.row.totals.outstanding <= 0) continue;
+      if (filter === 'overdue' && entry.row.totals.overdue <= 0) continue;
+      rows.push(entry.row);
+    }
+    return sort === 'owed'
+      ? rows.sort((a, b) => b.totals.outstanding - a.totals.outstanding)
+      : rows;
+  }
+
+  private sheetOf(id: string): BalanceSheet {
+    return getOrAdd(this.sheets, id, () =>
+      balanceSheet(
+        this.source.list('documents', 'customerId', id),
+        this.source.list('payments', 'customerId', id),
+      ),
+    );
+  }
+
+  private turnTo(today: Day): void {
+    if (today === this.today) return;
+    this.today = today;
+    this.totals.clear();
+    for (const entry of this.entries.values()) entry.row = null;
+  }
+
+  private sort(): Entry[] {
+    return this.source
+      .all('customers')
+      .map((customer) =>
+        getOrAdd(this.entries, customer.id, () => ({
+          customer,
+          sortName: foldText(customer.name),
+          key: null,
+          row: null,
+        })),
+      )
+      .sort(byName);
+  }
+}

@@ -1,0 +1,120 @@
+import type {
+  AnyRecord,
+  LinkOf,
+  RecordOf,
+  Resource,
+} from '@pbm/shared/records/resources';
+import type { CustomerRecords } from '@pbm/shared/history/customerHistory';
+import type { User } from '@pbm/shared/records/types';
+import type { Change } from '@pbm/shared/writes/write';
+import { Layer } from '../cache/Layer';
+import { listKey, listKeysOf } from '../cache/Records';
+import type { Replica } from '../cache/Replica';
+import { getOrAdd } from '../getOrAdd';
+import { sameJson } from '../sameJson';
+import type { Studio } from '../Studio';
+import { CustomerList } from './CustomerList';
+
+/** The replica under the queue's overlay, with each answer kept until a change touches it. */
+export class StudioView {
+  readonly replica: Replica;
+  overlay: Layer;
+  private readonly lists = new Map<string, readonly AnyRecord[]>();
+  private readonly histories = new Map<string, CustomerRecords>();
+  private readonly customers: CustomerList;
+  private user: User;
+
+  constructor(replica: Replica) {
+    this.replica = replica;
+    this.overlay = new Layer(replica);
+    this.user = replica.user;
+    this.customers = new CustomerList(this, replica.storedSheets);
+  }
+
+  /** Shows a save, planned over the present overlay. */
+  add(saved: Layer): void {
+    const changes = Array.from(saved.changes.values());
+    this.track(changes, () => this.overlay.apply(changes, saved.changedUser));
+  }
+
+  /** Shows a pull and the queue replayed over it, in one step. */
+  replace(overlay: Layer, pulled?: Layer): void {
+    const arrived = Array.from(pulled?.changes.values() ?? []);
+    // A replay makes new objects, mostly of records that have not changed.
+    for (const { id, record } of overlay.changes.values()) {
+      const shown = this.overlay.changes.get(id);
+      if (shown && sameJson(shown.record, record)) overlay.apply([shown]);
+    }
+    const touched = [this.overlay, overlay].flatMap(({ changes }) =>
+      Array.from(changes.values()),
+    );
+    this.track(touched.concat(arrived), () => {
+      this.replica.apply(arrived);
+      if (pulled) this.replica.user = pulled.user;
+      overlay.base = this.replica;
+      this.overlay = overlay;
+    });
+  }
+
+  list<R extends Resource>(
+    resource: R,
+    link: LinkOf<R>,
+    id: string,
+  ): readonly RecordOf[R][] {
+    return getOrAdd(this.lists, resource + listKey(link, id), () =>
+      this.overlay.list(resource, link, id),
+    ) as readonly RecordOf[R][];
+  }
+
+  all<R extends Resource>(resource: R): readonly RecordOf[R][] {
+    return getOrAdd(this.lists, resource, () =>
+      this.overlay.all(resource),
+    ) as readonly RecordOf[R][];
+  }
+
+  studio(isPending: Studio['isPending']): Studio {
+    return {
+      user: this.user,
+      isPending,
+      get: (resource, id) => this.overlay.get(resource, id),
+      list: (resource, link, id) => this.list(resource, link, id),
+      all: (resource) => this.all(resource),
+      recordsOf: (id) =>
+        getOrAdd(this.histories, id, () => ({
+          orders: this.list('orders', 'customerId', id),
+          documents: this.list('documents', 'customerId', id),
+          payments: this.list('payments', 'customerId', id),
+          notes: this.list('notes', 'customerId', id),
+        })),
+      totalsOf: (id, today) => this.customers.totalsOf(id, today),
+      customerRows: (query) => this.customers.rows(query),
+    };
+  }
+
+  private track(touched: readonly Change[], change: () => void): void {
+    const before = touched.map(({ resource, id }) =>
+      this.overlay.get(resource, id),
+    );
+    change();
+    touched.forEach(({ resource, id }, index) => {
+      const [was, now] = [before[index], this.overlay.get(resource, id)];
+      if (was === now) return;
+      if (was) this.forget(resource, was);
+      if (now) this.forget(resource, now);
+    });
+    if (!sameJson(this.user, this.overlay.user)) this.user = this.overlay.user;
+  }
+
+  private forget(resource: Resource, record: AnyRecord): void {
+    this.lists.delete(resource);
+    for (const key of listKeysOf(resource, record)) {
+      this.lists.delete(resource + key);
+    }
+    if (resource === 'customers') this.customers.customerChanged(record.id);
+    if (!('customerId' in record)) return;
+    this.histories.delete(record.customerId);
+    if (resource === 'documents' || resource === 'payments') {
+      this.customers.moneyChanged(record.customerId);
+    }
+  }
+}
