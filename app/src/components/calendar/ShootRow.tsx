@@ -1,0 +1,53 @@
+import type { Shoot } from '@pbm/shared/calendar/eventsIn';
+import { localDay, type Day, type Instant } from '@pbm/shared/dates/day';
+import { formatShortDay, formatTime } from '@pbm/shared/dates/formatDate';
+import { ORDER_STATUS_LABELS } from '@pbm/shared/records/labels';
+import type { OrderEvent } from '@pbm/shared/records/types';
+import { joinDetails } from '@pbm/shared/text/joinDetails';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { LOCALE } from '@/platform/locale';
+import type { Studio } from '@/sync/Studio';
+import { PENDING_BADGE } from '../ui/Badge';
+import { ListRow } from '../ui/ListRow';
+
+interface Props extends Shoot {
+  studio: Studio;
+  /** The day that the list is headed by, which the row need not repeat. */
+  day?: Day;
+}
+
+function timeOf(instant: Instant, knownDay?: Day): string {
+  const day = localDay(instant);
+  const time = formatTime(instant, LOCALE);
+  return day === knownDay ? time : `${formatShortDay(day)}, ${time}`;
+}
+
+function hoursOf({ startsAt, endsAt }: OrderEvent, day?: Day): string {
+  const start = timeOf(startsAt, day);
+  return endsAt ? `${start} – ${timeOf(endsAt, localDay(startsAt))}` : start;
+}
+
+export function ShootRow({ order, event, studio, day }: Props): ReactNode {
+  const { id, status } = order;
+  const cancelled = status === 'cancelled';
+  const customer = studio.get('customers', order.customerId);
+  const details = joinDetails(customer?.name, event.type, event.location);
+  return (
+    <ListRow
+      icon="camera-outline"
+      tone={cancelled ? 'muted' : 'brand'}
+      title={order.title}
+      subtitle={`${hoursOf(event, day)}\n${details}`}
+      struck={cancelled}
+      badges={[
+        (cancelled || status === 'enquiry') && {
+          label: ORDER_STATUS_LABELS[status],
+          tone: 'muted',
+        },
+        studio.isPending(id) && PENDING_BADGE,
+      ]}
+      onPress={() => router.push(`/orders/${id}`)}
+    />
+  );
+}

@@ -1,0 +1,41 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { SPACE } from '@/theme/tokens';
+import { IconButton } from '../ui/IconButton';
+import { layout, Row } from '../ui/layout';
+import { ThemedText } from '../ui/ThemedText';
+
+interface Props {
+  title: string;
+  /** What one step is, such as "month". */
+  unit: string;
+  onStep: (steps: number) => void;
+}
+
+/** A period's name, with a way to the one before and after. */
+export const Stepper = ({ title, unit, onStep }: Props): ReactNode => (
+  <Row gap="xs" style={styles.row}>
+    <ThemedText
+      role="heading"
+      aria-live="polite"
+      variant="heading"
+      style={layout.fill}
+    >
+      {title}
+    </ThemedText>
+    <IconButton
+      icon="chevron-back"
+      label={`Previous ${unit}`}
+      onPress={() => onStep(-1)}
+    />
+    <IconButton
+      icon="chevron-forward"
+      label={`Next ${unit}`}
+      onPress={() => onStep(1)}
+    />
+  </Row>
+);
+
+const styles = StyleSheet.create({
+  row: { paddingLeft: SPACE.md, paddingRight: SPACE.xs },
+});

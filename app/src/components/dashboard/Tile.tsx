@@ -1,0 +1,74 @@
+import { router, type Href } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from '@/hooks/useTheme';
+import { RADIUS, SPACE } from '@/theme/tokens';
+import { Tappable } from '../ui/Tappable';
+import { ThemedText } from '../ui/ThemedText';
+
+interface Props {
+  label: string;
+  figure: string;
+  hint?: string;
+  href: Href;
+  /** On the teal panel. */
+  leading?: boolean;
+}
+
+// Past this, a figure in the largest type would not fit a 320-point phone.
+const LARGE_FIGURE_LENGTH = 14;
+
+/** A figure that opens the records behind it. */
+export function Tile({ label, figure, hint, href, leading }: Props): ReactNode {
+  const { colors } = useTheme();
+  const quiet = leading ? 'onPanelMuted' : 'muted';
+  const large = leading && figure.length <= LARGE_FIGURE_LENGTH;
+  return (
+    <Tappable
+      aria-label={[label, figure, hint].filter(Boolean).join(', ')}
+      onPress={() => router.push(href)}
+      style={[
+        styles.tile,
+        { backgroundColor: leading ? colors.panel : colors.surface },
+      ]}
+    >
+      <ThemedText variant="small" color={quiet}>
+        {label}
+      </ThemedText>
+      <ThemedText
+        variant={large ? 'figure' : 'title'}
+        color={leading ? 'onPanel' : 'text'}
+      >
+        {figure}
+      </ThemedText>
+      {hint ? (
+        <ThemedText variant="caption" color={quiet}>
+          {hint}
+        </ThemedText>
+      ) : null}
+    </Tappable>
+  );
+}
+
+/** Tiles share a line while their figures fit, and otherwise take one each. */
+export const TileRow = ({ children }: { children: ReactNode }): ReactNode => (
+  <View style={styles.row}>{children}</View>
+);
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: SPACE.sm,
+    paddingHorizontal: SPACE.md,
+  },
+  tile: {
+    flexGrow: 1,
+    minWidth: '46%',
+    maxWidth: '100%',
+    gap: 2,
+    paddingHorizontal: SPACE.md,
+    paddingVertical: SPACE.sm + SPACE.xs,
+    borderRadius: RADIUS.panel,
+  },
+});

@@ -1,0 +1,32 @@
+import type { ThemeChoice as Choice } from '@pbm/shared/records/kinds';
+import type { User } from '@pbm/shared/records/types';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useAttempt } from '@/hooks/useAttempt';
+import { useSession } from '@/hooks/useSession';
+import { layout } from '../ui/layout';
+import { optionsOf, Segments } from '../ui/Segments';
+
+const OPTIONS = optionsOf<Choice>({
+  system: 'System',
+  light: 'Light',
+  dark: 'Dark',
+});
+
+export function ThemeChoice({ user }: { user: User }): ReactNode {
+  const { sync } = useSession();
+  const attempt = useAttempt();
+  const save = (theme: Choice): Promise<void> =>
+    sync.save({ op: 'update', resource: 'me', id: user.id, body: { theme } });
+  return (
+    <View style={layout.padded}>
+      <Segments
+        role="radio"
+        label="Theme"
+        options={OPTIONS}
+        value={user.theme}
+        onChange={(theme) => attempt(() => save(theme))}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,8 @@
+import { getCalendars } from 'expo-localization';
+
+/** 0 for Sunday. Expo counts from 1, and some browsers do not say. */
+export const FIRST_WEEKDAY = (getCalendars()[0].firstWeekday ?? 2) - 1;
+
+/** Read afresh each time, since a phone travels. */
+export const currentTimeZone = (): string =>
+  getCalendars()[0].timeZone ?? 'UTC';

@@ -1,0 +1,69 @@
+import type { Day } from '../dates/day';
+import { cashMoved } from '../documents/invoiceBalance';
+import { sumBy, type Milli } from '../money/amount';
+import type { Expense, Payment } from '../records/types';
+import { datedIn, daysOf, type DayRange } from './period';
+
+export interface CashRecords {
+  payments: readonly Payment[];
+  expenses: readonly Expense[];
+}
+
+export interface CashFigures {
+  /** Payments less refunds. */
+  revenue: Milli;
+  expenses: Milli;
+  profit: Milli;
+}
+
+export type CashFlowStep = 'week' | 'month';
+
+export interface CashFlowBar extends DayRange {
+  net: Milli;
+}
+
+/** The money that moved in a range. A credit moves none; a void invoice's payments did. */
+export const cashRecordsIn = (
+  { payments, expenses }: CashRecords,
+  range: DayRange,
+): CashRecords => ({
+  payments: datedIn(payments, range).filter(({ kind }) => kind !== 'credit'),
+  expenses: datedIn(expenses, range),
+});
+
+export function cashFigures(records: CashRecords): CashFigures {
+  const revenue = sumBy(records.payments, cashMoved);
+  const expenses = sumBy(records.expenses, ({ amount }) => amount);
+  return { revenue, expenses, profit: revenue - expenses };
+}
+
+/**
+ * Weeks are cut at the range's ends, so that the bars add up to its profit.
+ * `firstWeekday` is 0 for Sunday.
+ */
+export function cashFlow(
+  { payments, expenses }: CashRecords,
+  range: DayRange,
+  step: CashFlowStep,
+  firstWeekday: number,
+): CashFlowBar[] {
+  const netByDay = new Map<Day, Milli>();
+  const add = (day: Day, amount: Milli): void =>
+    void netByDay.set(day, (netByDay.get(day) ?? 0) + amount);
+  for (const payment of payments) add(payment.date, cashMoved(payment));
+  for (const expense of expenses) add(expense.date, -expense.amount);
+
+  const opensBar = (day: Day): boolean =>
+    step === 'month'
+      ? day.endsWith('-01')
+      : new Date(day).getUTCDay() === firstWeekday;
+
+  const bars: CashFlowBar[] = [];
+  for (const day of daysOf(range)) {
+    const bar = bars.at(-1);
+    const net = netByDay.get(day) ?? 0;
+    if (!bar || opensBar(day)) bars.push({ from: day, to: day, net });
+    else Object.assign(bar, { to: day, net: bar.net + net });
+  }
+  return bars;
+}
