@@ -146,10 +146,10 @@ export class Replica implements Records {
   }
 
   private bucket(bucket: number): BucketContents {
-    return getOrAdd(this.contents, bucket, () => new Map());
+    return getOrAdd(this.contents, bucket, (): BucketContents => new Map());
   }
 
   private shelves(resource: Resource): Map<number, string> {
-    return getOrAdd(this.unparsed, resource, () => new Map());
+    return getOrAdd(this.unparsed, resource, () => new Map<number, string>());
   }
 }

@@ -26,9 +26,26 @@ interface Entry {
 
 type Source = Pick<Studio, 'all' | 'list'>;
 
+const entryOf = (customer: Customer): Entry => ({
+  customer,
+  sortName: foldText(customer.name),
+  key: null,
+  row: null,
+});
+
 const byName = (a: Entry, b: Entry): number =>
   compareText(a.sortName, b.sortName) ||
   compareText(a.customer.id, b.customer.id);
+
+function placeOf(entry: Entry, sorted: readonly Entry[]): number {
+  let [low, high] = [0, sorted.length];
+  while (low < high) {
+    const middle = (low + high) >>> 1;
+    if (byName(sorted[middle] ?? entry, entry) < 0) low = middle + 1;
+    else high = middle;
+  }
+  return low;
+}
 
 /** The customers in name order with their totals. A change recomputes only its own customer. */
 export class CustomerList {
@@ -51,9 +68,17 @@ export class CustomerList {
     if (entry) entry.row = null;
   }
 
-  customerChanged(customerId: string): void {
-    this.entries.delete(customerId);
-    this.sorted = null;
+  /** `customer` is left out where it has been removed. */
+  customerChanged(id: string, customer?: Customer): void {
+    const { sorted, entries } = this;
+    if (!sorted) return;
+    const old = entries.get(id);
+    if (old) sorted.splice(placeOf(old, sorted), 1);
+    entries.delete(id);
+    if (!customer) return;
+    const entry = entryOf(customer);
+    entries.set(id, entry);
+    sorted.splice(placeOf(entry, sorted), 0, entry);
   }
 
   totalsOf(id: string, today: Day): CustomerTotals {
@@ -97,16 +122,8 @@ export class CustomerList {
   }
 
   private sort(): Entry[] {
-    return this.source
-      .all('customers')
-      .map((customer) =>
-        getOrAdd(this.entries, customer.id, () => ({
-          customer,
-          sortName: foldText(customer.name),
-          key: null,
-          row: null,
-        })),
-      )
-      .sort(byName);
+    const sorted = this.source.all('customers').map(entryOf).sort(byName);
+    for (const entry of sorted) this.entries.set(entry.customer.id, entry);
+    return sorted;
   }
 }

@@ -101,6 +101,9 @@ export class StudioView {
       if (was === now) return;
       if (was) this.forget(resource, was);
       if (now) this.forget(resource, now);
+      if (resource === 'customers') {
+        this.customers.customerChanged(id, this.overlay.get(resource, id));
+      }
     });
     if (!sameJson(this.user, this.overlay.user)) this.user = this.overlay.user;
   }
@@ -110,7 +113,6 @@ export class StudioView {
     for (const key of listKeysOf(resource, record)) {
       this.lists.delete(resource + key);
     }
-    if (resource === 'customers') this.customers.customerChanged(record.id);
     if (!('customerId' in record)) return;
     this.histories.delete(record.customerId);
     if (resource === 'documents' || resource === 'payments') {
