@@ -39,6 +39,7 @@ const config: ExpoConfig = {
   plugins: [
     'expo-router',
     'expo-font',
+    './plugins/withStorageSize.js',
     'expo-image',
     'expo-localization',
     '@react-native-community/datetimepicker',
