@@ -5,9 +5,11 @@ import { useStore } from 'jotai';
 import { sheetAtom } from '@/atoms/overlays';
 import { publishSyncAtom, sessionAtom, type Session } from '@/atoms/session';
 import { isConnected } from '@/platform/connection';
+import { reportCrash } from '@/platform/crashReports';
 import { newId } from '@/platform/newId';
 import { secrets } from '@/platform/secrets';
 import { storage } from '@/platform/storage';
+import { reminderKeeperAtom } from '@/reminders/reminderAtoms';
 import { createTransport } from '@/sync/createTransport';
 import { openStudioSync } from '@/sync/openStudioSync';
 
@@ -33,7 +35,7 @@ export interface SessionControls {
   /** Opens the stored sign-in, if there is one. */
   resume: () => Promise<void>;
   start: (serverUrl: string, token: string, user: User) => Promise<void>;
-  /** Forgets the token, and wipes the account's cache and queue. */
+  /** Forgets the token, and wipes the account's cache, queue and reminders. */
   end: () => Promise<void>;
 }
 
@@ -44,6 +46,8 @@ export function useSessionControls(): SessionControls {
     store.set(sheetAtom, null);
     store.set(publishSyncAtom, session?.sync ?? null);
     store.set(sessionAtom, session);
+    // At a signed-out launch too, in case signing out was cut short.
+    if (!session) store.get(reminderKeeperAtom).clear().catch(reportCrash);
   }
 
   async function open(

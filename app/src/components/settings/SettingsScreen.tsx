@@ -1,16 +1,52 @@
+import { formatRate } from '@pbm/shared/money/formatMoney';
+import { joinDetails } from '@pbm/shared/text/joinDetails';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { useSheet } from '@/hooks/useSheet';
 import { useStudio } from '@/hooks/useStudio';
+import { LOCALE } from '@/platform/locale';
 import { ScrollScreen } from '../ui/ScrollScreen';
 import { Section } from '../ui/Section';
-import { ThemeChoice } from './ThemeChoice';
+import { AccountSettings } from './AccountSettings';
+import { LinkRow } from './LinkRow';
+import { MoneySheet } from './MoneySheet';
+import { ReminderSettings } from './ReminderSettings';
+import { ThemeSwitch } from './ThemeSwitch';
 
 export function SettingsScreen(): ReactNode {
-  const { user } = useStudio();
+  const studio = useStudio();
+  const sheet = useSheet();
+  const { user } = studio;
   return (
     <ScrollScreen>
-      <Section title="Theme">
-        <ThemeChoice user={user} />
+      <Section title="Business">
+        <LinkRow
+          icon="storefront-outline"
+          title="Business details"
+          subtitle={user.businessName || 'Your name, address and how to pay'}
+          onPress={() => router.push('/settings/business')}
+        />
+        <LinkRow
+          icon="pricetags-outline"
+          title="Catalogue"
+          subtitle="Services, deliverables and packages"
+          onPress={() => router.push('/catalog')}
+        />
+        <LinkRow
+          icon="cash-outline"
+          title="Currency and tax"
+          subtitle={joinDetails(
+            user.currency,
+            `${formatRate(user.defaultTaxRate, LOCALE)} tax`,
+          )}
+          onPress={() => sheet.open(<MoneySheet studio={studio} />)}
+        />
       </Section>
+      <Section title="Theme">
+        <ThemeSwitch user={user} />
+      </Section>
+      <ReminderSettings user={user} />
+      <AccountSettings studio={studio} />
     </ScrollScreen>
   );
 }

@@ -3,7 +3,10 @@ import type { ReactNode } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { View } from 'react-native';
 import { useTheme } from '@/hooks/useTheme';
+import { reportCrash, startCrashReports } from '@/platform/crashReports';
 import { EmptyState } from '../ui/EmptyState';
+
+startCrashReports();
 
 function CrashScreen({ resetErrorBoundary }: FallbackProps): ReactNode {
   const { colors } = useTheme();
@@ -32,7 +35,10 @@ export const CrashBoundary = ({
 }): ReactNode => (
   <ErrorBoundary
     FallbackComponent={CrashScreen}
-    onError={() => SplashScreen.hide()}
+    onError={(error) => {
+      reportCrash(error);
+      SplashScreen.hide();
+    }}
   >
     {children}
   </ErrorBoundary>

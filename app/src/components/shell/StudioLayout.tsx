@@ -10,6 +10,7 @@ import {
   type Session,
 } from '@/atoms/session';
 import { useSyncTriggers } from '@/hooks/useSyncTriggers';
+import { Reminders } from '@/reminders/Reminders';
 import { ConfirmCurrency } from '../signIn/ConfirmCurrency';
 import { FirstSync } from '../sync/FirstSync';
 import { layout } from '../ui/layout';
@@ -49,6 +50,7 @@ function SignedIn({ session }: { session: Session }): ReactNode {
       >
         <Stack.Screen name="(tabs)" options={{ headerShown: false }} />
       </Stack>
+      <Reminders />
     </UnderSheet>
   );
 }

@@ -1,4 +1,4 @@
-import type { ThemeChoice as Choice } from '@pbm/shared/records/kinds';
+import type { ThemeChoice } from '@pbm/shared/records/kinds';
 import type { User } from '@pbm/shared/records/types';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -7,16 +7,16 @@ import { useSession } from '@/hooks/useSession';
 import { layout } from '../ui/layout';
 import { optionsOf, Segments } from '../ui/Segments';
 
-const OPTIONS = optionsOf<Choice>({
+const OPTIONS = optionsOf<ThemeChoice>({
   system: 'System',
   light: 'Light',
   dark: 'Dark',
 });
 
-export function ThemeChoice({ user }: { user: User }): ReactNode {
+export function ThemeSwitch({ user }: { user: User }): ReactNode {
   const { sync } = useSession();
   const attempt = useAttempt();
-  const save = (theme: Choice): Promise<void> =>
+  const save = (theme: ThemeChoice): Promise<void> =>
     sync.save({ op: 'update', resource: 'me', id: user.id, body: { theme } });
   return (
     <View style={layout.padded}>

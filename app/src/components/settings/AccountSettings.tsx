@@ -1,0 +1,44 @@
+import { formatInstant } from '@pbm/shared/dates/formatDate';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useSheet } from '@/hooks/useSheet';
+import { useSignOut } from '@/hooks/useSignOut';
+import { useSyncStatus } from '@/hooks/useSyncStatus';
+import { LOCALE } from '@/platform/locale';
+import type { Studio } from '@/sync/Studio';
+import { ListRow } from '../ui/ListRow';
+import { Section } from '../ui/Section';
+import { DeleteAccountSheet } from './DeleteAccountSheet';
+import { LinkRow } from './LinkRow';
+
+export function AccountSettings({ studio }: { studio: Studio }): ReactNode {
+  const { lastSyncedAt } = useSyncStatus();
+  const sheet = useSheet();
+  const signOut = useSignOut();
+  return (
+    <Section title="Account">
+      <LinkRow
+        icon="sync-outline"
+        title="Sync"
+        subtitle={
+          lastSyncedAt
+            ? `Last synced ${formatInstant(lastSyncedAt, LOCALE)}`
+            : 'Not synced yet'
+        }
+        onPress={() => router.push('/sync')}
+      />
+      <ListRow
+        icon="log-out-outline"
+        title="Sign out"
+        subtitle={studio.user.email}
+        onPress={signOut}
+      />
+      <ListRow
+        icon="trash-outline"
+        tone="danger"
+        title="Delete account"
+        onPress={() => sheet.open(<DeleteAccountSheet studio={studio} />)}
+      />
+    </Section>
+  );
+}

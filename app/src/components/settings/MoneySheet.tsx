@@ -1,0 +1,54 @@
+import { currencyDigits } from '@pbm/shared/money/currency';
+import { ERRORS } from '@pbm/shared/errors/registry';
+import { locksCurrency } from '@pbm/shared/writes/settingsRules';
+import type { ReactNode } from 'react';
+import { z } from 'zod';
+import { useConfirm } from '@/hooks/useConfirm';
+import { useSheet } from '@/hooks/useSheet';
+import type { Studio } from '@/sync/Studio';
+import { AmountField } from '../forms/AmountField';
+import { CurrencyField } from '../forms/CurrencyField';
+import { FormSheet } from '../forms/FormSheet';
+import { amountText, typedRate } from '../forms/typedValues';
+import { Banner } from '../ui/Banner';
+import { useSettingsForm } from './useSettingsForm';
+
+const schema = z.object({ currency: z.string(), defaultTaxRate: typedRate });
+
+export function MoneySheet({ studio }: { studio: Studio }): ReactNode {
+  const { currency, defaultTaxRate } = studio.user;
+  const locked = studio.all('documents').some(locksCurrency);
+  const { close } = useSheet();
+  const confirm = useConfirm();
+  const form = useSettingsForm({
+    schema,
+    defaults: { currency, defaultTaxRate: amountText(defaultTaxRate, 0) },
+    approve: async ({ currency: next = currency }) =>
+      currencyDigits(next) >= currencyDigits(currency) ||
+      confirm({
+        title: `Switch to ${next}?`,
+        message: `${next} has fewer decimals than ${currency}, so your prices and amounts will be rounded. Switching back does not undo that.`,
+        confirm: 'Switch and round',
+      }),
+    onSaved: close,
+  });
+  return (
+    <FormSheet title="Currency and tax" form={form}>
+      {locked ? (
+        <Banner
+          tone="muted"
+          icon="lock-closed-outline"
+          message={`You bill in ${currency}. ${ERRORS.currency_locked.words}`}
+        />
+      ) : (
+        <CurrencyField hint="Amounts are not converted: 500 stays 500." />
+      )}
+      <AmountField
+        rate
+        name="defaultTaxRate"
+        label="Default tax rate (%)"
+        hint="For new quotations and invoices."
+      />
+    </FormSheet>
+  );
+}

@@ -1,0 +1,62 @@
+import type { User } from '@pbm/shared/records/types';
+import { useAtomValue } from 'jotai';
+import type { ReactNode } from 'react';
+import { Linking, View } from 'react-native';
+import { useAttempt } from '@/hooks/useAttempt';
+import { useSheet } from '@/hooks/useSheet';
+import { reminderPermissionAtom } from '@/reminders/reminderAtoms';
+import { Banner } from '../ui/Banner';
+import type { IconName } from '../ui/Icon';
+import { layout } from '../ui/layout';
+import { Section } from '../ui/Section';
+import { describeLeads } from './leadTimes';
+import {
+  LEAD_SETTINGS,
+  LeadTimesSheet,
+  type LeadSetting,
+} from './LeadTimesSheet';
+import { LinkRow } from './LinkRow';
+
+export function ReminderSettings({ user }: { user: User }): ReactNode {
+  const permission = useAtomValue(reminderPermissionAtom);
+  const sheet = useSheet();
+  const attempt = useAttempt();
+
+  const leadRow = (setting: LeadSetting, icon: IconName): ReactNode => (
+    <LinkRow
+      icon={icon}
+      title={LEAD_SETTINGS[setting].title}
+      subtitle={describeLeads(user[setting])}
+      onPress={() =>
+        sheet.open(<LeadTimesSheet setting={setting} leads={user[setting]} />)
+      }
+    />
+  );
+
+  return (
+    <Section title="Reminders">
+      <View style={layout.padded}>
+        {permission === 'denied' && (
+          <Banner
+            tone="warning"
+            icon="notifications-off-outline"
+            message="Reminders are off, because this app may not show notifications. The dashboard still lists what is pending."
+            action={{
+              label: 'Turn on',
+              onPress: () => attempt(() => Linking.openSettings()),
+            }}
+          />
+        )}
+        {permission === 'unavailable' && (
+          <Banner
+            tone="muted"
+            icon="phone-portrait-outline"
+            message="Reminders come on your phone, in the app. A browser does not show them."
+          />
+        )}
+      </View>
+      {leadRow('reminderLeads', 'alarm-outline')}
+      {leadRow('dueReminderLeads', 'hourglass-outline')}
+    </Section>
+  );
+}

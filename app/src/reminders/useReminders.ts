@@ -1,0 +1,77 @@
+import { toInstant } from '@pbm/shared/dates/day';
+import { deriveReminders } from '@pbm/shared/reminders/deriveReminders';
+import type { Reminder } from '@pbm/shared/reminders/Reminder';
+import { useStore } from 'jotai';
+import { useEffect } from 'react';
+import { AppState } from 'react-native';
+import { toastAtom } from '@/atoms/overlays';
+import { sessionAtom } from '@/atoms/session';
+import { currentTimeZone } from '@/platform/calendar';
+import { reportCrash } from '@/platform/crashReports';
+import { LOCALE } from '@/platform/locale';
+import type { Studio } from '@/sync/Studio';
+import type { StudioSync } from '@/sync/StudioSync';
+import { reminderKeeperAtom, reminderPermissionAtom } from './reminderAtoms';
+
+// Lets the screen answer a save first, and gathers a run of changes into one pass.
+const SETTLE_MS = 400;
+
+const remindersOf = (studio: Studio): Reminder[] =>
+  deriveReminders({
+    user: studio.user,
+    orders: studio.all('orders'),
+    documents: studio.all('documents'),
+    now: toInstant(Date.now()),
+    timeZone: currentTimeZone(),
+    locale: LOCALE,
+  });
+
+const sameSources = (a: Studio, b: Studio): boolean =>
+  a.user === b.user &&
+  a.all('orders') === b.all('orders') &&
+  a.all('documents') === b.all('documents');
+
+/** Sets the device's reminders at launch, after a change, and on leaving or coming back to the app. */
+export function useReminders(sync: StudioSync): void {
+  const store = useStore();
+
+  useEffect(() => {
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    let seen = sync.studio();
+
+    function update(): void {
+      clearTimeout(timer);
+      // Signing out has cleared the reminders, and they must stay cleared.
+      if (store.get(sessionAtom)?.sync !== sync) return;
+      store
+        .get(reminderKeeperAtom)
+        .update(() => remindersOf(sync.studio()))
+        .then((permission) => store.set(reminderPermissionAtom, permission))
+        .catch((error: unknown) => {
+          reportCrash(error);
+          store.set(toastAtom, {
+            message: 'This phone could not set your reminders.',
+            action: { label: 'Retry', onPress: update },
+          });
+        });
+    }
+
+    function updateSoon(): void {
+      clearTimeout(timer);
+      timer = setTimeout(update, SETTLE_MS);
+    }
+
+    updateSoon();
+    // Timers stop in the background, so leaving the app does not wait.
+    const wake = AppState.addEventListener('change', update);
+    const stop = sync.subscribe(() => {
+      if (!sameSources(seen, sync.studio())) updateSoon();
+      seen = sync.studio();
+    });
+    return () => {
+      clearTimeout(timer);
+      wake.remove();
+      stop();
+    };
+  }, [store, sync]);
+}
