@@ -1,0 +1,39 @@
+import { PDF_UNREADABLE } from '@pbm/shared/errors/registry';
+import type { Album } from '@pbm/shared/records/types';
+import { useRouter } from 'expo-router';
+import type { ReactNode } from 'react';
+import { EmptyState } from '../ui/EmptyState';
+import { useRegularSync, WHILE_PROCESSING_MS } from './useRegularSync';
+
+/** Says why an album cannot be shared yet, and what to do. */
+export function AlbumState({ album }: { album: Album }): ReactNode {
+  const { id, orderId, status, error } = album;
+  const router = useRouter();
+  useRegularSync(status === 'processing' ? WHILE_PROCESSING_MS : null);
+
+  if (status === 'processing') {
+    return (
+      <EmptyState
+        icon="hourglass-outline"
+        title="Preparing the pages"
+        message="You can leave this screen. The work goes on without you."
+      />
+    );
+  }
+  return (
+    <EmptyState
+      icon="alert-circle-outline"
+      title={error ?? 'The PDF has not arrived'}
+      message={
+        error === PDF_UNREADABLE
+          ? 'It may be incomplete or need a password. Export it again, without one.'
+          : undefined
+      }
+      action={{
+        label: 'Try again',
+        onPress: () =>
+          router.push(`/albums/new?orderId=${orderId}&albumId=${id}`),
+      }}
+    />
+  );
+}

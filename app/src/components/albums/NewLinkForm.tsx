@@ -1,0 +1,84 @@
+import { addDays, toInstant } from '@pbm/shared/dates/day';
+import dayjs from 'dayjs';
+import { useState, type ReactNode } from 'react';
+import { FormProvider, useWatch } from 'react-hook-form';
+import { z } from 'zod';
+import { useEditForm } from '@/hooks/useEditForm';
+import { useSession } from '@/hooks/useSession';
+import { useToday } from '@/hooks/useToday';
+import { newId } from '@/platform/newId';
+import { callApi, Unreachable } from '@/sync/callApi';
+import { DateField } from '../forms/DateField';
+import { FieldRow } from '../forms/FieldFrame';
+import { SegmentField } from '../forms/SegmentField';
+import { SubmitButton } from '../forms/SubmitButton';
+import { Column } from '../ui/layout';
+import { reachBackend } from './reachBackend';
+
+const CUSTOM = 'custom';
+const LENGTHS = [
+  { value: '1', label: '1 day' },
+  { value: '7', label: '7 days' },
+  { value: '30', label: '30 days' },
+  { value: CUSTOM, label: 'Custom' },
+];
+
+const schema = z
+  .object({ days: z.string(), date: z.string(), time: z.string() })
+  .transform(({ days, date, time }, context) => {
+    const end =
+      days === CUSTOM
+        ? dayjs(`${date}T${time}`)
+        : dayjs().add(Number(days), 'day');
+    if (end.isValid()) return { expiresAt: toInstant(end.valueOf()) };
+    context.addIssue({
+      code: 'custom',
+      path: ['date'],
+      message: 'Choose a date and a time.',
+    });
+    return z.NEVER;
+  });
+
+interface Props {
+  albumId: string;
+  /** The form is spent by then: give it a new key. */
+  onCreated: () => void;
+}
+
+export function NewLinkForm({ albumId, onCreated }: Props): ReactNode {
+  const { sync, transport } = useSession();
+  const today = useToday();
+  const [id] = useState(newId);
+  const form = useEditForm({
+    schema,
+    defaults: { days: '7', date: addDays(today, 14), time: '23:59' },
+    async save(body) {
+      await reachBackend(sync, albumId);
+      // Not through the queue: only the backend can give a link its address.
+      await callApi(transport, 'POST', '/share-links', {
+        ...body,
+        id,
+        albumId,
+      });
+      await sync.syncNow();
+      if (!sync.studio().get('share-links', id)) throw new Unreachable();
+    },
+    onSaved: onCreated,
+  });
+  const days = useWatch({ control: form.methods.control, name: 'days' });
+
+  return (
+    <FormProvider {...form.methods}>
+      <Column padded gap="sm">
+        <SegmentField name="days" label="Valid for" options={LENGTHS} />
+        {days === CUSTOM && (
+          <FieldRow>
+            <DateField name="date" label="End date" basis={150} />
+            <DateField name="time" label="End time" mode="time" basis={120} />
+          </FieldRow>
+        )}
+        <SubmitButton label="Generate link" onPress={form.submit} />
+      </Column>
+    </FormProvider>
+  );
+}

@@ -1,0 +1,72 @@
+import axios from 'axios';
+import type { DocumentPickerAsset } from 'expo-document-picker';
+import type { Session } from '@/atoms/session';
+import { newId } from '@/platform/newId';
+import { pickedFilePart } from '@/platform/pickedFilePart';
+import { callApi } from '@/sync/callApi';
+import type { Transport } from '@/sync/Transport';
+import { reachBackend } from './reachBackend';
+
+interface Upload {
+  orderId: string;
+  /** An album whose earlier upload failed. Left out, a new one is made. */
+  albumId?: string;
+  title: string;
+  pdf: DocumentPickerAsset;
+  signal: AbortSignal;
+  /** From 0 to 1. */
+  onProgress: (fraction: number) => void;
+}
+
+/** It has no time limit, since a large album on a slow line takes as long as it takes. */
+const fileTransport =
+  ({ serverUrl, token }: Session, { signal, onProgress }: Upload): Transport =>
+  async ({ path, body }) => {
+    const { status, data } = await axios.post<unknown>(path, body, {
+      baseURL: serverUrl,
+      // Android refuses a form without this type. The platform adds the boundary.
+      headers: {
+        Authorization: `Bearer ${token}`,
+        'Content-Type': 'multipart/form-data',
+      },
+      validateStatus: null,
+      signal,
+      onUploadProgress: ({ progress }) => onProgress(progress ?? 0),
+    });
+    return { status, body: data };
+  };
+
+/** Sends the PDF and resolves with its album's id. A new album whose upload fails is removed again. */
+export async function uploadAlbum(
+  session: Session,
+  upload: Upload,
+): Promise<string> {
+  const { sync } = session;
+  const { orderId, albumId, title, pdf } = upload;
+  const album = { resource: 'albums', id: albumId ?? newId() } as const;
+
+  await reachBackend(sync, orderId);
+  await sync.save(
+    albumId
+      ? { ...album, op: 'update', body: { title } }
+      : { ...album, op: 'create', body: { orderId, title } },
+  );
+  try {
+    await reachBackend(sync, album.id);
+    const form = new FormData();
+    form.append('file', pickedFilePart(pdf));
+    await callApi(
+      fileTransport(session, upload),
+      'POST',
+      `/albums/${album.id}/file`,
+      form,
+    );
+  } catch (error) {
+    if (!albumId && sync.studio().get('albums', album.id)) {
+      await sync.save({ ...album, op: 'delete' });
+    }
+    throw error;
+  }
+  await sync.syncNow();
+  return album.id;
+}

@@ -1,0 +1,12 @@
+import type { DocumentPickerAsset } from 'expo-document-picker';
+
+/** A picked file as a part of a FormData. React Native reads it from its address, outside JavaScript. */
+export function pickedFilePart({ uri, mimeType }: DocumentPickerAsset): Blob {
+  // The name goes into a header, and the backend has no use for the real one.
+  const part: object = {
+    uri,
+    name: 'upload',
+    type: mimeType ?? 'application/octet-stream',
+  };
+  return part as Blob;
+}
