@@ -1,0 +1,28 @@
+import type { BrowserContext } from '@playwright/test';
+
+/** Collects console errors and uncaught exceptions from every page of a test. */
+export class BrowserErrors {
+  private readonly seen: string[] = [];
+  private readonly allowed: RegExp[] = [];
+
+  watch(context: BrowserContext) {
+    context.on('weberror', (error) =>
+      this.seen.push(error.error().stack || String(error.error())),
+    );
+    context.on('console', (message) => {
+      if (message.type() === 'error')
+        this.seen.push(`${message.text()} ${message.location().url}`);
+    });
+    return context;
+  }
+
+  allow(pattern: RegExp) {
+    this.allowed.push(pattern);
+  }
+
+  unexpected() {
+    return this.seen.filter(
+      (text) => !this.allowed.some((pattern) => pattern.test(text)),
+    );
+  }
+}
