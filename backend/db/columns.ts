@@ -1,0 +1,15 @@
+import type { Instant } from '@pbm/shared/dates/day';
+import {
+  bigint,
+  customType,
+  type PgBigInt53BuilderInitial,
+} from 'drizzle-orm/pg-core';
+
+export const instant = customType<{ data: Instant; driverData: string }>({
+  dataType: () => 'timestamp (3) with time zone',
+  fromDriver: (text) => new Date(text).toISOString(),
+});
+
+/** Amounts, byte counts and stamps: past 32 bits, and within a safe JavaScript integer. */
+export const wideInteger = (): PgBigInt53BuilderInitial<''> =>
+  bigint({ mode: 'number' });

@@ -1,0 +1,13 @@
+import { index, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
+import { instant } from '../columns';
+import { ownerColumns } from '../recordColumns';
+
+export const sessions = pgTable(
+  'sessions',
+  {
+    ...ownerColumns,
+    tokenHash: text().primaryKey(),
+    createdAt: instant().notNull(),
+  },
+  (table) => [index().on(table.ownerId)],
+);

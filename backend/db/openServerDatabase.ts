@@ -1,0 +1,48 @@
+import { drizzle } from 'drizzle-orm/node-postgres';
+import { migrate } from 'drizzle-orm/node-postgres/migrator';
+import pg from 'pg';
+import type { Logger } from 'winston';
+import { CommandError, reasonOf } from '../config/CommandError';
+import type { OpenDatabase } from './Database';
+import { migrationsFolder } from './migrationsFolder';
+
+const MIGRATION_LOCK = 0x70626d;
+
+async function migrateInTurn(pool: pg.Pool): Promise<void> {
+  const client = await pool.connect();
+  try {
+    await client.query('select pg_advisory_lock($1)', [MIGRATION_LOCK]);
+    await migrate(drizzle(client), { migrationsFolder });
+  } finally {
+    // Closing the connection releases the lock.
+    client.release(true);
+  }
+}
+
+export async function openServerDatabase(
+  url: string,
+  logger: Logger,
+): Promise<OpenDatabase> {
+  const pool = new pg.Pool({
+    connectionString: url,
+    connectionTimeoutMillis: 15_000,
+    // Days and instants are read as text, which must not depend on how the server is set up.
+    options: '-c TimeZone=UTC -c DateStyle=ISO',
+  });
+  // Unheard, a dropped connection would end the process. The pool repeats an idle client's error.
+  pool.on('error', () => undefined);
+  pool.on('connect', (client) =>
+    client.on('error', (error) =>
+      logger.warn(`Lost a database connection: ${error.message}`),
+    ),
+  );
+  try {
+    await migrateInTurn(pool);
+  } catch (error) {
+    await pool.end();
+    throw new CommandError(
+      `DATABASE_URL: cannot use this database: ${reasonOf(error)}`,
+    );
+  }
+  return { db: drizzle(pool), close: () => pool.end() };
+}

@@ -1,0 +1,61 @@
+import { RESOURCES } from '@pbm/shared/records/resources';
+import { CURSOR_HEADER } from '@pbm/shared/records/syncPage';
+import compression from 'compression';
+import cors from 'cors';
+import { sql } from 'drizzle-orm';
+import express, { type Express, type Router } from 'express';
+import type { Mailer } from '../auth/Mailer';
+import { requireSignIn } from '../auth/requireSignIn';
+import { accountRoutes } from '../routes/accountRoutes';
+import { historyRoutes } from '../routes/historyRoutes';
+import type { RemovalHooks } from '../routes/RemovalHooks';
+import { reminderRoutes } from '../routes/reminderRoutes';
+import { resourceRoutes } from '../routes/resourceRoutes';
+import { signInRoutes } from '../routes/signInRoutes';
+import { syncRoutes } from '../routes/syncRoutes';
+import type { Services } from '../Services';
+import { jsonBody } from './jsonBody';
+import { replyWithError, unknownAddress } from './replyWithError';
+import { securityHeaders } from './securityHeaders';
+import { webAppRoutes } from './webAppRoutes';
+
+interface AppParts {
+  mailer: Mailer;
+  albums: RemovalHooks & Record<'publicRouter' | 'ownerRouter', Router>;
+  webDir?: string;
+}
+
+export function createApp(
+  services: Services,
+  { mailer, albums, webDir }: AppParts,
+): Express {
+  const { db, settings, logger } = services;
+  const app = express();
+  app.set('trust proxy', settings.trustProxy);
+  app.set('etag', false);
+  app.use(securityHeaders(settings.publicUrl), compression());
+  // Any origin may call: the token travels in a header, never in a cookie.
+  app.use(cors({ maxAge: 7200, exposedHeaders: CURSOR_HEADER }));
+
+  app.get('/health', async (_request, response) => {
+    await db.execute(sql`select 1`);
+    response.json({ status: 'ok' });
+  });
+  if (webDir) app.use(webAppRoutes(webDir));
+  app.use(signInRoutes(services, mailer), albums.publicRouter);
+
+  app.use(requireSignIn(services), albums.ownerRouter, jsonBody);
+  app.use(
+    syncRoutes(services),
+    historyRoutes(services),
+    reminderRoutes(services),
+    accountRoutes(services, albums),
+  );
+  for (const resource of RESOURCES) {
+    app.use(`/${resource}`, resourceRoutes(services, albums, resource));
+  }
+
+  app.use((_request, _response, next) => next(unknownAddress()));
+  app.use(replyWithError(logger));
+  return app;
+}

@@ -1,0 +1,69 @@
+import type { LinkOf, RecordOf, Resource } from '@pbm/shared/records/resources';
+import type { User } from '@pbm/shared/records/types';
+import type { RecordSource } from '@pbm/shared/writes/write';
+import { and, eq, sql, type SQL } from 'drizzle-orm';
+import type { PgTable } from 'drizzle-orm/pg-core';
+import type { Database } from '../db/Database';
+import type { Owner } from '../db/models/users';
+import { fieldColumns, RECORD_TABLES } from './recordTables';
+import { userOf } from './userOf';
+
+/** One account's records in the database. Every read here is scoped to that owner. */
+export class AccountRecords implements RecordSource {
+  readonly user: User;
+  private readonly db: Database;
+
+  constructor(db: Database, owner: Owner) {
+    this.db = db;
+    this.user = userOf(owner);
+  }
+
+  async get<R extends Resource>(
+    resource: R,
+    id: string,
+  ): Promise<RecordOf[R] | undefined> {
+    const [record] = await this.select(
+      resource,
+      eq(RECORD_TABLES[resource].id, id),
+    );
+    return record;
+  }
+
+  /** The records with these ids, in the same order. */
+  async getMany<R extends Resource>(
+    resource: R,
+    ids: string[],
+  ): Promise<RecordOf[R][]> {
+    if (ids.length === 0) return [];
+    const found = await this.select(
+      resource,
+      sql`${RECORD_TABLES[resource].id} = any(${sql.param(ids)}::uuid[])`,
+    );
+    const byId = new Map(found.map((record) => [record.id, record]));
+    return ids.flatMap((id) => byId.get(id) ?? []);
+  }
+
+  list<R extends Resource>(
+    resource: R,
+    link: LinkOf<R>,
+    id: string,
+  ): Promise<RecordOf[R][]> {
+    return this.select(resource, sql`${sql.identifier(link)} = ${id}`);
+  }
+
+  all<R extends Resource>(resource: R): Promise<RecordOf[R][]> {
+    return this.select(resource);
+  }
+
+  private async select<R extends Resource>(
+    resource: R,
+    filter?: SQL,
+  ): Promise<RecordOf[R][]> {
+    const table: PgTable = RECORD_TABLES[resource];
+    const rows: object[] = await this.db
+      .select(fieldColumns(resource))
+      .from(table)
+      .where(and(eq(RECORD_TABLES[resource].ownerId, this.user.id), filter));
+    return rows as RecordOf[R][];
+  }
+}

@@ -1,0 +1,148 @@
+import { later, toInstant, type Instant } from '@pbm/shared/dates/day';
+import { Refusal } from '@pbm/shared/errors/Refusal';
+import { RESOURCE_NOUNS } from '@pbm/shared/records/labels';
+import type { AnyRecord, Resource } from '@pbm/shared/records/resources';
+import { planWrite } from '@pbm/shared/writes/planWrite';
+import type { Change, Write } from '@pbm/shared/writes/write';
+import { and, eq } from 'drizzle-orm';
+import { randomUUID } from 'node:crypto';
+import { randomToken } from '../auth/session';
+import { ledger, type FieldEdits } from '../db/models/ledger';
+import type { Owner } from '../db/models/users';
+import type { Services } from '../Services';
+import { requireKnownCursor } from '../sync/cursor';
+import { takeNumber } from './numbering';
+import { withOwnerLock, type LockedAccount } from './withOwner';
+
+export interface WriteRequest extends Omit<Write, 'updatedAt'> {
+  /** Left out, the write is later than any before it. */
+  updatedAt?: Instant;
+  /** The writer's sync cursor, if it keeps one. */
+  cursor?: string;
+}
+
+export interface WriteResult {
+  /** The account after the write. */
+  owner: Owner;
+  /** The written record as it now stands. Missing once removed, and for `me`. */
+  record?: AnyRecord;
+  changes: Change[];
+}
+
+/** What the backend already knows of the record that a write names. */
+interface Target {
+  record?: AnyRecord;
+  fieldEdits: FieldEdits;
+}
+
+export const notFound = (resource: Resource): Refusal =>
+  new Refusal('not_found', { detail: RESOURCE_NOUNS[resource] });
+
+const justAfter = (instant: Instant): Instant =>
+  toInstant(Date.parse(instant) + 1);
+
+async function findTarget(
+  { tx, owner, records }: LockedAccount,
+  { resource, id }: WriteRequest,
+): Promise<Target | undefined> {
+  if (resource === 'me') return { fieldEdits: owner.fieldEdits };
+  const [entry] = await tx
+    .select({ fieldEdits: ledger.fieldEdits })
+    .from(ledger)
+    .where(
+      and(
+        eq(ledger.id, id),
+        eq(ledger.resource, resource),
+        eq(ledger.ownerId, owner.id),
+      ),
+    );
+  return entry && { ...entry, record: await records.get(resource, id) };
+}
+
+/** Fills in what only the backend can give a new record. */
+async function completeRecord(
+  { tx, owner }: LockedAccount,
+  change: Change,
+): Promise<void> {
+  if (change.resource === 'documents' && change.record) {
+    change.record.number ??= await takeNumber(tx, owner.id, change.record);
+  } else if (change.resource === 'share-links' && change.record) {
+    change.record.token ||= randomToken();
+  }
+}
+
+async function writeTarget(
+  account: LockedAccount,
+  request: WriteRequest,
+  { record, fieldEdits }: Target,
+  now: Instant,
+): Promise<Change[]> {
+  const { owner, records: source } = account;
+  const { resource, id } = request;
+  const lastWriteAt = later(now, justAfter(owner.lastWriteAt));
+  const lastEdit = resource === 'me' ? owner.updatedAt : record?.updatedAt;
+  const updatedAt =
+    request.updatedAt ??
+    (lastEdit ? later(lastWriteAt, justAfter(lastEdit)) : lastWriteAt);
+  // A create stamps every field.
+  const editedAt = (field: string): Instant =>
+    fieldEdits[field] ?? record?.createdAt ?? '';
+
+  const { changes, user, editedFields } = await planWrite(
+    {
+      source,
+      now,
+      newId: randomUUID,
+      fieldWins: (field) => updatedAt > editedAt(field),
+    },
+    { ...request, updatedAt },
+  );
+  if (changes.length === 0 && !user) return [];
+
+  for (const change of changes) await completeRecord(account, change);
+  const edits = { ...fieldEdits };
+  for (const field of editedFields)
+    edits[field] = later(editedAt(field), updatedAt);
+  await account.commit(
+    changes,
+    resource === 'me'
+      ? { owner: { ...user, fieldEdits: edits, lastWriteAt } }
+      : { owner: { lastWriteAt }, edited: { resource, id, fieldEdits: edits } },
+  );
+  return changes;
+}
+
+/** The one path of every POST, PATCH and DELETE: lock, repeat check, merge, rules, stamp. */
+export function applyWrite(
+  services: Pick<Services, 'db' | 'clock'>,
+  ownerId: string,
+  request: WriteRequest,
+): Promise<WriteResult> {
+  const { resource, id, op, cursor } = request;
+  return withOwnerLock(services, ownerId, async (account) => {
+    const { tx, owner } = account;
+    if (cursor) await requireKnownCursor(tx, owner, cursor);
+
+    const target = await findTarget(account, request);
+    if (target && op === 'create')
+      return { owner, record: target.record, changes: [] };
+    if (!target && op !== 'create' && resource !== 'me')
+      throw notFound(resource);
+
+    const now = toInstant(services.clock());
+    const changes = await writeTarget(
+      account,
+      request,
+      target ?? { fieldEdits: {} },
+      now,
+    );
+    const own = changes.findLast(
+      (each) => each.resource === resource && each.id === id,
+    );
+    return {
+      owner,
+      record: own ? (own.record ?? undefined) : target?.record,
+      changes,
+    };
+  });
+}

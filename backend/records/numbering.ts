@@ -1,0 +1,57 @@
+import {
+  formatNumber,
+  type DocumentNumber,
+} from '@pbm/shared/documents/documentNumber';
+import type { BillingDocument } from '@pbm/shared/records/types';
+import { sql } from 'drizzle-orm';
+import type { Database } from '../db/Database';
+import { numberCounters } from '../db/models/numberCounters';
+
+const target = [
+  numberCounters.ownerId,
+  numberCounters.kind,
+  numberCounters.year,
+];
+
+export async function takeNumber(
+  tx: Database,
+  ownerId: string,
+  { kind, issueDate }: BillingDocument,
+): Promise<string> {
+  const first = {
+    ownerId,
+    kind,
+    year: Number(issueDate.slice(0, 4)),
+    serial: 1,
+  };
+  const [taken = first] = await tx
+    .insert(numberCounters)
+    .values(first)
+    .onConflictDoUpdate({
+      target,
+      set: { serial: sql`${numberCounters.serial} + 1` },
+    })
+    .returning();
+  return formatNumber(taken);
+}
+
+/** Makes sure that none of `numbers` is given out from now on. */
+export async function raiseCounters(
+  tx: Database,
+  ownerId: string,
+  numbers: readonly DocumentNumber[],
+): Promise<void> {
+  const highest = new Map(
+    numbers
+      .toSorted((a, b) => a.serial - b.serial)
+      .map((number) => [number.kind + number.year, { ...number, ownerId }]),
+  );
+  if (highest.size === 0) return;
+  await tx
+    .insert(numberCounters)
+    .values([...highest.values()])
+    .onConflictDoUpdate({
+      target,
+      set: { serial: sql`greatest(${numberCounters.serial}, excluded.serial)` },
+    });
+}

@@ -1,0 +1,8 @@
+import type { User } from '@pbm/shared/records/types';
+import type { Owner } from '../db/models/users';
+
+/** An account's row without the backend's own bookkeeping. */
+export function userOf(owner: Owner): User {
+  const { fieldEdits, stamp, stampTag, lastWriteAt, ...user } = owner;
+  return user;
+}

@@ -1,0 +1,43 @@
+import { eq } from 'drizzle-orm';
+import { Router } from 'express';
+import { bearerToken, ownerOf } from '../auth/requireSignIn';
+import { endSession } from '../auth/session';
+import { users } from '../db/models/users';
+import { userOf } from '../records/userOf';
+import type { Services } from '../Services';
+import { present } from './present';
+import type { RemovalHooks } from './RemovalHooks';
+import { submitWrite } from './submitWrite';
+
+export function accountRoutes(services: Services, hooks: RemovalHooks): Router {
+  const router = Router();
+
+  router.post('/auth/sign-out', async (request, response) => {
+    await endSession(services, bearerToken(request));
+    response.status(204).end();
+  });
+
+  router.get('/me', (request, response) => {
+    const owner = ownerOf(request);
+    response.json(present(owner, userOf(owner)));
+  });
+
+  router.patch('/me', async (request, response) => {
+    const { id } = ownerOf(request);
+    const { owner } = await submitWrite(services, request, response, {
+      resource: 'me',
+      id,
+      op: 'update',
+    });
+    response.json(present(owner, userOf(owner)));
+  });
+
+  router.delete('/me', async (request, response) => {
+    const { id } = ownerOf(request);
+    await services.db.delete(users).where(eq(users.id, id));
+    await hooks.onAccountRemoved(id);
+    response.status(204).end();
+  });
+
+  return router;
+}

@@ -1,0 +1,73 @@
+import { toInstant, utcDay } from '@pbm/shared/dates/day';
+import {
+  customerHistory,
+  type CustomerRecords,
+} from '@pbm/shared/history/customerHistory';
+import { customerStatement } from '@pbm/shared/history/customerStatement';
+import { customerTotals } from '@pbm/shared/history/customerTotals';
+import { flattenEntry } from '@pbm/shared/history/flattenEntry';
+import * as field from '@pbm/shared/schemas/fields';
+import { Router, type Request } from 'express';
+import { z } from 'zod';
+import { ownerOf } from '../auth/requireSignIn';
+import { inSnapshot } from '../db/Database';
+import { AccountRecords } from '../records/AccountRecords';
+import { notFound } from '../records/applyWrite';
+import type { Services } from '../Services';
+import { present } from './present';
+import { idOf, queryOf } from './requestInput';
+
+const historyQuery = z.object({ today: field.day.optional() });
+const statementQuery = z
+  .object({ from: field.day.optional(), to: field.day.optional() })
+  .refine(({ from, to }) => !from || !to || from <= to, {
+    path: ['to'],
+    error: 'The period cannot end before it starts.',
+  });
+
+function readCustomer(
+  { db }: Services,
+  request: Request,
+): Promise<CustomerRecords> {
+  const id = idOf(request, 'customers');
+  return inSnapshot(db, async (tx) => {
+    const records = new AccountRecords(tx, ownerOf(request));
+    if (!(await records.get('customers', id))) throw notFound('customers');
+    return {
+      orders: await records.list('orders', 'customerId', id),
+      documents: await records.list('documents', 'customerId', id),
+      payments: await records.list('payments', 'customerId', id),
+      notes: await records.list('notes', 'customerId', id),
+    };
+  });
+}
+
+export function historyRoutes(services: Services): Router {
+  const router = Router();
+
+  router.get('/customers/:id/history', async (request, response) => {
+    const { today = utcDay(toInstant(services.clock())) } = queryOf(
+      request,
+      historyQuery,
+    );
+    const records = await readCustomer(services, request);
+    response.json(
+      present(ownerOf(request), {
+        totals: customerTotals(records.documents, records.payments, today),
+        entries: customerHistory(records).map(flattenEntry),
+      }),
+    );
+  });
+
+  router.get('/customers/:id/statement', async (request, response) => {
+    const period = queryOf(request, statementQuery);
+    const statement = customerStatement(
+      await readCustomer(services, request),
+      period,
+    );
+    const entries = statement.entries.map(flattenEntry);
+    response.json(present(ownerOf(request), { ...statement, entries }));
+  });
+
+  return router;
+}

@@ -1,0 +1,27 @@
+import { currencyDigits } from '@pbm/shared/money/currency';
+import type { AnyRecord } from '@pbm/shared/records/resources';
+import type { User } from '@pbm/shared/records/types';
+import { toWire, type Wire } from '@pbm/shared/records/wire';
+import type { Services } from '../Services';
+
+/** Any reply, with its amounts written in the account's currency. */
+export const present = <T>(user: User, value: T): Wire<T> =>
+  toWire(value, currencyDigits(user.currency));
+
+/** A record with the fields that replies carry and the database does not. */
+export function withReplyFields(
+  { settings }: Services,
+  user: User,
+  record: AnyRecord,
+): object {
+  const { publicUrl } = settings;
+  const owned = { ...record, ownerId: user.id };
+  if ('token' in record)
+    return { ...owned, url: `${publicUrl}/preview/${record.token}` };
+  if (!('pageCount' in record)) return owned;
+  return {
+    ...owned,
+    fileKey: `albums/${user.id}/${record.id}`,
+    uploadUrl: `${publicUrl}/albums/${record.id}/file`,
+  };
+}

@@ -1,0 +1,77 @@
+import type { AnyRecord, Resource } from '@pbm/shared/records/resources';
+import type { User } from '@pbm/shared/records/types';
+import * as field from '@pbm/shared/schemas/fields';
+import { parseInput } from '@pbm/shared/schemas/parseInput';
+import { Router } from 'express';
+import { randomUUID } from 'node:crypto';
+import { z } from 'zod';
+import { ownerOf } from '../auth/requireSignIn';
+import { AccountRecords } from '../records/AccountRecords';
+import { notFound } from '../records/applyWrite';
+import type { Services } from '../Services';
+import type { RemovalHooks } from './RemovalHooks';
+import { present, withReplyFields } from './present';
+import { bodyOf, idOf } from './requestInput';
+import { submitWrite } from './submitWrite';
+
+const chosenId = z.object({ id: field.id.nullish() });
+
+/** Reading and writing single records of one resource. */
+export function resourceRoutes(
+  services: Services,
+  hooks: RemovalHooks,
+  resource: Resource,
+): Router {
+  const router = Router();
+  const reply = (user: User, record: AnyRecord | undefined): object => {
+    if (!record) throw notFound(resource);
+    return present(user, withReplyFields(services, user, record));
+  };
+
+  router.get('/:id', async (request, response) => {
+    const records = new AccountRecords(services.db, ownerOf(request));
+    response.json(
+      reply(records.user, await records.get(resource, idOf(request, resource))),
+    );
+  });
+
+  router.post('/', async (request, response) => {
+    const id = parseInput(chosenId, bodyOf(request)).id ?? randomUUID();
+    const { owner, record, changes } = await submitWrite(
+      services,
+      request,
+      response,
+      { resource, id, op: 'create' },
+    );
+    // A repeat of a create whose record has since been removed has only its id to show.
+    response
+      .status(changes.length > 0 ? 201 : 200)
+      .json(record ? reply(owner, record) : { id });
+  });
+
+  router.patch('/:id', async (request, response) => {
+    const id = idOf(request, resource);
+    const { owner, record } = await submitWrite(services, request, response, {
+      resource,
+      id,
+      op: 'update',
+    });
+    response.json(reply(owner, record));
+  });
+
+  router.delete('/:id', async (request, response) => {
+    const id = idOf(request, resource);
+    const { owner, changes } = await submitWrite(services, request, response, {
+      resource,
+      id,
+      op: 'delete',
+    });
+    const albumIds = changes
+      .filter((each) => each.resource === 'albums' && !each.record)
+      .map((each) => each.id);
+    if (albumIds.length > 0) await hooks.onAlbumsRemoved(owner.id, albumIds);
+    response.status(204).end();
+  });
+
+  return router;
+}

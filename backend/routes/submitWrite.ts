@@ -1,0 +1,35 @@
+import { CURSOR_HEADER } from '@pbm/shared/records/syncPage';
+import * as field from '@pbm/shared/schemas/fields';
+import { parseInput } from '@pbm/shared/schemas/parseInput';
+import type { Write } from '@pbm/shared/writes/write';
+import type { Request, Response } from 'express';
+import { z } from 'zod';
+import { ownerOf } from '../auth/requireSignIn';
+import { applyWrite, type WriteResult } from '../records/applyWrite';
+import type { Services } from '../Services';
+import { formatCursor } from '../sync/cursor';
+import { bodyOf, queryOf } from './requestInput';
+
+const timed = z.object({ updatedAt: field.instant.optional() });
+
+/** Puts a request through the write path. */
+export async function submitWrite(
+  services: Services,
+  request: Request,
+  response: Response,
+  write: Pick<Write, 'resource' | 'id' | 'op'>,
+): Promise<WriteResult> {
+  const body = bodyOf(request);
+  const { updatedAt } =
+    write.op === 'delete' ? queryOf(request, timed) : parseInput(timed, body);
+  const cursor = request.get(CURSOR_HEADER);
+  const result = await applyWrite(services, ownerOf(request).id, {
+    ...write,
+    body,
+    updatedAt,
+    cursor,
+  });
+  // With this, a phone can tell later that a restore has undone a write it has not yet pulled.
+  response.set(CURSOR_HEADER, formatCursor(result.owner));
+  return result;
+}

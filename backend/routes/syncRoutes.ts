@@ -1,0 +1,106 @@
+import { parseNumber } from '@pbm/shared/documents/documentNumber';
+import { RESOURCES, type Resource } from '@pbm/shared/records/resources';
+import type { SyncPage } from '@pbm/shared/records/syncPage';
+import * as field from '@pbm/shared/schemas/fields';
+import { parseInput } from '@pbm/shared/schemas/parseInput';
+import { Router } from 'express';
+import { z } from 'zod';
+import { ownerOf } from '../auth/requireSignIn';
+import { raiseCounters } from '../records/numbering';
+import { withOwnerLock, withOwnerSnapshot } from '../records/withOwner';
+import type { Services } from '../Services';
+import {
+  formatCursor,
+  parseCursor,
+  requireKnownCursor,
+  stampAt,
+  type Stamp,
+} from '../sync/cursor';
+import { readChanges } from '../sync/readChanges';
+import { present, withReplyFields } from './present';
+import { bodyOf, queryOf } from './requestInput';
+
+const since = z.object({
+  updatedSince: z.string('Give one cursor.').optional(),
+});
+const sinceInstant = z.object({ updatedSince: field.instant });
+
+const documentNumber = z
+  .string('This must be text.')
+  .transform((text, context) => {
+    const number = parseNumber(text.trim().toUpperCase());
+    if (!number) context.addIssue('Use a number such as INV-2027-0042.');
+    return number ?? z.NEVER;
+  });
+const seenNumbers = z.object({
+  numbers: field.listOf(documentNumber, 50_000, 'numbers'),
+});
+
+/** A list takes any instant as well as a cursor, and includes what changed at that instant. */
+function listPosition(updatedSince: string | undefined): Stamp {
+  if (!updatedSince) return 0;
+  const cursor = parseCursor(updatedSince);
+  if (cursor) return cursor.position;
+  return (
+    stampAt(
+      Date.parse(parseInput(sinceInstant, { updatedSince }).updatedSince),
+    ) - 1
+  );
+}
+
+/** Reading what changed: everything at once, or one resource's list. */
+export function syncRoutes(services: Services): Router {
+  const router = Router();
+  const changesOf = (
+    { changes, user }: SyncPage,
+    resource: Resource,
+  ): object => ({
+    items: changes[resource].items.map((item) =>
+      withReplyFields(services, user, item),
+    ),
+    removed: changes[resource].removed,
+  });
+
+  router.get('/sync', async (request, response) => {
+    const { updatedSince } = queryOf(request, since);
+    const arrived = ownerOf(request);
+    const page =
+      updatedSince === formatCursor(arrived)
+        ? await readChanges(services.db, arrived, { after: arrived.stamp })
+        : await withOwnerSnapshot(services, arrived.id, async ({ tx, owner }) =>
+            readChanges(tx, owner, {
+              after: updatedSince
+                ? await requireKnownCursor(tx, owner, updatedSince)
+                : 0,
+              countRemaining: !updatedSince,
+            }),
+          );
+    const changes = Object.fromEntries(
+      RESOURCES.map((each) => [each, changesOf(page, each)]),
+    );
+    response.json(present(page.user, { ...page, changes }));
+  });
+
+  for (const only of RESOURCES) {
+    router.get(`/${only}`, async (request, response) => {
+      const after = listPosition(queryOf(request, since).updatedSince);
+      const page = await withOwnerSnapshot(
+        services,
+        ownerOf(request).id,
+        ({ tx, owner }) => readChanges(tx, owner, { after, only }),
+      );
+      const { user, cursor, more } = page;
+      response.json(present(user, { ...changesOf(page, only), cursor, more }));
+    });
+  }
+
+  router.post('/numbering', async (request, response) => {
+    const { numbers } = parseInput(seenNumbers, bodyOf(request));
+    await withOwnerLock(services, ownerOf(request).id, ({ tx, owner }) =>
+      raiseCounters(tx, owner.id, numbers),
+    );
+    response.status(204).end();
+  });
+
+  return router;
+}

@@ -1,0 +1,90 @@
+import { RESOURCES, type Resource } from '@pbm/shared/records/resources';
+import type { ResourceChanges, SyncPage } from '@pbm/shared/records/syncPage';
+import { and, eq, gt } from 'drizzle-orm';
+import type { Database } from '../db/Database';
+import { ledger } from '../db/models/ledger';
+import type { Owner } from '../db/models/users';
+import { AccountRecords } from '../records/AccountRecords';
+import { formatCursor, type Stamp } from './cursor';
+
+export const PAGE_ROWS = 2000;
+export const PAGE_BYTES = 2 * 1024 * 1024;
+
+type Entry = Pick<
+  typeof ledger.$inferSelect,
+  'resource' | 'id' | 'stamp' | 'removed' | 'bytes'
+>;
+
+interface PageRequest {
+  after: Stamp;
+  /** Left out, every resource. */
+  only?: Resource;
+  countRemaining?: boolean;
+}
+
+/** The entries that fit a page. The first always does, whatever its size. */
+function cutPage(entries: Entry[]): Entry[] {
+  let bytes = 0;
+  return entries
+    .slice(0, PAGE_ROWS)
+    .filter(
+      (entry, index) => (bytes += entry.bytes) <= PAGE_BYTES || index === 0,
+    );
+}
+
+async function loadChanges<R extends Resource>(
+  records: AccountRecords,
+  resource: R,
+  page: Entry[],
+): Promise<ResourceChanges<R>> {
+  const entries = page.filter((entry) => entry.resource === resource);
+  const ids = (removed: boolean): string[] =>
+    entries.filter((entry) => entry.removed === removed).map(({ id }) => id);
+  return {
+    items: await records.getMany(resource, ids(false)),
+    removed: ids(true),
+  };
+}
+
+/**
+ * One page of what changed after a stamp, oldest change first. `owner` must come from the same
+ * snapshot as `tx`. When nothing is new, it runs no query.
+ */
+export async function readChanges(
+  tx: Database,
+  owner: Owner,
+  { after, only, countRemaining }: PageRequest,
+): Promise<SyncPage> {
+  const { resource, id, stamp, removed, bytes } = ledger;
+  const unread = and(
+    eq(ledger.ownerId, owner.id),
+    gt(stamp, after),
+    only && eq(resource, only),
+  );
+  const entries =
+    after >= owner.stamp
+      ? []
+      : await tx
+          .select({ resource, id, stamp, removed, bytes })
+          .from(ledger)
+          .where(unread)
+          .orderBy(stamp)
+          .limit(PAGE_ROWS + 1);
+  const page = cutPage(entries);
+  const more = page.length < entries.length;
+
+  const records = new AccountRecords(tx, owner);
+  const changes: Partial<Record<Resource, unknown>> = {};
+  for (const each of RESOURCES)
+    changes[each] = await loadChanges(records, each, page);
+
+  return {
+    changes: changes as SyncPage['changes'],
+    user: records.user,
+    cursor: formatCursor(owner, more ? page.at(-1)?.stamp : undefined),
+    more,
+    remaining: countRemaining
+      ? (await tx.$count(ledger, unread)) - page.length
+      : undefined,
+  };
+}
