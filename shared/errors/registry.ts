@@ -115,6 +115,10 @@ export const ERRORS = {
     status: 429,
     words: 'Too many tries. Wait a few minutes, then try again.',
   },
+  sign_in_paused: {
+    status: 429,
+    words: 'Too many wrong codes for this address. Try again tomorrow.',
+  },
 
   server_error: {
     status: 500,

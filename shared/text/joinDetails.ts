@@ -1,3 +1,4 @@
 /** One line of small facts, without those that are empty. */
-export const joinDetails = (...parts: (string | null | undefined)[]): string =>
-  parts.filter(Boolean).join(' · ');
+export const joinDetails = (
+  ...parts: (string | false | null | undefined)[]
+): string => parts.filter(Boolean).join(' · ');

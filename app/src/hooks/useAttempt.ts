@@ -7,7 +7,7 @@ export const OFFLINE_MESSAGE = "You're offline";
 export type Attempt = (action: () => Promise<unknown>) => void;
 
 function describeFailure(error: unknown): string {
-  if (error instanceof Unreachable) return 'Could not reach the server.';
+  if (error instanceof Unreachable) return error.message;
   const cause = error instanceof Error ? error.message : String(error);
   return `That did not work. ${cause}`;
 }

@@ -6,6 +6,8 @@ const [{ languageTag, decimalSeparator, regionCode }] = getLocales();
 
 export const LOCALE = languageTag;
 
+export const REGION = regionCode;
+
 export const DECIMAL_MARK = decimalSeparator === ',' ? ',' : '.';
 
 export function regionCurrency(): string {

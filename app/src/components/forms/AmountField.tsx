@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useMoney } from '@/hooks/useMoney';
 import { TextField, type TextFieldProps } from './TextField';
-import { amountText, RATE_DIGITS, readAmount } from './typedValues';
+import { amountText, readAmount, readRate } from './typedValues';
 
 /** On leaving, it shows how it read the text. With `rate`, it takes a percentage. */
 export function AmountField({
@@ -17,7 +17,7 @@ export function AmountField({
       placeholder={amountText(0, shownDigits)}
       style={{ textAlign: 'right', fontVariant: ['tabular-nums'] }}
       tidy={(text) => {
-        const read = readAmount(text, rate ? RATE_DIGITS : digits);
+        const read = rate ? readRate(text) : readAmount(text, digits);
         return 'amount' in read
           ? { text: amountText(read.amount, shownDigits) }
           : read;

@@ -1,18 +1,30 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import type { ReactNode } from 'react';
+import {
+  FlashList,
+  type FlashListProps,
+  type FlashListRef,
+} from '@shopify/flash-list';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACE } from '@/theme/tokens';
 import { layout } from './layout';
 import { useRefresh } from './useRefresh';
 
+interface Props<T> extends FlashListProps<T> {
+  /** When this changes, as with a new search, the list goes back to its top. */
+  topKey?: string;
+}
+
 /** A list of any length that fills its screen, with pull-to-refresh. */
-export function RecordList<T>(props: FlashListProps<T>): ReactNode {
+export function RecordList<T>({ topKey, ...props }: Props<T>): ReactNode {
+  const list = useRef<FlashListRef<T>>(null);
+  useEffect(() => list.current?.scrollToTop({ animated: false }), [topKey]);
   const refresh = useRefresh();
   const { bottom } = useSafeAreaInsets();
   return (
     <View style={[layout.fill, layout.content]}>
       <FlashList
+        ref={list}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         // Otherwise a row added at the top would arrive out of sight.

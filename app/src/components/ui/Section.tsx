@@ -7,6 +7,7 @@ import { ThemedText } from './ThemedText';
 
 interface Props {
   title: string;
+  hint?: string;
   action?: Pick<ButtonProps, 'label' | 'onPress' | 'icon'>;
   /** Said in place of the children when there is nothing to list. */
   empty?: string | false;
@@ -14,13 +15,28 @@ interface Props {
 }
 
 /** A heading with an optional action, over full-width rows. */
-export function Section({ title, action, empty, children }: Props): ReactNode {
+export function Section({
+  title,
+  hint,
+  action,
+  empty,
+  children,
+}: Props): ReactNode {
   return (
     <View>
       <View style={[layout.row, layout.wrap, styles.heading]}>
         <ThemedText role="heading" variant="heading">
           {title}
         </ThemedText>
+        {hint && !empty && (
+          <ThemedText
+            variant="small"
+            color="muted"
+            style={{ paddingRight: SPACE.sm }}
+          >
+            {hint}
+          </ThemedText>
+        )}
         {action && <Button {...action} kind="plain" small />}
       </View>
       {empty ? (

@@ -1,0 +1,1 @@
+export { DocumentFormScreen as default } from '@/components/documents/DocumentFormScreen';

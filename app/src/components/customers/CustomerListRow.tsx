@@ -1,0 +1,37 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import type { CustomerRow } from '@/sync/Studio';
+import { Amount } from '../ui/Amount';
+import { Avatar } from '../ui/Avatar';
+import { PENDING_BADGE } from '../ui/Badge';
+import { ListRow } from '../ui/ListRow';
+
+export function CustomerListRow({
+  row,
+  pending,
+}: {
+  row: CustomerRow;
+  pending: boolean;
+}): ReactNode {
+  const { id, name, phone, email } = row.customer;
+  const { outstanding, overdue } = row.totals;
+  return (
+    <ListRow
+      leading={<Avatar name={name} />}
+      title={name}
+      subtitle={phone ?? email ?? undefined}
+      badges={[
+        overdue > 0 && { label: 'Overdue', tone: 'danger' },
+        pending && PENDING_BADGE,
+      ]}
+      trailing={
+        <Amount
+          value={outstanding}
+          strong={outstanding > 0}
+          color={overdue > 0 ? 'danger' : outstanding > 0 ? 'text' : 'muted'}
+        />
+      }
+      onPress={() => router.push(`/customers/${id}`)}
+    />
+  );
+}

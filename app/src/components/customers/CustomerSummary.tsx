@@ -1,0 +1,102 @@
+import { toInstant } from '@pbm/shared/dates/day';
+import { formatInstant } from '@pbm/shared/dates/formatDate';
+import { nextEvent } from '@pbm/shared/orders/nextEvent';
+import type { Customer } from '@pbm/shared/records/types';
+import { joinDetails } from '@pbm/shared/text/joinDetails';
+import { router } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { useAttempt } from '@/hooks/useAttempt';
+import { useMoney } from '@/hooks/useMoney';
+import { useSession } from '@/hooks/useSession';
+import { useToday } from '@/hooks/useToday';
+import { LOCALE } from '@/platform/locale';
+import type { Studio } from '@/sync/Studio';
+import { SPACE } from '@/theme/tokens';
+import { daysLate } from '../documents/documentBadges';
+import { Banner } from '../ui/Banner';
+import { Icon } from '../ui/Icon';
+import { layout } from '../ui/layout';
+import { Tappable } from '../ui/Tappable';
+import { ThemedText } from '../ui/ThemedText';
+import { TotalsPanel } from '../ui/TotalsPanel';
+import { ContactCard } from './ContactCard';
+
+/** Who this is, what they owe, and when you see them next. */
+export function CustomerSummary({
+  customer,
+  studio,
+}: {
+  customer: Customer;
+  studio: Studio;
+}): ReactNode {
+  const { id } = customer;
+  const { sync } = useSession();
+  const attempt = useAttempt();
+  const today = useToday();
+  const { format } = useMoney();
+  const [openedAt] = useState(() => toInstant(Date.now()));
+  const { billed, paid, outstanding, unsent, overdue, overdueSince } =
+    studio.totalsOf(id, today);
+  const shoot = nextEvent(studio.list('orders', 'customerId', id), openedAt);
+  const restore = (): Promise<void> =>
+    sync.save({
+      op: 'update',
+      resource: 'customers',
+      id,
+      body: { deletedAt: null },
+    });
+
+  return (
+    <>
+      {customer.deletedAt && (
+        <Banner
+          tone="muted"
+          icon="eye-off-outline"
+          message="This customer is hidden."
+          action={{ label: 'Restore', onPress: () => attempt(restore) }}
+        />
+      )}
+      <ContactCard customer={customer} pending={studio.isPending(id)} />
+      <TotalsPanel
+        label="Outstanding"
+        value={outstanding}
+        progress={{ billed, paid }}
+      />
+      {overdueSince && (
+        <Banner
+          tone="danger"
+          icon="alert-circle-outline"
+          message={`${format(overdue)} overdue for ${daysLate(overdueSince, today)}`}
+        />
+      )}
+      {unsent > 0 && (
+        <Banner
+          tone="muted"
+          icon="create-outline"
+          message={`Includes ${format(unsent)} in drafts`}
+        />
+      )}
+      {shoot && (
+        <Tappable
+          onPress={() => router.push(`/orders/${shoot.order.id}`)}
+          style={[
+            layout.row,
+            { gap: SPACE.sm, paddingLeft: SPACE.sm + SPACE.xs },
+          ]}
+        >
+          <Icon name="camera-outline" color="brand" size={18} />
+          <ThemedText variant="small" style={layout.fill}>
+            <ThemedText variant="small" strong>
+              Next shoot{' '}
+            </ThemedText>
+            {joinDetails(
+              formatInstant(shoot.event.startsAt, LOCALE),
+              shoot.event.type || shoot.order.title,
+            )}
+          </ThemedText>
+          <Icon name="chevron-forward" size={16} />
+        </Tappable>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,88 @@
+import { historyCsv } from '@pbm/shared/export/historyCsv';
+import { customerHistory } from '@pbm/shared/history/customerHistory';
+import { safeFileName } from '@pbm/shared/papers/safeFileName';
+import type { Customer } from '@pbm/shared/records/types';
+import { countOf } from '@pbm/shared/text/countOf';
+import { router } from 'expo-router';
+import { useAttempt } from '@/hooks/useAttempt';
+import { useDelete } from '@/hooks/useDelete';
+import { useGoBack } from '@/hooks/useGoBack';
+import { useMoney } from '@/hooks/useMoney';
+import { useSession } from '@/hooks/useSession';
+import { useSheet } from '@/hooks/useSheet';
+import { useToday } from '@/hooks/useToday';
+import { shareCsv } from '@/platform/shareFile';
+import type { Studio } from '@/sync/Studio';
+import { NoteSheet } from '../notes/NoteSheet';
+import { RecordPaymentSheet } from '../payments/RecordPaymentSheet';
+
+export type CustomerActions = Record<
+  'edit' | 'newOrder' | 'addNote' | 'recordPayment' | 'exportCsv' | 'remove',
+  () => void
+>;
+
+function whatGoes(studio: Studio, customerId: string): string {
+  const { orders, documents, notes } = studio.recordsOf(customerId);
+  const albums = orders.flatMap(({ id }) =>
+    studio.list('albums', 'orderId', id),
+  );
+  const counts = Object.entries({
+    order: orders,
+    quotation: documents,
+    note: notes,
+    album: albums,
+  })
+    .filter(([, records]) => records.length > 0)
+    .map(([noun, records]) => countOf(records.length, noun));
+  return counts.length
+    ? `This also removes ${counts.join(', ')}. Expenses stay. It cannot be undone.`
+    : 'This cannot be undone.';
+}
+
+export function useCustomerActions({ id, name }: Customer): CustomerActions {
+  const { sync } = useSession();
+  const { currency, format } = useMoney();
+  const today = useToday();
+  const sheet = useSheet();
+  const attempt = useAttempt();
+  const remove = useDelete();
+  const goBack = useGoBack();
+
+  function deleteQuestion(): {
+    title: string;
+    message: string;
+    confirm?: string;
+  } {
+    const studio = sync.studio();
+    if (
+      !studio.recordsOf(id).documents.some(({ kind }) => kind === 'invoice')
+    ) {
+      return { title: `Delete ${name}?`, message: whatGoes(studio, id) };
+    }
+    const { outstanding } = studio.totalsOf(id, today);
+    const owed =
+      outstanding > 0 ? `${format(outstanding)} is still outstanding. ` : '';
+    return {
+      title: `Hide ${name}?`,
+      message: `${owed}They have invoices, so their history is kept and still counts on the dashboard. You can restore them from Hidden.`,
+      confirm: 'Hide',
+    };
+  }
+
+  return {
+    edit: () => router.push({ pathname: '/customers/form', params: { id } }),
+    newOrder: () =>
+      router.push({ pathname: '/orders/form', params: { customerId: id } }),
+    addNote: () => sheet.open(<NoteSheet customerId={id} />),
+    recordPayment: () => sheet.open(<RecordPaymentSheet customerId={id} />),
+    exportCsv: () =>
+      attempt(() =>
+        shareCsv(
+          safeFileName(`History ${today} ${name}`),
+          historyCsv(customerHistory(sync.studio().recordsOf(id)), currency),
+        ),
+      ),
+    remove: () =>
+      remove({ resource: 'customers', id, leave: goBack, ...deleteQuestion() }),
+  };
+}

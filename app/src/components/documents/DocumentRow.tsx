@@ -1,0 +1,66 @@
+import { formatDay } from '@pbm/shared/dates/formatDate';
+import { invoiceBalance } from '@pbm/shared/documents/invoiceBalance';
+import { numberLabel } from '@pbm/shared/records/labels';
+import type { BillingDocument } from '@pbm/shared/records/types';
+import { joinDetails } from '@pbm/shared/text/joinDetails';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useToday } from '@/hooks/useToday';
+import type { Studio } from '@/sync/Studio';
+import { Amount } from '../ui/Amount';
+import { PENDING_BADGE } from '../ui/Badge';
+import { ListRow } from '../ui/ListRow';
+import { documentBadges } from './documentBadges';
+
+interface Props {
+  document: BillingDocument;
+  studio: Studio;
+  showCustomer?: boolean;
+}
+
+export function DocumentRow({
+  document,
+  studio,
+  showCustomer,
+}: Props): ReactNode {
+  const { id, kind, status, customerId, orderTitle, dueDate, total } = document;
+  const today = useToday();
+  const balance = invoiceBalance(
+    document,
+    studio.list('payments', 'documentId', id),
+  );
+  const struck = status === 'void';
+  return (
+    <ListRow
+      title={numberLabel(document)}
+      subtitle={joinDetails(
+        showCustomer ? studio.get('customers', customerId)?.name : orderTitle,
+        `${kind === 'invoice' ? 'Due' : 'Valid until'} ${formatDay(dueDate)}`,
+      )}
+      struck={struck}
+      badges={[
+        ...documentBadges(document, balance, today),
+        studio.isPending(id) && PENDING_BADGE,
+      ]}
+      trailing={
+        <>
+          <Amount
+            value={total}
+            strong
+            struck={struck}
+            color={struck ? 'muted' : 'text'}
+          />
+          {balance.outstanding > 0 && (
+            <Amount
+              value={balance.outstanding}
+              prefix="Left"
+              variant="small"
+              color="muted"
+            />
+          )}
+        </>
+      }
+      onPress={() => router.push(`/documents/${id}`)}
+    />
+  );
+}

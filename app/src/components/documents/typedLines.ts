@@ -1,0 +1,64 @@
+import { linesTotal, type Priced } from '@pbm/shared/documents/documentTotal';
+import { AMOUNT_CEILING } from '@pbm/shared/money/amount';
+import type { DocumentLine } from '@pbm/shared/records/types';
+import { requiredText } from '@pbm/shared/schemas/fields';
+import type { z } from 'zod';
+import {
+  amountOrZero,
+  amountText,
+  readQuantity,
+  typedAmount,
+  typedQuantity,
+} from '../forms/typedValues';
+
+export interface TypedLine {
+  description: string;
+  qty: string;
+  unitPrice: string;
+}
+
+export interface TypedPricing {
+  lines: TypedLine[];
+  discount: string;
+}
+
+export const BLANK_LINE: TypedLine = {
+  description: '',
+  qty: '1',
+  unitPrice: '',
+};
+
+export const lineAsTyped = (line: DocumentLine, digits: number): TypedLine => ({
+  description: line.description,
+  qty: String(line.qty),
+  unitPrice: amountText(line.unitPrice, digits),
+});
+
+export const typedLineShape = (
+  digits: number,
+): {
+  description: z.ZodString;
+  qty: z.ZodType<number, string>;
+  unitPrice: z.ZodType<string, string>;
+} => ({
+  description: requiredText('Description'),
+  qty: typedQuantity,
+  unitPrice: typedAmount(digits),
+});
+
+/** The lines and discount as far as they can be read, for a live total. */
+export function readPricing(
+  { lines, discount }: TypedPricing,
+  digits: number,
+): Priced | null {
+  const read = lines.map(({ qty, unitPrice }) => ({
+    qty: readQuantity(qty),
+    unitPrice: amountOrZero(unitPrice, digits),
+  }));
+  const sum = linesTotal(read);
+  if (!(sum < AMOUNT_CEILING)) return null;
+  return {
+    lines: read,
+    discount: Math.min(sum, amountOrZero(discount, digits)),
+  };
+}

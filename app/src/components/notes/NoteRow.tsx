@@ -1,0 +1,33 @@
+import { formatDay } from '@pbm/shared/dates/formatDate';
+import type { Note } from '@pbm/shared/records/types';
+import { joinDetails } from '@pbm/shared/text/joinDetails';
+import type { ReactNode } from 'react';
+import { useSheet } from '@/hooks/useSheet';
+import type { Studio } from '@/sync/Studio';
+import { PENDING_BADGE } from '../ui/Badge';
+import { ListRow } from '../ui/ListRow';
+import { NoteSheet } from './NoteSheet';
+
+interface Props {
+  note: Note;
+  studio: Studio;
+  lines?: number;
+}
+
+export function NoteRow({ note, studio, lines }: Props): ReactNode {
+  const sheet = useSheet();
+  const order = note.orderId ? studio.get('orders', note.orderId) : undefined;
+  return (
+    <ListRow
+      icon="chatbox-outline"
+      tone="muted"
+      title={note.text}
+      titleLines={lines}
+      subtitle={joinDetails(formatDay(note.date), order?.title)}
+      badges={[studio.isPending(note.id) && PENDING_BADGE]}
+      onPress={() =>
+        sheet.open(<NoteSheet customerId={note.customerId} note={note} />)
+      }
+    />
+  );
+}

@@ -1,0 +1,158 @@
+import type { Order } from '@pbm/shared/records/types';
+import { day, longText, requiredName } from '@pbm/shared/schemas/fields';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { z } from 'zod';
+import { useGoBack } from '@/hooks/useGoBack';
+import { useMoney } from '@/hooks/useMoney';
+import { useRecordForm } from '@/hooks/useRecordForm';
+import { useStudio } from '@/hooks/useStudio';
+import { useToday } from '@/hooks/useToday';
+import type { Studio } from '@/sync/Studio';
+import { LiveTotal } from '../documents/LiveTotal';
+import { typedLineShape } from '../documents/typedLines';
+import { AmountField } from '../forms/AmountField';
+import { DateField } from '../forms/DateField';
+import { FieldRow } from '../forms/FieldFrame';
+import { FormScreen } from '../forms/FormScreen';
+import { PickerField } from '../forms/PickerField';
+import { SegmentField } from '../forms/SegmentField';
+import { TextField } from '../forms/TextField';
+import { amountText, optionalAmount } from '../forms/typedValues';
+import { MissingRecord } from '../ui/MissingRecord';
+import type { PickerOption } from '../ui/Picker';
+import { optionsOf } from '../ui/Segments';
+import { ThemedText } from '../ui/ThemedText';
+import { EventsEditor } from './EventsEditor';
+import { OrderLinesEditor } from './OrderLinesEditor';
+import { eventAsTyped, typedEvent } from './typedEvents';
+import { orderLineAsTyped } from './typedOrderLines';
+
+const FIRST_STATUSES = optionsOf({ enquiry: 'Enquiry', booked: 'Booked' });
+
+function customerOptions(
+  studio: Studio,
+  today: string,
+  currentId: string,
+): PickerOption[] {
+  const customers = studio
+    .customerRows({ today })
+    .map(({ customer }) => customer);
+  const current = studio.get('customers', currentId);
+  if (current?.deletedAt) customers.unshift(current);
+  return customers.map(({ id, name, phone, email }) => ({
+    value: id,
+    label: name,
+    detail: phone ?? email ?? undefined,
+  }));
+}
+
+function OrderForm({
+  order,
+  customerId,
+  studio,
+}: {
+  order?: Order;
+  customerId: string;
+  studio: Studio;
+}): ReactNode {
+  const { digits } = useMoney();
+  const today = useToday();
+  const goBack = useGoBack();
+  const form = useRecordForm({
+    resource: 'orders',
+    id: order?.id,
+    schema: z.object({
+      customerId: z.string().min(1, 'Choose a customer.'),
+      title: requiredName('Title'),
+      status: z.enum(['enquiry', 'booked']).optional(),
+      date: day,
+      lines: z.array(
+        z.object({
+          ...typedLineShape(digits),
+          id: z.string(),
+          catalogItemId: z.string().nullable(),
+          unitCost: optionalAmount(digits),
+          delivered: z.boolean(),
+        }),
+      ),
+      discount: optionalAmount(digits),
+      events: z.array(typedEvent),
+      notes: longText,
+    }),
+    defaults: {
+      customerId,
+      title: order?.title ?? '',
+      ...(!order && { status: 'enquiry' as const }),
+      date: order?.date ?? today,
+      lines: order?.lines.map((line) => orderLineAsTyped(line, digits)) ?? [],
+      discount: order?.discount ? amountText(order.discount, digits) : '',
+      events: order?.events.map(eventAsTyped) ?? [],
+      notes: order?.notes ?? '',
+    },
+    onSaved: (id) => (order ? goBack() : router.replace(`/orders/${id}`)),
+  });
+
+  return (
+    <FormScreen
+      title={order ? 'Edit order' : 'New order'}
+      form={form}
+      summary={<LiveTotal />}
+    >
+      <PickerField
+        name="customerId"
+        label="Customer"
+        options={customerOptions(studio, today, customerId)}
+        empty="Add a customer on the Customers tab first."
+      />
+      <TextField
+        name="title"
+        label="Title"
+        placeholder="Wedding at the old mill"
+      />
+      <FieldRow>
+        {!order && (
+          <SegmentField
+            name="status"
+            label="Status"
+            options={FIRST_STATUSES}
+            basis={150}
+          />
+        )}
+        <DateField name="date" label="Order taken" basis={150} />
+      </FieldRow>
+      <ThemedText role="heading" variant="heading">
+        Lines
+      </ThemedText>
+      <OrderLinesEditor studio={studio} />
+      <AmountField name="discount" label="Discount" />
+      <ThemedText role="heading" variant="heading">
+        Events
+      </ThemedText>
+      <EventsEditor />
+      <TextField
+        name="notes"
+        label="Notes"
+        hint="Only you see them."
+        multiline
+      />
+    </FormScreen>
+  );
+}
+
+export function OrderFormScreen(): ReactNode {
+  const { id, customerId = '' } = useLocalSearchParams<{
+    id?: string;
+    customerId?: string;
+  }>();
+  const studio = useStudio();
+  const [order] = useState(() => (id ? studio.get('orders', id) : undefined));
+  if (id && !order) return <MissingRecord noun="order" />;
+  return (
+    <OrderForm
+      order={order}
+      customerId={order?.customerId ?? customerId}
+      studio={studio}
+    />
+  );
+}

@@ -1,0 +1,53 @@
+import { localDay } from '@pbm/shared/dates/day';
+import { formatDay } from '@pbm/shared/dates/formatDate';
+import { netAmount } from '@pbm/shared/documents/documentTotal';
+import { byStart } from '@pbm/shared/orders/nextEvent';
+import type { Order } from '@pbm/shared/records/types';
+import { joinDetails } from '@pbm/shared/text/joinDetails';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useToday } from '@/hooks/useToday';
+import type { Studio } from '@/sync/Studio';
+import { Amount } from '../ui/Amount';
+import { PENDING_BADGE } from '../ui/Badge';
+import { ListRow } from '../ui/ListRow';
+import { orderBadge } from './orderBadge';
+
+interface Props {
+  order: Order;
+  studio: Studio;
+  showCustomer?: boolean;
+  children?: ReactNode;
+}
+
+export function OrderRow({
+  order,
+  studio,
+  showCustomer,
+  children,
+}: Props): ReactNode {
+  const today = useToday();
+  const days = [...order.events]
+    .sort(byStart)
+    .map(({ startsAt }) => localDay(startsAt));
+  const shootDay = days.find((day) => day >= today) ?? days.at(-1);
+  return (
+    <ListRow
+      title={order.title}
+      subtitle={joinDetails(
+        showCustomer && studio.get('customers', order.customerId)?.name,
+        shootDay
+          ? `Shoot ${formatDay(shootDay)}`
+          : `Taken ${formatDay(order.date)}`,
+      )}
+      badges={[
+        orderBadge(order.status),
+        studio.isPending(order.id) && PENDING_BADGE,
+      ]}
+      trailing={<Amount value={netAmount(order)} strong />}
+      onPress={() => router.push(`/orders/${order.id}`)}
+    >
+      {children}
+    </ListRow>
+  );
+}

@@ -1,0 +1,220 @@
+import { compareText } from '@pbm/shared/dates/day';
+import { byStart } from '@pbm/shared/orders/nextEvent';
+import { orderFigures } from '@pbm/shared/orders/orderFigures';
+import { nextStatus } from '@pbm/shared/orders/orderStatus';
+import { ORDER_STATUS_LABELS } from '@pbm/shared/records/labels';
+import type { Order } from '@pbm/shared/records/types';
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSheet } from '@/hooks/useSheet';
+import { useStudio } from '@/hooks/useStudio';
+import type { Studio } from '@/sync/Studio';
+import { OrderAlbums } from '../albums/OrderAlbums';
+import { CustomerLink } from '../customers/CustomerLink';
+import { DocumentRow } from '../documents/DocumentRow';
+import { LineRow } from '../documents/LineRow';
+import { ExpenseRow } from '../expenses/ExpenseRow';
+import { ExpenseSheet } from '../expenses/ExpenseSheet';
+import { NoteRow } from '../notes/NoteRow';
+import { ActionBar } from '../ui/ActionBar';
+import { BadgeRow, PENDING_BADGE } from '../ui/Badge';
+import { Button } from '../ui/Button';
+import { Checkbox } from '../ui/Checkbox';
+import { FigureRow } from '../ui/FigureRow';
+import { IconButton } from '../ui/IconButton';
+import { Column, layout, Row } from '../ui/layout';
+import { MenuButton } from '../ui/MenuButton';
+import { MissingRecord } from '../ui/MissingRecord';
+import { ScreenHeader } from '../ui/ScreenHeader';
+import { ScrollScreen } from '../ui/ScrollScreen';
+import { Section } from '../ui/Section';
+import { ThemedText } from '../ui/ThemedText';
+import { EventRow } from './EventRow';
+import { orderBadge } from './orderBadge';
+import { OrderBilling } from './OrderBilling';
+import { StatusSteps } from './StatusSteps';
+import { useOrderActions } from './useOrderActions';
+
+const oldestFirst = <T extends { createdAt: string }>(
+  records: readonly T[],
+): T[] => [...records].sort((a, b) => compareText(a.createdAt, b.createdAt));
+
+function OrderDetail({
+  order,
+  studio,
+}: {
+  order: Order;
+  studio: Studio;
+}): ReactNode {
+  const { id, status, lines, events } = order;
+  const sheet = useSheet();
+  const actions = useOrderActions(order, studio);
+  const documents = oldestFirst(studio.list('documents', 'orderId', id));
+  const expenses = oldestFirst(studio.list('expenses', 'orderId', id));
+  const notes = oldestFirst(studio.list('notes', 'orderId', id));
+  const { revenue, cost, profit } = orderFigures(order, expenses);
+  const next = nextStatus(status);
+
+  return (
+    <>
+      <ScreenHeader title="Order">
+        <IconButton icon="create-outline" label="Edit" onPress={actions.edit} />
+        <MenuButton
+          title={order.title}
+          items={[
+            status !== 'cancelled' && {
+              label: 'Cancel order',
+              icon: 'ban-outline',
+              destructive: true,
+              onPress: actions.cancel,
+            },
+            {
+              label: 'Delete order',
+              icon: 'trash-outline',
+              destructive: true,
+              onPress: actions.remove,
+            },
+          ]}
+        />
+      </ScreenHeader>
+      <ScrollScreen>
+        <Column padded>
+          <View>
+            <ThemedText role="heading" variant="title">
+              {order.title}
+            </ThemedText>
+            <BadgeRow
+              badges={[
+                orderBadge(status),
+                studio.isPending(id) && PENDING_BADGE,
+              ]}
+            />
+          </View>
+          {status !== 'cancelled' && <StatusSteps status={status} />}
+        </Column>
+        <CustomerLink id={order.customerId} studio={studio} />
+        <Section
+          title="Events"
+          empty={
+            events.length === 0 && 'No date is set. Edit the order to add one.'
+          }
+        >
+          {[...events].sort(byStart).map((event) => (
+            <EventRow key={event.id} event={event} lines={lines} />
+          ))}
+        </Section>
+        <Section
+          title="Lines"
+          hint="Tick what is delivered"
+          empty={
+            lines.length === 0 &&
+            'Nothing is priced yet. Edit the order to add lines.'
+          }
+        >
+          {lines.map((line) => (
+            <LineRow
+              key={line.id}
+              line={line}
+              leading={
+                <Checkbox
+                  hideLabel
+                  label={`${line.description} delivered`}
+                  checked={line.delivered}
+                  onChange={(delivered) =>
+                    actions.setDelivered(line.id, delivered)
+                  }
+                />
+              }
+            />
+          ))}
+        </Section>
+        <Section title="Quotations and invoices">
+          {documents.map((document) => (
+            <DocumentRow
+              key={document.id}
+              document={document}
+              studio={studio}
+            />
+          ))}
+        </Section>
+        <Column padded>
+          <OrderBilling order={order} studio={studio} />
+          <Row wrap>
+            <Button
+              grow
+              small
+              kind="secondary"
+              label="Create quotation"
+              onPress={() => actions.createDocument('quotation')}
+            />
+            <Button
+              grow
+              small
+              kind="secondary"
+              label="Create invoice"
+              onPress={() => actions.createDocument('invoice')}
+            />
+          </Row>
+        </Column>
+        <Section
+          title="Expenses"
+          action={{
+            label: 'Add expense',
+            icon: 'add',
+            onPress: () => sheet.open(<ExpenseSheet orderId={id} />),
+          }}
+          empty={expenses.length === 0 && 'No expenses for this order.'}
+        >
+          {expenses.map((expense) => (
+            <ExpenseRow
+              key={expense.id}
+              expense={expense}
+              pending={studio.isPending(expense.id)}
+            />
+          ))}
+        </Section>
+        <Section title="Profit">
+          <Column padded gap="xs">
+            {order.discount > 0 && (
+              <FigureRow label="Discount given" value={order.discount} />
+            )}
+            <FigureRow label="Revenue" value={revenue} />
+            <FigureRow label="Cost" value={cost} />
+            <FigureRow label="Profit" value={profit} strong />
+          </Column>
+        </Section>
+        <OrderAlbums orderId={id} />
+        {(order.notes !== '' || notes.length > 0) && (
+          <Section title="Notes">
+            {order.notes !== '' && (
+              <ThemedText style={layout.padded}>{order.notes}</ThemedText>
+            )}
+            {notes.map((note) => (
+              <NoteRow key={note.id} note={note} studio={studio} />
+            ))}
+          </Section>
+        )}
+      </ScrollScreen>
+      {next && (
+        <ActionBar>
+          <Button
+            label={`Advance to ${ORDER_STATUS_LABELS[next]}`}
+            onPress={() => actions.advanceTo(next)}
+          />
+        </ActionBar>
+      )}
+    </>
+  );
+}
+
+export function OrderScreen(): ReactNode {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const studio = useStudio();
+  const order = studio.get('orders', id);
+  return order ? (
+    <OrderDetail order={order} studio={studio} />
+  ) : (
+    <MissingRecord noun="order" />
+  );
+}

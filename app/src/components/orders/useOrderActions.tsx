@@ -1,0 +1,117 @@
+import { unpaidInvoices } from '@pbm/shared/history/splitPayment';
+import { sumBy } from '@pbm/shared/money/amount';
+import type { DocumentKind, OrderStatus } from '@pbm/shared/records/kinds';
+import type { Order } from '@pbm/shared/records/types';
+import { toWire } from '@pbm/shared/records/wire';
+import type { PatchBody } from '@pbm/shared/schemas/bodies';
+import { countOf } from '@pbm/shared/text/countOf';
+import { router } from 'expo-router';
+import { useAttempt } from '@/hooks/useAttempt';
+import { useConfirm } from '@/hooks/useConfirm';
+import { useDelete } from '@/hooks/useDelete';
+import { useGoBack } from '@/hooks/useGoBack';
+import { useMoney } from '@/hooks/useMoney';
+import { useSession } from '@/hooks/useSession';
+import { useSheet } from '@/hooks/useSheet';
+import type { Studio } from '@/sync/Studio';
+import {
+  CANCEL_IS_FINAL,
+  cancelEdit,
+  CancelOrderSheet,
+} from './CancelOrderSheet';
+
+interface OrderActions {
+  edit: () => void;
+  advanceTo: (status: OrderStatus) => void;
+  setDelivered: (lineId: string, delivered: boolean) => void;
+  createDocument: (kind: DocumentKind) => void;
+  cancel: () => void;
+  remove: () => void;
+}
+
+export function useOrderActions(order: Order, studio: Studio): OrderActions {
+  const { id, lines } = order;
+  const { sync } = useSession();
+  const { digits, format } = useMoney();
+  const attempt = useAttempt();
+  const confirm = useConfirm();
+  const remove = useDelete();
+  const goBack = useGoBack();
+  const sheet = useSheet();
+  const unpaid = unpaidInvoices(
+    studio.list('documents', 'orderId', id),
+    studio.recordsOf(order.customerId).payments,
+  );
+
+  const update = (body: PatchBody<'orders'>): Promise<void> =>
+    sync.save({ op: 'update', resource: 'orders', id, body });
+
+  async function mayComplete(): Promise<boolean> {
+    const undelivered = lines.filter(({ delivered }) => !delivered).length;
+    const owed = sumBy(unpaid, ({ outstanding }) => outstanding);
+    const message = [
+      undelivered > 0
+        ? `${countOf(undelivered, 'line')} not yet delivered.`
+        : '',
+      owed > 0 ? `${format(owed)} is still outstanding.` : '',
+    ]
+      .join(' ')
+      .trim();
+    return (
+      !message ||
+      confirm({
+        title: 'Complete this order?',
+        message,
+        confirm: 'Complete anyway',
+      })
+    );
+  }
+
+  async function cancel(): Promise<void> {
+    if (unpaid.length > 0)
+      return sheet.open(<CancelOrderSheet orderId={id} unpaid={unpaid} />);
+    const agreed = await confirm({
+      title: 'Cancel this order?',
+      message: CANCEL_IS_FINAL,
+      confirm: 'Cancel order',
+      cancel: 'Keep it',
+      destructive: true,
+    });
+    if (agreed) await sync.save(cancelEdit(id));
+  }
+
+  return {
+    edit: () => router.push({ pathname: '/orders/form', params: { id } }),
+    advanceTo: (status) =>
+      attempt(async () => {
+        if (status !== 'completed' || (await mayComplete()))
+          await update({ status });
+      }),
+    setDelivered: (lineId, delivered) =>
+      attempt(() =>
+        update({
+          lines: toWire(
+            lines.map((line) =>
+              line.id === lineId ? { ...line, delivered } : line,
+            ),
+            digits,
+          ),
+        }),
+      ),
+    createDocument: (kind) =>
+      router.push({
+        pathname: '/documents/form',
+        params: { orderId: id, kind },
+      }),
+    cancel: () => attempt(cancel),
+    remove: () =>
+      remove({
+        resource: 'orders',
+        id,
+        leave: goBack,
+        title: 'Delete this order?',
+        message:
+          'Its events, reminders and albums go, and their preview links end. Its quotations, invoices, payments, notes and expenses stay, so no total changes.',
+      }),
+  };
+}

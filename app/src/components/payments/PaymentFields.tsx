@@ -1,0 +1,50 @@
+import {
+  PAYMENT_METHODS,
+  type PaymentKind,
+  type PaymentMethod,
+} from '@pbm/shared/records/kinds';
+import { METHOD_LABELS } from '@pbm/shared/records/labels';
+import { day, oneOf, shortText } from '@pbm/shared/schemas/fields';
+import type { ReactNode } from 'react';
+import type { z } from 'zod';
+import { AmountField } from '../forms/AmountField';
+import { DateField } from '../forms/DateField';
+import { FieldRow } from '../forms/FieldFrame';
+import { SegmentField } from '../forms/SegmentField';
+import { TextField } from '../forms/TextField';
+import { typedAmount } from '../forms/typedValues';
+import { optionsOf } from '../ui/Segments';
+
+export const paymentShape = (
+  digits: number,
+): Record<'amount' | 'date' | 'reference', z.ZodType<string, string>> & {
+  method: z.ZodType<PaymentMethod, PaymentMethod>;
+} => ({
+  amount: typedAmount(digits),
+  date: day,
+  method: oneOf(PAYMENT_METHODS),
+  reference: shortText,
+});
+
+export function PaymentFields({ kind }: { kind: PaymentKind }): ReactNode {
+  return (
+    <>
+      <FieldRow>
+        <AmountField name="amount" label="Amount" basis={150} />
+        <DateField name="date" label="Date" basis={150} />
+      </FieldRow>
+      {kind !== 'credit' && (
+        <SegmentField
+          name="method"
+          label="Method"
+          options={optionsOf(METHOD_LABELS)}
+        />
+      )}
+      <TextField
+        name="reference"
+        label="Reference"
+        placeholder="Optional. The client sees it."
+      />
+    </>
+  );
+}

@@ -1,0 +1,85 @@
+import type { Milli } from '@pbm/shared/money/amount';
+import type { PaymentKind } from '@pbm/shared/records/kinds';
+import type { Payment } from '@pbm/shared/records/types';
+import type { ReactNode } from 'react';
+import { z } from 'zod';
+import { useMoney } from '@/hooks/useMoney';
+import { useRecordForm } from '@/hooks/useRecordForm';
+import { useSheet } from '@/hooks/useSheet';
+import { useToday } from '@/hooks/useToday';
+import { FormSheet } from '../forms/FormSheet';
+import { SegmentField } from '../forms/SegmentField';
+import { amountText } from '../forms/typedValues';
+import { ThemedText } from '../ui/ThemedText';
+import { PaymentFields, paymentShape } from './PaymentFields';
+import { useConfirmDate } from './useConfirmDate';
+
+interface Props {
+  kind: PaymentKind;
+  invoiceId: string;
+  suggested: Milli;
+  /** The row to correct. Left out, a new one is made. */
+  payment?: Payment;
+}
+
+const AFTER_REFUND = [
+  { value: 'true', label: 'No longer owed' },
+  { value: 'false', label: 'Owed again' },
+];
+
+/** Makes a refund or a credit, or corrects any one row. */
+export function PaymentFormSheet({
+  kind,
+  invoiceId,
+  suggested,
+  payment,
+}: Props): ReactNode {
+  const { digits } = useMoney();
+  const today = useToday();
+  const sheet = useSheet();
+  const confirmDate = useConfirmDate();
+  const form = useRecordForm({
+    resource: 'payments',
+    id: payment?.id,
+    origin: { documentId: invoiceId, kind },
+    schema: z.object({
+      ...paymentShape(digits),
+      credited: z.stringbool('Choose one of the two.'),
+    }),
+    defaults: {
+      amount: amountText(suggested, digits),
+      date: payment?.date ?? today,
+      method:
+        payment?.method ?? (kind === 'credit' ? 'other' : 'bank_transfer'),
+      reference: payment?.reference ?? '',
+      // A new refund has no default, since either guess would misstate what is owed.
+      credited:
+        !payment && kind === 'refund' ? '' : String(payment?.credited ?? false),
+    },
+    approve: (body, changed) => confirmDate((payment ? changed : body).date),
+    onSaved: sheet.close,
+  });
+
+  return (
+    <FormSheet
+      title={`${payment ? 'Edit' : 'New'} ${kind}`}
+      submitLabel={`Save ${kind}`}
+      form={form}
+    >
+      {kind === 'credit' && (
+        <ThemedText variant="small" color="muted">
+          The client no longer owes this amount. No money moves.
+        </ThemedText>
+      )}
+      <PaymentFields kind={kind} />
+      {kind === 'refund' && (
+        <SegmentField
+          name="credited"
+          label="After the refund, this amount is"
+          options={AFTER_REFUND}
+          hint="A payment that bounced or was mistyped is not a refund: edit or delete that payment instead."
+        />
+      )}
+    </FormSheet>
+  );
+}

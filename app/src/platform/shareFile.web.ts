@@ -1,0 +1,40 @@
+import type * as Native from './shareFile';
+
+const FRAME_ID = 'paper';
+
+export const clearSharedFiles: typeof Native.clearSharedFiles = () => {
+  document.getElementById(FRAME_ID)?.remove();
+};
+
+// expo-print's web version prints the app itself, so the paper gets a frame of its own.
+export const sharePaper: typeof Native.sharePaper = async (paper) => {
+  clearSharedFiles();
+  const frame = Object.assign(document.createElement('iframe'), {
+    id: FRAME_ID,
+    title: paper.title,
+    srcdoc: paper.html,
+    inert: true,
+  });
+  frame.style.cssText = 'position:fixed;width:0;height:0;border:0';
+  await new Promise((loaded) => {
+    frame.onload = loaded;
+    document.body.append(frame);
+  });
+  // Chrome names the PDF after the top page.
+  const { title } = document;
+  document.title = paper.fileName;
+  frame.contentWindow?.print();
+  document.title = title;
+};
+
+export const shareCsv: typeof Native.shareCsv = (fileName, csv) => {
+  const href = URL.createObjectURL(
+    new Blob([csv], { type: 'text/csv;charset=utf-8' }),
+  );
+  Object.assign(document.createElement('a'), {
+    href,
+    download: `${fileName}.csv`,
+  }).click();
+  URL.revokeObjectURL(href);
+  return Promise.resolve();
+};
