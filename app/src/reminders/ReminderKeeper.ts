@@ -5,7 +5,7 @@ import type {
 } from './ReminderScheduler';
 
 /** iOS keeps only 64 waiting notifications. */
-export const MAX_SCHEDULED = 60;
+const MAX_SCHEDULED = 60;
 
 const fingerprint = ({ fireAt, title, body }: Reminder): string =>
   JSON.stringify([fireAt, title, body]);

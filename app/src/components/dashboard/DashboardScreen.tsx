@@ -6,7 +6,11 @@ import { Stepper } from '../calendar/Stepper';
 import { layout } from '../ui/layout';
 import { ScrollScreen } from '../ui/ScrollScreen';
 import { optionsOf, Segments } from '../ui/Segments';
+import { BookingCounts } from './BookingCounts';
+import { CashFlowSection } from './CashFlowSection';
+import { FirstServicePrompt } from './FirstServicePrompt';
 import { MoneyTiles } from './MoneyTiles';
+import { PendingSection } from './PendingSection';
 import { useCashRecords } from './useCashRecords';
 import { usePeriod } from './usePeriod';
 
@@ -22,6 +26,7 @@ export function DashboardScreen(): ReactNode {
   const cash = useCashRecords(studio, range);
   return (
     <ScrollScreen>
+      {studio.all('catalog').length === 0 && <FirstServicePrompt />}
       <View>
         <View style={layout.padded}>
           <Segments
@@ -34,6 +39,9 @@ export function DashboardScreen(): ReactNode {
         <Stepper title={name} unit={period} onStep={step} />
         <MoneyTiles studio={studio} cash={cash} />
       </View>
+      <CashFlowSection cash={cash} period={period} range={range} />
+      <BookingCounts orders={studio.all('orders')} />
+      <PendingSection studio={studio} />
     </ScrollScreen>
   );
 }

@@ -13,13 +13,16 @@ interface Props {
   href: Href;
   /** On the teal panel. */
   leading?: boolean;
+  /** A count, three of which share a line. */
+  narrow?: boolean;
 }
 
 // Past this, a figure in the largest type would not fit a 320-point phone.
 const LARGE_FIGURE_LENGTH = 14;
 
 /** A figure that opens the records behind it. */
-export function Tile({ label, figure, hint, href, leading }: Props): ReactNode {
+export function Tile(props: Props): ReactNode {
+  const { label, figure, hint, href, leading, narrow } = props;
   const { colors } = useTheme();
   const quiet = leading ? 'onPanelMuted' : 'muted';
   const large = leading && figure.length <= LARGE_FIGURE_LENGTH;
@@ -29,6 +32,7 @@ export function Tile({ label, figure, hint, href, leading }: Props): ReactNode {
       onPress={() => router.push(href)}
       style={[
         styles.tile,
+        narrow && styles.narrow,
         { backgroundColor: leading ? colors.panel : colors.surface },
       ]}
     >
@@ -70,5 +74,11 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACE.md,
     paddingVertical: SPACE.sm + SPACE.xs,
     borderRadius: RADIUS.panel,
+  },
+  narrow: {
+    minWidth: '30%',
+    flexBasis: 0,
+    justifyContent: 'space-between',
+    paddingHorizontal: SPACE.sm + SPACE.xs,
   },
 });

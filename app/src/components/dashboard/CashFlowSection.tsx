@@ -1,0 +1,102 @@
+import {
+  cashFlow,
+  type CashFlowStep,
+  type CashRecords,
+} from '@pbm/shared/dashboard/cashFlow';
+import type { DayRange, Period } from '@pbm/shared/dashboard/period';
+import { formatMonth, formatShortDay } from '@pbm/shared/dates/formatDate';
+import { joinDetails } from '@pbm/shared/text/joinDetails';
+import dayjs from 'dayjs';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { useMoney } from '@/hooks/useMoney';
+import { FIRST_WEEKDAY } from '@/platform/calendar';
+import { FigureRow } from '../ui/FigureRow';
+import { Column } from '../ui/layout';
+import { Section } from '../ui/Section';
+import { optionsOf, Segments } from '../ui/Segments';
+import { ThemedText } from '../ui/ThemedText';
+import { CashFlowBars } from './CashFlowBars';
+
+interface Props {
+  cash: CashRecords;
+  period: Period;
+  range: DayRange;
+}
+
+const STEPS = optionsOf<CashFlowStep>({ week: 'By week', month: 'By month' });
+
+function wordsFor(
+  step: CashFlowStep,
+  { from, to }: DayRange,
+): { label: string; name: string } {
+  if (step === 'month') {
+    return { label: dayjs(from).format('MMM'), name: formatMonth(from) };
+  }
+  const label = formatShortDay(from);
+  return {
+    label,
+    name: from === to ? label : `${label} to ${formatShortDay(to)}`,
+  };
+}
+
+export function CashFlowSection({ cash, period, range }: Props): ReactNode {
+  const { format } = useMoney();
+  const [chosenStep, setStep] = useState<CashFlowStep>('month');
+  const [asFigures, setAsFigures] = useState(false);
+  if (cash.payments.length + cash.expenses.length === 0) {
+    return (
+      <Section
+        title="Cash flow"
+        empty={`No payments or expenses in this ${period}.`}
+      />
+    );
+  }
+
+  const step = period === 'month' ? 'week' : chosenStep;
+  const bars = cashFlow(cash, range, step, FIRST_WEEKDAY).map((bar) => ({
+    ...bar,
+    ...wordsFor(step, bar),
+  }));
+  const nets = bars.map(({ net }) => net);
+  const spoken = bars.map(({ name, net }) => `${name}: ${format(net)}`);
+  return (
+    <Section
+      title="Cash flow"
+      action={{
+        label: asFigures ? 'Show chart' : 'Show figures',
+        onPress: () => setAsFigures(!asFigures),
+      }}
+    >
+      <Column padded gap="sm">
+        {period !== 'month' && (
+          <Segments
+            label="Cash flow"
+            options={STEPS}
+            value={step}
+            onChange={setStep}
+          />
+        )}
+        {asFigures ? (
+          bars.map(({ name, net }) => (
+            <FigureRow key={name} label={name} value={net} small />
+          ))
+        ) : (
+          <View
+            accessible
+            role="img"
+            aria-label={`Cash flow by ${step}. ${spoken.join('; ')}`}
+          >
+            <CashFlowBars bars={bars} />
+          </View>
+        )}
+        <ThemedText variant="caption" color="muted">
+          {joinDetails(
+            `Best ${step} ${format(Math.max(...nets))}`,
+            `Worst ${format(Math.min(...nets))}`,
+          )}
+        </ThemedText>
+      </Column>
+    </Section>
+  );
+}

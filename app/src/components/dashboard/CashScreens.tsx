@@ -1,0 +1,120 @@
+import { cashFigures, type CashFigures } from '@pbm/shared/dashboard/cashFlow';
+import { compareText } from '@pbm/shared/dates/day';
+import type { Expense, Payment } from '@pbm/shared/records/types';
+import type { ReactNode } from 'react';
+import { useSheet } from '@/hooks/useSheet';
+import { useStudio } from '@/hooks/useStudio';
+import type { Studio } from '@/sync/Studio';
+import { Stepper } from '../calendar/Stepper';
+import { ExpenseRow } from '../expenses/ExpenseRow';
+import { ExpenseSheet } from '../expenses/ExpenseSheet';
+import { PaymentRow } from '../payments/PaymentRow';
+import { ActionBar } from '../ui/ActionBar';
+import { Button } from '../ui/Button';
+import { EmptyState } from '../ui/EmptyState';
+import { FigureRow } from '../ui/FigureRow';
+import { RecordList } from '../ui/RecordList';
+import { ScreenHeader } from '../ui/ScreenHeader';
+import { ListSummary } from './ListSummary';
+import { useCashRecords } from './useCashRecords';
+import { usePeriod } from './usePeriod';
+
+type CashRecord = Payment | Expense;
+
+const TITLES = {
+  revenue: 'Revenue collected',
+  expenses: 'Expenses',
+  profit: 'Profit',
+};
+
+const NOUNS = {
+  revenue: 'payments',
+  expenses: 'expenses',
+  profit: 'payments or expenses',
+};
+
+const newestFirst = (a: CashRecord, b: CashRecord): number =>
+  compareText(b.date, a.date) || compareText(b.createdAt, a.createdAt);
+
+function cashRow(record: CashRecord, studio: Studio): ReactNode {
+  if ('kind' in record) {
+    return <PaymentRow payment={record} studio={studio} showCustomer />;
+  }
+  return (
+    <ExpenseRow
+      expense={record}
+      pending={studio.isPending(record.id)}
+      orderTitle={studio.get('orders', record.orderId ?? '')?.title}
+    />
+  );
+}
+
+function CashList({ figure }: { figure: keyof CashFigures }): ReactNode {
+  const studio = useStudio();
+  const { period, range, name, step } = usePeriod();
+  const cash = useCashRecords(studio, range);
+  const figures = cashFigures(cash);
+  const records = [
+    ...(figure === 'expenses' ? [] : cash.payments),
+    ...(figure === 'revenue' ? [] : cash.expenses),
+  ].sort(newestFirst);
+  return (
+    <>
+      <ScreenHeader title={TITLES[figure]} />
+      <RecordList
+        data={records}
+        keyExtractor={({ id }) => id}
+        getItemType={(record) => ('kind' in record ? 'payment' : 'expense')}
+        renderItem={({ item }) => <>{cashRow(item, studio)}</>}
+        ListHeaderComponent={
+          <>
+            <Stepper title={name} unit={period} onStep={step} />
+            <ListSummary>
+              {figure === 'profit' && (
+                <>
+                  <FigureRow label={TITLES.revenue} value={figures.revenue} />
+                  <FigureRow
+                    label={TITLES.expenses}
+                    value={-figures.expenses}
+                  />
+                </>
+              )}
+              <FigureRow
+                strong
+                label={TITLES[figure]}
+                value={figures[figure]}
+              />
+            </ListSummary>
+          </>
+        }
+        ListEmptyComponent={
+          <EmptyState
+            icon="wallet-outline"
+            title={`No ${NOUNS[figure]} in ${name}`}
+            message={`The arrows above lead to another ${period}.`}
+          />
+        }
+      />
+    </>
+  );
+}
+
+export const RevenueScreen = (): ReactNode => <CashList figure="revenue" />;
+
+export const ProfitScreen = (): ReactNode => <CashList figure="profit" />;
+
+export function ExpensesScreen(): ReactNode {
+  const sheet = useSheet();
+  return (
+    <>
+      <CashList figure="expenses" />
+      <ActionBar>
+        <Button
+          label="Add expense"
+          icon="add"
+          onPress={() => sheet.open(<ExpenseSheet />)}
+        />
+      </ActionBar>
+    </>
+  );
+}

@@ -1,0 +1,26 @@
+import { bookings, type Bookings } from '@pbm/shared/dashboard/bookings';
+import type { Order } from '@pbm/shared/records/types';
+import { useMemo } from 'react';
+import { useToday } from '@/hooks/useToday';
+import { usePeriod } from './usePeriod';
+
+export interface BookingList {
+  key: keyof Bookings;
+  label: string;
+  orders: Order[];
+}
+
+export function useBookingLists(orders: readonly Order[]): BookingList[] {
+  const today = useToday();
+  const { name, range } = usePeriod();
+  const { from, to } = range;
+  const { upcoming, soon, taken } = useMemo(
+    () => bookings(orders, today, { from, to }),
+    [orders, today, from, to],
+  );
+  return [
+    { key: 'upcoming', label: 'Upcoming', orders: upcoming },
+    { key: 'soon', label: 'Next 30 days', orders: soon },
+    { key: 'taken', label: `Taken in ${name}`, orders: taken },
+  ];
+}

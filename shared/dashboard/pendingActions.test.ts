@@ -1,0 +1,129 @@
+import { expect, test } from 'vitest';
+import { addDays } from '../dates/day';
+import { TestStudio, TODAY } from '../testing/TestStudio';
+import { bookings } from './bookings';
+import { pendingActions } from './pendingActions';
+import { periodRange } from './period';
+
+const pendingOf = (studio: TestStudio) =>
+  pendingActions(
+    { ...studio.records(), catalog: studio.rows('catalog') },
+    TODAY,
+  );
+
+const NOTHING = {
+  overdue: [],
+  notSent: [],
+  shoots: [],
+  awaitingReply: [],
+  undelivered: [],
+};
+
+const due = (days: number) => ({ dueDate: addDays(TODAY, days) });
+
+/** One event at local noon on each of the days, counted from today. */
+const events = (...days: number[]) =>
+  days.map((day) => ({
+    startsAt: new Date(`${addDays(TODAY, day)}T12:00`).toISOString(),
+  }));
+
+test('case 3: a void invoice is no pending action', async () => {
+  const studio = new TestStudio();
+  const late = await studio.sent(800, due(-1));
+  const later = await studio.sent(800, due(20));
+  expect(pendingOf(studio).overdue).toEqual([late]);
+
+  for (const { id } of [late, later]) {
+    await studio.update('documents', id, { status: 'void' });
+  }
+  expect(pendingOf(studio)).toEqual(NOTHING);
+});
+
+test('overdue invoices come oldest first, apart from drafts and those due today', async () => {
+  const studio = new TestStudio();
+  const recent = await studio.sent(100, due(-1));
+  const old = await studio.sent(100, due(-9));
+  await studio.pay(old, 40);
+  await studio.pay(await studio.sent(100, due(-5)), 100);
+  await studio.sent(100, due(0));
+  const draft = await studio.draft(100, due(-1));
+  await studio.draft(100, due(0));
+
+  const { overdue, notSent } = pendingOf(studio);
+  expect(overdue.map(({ id }) => id)).toEqual([old.id, recent.id]);
+  expect(notSent).toEqual([draft]);
+});
+
+test('a quotation awaits a reply from when it is sent until it has one', async () => {
+  const studio = new TestStudio();
+  await studio.draft(100, { kind: 'quotation', ...due(-1) });
+  const sent = await studio.sent(100, { kind: 'quotation' });
+  expect(pendingOf(studio)).toEqual({ ...NOTHING, awaitingReply: [sent] });
+
+  await studio.update('documents', sent.id, { status: 'declined' });
+  expect(pendingOf(studio)).toEqual(NOTHING);
+});
+
+test('events count from today to seven days on', async () => {
+  const studio = new TestStudio();
+  await studio.order({ events: events(8, 7, 0, -1) });
+  const starts = pendingOf(studio).shoots.map(({ event }) => event.startsAt);
+  expect(starts).toEqual(events(0, 7).map(({ startsAt }) => startsAt));
+});
+
+test('only deliverables wait for delivery, and a cancelled order leaves only its debt', async () => {
+  const studio = new TestStudio();
+  const line = async (type: string, name: string, delivered = false) => ({
+    catalogItemId: (await studio.create('catalog', { type, name, price: 1 }))
+      .id,
+    description: name,
+    qty: 1,
+    unitPrice: 1,
+    delivered,
+  });
+  const order = await studio.order({
+    events: events(1),
+    lines: [
+      await line('service', 'Coverage'),
+      await line('deliverable', 'Album'),
+      await line('deliverable', 'Film', true),
+      { description: 'Parking', qty: 1, unitPrice: 1 },
+    ],
+  });
+  const invoice = await studio.sent(100, due(-1));
+  await studio.sent(100, { kind: 'quotation' });
+  expect(pendingOf(studio).undelivered).toMatchObject([
+    { order, lines: [{ description: 'Album' }] },
+  ]);
+
+  await studio.update('orders', order.id, { status: 'cancelled' });
+  expect(pendingOf(studio)).toEqual({ ...NOTHING, overdue: [invoice] });
+});
+
+test('a booking is an order that is booked or later, counted once', async () => {
+  const studio = new TestStudio();
+  const book = (title: string, body: object) =>
+    studio.order({ title, status: 'booked', date: '2027-01-05', ...body });
+  await book('Far', { events: events(31) });
+  await book('Twice', { events: events(3, 30), date: TODAY });
+  await book('Undated', {});
+  await book('Past', { events: events(-1), date: TODAY });
+  await book('Enquiry', { events: events(1), status: 'enquiry', date: TODAY });
+  const halfShot = await book('Half shot', { events: events(-9, 1) });
+  await studio.update('orders', halfShot.id, { status: 'shot' });
+  const off = await book('Off', { events: events(1), date: TODAY });
+  await studio.update('orders', off.id, { status: 'cancelled' });
+
+  const { upcoming, soon, taken } = bookings(
+    studio.rows('orders'),
+    TODAY,
+    periodRange('month', TODAY),
+  );
+  expect(
+    [upcoming, soon, taken].map((list) => list.map(({ title }) => title)),
+  ).toEqual([
+    ['Half shot', 'Twice', 'Far', 'Undated'],
+    ['Half shot', 'Twice'],
+    ['Twice', 'Past'],
+  ]);
+});
