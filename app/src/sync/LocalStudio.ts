@@ -88,6 +88,12 @@ export class LocalStudio {
       );
   }
 
+  /** From the last acknowledged write, or else from the last pull. */
+  newestCursor(): string | undefined {
+    const cursors = this.pending().flatMap(({ sent }) => sent?.cursor ?? []);
+    return cursors.at(-1) ?? this.manifest?.cursor;
+  }
+
   /** Shows one save, without replaying those before it. */
   showSaved(saved: readonly Queued[], layer: Layer): void {
     this.view.add(layer);

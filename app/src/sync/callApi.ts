@@ -1,6 +1,6 @@
 import { Refusal } from '@pbm/shared/errors/Refusal';
 import { z } from 'zod';
-import type { Method, Transport } from './Transport';
+import type { ApiReply, ApiRequest, Method, Transport } from './Transport';
 
 /** No answer, a failure of the server's own, or an answer from something that is not this API. */
 export class Unreachable extends Error {
@@ -25,25 +25,32 @@ const errorReply = z.object({
   }),
 });
 
-/** One call. It throws a Refusal for this API's 4xx errors, and Unreachable for any other failure. */
-export async function callApi<T>(
+/** A successful reply. It throws a Refusal for this API's 4xx errors, and Unreachable for any other failure. */
+export async function requestApi(
   transport: Transport,
-  method: Method,
-  path: string,
-  body?: unknown,
-  headers?: Record<string, string>,
-): Promise<T> {
-  const reply = await transport({ method, path, body, headers }).catch(() => {
+  request: ApiRequest,
+): Promise<ApiReply> {
+  const reply = await transport(request).catch(() => {
     throw new Unreachable();
   });
   const { status } = reply;
-  if (status === 204) return undefined as T;
+  if (status === 204) return { ...reply, body: undefined };
   const isJson = typeof reply.body === 'object' && reply.body !== null;
-  if (status >= 200 && status < 300 && isJson) return reply.body as T;
+  if (status >= 200 && status < 300 && isJson) return reply;
 
   const error = errorReply.safeParse(reply.body).data?.error;
   if (error && status >= 400 && status < 500) {
     throw Refusal.fromBody(status, error);
   }
   throw new Unreachable(status, error?.message);
+}
+
+/** A direct call, outside the queue. It fails as `requestApi` does. */
+export async function callApi<T>(
+  transport: Transport,
+  method: Method,
+  path: string,
+  body?: unknown,
+): Promise<T> {
+  return (await requestApi(transport, { method, path, body })).body as T;
 }

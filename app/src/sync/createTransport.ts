@@ -1,3 +1,4 @@
+import { CURSOR_HEADER } from '@pbm/shared/records/syncPage';
 import axios from 'axios';
 import type { Transport } from './Transport';
 
@@ -11,14 +12,15 @@ export function createTransport(serverUrl: string, token?: string): Transport {
     headers: token ? { Authorization: `Bearer ${token}` } : {},
     validateStatus: null,
   });
-  return async ({ method, path, body, headers }) => {
-    const { status, data } = await client.request<unknown>({
+  return async ({ method, path, body, cursor }) => {
+    const { status, data, headers } = await client.request<unknown>({
       method,
       url: path,
       data: body,
-      headers,
+      headers: { [CURSOR_HEADER]: cursor },
       timeout: method === 'GET' ? READ_TIMEOUT_MS : WRITE_TIMEOUT_MS,
     });
-    return { status, body: data };
+    const head = headers[CURSOR_HEADER.toLowerCase()] as string | undefined;
+    return { status, body: data, cursor: head };
   };
 }

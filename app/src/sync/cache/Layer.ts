@@ -2,7 +2,7 @@ import type { LinkOf, RecordOf, Resource } from '@pbm/shared/records/resources';
 import type { User } from '@pbm/shared/records/types';
 import type { Change } from '@pbm/shared/writes/write';
 import { RecordIndex } from './RecordIndex';
-import type { Records } from './Records';
+import { recordKey, type Records } from './Records';
 
 /** Changes laid by id over other records, which stay as they are. */
 export class Layer implements Records {
@@ -20,7 +20,8 @@ export class Layer implements Records {
   }
 
   get<R extends Resource>(resource: R, id: string): RecordOf[R] | undefined {
-    return (this.changes.has(id) ? this.index : this.base).get(resource, id);
+    const isChanged = this.changes.has(recordKey(resource, id));
+    return (isChanged ? this.index : this.base).get(resource, id);
   }
 
   list<R extends Resource>(
@@ -29,30 +30,41 @@ export class Layer implements Records {
     id: string,
   ): RecordOf[R][] {
     return this.merge(
+      resource,
       this.base.list(resource, link, id),
       this.index.list(resource, link, id),
     );
   }
 
   all<R extends Resource>(resource: R): RecordOf[R][] {
-    return this.merge(this.base.all(resource), this.index.all(resource));
+    return this.merge(
+      resource,
+      this.base.all(resource),
+      this.index.all(resource),
+    );
   }
 
-  wasRemoved(id: string): boolean {
-    const change = this.changes.get(id);
-    return change ? !change.record : this.base.wasRemoved(id);
+  wasRemoved(resource: Resource, id: string): boolean {
+    const change = this.changes.get(recordKey(resource, id));
+    return change ? !change.record : this.base.wasRemoved(resource, id);
   }
 
   apply(changes: Iterable<Change>, user?: User): void {
     for (const change of changes) {
-      this.changes.set(change.id, change);
+      this.changes.set(recordKey(change.resource, change.id), change);
       this.index.set(change.resource, change.id, change.record);
     }
     if (user) this.changedUser = user;
   }
 
-  private merge<T extends { id: string }>(below: T[], own: T[]): T[] {
+  private merge<T extends { id: string }>(
+    resource: Resource,
+    below: T[],
+    own: T[],
+  ): T[] {
     if (this.changes.size === 0) return below;
-    return below.filter(({ id }) => !this.changes.has(id)).concat(own);
+    return below
+      .filter(({ id }) => !this.changes.has(recordKey(resource, id)))
+      .concat(own);
   }
 }

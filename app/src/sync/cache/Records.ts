@@ -18,7 +18,7 @@ export interface Records {
     id: string,
   ): RecordOf[R][];
   all<R extends Resource>(resource: R): RecordOf[R][];
-  wasRemoved(id: string): boolean;
+  wasRemoved(resource: Resource, id: string): boolean;
 }
 
 export const changeOf = (
@@ -26,6 +26,10 @@ export const changeOf = (
   id: string,
   record: AnyRecord | null,
 ): Change => ({ resource, id, record }) as Change;
+
+/** An id is unique only within its resource. */
+export const recordKey = (resource: Resource, id: string): string =>
+  resource + id;
 
 export const listKey = (link: string, id: string): string => link + id;
 

@@ -1,6 +1,7 @@
 import type { BalanceSheet } from '@pbm/shared/history/balanceSheet';
 import {
   RESOURCES,
+  type AnyRecord,
   type LinkOf,
   type RecordOf,
   type Resource,
@@ -16,7 +17,7 @@ import {
   type StoredBucket,
 } from './bucketFormat';
 import { RecordIndex } from './RecordIndex';
-import { changeOf, type Records } from './Records';
+import { changeOf, recordKey, type Records } from './Records';
 
 // By then, searching the text again would cost more than parsing it.
 const SEARCHES_BEFORE_PARSING = 16;
@@ -42,7 +43,8 @@ export class Replica implements Records {
         this.shelves(resource).set(bucket, lines[line] ?? ''),
       );
       for (const each of sheets) this.storedSheets.set(each[0], each[1]);
-      for (const id of removed) this.bucket(bucket).set(id, null);
+      for (const [resource, id] of removed)
+        this.hold(bucket, resource, id, null);
     });
   }
 
@@ -69,8 +71,9 @@ export class Replica implements Records {
     return this.index.all(resource);
   }
 
-  wasRemoved(id: string): boolean {
-    return this.bucket(this.bucketOf(id)).get(id) === null;
+  wasRemoved(resource: Resource, id: string): boolean {
+    const contents = this.bucket(this.bucketOf(id));
+    return contents.get(recordKey(resource, id))?.record === null;
   }
 
   /** One bucket, parsed whole. */
@@ -99,10 +102,7 @@ export class Replica implements Records {
   spreadOver(bucketCount: number): Replica {
     const spread = new Replica(this.user, bucketCount);
     for (let bucket = 0; bucket < this.bucketCount; bucket++) {
-      for (const [id, change] of this.contentsOf(bucket)) {
-        if (change) spread.apply([change]);
-        else spread.bucket(spread.bucketOf(id)).set(id, null);
-      }
+      spread.apply(this.contentsOf(bucket).values());
     }
     return spread;
   }
@@ -110,10 +110,11 @@ export class Replica implements Records {
   private file(change: Change, open: (bucket: number) => BucketContents): void {
     const { resource, id, record } = change;
     const old = this.get(resource, id);
-    if (old || this.wasRemoved(id)) {
-      open(this.bucketOf(filingKey(id, old ?? null))).delete(id);
+    const key = recordKey(resource, id);
+    if (old || this.wasRemoved(resource, id)) {
+      open(this.bucketOf(filingKey(id, old ?? null))).delete(key);
     }
-    open(this.bucketOf(filingKey(id, record))).set(id, record && change);
+    open(this.bucketOf(filingKey(id, record))).set(key, change);
   }
 
   private parseMentions(resource: Resource, id: string): void {
@@ -130,15 +131,26 @@ export class Replica implements Records {
     const line = shelves.get(bucket);
     if (line === undefined) return;
     shelves.delete(bucket);
-    const contents = this.bucket(bucket);
     try {
       for (const record of decodeShelf(line)) {
-        contents.set(record.id, changeOf(resource, record.id, record));
+        this.hold(bucket, resource, record.id, record);
         this.index.set(resource, record.id, record);
       }
     } catch {
       this.damaged = true;
     }
+  }
+
+  private hold(
+    bucket: number,
+    resource: Resource,
+    id: string,
+    record: AnyRecord | null,
+  ): void {
+    this.bucket(bucket).set(
+      recordKey(resource, id),
+      changeOf(resource, id, record),
+    );
   }
 
   private bucketOf(key: string): number {

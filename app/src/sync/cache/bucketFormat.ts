@@ -16,7 +16,7 @@ interface BucketHead {
   shelves: Resource[];
   /** Derived from this bucket's own records, whenever it is written. */
   sheets: [customerId: string, sheet: BalanceSheet][];
-  removed: string[];
+  removed: [Resource, string][];
 }
 
 export interface StoredBucket extends BucketHead {
@@ -50,15 +50,15 @@ export function decodeShelf(line: string): AnyRecord[] {
   });
 }
 
-/** What a bucket holds, by id. Null marks an id that the backend has removed. */
-export type BucketContents = Map<string, Change | null>;
+/** A bucket's records and removals, by `recordKey`. */
+export type BucketContents = Map<string, Change>;
 
 export function encodeBucket(contents: BucketContents): string {
   const index = new RecordIndex();
-  const removed: string[] = [];
-  for (const [id, change] of contents) {
-    if (change?.record) index.set(change.resource, id, change.record);
-    else removed.push(id);
+  const removed: BucketHead['removed'] = [];
+  for (const { resource, id, record } of contents.values()) {
+    if (record) index.set(resource, id, record);
+    else removed.push([resource, id]);
   }
   const head: BucketHead = {
     shelves: RESOURCES.filter((resource) => index.all(resource).length > 0),

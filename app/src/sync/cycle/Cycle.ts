@@ -1,7 +1,6 @@
 import { callApi, Unreachable } from '../callApi';
 import { isWaiting } from '../queue/Queued';
 import { listLost } from '../restore/listLost';
-import { wasUndone } from '../restore/wasUndone';
 import { Download, type Pulled } from './Download';
 import { isRestored, push } from './push';
 import type { Session } from './Session';
@@ -42,13 +41,7 @@ export class Cycle {
   private async pull(): Promise<void> {
     const { local } = this.session;
     const since = local.hasWholeCache ? local.manifest?.cursor : null;
-    const pulled = await this.fetch(since ?? null);
-    const sent = local.pending().filter((change) => change.sent);
-    if (sent.length > 0) {
-      // A backup taken after the last pull knows the cursor, but not what was sent since.
-      const after = recordsAfter(local, pulled);
-      if (sent.some((each) => wasUndone(each, after))) return this.recover();
-    }
+    const pulled = await this.fetch(since ?? null, local.newestCursor());
     await local.change(() => storePull(local, pulled));
     if (!local.hasWholeCache) await this.pull();
   }
@@ -65,7 +58,7 @@ export class Cycle {
     if (local.pending().some(isWaiting)) await this.pushThenPull();
   }
 
-  private async fetch(since: string | null): Promise<Pulled> {
+  private async fetch(since: string | null, known?: string): Promise<Pulled> {
     const { local, transport } = this.session;
     const numbers = since ? [] : numbersSeen(local);
     if (numbers.length > 0) {
@@ -75,7 +68,9 @@ export class Cycle {
       this.download?.since === since ? this.download : new Download(since);
     this.download = download;
     try {
-      const pulled = await download.finish(transport, () => local.onChange());
+      const pulled = await download.finish(transport, known, () =>
+        local.onChange(),
+      );
       this.download = null;
       return pulled;
     } catch (error) {

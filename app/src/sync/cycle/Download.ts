@@ -3,8 +3,8 @@ import type { SyncPage } from '@pbm/shared/records/syncPage';
 import type { User } from '@pbm/shared/records/types';
 import { fromWire, type Wire } from '@pbm/shared/records/wire';
 import type { Change } from '@pbm/shared/writes/write';
-import { changeOf } from '../cache/Records';
-import { callApi, Unreachable } from '../callApi';
+import { changeOf, recordKey } from '../cache/Records';
+import { requestApi, Unreachable } from '../callApi';
 import type { Transport } from '../Transport';
 
 export interface Pulled {
@@ -17,14 +17,13 @@ export interface Pulled {
 
 async function fetchPage(
   transport: Transport,
-  cursor: string | null,
+  since: string | null,
+  cursor: string | undefined,
 ): Promise<SyncPage> {
-  const query = cursor ? `?updatedSince=${encodeURIComponent(cursor)}` : '';
-  const page = await callApi<Wire<SyncPage> | undefined>(
-    transport,
-    'GET',
-    `/sync${query}`,
-  );
+  const query = since ? `?updatedSince=${encodeURIComponent(since)}` : '';
+  const path = `/sync${query}`;
+  const reply = await requestApi(transport, { method: 'GET', path, cursor });
+  const page = reply.body as Wire<SyncPage> | undefined;
   if (!page?.changes || !page.user || typeof page.cursor !== 'string') {
     throw new Unreachable(200);
   }
@@ -43,17 +42,27 @@ export class Download {
     this.cursor = since;
   }
 
-  async finish(transport: Transport, onPage: () => void): Promise<Pulled> {
+  async finish(
+    transport: Transport,
+    known: string | undefined,
+    onPage: () => void,
+  ): Promise<Pulled> {
     const { since, changes } = this;
     for (;;) {
-      const page = await fetchPage(transport, this.cursor);
+      const page = await fetchPage(transport, this.cursor, known);
       for (const resource of RESOURCES) {
-        const items: AnyRecord[] = page.changes[resource].items;
+        const items: (AnyRecord & { ownerId?: string })[] =
+          page.changes[resource].items;
         for (const item of items) {
-          changes.set(item.id, changeOf(resource, item.id, item));
+          // It is the same in every record, so it is not worth storing.
+          const { ownerId: _, ...record } = item;
+          changes.set(
+            recordKey(resource, item.id),
+            changeOf(resource, item.id, record),
+          );
         }
         for (const id of page.changes[resource].removed) {
-          changes.set(id, changeOf(resource, id, null));
+          changes.set(recordKey(resource, id), changeOf(resource, id, null));
         }
       }
       const { cursor, user, remaining, more } = page;

@@ -1,11 +1,10 @@
 import { Refusal } from '@pbm/shared/errors/Refusal';
-import { CURSOR_HEADER } from '@pbm/shared/records/syncPage';
 import type { Write } from '@pbm/shared/writes/write';
 import { z } from 'zod';
-import { callApi, Unreachable } from '../callApi';
+import { requestApi, Unreachable } from '../callApi';
 import { setAside } from '../queue/notSavedActions';
 import { isWaiting, type Queued, type Receipt } from '../queue/Queued';
-import type { Method } from '../Transport';
+import type { ApiRequest } from '../Transport';
 import type { Session } from './Session';
 
 // These say "not now". They do not refuse the change.
@@ -13,7 +12,6 @@ const TRY_LATER = [401, 408, 429];
 
 const recordReply = z.object({
   id: z.string(),
-  updatedAt: z.string().optional(),
   number: z.string().nullish(),
 });
 
@@ -25,31 +23,33 @@ const refusesChange = (error: unknown): error is Refusal =>
   !TRY_LATER.includes(error.status) &&
   !isRestored(error);
 
-function requestFor(write: Write): [Method, string, object?] {
+function requestFor(write: Write): ApiRequest {
   const { resource, id, body, updatedAt } = write;
   const path = resource === 'me' ? '/me' : `/${resource}/${id}`;
   switch (write.op) {
     case 'create':
-      return ['POST', `/${resource}`, { ...body, id, updatedAt }];
+      return {
+        method: 'POST',
+        path: `/${resource}`,
+        body: { ...body, id, updatedAt },
+      };
     case 'update':
-      return ['PATCH', path, { ...body, updatedAt }];
+      return { method: 'PATCH', path, body: { ...body, updatedAt } };
     case 'delete':
-      return ['DELETE', `${path}?updatedAt=${updatedAt}`];
+      return { method: 'DELETE', path: `${path}?updatedAt=${updatedAt}` };
   }
 }
 
 async function send(
   { local, transport }: Session,
   write: Write,
+  known: string | undefined,
 ): Promise<Receipt> {
-  const { manifest, revision } = local;
-  const [method, path, body] = requestFor(write);
-  const headers = manifest ? { [CURSOR_HEADER]: manifest.cursor } : undefined;
-  const reply = await callApi(transport, method, path, body, headers);
-  if (reply === undefined) return { revision };
-  const record = recordReply.safeParse(reply).data;
-  if (!record) throw new Unreachable(200);
-  return { revision, updatedAt: record.updatedAt, number: record.number };
+  const request = { ...requestFor(write), cursor: known };
+  const { status, body, cursor } = await requestApi(transport, request);
+  const record = recordReply.safeParse(body).data;
+  if (!record && status !== 204) throw new Unreachable(status);
+  return { revision: local.revision, cursor, number: record?.number };
 }
 
 async function handleRefusal(
@@ -78,13 +78,15 @@ async function handleRefusal(
 /** Sends the waiting writes in order. Each answer is stored before the next write goes. */
 export async function push(session: Session): Promise<void> {
   const { local, forms } = session;
+  let cursor = local.newestCursor();
   for (const change of local.pending()) {
     const isStillWaiting = local.queue
       .item(change.item)
       .some((each) => each.key === change.key && isWaiting(each));
     if (!isStillWaiting) continue;
     try {
-      const sent = await send(session, change.write);
+      const sent = await send(session, change.write, cursor);
+      cursor = sent.cursor ?? cursor;
       await local.change(() =>
         local.queue.revise([change], (each) => ({ ...each, sent })),
       );

@@ -6,8 +6,9 @@ import type { Write } from '@pbm/shared/writes/write';
 export interface Receipt {
   /** The cache's revision at the time. Any other revision was pulled later, and holds the write. */
   revision: string;
-  /** From the record in the reply. */
-  updatedAt?: Instant;
+  /** The backend's state just after the write. A backup from before it does not know this cursor. */
+  cursor?: string;
+  /** The number of the document in the reply. */
   number?: string | null;
 }
 

@@ -26,7 +26,7 @@ export const isRepeat = (
 ): boolean =>
   op === 'create' &&
   resource !== 'me' &&
-  (records.get(resource, id) !== undefined || records.wasRemoved(id));
+  (records.get(resource, id) !== undefined || records.wasRemoved(resource, id));
 
 /** Adds all that `write` changes to `layer`, or throws the Refusal that the backend would. */
 export async function layWrite(

@@ -43,7 +43,9 @@ export class Redo {
   /** The backend lacks this record, or has an older state of it. */
   isLost(resource: Resource, { id, updatedAt }: BaseRecord): boolean {
     const current = this.after.get(resource, id);
-    return current ? current.updatedAt < updatedAt : !this.after.wasRemoved(id);
+    return current
+      ? current.updatedAt < updatedAt
+      : !this.after.wasRemoved(resource, id);
   }
 
   add(

@@ -67,7 +67,8 @@ export function lostWrites(
 
   for (const resource of [...PLAIN_RESOURCES].reverse()) {
     for (const { id, updatedAt } of after.all(resource)) {
-      if (before.wasRemoved(id)) redo.add('delete', resource, id, updatedAt);
+      if (before.wasRemoved(resource, id))
+        redo.add('delete', resource, id, updatedAt);
     }
   }
   return redo.writes;

@@ -33,7 +33,7 @@ function rowSteps(redo: Redo, invoiceId: string): RowStep[] {
       .map((row) => step(row, false)),
     ...after
       .list('payments', 'documentId', invoiceId)
-      .filter(({ id }) => before.wasRemoved(id))
+      .filter(({ id }) => before.wasRemoved('payments', id))
       .map((row) => step(row, true)),
   ].sort((a, b) => b.cash - a.cash);
 }
@@ -112,8 +112,8 @@ export function redoDocuments(redo: Redo, newId: () => string): void {
   const { before, after } = redo;
   for (const { id, kind, customerId, updatedAt } of after.all('documents')) {
     const goesWithCustomer =
-      kind === 'quotation' && before.wasRemoved(customerId);
-    if (!before.wasRemoved(id) || goesWithCustomer) continue;
+      kind === 'quotation' && before.wasRemoved('customers', customerId);
+    if (!before.wasRemoved('documents', id) || goesWithCustomer) continue;
     redoRows(redo, rowSteps(redo, id));
     redo.add('delete', 'documents', id, updatedAt);
   }

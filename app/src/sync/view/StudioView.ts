@@ -41,8 +41,8 @@ export class StudioView {
   replace(overlay: Layer, pulled?: Layer): void {
     const arrived = Array.from(pulled?.changes.values() ?? []);
     // A replay makes new objects, mostly of records that have not changed.
-    for (const { id, record } of overlay.changes.values()) {
-      const shown = this.overlay.changes.get(id);
+    for (const [key, { record }] of overlay.changes) {
+      const shown = this.overlay.changes.get(key);
       if (shown && sameJson(shown.record, record)) overlay.apply([shown]);
     }
     const touched = [this.overlay, overlay].flatMap(({ changes }) =>

@@ -1,0 +1,247 @@
+import { Refusal } from '@pbm/shared/errors/Refusal';
+import { describe, expect, test } from 'vitest';
+import {
+  create,
+  newJob,
+  oneLine,
+  paymentOn,
+  remove,
+  update,
+} from './support/edits';
+import { readBackend, readPhone } from './support/readBackend';
+import { goodNetwork, TestPhone, type Network } from './support/TestPhone';
+import { useBackend } from './support/useBackend';
+
+const backend = useBackend();
+
+/** Two phones that both know one invoice of 1,100. */
+async function twoPhones() {
+  const account = await backend.newAccount();
+  const job = newJob(1100);
+  const a = await TestPhone.open(account);
+  await a.save(...job.edits);
+  return { account, a, b: await TestPhone.open(account), ...job };
+}
+
+const losesReplies: Network = async (_, deliver) => {
+  await deliver();
+  throw new Error('Timed out');
+};
+
+describe('a change', () => {
+  test('is recorded once after a lost reply and a double tap', async () => {
+    const { account, a, invoice, customer } = await twoPhones();
+    const payment = paymentOn(invoice, 400);
+    a.network = losesReplies;
+    await Promise.all([a.save(payment), a.save(payment)]);
+    expect(a.status).toMatchObject({ pendingCount: 1, failing: true });
+
+    a.network = goodNetwork;
+    await a.connect();
+    expect((await readBackend(account.transport)).payments).toHaveLength(1);
+    expect(a.header(customer.id)).toEqual([1100, 400, 700]);
+    expect(a.status).toMatchObject({ pendingCount: 0, notSaved: [] });
+  });
+
+  test('made offline shows at once, survives a restart and syncs an hour later', async () => {
+    const account = await backend.newAccount();
+    const phone = await TestPhone.open(account, { online: false });
+    const { customer, invoice, edits } = newJob(1000);
+    await phone.save(...edits);
+    await phone.save(update(invoice, { lines: oneLine(1500) }));
+    await phone.save(paymentOn(invoice, 1500));
+    await phone.restart();
+    expect(phone.header(customer.id)).toEqual([1500, 1500, 0]);
+    expect(phone.studio.isPending(invoice.id)).toBe(true);
+    expect(phone.studio.get('documents', invoice.id)?.number).toBeNull();
+
+    phone.clock.advance(3_600_000);
+    await phone.connect();
+    expect(phone.header(customer.id)).toEqual([1500, 1500, 0]);
+    expect(phone.studio.isPending(invoice.id)).toBe(false);
+    expect(phone.studio.get('documents', invoice.id)?.number).toBe(
+      'INV-2027-0001',
+    );
+  });
+
+  test('merges with another phone’s by field, and a slow clock still edits what it saw', async () => {
+    const { account, a, b, customer } = await twoPhones();
+    b.sync.setOnline(false);
+    await b.save(update(customer, { name: 'Earlier', phone: '555 0100' }));
+    a.clock.advance(60_000);
+    await a.save(update(customer, { name: 'Later' }));
+    await b.connect();
+    expect(b.studio.get('customers', customer.id)).toMatchObject({
+      name: 'Later',
+      phone: '555 0100',
+    });
+
+    const slow = await TestPhone.open(account, { now: Date.now() - 3_600_000 });
+    await slow.save(update(customer, { name: 'Last' }));
+    expect(slow.studio.get('customers', customer.id)?.name).toBe('Last');
+  });
+
+  test.each(['cancel', 'void', 'delete'])(
+    'that was acknowledged is not listed after a crash at any point: %s',
+    async (ending) => {
+      const account = await backend.newAccount();
+      for (let writes = 0, crashed = true; crashed; writes++) {
+        const phone = await TestPhone.open(account, { online: false });
+        const { order, invoice, edits } = newJob(1000);
+        await phone.save(...edits);
+        await phone.connect();
+        phone.sync.setOnline(false);
+        const payment = paymentOn(invoice, 100);
+        const steps = {
+          cancel: [
+            update(order, { status: 'booked' }),
+            update(order, { status: 'cancelled' }),
+          ],
+          void: [
+            update(invoice, { status: 'sent' }),
+            update(invoice, { status: 'void' }),
+          ],
+          delete: [payment, update(payment, { amount: 200 }), remove(payment)],
+        }[ending];
+        for (const step of steps ?? []) await phone.save(step);
+
+        phone.storage.writesLeft = writes;
+        await phone.connect();
+        crashed = phone.storage.crashed;
+        await phone.restart();
+        await phone.connect();
+        expect(phone.status).toMatchObject({ pendingCount: 0, notSaved: [] });
+        expect(readPhone(phone.studio)).toEqual(
+          await readBackend(account.transport),
+        );
+      }
+    },
+  );
+});
+
+describe('a refusal', () => {
+  test('of the second of two offline payments is listed with its reason', async () => {
+    const { a, b, invoice, customer } = await twoPhones();
+    for (const phone of [a, b]) {
+      phone.sync.setOnline(false);
+      await phone.save(paymentOn(invoice, 700));
+    }
+    await a.connect();
+    await b.connect();
+    await b.restart();
+    expect(a.header(customer.id)).toEqual([1100, 700, 400]);
+    expect(b.header(customer.id)).toEqual([1100, 700, 400]);
+    expect(a.status.notSaved).toEqual([]);
+    expect(b.status.notSaved).toMatchObject([
+      {
+        writes: [{ resource: 'payments', body: { amount: 700 } }],
+        reason: {
+          message: 'That is more than the $400.00 outstanding on this invoice.',
+        },
+      },
+    ]);
+
+    await b.sync.discardNotSaved(b.status.notSaved[0]?.key ?? '');
+    await b.restart();
+    expect(b.status.notSaved).toEqual([]);
+  });
+
+  test('reaches a waiting form, also on its second tap, and leaves nothing behind', async () => {
+    const { account, a, b, invoice, customer } = await twoPhones();
+    await a.save(paymentOn(invoice, 700));
+    const edits = [
+      paymentOn(invoice, 700),
+      update(customer, { name: 'Never' }),
+    ];
+    const taps = await Promise.allSettled([b.save(...edits), b.save(...edits)]);
+
+    const rejected = {
+      status: 'rejected',
+      reason: { code: 'payment_too_large', field: 'amount' },
+    };
+    expect(taps).toMatchObject([rejected, rejected]);
+    expect(b.status).toMatchObject({ pendingCount: 0, notSaved: [] });
+    expect(b.notices).toEqual([]);
+    expect(b.header(customer.id)).toEqual([1100, 700, 400]);
+    expect((await readBackend(account.transport)).customers[0]?.name).toBe(
+      'Ada Quinn',
+    );
+  });
+
+  test('of a later part of a save is listed, and the form is told that it saved', async () => {
+    const { a, b, invoice, customer } = await twoPhones();
+    await a.save(paymentOn(invoice, 700));
+    const second = paymentOn(invoice, 500);
+    await b.save(paymentOn(invoice, 100), second);
+    expect(b.header(customer.id)).toEqual([1100, 800, 300]);
+    expect(b.notices).toMatchObject([
+      { type: 'refused', notSaved: { writes: [{ id: second.id }] } },
+    ]);
+  });
+
+  test('that comes after the form stopped waiting is listed, and saving again replaces it', async () => {
+    const { a, b, invoice, customer } = await twoPhones();
+    await a.save(paymentOn(invoice, 700));
+    b.network = (_, deliver) => {
+      b.clock.advance(10_000);
+      return deliver();
+    };
+    const payment = paymentOn(invoice, 700);
+    await b.save(payment);
+    expect(b.status.notSaved).toHaveLength(1);
+
+    await b.save(paymentOn(invoice, 400, {}, payment.id));
+    expect(b.status.notSaved).toEqual([]);
+    expect(b.header(customer.id)).toEqual([1100, 1100, 0]);
+  });
+
+  test('of a customer takes all that depends on it, with one notice and one Retry', async () => {
+    const phone = await TestPhone.open(await backend.newAccount(), {
+      online: false,
+    });
+    const { customer, invoice, edits } = newJob(1000);
+    const group = [
+      ...edits,
+      update(invoice, { status: 'sent' }),
+      paymentOn(invoice, 400),
+    ];
+    const other = create('customers', { name: 'Bo Lind' });
+    for (const edit of [...group, other]) await phone.save(edit);
+    phone.network = async (request, deliver) =>
+      JSON.stringify(request).includes('Ada Quinn')
+        ? { status: 400, body: { error: { code: 'invalid', message: 'No.' } } }
+        : deliver();
+    await phone.connect();
+    expect(phone.studio.all('customers')).toMatchObject([{ id: other.id }]);
+    expect(phone.notices).toMatchObject([
+      { type: 'refused', notSaved: { writes: group } },
+    ]);
+    expect(phone.status.notSaved).toHaveLength(1);
+
+    phone.network = goodNetwork;
+    await phone.sync.retryNotSaved(phone.status.notSaved[0]?.key ?? '');
+    await phone.idle();
+    expect(phone.status).toMatchObject({ pendingCount: 0, notSaved: [] });
+    expect(phone.header(customer.id)).toEqual([1000, 400, 600]);
+  });
+
+  test('by the phone’s own rules stores no part of the save', async () => {
+    const { a, invoice } = await twoPhones();
+    a.sync.setOnline(false);
+    const { studio } = a;
+    const { writes } = a.storage;
+    await expect(
+      a.save(paymentOn(invoice, 700), paymentOn(invoice, 700)),
+    ).rejects.toThrow(Refusal);
+    const lines = Array.from({ length: 20 }, () => ({
+      description: '山'.repeat(20_000),
+      qty: 1,
+      unitPrice: 1,
+    }));
+    await expect(a.save(update(invoice, { lines }))).rejects.toMatchObject({
+      code: 'too_large',
+    });
+    expect(a.studio).toBe(studio);
+    expect(a.storage.writes).toBe(writes);
+  });
+});

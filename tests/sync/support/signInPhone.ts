@@ -1,0 +1,23 @@
+import { randomUUID } from 'node:crypto';
+import type { User } from '@pbm/shared/records/types';
+import { fromWire, type Wire } from '@pbm/shared/records/wire';
+import { callApi } from '../../../app/src/sync/callApi';
+import { createTransport } from '../../../app/src/sync/createTransport';
+import type { StandIn } from '../../../backend/startStandIn';
+import type { PhoneAccount } from './TestPhone';
+
+/** Signs in as the app does. Left out, `email` is a new account's. */
+export async function signInPhone(
+  { url, codeFor }: StandIn,
+  email = `${randomUUID()}@example.com`,
+): Promise<PhoneAccount> {
+  const visitor = createTransport(url);
+  await callApi(visitor, 'POST', '/auth/code', { email });
+  const { token, user } = await callApi<{ token: string; user: Wire<User> }>(
+    visitor,
+    'POST',
+    '/auth/verify',
+    { email, code: codeFor(email) },
+  );
+  return { user: fromWire<User>(user), transport: createTransport(url, token) };
+}

@@ -1,0 +1,18 @@
+import { afterAll, beforeAll } from 'vitest';
+import type { StandIn } from '../../../backend/startStandIn';
+import { startTestBackend } from '../../support/startTestBackend';
+import { signInPhone } from './signInPhone';
+
+/** One backend for a test file. */
+export function useBackend() {
+  let standIn: StandIn;
+  beforeAll(async () => {
+    standIn = await startTestBackend();
+  });
+  afterAll(() => standIn.close());
+  return {
+    database: () => standIn.services.db,
+    newAccount: () => signInPhone(standIn),
+    signIn: (email: string) => signInPhone(standIn, email),
+  };
+}
