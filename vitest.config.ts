@@ -1,5 +1,5 @@
 import { fileURLToPath } from 'node:url';
-import { defineConfig } from 'vitest/config';
+import { defaultExclude, defineConfig } from 'vitest/config';
 
 export default defineConfig({
   resolve: {
@@ -9,6 +9,7 @@ export default defineConfig({
     include: [
       '{shared,backend,app/src,app/plugins,scripts,tests}/**/*.test.ts',
     ],
+    exclude: [...defaultExclude, 'tests/package/**'],
     // Creating an embedded database takes seconds, and longer on a busy machine.
     testTimeout: 60_000,
     hookTimeout: 120_000,

@@ -6,4 +6,7 @@ import { webDir } from '../paths';
 const { PORT = '4310', HOST = '127.0.0.1' } = process.env;
 
 await buildWebIfStale();
-await startDemo({ port: Number(PORT), host: HOST, webDir });
+const demo = await startDemo({ port: Number(PORT), host: HOST, webDir });
+
+await new Promise((stop) => process.on('SIGINT', stop).on('SIGTERM', stop));
+await demo.close();

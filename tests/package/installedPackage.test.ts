@@ -1,0 +1,119 @@
+import { execFileSync, spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { mkdtempSync, readdirSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { afterAll, beforeAll, expect, onTestFinished, test, vi } from 'vitest';
+import { name, version } from '../../package.json';
+import { rootDir } from '../../scripts/paths';
+import { dayLink, readyAlbum } from '../albums/albumApi';
+import { signIn } from '../support/ApiClient';
+
+const folder = mkdtempSync(join(tmpdir(), 'pbm-package-'));
+const command = join(folder, 'node_modules/.bin', name);
+
+// Only these, so that a developer's own DATABASE_URL or SMTP_URL is never used.
+const settings = (data: string) => ({
+  cwd: folder,
+  env: { PATH: process.env.PATH, PORT: '0', DATA_DIR: join(folder, data) },
+});
+
+const run = (data: string, ...args: string[]) =>
+  String(execFileSync(command, args, settings(data)));
+
+async function serve(data: string) {
+  const child = spawn(command, {
+    ...settings(data),
+    stdio: ['ignore', 'pipe', 'inherit'],
+  });
+  const exited = once(child, 'exit');
+  const stop = async () => {
+    child.kill('SIGTERM');
+    return (await exited)[0];
+  };
+  onTestFinished(stop);
+  let output = '';
+  child.stdout.on('data', (text) => (output += text));
+  const printed = (pattern: RegExp) =>
+    vi.waitUntil(() => pattern.exec(output)?.[1], { timeout: 90_000 });
+  return {
+    url: await printed(/(http:\S+)\/app\//),
+    codeFor: (email: string) => printed(new RegExp(`${email}\\D+(\\d{6})`)),
+    stop,
+  };
+}
+
+function packTarball() {
+  execFileSync('npm', ['pack', '--silent', '--pack-destination', folder], {
+    cwd: rootDir,
+  });
+  return join(folder, `${name}-${version}.tgz`);
+}
+
+beforeAll(() => {
+  writeFileSync(join(folder, 'package.json'), '{}');
+  const source = process.env.PACKAGE_SOURCE ?? packTarball();
+  execFileSync('npm', ['install', '--no-audit', source], { cwd: folder });
+});
+
+afterAll(() => rmSync(folder, { recursive: true }));
+
+test('it brings none of the build tools', () => {
+  const installed = readdirSync(join(folder, 'node_modules'));
+  expect(installed).toContain('express');
+  expect(
+    installed.filter((each) =>
+      /^@?(expo|react|metro|babel|esbuild|typescript|tsx)\b/.test(each),
+    ),
+  ).toEqual([]);
+});
+
+test('it has --version and --help', () => {
+  expect(run('unused', '--version').trim()).toBe(version);
+  expect(run('unused', '--help')).toMatch(/backup[^]*restore/);
+});
+
+test('it serves the app with every file that the app needs offline', async () => {
+  const { url } = await serve('app');
+  const page = await (await fetch(url)).text();
+  expect(page).toContain('<title>Photographer Business Manager</title>');
+
+  const worker = await (await fetch(`${url}/app/serviceWorker.js`)).text();
+  const files = [...worker.matchAll(/url:"([^"]+)"/g)].map((match) => match[1]);
+  expect(files.filter((file) => file.endsWith('.ttf'))).not.toEqual([]);
+  for (const file of files) {
+    const reply = await fetch(`${url}/app/${file}`, { method: 'HEAD' });
+    expect(reply.status, file).toBe(200);
+  }
+});
+
+test('it renders an album and serves the viewer', async () => {
+  const server = await serve('albums');
+  const account = await signIn(server);
+  const { token } = await dayLink(account, (await readyAlbum(account)).id);
+
+  const { pages } = await account.ok('GET', `/view/${token}`);
+  const typeOf = async (path: string) =>
+    (await fetch(new URL(path, server.url), { method: 'HEAD' })).headers.get(
+      'content-type',
+    );
+  expect(await typeOf(pages[1].url)).toMatch(/^image\//);
+  expect(await typeOf('/viewer/viewer.js')).toMatch(/javascript/);
+  expect(await typeOf('/viewer/viewer.css')).toMatch(/css/);
+});
+
+test('it stops cleanly, and a backup restores into another folder', async () => {
+  const first = await serve('first');
+  const account = await signIn(first, 'ines@example.com');
+  const invoice = await account.invoice(1000, { taxRate: 10 });
+  await account.payment(invoice.id, 400);
+  expect(await first.stop()).toBe(0);
+
+  run('first', 'backup', 'studio.tar.gz');
+  run('second', 'restore', 'studio.tar.gz');
+
+  const restored = await signIn(await serve('second'), 'ines@example.com');
+  expect(await restored.totals(invoice.customerId)).toBe(
+    '1100.00 / 400.00 / 700.00',
+  );
+});
