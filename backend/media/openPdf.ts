@@ -1,8 +1,9 @@
 import { fstatSync, openSync, readFileSync, readSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { init } from '@embedpdf/pdfium';
+import type { PageSize } from '../db/models/albums';
 import { isWholePdf } from './isWholePdf';
-import { screenSize, type PageSize } from './screenSize';
+import { screenSize } from './screenSize';
 import { UnusablePdf } from './UnusablePdf';
 
 // From PDFium's fpdfview.h.

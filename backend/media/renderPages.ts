@@ -1,5 +1,5 @@
+import type { PageSize } from '../db/models/albums';
 import { runWorker, type RenderedPages } from './runWorker';
-import type { PageSize } from './screenSize';
 
 /** Each holds a few hundred megabytes while it draws a print-size photo. */
 const WORKERS = 2;

@@ -1,8 +1,8 @@
 import { fork, type ChildProcess } from 'node:child_process';
 import { createRequire } from 'node:module';
 import { pathToFileURL } from 'node:url';
+import type { PageSize } from '../db/models/albums';
 import { BUNDLED } from './bundled';
-import type { PageSize } from './screenSize';
 import { UnusablePdf } from './UnusablePdf';
 
 export type WorkerMessage =

@@ -1,7 +1,4 @@
-export interface PageSize {
-  width: number;
-  height: number;
-}
+import type { PageSize } from '../db/models/albums';
 
 /** Sharp on a tablet or a desk, and too small to print an album from. */
 export const SCREEN: PageSize = { width: 2048, height: 1536 };

@@ -3,10 +3,10 @@ import { rename, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { LIMITS } from '@pbm/shared/limits';
 import sharp from 'sharp';
+import type { PageSize } from '../db/models/albums';
 import { PDF_FILE, pageFile } from './albumFiles';
 import { openPdf, type DrawnPage } from './openPdf';
 import type { PageShare } from './runWorker';
-import type { PageSize } from './screenSize';
 import { UnusablePdf } from './UnusablePdf';
 
 const JPEG_QUALITY = 85;

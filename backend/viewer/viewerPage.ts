@@ -36,9 +36,8 @@ const ALBUM = `<main id="album">
 <template id="ended-notice">${ENDED}</template>
 <template id="unreachable-notice">${UNREACHABLE}</template>
 <noscript><p>This preview needs JavaScript.</p></noscript>
-<script src="../viewer/viewer.js"></script>`;
+<script src="/viewer/viewer.js"></script>`;
 
-// Addresses are relative, so the page also works under a proxy's sub-path.
 const page = (body: string): string => `<!doctype html>
 <html lang="en">
 <head>
@@ -47,7 +46,7 @@ const page = (body: string): string => `<!doctype html>
 <meta name="theme-color" content="#0c1112">
 <title>Album preview</title>
 <link rel="icon" href="data:,">
-<link rel="stylesheet" href="../viewer/viewer.css">
+<link rel="stylesheet" href="/viewer/viewer.css">
 </head>
 <body>${body}</body>
 </html>`;

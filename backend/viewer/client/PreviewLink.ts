@@ -12,7 +12,7 @@ export class PreviewLink {
   private renewal: Promise<unknown> | undefined;
 
   constructor(token: string, onEnded: () => void) {
-    this.address = `../view/${token}`;
+    this.address = `/view/${token}`;
     this.onEnded = onEnded;
   }
 

@@ -11,7 +11,7 @@ import './viewer.css';
 const CHECK_EVERY_MS = 20_000;
 
 const album = element('album');
-const link = new PreviewLink(location.pathname.split('/').pop() ?? '', () =>
+const link = new PreviewLink(location.pathname.split('/')[2] ?? '', () =>
   replaceAlbum('ended-notice'),
 );
 

@@ -1,9 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useAttempt } from '@/hooks/useAttempt';
-import { useConfirm } from '@/hooks/useConfirm';
+import { useDelete } from '@/hooks/useDelete';
 import { useGoBack } from '@/hooks/useGoBack';
-import { useSession } from '@/hooks/useSession';
 import { useStudio } from '@/hooks/useStudio';
 import { IconButton } from '../ui/IconButton';
 import { MissingRecord } from '../ui/MissingRecord';
@@ -16,23 +14,17 @@ import { AlbumState } from './AlbumState';
 export function AlbumScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const album = useStudio().get('albums', id);
-  const { sync } = useSession();
-  const attempt = useAttempt();
-  const confirm = useConfirm();
-  const goBack = useGoBack();
-
-  async function remove(): Promise<void> {
-    const agreed = await confirm({
+  const askToDelete = useDelete();
+  const leave = useGoBack();
+  const remove = (): void =>
+    askToDelete({
+      resource: 'albums',
+      id,
       title: 'Delete this album?',
       message:
         'Its PDF is removed from the server, and its links stop working.',
-      confirm: 'Delete',
-      destructive: true,
+      leave,
     });
-    if (!agreed) return;
-    goBack();
-    await sync.save({ op: 'delete', resource: 'albums', id });
-  }
 
   if (!album) return <MissingRecord noun="album" />;
   return (
@@ -41,10 +33,10 @@ export function AlbumScreen(): ReactNode {
         <IconButton
           icon="trash-outline"
           label="Delete album"
-          onPress={() => attempt(remove)}
+          onPress={remove}
         />
       </ScreenHeader>
-      <AlbumHeading album={album} />
+      <AlbumHeading key={album.status} album={album} />
       {album.status === 'ready' ? (
         <AlbumLinks album={album} />
       ) : (

@@ -1,14 +1,13 @@
 import { PDF_UNREADABLE } from '@pbm/shared/errors/registry';
 import type { Album } from '@pbm/shared/records/types';
-import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 import { EmptyState } from '../ui/EmptyState';
+import { openUpload } from './openUpload';
 import { useRegularSync, WHILE_PROCESSING_MS } from './useRegularSync';
 
 /** Says why an album cannot be shared yet, and what to do. */
 export function AlbumState({ album }: { album: Album }): ReactNode {
-  const { id, orderId, status, error } = album;
-  const router = useRouter();
+  const { status, error } = album;
   useRegularSync(status === 'processing' ? WHILE_PROCESSING_MS : null);
 
   if (status === 'processing') {
@@ -31,8 +30,7 @@ export function AlbumState({ album }: { album: Album }): ReactNode {
       }
       action={{
         label: 'Try again',
-        onPress: () =>
-          router.push(`/albums/new?orderId=${orderId}&albumId=${id}`),
+        onPress: () => openUpload(album.orderId, album.id),
       }}
     />
   );

@@ -6,6 +6,7 @@ import { ListRow } from '../ui/ListRow';
 import { Section } from '../ui/Section';
 import { ALBUM_BADGES } from './albumBadges';
 import { describeAlbum } from './describeAlbum';
+import { openUpload } from './openUpload';
 import { useRegularSync, WHILE_PROCESSING_MS } from './useRegularSync';
 
 export function OrderAlbums({ orderId }: { orderId: string }): ReactNode {
@@ -22,7 +23,7 @@ export function OrderAlbums({ orderId }: { orderId: string }): ReactNode {
       action={{
         label: 'Upload album',
         icon: 'cloud-upload-outline',
-        onPress: () => router.push(`/albums/new?orderId=${orderId}`),
+        onPress: () => openUpload(orderId),
       }}
       empty={
         albums.length === 0 && 'Upload a PDF to give your client a preview.'

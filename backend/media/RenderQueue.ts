@@ -1,0 +1,70 @@
+import { reasonOf } from '../config/CommandError';
+import type { Services } from '../Services';
+import type { AlbumKey } from './albumFiles';
+import { renderAlbum } from './renderAlbum';
+import { claimNextAlbum } from './renderClaims';
+
+/** How soon the work of a backend that died is noticed, once its claim has lapsed. */
+const LOOK_EVERY_MS = 10_000;
+
+interface Job {
+  album: AlbumKey;
+  stop: AbortController;
+  ended: Promise<void>;
+}
+
+/** Renders one album at a time. The queue itself is the database's albums in `processing`. */
+export class RenderQueue {
+  private readonly services: Services;
+  private readonly timer: NodeJS.Timeout;
+  private working: Promise<void> | undefined;
+  private job: Job | undefined;
+  private wanted = false;
+  private closed = false;
+
+  constructor(services: Services) {
+    this.services = services;
+    this.timer = setInterval(() => this.wake(), LOOK_EVERY_MS);
+    this.wake();
+  }
+
+  wake(): void {
+    this.wanted = true;
+    this.working ??= this.work()
+      .catch((error: unknown) => {
+        this.services.logger.error(`Rendering albums: ${reasonOf(error)}`);
+      })
+      .finally(() => (this.working = undefined));
+  }
+
+  /** Stops the album in hand if it is one of these, and waits until its workers are gone. */
+  async interrupt(matches: (album: AlbumKey) => boolean): Promise<void> {
+    if (!this.job || !matches(this.job.album)) return;
+    this.job.stop.abort();
+    await Promise.allSettled([this.job.ended]);
+  }
+
+  async close(): Promise<void> {
+    this.closed = true;
+    clearInterval(this.timer);
+    this.job?.stop.abort();
+    await this.working;
+  }
+
+  private async work(): Promise<void> {
+    while (this.wanted && !this.closed) {
+      this.wanted = false;
+      const album = await claimNextAlbum(this.services.db);
+      if (!album) continue;
+      const stop = new AbortController();
+      if (this.closed) stop.abort();
+      this.job = {
+        album,
+        stop,
+        ended: renderAlbum(this.services, album, stop),
+      };
+      await this.job.ended;
+      this.wanted = true;
+    }
+  }
+}

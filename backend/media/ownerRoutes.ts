@@ -1,0 +1,100 @@
+import { mkdir, rename } from 'node:fs/promises';
+import { dirname } from 'node:path';
+import { Refusal } from '@pbm/shared/errors/Refusal';
+import type { Album } from '@pbm/shared/records/types';
+import { Router } from 'express';
+import { ownerOf } from '../auth/requireSignIn';
+import { syncPath } from '../files/syncPath';
+import { AccountRecords } from '../records/AccountRecords';
+import { notFound } from '../records/applyWrite';
+import { withOwnerLock } from '../records/withOwner';
+import { withReplyFields } from '../routes/present';
+import { idOf } from '../routes/requestInput';
+import type { Services } from '../Services';
+import { albumFolder, hasPageImages, removeFolder } from './albumFiles';
+import { announcedBytes, receivePdf } from './receivePdf';
+import type { RenderQueue } from './RenderQueue';
+import { sendPageImage } from './sendPageImage';
+
+/** The album, if it can take a PDF of this size. */
+async function albumWithRoom(
+  { settings }: Services,
+  records: AccountRecords,
+  id: string,
+  bytes: number,
+): Promise<Album> {
+  const all = await records.all('albums');
+  const album = all.find((each) => each.id === id);
+  if (!album) throw notFound('albums');
+  const hasItsPdf =
+    album.status === 'processing' ||
+    (album.status === 'ready' &&
+      hasPageImages(settings.dataDir, { ownerId: records.user.id, id }));
+  if (hasItsPdf) throw new Refusal('album_busy');
+
+  const others = all.reduce(
+    (sum, each) => sum + each.sizeBytes,
+    -album.sizeBytes,
+  );
+  if (others + bytes > settings.albumQuotaBytes) {
+    throw new Refusal('album_quota', {
+      detail: `${settings.albumQuotaBytes / 1e9} GB`,
+    });
+  }
+  return album;
+}
+
+async function moveIntoPlace(upload: string, folder: string): Promise<void> {
+  await removeFolder(folder);
+  await mkdir(dirname(folder), { recursive: true, mode: 0o700 });
+  await rename(upload, folder);
+  syncPath(dirname(folder));
+}
+
+/** What a signed-in photographer does with an album's files. */
+export function ownerRoutes(services: Services, queue: RenderQueue): Router {
+  const { dataDir } = services.settings;
+  const router = Router();
+
+  router.post('/albums/:id/file', async (request, response) => {
+    const owner = ownerOf(request);
+    const id = idOf(request, 'albums');
+    // Once to spare the phone a long upload, and again under the lock, where it counts.
+    await albumWithRoom(
+      services,
+      new AccountRecords(services.db, owner),
+      id,
+      announcedBytes(request),
+    );
+    const reply = await receivePdf(
+      dataDir,
+      request,
+      response,
+      (upload, sizeBytes) =>
+        withOwnerLock(services, owner.id, async ({ records, commit }) => {
+          const record: Album = {
+            ...(await albumWithRoom(services, records, id, sizeBytes)),
+            status: 'processing',
+            sizeBytes,
+            pageCount: null,
+            error: null,
+          };
+          await moveIntoPlace(
+            upload,
+            albumFolder(dataDir, { ownerId: owner.id, id }),
+          );
+          await commit([{ resource: 'albums', id, record }]);
+          return withReplyFields(services, records.user, record);
+        }),
+    );
+    queue.wake();
+    response.json(reply);
+  });
+
+  router.get('/albums/:id/cover', (request, response) => {
+    const album = { ownerId: ownerOf(request).id, id: idOf(request, 'albums') };
+    return sendPageImage(response, albumFolder(dataDir, album), 1);
+  });
+
+  return router;
+}
