@@ -1,12 +1,14 @@
-import { Router } from 'express';
 import type { Logger } from 'winston';
 import { createMailer, type Mailer } from './auth/Mailer';
+import { startDumpService } from './backup/dumpService';
 import { createLogger } from './config/createLogger';
 import type { Settings } from './config/readSettings';
+import { startUpkeep } from './db/embedded/startUpkeep';
 import { openStorage } from './db/openStorage';
 import { loadSigningKey } from './files/loadSigningKey';
 import { createApp } from './http/createApp';
 import { listen } from './http/listen';
+import { startAlbums } from './media/startAlbums';
 import type { Clock, Services } from './Services';
 
 export interface BackendOptions {
@@ -53,14 +55,16 @@ export async function createBackend({
       clock,
       logger,
     };
-    const albums = {
-      publicRouter: Router(),
-      ownerRouter: Router(),
-      onAlbumsRemoved() {},
-      onAccountRemoved() {},
-      close() {},
-    };
+    const albums = await startAlbums(services);
     parts.splice(1, 0, albums);
+    if (!settings.databaseUrl && !inMemory) {
+      parts.splice(
+        1,
+        0,
+        await startDumpService(services),
+        startUpkeep(services),
+      );
+    }
     listener.serve(createApp(services, { mailer, albums, webDir }));
     return { url: listener.url, services, close };
   } catch (error) {

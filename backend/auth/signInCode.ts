@@ -51,7 +51,8 @@ export async function issueCode(
       ...(row.requestsResetAt <= now && noRequests),
       ...(row.failuresResetAt <= now && noFailures),
     };
-    if (counts.failures >= FAILURES_PER_DAY) throw new Refusal('too_often');
+    if (counts.failures >= FAILURES_PER_DAY)
+      throw new Refusal('sign_in_paused');
     if (counts.requests >= settings.codesPerEmail)
       throw new Refusal('too_often');
     await tx

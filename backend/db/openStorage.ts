@@ -9,6 +9,9 @@ import {
 } from './embedded/openEmbeddedDatabase';
 import { openServerDatabase } from './openServerDatabase';
 
+export const embeddedFolder = (dataDir: string): string =>
+  join(dataDir, 'database');
+
 interface StorageOptions {
   /** Without a PostgreSQL server, keep the database in memory. */
   inMemory?: boolean;
@@ -26,7 +29,7 @@ export async function openStorage(
     if (databaseUrl) return openServerDatabase(databaseUrl, logger);
     return inMemory
       ? openMemoryDatabase()
-      : openEmbeddedDatabase(join(dataDir, 'database'));
+      : openEmbeddedDatabase(embeddedFolder(dataDir));
   };
   const unlock = lockDataDir(dataDir, { shared: !!databaseUrl && !alone });
   try {

@@ -9,7 +9,7 @@ export interface Listener {
   /** Until this is called, every request gets 503. */
   serve(handler: RequestListener): void;
   /** Lets requests in progress finish, for a few seconds. */
-  close(): Promise<void>;
+  close: () => Promise<void>;
 }
 
 const GRACE_MS = 5000;

@@ -1,6 +1,6 @@
 import { parseNumber } from '@pbm/shared/documents/documentNumber';
 import { RESOURCES, type Resource } from '@pbm/shared/records/resources';
-import type { SyncPage } from '@pbm/shared/records/syncPage';
+import { CURSOR_HEADER, type SyncPage } from '@pbm/shared/records/syncPage';
 import * as field from '@pbm/shared/schemas/fields';
 import { parseInput } from '@pbm/shared/schemas/parseInput';
 import { Router } from 'express';
@@ -64,6 +64,8 @@ export function syncRoutes(services: Services): Router {
   router.get('/sync', async (request, response) => {
     const { updatedSince } = queryOf(request, since);
     const arrived = ownerOf(request);
+    const lastSeen = request.get(CURSOR_HEADER);
+    if (lastSeen) await requireKnownCursor(services.db, arrived, lastSeen);
     const page =
       updatedSince === formatCursor(arrived)
         ? await readChanges(services.db, arrived, { after: arrived.stamp })

@@ -1,0 +1,101 @@
+import { existsSync } from 'node:fs';
+import { mkdir, rename } from 'node:fs/promises';
+import { join } from 'node:path';
+import { extract, type ReadEntry } from 'tar';
+import type { Logger } from 'winston';
+import { CommandError, reasonOf } from '../config/CommandError';
+import type { Settings } from '../config/readSettings';
+import type { Database } from '../db/Database';
+import { users } from '../db/models/users';
+import { openStorage } from '../db/openStorage';
+import { listFiles } from '../files/listFiles';
+import { syncPath, syncTree } from '../files/syncPath';
+import { loadDatabase } from './loadDatabase';
+import {
+  ALBUMS_FOLDER,
+  TABLES_FOLDER,
+  verifyManifest,
+  type Manifest,
+} from './manifest';
+import { withScratchFolder } from './withScratchFolder';
+
+async function unpack(file: string, cwd: string): Promise<Manifest> {
+  try {
+    await extract({
+      file,
+      cwd,
+      strict: true,
+      preserveOwner: false,
+      filter: (_path, entry) => (entry as ReadEntry).type === 'File',
+    });
+    return await verifyManifest(cwd);
+  } catch (error) {
+    // A full disk or a denied read says nothing against the backup.
+    if (
+      error instanceof CommandError ||
+      (error as NodeJS.ErrnoException).syscall
+    )
+      throw error;
+    throw new CommandError(
+      `${file} is damaged or is not a backup (${reasonOf(error)}). Nothing was changed.`,
+    );
+  }
+}
+
+/** Replaces the database and the album files, or on any failure neither. */
+async function replaceAll(
+  db: Database,
+  dataDir: string,
+  folder: string,
+  withAlbums: boolean,
+): Promise<void> {
+  const live = join(dataDir, ALBUMS_FOLDER);
+  const incoming = join(folder, ALBUMS_FOLDER);
+  const undo: [string, string][] = [];
+  const move = async (from: string, to: string): Promise<void> => {
+    await rename(from, to);
+    undo.unshift([to, from]);
+  };
+  try {
+    await db.transaction(async (tx) => {
+      await loadDatabase(tx, join(folder, TABLES_FOLDER));
+      if (!withAlbums) return;
+      await mkdir(incoming, { recursive: true });
+      syncTree(incoming);
+      if (existsSync(live)) await move(live, join(folder, 'replaced'));
+      await move(incoming, live);
+      syncPath(dataDir);
+    });
+  } catch (error) {
+    for (const [from, to] of undo) await rename(from, to);
+    throw new CommandError(
+      `The restore failed (${reasonOf(error)}). Nothing was changed.`,
+    );
+  }
+}
+
+/** Puts the backup in `file` in place of everything here. The backend must be stopped. */
+export async function restore(
+  settings: Settings,
+  logger: Logger,
+  file: string,
+  { force }: { force: boolean },
+): Promise<Manifest> {
+  const { dataDir } = settings;
+  if (!existsSync(file)) throw new CommandError(`There is no file ${file}.`);
+  const storage = await openStorage(settings, logger, { alone: true });
+  return withScratchFolder(dataDir, async (folder) => {
+    const manifest = await unpack(file, folder);
+    const { withAlbums } = manifest;
+    const occupied =
+      (await storage.db.$count(users)) > 0 ||
+      (withAlbums && (await listFiles(dataDir, ALBUMS_FOLDER)).length > 0);
+    if (occupied && !force) {
+      throw new CommandError(
+        'There is already data here. To replace it with the backup, add --force.',
+      );
+    }
+    await replaceAll(storage.db, dataDir, folder, withAlbums);
+    return manifest;
+  }).finally(() => storage.close());
+}

@@ -1,0 +1,80 @@
+#!/usr/bin/env node
+import { existsSync } from 'node:fs';
+import { resolve } from 'node:path';
+import { parseArgs } from 'node:util';
+import manifest from '../package.json';
+import { backUp } from './backup/backUp';
+import { restore } from './backup/restore';
+import { serve } from './commands/serve';
+import { CommandError, reasonOf } from './config/CommandError';
+import { createLogger } from './config/createLogger';
+import { COMMAND_NAME, readSettings } from './config/readSettings';
+
+const HELP = `Usage: ${COMMAND_NAME} [command]
+
+Commands:
+  serve                     Serve the app and its API (the default)
+  backup [file]             Write the database and album files to one .tar.gz
+  restore <file> [--force]  Restore a backup; --force replaces existing data
+
+Options:
+  -h, --help                Show this help
+  -v, --version             Show the version
+
+Settings come from the environment, or from .env in the current folder:
+  PORT, HOST                Where to listen (4300, 127.0.0.1)
+  DATA_DIR                  The folder for the database, albums and signing key
+  DATABASE_URL              A PostgreSQL server, in place of the embedded database
+  PUBLIC_URL                The start of every link given to a client
+  SMTP_URL, MAIL_FROM       Mail sign-in codes, in place of printing them
+  ALLOWED_EMAILS            The addresses that may sign in (anyone)
+  TRUST_PROXY               How many reverse proxies stand in front (0)
+  ALBUM_QUOTA_GB            Album space for each account (20)
+  SIGN_IN_RATE_LIMIT        Sign-in requests from one address in 15 minutes (100)`;
+
+const datedName = (): string =>
+  `studio-${new Date().toISOString().slice(0, 19).replaceAll(':', '')}.tar.gz`;
+
+async function run(): Promise<void> {
+  const { values, positionals } = parseArgs({
+    allowPositionals: true,
+    options: {
+      help: { type: 'boolean', short: 'h' },
+      version: { type: 'boolean', short: 'v' },
+      force: { type: 'boolean', default: false },
+    },
+  });
+  if (values.help) return console.log(HELP);
+  if (values.version) return console.log(manifest.version);
+
+  if (existsSync('.env')) process.loadEnvFile();
+  const settings = readSettings(process.env);
+  const [command = 'serve', file, extra] = positionals;
+
+  if (command === 'serve' && !file) {
+    await serve(settings);
+  } else if (command === 'backup' && !extra) {
+    const path = resolve(file ?? datedName());
+    await backUp(settings, createLogger(), path);
+    console.log(`Backed up to ${path}`);
+  } else if (command === 'restore' && file && !extra) {
+    const { createdAt, withAlbums } = await restore(
+      settings,
+      createLogger(),
+      resolve(file),
+      values,
+    );
+    console.log(`Restored the backup of ${createdAt}.`);
+    if (!withAlbums)
+      console.log('It holds no album files, so those here were kept.');
+  } else {
+    throw new CommandError(`Cannot run "${positionals.join(' ')}".\n\n${HELP}`);
+  }
+}
+
+try {
+  await run();
+} catch (error) {
+  console.error(reasonOf(error));
+  process.exitCode = 1;
+}
