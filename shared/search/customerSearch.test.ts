@@ -39,6 +39,8 @@ test.each([
   ['luke@', [LUKASZ]],
   ['zoe oneil', []],
   ['.*', []],
+  ['0', [ZOE, LUKASZ]],
+  ['+', [ZOE, LUKASZ]],
   ['', [ZOE, LUKASZ]],
 ])('"%s" finds %j', async (query, names) => {
   expect(await find(query)).toEqual(names);

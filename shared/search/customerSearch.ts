@@ -26,8 +26,10 @@ export const searchKey = ({ name, email, phone }: Customer): SearchKey => ({
 });
 
 function phoneMatcher(text: string): ((phone: string) => boolean) | null {
-  const digits = PHONE_LIKE.test(text) ? phoneDigits(text) : '';
-  if (!digits) return null;
+  if (!PHONE_LIKE.test(text)) return null;
+  const digits = phoneDigits(text);
+  // "0" or "+" is how a number starts, so every number still fits.
+  if (!digits) return /[0+]/.test(text) ? (phone) => phone !== '' : null;
   return (phone) => phone.includes(digits) || extendsNumber(digits, phone);
 }
 

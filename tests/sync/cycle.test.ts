@@ -186,8 +186,8 @@ test('two tabs see each other’s changes, and send each of them once', async ()
   await b.save(paymentOn(invoice, 400));
 
   let writes = 0;
-  a.network = b.network = ({ method }, deliver) => {
-    if (method !== 'GET') writes++;
+  a.network = b.network = ({ path }, deliver) => {
+    if (!/sync|numbering/.test(path)) writes++;
     return deliver();
   };
   await Promise.all([a.connect(), b.connect()]);

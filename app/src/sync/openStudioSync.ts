@@ -107,12 +107,15 @@ export async function openStudioSync(
 
     async save(...edits) {
       const { answer } = await local.change(async () => {
+        const shared = forms.answerToSame(edits);
+        if (shared) return { answer: shared };
         const saved = await queueEdits(local, edits);
         // The save stands even if its refused forerunner cannot be cleared away.
         await dropReplaced(local, saved).catch(storageFailed);
-        if (runner.canRun) forms.add(saved);
         runner.runForUser();
-        return { answer: forms.answerFor(edits) };
+        const item = runner.canRun ? saved[0]?.item : undefined;
+        // Wrapped, so that the turn ends without waiting for the answer.
+        return { answer: item ? forms.add(item, edits) : undefined };
       });
       const refusal = await answer;
       if (refusal) throw refusal;

@@ -1,9 +1,8 @@
-import {
-  LINKS,
-  type AnyRecord,
-  type LinkOf,
-  type RecordOf,
-  type Resource,
+import type {
+  AnyRecord,
+  LinkOf,
+  RecordOf,
+  Resource,
 } from '@pbm/shared/records/resources';
 import type { User } from '@pbm/shared/records/types';
 import type { Change } from '@pbm/shared/writes/write';
@@ -31,15 +30,7 @@ export const changeOf = (
 export const recordKey = (resource: Resource, id: string): string =>
   resource + id;
 
-export const listKey = (link: string, id: string): string => link + id;
-
-/** Names each list that a record is in. */
-export function listKeysOf(resource: Resource, record: AnyRecord): string[] {
-  const links: Partial<Record<LinkOf<Resource> | 'id', string | null>> = record;
-  const keys: string[] = [];
-  for (const link of LINKS[resource]) {
-    const id = links[link];
-    if (id) keys.push(listKey(link, id));
-  }
-  return keys;
-}
+export const linkedId = (
+  record: Partial<Record<LinkOf<Resource> | 'id', string | null>>,
+  link: LinkOf<Resource>,
+): string | null | undefined => record[link];

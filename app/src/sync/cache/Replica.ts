@@ -1,5 +1,6 @@
 import type { BalanceSheet } from '@pbm/shared/history/balanceSheet';
 import {
+  LINKS,
   RESOURCES,
   type AnyRecord,
   type LinkOf,
@@ -33,6 +34,8 @@ export class Replica implements Records {
   private readonly index = new RecordIndex();
   private readonly contents = new Map<number, BucketContents>();
   private readonly unparsed = new Map<Resource, Map<number, string>>();
+  /** Parsed, and not yet in `contents`: only a pull needs them there. */
+  private readonly parsed = new Map<number, [Resource, AnyRecord[]][]>();
   private searches = 0;
 
   constructor(user: User, bucketCount = 1, stored: StoredBucket[] = []) {
@@ -79,7 +82,22 @@ export class Replica implements Records {
   /** One bucket, parsed whole. */
   contentsOf(bucket: number): BucketContents {
     for (const resource of RESOURCES) this.parse(resource, bucket);
+    for (const [resource, records] of this.parsed.get(bucket) ?? []) {
+      for (const each of records) this.hold(bucket, resource, each.id, each);
+    }
+    this.parsed.delete(bucket);
     return this.bucket(bucket);
+  }
+
+  /** Does all the work that was put off, a little at each step. */
+  *parseInSteps(): Generator<unknown> {
+    for (const resource of RESOURCES) {
+      for (const bucket of this.shelves(resource).keys()) {
+        yield this.parse(resource, bucket);
+      }
+      for (const link of LINKS[resource])
+        yield this.index.lists(resource, link);
+    }
   }
 
   /** The buckets that `changes` touch, as they would then be. Nothing here changes. */
@@ -132,10 +150,9 @@ export class Replica implements Records {
     if (line === undefined) return;
     shelves.delete(bucket);
     try {
-      for (const record of decodeShelf(line)) {
-        this.hold(bucket, resource, record.id, record);
-        this.index.set(resource, record.id, record);
-      }
+      const records = decodeShelf(line);
+      this.index.add(resource, records);
+      getOrAdd(this.parsed, bucket, () => []).push([resource, records]);
     } catch {
       this.damaged = true;
     }

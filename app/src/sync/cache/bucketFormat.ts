@@ -45,7 +45,8 @@ export function decodeShelf(line: string): AnyRecord[] {
   return rows.map((row) => {
     if (!Array.isArray(row)) return row;
     const record: AnyRecord & Fields = { ...first };
-    fields.forEach((field, index) => (record[field] = row[index]));
+    let index = 0;
+    for (const field of fields) record[field] = row[index++];
     return record;
   });
 }

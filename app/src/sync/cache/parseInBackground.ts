@@ -4,19 +4,16 @@ const SLICE_MS = 8;
 
 /** Parses the stored replica in short slices, so that a later screen need not. Returns a way to stop. */
 export function parseInBackground(
-  local: LocalStudio,
+  { clock, view: { replica } }: LocalStudio,
   onDamage: () => void,
 ): () => void {
-  const { clock } = local;
-  let bucket = 0;
+  const steps = replica.parseInSteps();
   const slice = (): void => {
-    const { replica } = local.view;
     const until = clock.now() + SLICE_MS;
-    while (bucket < replica.bucketCount && clock.now() < until) {
-      replica.contentsOf(bucket++);
-    }
+    let isDone = false;
+    while (!isDone && clock.now() < until) isDone = steps.next().done === true;
     if (replica.damaged) onDamage();
-    else if (bucket < replica.bucketCount) stop = clock.after(SLICE_MS, slice);
+    else if (!isDone) stop = clock.after(SLICE_MS, slice);
   };
   let stop = clock.after(SLICE_MS, slice);
   return () => stop();

@@ -1,13 +1,15 @@
 import type { Refusal } from '@pbm/shared/errors/Refusal';
 import type { Clock } from '../Clock';
 import type { Edit } from '../StudioSync';
-import type { Queued } from './Queued';
+import { sameJson } from '../sameJson';
 
 const WAIT_MS = 2500;
 
+export type Answer = Promise<Refusal | undefined>;
+
 interface Form {
-  ids: string[];
-  answer: Promise<Refusal | undefined>;
+  edits: readonly Edit[];
+  answer: Answer;
   /** Ends the wait: with a refusal, or as saved. */
   end(refusal?: Refusal): void;
   stopTimer(): void;
@@ -22,23 +24,20 @@ export class WaitingForms {
     this.clock = clock;
   }
 
-  add(saved: readonly Queued[]): void {
-    const item = saved[0]?.item;
-    if (!item) return;
+  add(item: string, edits: readonly Edit[]): Answer {
     let end: Form['end'] = () => {};
     const answer = new Promise<Refusal | undefined>((resolve) => {
       end = resolve;
     });
     const stopTimer = this.clock.after(WAIT_MS, () => this.take(item)?.());
-    const ids = saved.map(({ write }) => write.id);
-    this.forms.set(item, { ids, answer, end, stopTimer });
+    this.forms.set(item, { edits, answer, end, stopTimer });
+    return answer;
   }
 
-  /** The answer to the latest save of these records. A second tap shares the first one's. */
-  answerFor(edits: readonly Edit[]): Promise<Refusal | undefined> | undefined {
-    return Array.from(this.forms.values())
-      .reverse()
-      .find(({ ids }) => edits.some(({ id }) => ids.includes(id)))?.answer;
+  /** The answer to the save just before, where `edits` is a second tap on it. */
+  answerToSame(edits: readonly Edit[]): Answer | undefined {
+    const last = Array.from(this.forms.values()).at(-1);
+    return last && sameJson(last.edits, edits) ? last.answer : undefined;
   }
 
   /** Stops the form's timer. The caller must then end its wait. */

@@ -1,5 +1,6 @@
 import { toInstant } from '@pbm/shared/dates/day';
 import type { ErrorBody } from '@pbm/shared/errors/Refusal';
+import type { Write } from '@pbm/shared/writes/write';
 import type { LocalStudio } from '../LocalStudio';
 import { dependants } from './dependants';
 import { isWaiting, type Queued } from './Queued';
@@ -37,6 +38,16 @@ export function setAside(
   return reviseAndShow(local, group, (each) => ({ ...each, refused }));
 }
 
+/** Another phone may have put a record back first, and a final status takes no more steps. */
+function isPastStep(
+  { studio }: LocalStudio,
+  { resource, id, body }: Write,
+): boolean {
+  if (resource !== 'documents' && resource !== 'orders') return false;
+  const status = studio.get(resource, id)?.status;
+  return 'status' in body && (status === 'void' || status === 'cancelled');
+}
+
 export function retryGroup(local: LocalStudio, group: string): Promise<void> {
   const members = membersOf(local, group);
   const places = new Map(
@@ -48,6 +59,7 @@ export function retryGroup(local: LocalStudio, group: string): Promise<void> {
   return reviseAndShow(local, members, (change) => {
     const place = places.get(change.key);
     if (!change.refused || place === undefined) return change;
+    if (change.recreates && isPastStep(local, change.write)) return null;
     const write = change.recreates
       ? change.write
       : { ...change.write, updatedAt: toInstant(place) };

@@ -41,5 +41,11 @@ export async function listLost(
     ...change,
     refused,
   }));
-  return new Set(lost.map(({ id }) => id)).size;
+  // An order that exists only while a document is put back is not the user's record.
+  const own = lost.filter(
+    ({ op, resource, id }) =>
+      resource !== 'orders' ||
+      (op === 'delete' ? after : before).get(resource, id),
+  );
+  return new Set(own.map(({ id }) => id)).size;
 }

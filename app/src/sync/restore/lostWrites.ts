@@ -3,7 +3,7 @@ import type { RecordOf, Resource } from '@pbm/shared/records/resources';
 import type { Customer, Order } from '@pbm/shared/records/types';
 import type { Write } from '@pbm/shared/writes/write';
 import type { Records } from '../cache/Records';
-import { Redo } from './Redo';
+import { msAfter, Redo } from './Redo';
 import { redoDocuments } from './redoDocuments';
 
 // Parents first. Albums and their links are left out: the phone has no PDF to put back.
@@ -29,6 +29,23 @@ function redoOrderStatus(redo: Redo, { id, status, updatedAt }: Order): void {
   for (const step of steps) {
     redo.add('update', 'orders', id, updatedAt, { status: step });
   }
+}
+
+/** A deleted order may have been renamed or moved first, which only what it left behind can tell. */
+function redoLastState(redo: Redo, order: Order): void {
+  const [document] = redo.after
+    .list('documents', 'orderId', order.id)
+    .flatMap(({ id }) => redo.before.get('documents', id) ?? []);
+  const [note] = redo.after
+    .list('notes', 'orderId', order.id)
+    .flatMap(({ id }) => redo.before.get('notes', id) ?? []);
+  const last = {
+    ...order,
+    title: document?.orderTitle ?? order.title,
+    customerId: (document ?? note ?? order).customerId,
+    updatedAt: msAfter(order.updatedAt, 1),
+  };
+  redo.patch('orders', last, order);
 }
 
 function redoHiding(redo: Redo, { id, deletedAt, updatedAt }: Customer): void {
@@ -62,13 +79,16 @@ export function lostWrites(
     for (const record of lost(resource)) redo.put(resource, record);
   }
   for (const order of lost('orders')) redoOrderStatus(redo, order);
+  for (const order of after.all('orders')) {
+    if (before.wasRemoved('orders', order.id)) redoLastState(redo, order);
+  }
   redoDocuments(redo, newId);
   for (const customer of lost('customers')) redoHiding(redo, customer);
 
   for (const resource of [...PLAIN_RESOURCES].reverse()) {
     for (const { id, updatedAt } of after.all(resource)) {
       if (before.wasRemoved(resource, id))
-        redo.add('delete', resource, id, updatedAt);
+        redo.add('delete', resource, id, msAfter(updatedAt, 1));
     }
   }
   return redo.writes;

@@ -17,7 +17,7 @@ interface RowStep {
 
 const settledBy = (row: Payment): Milli => cashMoved(row) + amountCredited(row);
 
-/** Money in comes first, so that no refund arrives before its payment. */
+/** Money out comes first, unless that would refund what is not yet paid. */
 function rowSteps(redo: Redo, invoiceId: string): RowStep[] {
   const { before, after } = redo;
   const step = (row: Payment, removes: boolean): RowStep => {
@@ -26,7 +26,7 @@ function rowSteps(redo: Redo, invoiceId: string): RowStep[] {
       (removes ? 0 : measure(row)) - (current ? measure(current) : 0);
     return { row, removes, cash: added(cashMoved), settled: added(settledBy) };
   };
-  return [
+  const steps = [
     ...before
       .list('payments', 'documentId', invoiceId)
       .filter((row) => redo.isLost('payments', row))
@@ -35,7 +35,13 @@ function rowSteps(redo: Redo, invoiceId: string): RowStep[] {
       .list('payments', 'documentId', invoiceId)
       .filter(({ id }) => before.wasRemoved('payments', id))
       .map((row) => step(row, true)),
-  ].sort((a, b) => b.cash - a.cash);
+  ].sort((a, b) => a.cash - b.cash);
+  const paid = sumBy(
+    after.list('payments', 'documentId', invoiceId),
+    cashMoved,
+  );
+  const taken = sumBy(steps, ({ cash }) => Math.max(0, -cash));
+  return taken <= paid ? steps : steps.reverse();
 }
 
 function redoRows(redo: Redo, steps: readonly RowStep[]): void {
@@ -84,6 +90,12 @@ function redoDocument(
   const needsRoom = steps.length > 0 && peak > document.total;
 
   if (isLost && !(current && needsRoom)) putDocument(redo, document, newId);
+  const wasFixedSince = document.billToFixed && current?.billToFixed === false;
+  if (wasFixedSince && (isLost || steps.length > 0)) {
+    // Until it is sent or paid it follows the customer, who may since have been renamed.
+    const { billTo, updatedAt } = document;
+    redo.add('update', 'documents', id, msAfter(updatedAt, 1), { billTo });
+  }
   if (isLost && sentAt && !current?.sentAt) {
     redo.add('update', 'documents', id, sentAt, { status: 'sent' });
   }
@@ -92,12 +104,12 @@ function redoDocument(
   const final = isLost || !current ? document : current;
   const edited = later(document.updatedAt, final.updatedAt);
   const room = { description: document.orderTitle, qty: 1, unitPrice: peak };
-  redo.add('update', 'documents', id, msAfter(edited, 1), {
+  redo.add('update', 'documents', id, msAfter(edited, 2), {
     lines: [room],
     discount: 0,
   });
   redoRows(redo, steps);
-  redo.patch('documents', { ...final, updatedAt: msAfter(edited, 2) });
+  redo.patch('documents', { ...final, updatedAt: msAfter(edited, 3) });
 }
 
 function redoStatus(redo: Redo, document: BillingDocument): void {

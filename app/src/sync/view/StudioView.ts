@@ -1,14 +1,15 @@
-import type {
-  AnyRecord,
-  LinkOf,
-  RecordOf,
-  Resource,
+import {
+  LINKS,
+  type AnyRecord,
+  type LinkOf,
+  type RecordOf,
+  type Resource,
 } from '@pbm/shared/records/resources';
 import type { CustomerRecords } from '@pbm/shared/history/customerHistory';
 import type { User } from '@pbm/shared/records/types';
 import type { Change } from '@pbm/shared/writes/write';
 import { Layer } from '../cache/Layer';
-import { listKey, listKeysOf } from '../cache/Records';
+import { linkedId } from '../cache/Records';
 import type { Replica } from '../cache/Replica';
 import { getOrAdd } from '../getOrAdd';
 import { sameJson } from '../sameJson';
@@ -61,7 +62,7 @@ export class StudioView {
     link: LinkOf<R>,
     id: string,
   ): readonly RecordOf[R][] {
-    return getOrAdd(this.lists, resource + listKey(link, id), () =>
+    return getOrAdd(this.lists, resource + link + id, () =>
       this.overlay.list(resource, link, id),
     ) as readonly RecordOf[R][];
   }
@@ -110,8 +111,8 @@ export class StudioView {
 
   private forget(resource: Resource, record: AnyRecord): void {
     this.lists.delete(resource);
-    for (const key of listKeysOf(resource, record)) {
-      this.lists.delete(resource + key);
+    for (const link of LINKS[resource]) {
+      this.lists.delete(resource + link + (linkedId(record, link) ?? ''));
     }
     if (!('customerId' in record)) return;
     this.histories.delete(record.customerId);

@@ -1,0 +1,220 @@
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { Refusal } from '@pbm/shared/errors/Refusal';
+import { expect, onTestFinished, test } from 'vitest';
+import { dumpDatabase } from '../../backend/backup/dumpDatabase';
+import { loadDatabase } from '../../backend/backup/loadDatabase';
+import { users } from '../../backend/db/models/users';
+import {
+  create,
+  invoiceFor,
+  newJob,
+  oneLine,
+  paymentOn,
+  remove,
+  update,
+} from './support/edits';
+import { randomEdits } from './support/randomEdits';
+import { readBackend, readPhone, type Snapshot } from './support/readBackend';
+import { seededRandom } from './support/seededRandom';
+import { goodNetwork, TestPhone } from './support/TestPhone';
+import { useBackend } from './support/useBackend';
+
+const backend = useBackend();
+
+/** Takes a backup. Returns a way to restore it, as on a new machine that knows no later number. */
+async function backUp() {
+  const db = backend.database();
+  const folder = await mkdtemp(join(tmpdir(), 'sync-backup-'));
+  onTestFinished(() => rm(folder, { recursive: true }));
+  await dumpDatabase(db, folder);
+  return () =>
+    db.transaction(async (tx) => {
+      await tx.delete(users);
+      await loadDatabase(tx, folder);
+    });
+}
+
+async function retryAll(phone: TestPhone) {
+  for (const { key } of phone.status.notSaved)
+    await phone.sync.retryNotSaved(key);
+  await phone.connect();
+}
+
+/** What is put back gets new numbers and edit times, and only a customer with an invoice can be hidden. */
+function contents({ customers, ...rest }: Snapshot): unknown {
+  const billed = rest.documents.filter(({ kind }) => kind === 'invoice');
+  const withHiding = customers.map(({ deletedAt, ...customer }) => ({
+    ...customer,
+    hidden:
+      !!deletedAt && billed.some((each) => each.customerId === customer.id),
+  }));
+  return JSON.parse(
+    JSON.stringify({ withHiding, ...rest }),
+    (field, value: unknown) =>
+      ['number', 'updatedAt', 'billToFixed'].includes(field)
+        ? undefined
+        : value,
+  );
+}
+
+test('one Retry puts back all that a restore took, on either of two phones', async () => {
+  const account = await backend.newAccount();
+  const phone = await TestPhone.open(account);
+  const old = newJob(1000);
+  const mistake = paymentOn(old.invoice, 900);
+  await phone.save(...old.edits, mistake);
+  const restore = await backUp();
+
+  const { customer, order, invoice, edits } = newJob(1000);
+  const quotation = invoiceFor(order, 500, { kind: 'quotation' });
+  const converted = invoiceFor(order, 500, { sourceQuotationId: quotation.id });
+  const service = create('catalog', {
+    type: 'service',
+    name: 'Day',
+    price: 900,
+  });
+  await phone.save(
+    {
+      op: 'update',
+      resource: 'me',
+      id: account.user.id,
+      body: { businessName: 'Quinn Studio' },
+    },
+    service,
+    create('packages', {
+      name: 'Gold',
+      price: 800,
+      items: [{ catalogItemId: service.id, qty: 1 }],
+    }),
+    update(old.customer, { name: 'Ada Lind' }),
+    remove(mistake),
+    paymentOn(old.invoice, 700),
+    update(old.order, { status: 'booked' }),
+    update(old.order, { status: 'shot' }),
+    ...edits,
+    update(invoice, { status: 'sent' }),
+    paymentOn(invoice, 1000),
+    paymentOn(invoice, 400, { kind: 'refund' }),
+    update(invoice, { lines: oneLine(600) }),
+    quotation,
+    converted,
+    update(converted, { status: 'sent' }),
+    update(converted, { status: 'void' }),
+    remove(order),
+    remove(customer),
+  );
+  const other = await TestPhone.open(account);
+  const known = await readBackend(account.transport);
+  await restore();
+
+  await phone.connect();
+  await other.connect();
+  expect(phone.notices).toEqual([{ type: 'restored', missing: 13 }]);
+  expect(phone.status.notSaved).toMatchObject([
+    { reason: { code: 'cursor_unknown' } },
+  ]);
+  expect(phone.header(old.customer.id)).toEqual([1000, 900, 100]);
+
+  for (const each of [phone, other]) {
+    await each.connect();
+    await retryAll(each);
+    expect(contents(await readBackend(account.transport))).toEqual(
+      contents(known),
+    );
+    expect(each.studio.user.businessName).toBe('Quinn Studio');
+    expect(each.status).toMatchObject({ pendingCount: 0, notSaved: [] });
+  }
+});
+
+test.each([1, 2, 3, 4])(
+  'any history since the backup is put back: seed %i',
+  async (seed) => {
+    const account = await backend.newAccount();
+    const phone = await TestPhone.open(account);
+    const random = seededRandom(seed);
+    const work = async (steps: number) => {
+      phone.sync.setOnline(false);
+      for (let step = 0; step < steps; step++) {
+        await phone
+          .save(...randomEdits(phone.studio, random))
+          .catch((error: unknown) => {
+            if (!(error instanceof Refusal)) throw error;
+          });
+      }
+      await phone.connect();
+    };
+    await work(30);
+    const restore = await backUp();
+    await work(40);
+    const known = readPhone(phone.studio);
+    await restore();
+
+    await phone.connect();
+    expect(phone.status.notSaved).toHaveLength(1);
+    await retryAll(phone);
+    expect(phone.status.notSaved).toEqual([]);
+    expect(contents(readPhone(phone.studio))).toEqual(contents(known));
+  },
+);
+
+test('a write that was acknowledged, never pulled and then undone is listed', async () => {
+  const phone = await TestPhone.open(await backend.newAccount());
+  const { customer, invoice, edits } = newJob(1000);
+  await phone.save(...edits);
+  const restore = await backUp();
+  phone.network = (request, deliver) =>
+    request.method === 'GET'
+      ? Promise.reject(new Error('No signal'))
+      : deliver();
+  await phone.save(paymentOn(invoice, 400));
+  await restore();
+
+  phone.network = goodNetwork;
+  await phone.connect();
+  expect(phone.status.notSaved).toMatchObject([
+    { writes: [{ body: { amount: '400.00' } }] },
+  ]);
+  await retryAll(phone);
+  expect(phone.header(customer.id)).toEqual([1000, 400, 600]);
+});
+
+test('no number is given twice and nothing is lost, wherever the phone crashes', async () => {
+  const account = await backend.newAccount();
+  const first = await TestPhone.open(account);
+  const { customer, order, edits } = newJob(100);
+  await first.save(...edits);
+  const restore = await backUp();
+  const [lost, deleted, waiting] = [
+    invoiceFor(order, 200),
+    invoiceFor(order, 300),
+    invoiceFor(order, 400),
+  ];
+  await first.save(lost);
+  await first.save(deleted);
+  await first.save(remove(deleted));
+  first.sync.setOnline(false);
+  await first.save(waiting);
+  await first.save(paymentOn(lost, 50));
+
+  for (let writes = 0, crashed = true; crashed; writes++) {
+    await restore();
+    const values = new Map(first.storage.values);
+    const phone = await TestPhone.open(account, { values, online: false });
+    phone.storage.writesLeft = writes;
+    await phone.connect();
+    await retryAll(phone).catch(() => expect(phone.storage.crashed).toBe(true));
+    crashed = phone.storage.crashed;
+    await phone.restart();
+    await phone.connect();
+    await retryAll(phone);
+
+    expect(phone.header(customer.id)).toEqual([700, 50, 650]);
+    expect(phone.status).toMatchObject({ pendingCount: 0, notSaved: [] });
+    const numbers = phone.studio
+      .all('documents')
+      .map(({ number }) => number?.slice(-1));
+    expect(numbers.sort()).toEqual(['1', '4', '5']);
+  }
+});
