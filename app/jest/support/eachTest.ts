@@ -1,0 +1,36 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { configure } from '@testing-library/react-native';
+import axios from 'axios';
+import { backend } from './backend';
+import { phone } from './phone';
+
+// A screen is compiled when it first opens.
+configure({ asyncUtilTimeout: 60_000 });
+
+// A phone's own networking is native, so requests go through Node's.
+globalThis.fetch = async (url, { method, headers, body } = {}) => {
+  const reply = await axios({
+    url,
+    method,
+    headers,
+    data: body,
+    responseType: 'text',
+    validateStatus: null,
+  });
+  return {
+    status: reply.status,
+    headers: reply.headers,
+    text: async () => reply.data,
+  };
+};
+
+beforeAll(backend.start);
+afterAll(backend.stop);
+
+beforeEach(async () => {
+  jest.clearAllMocks();
+  phone.online = true;
+  phone.keychain.clear();
+  phone.notifications.clear();
+  await AsyncStorage.clear();
+});

@@ -1,0 +1,104 @@
+// Stand-ins for the native side of each module. The app's own code is never replaced.
+import 'react-native-gesture-handler/jestSetup';
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('@gorhom/bottom-sheet', () => ({
+  __esModule: true,
+  ...require('@gorhom/bottom-sheet/mock'),
+}));
+jest.mock('@sentry/react-native', () => ({
+  init: jest.fn(),
+  captureException: jest.fn(),
+}));
+jest.mock('expo-crypto', () => ({
+  randomUUID: require('node:crypto').randomUUID,
+}));
+jest.mock('expo-localization', () => ({
+  getLocales: () => [
+    { languageTag: 'en-US', regionCode: 'US', decimalSeparator: '.' },
+  ],
+  getCalendars: () => [{ firstWeekday: 1, timeZone: process.env.TZ }],
+}));
+
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const box = (height) => () => ({ x: 0, y: 0, width: 390, height });
+  return {
+    ...jest.requireActual(
+      '@shopify/flash-list/dist/recyclerview/utils/measureLayout',
+    ),
+    measureParentSize: box(844),
+    measureFirstChildLayout: box(844),
+    measureItemLayout: box(60),
+  };
+});
+
+jest.mock('expo-secure-store', () => {
+  const { keychain } = require('./phone').phone;
+  return {
+    getItemAsync: async (key) => keychain.get(key) ?? null,
+    setItemAsync: async (key, value) => void keychain.set(key, value),
+  };
+});
+
+jest.mock('@react-native-community/netinfo', () => {
+  const { phone } = require('./phone');
+  return {
+    configure: jest.fn(),
+    fetch: async () => ({ isConnected: phone.online }),
+    addEventListener(listener) {
+      phone.connectionListeners.add(listener);
+      return () => phone.connectionListeners.delete(listener);
+    },
+  };
+});
+
+jest.mock('expo-notifications', () => {
+  const { notifications } = require('./phone').phone;
+  const permission = async () => ({
+    status: 'granted',
+    granted: true,
+    canAskAgain: true,
+  });
+  return {
+    __esModule: true,
+    ...jest.requireActual('expo-notifications/build/Notifications.types'),
+    ...jest.requireActual(
+      'expo-notifications/build/NotificationChannelManager.types',
+    ),
+    getPermissionsAsync: permission,
+    requestPermissionsAsync: permission,
+    scheduleNotificationAsync: async (request) =>
+      void notifications.set(request.identifier, request),
+    cancelScheduledNotificationAsync: async (id) =>
+      void notifications.delete(id),
+    cancelAllScheduledNotificationsAsync: async () => notifications.clear(),
+    getAllScheduledNotificationsAsync: async () => [...notifications.values()],
+    setNotificationHandler: jest.fn(),
+    setNotificationChannelAsync: jest.fn(),
+    dismissAllNotificationsAsync: jest.fn(),
+    getLastNotificationResponse: () => null,
+    clearLastNotificationResponse: jest.fn(),
+    addNotificationResponseReceivedListener: () => ({ remove: jest.fn() }),
+  };
+});
+
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+jest.mock('expo-print', () => ({
+  // The "PDF" holds the page that it was made from, so that a test can read what was shared.
+  printToFileAsync: jest.fn(async ({ html }) => {
+    const { File, Paths } = require('expo-file-system');
+    const file = new File(
+      Paths.cache,
+      `${require('node:crypto').randomUUID()}.pdf`,
+    );
+    file.create();
+    file.write(html);
+    return { uri: file.uri, numberOfPages: 1 };
+  }),
+}));
