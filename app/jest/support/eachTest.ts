@@ -28,6 +28,8 @@ beforeAll(backend.start);
 afterAll(backend.stop);
 
 beforeEach(async () => {
+  // Sync answers in real time, so React is also updated from outside `act`.
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   jest.clearAllMocks();
   phone.online = true;
   phone.keychain.clear();
