@@ -8,6 +8,7 @@ import { isConnected } from '@/platform/connection';
 import { reportCrash } from '@/platform/crashReports';
 import { newId } from '@/platform/newId';
 import { secrets } from '@/platform/secrets';
+import { clearSharedFiles } from '@/platform/shareFile';
 import { storage } from '@/platform/storage';
 import { reminderKeeperAtom } from '@/reminders/reminderAtoms';
 import { createTransport } from '@/sync/createTransport';
@@ -35,7 +36,7 @@ export interface SessionControls {
   /** Opens the stored sign-in, if there is one. */
   resume: () => Promise<void>;
   start: (serverUrl: string, token: string, user: User) => Promise<void>;
-  /** Forgets the token, and wipes the account's cache, queue and reminders. */
+  /** Forgets the token, and wipes the account's cache, queue, reminders and shared files. */
   end: () => Promise<void>;
 }
 
@@ -87,6 +88,7 @@ export function useSessionControls(): SessionControls {
       const { serverUrl } = session;
       await storeSignIn({ serverUrl, token: null, userId: '', email: '' });
       show(null);
+      clearSharedFiles();
     },
   };
 }

@@ -1,6 +1,6 @@
 import { getCalendars } from 'expo-localization';
 
-/** 0 for Sunday. Expo counts from 1, and some browsers do not say. */
+/** 0 for Sunday. Expo counts from 1, and does not say in a browser. */
 export const FIRST_WEEKDAY = (getCalendars()[0].firstWeekday ?? 2) - 1;
 
 /** Read afresh each time, since a phone travels. */

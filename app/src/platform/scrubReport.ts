@@ -2,13 +2,14 @@ import type { ErrorEvent, Exception } from '@sentry/react-native';
 
 const CODE_FILE = /\.(js|bundle|jsbundle|tsx?)$/;
 
-function scrubException({ type, mechanism, stacktrace }: Exception): Exception {
+function scrubException(exception: Exception): Exception {
+  const { type, value = '', mechanism, stacktrace } = exception;
+  // A line of a long message can be mistaken for a frame, and its words for a function or a file.
   const frames = stacktrace?.frames
-    // A line of a long message can be mistaken for a frame.
     ?.filter(({ filename = '', lineno }) => lineno && CODE_FILE.test(filename))
     .map(({ filename, function: name, lineno, colno, in_app }) => ({
       filename,
-      function: name,
+      function: name && value.includes(name) ? undefined : name,
       lineno,
       colno,
       in_app,

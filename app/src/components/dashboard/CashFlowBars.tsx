@@ -15,8 +15,6 @@ const STEPS = 12;
 const STEP_HEIGHT = 10;
 const MAX_BAR_WIDTH = 36;
 const LABEL_WIDTH = 44;
-// The library draws its plot this far below its own top edge.
-const PLOT_OFFSET = 10;
 
 function Plot({ bars, width }: Props & { width: number }): ReactNode {
   const { colors } = useTheme();
@@ -35,10 +33,10 @@ function Plot({ bars, width }: Props & { width: number }): ReactNode {
           { top: above * STEP_HEIGHT, backgroundColor: colors.outline },
         ]}
       />
-      <View style={{ marginTop: -PLOT_OFFSET }}>
+      <View style={{ marginLeft: (slot - barWidth) / 2 }}>
         <BarChart
           data={bars.map(({ net }) => ({
-            // Pixel-sized values keep the library's own rounding out of it.
+            // In steps, and never too thin to see.
             value: net && Math.sign(net) * Math.max(0.2, Math.abs(net) / step),
             frontColor: net < 0 ? colors.danger : colors.brand,
           }))}
@@ -52,7 +50,7 @@ function Plot({ bars, width }: Props & { width: number }): ReactNode {
           yAxisExtraHeight={0}
           barWidth={barWidth}
           spacing={slot - barWidth}
-          initialSpacing={(slot - barWidth) / 2}
+          initialSpacing={0}
           endSpacing={0}
           barBorderTopLeftRadius={3}
           barBorderTopRightRadius={3}

@@ -5,17 +5,16 @@ import {
 } from '@pbm/shared/dashboard/cashFlow';
 import type { DayRange, Period } from '@pbm/shared/dashboard/period';
 import { formatMonth, formatShortDay } from '@pbm/shared/dates/formatDate';
-import { joinDetails } from '@pbm/shared/text/joinDetails';
 import dayjs from 'dayjs';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useMoney } from '@/hooks/useMoney';
 import { FIRST_WEEKDAY } from '@/platform/calendar';
+import { Amount } from '../ui/Amount';
 import { FigureRow } from '../ui/FigureRow';
-import { Column } from '../ui/layout';
+import { Column, Row } from '../ui/layout';
 import { Section } from '../ui/Section';
 import { optionsOf, Segments } from '../ui/Segments';
-import { ThemedText } from '../ui/ThemedText';
 import { CashFlowBars } from './CashFlowBars';
 
 interface Props {
@@ -90,12 +89,20 @@ export function CashFlowSection({ cash, period, range }: Props): ReactNode {
             <CashFlowBars bars={bars} />
           </View>
         )}
-        <ThemedText variant="caption" color="muted">
-          {joinDetails(
-            `Best ${step} ${format(Math.max(...nets))}`,
-            `Worst ${format(Math.min(...nets))}`,
-          )}
-        </ThemedText>
+        <Row wrap style={{ justifyContent: 'space-between' }}>
+          <Amount
+            prefix={`Best ${step}`}
+            value={Math.max(...nets)}
+            variant="caption"
+            color="muted"
+          />
+          <Amount
+            prefix={`Worst ${step}`}
+            value={Math.min(...nets)}
+            variant="caption"
+            color="muted"
+          />
+        </Row>
       </Column>
     </Section>
   );

@@ -36,13 +36,22 @@ const NOUNS = {
 const newestFirst = (a: CashRecord, b: CashRecord): number =>
   compareText(b.date, a.date) || compareText(b.createdAt, a.createdAt);
 
-function cashRow(record: CashRecord, studio: Studio): ReactNode {
+function CashRow({
+  record,
+  studio,
+  mixed,
+}: {
+  record: CashRecord;
+  studio: Studio;
+  mixed: boolean;
+}): ReactNode {
   if ('kind' in record) {
     return <PaymentRow payment={record} studio={studio} showCustomer />;
   }
   return (
     <ExpenseRow
       expense={record}
+      negative={mixed}
       pending={studio.isPending(record.id)}
       orderTitle={studio.get('orders', record.orderId ?? '')?.title}
     />
@@ -65,7 +74,9 @@ function CashList({ figure }: { figure: keyof CashFigures }): ReactNode {
         data={records}
         keyExtractor={({ id }) => id}
         getItemType={(record) => ('kind' in record ? 'payment' : 'expense')}
-        renderItem={({ item }) => <>{cashRow(item, studio)}</>}
+        renderItem={({ item }) => (
+          <CashRow record={item} studio={studio} mixed={figure === 'profit'} />
+        )}
         ListHeaderComponent={
           <>
             <Stepper title={name} unit={period} onStep={step} />

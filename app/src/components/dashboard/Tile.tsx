@@ -68,7 +68,7 @@ const styles = StyleSheet.create({
   },
   tile: {
     flexGrow: 1,
-    minWidth: '46%',
+    minWidth: '48.5%',
     maxWidth: '100%',
     gap: 2,
     paddingHorizontal: SPACE.md,

@@ -13,9 +13,16 @@ interface Props {
   pending: boolean;
   /** For lists that span several orders. */
   orderTitle?: string;
+  /** For lists that also hold money coming in. */
+  negative?: boolean;
 }
 
-export function ExpenseRow({ expense, pending, orderTitle }: Props): ReactNode {
+export function ExpenseRow({
+  expense,
+  pending,
+  orderTitle,
+  negative,
+}: Props): ReactNode {
   const sheet = useSheet();
   return (
     <ListRow
@@ -23,7 +30,7 @@ export function ExpenseRow({ expense, pending, orderTitle }: Props): ReactNode {
       tone="muted"
       title={expense.category}
       subtitle={joinDetails(formatDay(expense.date), orderTitle, expense.note)}
-      trailing={<Amount value={expense.amount} />}
+      trailing={<Amount value={negative ? -expense.amount : expense.amount} />}
       badges={[pending && PENDING_BADGE]}
       onPress={() => sheet.open(<ExpenseSheet expense={expense} />)}
     />

@@ -2,11 +2,9 @@ import type { Expense } from '@pbm/shared/records/types';
 import * as field from '@pbm/shared/schemas/fields';
 import type { ReactNode } from 'react';
 import { z } from 'zod';
-import { useAttempt } from '@/hooks/useAttempt';
-import { useConfirm } from '@/hooks/useConfirm';
+import { useDelete } from '@/hooks/useDelete';
 import { useMoney } from '@/hooks/useMoney';
 import { useRecordForm } from '@/hooks/useRecordForm';
-import { useSession } from '@/hooks/useSession';
 import { useSheet } from '@/hooks/useSheet';
 import { useToday } from '@/hooks/useToday';
 import { AmountField } from '../forms/AmountField';
@@ -24,29 +22,22 @@ interface Props {
 }
 
 function DeleteExpense({ expense }: { expense: Expense }): ReactNode {
-  const { sync } = useSession();
   const { format } = useMoney();
   const { close } = useSheet();
-  const confirm = useConfirm();
-  const attempt = useAttempt();
-
-  async function remove(): Promise<void> {
-    const agreed = await confirm({
-      title: 'Delete this expense?',
-      message: `${expense.category}, ${format(expense.amount)}`,
-      confirm: 'Delete',
-      destructive: true,
-    });
-    if (!agreed) return;
-    await sync.save({ op: 'delete', resource: 'expenses', id: expense.id });
-    close();
-  }
-
+  const remove = useDelete();
   return (
     <Button
       label="Delete expense"
       kind="danger"
-      onPress={() => attempt(remove)}
+      onPress={() =>
+        remove({
+          resource: 'expenses',
+          id: expense.id,
+          leave: close,
+          title: 'Delete this expense?',
+          message: `${expense.category}, ${format(expense.amount)}`,
+        })
+      }
     />
   );
 }

@@ -5,13 +5,12 @@ import { useSheet } from '@/hooks/useSheet';
 import { useSignOut } from '@/hooks/useSignOut';
 import { useSyncStatus } from '@/hooks/useSyncStatus';
 import { LOCALE } from '@/platform/locale';
-import type { Studio } from '@/sync/Studio';
 import { ListRow } from '../ui/ListRow';
 import { Section } from '../ui/Section';
 import { DeleteAccountSheet } from './DeleteAccountSheet';
 import { LinkRow } from './LinkRow';
 
-export function AccountSettings({ studio }: { studio: Studio }): ReactNode {
+export function AccountSettings({ email }: { email: string }): ReactNode {
   const { lastSyncedAt } = useSyncStatus();
   const sheet = useSheet();
   const signOut = useSignOut();
@@ -30,14 +29,14 @@ export function AccountSettings({ studio }: { studio: Studio }): ReactNode {
       <ListRow
         icon="log-out-outline"
         title="Sign out"
-        subtitle={studio.user.email}
+        subtitle={email}
         onPress={signOut}
       />
       <ListRow
         icon="trash-outline"
         tone="danger"
         title="Delete account"
-        onPress={() => sheet.open(<DeleteAccountSheet studio={studio} />)}
+        onPress={() => sheet.open(<DeleteAccountSheet />)}
       />
     </Section>
   );

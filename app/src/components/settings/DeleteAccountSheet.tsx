@@ -6,16 +6,17 @@ import { OFFLINE_MESSAGE } from '@/hooks/useAttempt';
 import { useEditForm } from '@/hooks/useEditForm';
 import { useSession } from '@/hooks/useSession';
 import { useSessionControls } from '@/hooks/useSessionControls';
+import { useStudio } from '@/hooks/useStudio';
 import { useSyncStatus } from '@/hooks/useSyncStatus';
 import { callApi } from '@/sync/callApi';
-import type { Studio } from '@/sync/Studio';
 import { EMAIL_INPUT, TextField } from '../forms/TextField';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { Sheet } from '../ui/Sheet';
 import { ThemedText } from '../ui/ThemedText';
 
-export function DeleteAccountSheet({ studio }: { studio: Studio }): ReactNode {
+export function DeleteAccountSheet(): ReactNode {
+  const studio = useStudio();
   const { transport } = useSession();
   const { end } = useSessionControls();
   const { online } = useSyncStatus();

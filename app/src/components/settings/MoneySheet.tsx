@@ -2,10 +2,11 @@ import { currencyDigits } from '@pbm/shared/money/currency';
 import { ERRORS } from '@pbm/shared/errors/registry';
 import { locksCurrency } from '@pbm/shared/writes/settingsRules';
 import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
 import { useConfirm } from '@/hooks/useConfirm';
 import { useSheet } from '@/hooks/useSheet';
-import type { Studio } from '@/sync/Studio';
+import { useStudio } from '@/hooks/useStudio';
 import { AmountField } from '../forms/AmountField';
 import { CurrencyField } from '../forms/CurrencyField';
 import { FormSheet } from '../forms/FormSheet';
@@ -15,7 +16,8 @@ import { useSettingsForm } from './useSettingsForm';
 
 const schema = z.object({ currency: z.string(), defaultTaxRate: typedRate });
 
-export function MoneySheet({ studio }: { studio: Studio }): ReactNode {
+export function MoneySheet(): ReactNode {
+  const studio = useStudio();
   const { currency, defaultTaxRate } = studio.user;
   const locked = studio.all('documents').some(locksCurrency);
   const { close } = useSheet();
@@ -32,9 +34,11 @@ export function MoneySheet({ studio }: { studio: Studio }): ReactNode {
       }),
     onSaved: close,
   });
+  // A choice made just before the lock arrived stays in sight, so that it can be taken back.
+  const chosen = useWatch({ control: form.methods.control, name: 'currency' });
   return (
     <FormSheet title="Currency and tax" form={form}>
-      {locked ? (
+      {locked && chosen === currency ? (
         <Banner
           tone="muted"
           icon="lock-closed-outline"

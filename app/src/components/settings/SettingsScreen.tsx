@@ -14,9 +14,8 @@ import { ReminderSettings } from './ReminderSettings';
 import { ThemeSwitch } from './ThemeSwitch';
 
 export function SettingsScreen(): ReactNode {
-  const studio = useStudio();
   const sheet = useSheet();
-  const { user } = studio;
+  const { user } = useStudio();
   return (
     <ScrollScreen>
       <Section title="Business">
@@ -39,14 +38,14 @@ export function SettingsScreen(): ReactNode {
             user.currency,
             `${formatRate(user.defaultTaxRate, LOCALE)} tax`,
           )}
-          onPress={() => sheet.open(<MoneySheet studio={studio} />)}
+          onPress={() => sheet.open(<MoneySheet />)}
         />
       </Section>
       <Section title="Theme">
         <ThemeSwitch user={user} />
       </Section>
       <ReminderSettings user={user} />
-      <AccountSettings studio={studio} />
+      <AccountSettings email={user.email} />
     </ScrollScreen>
   );
 }
