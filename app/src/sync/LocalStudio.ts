@@ -72,9 +72,10 @@ export class LocalStudio {
           ? await this.cache.readReplica(manifest)
           : new Replica(this.options.user);
       }
-      await this.queue.load();
+      const hasChanged = await this.queue.load();
       this.manifest = manifest;
-      await this.show(replica);
+      if (hasChanged || replica !== this.view.replica) await this.show(replica);
+      else this.onChange();
     });
   }
 

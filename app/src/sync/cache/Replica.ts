@@ -12,13 +12,13 @@ import type { Change } from '@pbm/shared/writes/write';
 import { getOrAdd } from '../getOrAdd';
 import {
   bucketOf,
-  decodeShelf,
   filingKey,
   type BucketContents,
   type StoredBucket,
 } from './bucketFormat';
 import { RecordIndex } from './RecordIndex';
 import { changeOf, recordKey, type Records } from './Records';
+import { decodeShelf } from './shelfFormat';
 
 // By then, searching the text again would cost more than parsing it.
 const SEARCHES_BEFORE_PARSING = 16;

@@ -1,3 +1,4 @@
+import { compareText } from '@pbm/shared/dates/day';
 import {
   balanceSheet,
   type BalanceSheet,
@@ -9,6 +10,7 @@ import {
 } from '@pbm/shared/records/resources';
 import type { Change } from '@pbm/shared/writes/write';
 import { RecordIndex } from './RecordIndex';
+import { encodeShelf } from './shelfFormat';
 
 /** The part of a bucket that is parsed on opening. */
 interface BucketHead {
@@ -23,41 +25,17 @@ export interface StoredBucket extends BucketHead {
   lines: string[];
 }
 
-type Fields = Record<string, unknown>;
-
-/** The first record is whole. Each later one with the same fields is a row of values. */
-function encodeShelf(records: readonly AnyRecord[]): string {
-  const fields = Object.keys(records[0] ?? {});
-  const rows = records.map((record, index) => {
-    const values: Fields = { ...record };
-    const row = fields.map((field) => values[field]);
-    const fits =
-      Object.keys(record).length === fields.length && !row.includes(undefined);
-    return index > 0 && fits ? row : record;
-  });
-  return JSON.stringify(rows);
-}
-
-export function decodeShelf(line: string): AnyRecord[] {
-  const rows = JSON.parse(line) as [AnyRecord, ...(AnyRecord | unknown[])[]];
-  const [first] = rows;
-  const fields = Object.keys(first);
-  return rows.map((row) => {
-    if (!Array.isArray(row)) return row;
-    const record: AnyRecord & Fields = { ...first };
-    let index = 0;
-    for (const field of fields) record[field] = row[index++];
-    return record;
-  });
-}
-
 /** A bucket's records and removals, by `recordKey`. */
 export type BucketContents = Map<string, Change>;
 
 export function encodeBucket(contents: BucketContents): string {
   const index = new RecordIndex();
   const removed: BucketHead['removed'] = [];
-  for (const { resource, id, record } of contents.values()) {
+  // A customer's records side by side have the most in common.
+  const filed = Array.from(contents.values()).sort((a, b) =>
+    compareText(filingKey(a.id, a.record), filingKey(b.id, b.record)),
+  );
+  for (const { resource, id, record } of filed) {
     if (record) index.set(resource, id, record);
     else removed.push([resource, id]);
   }

@@ -24,7 +24,7 @@ async function fetchPage(
   const path = `/sync${query}`;
   const reply = await requestApi(transport, { method: 'GET', path, cursor });
   const page = reply.body as Wire<SyncPage> | undefined;
-  if (!page?.changes || !page.user || typeof page.cursor !== 'string') {
+  if (!page?.changes || !RESOURCES.every((each) => each in page.changes)) {
     throw new Unreachable(200);
   }
   return fromWire<SyncPage>(page);

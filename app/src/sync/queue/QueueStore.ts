@@ -1,6 +1,7 @@
 import { compareText } from '@pbm/shared/dates/day';
 import { getOrAdd } from '../getOrAdd';
 import type { KeyValueStorage } from '../KeyValueStorage';
+import { sameJson } from '../sameJson';
 import type { Queued } from './Queued';
 
 const FORMAT = 1;
@@ -31,12 +32,15 @@ export class QueueStore {
     this.prefix = `${prefix}queue/`;
   }
 
-  async load(): Promise<void> {
+  /** Returns whether storage differed from memory. */
+  async load(): Promise<boolean> {
     const texts = await this.storage.read(await this.storage.keys(this.prefix));
+    const known = this.inOrder();
     this.items = new Map();
     for (const change of texts.flatMap(decodeItem)) {
       getOrAdd(this.items, change.item, () => []).push(change);
     }
+    return !sameJson(known, this.inOrder());
   }
 
   inOrder(): Queued[] {

@@ -76,6 +76,18 @@ function putDocument(
   redo.add('delete', 'orders', standIn, createdAt);
 }
 
+/** Until it is sent or paid, a document follows its customer, who may since have been renamed. */
+function redoBillTo(redo: Redo, document: BillingDocument): void {
+  const { id, billTo, customerId, updatedAt } = document;
+  const customer = redo.before.get('customers', customerId);
+  const follows = redo.after.get('documents', id)?.billToFixed === false;
+  const differs =
+    customer?.name !== billTo.name || customer.address !== billTo.address;
+  if (follows && differs) {
+    redo.add('update', 'documents', id, msAfter(updatedAt, 1), { billTo });
+  }
+}
+
 function redoDocument(
   redo: Redo,
   document: BillingDocument,
@@ -90,12 +102,7 @@ function redoDocument(
   const needsRoom = steps.length > 0 && peak > document.total;
 
   if (isLost && !(current && needsRoom)) putDocument(redo, document, newId);
-  const wasFixedSince = document.billToFixed && current?.billToFixed === false;
-  if (wasFixedSince && (isLost || steps.length > 0)) {
-    // Until it is sent or paid it follows the customer, who may since have been renamed.
-    const { billTo, updatedAt } = document;
-    redo.add('update', 'documents', id, msAfter(updatedAt, 1), { billTo });
-  }
+  if (isLost || steps.length > 0) redoBillTo(redo, document);
   if (isLost && sentAt && !current?.sentAt) {
     redo.add('update', 'documents', id, sentAt, { status: 'sent' });
   }
