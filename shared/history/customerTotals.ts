@@ -3,8 +3,6 @@ import type { Milli } from '../money/amount';
 import type { BillingDocument, Payment } from '../records/types';
 import { balanceSheet, type BalanceSheet } from './balanceSheet';
 
-export { rowsByInvoice } from './balanceSheet';
-
 export interface CustomerTotals {
   billed: Milli;
   paid: Milli;

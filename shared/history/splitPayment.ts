@@ -2,7 +2,7 @@ import { compareText } from '../dates/day';
 import { invoiceBalance } from '../documents/invoiceBalance';
 import type { Milli } from '../money/amount';
 import type { BillingDocument, Payment } from '../records/types';
-import { rowsByInvoice } from './customerTotals';
+import { rowsByInvoice } from './balanceSheet';
 
 export interface UnpaidInvoice {
   invoice: BillingDocument;

@@ -56,6 +56,7 @@ export interface StudioSync {
    * Checks the edits against the rules, all or none, and resolves once they are in storage.
    * Online it also waits briefly for the backend's answer. It rejects with a Refusal from
    * either side, or with the storage's error, and then the form keeps its contents.
+   * A rejection means that no edit stands. One refused after another was taken goes to Not saved.
    */
   save(...edits: Edit[]): Promise<void>;
   /** Runs a cycle now. It never rejects: the outcome is in `status()`. */
