@@ -74,7 +74,7 @@ export function NewLinkForm({ albumId, onCreated }: Props): ReactNode {
         {days === CUSTOM && (
           <FieldRow>
             <DateField name="date" label="End date" basis={150} />
-            <DateField name="time" label="End time" mode="time" basis={120} />
+            <DateField name="time" label="End time" mode="time" basis={140} />
           </FieldRow>
         )}
         <SubmitButton label="Generate link" onPress={form.submit} />
