@@ -17,7 +17,8 @@ export const sharePaper: typeof Native.sharePaper = async (paper) => {
   });
   frame.style.cssText = 'position:fixed;width:0;height:0;border:0';
   await new Promise((loaded) => {
-    frame.onload = loaded;
+    // Asked during the load event, Chrome prints later, and pauses whatever the app does next.
+    frame.onload = () => setTimeout(loaded);
     document.body.append(frame);
   });
   // Chrome names the PDF after the top page.

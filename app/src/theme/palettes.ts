@@ -20,6 +20,7 @@ const light = {
   panel: '#14555A',
   panelDeep: '#0A3135',
   panelAccent: '#8FE3C0',
+  panelAlert: '#FFC9C2',
   onPanel: '#FFFFFF',
   onPanelMuted: '#BFE0E1',
 };

@@ -1,18 +1,17 @@
 import type { Customer } from '@pbm/shared/records/types';
+import { joinDetails } from '@pbm/shared/text/joinDetails';
 import { openURL } from 'expo-linking';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useAttempt } from '@/hooks/useAttempt';
-import { useSheet } from '@/hooks/useSheet';
 import { Avatar } from '../ui/Avatar';
 import { BadgeRow, PENDING_BADGE } from '../ui/Badge';
-import { Button } from '../ui/Button';
-import { layout, Row } from '../ui/layout';
+import { IconButton } from '../ui/IconButton';
+import { Column, layout, Row } from '../ui/layout';
 import { ThemedText } from '../ui/ThemedText';
 import { callLink, mailLink } from './contactLinks';
-import { StatementSheet } from './StatementSheet';
 
-const LONG_NAME = 28;
+const LONG_NAME = 18;
 
 export function ContactCard({
   customer,
@@ -21,13 +20,17 @@ export function ContactCard({
   customer: Customer;
   pending: boolean;
 }): ReactNode {
-  const { id, name, phone, email, address } = customer;
+  const { name, phone, email, address } = customer;
   const attempt = useAttempt();
-  const sheet = useSheet();
+  const details = joinDetails(
+    phone,
+    email,
+    address?.replace(/\s*\n\s*/g, ', '),
+  );
   return (
-    <>
-      <Row gap="md">
-        <Avatar name={name} size={52} />
+    <Column gap="xs">
+      <Row>
+        <Avatar name={name} size={44} />
         <View style={layout.fill}>
           <ThemedText
             role="heading"
@@ -35,53 +38,30 @@ export function ContactCard({
           >
             {name}
           </ThemedText>
-          {[phone, email, address?.replace(/\s*\n\s*/g, ', ')].map(
-            (detail, index) =>
-              detail && (
-                <ThemedText
-                  key={index}
-                  numberOfLines={2}
-                  selectable
-                  variant="small"
-                  color="muted"
-                >
-                  {detail}
-                </ThemedText>
-              ),
-          )}
           <BadgeRow badges={[pending && PENDING_BADGE]} />
         </View>
+        <View style={layout.row}>
+          {phone && (
+            <IconButton
+              icon="call-outline"
+              label="Call"
+              onPress={() => attempt(() => openURL(callLink(phone)))}
+            />
+          )}
+          {email && (
+            <IconButton
+              icon="mail-outline"
+              label="Send e-mail"
+              onPress={() => attempt(() => openURL(mailLink(email)))}
+            />
+          )}
+        </View>
       </Row>
-      <Row wrap>
-        {phone && (
-          <Button
-            small
-            grow
-            kind="secondary"
-            icon="call-outline"
-            label="Call"
-            onPress={() => attempt(() => openURL(callLink(phone)))}
-          />
-        )}
-        {email && (
-          <Button
-            small
-            grow
-            kind="secondary"
-            icon="mail-outline"
-            label="E-mail"
-            onPress={() => attempt(() => openURL(mailLink(email)))}
-          />
-        )}
-        <Button
-          small
-          grow
-          kind="secondary"
-          icon="reader-outline"
-          label="Statement"
-          onPress={() => sheet.open(<StatementSheet customerId={id} />)}
-        />
-      </Row>
-    </>
+      {details !== '' && (
+        <ThemedText selectable variant="caption" color="muted">
+          {details}
+        </ThemedText>
+      )}
+    </Column>
   );
 }

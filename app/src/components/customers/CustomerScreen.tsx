@@ -78,6 +78,12 @@ function CustomerHistory({
   return (
     <>
       <ScreenHeader title="Customer">
+        <Button
+          small
+          kind="plain"
+          label="Statement"
+          onPress={actions.statement}
+        />
         <IconButton icon="create-outline" label="Edit" onPress={actions.edit} />
         <MenuButton
           title={customer.name}

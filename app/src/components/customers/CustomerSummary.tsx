@@ -2,7 +2,7 @@ import { toInstant } from '@pbm/shared/dates/day';
 import { formatInstant } from '@pbm/shared/dates/formatDate';
 import { nextEvent } from '@pbm/shared/orders/nextEvent';
 import type { Customer } from '@pbm/shared/records/types';
-import { joinDetails } from '@pbm/shared/text/joinDetails';
+
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useAttempt } from '@/hooks/useAttempt';
@@ -18,7 +18,7 @@ import { Icon } from '../ui/Icon';
 import { layout } from '../ui/layout';
 import { Tappable } from '../ui/Tappable';
 import { ThemedText } from '../ui/ThemedText';
-import { TotalsPanel } from '../ui/TotalsPanel';
+import { PanelNote, TotalsPanel } from '../ui/TotalsPanel';
 import { ContactCard } from './ContactCard';
 
 /** Who this is, what they owe, and when you see them next. */
@@ -61,38 +61,28 @@ export function CustomerSummary({
         label="Outstanding"
         value={outstanding}
         progress={{ billed, paid }}
-      />
-      {overdueSince && (
-        <Banner
-          tone="danger"
-          icon="alert-circle-outline"
-          message={`${format(overdue)} overdue for ${daysLate(overdueSince, today)}`}
-        />
-      )}
-      {unsent > 0 && (
-        <Banner
-          tone="muted"
-          icon="create-outline"
-          message={`Includes ${format(unsent)} in drafts`}
-        />
-      )}
+      >
+        {overdueSince && (
+          <PanelNote
+            urgent
+            text={`${format(overdue)} overdue for ${daysLate(overdueSince, today)}`}
+          />
+        )}
+        {unsent > 0 && (
+          <PanelNote text={`Includes ${format(unsent)} in drafts`} />
+        )}
+      </TotalsPanel>
       {shoot && (
         <Tappable
           onPress={() => router.push(`/orders/${shoot.order.id}`)}
-          style={[
-            layout.row,
-            { gap: SPACE.sm, paddingLeft: SPACE.sm + SPACE.xs },
-          ]}
+          style={[layout.row, { gap: SPACE.sm, marginVertical: -SPACE.xs }]}
         >
           <Icon name="camera-outline" color="brand" size={18} />
           <ThemedText variant="small" style={layout.fill}>
             <ThemedText variant="small" strong>
               Next shoot{' '}
             </ThemedText>
-            {joinDetails(
-              formatInstant(shoot.event.startsAt, LOCALE),
-              shoot.event.type || shoot.order.title,
-            )}
+            {formatInstant(shoot.event.startsAt, LOCALE)}
           </ThemedText>
           <Icon name="chevron-forward" size={16} />
         </Tappable>

@@ -105,7 +105,7 @@ export function StatementSheet({
         <Column gap="xs">
           <FigureRow label="Opening balance" value={opening} />
           <ThemedText color="muted">
-            {countOf(entries.length, 'line')}
+            {countOf(entries.length, 'line')} of invoices and payments
           </ThemedText>
           <FigureRow label="Closing balance" value={closing} strong />
         </Column>

@@ -48,8 +48,9 @@ function describe(
       return {
         icon: kind === 'invoice' ? 'document-text-outline' : 'pricetag-outline',
         tone: kind === 'invoice' ? 'brand' : 'muted',
-        title: KIND_LABELS[kind],
-        subtitle: joinDetails(numberLabel(record), record.orderTitle),
+        title:
+          record.number ?? joinDetails(KIND_LABELS[kind], numberLabel(record)),
+        subtitle: record.orderTitle,
         badges: documentBadges(
           record,
           invoiceBalance(

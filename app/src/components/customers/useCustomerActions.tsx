@@ -15,9 +15,16 @@ import { shareCsv } from '@/platform/shareFile';
 import type { Studio } from '@/sync/Studio';
 import { NoteSheet } from '../notes/NoteSheet';
 import { RecordPaymentSheet } from '../payments/RecordPaymentSheet';
+import { StatementSheet } from './StatementSheet';
 
 export type CustomerActions = Record<
-  'edit' | 'newOrder' | 'addNote' | 'recordPayment' | 'exportCsv' | 'remove',
+  | 'edit'
+  | 'newOrder'
+  | 'addNote'
+  | 'recordPayment'
+  | 'statement'
+  | 'exportCsv'
+  | 'remove',
   () => void
 >;
 
@@ -75,6 +82,7 @@ export function useCustomerActions({ id, name }: Customer): CustomerActions {
       router.push({ pathname: '/orders/form', params: { customerId: id } }),
     addNote: () => sheet.open(<NoteSheet customerId={id} />),
     recordPayment: () => sheet.open(<RecordPaymentSheet customerId={id} />),
+    statement: () => sheet.open(<StatementSheet customerId={id} />),
     exportCsv: () =>
       attempt(() =>
         shareCsv(

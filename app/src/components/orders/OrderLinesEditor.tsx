@@ -1,10 +1,15 @@
 import { packageLines } from '@pbm/shared/orders/applyPackage';
-import type { OrderLine } from '@pbm/shared/records/types';
+import type {
+  CatalogItem,
+  OrderLine,
+  Package,
+} from '@pbm/shared/records/types';
 import { joinDetails } from '@pbm/shared/text/joinDetails';
 import { useState, type ReactNode } from 'react';
 import { useFieldArray } from 'react-hook-form';
 import { useMoney } from '@/hooks/useMoney';
 import type { Studio } from '@/sync/Studio';
+import { inCatalogOrder } from '../catalog/inCatalogOrder';
 import { LineFields } from '../documents/LineFields';
 import { Button } from '../ui/Button';
 import { Row } from '../ui/layout';
@@ -49,9 +54,8 @@ export function OrderLinesEditor({ studio }: { studio: Studio }): ReactNode {
 
   const options = [studio.all('packages'), studio.all('catalog')].flatMap(
     (records) =>
-      [...records]
+      inCatalogOrder<Package | CatalogItem>(records)
         .filter(({ archived }) => !archived)
-        .sort((a, b) => a.name.localeCompare(b.name))
         .map((record) => ({
           value: record.id,
           label: record.name,

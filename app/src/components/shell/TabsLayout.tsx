@@ -1,10 +1,14 @@
 import { BottomTabBar, Tabs } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '@/hooks/useTheme';
 import { SPACE } from '@/theme/tokens';
 import { SyncStrip } from '../sync/SyncStrip';
 import { Icon } from '../ui/Icon';
 import { useHeaderOptions } from './useHeaderOptions';
+
+// The default is a little short for the labels' descenders.
+const TAB_BAR_HEIGHT = 54;
 
 const TABS = [
   { name: 'index', title: 'Dashboard', icon: 'stats-chart' },
@@ -16,6 +20,7 @@ const TABS = [
 
 export function TabsLayout(): ReactNode {
   const { colors } = useTheme();
+  const { bottom } = useSafeAreaInsets();
   const header = useHeaderOptions('title');
   return (
     <Tabs
@@ -24,6 +29,8 @@ export function TabsLayout(): ReactNode {
         headerTitleAlign: 'left',
         headerRightContainerStyle: { paddingRight: SPACE.xs },
         tabBarInactiveTintColor: colors.muted,
+        tabBarStyle: { height: TAB_BAR_HEIGHT + bottom },
+        tabBarLabelStyle: { marginHorizontal: -SPACE.xs },
       }}
       tabBar={(props) => (
         <>

@@ -5,7 +5,8 @@ import { useMoney } from '@/hooks/useMoney';
 import { useTheme } from '@/hooks/useTheme';
 import { RADIUS, SPACE } from '@/theme/tokens';
 import { Amount } from './Amount';
-import { layout } from './layout';
+import { Icon } from './Icon';
+import { layout, Row } from './layout';
 import { ProgressBar } from './ProgressBar';
 import { ThemedText } from './ThemedText';
 
@@ -14,6 +15,8 @@ interface Props {
   value: Milli;
   /** Adds the paid-of-billed bar. */
   progress?: { billed: Milli; paid: Milli };
+  /** `PanelNote`s. */
+  children?: ReactNode;
 }
 
 // Longer figures would not fit the narrowest phone at full size.
@@ -33,8 +36,41 @@ function SmallTotal({ label, value }: Props): ReactNode {
   );
 }
 
+/** What qualifies the panel's figure. An urgent one stands out. */
+export function PanelNote({
+  text,
+  urgent,
+}: {
+  text: string;
+  urgent?: boolean;
+}): ReactNode {
+  const color = urgent ? 'panelAlert' : 'onPanelMuted';
+  return (
+    <Row gap="xs">
+      <Icon
+        name={urgent ? 'alert-circle' : 'create-outline'}
+        color={color}
+        size={16}
+      />
+      <ThemedText
+        variant="small"
+        strong={urgent}
+        color={color}
+        style={layout.fill}
+      >
+        {text}
+      </ThemedText>
+    </Row>
+  );
+}
+
 /** The figure that a screen exists to show. */
-export function TotalsPanel({ label, value, progress }: Props): ReactNode {
+export function TotalsPanel({
+  label,
+  value,
+  progress,
+  children,
+}: Props): ReactNode {
   const { colors } = useTheme();
   const long = useMoney().format(value).length > LONG_FIGURE;
   return (
@@ -61,6 +97,7 @@ export function TotalsPanel({ label, value, progress }: Props): ReactNode {
           </View>
         </>
       )}
+      {children}
     </View>
   );
 }
@@ -68,8 +105,8 @@ export function TotalsPanel({ label, value, progress }: Props): ReactNode {
 const styles = StyleSheet.create({
   panel: {
     gap: SPACE.sm,
-    padding: SPACE.md,
-    paddingTop: SPACE.sm + SPACE.xs,
+    paddingHorizontal: SPACE.md,
+    paddingVertical: SPACE.sm + SPACE.xs,
     borderRadius: RADIUS.panel,
   },
   spread: { justifyContent: 'space-between', columnGap: SPACE.md },
