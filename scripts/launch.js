@@ -31,6 +31,14 @@ if (isStale) {
   if (status !== 0) process.exit(1);
 }
 
+// npm passes SIGTERM only to its shell, and Debian's dies without passing it on.
+const shell = process.ppid;
+const watch = setInterval(() => {
+  if (!process.env.npm_lifecycle_event || process.ppid === shell) return;
+  clearInterval(watch);
+  process.kill(process.pid, 'SIGTERM');
+}, 250).unref();
+
 const { register } = await import('tsx/esm/api');
 register();
 const [command] = process.argv.splice(2, 1);
