@@ -1,5 +1,4 @@
 #!/usr/bin/env node
-import { existsSync } from 'node:fs';
 import { resolve } from 'node:path';
 import { parseArgs } from 'node:util';
 import manifest from '../package.json';
@@ -8,6 +7,7 @@ import { restore } from './backup/restore';
 import { serve } from './commands/serve';
 import { CommandError, reasonOf } from './config/CommandError';
 import { createLogger } from './config/createLogger';
+import { readEnvFile } from './config/readEnvFile';
 import { COMMAND_NAME, readSettings } from './config/readSettings';
 
 const HELP = `Usage: ${COMMAND_NAME} [command]
@@ -47,8 +47,7 @@ async function run(): Promise<void> {
   if (values.help) return console.log(HELP);
   if (values.version) return console.log(manifest.version);
 
-  if (existsSync('.env')) process.loadEnvFile();
-  const settings = readSettings(process.env);
+  const settings = readSettings({ ...readEnvFile('.env'), ...process.env });
   const [command = 'serve', file, extra] = positionals;
 
   if (command === 'serve' && !file) {
