@@ -21,7 +21,9 @@ import { withScratchFolder } from './withScratchFolder';
 
 async function unpack(file: string, cwd: string): Promise<Manifest> {
   try {
-    await extract({
+    // The asynchronous form goes on writing files after it has reported an error.
+    extract({
+      sync: true,
       file,
       cwd,
       strict: true,

@@ -44,5 +44,13 @@ export async function openServerDatabase(
       `DATABASE_URL: cannot use this database: ${reasonOf(error)}`,
     );
   }
-  return { db: drizzle(pool), close: () => pool.end() };
+  const db = drizzle(pool);
+  // Drizzle's own keeps the connection when BEGIN fails, so each outage would shrink the pool.
+  db.transaction = async (work, config) => {
+    const client = await pool.connect();
+    return drizzle(client)
+      .transaction(work, config)
+      .finally(() => client.release());
+  };
+  return { db, close: () => pool.end() };
 }

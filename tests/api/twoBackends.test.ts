@@ -1,6 +1,8 @@
+import { setTimeout } from 'node:timers/promises';
+import pg from 'pg';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { ApiClient, paymentBody, signIn } from '../support/ApiClient';
-import { createSite, type Site } from '../support/createSite';
+import { createSite, ENGINES, type Site } from '../support/createSite';
 import { SERVER_URL } from '../support/testDatabase';
 import { outcome } from './useBackend';
 
@@ -95,3 +97,29 @@ test('a code and its tries are shared', async () => {
   );
   expect(await verify()).toBe('401 wrong_code');
 });
+
+test.each(ENGINES.filter((engine) => engine === 'server'))(
+  'the backends outlive a %s that drops their connections',
+  async () => {
+    const api = await signIn(backends[0]);
+    const admin = new pg.Client(site.settings.databaseUrl);
+    await admin.connect();
+    for (const { services } of backends) services.logger.silent = true;
+    for (let outage = 0; outage < 15; outage++) {
+      const writes = atOnce(20, api.token, (each) =>
+        each.post('/customers', { name: 'Asha' }),
+      );
+      await setTimeout(outage * 3);
+      await admin.query(
+        'select pg_terminate_backend(pid) from pg_stat_activity where datname = current_database() and pid <> pg_backend_pid()',
+      );
+      await writes;
+    }
+    await admin.end();
+    await expect
+      .poll(() => atOnce(20, api.token, (each) => each.customer()), {
+        timeout: 30_000,
+      })
+      .toHaveLength(20);
+  },
+);

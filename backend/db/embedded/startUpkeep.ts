@@ -18,15 +18,14 @@ export function startUpkeep(services: Services): { close(): Promise<void> } {
     await db.execute(sql`vacuum (analyze)`);
     await db.execute(sql`checkpoint`);
   };
-  const backUp = (): Promise<void> =>
-    takeDailyBackup(services).catch(report('The daily backup'));
+  const round = async (): Promise<void> => {
+    await takeDailyBackup(services).catch(report('The daily backup'));
+    await tidy().catch(report('Tidying the database'));
+  };
 
-  let running = backUp();
+  let running = round();
   const timer = setInterval(() => {
-    running = running
-      .then(tidy)
-      .catch(report('Tidying the database'))
-      .then(backUp);
+    running = running.then(round);
   }, INTERVAL_MS);
   return {
     close() {
