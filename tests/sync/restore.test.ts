@@ -180,6 +180,24 @@ test('a write that was acknowledged, never pulled and then undone is listed', as
   expect(phone.header(customer.id)).toEqual([1000, 400, 600]);
 });
 
+test('a lost payment that was entered again by hand is refused, and the invoice stays as it is', async () => {
+  const account = await backend.newAccount();
+  const phone = await TestPhone.open(account);
+  const { customer, invoice, edits } = newJob(1000);
+  await phone.save(...edits);
+  const restore = await backUp();
+  await phone.save(paymentOn(invoice, 700));
+  await restore();
+  await (await TestPhone.open(account)).save(paymentOn(invoice, 700));
+
+  await phone.connect();
+  await retryAll(phone);
+  expect(phone.status.notSaved).toMatchObject([
+    { reason: { code: 'payment_too_large' } },
+  ]);
+  expect(phone.header(customer.id)).toEqual([1000, 700, 300]);
+});
+
 test('no number is given twice and nothing is lost, wherever the phone crashes', async () => {
   const account = await backend.newAccount();
   const first = await TestPhone.open(account);

@@ -51,12 +51,19 @@ function redoRows(redo: Redo, steps: readonly RowStep[]): void {
   }
 }
 
-/** The most that is settled at any point on the way. */
-function peakSettled(redo: Redo, id: string, steps: readonly RowStep[]): Milli {
+/**
+ * An invoice that was lowered after a refund cannot take its first payment as it now is.
+ * Gives the total that it needs on the way, or null where its own will do or the end would not fit.
+ */
+function roomNeeded(
+  redo: Redo,
+  { id, total }: BillingDocument,
+  steps: readonly RowStep[],
+): Milli | null {
   let settled = sumBy(redo.after.list('payments', 'documentId', id), settledBy);
   let peak = settled;
   for (const step of steps) peak = Math.max(peak, (settled += step.settled));
-  return peak;
+  return steps.length > 0 && peak > total && settled <= total ? peak : null;
 }
 
 /** A document is made from an order, so one that outlived its order gets one for a moment. */
@@ -97,22 +104,20 @@ function redoDocument(
   const current = redo.after.get('documents', id);
   const isLost = redo.isLost('documents', document);
   const steps = rowSteps(redo, id);
-  const peak = peakSettled(redo, id, steps);
-  // An invoice that was lowered after a refund cannot take its first payment as it now is.
-  const needsRoom = steps.length > 0 && peak > document.total;
+  const final = isLost || !current ? document : current;
+  const room = roomNeeded(redo, final, steps);
 
-  if (isLost && !(current && needsRoom)) putDocument(redo, document, newId);
+  if (isLost && !(current && room)) putDocument(redo, document, newId);
   if (isLost || steps.length > 0) redoBillTo(redo, document);
   if (isLost && sentAt && !current?.sentAt) {
     redo.add('update', 'documents', id, sentAt, { status: 'sent' });
   }
-  if (!needsRoom) return redoRows(redo, steps);
+  if (!room) return redoRows(redo, steps);
 
-  const final = isLost || !current ? document : current;
   const edited = later(document.updatedAt, final.updatedAt);
-  const room = { description: document.orderTitle, qty: 1, unitPrice: peak };
+  const line = { description: document.orderTitle, qty: 1, unitPrice: room };
   redo.add('update', 'documents', id, msAfter(edited, 2), {
-    lines: [room],
+    lines: [line],
     discount: 0,
   });
   redoRows(redo, steps);
