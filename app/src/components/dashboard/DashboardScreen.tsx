@@ -1,7 +1,8 @@
 import type { Period } from '@pbm/shared/dashboard/period';
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useStudio } from '@/hooks/useStudio';
+import type { Studio } from '@/sync/Studio';
 import { Stepper } from '../calendar/Stepper';
 import { layout } from '../ui/layout';
 import { ScrollScreen } from '../ui/ScrollScreen';
@@ -24,9 +25,13 @@ export function DashboardScreen(): ReactNode {
   const studio = useStudio();
   const { period, range, name, choose, step } = usePeriod();
   const cash = useCashRecords(studio, range);
+  const isNew =
+    studio.all('catalog').length + studio.all('orders').length === 0;
+  // The tiles are drawn first, without waiting for the lists under them.
+  const settled = useDeferredValue<Studio | null>(studio, null);
   return (
     <ScrollScreen>
-      {studio.all('catalog').length === 0 && <FirstServicePrompt />}
+      {isNew && <FirstServicePrompt />}
       <View>
         <View style={layout.padded}>
           <Segments
@@ -39,9 +44,13 @@ export function DashboardScreen(): ReactNode {
         <Stepper title={name} unit={period} onStep={step} />
         <MoneyTiles studio={studio} cash={cash} />
       </View>
-      <CashFlowSection cash={cash} period={period} range={range} />
-      <BookingCounts orders={studio.all('orders')} />
-      <PendingSection studio={studio} />
+      {settled && (
+        <>
+          <PendingSection studio={settled} />
+          <CashFlowSection cash={cash} period={period} range={range} />
+          <BookingCounts orders={settled.all('orders')} />
+        </>
+      )}
     </ScrollScreen>
   );
 }
