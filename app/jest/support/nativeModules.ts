@@ -102,3 +102,11 @@ jest.mock('expo-print', () => ({
     return { uri: file.uri, numberOfPages: 1 };
   }),
 }));
+
+// Android's dialogs. `pickDate` answers for them.
+for (const dialog of ['Date', 'Time', 'MaterialDate', 'MaterialTime']) {
+  jest.doMock(
+    `@react-native-community/datetimepicker/src/specs/NativeModule${dialog}Picker`,
+    () => ({ dismiss: jest.fn() }),
+  );
+}
