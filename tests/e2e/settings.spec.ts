@@ -1,0 +1,127 @@
+import type { Page } from '@playwright/test';
+import { expectAccessible } from './support/expectAccessible';
+import { saveSheet } from './support/saveSheet';
+import { button, fill, openTab, tap } from './support/screens';
+import { expect, test } from './support/test';
+
+async function pickCurrency(page: Page, code: string) {
+  await tap(page, /^Currency and tax/);
+  await tap(page, /^Currency: /);
+  await page.getByRole('textbox', { name: 'Search' }).fill(code);
+  await tap(page, code);
+}
+
+test('check 11: Light takes over from a dark system at once, offline too', async ({
+  page,
+  account,
+  signIn,
+}) => {
+  await page.emulateMedia({ colorScheme: 'dark' });
+  await signIn(page);
+  await openTab(page, 'Settings');
+  const heading = page.getByRole('heading', { name: 'Theme' });
+  const tabBar = page.getByRole('tablist').locator('..');
+  await expect(page.getByRole('radio', { name: 'System' })).toBeChecked();
+  await expect(heading).toHaveCSS('color', 'rgb(238, 244, 244)');
+  await expect(tabBar).toHaveCSS('background-color', 'rgb(15, 20, 21)');
+
+  await page.context().setOffline(true);
+  await expect(page.getByText(/^Offline/)).toBeVisible();
+  await page.getByRole('radio', { name: 'Light' }).click();
+  await expect(heading).toHaveCSS('color', 'rgb(16, 26, 27)');
+  await expect(tabBar).toHaveCSS('background-color', 'rgb(255, 255, 255)');
+
+  await page.context().setOffline(false);
+  await expect.poll(account.me).toMatchObject({ theme: 'light' });
+});
+
+test('case 13: a new currency keeps face values, and a sent invoice locks it', async ({
+  page,
+  account,
+  signIn,
+  expectError,
+}) => {
+  await account.create('catalog', { type: 'service', name: 'Day', price: 500 });
+  await signIn(page);
+  await openTab(page, 'Settings');
+  await pickCurrency(page, 'JPY');
+  await fill(page, { 'Default tax rate (%)': '8.875%' });
+  await tap(page, 'Save');
+  await tap(page, 'Switch and round');
+  await expect(button(page, /JPY · 8\.875% tax/)).toBeVisible();
+  await tap(page, /^Catalogue/);
+  await expect(button(page, /^Day.*¥500$/)).toBeVisible();
+  await page.goBack();
+
+  // Sent from elsewhere while the sheet is open, so that it is the backend that refuses.
+  await pickCurrency(page, 'EUR');
+  const { id } = await account.invoice(500);
+  await account.edit('documents', id, { status: 'sent' });
+  expectError(/409/);
+  await tap(page, 'Save');
+  const reason = page.getByText(/cannot change while an invoice is sent/);
+  await expect(reason).toBeVisible();
+
+  await page.reload();
+  await tap(page, /^Currency and tax JPY/);
+  await expect(reason).toBeVisible();
+  await expect(button(page, /^Currency: /)).toBeHidden();
+  await fill(page, { 'Default tax rate (%)': '10' });
+  await saveSheet(page);
+  await expect(button(page, /JPY · 10% tax/)).toBeVisible();
+});
+
+test('business details are checked and saved', async ({ app, account }) => {
+  await openTab(app, 'Settings');
+  await expect(button(app, /^Sync Last synced/)).toBeVisible();
+  await expectAccessible(app);
+  await tap(app, /^Business details/);
+  await fill(app, {
+    'Business name': ' North Light ',
+    Address: '1 Quay St\nLeith',
+    Phone: '0131 496 0000',
+    'E-mail': 'studio',
+    'Tax ID': 'GB123',
+    'How to pay': 'Account 42',
+  });
+  await tap(app, 'Save');
+  await expect(app.getByText(/^Enter an e-mail address/)).toBeVisible();
+  await expectAccessible(app);
+  await fill(app, { 'E-mail': 'studio@example.com' });
+  await tap(app, 'Save');
+
+  await expect(button(app, /^Business details North Light/)).toBeVisible();
+  await expect.poll(account.me).toMatchObject({
+    businessName: 'North Light',
+    businessAddress: '1 Quay St\nLeith',
+    businessPhone: '0131 496 0000',
+    businessEmail: 'studio@example.com',
+    taxId: 'GB123',
+    paymentInstructions: 'Account 42',
+  });
+});
+
+test('deleting the account needs its address and a connection', async ({
+  app,
+  account,
+}) => {
+  const { email } = await account.me();
+  await openTab(app, 'Settings');
+  await tap(app, 'Delete account');
+  await tap(app, 'Delete everything');
+  await expect(app.getByText(`Type ${email} to go on.`)).toBeVisible();
+  await fill(app, { 'Your e-mail address, to confirm': email.toUpperCase() });
+
+  await app.context().setOffline(true);
+  await expect(app.getByText("You're offline")).toBeVisible();
+  await expect(button(app, 'Delete everything')).toBeDisabled();
+  expect((await account.get('/me')).status).toBe(200);
+
+  await app.context().setOffline(false);
+  await app.waitForResponse(/\/sync/);
+  await tap(app, 'Delete everything');
+  await expect(button(app, 'Send code')).toBeVisible();
+  expect((await account.get('/me')).status).toBe(401);
+  await app.reload();
+  await expect(button(app, 'Send code')).toBeVisible();
+});
