@@ -31,6 +31,11 @@ export const themeChoiceAtom = atom((get) => get(userAtom)?.theme ?? 'system');
 
 export const currencyAtom = atom((get) => get(userAtom)?.currency ?? 'USD');
 
-export const firstSyncDoneAtom = atom(
-  (get) => get(syncStatusAtom)?.firstSync === null,
-);
+/** What stands between the user and their studio. */
+export const stageAtom = atom((get) => {
+  const session = get(sessionAtom);
+  if (session === undefined) return 'starting';
+  if (session === null) return 'signedOut';
+  if (get(syncStatusAtom)?.firstSync) return 'firstSync';
+  return get(userAtom)?.currencyConfirmed ? 'ready' : 'currency';
+});

@@ -18,7 +18,7 @@ export interface EditFormOptions<Typed, Body> {
   schema: z.ZodType<Body, Typed>;
   defaults: NoInfer<Typed>;
   /** `changed` holds the body's fields that differ from when the form opened. Resolve to false to stay. */
-  save: (body: Body, changed: Partial<Body>) => Promise<boolean | void>;
+  save: (body: Body, changed: Partial<Body>) => Promise<unknown>;
   onSaved?: () => void;
 }
 

@@ -2,6 +2,7 @@ import { toInstant } from '@pbm/shared/dates/day';
 import { newUser } from '@pbm/shared/records/newUser';
 import type { User } from '@pbm/shared/records/types';
 import { useStore } from 'jotai';
+import { useMemo } from 'react';
 import { sheetAtom } from '@/atoms/overlays';
 import { publishSyncAtom, sessionAtom, type Session } from '@/atoms/session';
 import { isConnected } from '@/platform/connection';
@@ -40,9 +41,7 @@ export interface SessionControls {
   end: () => Promise<void>;
 }
 
-export function useSessionControls(): SessionControls {
-  const store = useStore();
-
+function sessionControls(store: ReturnType<typeof useStore>): SessionControls {
   function show(session: Session | null): void {
     store.set(sheetAtom, null);
     store.set(publishSyncAtom, session?.sync ?? null);
@@ -91,4 +90,10 @@ export function useSessionControls(): SessionControls {
       clearSharedFiles();
     },
   };
+}
+
+export function useSessionControls(): SessionControls {
+  const store = useStore();
+  // An effect depends on `resume`, so its identity must hold.
+  return useMemo(() => sessionControls(store), [store]);
 }

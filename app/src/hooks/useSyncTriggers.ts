@@ -1,10 +1,10 @@
 import { countOf } from '@pbm/shared/text/countOf';
 import { router } from 'expo-router';
-import { useSetAtom } from 'jotai';
+import { useAtomValue, useSetAtom } from 'jotai';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import type { Toast } from '@/atoms/overlays';
-import { publishSyncAtom } from '@/atoms/session';
+import { publishSyncAtom, sessionAtom } from '@/atoms/session';
 import { onConnectionChange } from '@/platform/connection';
 import type { StudioSync, SyncNotice } from '@/sync/StudioSync';
 import { useToast } from './useToast';
@@ -41,11 +41,13 @@ function toastFor(notice: SyncNotice, sync: StudioSync): Toast {
 }
 
 /** Connects the sync object to the device, and to the app's state and toasts. */
-export function useSyncTriggers(sync: StudioSync): void {
+export function useSyncTriggers(): void {
+  const sync = useAtomValue(sessionAtom)?.sync;
   const publish = useSetAtom(publishSyncAtom);
   const toast = useToast();
 
   useEffect(() => {
+    if (!sync) return;
     publish(sync);
     const wake = AppState.addEventListener('change', (state) => {
       if (state === 'active') void sync.syncNow();

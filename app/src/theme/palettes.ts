@@ -1,7 +1,7 @@
 const light = {
   ground: '#FFFFFF',
   surface: '#F1F5F5',
-  raised: '#FFFFFF',
+
   hairline: '#DCE4E4',
   outline: '#7C8F90',
   scrim: 'rgba(8, 18, 19, 0.5)',
@@ -32,7 +32,7 @@ const dark: Palette = {
   ...light,
   ground: '#0F1415',
   surface: '#1A2223',
-  raised: '#2C393A',
+
   hairline: '#283334',
   outline: '#6A7D7E',
   scrim: 'rgba(0, 0, 0, 0.65)',

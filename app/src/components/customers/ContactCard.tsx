@@ -11,7 +11,8 @@ import { Column, layout, Row } from '../ui/layout';
 import { ThemedText } from '../ui/ThemedText';
 import { callLink, mailLink } from './contactLinks';
 
-const LONG_NAME = 18;
+// A longer name needs the whole width, so the buttons move down beside the details.
+const LONG_NAME = 24;
 
 export function ContactCard({
   customer,
@@ -27,40 +28,49 @@ export function ContactCard({
     email,
     address?.replace(/\s*\n\s*/g, ', '),
   );
+  const long = name.length > LONG_NAME;
+  const actions = (
+    <View style={layout.row}>
+      {phone && (
+        <IconButton
+          icon="call-outline"
+          label="Call"
+          onPress={() => attempt(() => openURL(callLink(phone)))}
+        />
+      )}
+      {email && (
+        <IconButton
+          icon="mail-outline"
+          label="Send e-mail"
+          onPress={() => attempt(() => openURL(mailLink(email)))}
+        />
+      )}
+    </View>
+  );
   return (
     <Column gap="xs">
       <Row>
         <Avatar name={name} size={44} />
         <View style={layout.fill}>
-          <ThemedText
-            role="heading"
-            variant={name.length > LONG_NAME ? 'heading' : 'title'}
-          >
+          <ThemedText role="heading" variant={long ? 'heading' : 'title'}>
             {name}
           </ThemedText>
           <BadgeRow badges={[pending && PENDING_BADGE]} />
         </View>
-        <View style={layout.row}>
-          {phone && (
-            <IconButton
-              icon="call-outline"
-              label="Call"
-              onPress={() => attempt(() => openURL(callLink(phone)))}
-            />
-          )}
-          {email && (
-            <IconButton
-              icon="mail-outline"
-              label="Send e-mail"
-              onPress={() => attempt(() => openURL(mailLink(email)))}
-            />
-          )}
-        </View>
+        {!long && actions}
       </Row>
       {details !== '' && (
-        <ThemedText selectable variant="caption" color="muted">
-          {details}
-        </ThemedText>
+        <Row>
+          <ThemedText
+            selectable
+            variant="caption"
+            color="muted"
+            style={layout.fill}
+          >
+            {details}
+          </ThemedText>
+          {long && actions}
+        </Row>
       )}
     </Column>
   );

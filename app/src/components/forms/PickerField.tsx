@@ -1,4 +1,5 @@
 import { useState, type ReactNode } from 'react';
+import { SPACE } from '@/theme/tokens';
 import { Icon } from '../ui/Icon';
 import { layout } from '../ui/layout';
 import { Picker, type PickerOption } from '../ui/Picker';
@@ -34,7 +35,7 @@ export function PickerField({
       <Tappable
         aria-label={`${frame.label}: ${text}`}
         onPress={() => setOpen(true)}
-        style={[box, layout.row]}
+        style={[box, layout.row, { paddingVertical: SPACE.sm }]}
       >
         <ThemedText color={chosen ? 'text' : 'muted'} style={layout.fill}>
           {text}

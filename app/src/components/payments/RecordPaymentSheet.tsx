@@ -108,7 +108,11 @@ export function RecordPaymentSheet(props: Props): ReactNode {
 
   const options = unpaid.map(({ invoice, outstanding }) => ({
     value: invoice.id,
-    label: joinDetails(numberLabel(invoice), `${format(outstanding)} left`),
+    label: joinDetails(
+      numberLabel(invoice),
+      invoice.status === 'draft' && 'Draft',
+      `${format(outstanding)} left`,
+    ),
     detail: joinDetails(
       invoice.orderTitle,
       `Due ${formatDay(invoice.dueDate)}`,

@@ -7,8 +7,9 @@ import { Provider, useAtomValue, useStore } from 'jotai';
 import { useEffect, type ReactNode } from 'react';
 import { useErrorBoundary } from 'react-error-boundary';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { sessionAtom, themeChoiceAtom } from '@/atoms/session';
+import { sessionAtom, stageAtom, themeChoiceAtom } from '@/atoms/session';
 import { useSessionControls } from '@/hooks/useSessionControls';
+import { useSyncTriggers } from '@/hooks/useSyncTriggers';
 import { useTheme } from '@/hooks/useTheme';
 import { DialogHost } from '@/platform/dialog';
 import { applyNativeScheme } from '@/platform/nativeScheme';
@@ -19,27 +20,27 @@ import { ToastHost } from './ToastHost';
 
 void SplashScreen.preventAutoHideAsync();
 
-function useResumedSession(): boolean | undefined {
+function useResumeSession(): void {
   const store = useStore();
-  const session = useAtomValue(sessionAtom);
   const { resume } = useSessionControls();
   const { showBoundary } = useErrorBoundary();
   useEffect(() => {
     resume().catch(showBoundary);
     return () => void store.get(sessionAtom)?.sync.close();
   }, [store, resume, showBoundary]);
-  return session === undefined ? undefined : session !== null;
 }
 
 function ThemedRoutes(): ReactNode {
-  const signedIn = useResumedSession();
+  useResumeSession();
+  useSyncTriggers();
+  const stage = useAtomValue(stageAtom);
   const [fontsLoaded, fontError] = useFonts({
     [HEADING_FONT]: Signika_600SemiBold,
     ...Ionicons.font,
   });
   const { scheme, colors } = useTheme();
   const choice = useAtomValue(themeChoiceAtom);
-  const ready = signedIn !== undefined && (fontsLoaded || fontError !== null);
+  const ready = stage !== 'starting' && (fontsLoaded || fontError !== null);
 
   useEffect(() => applyNativeScheme(choice), [choice]);
   useEffect(() => {
@@ -61,12 +62,17 @@ function ThemedRoutes(): ReactNode {
   };
   return (
     <ThemeProvider value={navigationTheme}>
-      <StatusBar style={scheme === 'dark' || !signedIn ? 'light' : 'dark'} />
+      <StatusBar
+        style={scheme === 'dark' || stage !== 'ready' ? 'light' : 'dark'}
+      />
       <Stack screenOptions={{ headerShown: false }}>
-        <Stack.Protected guard={signedIn}>
+        <Stack.Protected guard={stage === 'ready'}>
           <Stack.Screen name="(studio)" />
         </Stack.Protected>
-        <Stack.Protected guard={!signedIn}>
+        <Stack.Protected guard={stage === 'firstSync' || stage === 'currency'}>
+          <Stack.Screen name="welcome" />
+        </Stack.Protected>
+        <Stack.Protected guard={stage === 'signedOut'}>
           <Stack.Screen name="sign-in" />
         </Stack.Protected>
       </Stack>

@@ -3,16 +3,8 @@ import { useAtomValue } from 'jotai';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { sheetAtom } from '@/atoms/overlays';
-import {
-  firstSyncDoneAtom,
-  sessionAtom,
-  userAtom,
-  type Session,
-} from '@/atoms/session';
-import { useSyncTriggers } from '@/hooks/useSyncTriggers';
+import { userAtom } from '@/atoms/session';
 import { Reminders } from '@/reminders/Reminders';
-import { ConfirmCurrency } from '../signIn/ConfirmCurrency';
-import { FirstSync } from '../sync/FirstSync';
 import { layout } from '../ui/layout';
 import { useHeaderOptions } from './useHeaderOptions';
 
@@ -30,14 +22,10 @@ function UnderSheet({ children }: { children: ReactNode }): ReactNode {
   );
 }
 
-function SignedIn({ session }: { session: Session }): ReactNode {
+export function StudioLayout(): ReactNode {
   const user = useAtomValue(userAtom);
-  const firstSyncDone = useAtomValue(firstSyncDoneAtom);
   const header = useHeaderOptions('heading');
-  useSyncTriggers(session.sync);
-
-  if (!firstSyncDone) return <FirstSync />;
-  if (!user?.currencyConfirmed) return <ConfirmCurrency />;
+  if (!user) return null;
   return (
     <UnderSheet>
       <Stack
@@ -53,9 +41,4 @@ function SignedIn({ session }: { session: Session }): ReactNode {
       <Reminders />
     </UnderSheet>
   );
-}
-
-export function StudioLayout(): ReactNode {
-  const session = useAtomValue(sessionAtom);
-  return session ? <SignedIn session={session} /> : null;
 }

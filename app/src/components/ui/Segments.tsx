@@ -35,7 +35,12 @@ export function Segments<T extends string>(props: Props<T>): ReactNode {
     <View
       role={role === 'tab' ? 'tablist' : 'radiogroup'}
       aria-label={label}
-      style={[styles.track, { backgroundColor: colors.surface }]}
+      style={[
+        styles.track,
+        role === 'tab'
+          ? { backgroundColor: colors.surface }
+          : { gap: SPACE.xs },
+      ]}
     >
       {options.map((option) => {
         const chosen = option.value === value;
@@ -49,7 +54,14 @@ export function Segments<T extends string>(props: Props<T>): ReactNode {
             onPress={() => onChange(option.value)}
             style={[
               styles.segment,
-              chosen && { backgroundColor: colors.brand },
+              role === 'radio' && {
+                borderWidth: 1,
+                borderColor: colors.outline,
+              },
+              chosen && {
+                backgroundColor: colors.brand,
+                borderColor: colors.brand,
+              },
             ]}
           >
             <ThemedText

@@ -72,7 +72,10 @@ export function Sheet({ title, dirty, children }: Props): ReactNode {
         enablePanDownToClose={!dirty}
         keyboardBlurBehavior="restore"
         onClose={close}
-        style={[styles.sheet, { backgroundColor: colors.ground }]}
+        style={[
+          styles.sheet,
+          { backgroundColor: colors.ground, borderColor: colors.hairline },
+        ]}
       >
         <BottomSheetScrollView keyboardShouldPersistTaps="handled">
           <Column
@@ -100,6 +103,7 @@ export function Sheet({ title, dirty, children }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   sheet: {
+    borderTopWidth: 1,
     borderTopLeftRadius: RADIUS.panel,
     borderTopRightRadius: RADIUS.panel,
   },
