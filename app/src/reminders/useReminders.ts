@@ -1,5 +1,8 @@
 import { toInstant } from '@pbm/shared/dates/day';
-import { deriveReminders } from '@pbm/shared/reminders/deriveReminders';
+import {
+  deriveReminders,
+  type ReminderSources,
+} from '@pbm/shared/reminders/deriveReminders';
 import type { Reminder } from '@pbm/shared/reminders/Reminder';
 import { useStore } from 'jotai';
 import { useEffect } from 'react';
@@ -16,20 +19,24 @@ import { reminderKeeperAtom, reminderPermissionAtom } from './reminderAtoms';
 // Lets the screen answer a save first, and gathers a run of changes into one pass.
 const SETTLE_MS = 400;
 
+type Records = Pick<ReminderSources, 'user' | 'orders' | 'documents'>;
+
+const recordsOf = (studio: Studio): Records => ({
+  user: studio.user,
+  orders: studio.all('orders'),
+  documents: studio.all('documents'),
+});
+
+const sameRecords = (a: Records, b: Records): boolean =>
+  a.user === b.user && a.orders === b.orders && a.documents === b.documents;
+
 const remindersOf = (studio: Studio): Reminder[] =>
   deriveReminders({
-    user: studio.user,
-    orders: studio.all('orders'),
-    documents: studio.all('documents'),
+    ...recordsOf(studio),
     now: toInstant(Date.now()),
     timeZone: currentTimeZone(),
     locale: LOCALE,
   });
-
-const sameSources = (a: Studio, b: Studio): boolean =>
-  a.user === b.user &&
-  a.all('orders') === b.all('orders') &&
-  a.all('documents') === b.all('documents');
 
 /** Sets the device's reminders at launch, after a change, and on leaving or coming back to the app. */
 export function useReminders(sync: StudioSync): void {
@@ -37,7 +44,7 @@ export function useReminders(sync: StudioSync): void {
 
   useEffect(() => {
     let timer: ReturnType<typeof setTimeout> | undefined;
-    let seen = sync.studio();
+    let seen = recordsOf(sync.studio());
 
     function update(): void {
       clearTimeout(timer);
@@ -65,8 +72,9 @@ export function useReminders(sync: StudioSync): void {
     // Timers stop in the background, so leaving the app does not wait.
     const wake = AppState.addEventListener('change', update);
     const stop = sync.subscribe(() => {
-      if (!sameSources(seen, sync.studio())) updateSoon();
-      seen = sync.studio();
+      const records = recordsOf(sync.studio());
+      if (!sameRecords(seen, records)) updateSoon();
+      seen = records;
     });
     return () => {
       clearTimeout(timer);
