@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import { signIn as signInOverApi } from '../../tests/support/ApiClient';
 import {
   expectTotals,
@@ -19,7 +20,7 @@ const sheetClosed = (field: string) =>
 test('a new account takes a customer from order to invoice, payment and note', async () => {
   await signIn('ines@example.com');
   await tap('Confirm currency');
-  await tap('Customers');
+  await tap('Customers', Platform.select({ ios: 'button', android: 'tab' }));
   await screen.findByText('No customers yet');
 
   await tap('Add your first customer');
