@@ -60,6 +60,11 @@ export async function openPdf(path: string): Promise<Pdf> {
     if (!document) throw new UnusablePdf();
     try {
       return use(document);
+    } catch (error) {
+      // A damaged file can crash PDFium itself.
+      throw error instanceof WebAssembly.RuntimeError
+        ? new UnusablePdf()
+        : error;
     } finally {
       api.FPDF_CloseDocument(document);
     }

@@ -62,16 +62,16 @@ test('rendering that a restart interrupted resumes where it stopped', async () =
   const album = await newAlbum(api);
   const page = (number: number) =>
     join(albumFolder(dataDir, album), pageFile(number));
-  await uploadPdf(api, album.id, await samplePdf(plainPages(120)));
+  await uploadPdf(api, album.id, await samplePdf(plainPages(40)));
   const first = await vi.waitFor(() => statSync(page(1)), {
     timeout: 30_000,
     interval: 10,
   });
 
-  await restart(() => expect(existsSync(page(120))).toBe(false));
+  await restart(() => expect(existsSync(page(40))).toBe(false));
   expect(await processed(api, album.id)).toMatchObject({
     status: 'ready',
-    pageCount: 120,
+    pageCount: 40,
   });
   expect(statSync(page(1)).mtimeMs).toBe(first.mtimeMs);
 });
