@@ -117,8 +117,11 @@ test('deleting the account needs its address and a connection', async ({
   await expect(button(app, 'Delete everything')).toBeDisabled();
   expect((await account.get('/me')).status).toBe(200);
 
-  await app.context().setOffline(false);
-  await app.waitForResponse(/\/sync/);
+  // A sync still under way would be refused once the account has gone.
+  await Promise.all([
+    app.waitForResponse(/\/sync/),
+    app.context().setOffline(false),
+  ]);
   await tap(app, 'Delete everything');
   await expect(button(app, 'Send code')).toBeVisible();
   expect((await account.get('/me')).status).toBe(401);
