@@ -1,6 +1,6 @@
-import AxeBuilder from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 import { linesOf, type ApiClient } from '../support/ApiClient';
+import { seriousViolations } from './support/expectAccessible';
 import { choose, goBack, openTab, tap } from './support/screens';
 import { expect, test } from './support/test';
 
@@ -82,10 +82,7 @@ for (const colorScheme of ['light', 'dark'] as const) {
       await signIn(page);
 
       async function check(screen: string) {
-        const { violations } = await new AxeBuilder({ page }).analyze();
-        const serious = violations
-          .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-          .map(({ id, nodes }) => `${id}: ${nodes[0]?.html}`);
+        const serious = await seriousViolations(page);
         await page.screenshot({ path: info.outputPath(`${screen}.png`) });
         expect.soft(serious, screen).toEqual([]);
         expect.soft(await clippedText(page), screen).toEqual([]);

@@ -1,6 +1,4 @@
-import { useAtomValue } from 'jotai';
-import { useColorScheme } from 'react-native';
-import { themeChoiceAtom } from '@/atoms/session';
+import { createContext, use } from 'react';
 import { PALETTES, type Palette } from '@/theme/palettes';
 
 export interface Theme {
@@ -8,9 +6,12 @@ export interface Theme {
   colors: Palette;
 }
 
-export function useTheme(): Theme {
-  const choice = useAtomValue(themeChoiceAtom);
-  const system = useColorScheme() === 'dark' ? 'dark' : 'light';
-  const scheme = choice === 'system' ? system : choice;
-  return { scheme, colors: PALETTES[scheme] };
-}
+export const THEMES: Record<Theme['scheme'], Theme> = {
+  light: { scheme: 'light', colors: PALETTES.light },
+  dark: { scheme: 'dark', colors: PALETTES.dark },
+};
+
+// A context, since every text on screen reads it and an atom would subscribe each one.
+export const ThemeContext = createContext(THEMES.light);
+
+export const useTheme = (): Theme => use(ThemeContext);

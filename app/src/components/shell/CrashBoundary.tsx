@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { useTheme } from '@/hooks/useTheme';
 import { reportCrash, startCrashReports } from '@/platform/crashReports';
 import { EmptyState } from '../ui/EmptyState';
+import { Themed } from './Themed';
 
 startCrashReports();
 
@@ -34,7 +35,11 @@ export const CrashBoundary = ({
   children: ReactNode;
 }): ReactNode => (
   <ErrorBoundary
-    FallbackComponent={CrashScreen}
+    fallbackRender={(props) => (
+      <Themed>
+        <CrashScreen {...props} />
+      </Themed>
+    )}
     onError={(error) => {
       reportCrash(error);
       SplashScreen.hide();

@@ -1,21 +1,21 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { Signika_600SemiBold } from '@expo-google-fonts/signika/600SemiBold';
 import { useFonts } from 'expo-font';
-import { DefaultTheme, SplashScreen, Stack, ThemeProvider } from 'expo-router';
+import { SplashScreen, Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { Provider, useAtomValue, useStore } from 'jotai';
 import { useEffect, type ReactNode } from 'react';
 import { useErrorBoundary } from 'react-error-boundary';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { sessionAtom, stageAtom, themeChoiceAtom } from '@/atoms/session';
+import { sessionAtom, stageAtom } from '@/atoms/session';
 import { useSessionControls } from '@/hooks/useSessionControls';
 import { useSyncTriggers } from '@/hooks/useSyncTriggers';
 import { useTheme } from '@/hooks/useTheme';
 import { DialogHost } from '@/platform/dialog';
-import { applyNativeScheme } from '@/platform/nativeScheme';
 import { HEADING_FONT } from '@/theme/tokens';
 import { layout } from '../ui/layout';
 import { CrashBoundary } from './CrashBoundary';
+import { Themed } from './Themed';
 import { ToastHost } from './ToastHost';
 
 void SplashScreen.preventAutoHideAsync();
@@ -30,7 +30,7 @@ function useResumeSession(): void {
   }, [store, resume, showBoundary]);
 }
 
-function ThemedRoutes(): ReactNode {
+function Routes(): ReactNode {
   useResumeSession();
   useSyncTriggers();
   const stage = useAtomValue(stageAtom);
@@ -38,30 +38,16 @@ function ThemedRoutes(): ReactNode {
     [HEADING_FONT]: Signika_600SemiBold,
     ...Ionicons.font,
   });
-  const { scheme, colors } = useTheme();
-  const choice = useAtomValue(themeChoiceAtom);
+  const { scheme } = useTheme();
   const ready = stage !== 'starting' && (fontsLoaded || fontError !== null);
 
-  useEffect(() => applyNativeScheme(choice), [choice]);
   useEffect(() => {
     if (ready) SplashScreen.hide();
   }, [ready]);
   if (!ready) return null;
 
-  const navigationTheme = {
-    ...DefaultTheme,
-    dark: scheme === 'dark',
-    colors: {
-      primary: colors.brand,
-      background: colors.ground,
-      card: colors.ground,
-      text: colors.text,
-      border: colors.hairline,
-      notification: colors.danger,
-    },
-  };
   return (
-    <ThemeProvider value={navigationTheme}>
+    <>
       <StatusBar
         style={scheme === 'dark' || stage !== 'ready' ? 'light' : 'dark'}
       />
@@ -78,7 +64,7 @@ function ThemedRoutes(): ReactNode {
       </Stack>
       <ToastHost />
       <DialogHost />
-    </ThemeProvider>
+    </>
   );
 }
 
@@ -87,7 +73,9 @@ export function RootLayout(): ReactNode {
     <GestureHandlerRootView style={layout.fill}>
       <CrashBoundary>
         <Provider>
-          <ThemedRoutes />
+          <Themed>
+            <Routes />
+          </Themed>
         </Provider>
       </CrashBoundary>
     </GestureHandlerRootView>
