@@ -14,10 +14,14 @@ sharp.cache(false);
 
 try {
   const share = JSON.parse(String(process.argv[2])) as PageShare;
+  // PDFium's memory never shrinks, so a look after each page finds the peak.
+  // The system's own figure would include the parent's size at the fork.
+  let peakBytes = 0;
   for await (const size of writePages(share)) {
+    peakBytes = Math.max(peakBytes, process.memoryUsage.rss());
     report({ type: 'page', size });
   }
-  report({ type: 'done', peakBytes: process.resourceUsage().maxRSS * 1024 });
+  report({ type: 'done', peakBytes });
 } catch (error) {
   if (!(error instanceof UnusablePdf)) throw error;
   report({ type: 'unusable', message: error.message });
