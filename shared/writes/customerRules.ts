@@ -39,10 +39,12 @@ export const customerRules: ResourceRules<'customers'> = {
 
   async remove(plan, customer) {
     const { source, at } = plan;
+    // A repeat of the delete that hid them. Their last draft may have gone since.
+    if (customer.deletedAt && customer.updatedAt === at) return;
     const documents = await source.list('documents', 'customerId', customer.id);
     if (documents.some(({ kind }) => kind === 'invoice')) {
-      if (customer.deletedAt) return;
-      plan.put('customers', { ...customer, deletedAt: at, updatedAt: at });
+      const deletedAt = customer.deletedAt ?? at;
+      plan.put('customers', { ...customer, deletedAt, updatedAt: at });
       plan.outcome.editedFields = ['deletedAt'];
       return;
     }

@@ -30,6 +30,19 @@ describe('repeats', () => {
     expect(await outcome(api.get(path))).toBe('404 not_found');
   });
 
+  test('a repeated delete does not remove the customer that it hid', async () => {
+    const { api } = world;
+    const customer = await api.customer({ updatedAt: at(0) });
+    const order = await api.order({ customerId: customer.id });
+    const draft = await api.invoice(100, { orderId: order.id });
+    const hide = () =>
+      api.delete(`/customers/${customer.id}?updatedAt=${at(1)}`);
+    await hide();
+    await api.remove('documents', draft.id);
+    expect(await outcome(hide())).toBe('204');
+    expect(await outcome(api.get(`/orders/${order.id}`))).toBe('200');
+  });
+
   test('a refused create leaves its id free', async () => {
     const id = randomUUID();
     expect(await outcome(world.api.post('/customers', { id }))).toBe(
@@ -106,6 +119,19 @@ describe('clashes', () => {
       await outcome(api.delete(`/customers/${id}?updatedAt=${at(3)}`)),
     ).toBe('204');
     expect((await api.read('customers', id)).name).toBe('Kept');
+  });
+
+  test('a restore loses to a later delete of a customer who was hidden already', async () => {
+    const { api } = world;
+    const { id } = await api.customer({ updatedAt: at(0) });
+    await api.invoice(100, {
+      orderId: (await api.order({ customerId: id })).id,
+    });
+    await api.delete(`/customers/${id}?updatedAt=${at(1)}`);
+    await api.delete(`/customers/${id}?updatedAt=${at(5)}`);
+    expect(
+      await api.edit('customers', id, { deletedAt: null, updatedAt: at(3) }),
+    ).toMatchObject({ deletedAt: at(1) });
   });
 
   test('a status follows its steps, not the clock', async () => {
