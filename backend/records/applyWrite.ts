@@ -38,7 +38,7 @@ interface Target {
 export const notFound = (resource: Resource): Refusal =>
   new Refusal('not_found', { detail: RESOURCE_NOUNS[resource] });
 
-const justAfter = (instant: Instant): Instant =>
+export const justAfter = (instant: Instant): Instant =>
   toInstant(Date.parse(instant) + 1);
 
 async function findTarget(

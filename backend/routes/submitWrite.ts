@@ -1,3 +1,4 @@
+import type { Instant } from '@pbm/shared/dates/day';
 import { CURSOR_HEADER } from '@pbm/shared/records/syncPage';
 import * as field from '@pbm/shared/schemas/fields';
 import { parseInput } from '@pbm/shared/schemas/parseInput';
@@ -5,12 +6,21 @@ import type { Write } from '@pbm/shared/writes/write';
 import type { Request, Response } from 'express';
 import { z } from 'zod';
 import { ownerOf } from '../auth/requireSignIn';
-import { applyWrite, type WriteResult } from '../records/applyWrite';
+import { applyWrite, justAfter, type WriteResult } from '../records/applyWrite';
 import type { Services } from '../Services';
 import { formatCursor } from '../sync/cursor';
 import { bodyOf, queryOf } from './requestInput';
 
 const timed = z.object({ updatedAt: field.instant.optional() });
+
+function editTime(request: Request, op: Write['op']): Instant | undefined {
+  if (op === 'delete') return queryOf(request, timed).updatedAt;
+  const body = bodyOf(request);
+  const { updatedAt } = parseInput(timed, body);
+  // A record that is sent back whole has the time of the version that was read, and would lose to it.
+  const isWholeRecord = op === 'update' && 'createdAt' in body;
+  return updatedAt && isWholeRecord ? justAfter(updatedAt) : updatedAt;
+}
 
 /** Puts a request through the write path. */
 export async function submitWrite(
@@ -20,8 +30,7 @@ export async function submitWrite(
   write: Pick<Write, 'resource' | 'id' | 'op'>,
 ): Promise<WriteResult> {
   const body = bodyOf(request);
-  const { updatedAt } =
-    write.op === 'delete' ? queryOf(request, timed) : parseInput(timed, body);
+  const updatedAt = editTime(request, write.op);
   const cursor = request.get(CURSOR_HEADER);
   const result = await applyWrite(services, ownerOf(request).id, {
     ...write,

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
+import { linesOf } from '../support/ApiClient';
 import { seedEveryResource } from '../support/seedEveryResource';
 import { outcome, useBackend } from './useBackend';
 
@@ -249,5 +250,27 @@ describe('cascades', () => {
       orders: { items: [], removed: [orderId] },
       documents: { items: [], removed: [id] },
     });
+  });
+});
+
+describe('a record that was read and is sent back whole', () => {
+  test('takes its changes', async () => {
+    const { api } = world;
+    const invoice = await api.invoice(100);
+    expect(
+      await api.edit('documents', invoice.id, {
+        ...invoice,
+        lines: linesOf(200),
+      }),
+    ).toMatchObject({ total: '200.00' });
+  });
+
+  test('does not undo what was edited since it was read', async () => {
+    const { api } = world;
+    const read = await api.customer({ updatedAt: at(1) });
+    await api.edit('customers', read.id, { phone: '555', updatedAt: at(2) });
+    expect(
+      await api.edit('customers', read.id, { ...read, name: 'Asha Menon' }),
+    ).toMatchObject({ name: 'Asha Menon', phone: '555' });
   });
 });
