@@ -1,6 +1,6 @@
 import { sql } from 'drizzle-orm';
 import type { PgTable } from 'drizzle-orm/pg-core';
-import { open } from 'node:fs/promises';
+import { createReadStream } from 'node:fs';
 import { join } from 'node:path';
 import type { Database } from '../db/Database';
 import { numberCounters } from '../db/models/numberCounters';
@@ -9,28 +9,28 @@ import { insertJson } from '../db/upsertRows';
 import { raiseCounters } from '../records/numbering';
 import { BACKED_UP_TABLES, tableFile } from './backedUpTables';
 
-const BATCH_CHARACTERS = 1_000_000;
+const BATCH_BYTES = 1_000_000;
 
 async function loadTable(
   tx: Database,
   table: PgTable,
   path: string,
 ): Promise<void> {
-  let batch = '';
-  const flush = async (): Promise<void> => {
-    await tx.execute(insertJson(table, `[${batch.slice(1)}]`));
-    batch = '';
-  };
-  const file = await open(path);
-  try {
-    for await (const line of file.readLines()) {
-      batch += `,${line}`;
-      if (batch.length > BATCH_CHARACTERS) await flush();
-    }
-  } finally {
-    await file.close();
+  const insert = (lines: string): Promise<unknown> =>
+    tx.execute(insertJson(table, `[${lines.trim().replaceAll('\n', ',')}]`));
+  // Not readline: newer Nodes also end a line at U+2028 and U+2029, which a row's text can hold.
+  const chunks: AsyncIterable<string> = createReadStream(path, {
+    encoding: 'utf8',
+    highWaterMark: BATCH_BYTES,
+  });
+  let rest = '';
+  for await (const chunk of chunks) {
+    const text = rest + chunk;
+    const end = text.lastIndexOf('\n') + 1;
+    await insert(text.slice(0, end));
+    rest = text.slice(end);
   }
-  await flush();
+  await insert(rest);
 }
 
 /** Replaces every account with those that `dumpDatabase` wrote. Run it in a transaction. */
