@@ -26,6 +26,12 @@ async function linkAlbums(dataDir: string, folder: string): Promise<void> {
   }
 }
 
+// Of two paths with one inode number, tar packs the second as a link, which a restore passes over.
+function asOwnFile(_path: string, stats: object): true {
+  Object.assign(stats, { nlink: 1 });
+  return true;
+}
+
 /** Writes a .tar.gz that appears whole or not at all. */
 export const writeBackup = ({
   dataDir,
@@ -46,7 +52,15 @@ export const writeBackup = ({
     try {
       await pipeline(
         // Most of a large backup is photographs, which do not compress.
-        create({ cwd: folder, gzip: { level: 1 }, portable: true }, paths),
+        create(
+          {
+            cwd: folder,
+            gzip: { level: 1 },
+            portable: true,
+            filter: asOwnFile,
+          },
+          paths,
+        ),
         createWriteStream(draft, { mode: 0o600, flush: true }),
       );
       await rename(draft, file);

@@ -1,3 +1,4 @@
+import { linkSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { expect, onTestFinished, test } from 'vitest';
 import winston from 'winston';
@@ -45,5 +46,23 @@ test(
       for (const id of ids)
         expect((await api.read('customers', id)).address).toBe(address);
     });
+  },
+);
+
+test(
+  'album files that are hard links to each other restore',
+  SLOW,
+  async () => {
+    const { site, file } = await newSite();
+    await visit(site, signIn);
+    const albums = join(site.settings.dataDir, 'albums');
+    mkdirSync(albums, { recursive: true });
+    writeFileSync(join(albums, 'page-1.jpg'), 'A blank page');
+    linkSync(join(albums, 'page-1.jpg'), join(albums, 'page-2.jpg'));
+    await backUp(site.settings, logger, file);
+    await restore(site.settings, logger, file, { force: true });
+    expect(readFileSync(join(albums, 'page-2.jpg'), 'utf8')).toBe(
+      'A blank page',
+    );
   },
 );
