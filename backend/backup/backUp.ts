@@ -1,10 +1,13 @@
 import { existsSync } from 'node:fs';
-import { dirname } from 'node:path';
+import { stat } from 'node:fs/promises';
+import { dirname, join } from 'node:path';
 import type { Logger } from 'winston';
 import { CommandError } from '../config/CommandError';
 import type { Settings } from '../config/readSettings';
+import { users } from '../db/models/users';
 import { embeddedFolder, openStorage } from '../db/openStorage';
-import { DataDirInUse } from '../files/lockDataDir';
+import { DataDirInUse, lockFile } from '../files/lockDataDir';
+import { tableFile } from './backedUpTables';
 import { dumpDatabase } from './dumpDatabase';
 import { requestDump } from './dumpService';
 import { writeBackup } from './writeBackup';
@@ -21,6 +24,12 @@ async function dumpTables(
     if (!(error instanceof DataDirInUse) || settings.databaseUrl) throw error;
     await requestDump(settings.dataDir, folder);
   }
+  if ((await stat(join(folder, tableFile(users)))).size === 0) {
+    const setting = settings.databaseUrl ? 'DATABASE_URL' : 'DATA_DIR';
+    throw new CommandError(
+      `${setting}: this database has no account, so there is nothing to back up.`,
+    );
+  }
 }
 
 /** Writes the database and the album files to `file`, whether or not the backend is running. */
@@ -31,7 +40,7 @@ export async function backUp(
 ): Promise<void> {
   const { dataDir, databaseUrl } = settings;
   // A mistyped DATA_DIR must not give a backup that looks good and holds nothing.
-  if (!existsSync(databaseUrl ? dataDir : embeddedFolder(dataDir))) {
+  if (!existsSync(databaseUrl ? lockFile(dataDir) : embeddedFolder(dataDir))) {
     throw new CommandError(`DATA_DIR: there is no studio in ${dataDir}.`);
   }
   if (existsSync(file)) throw new CommandError(`${file} already exists.`);

@@ -13,11 +13,15 @@ export class DataDirInUse extends CommandError {
   }
 }
 
+/** It stays in every folder that a backend or a restore has used. */
+export const lockFile = (dataDir: string): string =>
+  join(dataDir, 'backend.lock');
+
 function openLockFile(dataDir: string): number {
   try {
     mkdirSync(dataDir, { recursive: true, mode: 0o700 });
     chmodSync(dataDir, 0o700);
-    return openSync(join(dataDir, 'backend.lock'), 'a+', 0o600);
+    return openSync(lockFile(dataDir), 'a+', 0o600);
   } catch (error) {
     throw new CommandError(
       `DATA_DIR: cannot use ${dataDir}: ${reasonOf(error)}`,

@@ -1,4 +1,10 @@
-import { linkSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
+import {
+  existsSync,
+  linkSync,
+  mkdirSync,
+  readFileSync,
+  writeFileSync,
+} from 'node:fs';
 import { join } from 'node:path';
 import { expect, onTestFinished, test } from 'vitest';
 import winston from 'winston';
@@ -66,3 +72,19 @@ test(
     );
   },
 );
+
+test('a database with no account gives no backup', SLOW, async () => {
+  const { site, file } = await newSite();
+  await (await site.start()).close();
+  await expect(backUp(site.settings, logger, file)).rejects.toThrow(
+    'has no account',
+  );
+  expect(existsSync(file)).toBe(false);
+});
+
+test('a folder that no backend has used gives no backup', SLOW, async () => {
+  const { site, file } = await newSite();
+  await visit(site, signIn);
+  const parent = { ...site.settings, dataDir: site.folder };
+  await expect(backUp(parent, logger, file)).rejects.toThrow('no studio');
+});
