@@ -8,6 +8,17 @@ import { migrationsFolder } from './migrationsFolder';
 
 const MIGRATION_LOCK = 0x70626d;
 
+// In any other encoding a name such as Łukasz fails with a 500, which blocks a phone's queue.
+// SQL_ASCII stores bytes as they come.
+async function requireUnicode(pool: pg.Pool): Promise<void> {
+  const { rows } = await pool.query<{ server_encoding: string }>(
+    'show server_encoding',
+  );
+  const encoding = rows[0]?.server_encoding;
+  if (encoding === 'UTF8' || encoding === 'SQL_ASCII') return;
+  throw new Error(`its encoding is ${encoding}. Create one with UTF8.`);
+}
+
 async function migrateInTurn(pool: pg.Pool): Promise<void> {
   const client = await pool.connect();
   try {
@@ -37,6 +48,7 @@ export async function openServerDatabase(
     ),
   );
   try {
+    await requireUnicode(pool);
     await migrateInTurn(pool);
   } catch (error) {
     await pool.end();

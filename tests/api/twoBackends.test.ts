@@ -1,6 +1,8 @@
+import { randomUUID } from 'node:crypto';
 import { setTimeout } from 'node:timers/promises';
 import pg from 'pg';
-import { afterAll, beforeAll, expect, test } from 'vitest';
+import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
+import { openServerDatabase } from '../../backend/db/openServerDatabase';
 import { ApiClient, paymentBody, signIn } from '../support/ApiClient';
 import { createSite, ENGINES, type Site } from '../support/createSite';
 import { SERVER_URL } from '../support/testDatabase';
@@ -121,5 +123,25 @@ test.each(ENGINES.filter((engine) => engine === 'server'))(
         timeout: 30_000,
       })
       .toHaveLength(20);
+  },
+);
+
+test.each(ENGINES.filter((engine) => engine === 'server'))(
+  'a %s database that cannot hold every name is refused at the start',
+  async () => {
+    const name = `pbm_test_${randomUUID().replaceAll('-', '')}`;
+    const admin = new pg.Client(SERVER_URL);
+    await admin.connect();
+    await admin.query(
+      `create database ${name} encoding 'LATIN1' locale 'C' template template0`,
+    );
+    onTestFinished(async () => {
+      await admin.query(`drop database ${name} with (force)`);
+      await admin.end();
+    });
+    const url = Object.assign(new URL(SERVER_URL ?? ''), { pathname: name });
+    await expect(
+      openServerDatabase(url.href, backends[0].services.logger),
+    ).rejects.toThrow(/^DATABASE_URL: .*LATIN1.*UTF8/);
   },
 );
