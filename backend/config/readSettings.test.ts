@@ -1,3 +1,5 @@
+import { homedir } from 'node:os';
+import { join } from 'node:path';
 import { expect, test } from 'vitest';
 import { readSettings } from './readSettings';
 
@@ -25,6 +27,12 @@ test('settings are read as people type them', () => {
     allowedEmails: ['asha@example.com', 'ben@example.com'],
     trustProxy: 'loopback, 10.0.0.0/8',
   });
+});
+
+test('DATA_DIR can start with ~, which no shell expands in .env', () => {
+  expect(readSettings({ DATA_DIR: '~/studio' }).dataDir).toBe(
+    join(homedir(), 'studio'),
+  );
 });
 
 test.each([

@@ -1,6 +1,7 @@
 import { signInEmail } from '@pbm/shared/schemas/signIn';
 import envPaths from 'env-paths';
 import express from 'express';
+import { homedir } from 'node:os';
 import { resolve } from 'node:path';
 import { z } from 'zod';
 import { CommandError } from './CommandError';
@@ -108,7 +109,7 @@ export function readSettings(
   return {
     port: env.PORT,
     host: env.HOST,
-    dataDir: resolve(env.DATA_DIR),
+    dataDir: resolve(env.DATA_DIR.replace(/^~(?=$|[/\\])/, homedir)),
     databaseUrl: env.DATABASE_URL,
     publicUrl: env.PUBLIC_URL,
     smtpUrl: env.SMTP_URL,
