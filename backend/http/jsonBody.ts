@@ -1,17 +1,29 @@
 import { Refusal } from '@pbm/shared/errors/Refusal';
 import { LIMITS } from '@pbm/shared/limits';
 import express, { type RequestHandler } from 'express';
+import { isUtf8 } from 'node:buffer';
 
-// Whatever its Content-Type, so that `curl -d` is not taken for an empty patch.
-const parse = express.json({ limit: LIMITS.bodyBytes, type: () => true });
+const parse = express.json({
+  limit: LIMITS.bodyBytes,
+  // Whatever its Content-Type, so that `curl -d` is not taken for an empty patch.
+  type: () => true,
+  // Windows shells send their own code page, whose accents would be stored as U+FFFD.
+  verify(_request, _response, bytes, charset) {
+    if (charset === 'utf-8' && !isUtf8(bytes)) throw new Error('Not UTF-8');
+  },
+});
+
+function asRefusal({ type }: { type?: string }): Refusal {
+  switch (type) {
+    case 'entity.too.large':
+      return new Refusal('too_large', { detail: '1 MB' });
+    case 'entity.verify.failed':
+    case 'charset.unsupported':
+      return new Refusal('invalid', { detail: 'Send the body as UTF-8.' });
+    default:
+      return new Refusal('unreadable_body');
+  }
+}
 
 export const jsonBody: RequestHandler = (request, response, next) =>
-  parse(request, response, (error?: unknown) => {
-    if (!error) return next();
-    const tooLarge = (error as { status?: number }).status === 413;
-    next(
-      tooLarge
-        ? new Refusal('too_large', { detail: '1 MB' })
-        : new Refusal('unreadable_body'),
-    );
-  });
+  parse(request, response, (error?: object) => next(error && asRefusal(error)));

@@ -82,3 +82,15 @@ test('a failed write is undone whole, and its contents stay out of the log', asy
 test('an unknown route is a 404 in JSON', async () => {
   expect(await outcome(world.api.get('/invoices'))).toBe('404 not_found');
 });
+
+test('a body that is not UTF-8 is refused, not stored with its accents lost', async () => {
+  const response = await visit('/customers', {
+    method: 'POST',
+    headers: { Authorization: `Bearer ${world.api.token}` },
+    body: Buffer.from('{"name": "Zoë Müller"}', 'latin1'),
+  });
+  expect([response.status, await response.json()]).toEqual([
+    400,
+    { error: { code: 'invalid', message: 'Send the body as UTF-8.' } },
+  ]);
+});
