@@ -185,3 +185,27 @@ describe('a patch', () => {
     });
   });
 });
+
+test('a fixed field may be sent again in another spelling, but not changed', async () => {
+  const { id: orderId } = await studio.order();
+  const id = 'abcdef00-0000-4000-8000-000000000000';
+  await studio.write({
+    resource: 'documents',
+    id,
+    op: 'create',
+    body: {
+      kind: 'invoice',
+      orderId,
+      issueDate: TODAY,
+      dueDate: TODAY,
+      lines: oneLine(100),
+    },
+  });
+  const payment = await studio.pay(studio.read('documents', id), 10);
+  const edit = (documentId: unknown) =>
+    studio.update('payments', payment.id, { documentId, amount: 20 });
+  expect((await edit(id.toUpperCase())).amount).toBe(20_000);
+  for (const other of [orderId, null, 'x']) {
+    await expect(edit(other)).rejects.toMatchObject({ code: 'field_fixed' });
+  }
+});

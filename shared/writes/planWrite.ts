@@ -59,6 +59,17 @@ function winningFields<R extends Write['resource']>(
   return won.length ? (Object.fromEntries(won) as PatchInput<R>) : null;
 }
 
+/** Whether a body gives a fixed field another value. An id's case and an instant's offset make no difference. */
+function changesFixed(
+  resource: Resource,
+  field: string,
+  given: unknown,
+  current: unknown,
+): boolean {
+  const shape: Record<string, z.ZodType> = CREATE_BODIES[resource].shape;
+  return shape[field]?.safeParse(given).data !== current;
+}
+
 async function planRecordWrite<R extends Resource>(
   plan: WritePlan,
   resource: R,
@@ -83,7 +94,9 @@ async function planRecordWrite<R extends Resource>(
 
   const current = await plan.require(resource, id);
   const field = rules.fixed?.find(
-    (name) => name in write.body && write.body[name] !== current[name],
+    (name) =>
+      name in write.body &&
+      changesFixed(resource, name, write.body[name], current[name]),
   );
   if (field) throw new Refusal('field_fixed', { field });
   const patch = winningFields(plan, resource, write);
