@@ -144,7 +144,7 @@ test('case 2: drafts count, show apart, and stay out of the statement', async ({
   await openCustomer(page, 'Asha Rao');
   await expectTotals(page, '1,400 / 0 / 1,400');
   await expect(shown(page, 'Includes $400.00 in drafts')).toBeVisible();
-  await expect(shown(page, /^\$1,000\.00 overdue for/)).toBeVisible();
+  await expect(shown(page, /^Overdue for .*: \$1,000\.00$/)).toBeVisible();
   await tap(page, 'Statement');
   await expect(dialog(page, 'Statement')).toContainText('$400.00 is in drafts');
   await expect(figure(page, 'Closing balance')).toContainText('$1,000.00');

@@ -71,13 +71,13 @@ test("a wedding's whole life, from quotation to refund", async ({
     await recordPayment(page, '600');
     await tap(page, /^Asha Rao/);
     await expectTotals(page, '3,000 / 1,500 / 1,500');
-    await expect(shown(page, /overdue/)).toHaveCount(0);
+    await expect(shown(page, /overdue/i)).toHaveCount(0);
   });
 
   await test.step('overdue, and a statement in two taps', async () => {
     await page.clock.setSystemTime(new Date('2027-03-25T12:00:00Z'));
     await page.reload();
-    await expect(shown(page, '$1,500.00 overdue for 10 days')).toBeVisible();
+    await expect(shown(page, 'Overdue for 10 days: $1,500.00')).toBeVisible();
     await tap(page, 'Statement');
     await tap(page, 'Share statement');
     await expect(paper(page)).toContainText(

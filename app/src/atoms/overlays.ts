@@ -10,3 +10,6 @@ export const toastAtom = atom<Toast | null>(null);
 
 /** The bottom sheet on show: an element that renders a `Sheet`. */
 export const sheetAtom = atom<ReactElement | null>(null);
+
+/** Where the last tap was, for as long as another there would make it a double tap. */
+export const lastTapAtom = atom<{ x: number; y: number } | null>(null);

@@ -1,5 +1,6 @@
 import { useSetAtom } from 'jotai';
 import type { ReactElement } from 'react';
+import { Keyboard } from 'react-native';
 import { sheetAtom } from '@/atoms/overlays';
 
 export interface SheetControls {
@@ -10,5 +11,12 @@ export interface SheetControls {
 
 export function useSheet(): SheetControls {
   const setSheet = useSetAtom(sheetAtom);
-  return { open: setSheet, close: () => setSheet(null) };
+  return {
+    open(sheet) {
+      // A sheet rises only above a keyboard that one of its own fields opened.
+      Keyboard.dismiss();
+      setSheet(sheet);
+    },
+    close: () => setSheet(null),
+  };
 }

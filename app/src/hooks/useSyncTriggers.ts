@@ -1,5 +1,5 @@
 import { countOf } from '@pbm/shared/text/countOf';
-import { router } from 'expo-router';
+import { router, usePathname } from 'expo-router';
 import { useAtomValue, useSetAtom } from 'jotai';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
@@ -7,7 +7,13 @@ import type { Toast } from '@/atoms/overlays';
 import { publishSyncAtom, sessionAtom } from '@/atoms/session';
 import { onConnectionChange } from '@/platform/connection';
 import type { StudioSync, SyncNotice } from '@/sync/StudioSync';
+import { isWorthSyncing } from './useCatchUp';
 import { useToast } from './useToast';
+
+const POLL_MS = 30_000;
+// Long enough for a new screen to be drawn first.
+const AFTER_NAVIGATION_MS = 500;
+const FRESH_MS = 10_000;
 
 function toastFor(notice: SyncNotice, sync: StudioSync): Toast {
   const review = { label: 'Review', onPress: () => router.navigate('/sync') };
@@ -60,4 +66,20 @@ export function useSyncTriggers(): void {
     ];
     return () => stops.forEach((stop) => stop());
   }, [sync, publish, toast]);
+
+  // Other devices' changes arrive while the app is in front, and soon after each new screen.
+  const pathname = usePathname();
+  useEffect(() => {
+    if (!sync) return;
+    const refresh = (): void => {
+      if (AppState.currentState === 'active' && isWorthSyncing(sync, FRESH_MS))
+        void sync.syncNow();
+    };
+    const soon = setTimeout(refresh, AFTER_NAVIGATION_MS);
+    const poll = setInterval(refresh, POLL_MS);
+    return () => {
+      clearTimeout(soon);
+      clearInterval(poll);
+    };
+  }, [sync, pathname]);
 }

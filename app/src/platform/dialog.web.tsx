@@ -5,6 +5,7 @@ import { ThemedText } from '@/components/ui/ThemedText';
 import { useTheme } from '@/hooks/useTheme';
 import { RADIUS, SPACE } from '@/theme/tokens';
 import type * as Native from './dialog';
+import { useBackGuard } from './useBackGuard';
 
 type OpenDialog = Native.Dialog & { resolve: (choice: number | null) => void };
 
@@ -19,12 +20,12 @@ export const useDialog: typeof Native.useDialog = () => {
 export const DialogHost: typeof Native.DialogHost = () => {
   const [dialog, setDialog] = useAtom(dialogAtom);
   const { colors } = useTheme();
-  if (!dialog) return null;
-
   const answer = (choice: number | null): void => {
     setDialog(null);
-    dialog.resolve(choice);
+    dialog?.resolve(choice);
   };
+  useBackGuard({ active: dialog !== null, onBack: () => answer(null) });
+  if (!dialog) return null;
 
   return (
     <Modal

@@ -5,6 +5,7 @@ import { z } from 'zod';
 import { useEditForm } from '@/hooks/useEditForm';
 import { useSession } from '@/hooks/useSession';
 import { useStudio } from '@/hooks/useStudio';
+import { clearPickedFiles } from '@/platform/pickedFile';
 import { FormScreen } from '../forms/FormScreen';
 import { TextField } from '../forms/TextField';
 import { MissingRecord } from '../ui/MissingRecord';
@@ -25,7 +26,13 @@ export function UploadScreen(): ReactNode {
   const [fraction, setFraction] = useState<number | null>(null);
   const running = useRef<AbortController>(null);
   const uploadedId = useRef('');
-  useEffect(() => () => running.current?.abort(), []);
+  useEffect(
+    () => () => {
+      running.current?.abort();
+      clearPickedFiles();
+    },
+    [],
+  );
 
   async function save(body: z.output<typeof schema>): Promise<boolean> {
     running.current = new AbortController();

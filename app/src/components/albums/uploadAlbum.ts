@@ -2,7 +2,7 @@ import axios from 'axios';
 import type { DocumentPickerAsset } from 'expo-document-picker';
 import type { Session } from '@/atoms/session';
 import { newId } from '@/platform/newId';
-import { pickedFilePart } from '@/platform/pickedFilePart';
+import { pickedFilePart } from '@/platform/pickedFile';
 import { callApi } from '@/sync/callApi';
 import type { Transport } from '@/sync/Transport';
 import { reachBackend } from './reachBackend';

@@ -24,11 +24,13 @@ export const Stepper = ({ title, unit, onStep }: Props): ReactNode => (
       {title}
     </ThemedText>
     <IconButton
+      repeatable
       icon="chevron-back"
       label={`Previous ${unit}`}
       onPress={() => onStep(-1)}
     />
     <IconButton
+      repeatable
       icon="chevron-forward"
       label={`Next ${unit}`}
       onPress={() => onStep(1)}

@@ -65,7 +65,7 @@ export function CustomerSummary({
         {overdueSince && (
           <PanelNote
             urgent
-            text={`${format(overdue)} overdue for ${daysLate(overdueSince, today)}`}
+            text={`Overdue for ${daysLate(overdueSince, today)}: ${format(overdue)}`}
           />
         )}
         {unsent > 0 && (

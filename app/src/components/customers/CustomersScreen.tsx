@@ -66,6 +66,10 @@ export function CustomersScreen(): ReactNode {
   const filter =
     FILTERS.find(({ value }) => value === params.filter)?.value ?? 'all';
   const rows = studio.customerRows({ today, search, filter, sort });
+  const hiddenMatches =
+    search && rows.length === 0
+      ? studio.customerRows({ today, search, filter: 'hidden' }).length
+      : 0;
   const owed = sumBy(rows, ({ totals }) => totals.outstanding);
 
   function exportBalances(): Promise<void> {
@@ -111,7 +115,15 @@ export function CustomersScreen(): ReactNode {
           />
         )}
         ListEmptyComponent={
-          <EmptyState {...EMPTY[search ? 'search' : filter]} />
+          <EmptyState
+            {...EMPTY[search ? 'search' : filter]}
+            {...(hiddenMatches > 0 && {
+              action: {
+                label: `Show ${countOf(hiddenMatches, 'hidden customer')}`,
+                onPress: () => router.setParams({ filter: 'hidden' }),
+              },
+            })}
+          />
         }
         ListHeaderComponent={
           rows.length > 0 ? (

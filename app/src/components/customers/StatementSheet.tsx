@@ -72,8 +72,13 @@ export function StatementSheet({
   async function share(): Promise<void> {
     if (!customer) return;
     // It waits for no number: a client who asks what they owe gets an answer with no signal.
-    await sharePaper([], (context) =>
-      statementPaper(context, customer, { opening, entries, closing }, period),
+    await sharePaper([], (context, latest) =>
+      statementPaper(
+        context,
+        customer,
+        customerStatement(latest.recordsOf(customerId), period),
+        period,
+      ),
     );
     sheet.close();
   }

@@ -1,4 +1,4 @@
-import { day, longText, requiredName } from '@pbm/shared/schemas/fields';
+import { longText, requiredName } from '@pbm/shared/schemas/fields';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useFieldArray } from 'react-hook-form';
@@ -13,7 +13,12 @@ import { DateField } from '../forms/DateField';
 import { FieldRow } from '../forms/FieldFrame';
 import { FormScreen } from '../forms/FormScreen';
 import { TextField } from '../forms/TextField';
-import { amountText, optionalAmount, typedRate } from '../forms/typedValues';
+import {
+  amountText,
+  optionalAmount,
+  typedRate,
+  typedDay,
+} from '../forms/typedValues';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { MissingRecord } from '../ui/MissingRecord';
@@ -36,8 +41,8 @@ function DocumentForm({ draft }: { draft: DocumentDraft }): ReactNode {
     id,
     origin: { kind, orderId, sourceQuotationId },
     schema: z.object({
-      issueDate: day,
-      dueDate: day,
+      issueDate: typedDay,
+      dueDate: typedDay,
       lines: z.array(z.object(typedLineShape(digits))),
       discount: optionalAmount(digits),
       taxRate: typedRate,

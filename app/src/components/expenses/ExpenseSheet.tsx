@@ -12,7 +12,7 @@ import { DateField } from '../forms/DateField';
 import { FieldRow } from '../forms/FieldFrame';
 import { FormSheet } from '../forms/FormSheet';
 import { TextField } from '../forms/TextField';
-import { amountText, typedAmount } from '../forms/typedValues';
+import { amountText, typedAmount, typedDay } from '../forms/typedValues';
 import { Button } from '../ui/Button';
 
 interface Props {
@@ -52,7 +52,7 @@ export function ExpenseSheet({ orderId, expense }: Props): ReactNode {
     origin: { orderId },
     schema: z.object({
       amount: typedAmount(digits),
-      date: field.day,
+      date: typedDay,
       category: field.requiredName('Category'),
       note: field.longText,
     }),

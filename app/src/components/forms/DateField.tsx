@@ -10,12 +10,14 @@ interface Props extends FieldProps {
   /** A date is held as `YYYY-MM-DD`, a time as `HH:mm`. */
   mode?: 'date' | 'time';
   optional?: boolean;
+  onMoved?: (from: string, to: string) => void;
 }
 
 export function DateField({
   name,
   mode = 'date',
   optional,
+  onMoved,
   ...frame
 }: Props): ReactNode {
   const {
@@ -31,7 +33,10 @@ export function DateField({
             label={frame.label}
             value={value}
             invalid={fieldState.invalid}
-            onChange={onChange}
+            onChange={(picked) => {
+              onChange(picked);
+              onMoved?.(value, picked);
+            }}
           />
         </View>
         {optional && value !== '' && (

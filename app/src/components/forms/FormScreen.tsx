@@ -8,11 +8,14 @@ import { FormProvider, useFormState, type FieldValues } from 'react-hook-form';
 import { KeyboardAvoidingView, ScrollView } from 'react-native';
 import { DISCARD_QUESTION, useConfirm } from '@/hooks/useConfirm';
 import type { EditForm } from '@/hooks/useEditForm';
+import { useGoBack } from '@/hooks/useGoBack';
+import { useBackGuard } from '@/platform/useBackGuard';
 import { SPACE } from '@/theme/tokens';
 import { ActionBar } from '../ui/ActionBar';
 import { Column, layout } from '../ui/layout';
 import { ScreenHeader } from '../ui/ScreenHeader';
 import { SubmitButton } from './SubmitButton';
+import { UnseenError } from './UnseenError';
 
 export interface FormProps<Typed extends FieldValues, Body> {
   title: string;
@@ -27,6 +30,7 @@ function LeaveGuard({ isSaved }: { isSaved: () => boolean }): ReactNode {
   const { isDirty } = useFormState();
   const navigation = useNavigation();
   const confirm = useConfirm();
+  useBackGuard({ active: isDirty, onBack: useGoBack(), dirty: isDirty });
   usePreventRemove(isDirty, ({ data }) => {
     const leave = (): void => navigation.dispatch(data.action);
     if (isSaved()) leave();
@@ -60,6 +64,7 @@ export function FormScreen<Typed extends FieldValues, Body>(
         </ScrollView>
         <ActionBar>
           {summary}
+          <UnseenError />
           <SubmitButton label={submitLabel} onPress={form.submit} />
         </ActionBar>
       </KeyboardAvoidingView>

@@ -7,7 +7,7 @@ import {
   readTypedAmount,
   type TypedAmount,
 } from '@pbm/shared/money/readTypedAmount';
-import { quantity } from '@pbm/shared/schemas/fields';
+import { day, quantity } from '@pbm/shared/schemas/fields';
 import { z } from 'zod';
 import { DECIMAL_MARK } from '@/platform/locale';
 
@@ -62,3 +62,5 @@ export const typedQuantity: z.ZodType<number, string> = z
   .string()
   .transform(readQuantity)
   .pipe(quantity);
+
+export const typedDay = z.string().min(1, 'Choose a date.').pipe(day);

@@ -1,6 +1,6 @@
 import { formatDay } from '@pbm/shared/dates/formatDate';
 import type { Note } from '@pbm/shared/records/types';
-import { day, requiredText } from '@pbm/shared/schemas/fields';
+import { requiredText } from '@pbm/shared/schemas/fields';
 import type { ReactNode } from 'react';
 import { z } from 'zod';
 import { useDelete } from '@/hooks/useDelete';
@@ -14,10 +14,11 @@ import { FormSheet } from '../forms/FormSheet';
 import { PickerField } from '../forms/PickerField';
 import { TextField } from '../forms/TextField';
 import { Button } from '../ui/Button';
+import { typedDay } from '../forms/typedValues';
 
 const schema = z.object({
   text: requiredText('Text'),
-  date: day,
+  date: typedDay,
   orderId: z.string().transform((id) => id || null),
 });
 

@@ -1,5 +1,11 @@
+import { addDays, daysBetween, type Day } from '@pbm/shared/dates/day';
 import type { ReactNode } from 'react';
-import { useController, useFieldArray, useWatch } from 'react-hook-form';
+import {
+  useController,
+  useFieldArray,
+  useFormContext,
+  useWatch,
+} from 'react-hook-form';
 import { View } from 'react-native';
 import { newId } from '@/platform/newId';
 import { DateField } from '../forms/DateField';
@@ -17,9 +23,15 @@ interface Values {
 }
 
 function AssignedServices({ index }: { index: number }): ReactNode {
-  const lines = useWatch<Values, 'lines'>({ name: 'lines' }).filter(
-    ({ description }) => description.trim() !== '',
-  );
+  const lines = useWatch({
+    control: useFormContext<Values>().control,
+    name: 'lines',
+    // Typing a price then redraws none of these.
+    compute: (all) =>
+      all.flatMap(({ id, description }) =>
+        description.trim() ? { id, description } : [],
+      ),
+  });
   const { value, onChange } = useController<
     Values,
     `events.${number}.assignedLineIds`
@@ -56,6 +68,15 @@ function EventFields({
 }): ReactNode {
   const path = `events.${index}` as const;
   const hasEnd = useWatch<Values>({ name: `${path}.endsAt` }) !== '';
+  const { getValues, setValue } = useFormContext<Values>();
+
+  // An event that runs overnight keeps its length when it moves to another day.
+  function moveEnd(from: Day, to: Day): void {
+    const endDay = getValues(`${path}.endDay`);
+    if (from && to && endDay)
+      setValue(`${path}.endDay`, addDays(endDay, daysBetween(from, to)));
+  }
+
   return (
     <FieldGroup title={`Event ${index + 1}`} onRemove={onRemove}>
       <TextField
@@ -64,7 +85,12 @@ function EventFields({
         placeholder="Ceremony, portraits…"
       />
       <FieldRow>
-        <DateField name={`${path}.startDay`} label="Date" basis={160} />
+        <DateField
+          name={`${path}.startDay`}
+          label="Date"
+          onMoved={moveEnd}
+          basis={160}
+        />
         <DateField
           name={`${path}.startsAt`}
           label="Start time"

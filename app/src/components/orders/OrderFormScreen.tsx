@@ -1,5 +1,5 @@
 import type { Order } from '@pbm/shared/records/types';
-import { day, longText, requiredName } from '@pbm/shared/schemas/fields';
+import { longText, requiredName } from '@pbm/shared/schemas/fields';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { z } from 'zod';
@@ -18,7 +18,7 @@ import { FormScreen } from '../forms/FormScreen';
 import { PickerField } from '../forms/PickerField';
 import { SegmentField } from '../forms/SegmentField';
 import { TextField } from '../forms/TextField';
-import { amountText, optionalAmount } from '../forms/typedValues';
+import { amountText, optionalAmount, typedDay } from '../forms/typedValues';
 import { MissingRecord } from '../ui/MissingRecord';
 import type { PickerOption } from '../ui/Picker';
 import { optionsOf } from '../ui/Segments';
@@ -66,7 +66,7 @@ function OrderForm({
       customerId: z.string().min(1, 'Choose a customer.'),
       title: requiredName('Title'),
       status: z.enum(['enquiry', 'booked']).optional(),
-      date: day,
+      date: typedDay,
       lines: z.array(
         z.object({
           ...typedLineShape(digits),

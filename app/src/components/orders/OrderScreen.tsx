@@ -174,7 +174,11 @@ function OrderDetail({
             />
           ))}
         </Section>
-        <Section title="Profit">
+        <Section
+          title={
+            status === 'cancelled' ? 'Profit, had it gone ahead' : 'Profit'
+          }
+        >
           <Column padded gap="xs">
             {order.discount > 0 && (
               <FigureRow label="Discount given" value={order.discount} />

@@ -3,6 +3,7 @@ import type { OrderEvent } from '@pbm/shared/records/types';
 import { day, longText, shortText } from '@pbm/shared/schemas/fields';
 import dayjs from 'dayjs';
 import { z } from 'zod';
+import { typedDay } from '../forms/typedValues';
 
 const localTime = (instant: Instant): string => dayjs(instant).format('HH:mm');
 
@@ -15,7 +16,7 @@ export const typedEvent = z
     id: z.string(),
     type: shortText,
     location: longText,
-    startDay: day,
+    startDay: typedDay,
     startsAt: z.string().min(1, 'Enter the start time.'),
     endDay: z.union([z.literal(''), day], 'Enter a date.'),
     endsAt: z.string(),

@@ -1,4 +1,3 @@
-import { unpaidInvoices } from '@pbm/shared/history/splitPayment';
 import { sumBy } from '@pbm/shared/money/amount';
 import type { DocumentKind, OrderStatus } from '@pbm/shared/records/kinds';
 import type { Order } from '@pbm/shared/records/types';
@@ -6,7 +5,9 @@ import { toWire } from '@pbm/shared/records/wire';
 import type { PatchBody } from '@pbm/shared/schemas/bodies';
 import { countOf } from '@pbm/shared/text/countOf';
 import { router } from 'expo-router';
+import { useState } from 'react';
 import { useAttempt } from '@/hooks/useAttempt';
+import { useCatchUp } from '@/hooks/useCatchUp';
 import { useConfirm } from '@/hooks/useConfirm';
 import { useDelete } from '@/hooks/useDelete';
 import { useGoBack } from '@/hooks/useGoBack';
@@ -14,6 +15,7 @@ import { useMoney } from '@/hooks/useMoney';
 import { useSession } from '@/hooks/useSession';
 import { useSheet } from '@/hooks/useSheet';
 import type { Studio } from '@/sync/Studio';
+import { findUnpaid } from '../payments/useUnpaid';
 import {
   CANCEL_IS_FINAL,
   cancelEdit,
@@ -38,13 +40,33 @@ export function useOrderActions(order: Order, studio: Studio): OrderActions {
   const remove = useDelete();
   const goBack = useGoBack();
   const sheet = useSheet();
-  const unpaid = unpaidInvoices(
-    studio.list('documents', 'orderId', id),
-    studio.recordsOf(order.customerId).payments,
+  const catchUp = useCatchUp();
+  const [ticks] = useState(() => new Map<string, boolean>());
+  const unpaid = findUnpaid(
+    studio,
+    order.customerId,
+    ({ orderId }) => orderId === id,
   );
 
   const update = (body: PatchBody<'orders'>): Promise<void> =>
     sync.save({ op: 'update', resource: 'orders', id, body });
+
+  // The lines are saved whole, so each save starts from the latest and carries the ticks still on their way.
+  async function setDelivered(
+    lineId: string,
+    delivered: boolean,
+  ): Promise<void> {
+    ticks.set(lineId, delivered);
+    await catchUp();
+    const latest = sync.studio().get('orders', id)?.lines ?? lines;
+    const ticked = latest.map((line) => ({
+      ...line,
+      delivered: ticks.get(line.id) ?? line.delivered,
+    }));
+    await update({ lines: toWire(ticked, digits) }).finally(() => {
+      if (ticks.get(lineId) === delivered) ticks.delete(lineId);
+    });
+  }
 
   async function mayComplete(): Promise<boolean> {
     const undelivered = lines.filter(({ delivered }) => !delivered).length;
@@ -69,7 +91,7 @@ export function useOrderActions(order: Order, studio: Studio): OrderActions {
 
   async function cancel(): Promise<void> {
     if (unpaid.length > 0)
-      return sheet.open(<CancelOrderSheet orderId={id} unpaid={unpaid} />);
+      return sheet.open(<CancelOrderSheet order={order} />);
     const agreed = await confirm({
       title: 'Cancel this order?',
       message: CANCEL_IS_FINAL,
@@ -88,16 +110,7 @@ export function useOrderActions(order: Order, studio: Studio): OrderActions {
           await update({ status });
       }),
     setDelivered: (lineId, delivered) =>
-      attempt(() =>
-        update({
-          lines: toWire(
-            lines.map((line) =>
-              line.id === lineId ? { ...line, delivered } : line,
-            ),
-            digits,
-          ),
-        }),
-      ),
+      attempt(() => setDelivered(lineId, delivered)),
     createDocument: (kind) =>
       router.push({
         pathname: '/documents/form',

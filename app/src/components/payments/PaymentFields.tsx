@@ -4,7 +4,7 @@ import {
   type PaymentMethod,
 } from '@pbm/shared/records/kinds';
 import { METHOD_LABELS } from '@pbm/shared/records/labels';
-import { day, oneOf, shortText } from '@pbm/shared/schemas/fields';
+import { oneOf, shortText } from '@pbm/shared/schemas/fields';
 import type { ReactNode } from 'react';
 import type { z } from 'zod';
 import { AmountField } from '../forms/AmountField';
@@ -12,7 +12,7 @@ import { DateField } from '../forms/DateField';
 import { FieldRow } from '../forms/FieldFrame';
 import { SegmentField } from '../forms/SegmentField';
 import { TextField } from '../forms/TextField';
-import { typedAmount } from '../forms/typedValues';
+import { typedAmount, typedDay } from '../forms/typedValues';
 import { optionsOf } from '../ui/Segments';
 
 export const paymentShape = (
@@ -21,7 +21,7 @@ export const paymentShape = (
   method: z.ZodType<PaymentMethod, PaymentMethod>;
 } => ({
   amount: typedAmount(digits),
-  date: day,
+  date: typedDay,
   method: oneOf(PAYMENT_METHODS),
   reference: shortText,
 });

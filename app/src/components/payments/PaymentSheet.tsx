@@ -36,7 +36,7 @@ export function PaymentSheet({ id }: { id: string }): ReactNode {
     sharePaper([invoice.id], (context, latest) =>
       receiptPaper(
         context,
-        payment,
+        latest.get('payments', id) ?? payment,
         latest.get('documents', invoice.id) ?? invoice,
         latest.list('payments', 'documentId', invoice.id),
       ),

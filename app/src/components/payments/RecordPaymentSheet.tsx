@@ -1,11 +1,7 @@
 import { compareText } from '@pbm/shared/dates/day';
 import { formatDay } from '@pbm/shared/dates/formatDate';
 import { invalid, Refusal } from '@pbm/shared/errors/Refusal';
-import {
-  splitPayment,
-  unpaidInvoices,
-  type UnpaidInvoice,
-} from '@pbm/shared/history/splitPayment';
+import { splitPayment } from '@pbm/shared/history/splitPayment';
 import { sumBy, toDecimal } from '@pbm/shared/money/amount';
 import type { PaymentMethod } from '@pbm/shared/records/kinds';
 import { numberLabel } from '@pbm/shared/records/labels';
@@ -13,15 +9,15 @@ import type { Payment } from '@pbm/shared/records/types';
 import { CREATE_BODIES } from '@pbm/shared/schemas/bodies';
 import { parseInput } from '@pbm/shared/schemas/parseInput';
 import { joinDetails } from '@pbm/shared/text/joinDetails';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { z } from 'zod';
 import { useEditForm } from '@/hooks/useEditForm';
+import { useIdsByKey } from '@/hooks/useIdsByKey';
 import { useMoney } from '@/hooks/useMoney';
 import { useSession } from '@/hooks/useSession';
 import { useSheet } from '@/hooks/useSheet';
 import { useToday } from '@/hooks/useToday';
-import { newId } from '@/platform/newId';
-import type { Studio } from '@/sync/Studio';
+
 import { FormSheet } from '../forms/FormSheet';
 import { PickerField } from '../forms/PickerField';
 import { amountText } from '../forms/typedValues';
@@ -29,21 +25,12 @@ import { ThemedText } from '../ui/ThemedText';
 import { PaymentFields, paymentShape } from './PaymentFields';
 import { inPayingOrder, SplitPreview } from './SplitPreview';
 import { useConfirmDate } from './useConfirmDate';
+import { findUnpaid, useUnpaid } from './useUnpaid';
 
 interface Props {
   customerId: string;
   /** Pays this invoice alone. Left out, the amount can cover several. */
   invoiceId?: string;
-}
-
-function findUnpaid(
-  studio: Studio,
-  { customerId, invoiceId }: Props,
-): UnpaidInvoice[] {
-  const { documents, payments } = studio.recordsOf(customerId);
-  return unpaidInvoices(documents, payments).filter(
-    ({ invoice }) => !invoiceId || invoice.id === invoiceId,
-  );
 }
 
 const lastMethod = (payments: readonly Payment[]): PaymentMethod =>
@@ -58,10 +45,13 @@ export function RecordPaymentSheet(props: Props): ReactNode {
   const today = useToday();
   const sheet = useSheet();
   const confirmDate = useConfirmDate();
-  // Held from when the sheet opens, so that what is saved is the split that was shown.
-  const [unpaid] = useState(() => findUnpaid(sync.studio(), props));
-  const [paymentIds] = useState(
-    () => new Map(unpaid.map(({ invoice }) => [invoice.id, newId()])),
+  const paymentId = useIdsByKey();
+  const { unpaid, whileHeld } = useUnpaid((studio) =>
+    findUnpaid(
+      studio,
+      props.customerId,
+      ({ id }) => id === (props.invoiceId ?? id),
+    ),
   );
   const [oldest] = unpaid;
 
@@ -79,6 +69,9 @@ export function RecordPaymentSheet(props: Props): ReactNode {
         ...body,
         documentId: invoiceId,
       });
+      if (!unpaid.some(({ invoice }) => invoice.id === invoiceId)) {
+        throw invalid('amount', 'This invoice was settled on another device.');
+      }
       const shares = splitPayment(amount, inPayingOrder(unpaid, invoiceId));
       if (!shares) {
         const detail = format(sumBy(unpaid, ({ outstanding }) => outstanding));
@@ -90,17 +83,19 @@ export function RecordPaymentSheet(props: Props): ReactNode {
           : new Refusal('payment_too_large', { field: 'amount', detail });
       }
       if (!(await confirmDate(body.date))) return false;
-      await sync.save(
-        ...shares.map((share) => ({
-          op: 'create' as const,
-          resource: 'payments' as const,
-          id: paymentIds.get(share.invoice.id) ?? newId(),
-          body: {
-            ...body,
-            documentId: share.invoice.id,
-            amount: toDecimal(share.amount, digits),
-          },
-        })),
+      await whileHeld(() =>
+        sync.save(
+          ...shares.map((share) => ({
+            op: 'create' as const,
+            resource: 'payments' as const,
+            id: paymentId(share.invoice.id),
+            body: {
+              ...body,
+              documentId: share.invoice.id,
+              amount: toDecimal(share.amount, digits),
+            },
+          })),
+        ),
       );
     },
     onSaved: sheet.close,

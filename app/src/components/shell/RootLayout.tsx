@@ -11,10 +11,12 @@ import { sessionAtom, stageAtom } from '@/atoms/session';
 import { useSessionControls } from '@/hooks/useSessionControls';
 import { useSyncTriggers } from '@/hooks/useSyncTriggers';
 import { useTheme } from '@/hooks/useTheme';
+import '@/platform/coveredScreens';
 import { DialogHost } from '@/platform/dialog';
 import { HEADING_FONT } from '@/theme/tokens';
 import { layout } from '../ui/layout';
 import { CrashBoundary } from './CrashBoundary';
+import { TapShield } from './TapShield';
 import { Themed } from './Themed';
 import { ToastHost } from './ToastHost';
 
@@ -30,9 +32,15 @@ function useResumeSession(): void {
   }, [store, resume, showBoundary]);
 }
 
+// A component of its own, so that following the address does not redraw the navigator.
+function SyncTriggers(): ReactNode {
+  useSyncTriggers();
+  return null;
+}
+
 function Routes(): ReactNode {
   useResumeSession();
-  useSyncTriggers();
+
   const stage = useAtomValue(stageAtom);
   const [fontsLoaded, fontError] = useFonts({
     [HEADING_FONT]: Signika_600SemiBold,
@@ -62,8 +70,10 @@ function Routes(): ReactNode {
           <Stack.Screen name="sign-in" />
         </Stack.Protected>
       </Stack>
+      <SyncTriggers />
       <ToastHost />
       <DialogHost />
+      <TapShield />
     </>
   );
 }

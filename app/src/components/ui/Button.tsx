@@ -35,7 +35,7 @@ export function Button(props: ButtonProps): ReactNode {
       aria-label={label}
       aria-busy={busy}
       disabled={disabled}
-      onPress={() => props.onPress()}
+      onPress={props.onPress}
       style={[
         styles.button,
         small && styles.small,

@@ -8,6 +8,7 @@ interface Props {
   label: string;
   onPress: () => void;
   color?: ColorName;
+  repeatable?: boolean;
 }
 
 export function IconButton({
@@ -15,11 +16,13 @@ export function IconButton({
   label,
   onPress,
   color = 'brand',
+  repeatable,
 }: Props): ReactNode {
   return (
     <Tappable
       aria-label={label}
-      onPress={() => onPress()}
+      onPress={onPress}
+      repeatable={repeatable}
       style={{ alignItems: 'center', justifyContent: 'center' }}
     >
       <Icon name={icon} color={color} size={24} />

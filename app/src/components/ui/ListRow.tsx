@@ -41,7 +41,7 @@ export function ListRow(props: ListRowProps): ReactNode {
   const { colors } = useTheme();
   const Frame = onPress ? Tappable : View;
   return (
-    <Frame style={styles.row} onPress={onPress && (() => onPress())}>
+    <Frame style={styles.row} onPress={onPress}>
       <View style={styles.leading}>
         {props.leading}
         {icon && (

@@ -77,6 +77,8 @@ export function Picker({
               data={shown}
               keyExtractor={(option) => option.value}
               keyboardShouldPersistTaps="handled"
+              keyboardDismissMode="on-drag"
+              automaticallyAdjustKeyboardInsets
               maintainVisibleContentPosition={{ disabled: true }}
               ListEmptyComponent={
                 <EmptyState

@@ -48,6 +48,7 @@ export function Segments<T extends string>(props: Props<T>): ReactNode {
         return (
           <Tappable
             key={option.value}
+            repeatable
             role={role}
             aria-selected={role === 'tab' ? chosen : undefined}
             aria-checked={role === 'radio' ? chosen : undefined}

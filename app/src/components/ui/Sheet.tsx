@@ -1,16 +1,11 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { createContext, useEffect, type ReactNode } from 'react';
-import {
-  BackHandler,
-  Platform,
-  Pressable,
-  StyleSheet,
-  View,
-} from 'react-native';
+import { createContext, type ReactNode } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { DISCARD_QUESTION, useConfirm } from '@/hooks/useConfirm';
 import { useSheet } from '@/hooks/useSheet';
 import { useTheme } from '@/hooks/useTheme';
+import { useBackGuard } from '@/platform/useBackGuard';
 import { RADIUS, SPACE } from '@/theme/tokens';
 import { IconButton } from './IconButton';
 import { Column, layout, Row } from './layout';
@@ -32,20 +27,12 @@ export function Sheet({ title, dirty, children }: Props): ReactNode {
   const { close } = useSheet();
   const confirm = useConfirm();
 
-  function requestClose(): boolean {
+  function requestClose(): void {
     if (!dirty) close();
     else void confirm(DISCARD_QUESTION).then((discard) => discard && close());
-    return true;
   }
 
-  useEffect(() => {
-    if (Platform.OS !== 'android') return;
-    const back = BackHandler.addEventListener(
-      'hardwareBackPress',
-      requestClose,
-    );
-    return () => back.remove();
-  });
+  useBackGuard({ active: true, onBack: requestClose, dirty });
 
   return (
     <View

@@ -1,4 +1,5 @@
 import type { DocumentPickerAsset } from 'expo-document-picker';
+import { Directory, Paths } from 'expo-file-system';
 
 /** A picked file as a part of a FormData. React Native reads it from its address, outside JavaScript. */
 export function pickedFilePart({ uri, mimeType }: DocumentPickerAsset): Blob {
@@ -9,4 +10,10 @@ export function pickedFilePart({ uri, mimeType }: DocumentPickerAsset): Blob {
     type: mimeType ?? 'application/octet-stream',
   };
   return part as Blob;
+}
+
+/** The picker copies each chosen file into the app's cache, where 200 MB would otherwise stay. */
+export function clearPickedFiles(): void {
+  const folder = new Directory(Paths.cache, 'DocumentPicker');
+  if (folder.exists) folder.delete();
 }

@@ -1,0 +1,52 @@
+import { useEffect, useEffectEvent } from 'react';
+import type * as Native from './useBackGuard';
+
+// As on Android, the latest guard answers.
+const guards: (() => void)[] = [];
+
+// Capturing runs before the router's own listener, which would drop the screen unasked.
+window.addEventListener(
+  'popstate',
+  (event) => {
+    const guard = guards.at(-1);
+    if (!guard) return;
+    event.stopImmediatePropagation();
+    guard();
+  },
+  { capture: true },
+);
+
+export const useBackGuard: typeof Native.useBackGuard = ({
+  active,
+  onBack,
+  dirty,
+}) => {
+  const handle = useEffectEvent(onBack);
+
+  useEffect(() => {
+    if (!active) return;
+    let entry: [state: unknown, address: string];
+    const remember = (): void => {
+      entry = [history.state, location.href];
+    };
+    remember();
+    // A sheet can open in the same tap as a new screen, whose address comes a moment later.
+    const timer = setTimeout(remember, 100);
+    const guard = (): void => {
+      history.pushState(entry[0], '', entry[1]);
+      handle();
+    };
+    guards.push(guard);
+    return () => {
+      clearTimeout(timer);
+      guards.splice(guards.indexOf(guard), 1);
+    };
+  }, [active]);
+
+  useEffect(() => {
+    if (!dirty) return;
+    const ask = (event: Event): void => event.preventDefault();
+    window.addEventListener('beforeunload', ask);
+    return () => window.removeEventListener('beforeunload', ask);
+  }, [dirty]);
+};
