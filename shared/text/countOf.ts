@@ -1,2 +1,4 @@
+const grouped = new Intl.NumberFormat('en-US');
+
 export const countOf = (count: number, noun: string): string =>
-  `${count.toLocaleString('en-US')} ${noun}${count === 1 ? '' : 's'}`;
+  `${grouped.format(count)} ${noun}${count === 1 ? '' : 's'}`;

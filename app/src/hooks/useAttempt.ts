@@ -1,4 +1,5 @@
 import { Refusal } from '@pbm/shared/errors/Refusal';
+import type { Toast } from '@/atoms/overlays';
 import { Unreachable } from '@/sync/callApi';
 import { useToast } from './useToast';
 
@@ -12,16 +13,21 @@ function describeFailure(error: unknown): string {
   return `That did not work. ${cause}`;
 }
 
+function attempt(
+  action: () => Promise<unknown>,
+  toast: (toast: Toast) => void,
+): void {
+  action().catch((error: unknown) => {
+    if (error instanceof Refusal) return toast({ message: error.message });
+    toast({
+      message: describeFailure(error),
+      action: { label: 'Retry', onPress: () => attempt(action, toast) },
+    });
+  });
+}
+
 /** Runs what a tap asks for. A refusal shows its reason in a toast; any other failure also offers Retry. */
 export function useAttempt(): Attempt {
   const toast = useToast();
-  return function attempt(action) {
-    action().catch((error: unknown) => {
-      if (error instanceof Refusal) return toast({ message: error.message });
-      toast({
-        message: describeFailure(error),
-        action: { label: 'Retry', onPress: () => attempt(action) },
-      });
-    });
-  };
+  return (action) => attempt(action, toast);
 }

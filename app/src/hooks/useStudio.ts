@@ -1,4 +1,4 @@
-import { useIsFocused } from 'expo-router';
+import { useNavigation } from 'expo-router';
 import { useSyncExternalStore } from 'react';
 import type { Studio } from '@/sync/Studio';
 import { useSession } from './useSession';
@@ -9,9 +9,15 @@ import { useSession } from './useSession';
  */
 export function useStudio(): Studio {
   const { sync } = useSession();
-  const focused = useIsFocused();
-  return useSyncExternalStore(
-    (listener) => (focused ? sync.subscribe(listener) : () => undefined),
-    () => sync.studio(),
-  );
+  const navigation = useNavigation();
+
+  function subscribe(listener: () => void): () => void {
+    const stops = [
+      sync.subscribe(() => navigation.isFocused() && listener()),
+      navigation.addListener('focus', listener),
+    ];
+    return () => stops.forEach((stop) => stop());
+  }
+
+  return useSyncExternalStore(subscribe, () => sync.studio());
 }

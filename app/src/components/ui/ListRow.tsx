@@ -39,24 +39,18 @@ export function ListRow(props: ListRowProps): ReactNode {
     onPress,
   } = props;
   const { colors } = useTheme();
+  const leading = icon ? (
+    <Disc tone={tone} size={36}>
+      <Icon name={icon} color={tone} size={18} />
+    </Disc>
+  ) : (
+    props.leading
+  );
   const Frame = onPress ? Tappable : View;
   return (
     <Frame style={styles.row} onPress={onPress}>
-      <View style={styles.leading}>
-        {props.leading}
-        {icon && (
-          <Disc tone={tone} size={36}>
-            <Icon name={icon} color={tone} size={18} />
-          </Disc>
-        )}
-      </View>
-      <View
-        style={[
-          styles.body,
-          icon || props.leading ? styles.indented : null,
-          { borderColor: colors.hairline },
-        ]}
-      >
+      {leading ? <View style={styles.leading}>{leading}</View> : null}
+      <View style={[styles.body, { borderColor: colors.hairline }]}>
         <View style={styles.main}>
           <View style={styles.text}>
             <ThemedText
@@ -83,7 +77,7 @@ export function ListRow(props: ListRowProps): ReactNode {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', paddingHorizontal: SPACE.md },
-  leading: { paddingVertical: SPACE.sm + 2 },
+  leading: { paddingVertical: SPACE.sm + 2, marginRight: SPACE.sm + SPACE.xs },
   body: {
     flex: 1,
     justifyContent: 'center',
@@ -91,7 +85,7 @@ const styles = StyleSheet.create({
     paddingVertical: SPACE.sm + 2,
     borderBottomWidth: StyleSheet.hairlineWidth,
   },
-  indented: { marginLeft: SPACE.sm + SPACE.xs },
+
   main: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.sm },
   text: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
 });

@@ -25,6 +25,8 @@ export function RecordList<T>({ topKey, ...props }: Props<T>): ReactNode {
     <View style={[layout.fill, layout.content]}>
       <FlashList
         ref={list}
+        // A phone's default. The web's is twice this, which delays the first paint.
+        drawDistance={250}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         // Otherwise a row added at the top would arrive out of sight.

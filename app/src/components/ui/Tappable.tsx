@@ -2,6 +2,7 @@ import { useSetAtom } from 'jotai';
 import type { ReactNode } from 'react';
 import {
   Pressable,
+  StyleSheet,
   type GestureResponderEvent,
   type PressableProps,
   type StyleProp,
@@ -39,10 +40,15 @@ export function Tappable({
       {...props}
       onPress={press}
       style={({ pressed }) => [
-        { minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET },
+        styles.target,
         style,
-        (pressed || props.disabled) && { opacity: 0.55 },
+        (pressed || props.disabled) && styles.dimmed,
       ]}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  target: { minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET },
+  dimmed: { opacity: 0.55 },
+});

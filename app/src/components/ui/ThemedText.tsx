@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, Text, type TextProps } from 'react-native';
+import { StyleSheet, Text, type TextProps, type TextStyle } from 'react-native';
 import { useTheme } from '@/hooks/useTheme';
-import type { ColorName } from '@/theme/palettes';
+import { PALETTES, type ColorName, type Palette } from '@/theme/palettes';
 import { FONT_SIZE, HEADING_FONT } from '@/theme/tokens';
 
 export interface ThemedTextProps extends TextProps {
@@ -19,13 +19,13 @@ export function ThemedText({
   style,
   ...props
 }: ThemedTextProps): ReactNode {
-  const { colors } = useTheme();
+  const { scheme } = useTheme();
   return (
     <Text
       {...props}
       style={[
         styles[variant],
-        { color: colors[color] },
+        INKS[scheme][color],
         strong && styles.strong,
         struck && styles.struck,
         style,
@@ -33,6 +33,16 @@ export function ThemedText({
     />
   );
 }
+
+// Registered styles are resolved once, while inline ones are resolved for every text on screen.
+const inksOf = (palette: Palette): Record<string, TextStyle> =>
+  StyleSheet.create(
+    Object.fromEntries(
+      Object.entries(palette).map(([name, color]) => [name, { color }]),
+    ),
+  );
+
+const INKS = { light: inksOf(PALETTES.light), dark: inksOf(PALETTES.dark) };
 
 const styles = StyleSheet.create({
   figure: { fontSize: FONT_SIZE.figure, fontFamily: HEADING_FONT },

@@ -14,10 +14,7 @@ export function Column({
   ...props
 }: Props & { padded?: boolean }): ReactNode {
   return (
-    <View
-      {...props}
-      style={[{ gap: SPACE[gap] }, padded && layout.padded, style]}
-    />
+    <View {...props} style={[gaps[gap], padded && layout.padded, style]} />
   );
 }
 
@@ -31,10 +28,16 @@ export function Row({
   return (
     <View
       {...props}
-      style={[layout.row, { gap: SPACE[gap] }, wrap && layout.wrap, style]}
+      style={[layout.row, gaps[gap], wrap && layout.wrap, style]}
     />
   );
 }
+
+const gaps = StyleSheet.create(
+  Object.fromEntries(
+    Object.entries(SPACE).map(([name, gap]) => [name, { gap }]),
+  ),
+);
 
 export const layout = StyleSheet.create({
   fill: { flex: 1 },
