@@ -245,3 +245,30 @@ describe('a refusal', () => {
     expect(a.storage.writes).toBe(writes);
   });
 });
+
+describe('a stamp', () => {
+  const HOUR_MS = 3_600_000;
+
+  test('from the future stays with its own record', async () => {
+    const { account, a, b, customer, invoice } = await twoPhones();
+    const now = Date.now() + 3 * HOUR_MS;
+    const fast = await TestPhone.open(account, { now });
+    await fast.save(update(customer, { name: 'From the future' }));
+    await a.connect();
+    await a.save(update(customer, { name: 'Ada Lind' }));
+    await a.save(update(invoice, { lines: oneLine(200) }));
+
+    b.clock.advance(HOUR_MS);
+    await b.save(update(invoice, { lines: oneLine(300) }));
+    expect(b.header(customer.id)).toEqual([300, 0, 300]);
+    expect(b.studio.get('customers', customer.id)?.name).toBe('Ada Lind');
+  });
+
+  test('keeps the order of records that are made in one instant', async () => {
+    const { a, invoice } = await twoPhones();
+    const rows = [10, 20, 30].map((amount) => paymentOn(invoice, amount));
+    await a.save(...rows);
+    const times = rows.map(({ id }) => a.studio.get('payments', id)?.createdAt);
+    expect([...new Set(times)].sort()).toEqual(times);
+  });
+});

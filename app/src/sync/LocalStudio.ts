@@ -1,3 +1,4 @@
+import type { Instant } from '@pbm/shared/dates/day';
 import type { User } from '@pbm/shared/records/types';
 import { CacheStore, type Manifest } from './cache/CacheStore';
 import type { Layer } from './cache/Layer';
@@ -30,12 +31,13 @@ export class LocalStudio {
   studio: Studio;
   notSaved: readonly NotSaved[] = [];
   pendingCount = 0;
+  /** By record, the stamp of its last pending write. */
+  pendingStamps = new Map<string, Instant>();
   /** The latest place given to a write. */
   lastPlace = 0;
   closed = false;
   onChange = (): void => {};
   private readonly options: LocalOptions;
-  private pendingIds = new Set<string>();
   private lastTurn: Promise<unknown> = Promise.resolve();
 
   constructor(options: LocalOptions) {
@@ -99,7 +101,8 @@ export class LocalStudio {
   showSaved(saved: readonly Queued[], layer: Layer): void {
     this.view.add(layer);
     this.pendingCount += saved.length;
-    for (const { write } of saved) this.pendingIds.add(write.id);
+    for (const { write } of saved)
+      this.pendingStamps.set(write.id, write.updatedAt);
     this.publish();
   }
 
@@ -110,7 +113,9 @@ export class LocalStudio {
     if (replica !== this.view.replica) this.view = new StudioView(replica);
     this.view.replace(overlay, pulled);
     this.pendingCount = pending.length;
-    this.pendingIds = new Set(pending.map(({ write }) => write.id));
+    this.pendingStamps = new Map(
+      pending.map(({ write }) => [write.id, write.updatedAt]),
+    );
     this.lastPlace = Math.max(this.lastPlace, pending.at(-1)?.place ?? 0);
     const notSaved = groupNotSaved(this.queue.inOrder());
     if (!sameJson(notSaved, this.notSaved)) this.notSaved = notSaved;
@@ -124,7 +129,7 @@ export class LocalStudio {
   }
 
   private publish(): void {
-    this.studio = this.view.studio((id) => this.pendingIds.has(id));
+    this.studio = this.view.studio((id) => this.pendingStamps.has(id));
     this.onChange();
   }
 

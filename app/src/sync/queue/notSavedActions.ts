@@ -4,7 +4,7 @@ import type { Write } from '@pbm/shared/writes/write';
 import type { LocalStudio } from '../LocalStudio';
 import { dependants } from './dependants';
 import { isWaiting, type Queued } from './Queued';
-import { nextPlace } from './queueEdits';
+import { Stamper } from './Stamper';
 
 const membersOf = (local: LocalStudio, group: string): Queued[] =>
   local.queue.inOrder().filter(({ refused }) => refused?.group === group);
@@ -50,20 +50,17 @@ function isPastStep(
 
 export function retryGroup(local: LocalStudio, group: string): Promise<void> {
   const members = membersOf(local, group);
-  const places = new Map(
-    members.map(({ key, write }) => [
+  const stamper = new Stamper(local, local.view.overlay);
+  const retried = new Map(
+    members.map(({ key, write, recreates }) => [
       key,
-      nextPlace(local, local.view.overlay, write),
+      recreates ? stamper.place(write) : stamper.stamp(write),
     ]),
   );
   return reviseAndShow(local, members, (change) => {
-    const place = places.get(change.key);
-    if (!change.refused || place === undefined) return change;
+    if (!change.refused) return change;
     if (change.recreates && isPastStep(local, change.write)) return null;
-    const write = change.recreates
-      ? change.write
-      : { ...change.write, updatedAt: toInstant(place) };
-    return { ...change, place, write, refused: undefined };
+    return { ...change, ...retried.get(change.key), refused: undefined };
   });
 }
 

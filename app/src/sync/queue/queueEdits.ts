@@ -1,29 +1,12 @@
-import { toInstant } from '@pbm/shared/dates/day';
 import { Refusal } from '@pbm/shared/errors/Refusal';
 import { LIMITS } from '@pbm/shared/limits';
 import type { Write } from '@pbm/shared/writes/write';
 import { Layer } from '../cache/Layer';
-import type { Records } from '../cache/Records';
 import type { LocalStudio } from '../LocalStudio';
 import type { Edit } from '../StudioSync';
 import { isRepeat, layWrite } from './layWrite';
 import type { Queued } from './Queued';
-
-/** The clock, or 1 ms after this phone's last write or the record's last edit if that is later. */
-export function nextPlace(
-  local: LocalStudio,
-  records: Records,
-  { resource, id }: Pick<Write, 'resource' | 'id'>,
-): number {
-  const seen = resource === 'me' ? records.user : records.get(resource, id);
-  const edited = seen ? Date.parse(seen.updatedAt) : 0;
-  local.lastPlace = Math.max(
-    Math.floor(local.clock.now()),
-    local.lastPlace + 1,
-    edited + 1,
-  );
-  return local.lastPlace;
-}
+import { Stamper } from './Stamper';
 
 // A request adds the id and a stamp to a body.
 const STAMP_BYTES = 64;
@@ -44,11 +27,11 @@ export async function queueEdits(
 ): Promise<Queued[]> {
   const item = local.newId();
   const layer = new Layer(local.view.overlay);
+  const stamper = new Stamper(local, layer);
   const saved: Queued[] = [];
   for (const edit of throughJson(edits)) {
     if (isRepeat(layer, edit)) continue;
-    const place = nextPlace(local, layer, edit);
-    const write = { ...edit, updatedAt: toInstant(place) };
+    const { place, write } = stamper.stamp(edit);
     await layWrite(layer, write, local);
     saved.push({ key: `${item}.${saved.length}`, item, place, write });
   }
