@@ -2,6 +2,7 @@ import { later, toInstant, type Instant } from '@pbm/shared/dates/day';
 import { Refusal } from '@pbm/shared/errors/Refusal';
 import { RESOURCE_NOUNS } from '@pbm/shared/records/labels';
 import type { AnyRecord, Resource } from '@pbm/shared/records/resources';
+import { lastEditWithin } from '@pbm/shared/writes/lastEditWithin';
 import { planWrite } from '@pbm/shared/writes/planWrite';
 import type { Change, Write } from '@pbm/shared/writes/write';
 import { and, eq } from 'drizzle-orm';
@@ -71,6 +72,22 @@ async function completeRecord(
   }
 }
 
+/** The stamp of a write that brings none: late enough to win. */
+async function stampAfterEdits(
+  { owner, records }: LockedAccount,
+  { resource, op }: WriteRequest,
+  record: AnyRecord | undefined,
+  earliest: Instant,
+): Promise<Instant> {
+  if (resource === 'me') return later(earliest, justAfter(owner.updatedAt));
+  if (!record) return earliest;
+  const lastEdit =
+    op === 'delete'
+      ? await lastEditWithin(records, resource, record)
+      : record.updatedAt;
+  return later(earliest, justAfter(lastEdit));
+}
+
 async function writeTarget(
   account: LockedAccount,
   request: WriteRequest,
@@ -80,10 +97,9 @@ async function writeTarget(
   const { owner, records: source } = account;
   const { resource, id } = request;
   const lastWriteAt = later(now, justAfter(owner.lastWriteAt));
-  const lastEdit = resource === 'me' ? owner.updatedAt : record?.updatedAt;
   const updatedAt =
     request.updatedAt ??
-    (lastEdit ? later(lastWriteAt, justAfter(lastEdit)) : lastWriteAt);
+    (await stampAfterEdits(account, request, record, lastWriteAt));
   // A create stamps every field.
   const editedAt = (field: string): Instant =>
     fieldEdits[field] ?? record?.createdAt ?? '';

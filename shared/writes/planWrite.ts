@@ -15,6 +15,7 @@ import { checkDecimals } from './checkAmounts';
 import { customerRules } from './customerRules';
 import { documentRules } from './documentRules';
 import { expenseRules } from './expenseRules';
+import { lastEditWithin } from './lastEditWithin';
 import { noteRules } from './noteRules';
 import { orderRules } from './orderRules';
 import { paymentRules } from './paymentRules';
@@ -70,6 +71,24 @@ function changesFixed(
   return shape[field]?.safeParse(given).data !== current;
 }
 
+async function planDelete<R extends Resource>(
+  plan: WritePlan,
+  resource: R,
+  id: string,
+): Promise<void> {
+  const rules: ResourceRules<R> = RULES[resource];
+  const { source, outcome, at } = plan;
+  const current = await source.get(resource, id);
+  if (!current || current.updatedAt > at) return;
+  if (!rules.remove) return plan.remove(resource, id);
+  await rules.remove(plan, current);
+  // Hiding a customer destroys nothing, so only their own edits stand against it.
+  const destroys = outcome.changes.some(({ record }) => !record);
+  if (destroys && (await lastEditWithin(source, resource, current)) > at) {
+    outcome.changes = [];
+  }
+}
+
 async function planRecordWrite<R extends Resource>(
   plan: WritePlan,
   resource: R,
@@ -84,13 +103,7 @@ async function planRecordWrite<R extends Resource>(
     return rules.create(plan, { ...(input as CreateInput<R>), ...base });
   }
 
-  if (write.op === 'delete') {
-    const current = await plan.source.get(resource, id);
-    if (!current || current.updatedAt > updatedAt) return;
-    return rules.remove
-      ? rules.remove(plan, current)
-      : plan.remove(resource, id);
-  }
+  if (write.op === 'delete') return planDelete(plan, resource, id);
 
   const current = await plan.require(resource, id);
   const field = rules.fixed?.find(

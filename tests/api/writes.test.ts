@@ -56,6 +56,17 @@ describe('repeats', () => {
 });
 
 describe('clashes', () => {
+  test('a delete loses to later work on what it would take along', async () => {
+    const { api } = world;
+    const customerId = (await api.customer({ updatedAt: at(0) })).id;
+    const updatedAt = '2030-01-01T00:00:00.000Z';
+    const { id } = await api.order({ customerId, updatedAt });
+    await api.delete(`/customers/${customerId}?updatedAt=${at(1)}`);
+    expect(await outcome(api.get(`/orders/${id}`))).toBe('200');
+    await api.remove('customers', customerId);
+    expect(await outcome(api.get(`/orders/${id}`))).toBe('404 not_found');
+  });
+
   test('each field goes to its strictly later edit', async () => {
     const { api } = world;
     const { id } = await api.customer({ updatedAt: at(1) });

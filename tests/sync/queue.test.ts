@@ -264,6 +264,17 @@ describe('a stamp', () => {
     expect(b.studio.get('customers', customer.id)?.name).toBe('Ada Lind');
   });
 
+  test('of a deletion is later than all that the user saw go with it', async () => {
+    const { account, a } = await twoPhones();
+    const { customer, order } = newJob(0);
+    await a.save(customer);
+    const now = Date.now() + HOUR_MS;
+    await (await TestPhone.open(account, { now })).save(order);
+    await a.connect();
+    await a.save(remove(customer));
+    expect(a.studio.get('orders', order.id)).toBeUndefined();
+  });
+
   test('keeps the order of records that are made in one instant', async () => {
     const { a, invoice } = await twoPhones();
     const rows = [10, 20, 30].map((amount) => paymentOn(invoice, amount));

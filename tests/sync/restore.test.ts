@@ -2,7 +2,7 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { Refusal } from '@pbm/shared/errors/Refusal';
-import { expect, onTestFinished, test } from 'vitest';
+import { describe, expect, onTestFinished, test } from 'vitest';
 import { dumpDatabase } from '../../backend/backup/dumpDatabase';
 import { loadDatabase } from '../../backend/backup/loadDatabase';
 import { users } from '../../backend/db/models/users';
@@ -18,7 +18,7 @@ import {
 import { randomEdits } from './support/randomEdits';
 import { readBackend, readPhone, type Snapshot } from './support/readBackend';
 import { seededRandom } from './support/seededRandom';
-import { goodNetwork, TestPhone } from './support/TestPhone';
+import { goodNetwork, TestPhone, TODAY } from './support/TestPhone';
 import { useBackend } from './support/useBackend';
 
 const backend = useBackend();
@@ -235,4 +235,75 @@ test('no number is given twice and nothing is lost, wherever the phone crashes',
       .map(({ number }) => number?.slice(-1));
     expect(numbers.sort()).toEqual(['1', '4', '5']);
   }
+});
+
+describe('a lost deletion', () => {
+  /** A customer with an order and a note, deleted after the backup that was then restored. */
+  async function deletedAndRestored() {
+    const account = await backend.newAccount();
+    const phone = await TestPhone.open(account);
+    const { customer, order } = newJob(0);
+    const body = { customerId: customer.id, date: TODAY, text: 'Rang' };
+    await phone.save(customer, order, create('notes', body));
+    const restore = await backUp();
+    await phone.save(remove(customer));
+    await restore();
+    const other = await TestPhone.open(account, { now: Date.now() + 60_000 });
+    return { account, phone, other, customer, order };
+  }
+
+  type Scene = Awaited<ReturnType<typeof deletedAndRestored>>;
+  const newerWork = {
+    'an edit': ({ customer }: Scene) => update(customer, { name: 'Ada Lind' }),
+    'an order': ({ customer }: Scene) =>
+      create('orders', { customerId: customer.id, title: 'Newborn' }),
+    'a quotation': ({ order }: Scene) =>
+      invoiceFor(order, 50, { kind: 'quotation' }),
+  };
+
+  test('is repeated where nothing has been done since', async () => {
+    const { account, phone } = await deletedAndRestored();
+    await phone.connect();
+    await retryAll(phone);
+    expect(await readBackend(account.transport)).toMatchObject({
+      customers: [],
+      orders: [],
+      notes: [],
+    });
+  });
+
+  describe.each(['before', 'after'])(
+    'with work done %s the listing',
+    (moment) => {
+      test.each(Object.entries(newerWork))('spares %s', async (_, work) => {
+        const scene = await deletedAndRestored();
+        const { account, phone, other } = scene;
+        if (moment === 'after') await phone.connect();
+        await other.save(work(scene));
+        const kept = await readBackend(account.transport);
+        if (moment === 'before') await phone.connect();
+
+        await retryAll(phone);
+        expect(await readBackend(account.transport)).toEqual(kept);
+        expect(phone.status.notSaved).toEqual([]);
+      });
+    },
+  );
+
+  test('spares a payment that has been corrected since', async () => {
+    const account = await backend.newAccount();
+    const phone = await TestPhone.open(account);
+    const { customer, invoice, edits } = newJob(1000);
+    const payment = paymentOn(invoice, 900);
+    await phone.save(...edits, payment);
+    const restore = await backUp();
+    await phone.save(remove(payment));
+    await restore();
+    const other = await TestPhone.open(account, { now: Date.now() + 60_000 });
+    await other.save(update(payment, { amount: 90 }));
+
+    await phone.connect();
+    await retryAll(phone);
+    expect(phone.header(customer.id)).toEqual([1000, 90, 910]);
+  });
 });

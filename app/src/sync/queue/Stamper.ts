@@ -1,18 +1,23 @@
 import { later, toInstant, type Instant } from '@pbm/shared/dates/day';
+import { lastEditWithin } from '@pbm/shared/writes/lastEditWithin';
 import type { Write } from '@pbm/shared/writes/write';
 import type { Records } from '../cache/Records';
 import type { LocalStudio } from '../LocalStudio';
+import { sourceOf } from './layWrite';
 import type { Queued } from './Queued';
 
 type Unstamped = Omit<Write, 'updatedAt'>;
 export type Placed = Pick<Queued, 'place' | 'write'>;
 
-function lastEditSeen(
+async function lastEditSeen(
   records: Records,
-  { resource, id }: Unstamped,
-): Instant | undefined {
-  const seen = resource === 'me' ? records.user : records.get(resource, id);
-  return seen?.updatedAt;
+  { op, resource, id }: Unstamped,
+): Promise<Instant | undefined> {
+  if (resource === 'me') return records.user.updatedAt;
+  const seen = records.get(resource, id);
+  return seen && op === 'delete'
+    ? lastEditWithin(sourceOf(records), resource, seen)
+    : seen?.updatedAt;
 }
 
 /** Gives the writes of one save or Retry their places in the queue, and their stamps. */
@@ -26,12 +31,12 @@ export class Stamper {
     this.records = records;
   }
 
-  /** Only the write's own record can push its stamp past the clock, so a future stamp never spreads. */
-  stamp(edit: Unstamped): Placed {
+  /** Only what the write replaces can push its stamp past the clock, so a future stamp never spreads. */
+  async stamp(edit: Unstamped): Promise<Placed> {
     const { local, records, given } = this;
     const place = this.nextPlace();
     const earlier = [
-      lastEditSeen(records, edit),
+      await lastEditSeen(records, edit),
       local.pendingStamps.get(edit.id),
       given.get(edit.id),
     ].flatMap((instant) => (instant ? Date.parse(instant) + 1 : []));

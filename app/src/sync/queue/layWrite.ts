@@ -12,7 +12,7 @@ export interface Planning {
   newId: () => string;
 }
 
-const sourceOf = (records: Records): RecordSource => ({
+export const sourceOf = (records: Records): RecordSource => ({
   user: records.user,
   get: (resource, id) => Promise.resolve(records.get(resource, id)),
   list: (resource, link, id) =>

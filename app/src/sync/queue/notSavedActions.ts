@@ -4,7 +4,7 @@ import type { Write } from '@pbm/shared/writes/write';
 import type { LocalStudio } from '../LocalStudio';
 import { dependants } from './dependants';
 import { isWaiting, type Queued } from './Queued';
-import { Stamper } from './Stamper';
+import { Stamper, type Placed } from './Stamper';
 
 const membersOf = (local: LocalStudio, group: string): Queued[] =>
   local.queue.inOrder().filter(({ refused }) => refused?.group === group);
@@ -48,15 +48,19 @@ function isPastStep(
   return 'status' in body && (status === 'void' || status === 'cancelled');
 }
 
-export function retryGroup(local: LocalStudio, group: string): Promise<void> {
+export async function retryGroup(
+  local: LocalStudio,
+  group: string,
+): Promise<void> {
   const members = membersOf(local, group);
   const stamper = new Stamper(local, local.view.overlay);
-  const retried = new Map(
-    members.map(({ key, write, recreates }) => [
+  const retried = new Map<string, Placed>();
+  for (const { key, write, recreates } of members) {
+    retried.set(
       key,
-      recreates ? stamper.place(write) : stamper.stamp(write),
-    ]),
-  );
+      recreates ? stamper.place(write) : await stamper.stamp(write),
+    );
+  }
   return reviseAndShow(local, members, (change) => {
     if (!change.refused) return change;
     if (change.recreates && isPastStep(local, change.write)) return null;

@@ -31,7 +31,7 @@ export async function queueEdits(
   const saved: Queued[] = [];
   for (const edit of throughJson(edits)) {
     if (isRepeat(layer, edit)) continue;
-    const { place, write } = stamper.stamp(edit);
+    const { place, write } = await stamper.stamp(edit);
     await layWrite(layer, write, local);
     saved.push({ key: `${item}.${saved.length}`, item, place, write });
   }

@@ -34,8 +34,10 @@ export class Redo {
   readonly before: Records;
   /** What the backend has now. */
   readonly after: Records;
+  private readonly knownUntil: Instant;
 
-  constructor(before: Records, after: Records) {
+  constructor(before: Records, after: Records, knownUntil: Instant) {
+    this.knownUntil = knownUntil;
     this.before = before;
     this.after = after;
   }
@@ -46,6 +48,11 @@ export class Redo {
     return current
       ? current.updatedAt < updatedAt
       : !this.after.wasRemoved(resource, id);
+  }
+
+  /** The restore brought this record back. An edit after the last write that this phone knew of is new work, which keeps it. */
+  isRevived(resource: Resource, { id, updatedAt }: BaseRecord): boolean {
+    return this.before.wasRemoved(resource, id) && updatedAt <= this.knownUntil;
   }
 
   add(

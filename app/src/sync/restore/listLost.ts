@@ -1,4 +1,4 @@
-import { toInstant } from '@pbm/shared/dates/day';
+import { toInstant, type Instant } from '@pbm/shared/dates/day';
 import type { Records } from '../cache/Records';
 import type { LocalStudio } from '../LocalStudio';
 import { dependants } from '../queue/dependants';
@@ -11,6 +11,10 @@ const LOST = {
   message: 'The server was restored from a backup that does not have this.',
 };
 
+/** A cursor begins with the time of the account's last write, by the backend's clock. */
+const cursorTime = (cursor = ''): Instant =>
+  cursor.replace(/(\.\d{3}).*/, '$1Z');
+
 /** Lists what a restore took under Not saved, as one group. Returns how many records that is. */
 export async function listLost(
   local: LocalStudio,
@@ -20,7 +24,8 @@ export async function listLost(
   const pending = local.pending();
   const sent = pending.filter((change) => change.sent);
   const before = await replay(local.view.replica, sent, local);
-  const lost = lostWrites(before, after, newId);
+  const knownUntil = cursorTime(local.newestCursor());
+  const lost = await lostWrites(before, after, knownUntil, newId);
 
   const group = `restored-${local.revision}`;
   const at = toInstant(local.clock.now());

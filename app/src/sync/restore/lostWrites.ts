@@ -1,9 +1,11 @@
+import type { Instant } from '@pbm/shared/dates/day';
 import { ORDER_STEPS } from '@pbm/shared/records/kinds';
 import type { RecordOf, Resource } from '@pbm/shared/records/resources';
 import type { Customer, Order } from '@pbm/shared/records/types';
 import type { Write } from '@pbm/shared/writes/write';
 import type { Records } from '../cache/Records';
-import { msAfter, Redo } from './Redo';
+import { Redo } from './Redo';
+import { redoDeletions, redoLastStates } from './redoDeletions';
 import { redoDocuments } from './redoDocuments';
 
 // Parents first. Albums and their links are left out: the phone has no PDF to put back.
@@ -31,23 +33,6 @@ function redoOrderStatus(redo: Redo, { id, status, updatedAt }: Order): void {
   }
 }
 
-/** A deleted order may have been renamed or moved first, which only what it left behind can tell. */
-function redoLastState(redo: Redo, order: Order): void {
-  const [document] = redo.after
-    .list('documents', 'orderId', order.id)
-    .flatMap(({ id }) => redo.before.get('documents', id) ?? []);
-  const [note] = redo.after
-    .list('notes', 'orderId', order.id)
-    .flatMap(({ id }) => redo.before.get('notes', id) ?? []);
-  const last = {
-    ...order,
-    title: document?.orderTitle ?? order.title,
-    customerId: (document ?? note ?? order).customerId,
-    updatedAt: msAfter(order.updatedAt, 1),
-  };
-  redo.patch('orders', last, order);
-}
-
 function redoHiding(redo: Redo, { id, deletedAt, updatedAt }: Customer): void {
   const isHidden = Boolean(redo.after.get('customers', id)?.deletedAt);
   if (isHidden && !deletedAt) {
@@ -63,12 +48,13 @@ function redoHiding(redo: Redo, { id, deletedAt, updatedAt }: Customer): void {
 }
 
 /** The writes that bring a restored backend (`after`) back to what this phone knew (`before`). */
-export function lostWrites(
+export async function lostWrites(
   before: Records,
   after: Records,
+  knownUntil: Instant,
   newId: () => string,
-): Write[] {
-  const redo = new Redo(before, after);
+): Promise<Write[]> {
+  const redo = new Redo(before, after, knownUntil);
   const lost = <R extends Resource>(resource: R): RecordOf[R][] =>
     before.all(resource).filter((record) => redo.isLost(resource, record));
 
@@ -79,17 +65,9 @@ export function lostWrites(
     for (const record of lost(resource)) redo.put(resource, record);
   }
   for (const order of lost('orders')) redoOrderStatus(redo, order);
-  for (const order of after.all('orders')) {
-    if (before.wasRemoved('orders', order.id)) redoLastState(redo, order);
-  }
+  redoLastStates(redo);
   redoDocuments(redo, newId);
   for (const customer of lost('customers')) redoHiding(redo, customer);
-
-  for (const resource of [...PLAIN_RESOURCES].reverse()) {
-    for (const { id, updatedAt } of after.all(resource)) {
-      if (before.wasRemoved(resource, id))
-        redo.add('delete', resource, id, msAfter(updatedAt, 1));
-    }
-  }
+  await redoDeletions(redo);
   return redo.writes;
 }

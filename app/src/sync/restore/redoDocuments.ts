@@ -33,7 +33,7 @@ function rowSteps(redo: Redo, invoiceId: string): RowStep[] {
       .map((row) => step(row, false)),
     ...after
       .list('payments', 'documentId', invoiceId)
-      .filter(({ id }) => before.wasRemoved('payments', id))
+      .filter((row) => redo.isRevived('payments', row))
       .map((row) => step(row, true)),
   ].sort((a, b) => a.cash - b.cash);
   const paid = sumBy(
@@ -134,10 +134,11 @@ function redoStatus(redo: Redo, document: BillingDocument): void {
 
 export function redoDocuments(redo: Redo, newId: () => string): void {
   const { before, after } = redo;
-  for (const { id, kind, customerId, updatedAt } of after.all('documents')) {
+  for (const document of after.all('documents')) {
+    const { id, kind, customerId, updatedAt } = document;
     const goesWithCustomer =
       kind === 'quotation' && before.wasRemoved('customers', customerId);
-    if (!before.wasRemoved('documents', id) || goesWithCustomer) continue;
+    if (!redo.isRevived('documents', document) || goesWithCustomer) continue;
     redoRows(redo, rowSteps(redo, id));
     redo.add('delete', 'documents', id, updatedAt);
   }
