@@ -1,5 +1,6 @@
 import { Refusal } from '@pbm/shared/errors/Refusal';
 import { describe, expect, test } from 'vitest';
+import type { Edit } from '../../app/src/sync/StudioSync';
 import {
   create,
   newJob,
@@ -282,4 +283,91 @@ describe('a stamp', () => {
     const times = rows.map(({ id }) => a.studio.get('payments', id)?.createdAt);
     expect([...new Set(times)].sort()).toEqual(times);
   });
+});
+
+describe('a refused payment', () => {
+  /** 900 is recorded offline and then `followed`, while another phone leaves 400 outstanding. */
+  async function refused(
+    followed: (payment: ReturnType<typeof paymentOn>) => Edit[],
+  ) {
+    const { a, b, invoice, customer } = await twoPhones();
+    b.sync.setOnline(false);
+    const payment = paymentOn(invoice, 900);
+    for (const edit of [payment, ...followed(payment)]) await b.save(edit);
+    await a.save(paymentOn(invoice, 700));
+    await b.connect();
+    return { phone: b, customer };
+  }
+
+  async function retry(phone: TestPhone) {
+    for (const { key } of phone.status.notSaved)
+      await phone.sync.retryNotSaved(key);
+    await phone.connect();
+  }
+
+  const corrected = (payment: ReturnType<typeof paymentOn>) => [
+    update(payment, { amount: 9 }),
+    update(payment, { amount: 90, reference: 'Aunt' }),
+  ];
+
+  test('that was corrected is listed and retried as corrected', async () => {
+    const { phone, customer } = await refused(corrected);
+    expect(phone.status.notSaved).toMatchObject([
+      { writes: [{ op: 'create', body: { amount: 90, reference: 'Aunt' } }] },
+    ]);
+    await retry(phone);
+    expect(phone.header(customer.id)).toEqual([1100, 790, 310]);
+    expect(phone.status).toMatchObject({ pendingCount: 0, notSaved: [] });
+  });
+
+  test('that was deleted again is cleared by Retry, and never sent', async () => {
+    const { phone, customer } = await refused((payment) => [
+      ...corrected(payment),
+      remove(payment),
+    ]);
+    const methods: string[] = [];
+    phone.network = (request, deliver) => {
+      methods.push(request.method);
+      return deliver();
+    };
+    await retry(phone);
+    expect(new Set(methods)).toEqual(new Set(['GET']));
+    expect(phone.header(customer.id)).toEqual([1100, 700, 400]);
+    expect(phone.status).toMatchObject({ pendingCount: 0, notSaved: [] });
+  });
+
+  test('keeps its correction, wherever the Retry crashes', async () => {
+    for (let writes = 0, crashed = true; crashed; writes++) {
+      const { phone, customer } = await refused(corrected);
+      phone.storage.writesLeft = writes;
+      await retry(phone).catch(() => expect(phone.storage.crashed).toBe(true));
+      crashed = phone.storage.crashed;
+      await phone.restart();
+      await retry(phone);
+      expect(phone.header(customer.id)).toEqual([1100, 790, 310]);
+      expect(phone.status.notSaved).toEqual([]);
+    }
+  });
+});
+
+test('a Retry folds no edit past a write that needs the earlier state', async () => {
+  const phone = await TestPhone.open(await backend.newAccount(), {
+    online: false,
+  });
+  const { customer, invoice, edits } = newJob(1000);
+  await phone.save(
+    ...edits,
+    paymentOn(invoice, 1000),
+    paymentOn(invoice, 400, { kind: 'refund' }),
+    update(invoice, { lines: oneLine(600) }),
+  );
+  const error = { code: 'invalid', message: 'No.' };
+  phone.network = async ({ method }, deliver) =>
+    method === 'POST' ? { status: 400, body: { error } } : deliver();
+  await phone.connect();
+
+  phone.network = goodNetwork;
+  await phone.sync.retryNotSaved(phone.status.notSaved[0]?.key ?? '');
+  await phone.connect();
+  expect(phone.header(customer.id)).toEqual([600, 600, 0]);
 });

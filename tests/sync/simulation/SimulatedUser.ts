@@ -7,6 +7,7 @@ import { randomEdits } from '../support/randomEdits';
 import type { Random } from '../support/seededRandom';
 import type { TestPhone } from '../support/TestPhone';
 import type { FaultyNetwork } from './FaultyNetwork';
+import { isFoldedAway } from './isFoldedAway';
 import type { Journal } from './Journal';
 
 export const sameEdit = (
@@ -103,13 +104,15 @@ export class SimulatedUser {
     await phone.restart();
     journal.crashes++;
     const accounted = [...this.listed, ...journal.discarded];
-    for (const { edit, answer, phone: from } of journal.told) {
+    for (const told of journal.told) {
+      const { edit, answer, phone: from } = told;
       if (from !== phone || answer !== 'saved' || edit.op !== 'create')
         continue;
       assert(
         phone.studio.get(edit.resource, edit.id) !== undefined ||
           phone.studio.isPending(edit.id) ||
           accounted.some((write) => sameEdit(edit, write)) ||
+          isFoldedAway(journal, told, this.listed) ||
           journal.mayBeRemoved(edit),
         `A saved record is gone after a crash: ${JSON.stringify(edit)}`,
       );

@@ -5,6 +5,7 @@ import type { AnyRecord } from '@pbm/shared/records/resources';
 import { toWire } from '@pbm/shared/records/wire';
 import type { Write } from '@pbm/shared/writes/write';
 import type { Snapshot } from '../support/readBackend';
+import { isFoldedAway } from './isFoldedAway';
 import type { Journal } from './Journal';
 import { sameEdit, type SimulatedUser } from './SimulatedUser';
 
@@ -34,10 +35,16 @@ function checkAnswers(
     ...listed,
     ...journal.discarded,
   ];
-  for (const { edit, answer, phone: from } of journal.told) {
+  for (const told of journal.told) {
+    const { edit, answer, phone: from } = told;
     if (from !== phone) continue;
     const isKnown = known.some((write) => sameEdit(edit, write));
-    if (answer === 'saved') assert(isKnown, `Lost: ${show(edit)}`);
+    if (answer === 'saved') {
+      assert(
+        isKnown || isFoldedAway(journal, told, listed),
+        `Lost: ${show(edit)}`,
+      );
+    }
     if (answer === 'failed' && edit.op === 'create') {
       assert(
         !isKnown && !find(backend, edit),

@@ -1,17 +1,24 @@
 import { compareText } from '@pbm/shared/dates/day';
 import { getOrAdd } from '../getOrAdd';
 import type { NotSaved } from '../StudioSync';
-import type { Queued } from './Queued';
+import { foldEdits } from './foldEdits';
+import type { Queued, Rejection } from './Queued';
 
 /** The Not saved list, newest first. */
 export function groupNotSaved(queue: readonly Queued[]): NotSaved[] {
-  const groups = new Map<string, NotSaved>();
-  for (const { refused, write } of queue) {
+  const groups = new Map<string, Rejection & { members: Queued[] }>();
+  for (const change of queue) {
+    const { refused } = change;
     if (!refused) continue;
-    const { group: key, reason, at } = refused;
-    getOrAdd(groups, key, () => ({ key, reason, at, writes: [] })).writes.push(
-      write,
-    );
+    getOrAdd(groups, refused.group, () => ({
+      ...refused,
+      members: [],
+    })).members.push(change);
   }
-  return Array.from(groups.values()).sort((a, b) => compareText(b.at, a.at));
+  return Array.from(groups.values(), ({ group, reason, at, members }) => ({
+    key: group,
+    reason,
+    at,
+    writes: foldEdits(members).map(({ write }) => write),
+  })).sort((a, b) => compareText(b.at, a.at));
 }

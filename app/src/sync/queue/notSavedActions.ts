@@ -3,6 +3,7 @@ import type { ErrorBody } from '@pbm/shared/errors/Refusal';
 import type { Write } from '@pbm/shared/writes/write';
 import type { LocalStudio } from '../LocalStudio';
 import { dependants } from './dependants';
+import { dropUndone, foldEdits } from './foldEdits';
 import { isWaiting, type Queued } from './Queued';
 import { Stamper, type Placed } from './Stamper';
 
@@ -55,16 +56,18 @@ export async function retryGroup(
   const members = membersOf(local, group);
   const stamper = new Stamper(local, local.view.overlay);
   const retried = new Map<string, Placed>();
-  for (const { key, write, recreates } of members) {
+  for (const { key, write, recreates } of foldEdits(dropUndone(members))) {
     retried.set(
       key,
       recreates ? stamper.place(write) : await stamper.stamp(write),
     );
   }
+  // A create is revised before the edits that it took in go, so a crash loses none of them.
   return reviseAndShow(local, members, (change) => {
     if (!change.refused) return change;
     if (change.recreates && isPastStep(local, change.write)) return null;
-    return { ...change, ...retried.get(change.key), refused: undefined };
+    const placed = retried.get(change.key);
+    return placed ? { ...change, ...placed, refused: undefined } : null;
   });
 }
 
