@@ -307,3 +307,38 @@ describe('a lost deletion', () => {
     expect(phone.header(customer.id)).toEqual([1000, 90, 910]);
   });
 });
+
+test.each(['revoked', 'deleted with its album'])(
+  'a preview link that was %s is ended again without asking',
+  async (ending) => {
+    const account = await backend.newAccount();
+    const { api, seeded } = await backend.seed(account.user.email);
+    const { id } = seeded['share-links'];
+    const { token } = await api.read('share-links', id);
+    const restore = await backUp();
+    const revokedAt = new Date().toISOString();
+    if (ending === 'revoked') await api.edit('share-links', id, { revokedAt });
+    else await api.remove('albums', seeded.albums.id);
+    const phone = await TestPhone.open(account);
+    await restore();
+    expect((await api.read('share-links', id)).revokedAt).toBeNull();
+
+    await phone.connect();
+    expect((await api.read('share-links', id)).revokedAt).not.toBeNull();
+    expect((await api.get(`/view/${token}`)).status).toBe(410);
+    expect(phone.status).toMatchObject({ pendingCount: 0, notSaved: [] });
+  },
+);
+
+test('a preview link that was live stays live', async () => {
+  const account = await backend.newAccount();
+  const { api, seeded } = await backend.seed(account.user.email);
+  const restore = await backUp();
+  await api.customer();
+  const phone = await TestPhone.open(account);
+  await restore();
+  await phone.connect();
+  expect(await api.read('share-links', seeded['share-links'].id)).toMatchObject(
+    { revokedAt: null },
+  );
+});

@@ -1,5 +1,7 @@
 import { afterAll, beforeAll } from 'vitest';
 import type { StandIn } from '../../../backend/startStandIn';
+import { signIn } from '../../support/ApiClient';
+import { seedEveryResource } from '../../support/seedEveryResource';
 import { startTestBackend } from '../../support/startTestBackend';
 import { signInPhone } from './signInPhone';
 
@@ -14,5 +16,9 @@ export function useBackend() {
     database: () => standIn.services.db,
     newAccount: () => signInPhone(standIn),
     signIn: (email: string) => signInPhone(standIn, email),
+    async seed(email: string) {
+      const api = await signIn(standIn, email);
+      return { api, seeded: await seedEveryResource(standIn.services, api) };
+    },
   };
 }

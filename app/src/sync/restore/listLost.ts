@@ -5,6 +5,7 @@ import { dependants } from '../queue/dependants';
 import { replay } from '../queue/layWrite';
 import { isWaiting, type Rejection } from '../queue/Queued';
 import { lostWrites } from './lostWrites';
+import { revokeAgain } from './revokeAgain';
 
 const LOST = {
   code: 'cursor_unknown',
@@ -15,7 +16,7 @@ const LOST = {
 const cursorTime = (cursor = ''): Instant =>
   cursor.replace(/(\.\d{3}).*/, '$1Z');
 
-/** Lists what a restore took under Not saved, as one group. Returns how many records that is. */
+/** Lists what a restore took under Not saved, as one group, and returns how many records that is. Revived links are ended at once. */
 export async function listLost(
   local: LocalStudio,
   after: Records,
@@ -24,6 +25,7 @@ export async function listLost(
   const pending = local.pending();
   const sent = pending.filter((change) => change.sent);
   const before = await replay(local.view.replica, sent, local);
+  await revokeAgain(local, before, after);
   const knownUntil = cursorTime(local.newestCursor());
   const lost = await lostWrites(before, after, knownUntil, newId);
 
