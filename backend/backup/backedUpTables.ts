@@ -7,7 +7,7 @@ import { sessions } from '../db/models/sessions';
 import { users } from '../db/models/users';
 import { RECORD_TABLES } from '../records/recordTables';
 
-/** Every table but the sign-in codes. Users come first, since the rest refer to them. */
+/** Every table but the sign-in codes and the deletions under way. Users come first, since the rest refer to them. */
 export const BACKED_UP_TABLES: PgTable[] = [
   users,
   ...Object.values(RECORD_TABLES),

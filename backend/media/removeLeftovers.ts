@@ -2,20 +2,20 @@ import { mkdir, readdir, stat } from 'node:fs/promises';
 import { join } from 'node:path';
 import { and, eq } from 'drizzle-orm';
 import { ledger } from '../db/models/ledger';
+import { removedAccounts } from '../db/models/removedAccounts';
 import type { Services } from '../Services';
 import { albumFolder, removeFolder, uploadsFolder } from './albumFiles';
+import { removeAccountFiles } from './removeAccountFiles';
 
 /** Longer than a request may last, since the upload could be another backend's. */
 const ABANDONED_AFTER_MS = 3 * 60 * 60_000;
 
 /**
- * Removes what a crash left: half-sent uploads, and the files of deleted albums.
+ * Removes what a crash left: half-sent uploads, and the files of deleted albums and accounts.
  * A folder that the database merely does not know stays: the database may be an old backup.
  */
-export async function removeLeftovers({
-  db,
-  settings,
-}: Services): Promise<void> {
+export async function removeLeftovers(services: Services): Promise<void> {
+  const { db, settings } = services;
   const uploads = uploadsFolder(settings.dataDir);
   await mkdir(uploads, { recursive: true, mode: 0o700 });
   for (const name of await readdir(uploads)) {
@@ -36,5 +36,8 @@ export async function removeLeftovers({
     .where(and(eq(ledger.resource, 'albums'), eq(ledger.removed, true)));
   for (const album of deleted) {
     await removeFolder(albumFolder(settings.dataDir, album));
+  }
+  for (const { id } of await db.select().from(removedAccounts)) {
+    await removeAccountFiles(services, id);
   }
 }

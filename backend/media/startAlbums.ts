@@ -5,6 +5,7 @@ import type { Services } from '../Services';
 import { publicRoutes } from '../viewer/publicRoutes';
 import { albumFolder, ownerFolder, removeFolder } from './albumFiles';
 import { ownerRoutes } from './ownerRoutes';
+import { removeAccountFiles } from './removeAccountFiles';
 import { removeLeftovers } from './removeLeftovers';
 import { RenderQueue } from './RenderQueue';
 
@@ -23,8 +24,11 @@ export async function startAlbums(services: Services): Promise<Albums> {
   const queue = new RenderQueue(services);
 
   // The records are gone by then, so a failure here must not fail the request.
-  const discard = (folder: string): Promise<unknown> =>
-    removeFolder(folder).catch((error: unknown) =>
+  const discard = (
+    folder: string,
+    removal = removeFolder(folder),
+  ): Promise<unknown> =>
+    removal.catch((error: unknown) =>
       services.logger.error(`Could not remove ${folder}: ${reasonOf(error)}`),
     );
 
@@ -43,7 +47,10 @@ export async function startAlbums(services: Services): Promise<Albums> {
 
     async onAccountRemoved(ownerId) {
       await queue.interrupt((album) => album.ownerId === ownerId);
-      await discard(ownerFolder(dataDir, ownerId));
+      await discard(
+        ownerFolder(dataDir, ownerId),
+        removeAccountFiles(services, ownerId),
+      );
     },
 
     close: () => queue.close(),

@@ -2,6 +2,7 @@ import { eq } from 'drizzle-orm';
 import { Router } from 'express';
 import { bearerToken, ownerOf } from '../auth/requireSignIn';
 import { endSession } from '../auth/session';
+import { removedAccounts } from '../db/models/removedAccounts';
 import { users } from '../db/models/users';
 import { userOf } from '../records/userOf';
 import type { Services } from '../Services';
@@ -34,7 +35,11 @@ export function accountRoutes(services: Services, hooks: RemovalHooks): Router {
 
   router.delete('/me', async (request, response) => {
     const { id } = ownerOf(request);
-    await services.db.delete(users).where(eq(users.id, id));
+    await services.db.transaction(async (tx) => {
+      await tx.delete(users).where(eq(users.id, id));
+      // After a crash, the next start finds this and removes the files.
+      await tx.insert(removedAccounts).values({ id }).onConflictDoNothing();
+    });
     await hooks.onAccountRemoved(id);
     response.status(204).end();
   });

@@ -77,13 +77,14 @@ async function backedUpStudio(engine?: Engine) {
   return { site, file, token: api.token, expectIn };
 }
 
-test('every table but the sign-in codes is backed up', () => {
+test('every table but the sign-in codes and the deletions under way is backed up', () => {
   const models = readdirSync(
     new URL('../../backend/db/models', import.meta.url),
   );
   const known = [
     ...BACKED_UP_TABLES.map((table) => getTableName(table)),
     'signInCodes',
+    'removedAccounts',
   ];
   expect(models.sort()).toEqual(known.map((name) => `${name}.ts`).sort());
 });

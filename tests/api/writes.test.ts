@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
-import { linesOf } from '../support/ApiClient';
+import { linesOf, type ApiClient } from '../support/ApiClient';
 import { seedEveryResource } from '../support/seedEveryResource';
 import { outcome, useBackend } from './useBackend';
 
@@ -42,6 +42,32 @@ describe('repeats', () => {
     await api.remove('documents', draft.id);
     expect(await outcome(hide())).toBe('204');
     expect(await outcome(api.get(`/orders/${order.id}`))).toBe('200');
+  });
+
+  test('sending is repeated on a void invoice only if it had been sent', async () => {
+    const { api } = world;
+    const [sent, unsent] = [await api.invoice(100), await api.invoice(100)];
+    const send = ({ id }: { id: string }) =>
+      api.patch(`/documents/${id}`, { status: 'sent' });
+    await send(sent);
+    const voided = await api.edit('documents', sent.id, { status: 'void' });
+    await api.edit('documents', unsent.id, { status: 'void' });
+    expect(await send(sent)).toMatchObject({ status: 200, body: voided });
+    expect(await outcome(send(unsent))).toBe('409 document_void');
+  });
+
+  test('a repeated status step is no edit, so a delete still wins', async () => {
+    const { api } = world;
+    const order = await api.order({ updatedAt: at(0) });
+    const invoice = await api.invoice(100, { updatedAt: at(0) });
+    for (const updatedAt of [at(1), at(3)]) {
+      expect([
+        await api.edit('orders', order.id, { status: 'booked', updatedAt }),
+        await api.edit('documents', invoice.id, { status: 'sent', updatedAt }),
+      ]).toMatchObject([{ updatedAt: at(1) }, { updatedAt: at(1) }]);
+    }
+    await api.delete(`/orders/${order.id}?updatedAt=${at(2)}`);
+    expect(await outcome(api.get(`/orders/${order.id}`))).toBe('404 not_found');
   });
 
   test('a refused create leaves its id free', async () => {
@@ -283,5 +309,27 @@ describe('a record that was read and is sent back whole', () => {
     expect(
       await api.edit('customers', read.id, { ...read, name: 'Asha Menon' }),
     ).toMatchObject({ name: 'Asha Menon', phone: '555' });
+  });
+});
+
+describe('a currency whose rounding would reach the amount limit', () => {
+  const near = '99999999999.50';
+  const line = { description: 'Print', qty: 3, unitPrice: '0.50' };
+  const makers: Record<string, (api: ApiClient) => Promise<unknown>> = {
+    'a total': (api) => api.invoice('90909090908.50', { taxRate: 10 }),
+    'a sum of lines': (api) =>
+      api.order({ lines: [...linesOf(99_999_999_997), line], discount: 10 }),
+    'a price': (api) =>
+      api.create('catalog', { type: 'service', name: 'Day', price: near }),
+  };
+
+  test.each(Object.entries(makers))('is refused for %s', async (_, make) => {
+    const { api } = world;
+    await make(api);
+    expect(await api.patch('/me', { currency: 'JPY' })).toMatchObject({
+      status: 400,
+      body: { error: { field: 'currency' } },
+    });
+    expect(await outcome(api.patch('/me', { currency: 'EUR' }))).toBe('200');
   });
 });

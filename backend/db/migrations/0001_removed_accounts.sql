@@ -1,0 +1,3 @@
+CREATE TABLE "removedAccounts" (
+	"id" uuid PRIMARY KEY NOT NULL
+);
