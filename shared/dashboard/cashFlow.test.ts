@@ -4,7 +4,7 @@ import { addDays, localDay } from '../dates/day';
 import { sumBy } from '../money/amount';
 import { TestStudio, TODAY } from '../testing/TestStudio';
 import { cashFigures, cashFlow, cashRecordsIn } from './cashFlow';
-import { openInvoices } from './openInvoices';
+import { openInvoices } from '../documents/openInvoices';
 import { periodRange, type DayRange } from './period';
 
 afterEach(() => vi.unstubAllEnvs());

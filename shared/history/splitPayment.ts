@@ -1,15 +1,10 @@
 import { compareText } from '../dates/day';
-import { invoiceBalance } from '../documents/invoiceBalance';
+import { openInvoices, type OpenInvoice } from '../documents/openInvoices';
 import type { Milli } from '../money/amount';
 import type { BillingDocument, Payment } from '../records/types';
 import { rowsByInvoice } from './balanceSheet';
 
-export interface UnpaidInvoice {
-  invoice: BillingDocument;
-  outstanding: Milli;
-}
-
-export interface PaymentShare extends UnpaidInvoice {
+export interface PaymentShare extends OpenInvoice {
   amount: Milli;
 }
 
@@ -17,26 +12,19 @@ export interface PaymentShare extends UnpaidInvoice {
 export function unpaidInvoices(
   documents: readonly BillingDocument[],
   payments: readonly Payment[],
-): UnpaidInvoice[] {
+): OpenInvoice[] {
   const rows = rowsByInvoice(payments);
-  return documents
-    .map((invoice) => ({
-      invoice,
-      outstanding: invoiceBalance(invoice, rows.get(invoice.id) ?? [])
-        .outstanding,
-    }))
-    .filter(({ outstanding }) => outstanding > 0)
-    .sort(
-      (a, b) =>
-        compareText(a.invoice.issueDate, b.invoice.issueDate) ||
-        compareText(a.invoice.createdAt, b.invoice.createdAt),
-    );
+  return openInvoices(documents, (id) => rows.get(id) ?? []).sort(
+    (a, b) =>
+      compareText(a.invoice.issueDate, b.invoice.issueDate) ||
+      compareText(a.invoice.createdAt, b.invoice.createdAt),
+  );
 }
 
 /** Spreads one transfer over `unpaid` in order. Gives null when it is more than they all need. */
 export function splitPayment(
   transfer: Milli,
-  unpaid: readonly UnpaidInvoice[],
+  unpaid: readonly OpenInvoice[],
 ): PaymentShare[] | null {
   const shares: PaymentShare[] = [];
   let left = transfer;

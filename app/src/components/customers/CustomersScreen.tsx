@@ -20,6 +20,7 @@ import { SearchBox } from '../ui/SearchBox';
 import { optionsOf, Segments } from '../ui/Segments';
 import { ThemedText } from '../ui/ThemedText';
 import { CustomerListRow } from './CustomerListRow';
+import { everyCustomer } from './everyCustomer';
 
 type Filter = NonNullable<CustomerQuery['filter']>;
 
@@ -73,11 +74,10 @@ export function CustomersScreen(): ReactNode {
   const owed = sumBy(rows, ({ totals }) => totals.outstanding);
 
   function exportBalances(): Promise<void> {
-    const everyone = [
-      ...studio.customerRows({ today }),
-      ...studio.customerRows({ today, filter: 'hidden' }),
-    ];
-    return shareCsv(`Balances ${today}`, balancesCsv(everyone, currency));
+    return shareCsv(
+      `Balances ${today}`,
+      balancesCsv(everyCustomer(studio, today), currency),
+    );
   }
 
   return (

@@ -3,9 +3,11 @@ import { sumBy } from '@pbm/shared/money/amount';
 import { countOf } from '@pbm/shared/text/countOf';
 import type { ReactNode } from 'react';
 import { useMoney } from '@/hooks/useMoney';
+import { useToday } from '@/hooks/useToday';
 import type { Studio } from '@/sync/Studio';
+import { everyCustomer } from '../customers/everyCustomer';
 import { Column } from '../ui/layout';
-import { openInvoicesOf } from './openInvoicesOf';
+
 import { Tile, TileRow } from './Tile';
 
 interface Props {
@@ -16,7 +18,10 @@ interface Props {
 export function MoneyTiles({ studio, cash }: Props): ReactNode {
   const { format } = useMoney();
   const { revenue, expenses, profit } = cashFigures(cash);
-  const open = openInvoicesOf(studio);
+  // Customers' totals are kept between changes, so this adds up no invoices.
+  const owing = everyCustomer(studio, useToday()).filter(
+    ({ totals }) => totals.outstanding > 0,
+  );
   return (
     <Column gap="sm">
       <TileRow>
@@ -43,8 +48,8 @@ export function MoneyTiles({ studio, cash }: Props): ReactNode {
       <TileRow>
         <Tile
           label="Outstanding"
-          figure={format(sumBy(open, ({ outstanding }) => outstanding))}
-          hint={`As of today, on ${countOf(open.length, 'invoice')}`}
+          figure={format(sumBy(owing, ({ totals }) => totals.outstanding))}
+          hint={`As of today, from ${countOf(owing.length, 'customer')}`}
           href="/dashboard/outstanding"
         />
       </TileRow>

@@ -1,4 +1,5 @@
 import { byDueDate } from '@pbm/shared/dashboard/pendingActions';
+import { openInvoices } from '@pbm/shared/documents/openInvoices';
 import { sumBy } from '@pbm/shared/money/amount';
 import type { ReactNode } from 'react';
 import { useStudio } from '@/hooks/useStudio';
@@ -8,13 +9,12 @@ import { FigureRow } from '../ui/FigureRow';
 import { RecordList } from '../ui/RecordList';
 import { ScreenHeader } from '../ui/ScreenHeader';
 import { ListSummary } from './ListSummary';
-import { openInvoicesOf } from './openInvoicesOf';
 
 export function OutstandingScreen(): ReactNode {
   const studio = useStudio();
-  const open = openInvoicesOf(studio).sort((a, b) =>
-    byDueDate(a.invoice, b.invoice),
-  );
+  const open = openInvoices(studio.all('documents'), (id) =>
+    studio.list('payments', 'documentId', id),
+  ).sort((a, b) => byDueDate(a.invoice, b.invoice));
   const parts = [
     {
       label: 'Of which in drafts',

@@ -2,7 +2,7 @@ import { compareText } from '@pbm/shared/dates/day';
 import type { Order } from '@pbm/shared/records/types';
 import { foldText, wordMatcher } from '@pbm/shared/search/foldText';
 import { router } from 'expo-router';
-import { useDeferredValue, useState, type ReactNode } from 'react';
+import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
 import { useStudio } from '@/hooks/useStudio';
 import type { Studio } from '@/sync/Studio';
 import { SPACE } from '@/theme/tokens';
@@ -58,7 +58,8 @@ export function OrdersScreen(): ReactNode {
   const [filter, setFilter] = useState<Filter>('all');
   const [typed, setTyped] = useState('');
   const search = useDeferredValue(typed);
-  const orders = newestFirst(studio.all('orders'));
+  const unsorted = studio.all('orders');
+  const orders = useMemo(() => newestFirst(unsorted), [unsorted]);
 
   return (
     <>

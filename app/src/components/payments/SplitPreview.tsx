@@ -1,7 +1,5 @@
-import {
-  splitPayment,
-  type UnpaidInvoice,
-} from '@pbm/shared/history/splitPayment';
+import type { OpenInvoice } from '@pbm/shared/documents/openInvoices';
+import { splitPayment } from '@pbm/shared/history/splitPayment';
 import { numberLabel } from '@pbm/shared/records/labels';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -13,9 +11,9 @@ import { ThemedText } from '../ui/ThemedText';
 
 /** The chosen invoice first, then the others from the oldest. */
 export const inPayingOrder = (
-  unpaid: readonly UnpaidInvoice[],
+  unpaid: readonly OpenInvoice[],
   firstId: string,
-): UnpaidInvoice[] => [
+): OpenInvoice[] => [
   ...unpaid.filter(({ invoice }) => invoice.id === firstId),
   ...unpaid.filter(({ invoice }) => invoice.id !== firstId),
 ];
@@ -24,7 +22,7 @@ export const inPayingOrder = (
 export function SplitPreview({
   unpaid,
 }: {
-  unpaid: readonly UnpaidInvoice[];
+  unpaid: readonly OpenInvoice[];
 }): ReactNode {
   const { digits } = useMoney();
   const [amount, invoiceId] = useWatch<

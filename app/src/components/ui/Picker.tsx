@@ -7,12 +7,11 @@ import { useTheme } from '@/hooks/useTheme';
 import { SPACE } from '@/theme/tokens';
 import { EmptyState } from './EmptyState';
 import { Icon } from './Icon';
-import { IconButton } from './IconButton';
-import { Column, layout, Row } from './layout';
+import { ClosableHeading } from './ClosableHeading';
+import { Column, layout } from './layout';
 import { ListRow } from './ListRow';
 import { SearchBox } from './SearchBox';
 import type { Option } from './Segments';
-import { ThemedText } from './ThemedText';
 
 export interface PickerOption extends Option<string> {
   detail?: string;
@@ -58,17 +57,7 @@ export function Picker({
         <SafeAreaView style={[layout.fill, { backgroundColor: colors.ground }]}>
           <View style={[layout.fill, layout.content]}>
             <Column padded gap="sm" style={{ paddingVertical: SPACE.sm }}>
-              <Row>
-                <ThemedText role="heading" variant="title" style={layout.fill}>
-                  {title}
-                </ThemedText>
-                <IconButton
-                  icon="close"
-                  label="Close"
-                  color="muted"
-                  onPress={onClose}
-                />
-              </Row>
+              <ClosableHeading title={title} onClose={onClose} />
               {options.length >= SEARCH_FROM && (
                 <SearchBox label="Search" value={search} onChange={setSearch} />
               )}

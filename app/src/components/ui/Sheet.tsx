@@ -7,9 +7,8 @@ import { useSheet } from '@/hooks/useSheet';
 import { useTheme } from '@/hooks/useTheme';
 import { useBackGuard } from '@/platform/useBackGuard';
 import { RADIUS, SPACE } from '@/theme/tokens';
-import { IconButton } from './IconButton';
-import { Column, layout, Row } from './layout';
-import { ThemedText } from './ThemedText';
+import { ClosableHeading } from './ClosableHeading';
+import { Column, layout } from './layout';
 
 export const InSheetContext = createContext(false);
 
@@ -67,19 +66,12 @@ export function Sheet({ title, dirty, children }: Props): ReactNode {
         <BottomSheetScrollView keyboardShouldPersistTaps="handled">
           <Column
             padded
-            style={[layout.content, { paddingBottom: bottom + SPACE.md }]}
+            style={[
+              layout.content,
+              { paddingTop: SPACE.sm, paddingBottom: bottom + SPACE.md },
+            ]}
           >
-            <Row style={styles.heading}>
-              <ThemedText role="heading" variant="title" style={layout.fill}>
-                {title}
-              </ThemedText>
-              <IconButton
-                icon="close"
-                label="Close"
-                color="muted"
-                onPress={requestClose}
-              />
-            </Row>
+            <ClosableHeading title={title} onClose={requestClose} />
             <InSheetContext value>{children}</InSheetContext>
           </Column>
         </BottomSheetScrollView>
@@ -93,10 +85,5 @@ const styles = StyleSheet.create({
     borderTopWidth: 1,
     borderTopLeftRadius: RADIUS.panel,
     borderTopRightRadius: RADIUS.panel,
-  },
-  heading: {
-    marginTop: SPACE.sm,
-    marginRight: -SPACE.sm,
-    marginBottom: -SPACE.sm,
   },
 });

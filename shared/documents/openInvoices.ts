@@ -1,4 +1,4 @@
-import { invoiceBalance, isLiveInvoice } from '../documents/invoiceBalance';
+import { invoiceBalance, isLiveInvoice } from './invoiceBalance';
 import type { Milli } from '../money/amount';
 import type { BillingDocument, Payment } from '../records/types';
 

@@ -1,0 +1,181 @@
+import type { Locator, Page } from '@playwright/test';
+import { linesOf } from '../support/ApiClient';
+import {
+  button,
+  choose,
+  dialog,
+  field,
+  fill,
+  openCustomer,
+  openRecord,
+  openTab,
+  paper,
+  shown,
+  tap,
+} from './support/screens';
+import { expect, test } from './support/test';
+
+/** Two taps on one spot, the second as soon as `ready` has taken the first one's place. */
+async function doubleTap(page: Page, target: Locator, ready: Locator) {
+  const { x = 0, y = 0, height = 0 } = (await target.boundingBox()) ?? {};
+  const spot = [x + 30, y + height / 2] as const;
+  // With the page's clock stopped, the second tap is quick however slow this machine is.
+  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 5000);
+  await page.mouse.click(...spot);
+  await ready.waitFor();
+  await page.mouse.click(...spot);
+  await page.clock.resume();
+}
+
+test('a double tap on Advance moves an order one step', async ({
+  page,
+  account,
+  signIn,
+}) => {
+  const { id } = await account.order();
+  await page.clock.install();
+  await signIn(page);
+  await openRecord(page, 'orders', id);
+  await doubleTap(
+    page,
+    button(page, 'Advance to Booked'),
+    button(page, 'Advance to Shot'),
+  );
+  await tap(page, 'Advance to Shot');
+  await expect
+    .poll(async () => (await account.read('orders', id)).status)
+    .toBe('shot');
+  await expect(button(page, 'Advance to Editing')).toBeVisible();
+});
+
+test("the browser's Back asks before typed text is lost, and closes a sheet or dialog first", async ({
+  page,
+  account,
+  signIn,
+}) => {
+  await account.customer();
+  await signIn(page);
+  await openCustomer(page, 'Asha Rao');
+  await tap(page, 'Statement');
+  await page.goBack();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await choose(page, 'Delete');
+  await dialog(page, 'Delete Asha Rao?').waitFor();
+  await page.goBack();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+
+  await tap(page, 'Edit');
+  await fill(page, { Address: '1 Mill Lane' });
+  await page.goBack();
+  await tap(page, 'Keep editing');
+  await expect(field(page, 'Address')).toHaveValue('1 Mill Lane');
+  await page.goBack();
+  await tap(page, 'Discard');
+  await expect(button(page, 'Statement')).toBeVisible();
+  await page.goBack();
+  await expect(field(page, 'Search customers')).toBeVisible();
+});
+
+test('a statement takes in a payment that another device has just recorded', async ({
+  page,
+  account,
+  signIn,
+}) => {
+  const { id } = await account.invoice(500);
+  await account.edit('documents', id, { status: 'sent' });
+  await page.clock.install();
+  await signIn(page);
+  await openCustomer(page, 'Asha Rao');
+  await tap(page, 'Statement');
+  await account.payment(id, 120, { reference: 'Paid at the studio' });
+  await page.clock.fastForward(4000);
+  await tap(page, 'Share statement');
+  await expect(paper(page)).toContainText(/Paid at the studio.*\$380\.00/s);
+});
+
+test("ticking lines or saving the form does not silently erase another device's line", async ({
+  page,
+  account,
+  signIn,
+}) => {
+  const { id, lines } = await account.order({ lines: linesOf(500) });
+  const addLine = async (description: string) =>
+    account.edit('orders', id, {
+      lines: [
+        ...(await account.read('orders', id)).lines,
+        { description, qty: 1, unitPrice: 900 },
+      ],
+    });
+  await page.clock.install();
+  await signIn(page);
+  await openRecord(page, 'orders', id);
+  const tick = page.getByRole('checkbox', { name: 'Photography delivered' });
+  await tick.waitFor();
+
+  await addLine('Album');
+  await page.clock.fastForward(4000);
+  await tick.click();
+  await expect
+    .poll(async () => (await account.read('orders', id)).lines)
+    .toMatchObject([
+      { id: lines[0]?.id, delivered: true },
+      { description: 'Album' },
+    ]);
+
+  await tap(page, 'Edit');
+  await fill(page, { Price: '950' });
+  await addLine('Prints');
+  await page.clock.fastForward(4000);
+  await tap(page, 'Save');
+  await tap(dialog(page, 'Changed on another device'), 'Keep editing');
+  expect((await account.read('orders', id)).lines).toHaveLength(3);
+});
+
+test('an error on a picker shows beside Save, and an overnight event keeps its length when moved', async ({
+  page,
+  account,
+  signIn,
+}) => {
+  const { id } = await account.order({
+    events: [
+      { startsAt: '2099-06-19T14:00:00Z', endsAt: '2099-06-20T01:00:00Z' },
+    ],
+  });
+  await signIn(page);
+  await openRecord(page, 'orders', id);
+  await tap(page, 'Edit');
+  await fill(page, { Date: '2099-05-15' });
+  await expect(field(page, 'End date, if a later day')).toHaveValue(
+    '2099-05-16',
+  );
+  await tap(page, 'Add event');
+  await tap(page, 'Save');
+  await expect(shown(page, 'Not saved. Choose a date.')).toBeInViewport();
+});
+
+test('a search that only a hidden customer matches says so', async ({
+  page,
+  account,
+  signIn,
+}) => {
+  await account.remove('customers', (await account.invoice(100)).customerId);
+  await signIn(page);
+  await openTab(page, 'Customers');
+  await fill(page, { 'Search customers': 'asha' });
+  await tap(page, 'Show 1 hidden customer');
+  await expect(button(page, /^Asha Rao/)).toBeVisible();
+});
+
+test('a list under another screen keeps only the rows that were in sight', async ({
+  page,
+  account,
+  signIn,
+}) => {
+  for (let n = 100; n < 220; n++)
+    await account.customer({ name: `Client ${n}` });
+  await signIn(page);
+  await openCustomer(page, 'Client 100');
+  await tap(page, 'New order');
+  await field(page, 'Title').waitFor();
+  expect(await page.getByText(/^Client \d+$/).count()).toBeLessThan(60);
+});
