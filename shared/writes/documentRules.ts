@@ -131,7 +131,9 @@ export const documentRules: ResourceRules<'documents'> = {
 
   async update(plan, current, { status, ...patch }) {
     if (current.status === 'void') {
-      if (status === 'void' && Object.keys(patch).length === 0) return;
+      const isTaken =
+        status === 'void' || (status === 'sent' && current.sentAt !== null);
+      if (isTaken && Object.keys(patch).length === 0) return;
       throw new Refusal('document_void');
     }
     const edited = { ...current, ...patch };

@@ -39,6 +39,7 @@ export class NaiveBooks {
       return;
     }
     const body = edit.body as Fields;
+    if (this.records.get(edit.id)?.status === 'void') return;
     const record = { ...this.records.get(edit.id), ...body };
     if (body.status === 'sent') record.wasSent = true;
     if (edit.op === 'create' && edit.resource === 'documents') {
