@@ -21,7 +21,7 @@ import { orderRules } from './orderRules';
 import { paymentRules } from './paymentRules';
 import type { ResourceRules } from './ResourceRules';
 import { updateSettings } from './settingsRules';
-import type { Write, WriteContext, WriteOutcome } from './write';
+import type { Change, Write, WriteContext, WriteOutcome } from './write';
 import { WritePlan } from './WritePlan';
 
 const RULES: { [R in Resource]: ResourceRules<R> } = {
@@ -115,7 +115,15 @@ async function planRecordWrite<R extends Resource>(
   const patch = winningFields(plan, resource, write);
   if (!patch) return;
   const edited = { ...current, updatedAt: later(current.updatedAt, updatedAt) };
-  return rules.update(plan, edited, patch);
+  await rules.update(plan, edited, patch);
+  // A step already taken is no edit. Any other field keeps its new stamp, even with the same value.
+  const isStep = Object.keys(patch).every((name) =>
+    UNTIMED_FIELDS.includes(name),
+  );
+  const unchanged = ({ record }: Change): boolean =>
+    JSON.stringify(record) === JSON.stringify(edited);
+  if (isStep && plan.outcome.changes.every(unchanged))
+    plan.outcome.changes = [];
 }
 
 /**
