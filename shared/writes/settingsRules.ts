@@ -1,13 +1,15 @@
 import { later } from '../dates/day';
 import { documentTotal, linesTotal } from '../documents/documentTotal';
 import { isLiveInvoice } from '../documents/invoiceBalance';
-import { Refusal } from '../errors/Refusal';
-import { roundAmount } from '../money/amount';
+import { invalid, Refusal } from '../errors/Refusal';
+import { AMOUNT_CEILING, roundAmount } from '../money/amount';
 import { currencyDigits } from '../money/currency';
+import { orderLinesCost } from '../orders/orderFigures';
 import { mapDecimals } from '../records/amountFields';
 import type { AnyRecord } from '../records/resources';
 import type { BillingDocument } from '../records/types';
 import type { PatchInput } from '../schemas/bodies';
+import { AMOUNT_TOO_LARGE } from '../schemas/fields';
 import type { WritePlan } from './WritePlan';
 
 // Payment rows are not here: only a void invoice can have any, and those never change.
@@ -34,6 +36,15 @@ function roundRecord<T extends AnyRecord>(record: T, digits: number): T {
   return rounded as T;
 }
 
+/** A record that rounding took to the limit would be refused at its next edit. */
+function reachesLimit(record: AnyRecord): boolean {
+  const amounts: number[] = [];
+  mapDecimals(record, (value) => amounts.push(Number(value)));
+  if ('lines' in record) amounts.push(linesTotal(record.lines));
+  if ('events' in record) amounts.push(orderLinesCost(record));
+  return amounts.some((amount) => amount >= AMOUNT_CEILING);
+}
+
 async function changeCurrency(
   plan: WritePlan,
   currency: string,
@@ -46,6 +57,12 @@ async function changeCurrency(
   for (const resource of ROUNDED_RESOURCES) {
     for (const record of await plan.source.all(resource)) {
       const rounded = roundRecord(record, digits);
+      if (reachesLimit(rounded)) {
+        throw invalid(
+          'currency',
+          `Rounding to ${currency} would make an amount too large. It ${AMOUNT_TOO_LARGE}`,
+        );
+      }
       if (JSON.stringify(rounded) !== JSON.stringify(record)) {
         plan.put(resource, rounded);
       }
