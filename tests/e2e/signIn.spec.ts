@@ -123,3 +123,27 @@ test('signing out counts the unsent changes, and the next account sees nothing o
   await expect(shown(app, 'No customers yet')).toBeVisible();
   expect((await other.sync()).changes.customers.items).toEqual([]);
 });
+
+test('signing in again to a server that has lost the account asks before leaving its records behind', async ({
+  page,
+  backend,
+  account,
+  signIn,
+  expectError,
+}) => {
+  expectError(/401/);
+  const { email } = await account.me();
+  await account.customer();
+  await signIn(page);
+  await account.ok('DELETE', '/me');
+  await page.reload();
+  await tap(page, /Sign in again to sync/);
+  await tap(page, 'Send code');
+  await field(page, 'Code').waitFor();
+  await fill(page, { Code: backend.codeFor(email) });
+  await tap(page, 'Sign in');
+  await tap(dialog(page, 'This is a different account'), 'Cancel');
+  await tap(page, 'Close');
+  await openTab(page, 'Customers');
+  await expect(button(page, /^Asha Rao/)).toBeVisible();
+});

@@ -19,9 +19,12 @@ export function useCatchUp(): () => Promise<void> {
   const { sync } = useSession();
   return async () => {
     if (!isWorthSyncing(sync, FRESH_MS)) return;
-    await Promise.race([
-      sync.syncNow(),
-      new Promise((resolve) => setTimeout(resolve, PATIENCE_MS)),
-    ]);
+    await new Promise<void>((resolve) => {
+      const timer = setTimeout(resolve, PATIENCE_MS);
+      void sync.syncNow().then(() => {
+        clearTimeout(timer);
+        resolve();
+      });
+    });
   };
 }

@@ -1,8 +1,11 @@
 import type { User } from '@pbm/shared/records/types';
 import { fromWire, type Wire } from '@pbm/shared/records/wire';
 import { verifyRequest } from '@pbm/shared/schemas/signIn';
+import { useAtomValue } from 'jotai';
 import type { ReactNode } from 'react';
 import { FormProvider } from 'react-hook-form';
+import { userAtom } from '@/atoms/session';
+import { useConfirm, type Question } from '@/hooks/useConfirm';
 import { useEditForm } from '@/hooks/useEditForm';
 import { useSessionControls } from '@/hooks/useSessionControls';
 import { callApi } from '@/sync/callApi';
@@ -18,9 +21,20 @@ interface Props {
   onBack: () => void;
 }
 
+// The same address gets a new account from a server that has lost the old one.
+const OTHER_ACCOUNT: Question = {
+  title: 'This is a different account',
+  message:
+    'The records and unsent changes on this device belong to the account that was signed in before. After switching they are neither shown nor sent. If the server has lost that account, restore its backup or export your records first.',
+  confirm: 'Switch account',
+  destructive: true,
+};
+
 export function CodeStep({ request, onBack }: Props): ReactNode {
   const { serverUrl, email, delivery } = request;
   const { start } = useSessionControls();
+  const current = useAtomValue(userAtom);
+  const confirm = useConfirm();
   const { methods, submit } = useEditForm({
     schema: verifyRequest,
     defaults: { email, code: '' },
@@ -29,6 +43,14 @@ export function CodeStep({ request, onBack }: Props): ReactNode {
         token: string;
         user: Wire<User>;
       }>(createTransport(serverUrl), 'POST', '/auth/verify', body);
+      if (
+        current &&
+        current.id !== user.id &&
+        !(await confirm(OTHER_ACCOUNT))
+      ) {
+        onBack();
+        return false;
+      }
       await start(serverUrl, token, fromWire<User>(user));
     },
   });
