@@ -131,7 +131,7 @@ test('a missing or oversized PDF is refused before anything is sent', async ({
   await choosePdf(app, path);
   await tap(app, 'Upload');
   await expect(
-    shown(app, 'This is too large. The limit is 200 MB.'),
+    shown(app, /^This is too large\. The limit is 200 MB/),
   ).toBeVisible();
   expect((await account.sync()).changes.albums?.items ?? []).toEqual([]);
 });

@@ -10,11 +10,11 @@ function fieldErrors(errors: unknown): FieldError[] {
 
 /** A text field at fault takes the focus and scrolls into sight. A picker cannot, so its message shows by the button too. */
 export function UnseenError(): ReactNode {
-  const { errors } = useFormState();
+  const { errors, isSubmitted } = useFormState();
   const message = fieldErrors({ ...errors, root: null }).find(
     ({ ref }) => !ref?.focus,
   )?.message;
-  return message ? (
+  return isSubmitted && message ? (
     <Banner
       tone="danger"
       icon="alert-circle-outline"
