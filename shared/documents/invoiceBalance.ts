@@ -27,6 +27,10 @@ export const isLiveInvoice = ({ kind, status }: BillingDocument): boolean =>
 export const isAwaitingPayment = ({ kind, status }: BillingDocument): boolean =>
   kind === 'invoice' && (status === 'sent' || status === 'partially_paid');
 
+/** True for an invoice with something left to pay, drafts included. The status tells, so no rows are needed. */
+export const hasOutstanding = (document: BillingDocument): boolean =>
+  isLiveInvoice(document) && document.status !== 'paid' && document.total > 0;
+
 export const isOverdue = (document: BillingDocument, today: Day): boolean =>
   isAwaitingPayment(document) && document.dueDate < today;
 

@@ -1,4 +1,4 @@
-import { invoiceBalance, isLiveInvoice } from './invoiceBalance';
+import { hasOutstanding, invoiceBalance } from './invoiceBalance';
 import type { Milli } from '../money/amount';
 import type { BillingDocument, Payment } from '../records/types';
 
@@ -12,11 +12,7 @@ export const openInvoices = (
   documents: readonly BillingDocument[],
   rowsOf: (documentId: string) => readonly Payment[],
 ): OpenInvoice[] =>
-  documents
-    // Most of a studio's invoices are settled, and need no sum.
-    .filter((each) => each.status !== 'paid' && isLiveInvoice(each))
-    .map((invoice) => ({
-      invoice,
-      outstanding: invoiceBalance(invoice, rowsOf(invoice.id)).outstanding,
-    }))
-    .filter(({ outstanding }) => outstanding > 0);
+  documents.filter(hasOutstanding).map((invoice) => ({
+    invoice,
+    outstanding: invoiceBalance(invoice, rowsOf(invoice.id)).outstanding,
+  }));

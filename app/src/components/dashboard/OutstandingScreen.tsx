@@ -1,8 +1,10 @@
 import { byDueDate } from '@pbm/shared/dashboard/pendingActions';
-import { openInvoices } from '@pbm/shared/documents/openInvoices';
+import { hasOutstanding } from '@pbm/shared/documents/invoiceBalance';
 import { sumBy } from '@pbm/shared/money/amount';
-import type { ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { useStudio } from '@/hooks/useStudio';
+import { useToday } from '@/hooks/useToday';
+import { everyCustomer } from '../customers/everyCustomer';
 import { DocumentRow } from '../documents/DocumentRow';
 import { EmptyState } from '../ui/EmptyState';
 import { FigureRow } from '../ui/FigureRow';
@@ -12,22 +14,21 @@ import { ListSummary } from './ListSummary';
 
 export function OutstandingScreen(): ReactNode {
   const studio = useStudio();
-  const open = openInvoices(studio.all('documents'), (id) =>
-    studio.list('payments', 'documentId', id),
-  ).sort((a, b) => byDueDate(a.invoice, b.invoice));
+  const documents = studio.all('documents');
+  const open = useMemo(
+    () => documents.filter(hasOutstanding).sort(byDueDate),
+    [documents],
+  );
+  const customers = everyCustomer(studio, useToday());
   const parts = [
     {
       label: 'Of which in drafts',
-      value: sumBy(open, ({ invoice, outstanding }) =>
-        invoice.status === 'draft' ? outstanding : 0,
-      ),
+      value: sumBy(customers, ({ totals }) => totals.unsent),
     },
     {
       label: 'Of which from hidden customers',
-      value: sumBy(open, ({ invoice, outstanding }) =>
-        studio.get('customers', invoice.customerId)?.deletedAt
-          ? outstanding
-          : 0,
+      value: sumBy(customers, ({ customer, totals }) =>
+        customer.deletedAt ? totals.outstanding : 0,
       ),
     },
   ];
@@ -36,16 +37,16 @@ export function OutstandingScreen(): ReactNode {
       <ScreenHeader title="Outstanding" />
       <RecordList
         data={open}
-        keyExtractor={({ invoice }) => invoice.id}
+        keyExtractor={({ id }) => id}
         renderItem={({ item }) => (
-          <DocumentRow document={item.invoice} studio={studio} showCustomer />
+          <DocumentRow document={item} studio={studio} showCustomer />
         )}
         ListHeaderComponent={
           <ListSummary>
             <FigureRow
               strong
               label="Outstanding today"
-              value={sumBy(open, ({ outstanding }) => outstanding)}
+              value={sumBy(customers, ({ totals }) => totals.outstanding)}
             />
             {parts.map(
               (part) =>

@@ -27,6 +27,8 @@ export function RecordList<T>({ topKey, ...props }: Props<T>): ReactNode {
         ref={list}
         // A phone's default. The web's is twice this, which delays the first paint.
         drawDistance={250}
+        // The first screenful in one pass. Two rows at a time would lay the screen out for each pair.
+        overrideProps={{ initialDrawBatchSize: 12 }}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         // Otherwise a row added at the top would arrive out of sight.
