@@ -4,7 +4,7 @@ import { addDays, localDay } from '../dates/day';
 import { sumBy } from '../money/amount';
 import { TestStudio, TODAY } from '../testing/TestStudio';
 import { cashFigures, cashFlow, cashRecordsIn } from './cashFlow';
-import { openInvoices } from '../documents/openInvoices';
+import { unpaidInvoices } from '../history/splitPayment';
 import { periodRange, type DayRange } from './period';
 
 afterEach(() => vi.unstubAllEnvs());
@@ -17,9 +17,7 @@ const cashIn = (studio: TestStudio, range: DayRange) =>
 
 const outstanding = (studio: TestStudio) =>
   sumBy(
-    openInvoices(studio.rows('documents'), (id) =>
-      studio.rows('payments').filter(({ documentId }) => documentId === id),
-    ),
+    unpaidInvoices(studio.rows('documents'), studio.rows('payments')),
     (open) => open.outstanding,
   );
 

@@ -1,8 +1,13 @@
 import { compareText } from '../dates/day';
-import { openInvoices, type OpenInvoice } from '../documents/openInvoices';
+import { hasOutstanding, invoiceBalance } from '../documents/invoiceBalance';
 import type { Milli } from '../money/amount';
 import type { BillingDocument, Payment } from '../records/types';
 import { rowsByInvoice } from './balanceSheet';
+
+export interface OpenInvoice {
+  invoice: BillingDocument;
+  outstanding: Milli;
+}
 
 export interface PaymentShare extends OpenInvoice {
   amount: Milli;
@@ -14,11 +19,18 @@ export function unpaidInvoices(
   payments: readonly Payment[],
 ): OpenInvoice[] {
   const rows = rowsByInvoice(payments);
-  return openInvoices(documents, (id) => rows.get(id) ?? []).sort(
-    (a, b) =>
-      compareText(a.invoice.issueDate, b.invoice.issueDate) ||
-      compareText(a.invoice.createdAt, b.invoice.createdAt),
-  );
+  return documents
+    .filter(hasOutstanding)
+    .map((invoice) => ({
+      invoice,
+      outstanding: invoiceBalance(invoice, rows.get(invoice.id) ?? [])
+        .outstanding,
+    }))
+    .sort(
+      (a, b) =>
+        compareText(a.invoice.issueDate, b.invoice.issueDate) ||
+        compareText(a.invoice.createdAt, b.invoice.createdAt),
+    );
 }
 
 /** Spreads one transfer over `unpaid` in order. Gives null when it is more than they all need. */

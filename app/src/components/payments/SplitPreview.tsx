@@ -1,5 +1,7 @@
-import type { OpenInvoice } from '@pbm/shared/documents/openInvoices';
-import { splitPayment } from '@pbm/shared/history/splitPayment';
+import {
+  splitPayment,
+  type OpenInvoice,
+} from '@pbm/shared/history/splitPayment';
 import { numberLabel } from '@pbm/shared/records/labels';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';

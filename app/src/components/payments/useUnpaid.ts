@@ -1,5 +1,7 @@
-import type { OpenInvoice } from '@pbm/shared/documents/openInvoices';
-import { unpaidInvoices } from '@pbm/shared/history/splitPayment';
+import {
+  unpaidInvoices,
+  type OpenInvoice,
+} from '@pbm/shared/history/splitPayment';
 import type { BillingDocument } from '@pbm/shared/records/types';
 import { useEffect, useState } from 'react';
 import { useSession } from '@/hooks/useSession';
