@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { Refusal } from '@pbm/shared/errors/Refusal';
+import { sameJson } from '@pbm/shared/records/sameJson';
 import { useRef, useState } from 'react';
 import {
   get,
@@ -34,7 +35,7 @@ function changedFields<Body extends object>(
 ): Partial<Body> {
   const changed: Partial<Body> = {};
   for (const field in after) {
-    if (JSON.stringify(after[field]) !== JSON.stringify(before?.[field])) {
+    if (!sameJson(after[field], before?.[field])) {
       changed[field] = after[field];
     }
   }

@@ -1,3 +1,4 @@
+import { sameJson } from '@pbm/shared/records/sameJson';
 import type { Instant } from '@pbm/shared/dates/day';
 import type { User } from '@pbm/shared/records/types';
 import { CacheStore, type Manifest } from './cache/CacheStore';
@@ -9,7 +10,6 @@ import { groupNotSaved } from './queue/groupNotSaved';
 import { replay, type Planning } from './queue/layWrite';
 import type { Queued } from './queue/Queued';
 import { QueueStore } from './queue/QueueStore';
-import { sameJson } from './sameJson';
 import type { Studio } from './Studio';
 import type { NotSaved } from './StudioSync';
 import { StudioView } from './view/StudioView';

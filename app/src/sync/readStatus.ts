@@ -1,7 +1,7 @@
+import { sameJson } from '@pbm/shared/records/sameJson';
 import type { CycleRunner } from './cycle/CycleRunner';
 import type { Download } from './cycle/Download';
 import type { LocalStudio } from './LocalStudio';
-import { sameJson } from './sameJson';
 import type { SyncStatus } from './StudioSync';
 
 /** The present status. It is `last` itself where nothing has changed. */

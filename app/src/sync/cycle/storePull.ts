@@ -1,10 +1,10 @@
+import { sameJson } from '@pbm/shared/records/sameJson';
 import { toInstant } from '@pbm/shared/dates/day';
 import type { BucketContents } from '../cache/bucketFormat';
 import { highestNumbers } from '../cache/highestNumbers';
 import { Layer } from '../cache/Layer';
 import { Replica } from '../cache/Replica';
 import type { LocalStudio } from '../LocalStudio';
-import { sameJson } from '../sameJson';
 import type { Pulled } from './Download';
 
 // Buckets double in number as a studio grows, so a small pull always writes about as much.

@@ -1,7 +1,7 @@
+import { sameJson } from '@pbm/shared/records/sameJson';
 import { compareText } from '@pbm/shared/dates/day';
 import { getOrAdd } from '../getOrAdd';
 import type { KeyValueStorage } from '../KeyValueStorage';
-import { sameJson } from '../sameJson';
 import type { Queued } from './Queued';
 
 const FORMAT = 1;

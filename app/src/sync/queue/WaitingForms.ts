@@ -1,7 +1,7 @@
+import { sameJson } from '@pbm/shared/records/sameJson';
 import type { Refusal } from '@pbm/shared/errors/Refusal';
 import type { Clock } from '../Clock';
 import type { Edit } from '../StudioSync';
-import { sameJson } from '../sameJson';
 
 const WAIT_MS = 2500;
 

@@ -1,3 +1,4 @@
+import { sameJson } from '@pbm/shared/records/sameJson';
 import { toInstant, type Instant } from '@pbm/shared/dates/day';
 import { currencyDigits } from '@pbm/shared/money/currency';
 import type { Resource } from '@pbm/shared/records/resources';
@@ -6,7 +7,6 @@ import { toWire } from '@pbm/shared/records/wire';
 import { CREATE_BODIES, PATCH_BODIES } from '@pbm/shared/schemas/bodies';
 import type { Write } from '@pbm/shared/writes/write';
 import type { Records } from '../cache/Records';
-import { sameJson } from '../sameJson';
 
 // These move by steps of their own.
 const STEPPED_FIELDS = ['status', 'deletedAt'];

@@ -1,3 +1,4 @@
+import { sameJson } from '@pbm/shared/records/sameJson';
 import {
   LINKS,
   type AnyRecord,
@@ -12,7 +13,6 @@ import { Layer } from '../cache/Layer';
 import { linkedId } from '../cache/Records';
 import type { Replica } from '../cache/Replica';
 import { getOrAdd } from '../getOrAdd';
-import { sameJson } from '../sameJson';
 import type { Studio } from '../Studio';
 import { CustomerList } from './CustomerList';
 
