@@ -4,7 +4,6 @@ import { dirname, join } from 'node:path';
 import type { Logger } from 'winston';
 import { CommandError } from '../config/CommandError';
 import type { Settings } from '../config/readSettings';
-import { users } from '../db/models/users';
 import { embeddedFolder, openStorage } from '../db/openStorage';
 import { DataDirInUse, lockFile } from '../files/lockDataDir';
 import { tableFile } from './backedUpTables';
@@ -24,7 +23,7 @@ async function dumpTables(
     if (!(error instanceof DataDirInUse) || settings.databaseUrl) throw error;
     await requestDump(settings.dataDir, folder);
   }
-  if ((await stat(join(folder, tableFile(users)))).size === 0) {
+  if ((await stat(join(folder, tableFile('users')))).size === 0) {
     const setting = settings.databaseUrl ? 'DATABASE_URL' : 'DATA_DIR';
     throw new CommandError(
       `${setting}: this database has no account, so there is nothing to back up.`,

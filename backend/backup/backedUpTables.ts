@@ -1,21 +1,19 @@
-import { getTableName } from 'drizzle-orm';
-import type { PgTable } from 'drizzle-orm/pg-core';
-import { issuedStamps } from '../db/models/issuedStamps';
-import { ledger } from '../db/models/ledger';
-import { numberCounters } from '../db/models/numberCounters';
-import { sessions } from '../db/models/sessions';
-import { users } from '../db/models/users';
-import { RECORD_TABLES } from '../records/recordTables';
+import { sql } from 'drizzle-orm';
+import { selectRows } from '../db/selectRows';
+import type { Database } from '../db/Database';
 
-/** Every table but the sign-in codes and the deletions under way. Users come first, since the rest refer to them. */
-export const BACKED_UP_TABLES: PgTable[] = [
-  users,
-  ...Object.values(RECORD_TABLES),
-  ledger,
-  issuedStamps,
-  numberCounters,
-  sessions,
-];
+/**
+ * The accounts, then every table whose rows belong to an account. The database is asked, so a new
+ * table cannot be forgotten. The rest, such as sign-in codes, belong to this installation.
+ */
+export async function backedUpTables(db: Database): Promise<string[]> {
+  const owned = await selectRows<{ name: string }>(
+    db,
+    sql`select relname::text as name from pg_class
+      where oid in (select conrelid from pg_constraint where confrelid = 'users'::regclass)
+      order by 1`,
+  );
+  return ['users', ...owned.map(({ name }) => name)];
+}
 
-export const tableFile = (table: PgTable): string =>
-  `${getTableName(table)}.jsonl`;
+export const tableFile = (table: string): string => `${table}.jsonl`;

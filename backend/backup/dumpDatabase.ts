@@ -1,21 +1,20 @@
 import { sql } from 'drizzle-orm';
-import type { PgTable } from 'drizzle-orm/pg-core';
 import { mkdir, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { inSnapshot, type Database } from '../db/Database';
-import { BACKED_UP_TABLES, tableFile } from './backedUpTables';
+import { selectRows } from '../db/selectRows';
+import { backedUpTables, tableFile } from './backedUpTables';
+import { writeMigrationCount } from './migrationCount';
 
-async function* jsonLines(
-  tx: Database,
-  table: PgTable,
-): AsyncGenerator<string> {
+async function* jsonLines(tx: Database, table: string): AsyncGenerator<string> {
   await tx.execute(
-    sql`declare dump cursor for select to_jsonb(t)::text as line from ${table} t`,
+    sql`declare dump cursor for select to_jsonb(t)::text as line from ${sql.identifier(table)} t`,
   );
   for (;;) {
-    const { rows } = (await tx.execute(sql`fetch 200 from dump`)) as {
-      rows: { line: string }[];
-    };
+    const rows = await selectRows<{ line: string }>(
+      tx,
+      sql`fetch 200 from dump`,
+    );
     if (rows.length === 0) break;
     yield rows.map(({ line }) => `${line}\n`).join('');
   }
@@ -28,8 +27,9 @@ export async function dumpDatabase(
   folder: string,
 ): Promise<void> {
   await mkdir(folder, { recursive: true });
+  await writeMigrationCount(folder);
   await inSnapshot(db, async (tx) => {
-    for (const table of BACKED_UP_TABLES) {
+    for (const table of await backedUpTables(tx)) {
       await writeFile(join(folder, tableFile(table)), jsonLines(tx, table));
     }
   });

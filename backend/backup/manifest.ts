@@ -9,8 +9,8 @@ import { z } from 'zod';
 import { CommandError } from '../config/CommandError';
 import { listFiles } from '../files/listFiles';
 
-/** Raise this with any change to a table, and teach `loadDatabase` the older rows. */
-export const BACKUP_FORMAT = 1;
+/** The layout of the archive. A change to a table needs only its migration. */
+export const BACKUP_FORMAT = 2;
 
 export const MANIFEST_FILE = 'manifest.json';
 export const TABLES_FOLDER = 'tables';

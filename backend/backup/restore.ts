@@ -17,6 +17,7 @@ import {
   verifyManifest,
   type Manifest,
 } from './manifest';
+import { migrateTables } from './migrateTables';
 import { withScratchFolder } from './withScratchFolder';
 
 async function unpack(file: string, cwd: string): Promise<Manifest> {
@@ -59,8 +60,9 @@ async function replaceAll(
     undo.unshift([to, from]);
   };
   try {
+    const tables = await migrateTables(join(folder, TABLES_FOLDER), folder);
     await db.transaction(async (tx) => {
-      await loadDatabase(tx, join(folder, TABLES_FOLDER));
+      await loadDatabase(tx, tables);
       if (!withAlbums) return;
       await mkdir(incoming, { recursive: true });
       syncTree(incoming);
@@ -70,6 +72,7 @@ async function replaceAll(
     });
   } catch (error) {
     for (const [from, to] of undo) await rename(from, to);
+    if (error instanceof CommandError) throw error;
     throw new CommandError(
       `The restore failed (${reasonOf(error)}). Nothing was changed.`,
     );

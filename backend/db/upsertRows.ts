@@ -1,11 +1,11 @@
-import { sql, type SQL } from 'drizzle-orm';
+import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { PgTable } from 'drizzle-orm/pg-core';
 
 const names = (columns: readonly string[], prefix = ''): SQL =>
   sql.raw(columns.map((name) => `${prefix}"${name}"`).join(', '));
 
 /** Any number of rows as one parameter, from a JSON array whose keys are the column names. */
-export const insertJson = (table: PgTable, json: string): SQL =>
+export const insertJson = (table: SQLWrapper, json: string): SQL =>
   sql`insert into ${table} select * from jsonb_populate_recordset(null::${table}, ${json}::text::jsonb)`;
 
 /** Inserts `rows`. Where one's `key` is taken, overwrites just the `updated` columns. */
