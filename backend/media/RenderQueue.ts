@@ -57,7 +57,8 @@ export class RenderQueue {
       const album = await claimNextAlbum(this.services.db);
       if (!album) continue;
       const stop = new AbortController();
-      if (this.closed) stop.abort();
+      // `close` may have been called while the claim was awaited.
+      if (this.closed as boolean) stop.abort();
       this.job = {
         album,
         stop,

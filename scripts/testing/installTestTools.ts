@@ -4,7 +4,7 @@ import { findBrowser } from './findBrowser';
 import { findProgram } from './findProgram';
 
 const hasFontFor = (language: string): boolean =>
-  Boolean(spawnSync('fc-list', [`:lang=${language}`]).stdout?.length);
+  spawnSync('fc-list', ['--quiet', `:lang=${language}`]).status === 0;
 
 /** Debian's packages, each with the way to tell that it is not needed. */
 const isPresent = {

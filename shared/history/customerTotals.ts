@@ -1,7 +1,7 @@
 import type { Day } from '../dates/day';
 import type { Milli } from '../money/amount';
 import type { BillingDocument, Payment } from '../records/types';
-import { balanceSheet, type BalanceSheet } from './balanceSheet';
+import { customerFigures, type CustomerFigures } from './customerFigures';
 
 export interface CustomerTotals {
   billed: Milli;
@@ -14,11 +14,11 @@ export interface CustomerTotals {
   overdueSince: Day | null;
 }
 
-export function totalsOn(sheet: BalanceSheet, today: Day): CustomerTotals {
-  const { billed, paid, unsent } = sheet;
+export function totalsOn(figures: CustomerFigures, today: Day): CustomerTotals {
+  const { billed, paid, unsent } = figures;
   let overdue = 0;
   let overdueSince: Day | null = null;
-  for (const [day, amount] of sheet.due) {
+  for (const [day, amount] of figures.due) {
     if (day >= today) continue;
     overdue += amount;
     if (!overdueSince || day < overdueSince) overdueSince = day;
@@ -32,4 +32,4 @@ export const customerTotals = (
   documents: readonly BillingDocument[],
   payments: readonly Payment[],
   today: Day,
-): CustomerTotals => totalsOn(balanceSheet(documents, payments), today);
+): CustomerTotals => totalsOn(customerFigures(documents, payments), today);

@@ -2,7 +2,7 @@ import { compareText } from '../dates/day';
 import { hasOutstanding, invoiceBalance } from '../documents/invoiceBalance';
 import type { Milli } from '../money/amount';
 import type { BillingDocument, Payment } from '../records/types';
-import { rowsByInvoice } from './balanceSheet';
+import { rowsByInvoice } from './customerFigures';
 
 export interface OpenInvoice {
   invoice: BillingDocument;

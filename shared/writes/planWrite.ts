@@ -2,7 +2,7 @@ import type { z } from 'zod';
 import { later } from '../dates/day';
 import { Refusal } from '../errors/Refusal';
 import type { Resource } from '../records/resources';
-import { sameJson } from '../records/sameJson';
+import { dequal } from 'dequal';
 import {
   CREATE_BODIES,
   PATCH_BODIES,
@@ -121,7 +121,7 @@ async function planRecordWrite<R extends Resource>(
   const isStep = Object.keys(patch).every((name) =>
     UNTIMED_FIELDS.includes(name),
   );
-  const unchanged = ({ record }: Change): boolean => sameJson(record, edited);
+  const unchanged = ({ record }: Change): boolean => dequal(record, edited);
   if (isStep && plan.outcome.changes.every(unchanged))
     plan.outcome.changes = [];
 }

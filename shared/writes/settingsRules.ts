@@ -7,7 +7,7 @@ import { currencyDigits } from '../money/currency';
 import { orderLinesCost } from '../orders/orderFigures';
 import { mapDecimals } from '../records/amountFields';
 import type { AnyRecord } from '../records/resources';
-import { sameJson } from '../records/sameJson';
+import { dequal } from 'dequal';
 import type { BillingDocument } from '../records/types';
 import type { PatchInput } from '../schemas/bodies';
 import { AMOUNT_TOO_LARGE } from '../schemas/fields';
@@ -64,7 +64,7 @@ async function changeCurrency(
           `Rounding to ${currency} would make an amount too large. It ${AMOUNT_TOO_LARGE}`,
         );
       }
-      if (!sameJson(rounded, record)) {
+      if (!dequal(rounded, record)) {
         plan.put(resource, rounded);
       }
     }

@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { Refusal } from '@pbm/shared/errors/Refusal';
-import { sameJson } from '@pbm/shared/records/sameJson';
+import { dequal } from 'dequal';
 import { useRef, useState } from 'react';
 import {
   get,
@@ -35,7 +35,7 @@ function changedFields<Body extends object>(
 ): Partial<Body> {
   const changed: Partial<Body> = {};
   for (const field in after) {
-    if (!sameJson(after[field], before?.[field])) {
+    if (!dequal(after[field], before?.[field])) {
       changed[field] = after[field];
     }
   }

@@ -1,4 +1,4 @@
-import { sameJson } from '@pbm/shared/records/sameJson';
+import { dequal } from 'dequal';
 import type { Instant } from '@pbm/shared/dates/day';
 import type { User } from '@pbm/shared/records/types';
 import { CacheStore, type Manifest } from './cache/CacheStore';
@@ -118,7 +118,7 @@ export class LocalStudio {
     );
     this.lastPlace = Math.max(this.lastPlace, pending.at(-1)?.place ?? 0);
     const notSaved = groupNotSaved(this.queue.inOrder());
-    if (!sameJson(notSaved, this.notSaved)) this.notSaved = notSaved;
+    if (!dequal(notSaved, this.notSaved)) this.notSaved = notSaved;
     this.publish();
   }
 

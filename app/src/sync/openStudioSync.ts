@@ -3,7 +3,7 @@ import { parseInBackground } from './cache/parseInBackground';
 import { systemClock, type Clock } from './Clock';
 import { Cycle } from './cycle/Cycle';
 import { CycleRunner } from './cycle/CycleRunner';
-import type { Session } from './cycle/Session';
+import type { CycleParts } from './cycle/CycleParts';
 import type { KeyValueStorage } from './KeyValueStorage';
 import { LocalStudio } from './LocalStudio';
 import {
@@ -49,7 +49,7 @@ export async function openStudioSync(
   const listeners = new Set<() => void>();
   const noticeListeners = new Set<(notice: SyncNotice) => void>();
   const forms = new WaitingForms(clock);
-  const session: Session = {
+  const parts: CycleParts = {
     local,
     forms,
     transport: (request) =>
@@ -58,9 +58,9 @@ export async function openStudioSync(
         : options.transport(request),
     notify: (notice) => noticeListeners.forEach((each) => each(notice)),
   };
-  const cycle = new Cycle(session);
+  const cycle = new Cycle(parts);
   const runner = new CycleRunner(
-    session,
+    parts,
     () =>
       tabs?.exclusive(`${prefix}cycle`, async () => {
         await local.load();
@@ -75,7 +75,7 @@ export async function openStudioSync(
     if (!local.closed) listeners.forEach((each) => each());
   };
   const storageFailed = (): void => {
-    if (!local.closed) session.notify({ type: 'storage_failed' });
+    if (!local.closed) parts.notify({ type: 'storage_failed' });
   };
 
   let isLoadDue = false;

@@ -1,4 +1,4 @@
-import { sameJson } from '@pbm/shared/records/sameJson';
+import { dequal } from 'dequal';
 import type { CycleRunner } from './cycle/CycleRunner';
 import type { Download } from './cycle/Download';
 import type { LocalStudio } from './LocalStudio';
@@ -25,6 +25,6 @@ export function readStatus(
   };
   const isSame =
     last?.notSaved === status.notSaved &&
-    sameJson({ ...last, notSaved: null }, { ...status, notSaved: null });
+    dequal({ ...last, notSaved: null }, { ...status, notSaved: null });
   return isSame ? last : status;
 }

@@ -3,7 +3,7 @@ import type { Album } from '@pbm/shared/records/types';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useStudio } from '@/hooks/useStudio';
 import { Section } from '../ui/Section';
-import { LinkRow } from './LinkRow';
+import { PreviewLinkRow } from './PreviewLinkRow';
 import { NewLinkForm } from './NewLinkForm';
 import { useRegularSync } from './useRegularSync';
 
@@ -40,7 +40,7 @@ export function AlbumLinks({ album }: { album: Album }): ReactNode {
         }
       >
         {links.map((link) => (
-          <LinkRow
+          <PreviewLinkRow
             key={link.id}
             link={link}
             albumTitle={album.title}

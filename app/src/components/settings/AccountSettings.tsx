@@ -8,7 +8,7 @@ import { LOCALE } from '@/platform/locale';
 import { ListRow } from '../ui/ListRow';
 import { Section } from '../ui/Section';
 import { DeleteAccountSheet } from './DeleteAccountSheet';
-import { LinkRow } from './LinkRow';
+import { SettingRow } from './SettingRow';
 
 export function AccountSettings({ email }: { email: string }): ReactNode {
   const { lastSyncedAt } = useSyncStatus();
@@ -16,7 +16,7 @@ export function AccountSettings({ email }: { email: string }): ReactNode {
   const signOut = useSignOut();
   return (
     <Section title="Account">
-      <LinkRow
+      <SettingRow
         icon="sync-outline"
         title="Sync"
         subtitle={

@@ -15,7 +15,7 @@ import {
   LeadTimesSheet,
   type LeadSetting,
 } from './LeadTimesSheet';
-import { LinkRow } from './LinkRow';
+import { SettingRow } from './SettingRow';
 
 export function ReminderSettings({ user }: { user: User }): ReactNode {
   const permission = useAtomValue(reminderPermissionAtom);
@@ -23,7 +23,7 @@ export function ReminderSettings({ user }: { user: User }): ReactNode {
   const attempt = useAttempt();
 
   const leadRow = (setting: LeadSetting, icon: IconName): ReactNode => (
-    <LinkRow
+    <SettingRow
       icon={icon}
       title={LEAD_SETTINGS[setting].title}
       subtitle={describeLeads(user[setting])}

@@ -8,7 +8,7 @@ import { LOCALE } from '@/platform/locale';
 import { ScrollScreen } from '../ui/ScrollScreen';
 import { Section } from '../ui/Section';
 import { AccountSettings } from './AccountSettings';
-import { LinkRow } from './LinkRow';
+import { SettingRow } from './SettingRow';
 import { MoneySheet } from './MoneySheet';
 import { ReminderSettings } from './ReminderSettings';
 import { ThemeSwitch } from './ThemeSwitch';
@@ -19,19 +19,19 @@ export function SettingsScreen(): ReactNode {
   return (
     <ScrollScreen>
       <Section title="Business">
-        <LinkRow
+        <SettingRow
           icon="storefront-outline"
           title="Business details"
           subtitle={user.businessName || 'Your name, address and how to pay'}
           onPress={() => router.push('/settings/business')}
         />
-        <LinkRow
+        <SettingRow
           icon="pricetags-outline"
           title="Catalogue"
           subtitle="Services, deliverables and packages"
           onPress={() => router.push('/catalog')}
         />
-        <LinkRow
+        <SettingRow
           icon="cash-outline"
           title="Currency and tax"
           subtitle={joinDetails(

@@ -27,7 +27,7 @@ export interface CacheState {
 
 /** Writing this one key commits a pull: until then, nothing refers to its buckets. */
 export interface Manifest extends CacheState {
-  format: typeof FORMAT;
+  format: number;
   buckets: BucketRef[];
 }
 

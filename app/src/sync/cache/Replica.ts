@@ -1,4 +1,4 @@
-import type { BalanceSheet } from '@pbm/shared/history/balanceSheet';
+import type { CustomerFigures } from '@pbm/shared/history/customerFigures';
 import {
   LINKS,
   RESOURCES,
@@ -30,7 +30,7 @@ export class Replica implements Records {
   /** Part of the cache could not be read, so everything must be pulled again. */
   damaged = false;
   /** Each customer's balances as they were stored. */
-  readonly storedSheets = new Map<string, BalanceSheet>();
+  readonly storedFigures = new Map<string, CustomerFigures>();
   private readonly index = new RecordIndex();
   private readonly contents = new Map<number, BucketContents>();
   private readonly unparsed = new Map<Resource, Map<number, string>>();
@@ -45,7 +45,7 @@ export class Replica implements Records {
       shelves.forEach((resource, line) =>
         this.shelves(resource).set(bucket, lines[line] ?? ''),
       );
-      for (const each of sheets) this.storedSheets.set(each[0], each[1]);
+      for (const each of sheets) this.storedFigures.set(each[0], each[1]);
       for (const [resource, id] of removed)
         this.hold(bucket, resource, id, null);
     });

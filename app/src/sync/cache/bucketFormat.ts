@@ -1,8 +1,8 @@
 import { compareText } from '@pbm/shared/dates/day';
 import {
-  balanceSheet,
-  type BalanceSheet,
-} from '@pbm/shared/history/balanceSheet';
+  customerFigures,
+  type CustomerFigures,
+} from '@pbm/shared/history/customerFigures';
 import {
   RESOURCES,
   type AnyRecord,
@@ -17,7 +17,7 @@ interface BucketHead {
   /** The resource of each line that follows. */
   shelves: Resource[];
   /** Derived from this bucket's own records, whenever it is written. */
-  sheets: [customerId: string, sheet: BalanceSheet][];
+  sheets: [customerId: string, sheet: CustomerFigures][];
   removed: [Resource, string][];
 }
 
@@ -45,7 +45,7 @@ export function encodeBucket(contents: BucketContents): string {
       .all('customers')
       .map(({ id }) => [
         id,
-        balanceSheet(
+        customerFigures(
           index.list('documents', 'customerId', id),
           index.list('payments', 'customerId', id),
         ),

@@ -3,16 +3,16 @@ import { isWaiting } from '../queue/Queued';
 import { listLost } from '../restore/listLost';
 import { Download, type Pulled } from './Download';
 import { isRestored, push } from './push';
-import type { Session } from './Session';
+import type { CycleParts } from './CycleParts';
 import { numbersSeen, recordsAfter, storePull } from './storePull';
 
 /** Push, then pull. It keeps no progress that a crash could not work out again. */
 export class Cycle {
   download: Download | null = null;
-  private readonly session: Session;
+  private readonly parts: CycleParts;
 
-  constructor(session: Session) {
-    this.session = session;
+  constructor(parts: CycleParts) {
+    this.parts = parts;
   }
 
   async run(): Promise<void> {
@@ -26,11 +26,11 @@ export class Cycle {
 
   private async pushThenPull(): Promise<void> {
     try {
-      await push(this.session);
+      await push(this.parts);
     } catch (error) {
       // One write that the backend fails on must not hide other phones' changes.
       if (error instanceof Unreachable && error.status === 500) {
-        this.session.forms.releaseAll();
+        this.parts.forms.releaseAll();
         await this.pull();
       }
       throw error;
@@ -39,7 +39,7 @@ export class Cycle {
   }
 
   private async pull(): Promise<void> {
-    const { local } = this.session;
+    const { local } = this.parts;
     const since = local.hasWholeCache ? local.manifest?.cursor : null;
     const pulled = await this.fetch(since ?? null, local.newestCursor());
     await local.change(() => storePull(local, pulled));
@@ -48,7 +48,7 @@ export class Cycle {
 
   /** The old cursor is replaced last, so until then a restored backend refuses every write. */
   private async recover(): Promise<void> {
-    const { local, notify } = this.session;
+    const { local, notify } = this.parts;
     const pulled = await this.fetch(null);
     await local.change(async () => {
       const missing = await listLost(local, recordsAfter(local, pulled));
@@ -59,7 +59,7 @@ export class Cycle {
   }
 
   private async fetch(since: string | null, known?: string): Promise<Pulled> {
-    const { local, transport } = this.session;
+    const { local, transport } = this.parts;
     const numbers = since ? [] : numbersSeen(local);
     if (numbers.length > 0) {
       await callApi(transport, 'POST', '/numbering', { numbers });

@@ -2,7 +2,7 @@ import { Refusal } from '@pbm/shared/errors/Refusal';
 import { Unreachable } from '../callApi';
 import { isWaiting } from '../queue/Queued';
 import type { SyncNotice } from '../StudioSync';
-import type { Session } from './Session';
+import type { CycleParts } from './CycleParts';
 
 const FIRST_DELAY_MS = 2000;
 const LONGEST_DELAY_MS = 5 * 60_000;
@@ -12,15 +12,15 @@ export class CycleRunner {
   online: boolean;
   signInEnded = false;
   failures = 0;
-  private readonly session: Session;
+  private readonly parts: CycleParts;
   private readonly cycle: () => Promise<void>;
   private running: Promise<void> | null = null;
   private wanted = false;
   private told: SyncNotice['type'] | null = null;
   private stopTimer = (): void => {};
 
-  constructor(session: Session, cycle: () => Promise<void>, online: boolean) {
-    this.session = session;
+  constructor(parts: CycleParts, cycle: () => Promise<void>, online: boolean) {
+    this.parts = parts;
     this.cycle = cycle;
     this.online = online;
   }
@@ -30,7 +30,7 @@ export class CycleRunner {
   }
 
   get canRun(): boolean {
-    return this.online && !this.signInEnded && !this.session.local.closed;
+    return this.online && !this.signInEnded && !this.parts.local.closed;
   }
 
   /** Resolves after a cycle that began later than this call. */
@@ -39,7 +39,7 @@ export class CycleRunner {
     this.wanted = true;
     if (!this.running) {
       this.running = Promise.resolve().then(() => this.runWhileWanted());
-      this.session.local.onChange();
+      this.parts.local.onChange();
     }
     return this.running;
   }
@@ -52,7 +52,7 @@ export class CycleRunner {
 
   stop(): void {
     this.stopTimer();
-    this.session.forms.releaseAll();
+    this.parts.forms.releaseAll();
   }
 
   private async runWhileWanted(): Promise<void> {
@@ -68,12 +68,12 @@ export class CycleRunner {
       }
     }
     this.running = null;
-    this.session.forms.releaseAll();
-    this.session.local.onChange();
+    this.parts.forms.releaseAll();
+    this.parts.local.onChange();
   }
 
   private fail(error: unknown): void {
-    const { local } = this.session;
+    const { local } = this.parts;
     const delay = FIRST_DELAY_MS * 2 ** this.failures++;
     if (error instanceof Refusal && error.status === 401) {
       this.signInEnded = true;
@@ -91,7 +91,7 @@ export class CycleRunner {
   }
 
   private tell(type: 'unreachable' | 'storage_failed'): void {
-    if (this.told !== type) this.session.notify({ type });
+    if (this.told !== type) this.parts.notify({ type });
     this.told = type;
   }
 }

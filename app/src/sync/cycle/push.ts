@@ -5,7 +5,7 @@ import { requestApi, Unreachable } from '../callApi';
 import { setAside } from '../queue/notSavedActions';
 import { isWaiting, type Queued, type Receipt } from '../queue/Queued';
 import type { ApiRequest } from '../Transport';
-import type { Session } from './Session';
+import type { CycleParts } from './CycleParts';
 
 // These say "not now". They do not refuse the change.
 const TRY_LATER = [401, 408, 429];
@@ -41,7 +41,7 @@ function requestFor(write: Write): ApiRequest {
 }
 
 async function send(
-  { local, transport }: Session,
+  { local, transport }: CycleParts,
   write: Write,
   known: string | undefined,
 ): Promise<Receipt> {
@@ -53,11 +53,11 @@ async function send(
 }
 
 async function handleRefusal(
-  session: Session,
+  parts: CycleParts,
   change: Queued,
   refusal: Refusal,
 ): Promise<void> {
-  const { local, forms } = session;
+  const { local, forms } = parts;
   const endWait = forms.take(change.item);
   try {
     // Once part of a save stands, its form must not offer to send it all again.
@@ -69,15 +69,15 @@ async function handleRefusal(
     }
     await setAside(local, change, refusal.toBody());
     const notSaved = local.notSaved.find(({ key }) => key === change.key);
-    if (notSaved) session.notify({ type: 'refused', notSaved });
+    if (notSaved) parts.notify({ type: 'refused', notSaved });
   } finally {
     endWait?.();
   }
 }
 
 /** Sends the waiting writes in order. Each answer is stored before the next write goes. */
-export async function push(session: Session): Promise<void> {
-  const { local, forms } = session;
+export async function push(parts: CycleParts): Promise<void> {
+  const { local, forms } = parts;
   let cursor = local.newestCursor();
   for (const change of local.pending()) {
     const isStillWaiting = local.queue
@@ -85,7 +85,7 @@ export async function push(session: Session): Promise<void> {
       .some((each) => each.key === change.key && isWaiting(each));
     if (!isStillWaiting) continue;
     try {
-      const sent = await send(session, change.write, cursor);
+      const sent = await send(parts, change.write, cursor);
       cursor = sent.cursor ?? cursor;
       await local.change(() =>
         local.queue.revise([change], (each) => ({ ...each, sent })),
@@ -95,7 +95,7 @@ export async function push(session: Session): Promise<void> {
       }
     } catch (error) {
       if (!refusesChange(error)) throw error;
-      await local.change(() => handleRefusal(session, change, error));
+      await local.change(() => handleRefusal(parts, change, error));
     }
   }
 }

@@ -1,4 +1,4 @@
-import { sameJson } from '@pbm/shared/records/sameJson';
+import { dequal } from 'dequal';
 import { toInstant } from '@pbm/shared/dates/day';
 import type { BucketContents } from '../cache/bucketFormat';
 import { highestNumbers } from '../cache/highestNumbers';
@@ -70,7 +70,7 @@ export async function storePull(
     !since ||
     changes.size > 0 ||
     acknowledged.length > 0 ||
-    !sameJson(user, old.user);
+    !dequal(user, old.user);
 
   const recordCount = countAfter(local, pulled);
   const fresh = rebuilt(old, pulled, recordCount);

@@ -1,4 +1,4 @@
-import { sameJson } from '@pbm/shared/records/sameJson';
+import { dequal } from 'dequal';
 import { compareText } from '@pbm/shared/dates/day';
 import { getOrAdd } from '../getOrAdd';
 import type { KeyValueStorage } from '../KeyValueStorage';
@@ -7,7 +7,7 @@ import type { Queued } from './Queued';
 const FORMAT = 1;
 
 interface StoredItem {
-  format: typeof FORMAT;
+  format: number;
   changes: Queued[];
 }
 
@@ -40,7 +40,7 @@ export class QueueStore {
     for (const change of texts.flatMap(decodeItem)) {
       getOrAdd(this.items, change.item, () => []).push(change);
     }
-    return !sameJson(known, this.inOrder());
+    return !dequal(known, this.inOrder());
   }
 
   inOrder(): Queued[] {

@@ -1,4 +1,4 @@
-import { sameJson } from '@pbm/shared/records/sameJson';
+import { dequal } from 'dequal';
 import type { Refusal } from '@pbm/shared/errors/Refusal';
 import type { Clock } from '../Clock';
 import type { Edit } from '../StudioSync';
@@ -37,7 +37,7 @@ export class WaitingForms {
   /** The answer to the save just before, where `edits` is a second tap on it. */
   answerToSame(edits: readonly Edit[]): Answer | undefined {
     const last = Array.from(this.forms.values()).at(-1);
-    return last && sameJson(last.edits, edits) ? last.answer : undefined;
+    return last && dequal(last.edits, edits) ? last.answer : undefined;
   }
 
   /** Stops the form's timer. The caller must then end its wait. */

@@ -1,4 +1,4 @@
-import { sameJson } from '@pbm/shared/records/sameJson';
+import { dequal } from 'dequal';
 import { toInstant, type Instant } from '@pbm/shared/dates/day';
 import { currencyDigits } from '@pbm/shared/money/currency';
 import type { Resource } from '@pbm/shared/records/resources';
@@ -22,7 +22,7 @@ function fieldsOf(shape: object, record: object, other: object = {}): object {
       ([field, value]) =>
         field in shape &&
         !STEPPED_FIELDS.includes(field) &&
-        !sameJson(value, known[field]),
+        !dequal(value, known[field]),
     ),
   );
 }

@@ -1,8 +1,8 @@
 import { compareText, type Day } from '@pbm/shared/dates/day';
 import {
-  balanceSheet,
-  type BalanceSheet,
-} from '@pbm/shared/history/balanceSheet';
+  customerFigures,
+  type CustomerFigures,
+} from '@pbm/shared/history/customerFigures';
 import {
   totalsOn,
   type CustomerTotals,
@@ -50,19 +50,19 @@ function placeOf(entry: Entry, sorted: readonly Entry[]): number {
 /** The customers in name order with their totals. A change recomputes only its own customer. */
 export class CustomerList {
   private readonly source: Source;
-  private readonly sheets: Map<string, BalanceSheet>;
+  private readonly figures: Map<string, CustomerFigures>;
   private readonly totals = new Map<string, CustomerTotals>();
   private readonly entries = new Map<string, Entry>();
   private sorted: Entry[] | null = null;
   private today: Day = '';
 
-  constructor(source: Source, storedSheets: Map<string, BalanceSheet>) {
+  constructor(source: Source, storedFigures: Map<string, CustomerFigures>) {
     this.source = source;
-    this.sheets = storedSheets;
+    this.figures = storedFigures;
   }
 
   moneyChanged(customerId: string): void {
-    this.sheets.delete(customerId);
+    this.figures.delete(customerId);
     this.totals.delete(customerId);
     const entry = this.entries.get(customerId);
     if (entry) entry.row = null;
@@ -83,7 +83,7 @@ export class CustomerList {
 
   totalsOf(id: string, today: Day): CustomerTotals {
     this.turnTo(today);
-    return getOrAdd(this.totals, id, () => totalsOn(this.sheetOf(id), today));
+    return getOrAdd(this.totals, id, () => totalsOn(this.figuresOf(id), today));
   }
 
   rows({ today, search, filter, sort }: CustomerQuery): CustomerRow[] {
@@ -105,9 +105,9 @@ export class CustomerList {
       : rows;
   }
 
-  private sheetOf(id: string): BalanceSheet {
-    return getOrAdd(this.sheets, id, () =>
-      balanceSheet(
+  private figuresOf(id: string): CustomerFigures {
+    return getOrAdd(this.figures, id, () =>
+      customerFigures(
         this.source.list('documents', 'customerId', id),
         this.source.list('payments', 'customerId', id),
       ),

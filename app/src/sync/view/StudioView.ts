@@ -1,4 +1,4 @@
-import { sameJson } from '@pbm/shared/records/sameJson';
+import { dequal } from 'dequal';
 import {
   LINKS,
   type AnyRecord,
@@ -29,7 +29,7 @@ export class StudioView {
     this.replica = replica;
     this.overlay = new Layer(replica);
     this.user = replica.user;
-    this.customers = new CustomerList(this, replica.storedSheets);
+    this.customers = new CustomerList(this, replica.storedFigures);
   }
 
   /** Shows a save, planned over the present overlay. */
@@ -44,7 +44,7 @@ export class StudioView {
     // A replay makes new objects, mostly of records that have not changed.
     for (const [key, { record }] of overlay.changes) {
       const shown = this.overlay.changes.get(key);
-      if (shown && sameJson(shown.record, record)) overlay.apply([shown]);
+      if (shown && dequal(shown.record, record)) overlay.apply([shown]);
     }
     const touched = [this.overlay, overlay].flatMap(({ changes }) =>
       Array.from(changes.values()),
@@ -106,7 +106,7 @@ export class StudioView {
         this.customers.customerChanged(id, this.overlay.get(resource, id));
       }
     });
-    if (!sameJson(this.user, this.overlay.user)) this.user = this.overlay.user;
+    if (!dequal(this.user, this.overlay.user)) this.user = this.overlay.user;
   }
 
   private forget(resource: Resource, record: AnyRecord): void {

@@ -4,7 +4,7 @@ import type { SyncNotice } from '../StudioSync';
 import type { Transport } from '../Transport';
 
 /** What the steps of a cycle work with. */
-export interface Session {
+export interface CycleParts {
   local: LocalStudio;
   transport: Transport;
   forms: WaitingForms;

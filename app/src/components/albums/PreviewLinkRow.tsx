@@ -26,7 +26,12 @@ interface Props {
   pending: boolean;
 }
 
-export function LinkRow({ link, albumTitle, now, pending }: Props): ReactNode {
+export function PreviewLinkRow({
+  link,
+  albumTitle,
+  now,
+  pending,
+}: Props): ReactNode {
   const { revokedAt, expiresAt, views, lastViewedAt, url } = link;
   const state = revokedAt ? 'revoked' : now < expiresAt ? 'active' : 'expired';
   const end = formatInstant(revokedAt ?? expiresAt, LOCALE);

@@ -8,7 +8,7 @@ import type { Milli } from '../money/amount';
 import type { BillingDocument, Payment } from '../records/types';
 
 /** The figures from which the totals of any day follow. A phone's cache stores this shape. */
-export interface BalanceSheet {
+export interface CustomerFigures {
   billed: Milli;
   paid: Milli;
   unsent: Milli;
@@ -28,21 +28,21 @@ export function rowsByInvoice(
   return groups;
 }
 
-export function balanceSheet(
+export function customerFigures(
   documents: readonly BillingDocument[],
   payments: readonly Payment[],
-): BalanceSheet {
+): CustomerFigures {
   const rows = rowsByInvoice(payments);
-  const sheet: BalanceSheet = { billed: 0, paid: 0, unsent: 0, due: [] };
+  const figures: CustomerFigures = { billed: 0, paid: 0, unsent: 0, due: [] };
   for (const invoice of documents) {
     if (!isLiveInvoice(invoice)) continue;
     const balance = invoiceBalance(invoice, rows.get(invoice.id) ?? []);
-    sheet.billed += invoice.total - balance.credited;
-    sheet.paid += balance.paid;
-    if (invoice.status === 'draft') sheet.unsent += balance.outstanding;
+    figures.billed += invoice.total - balance.credited;
+    figures.paid += balance.paid;
+    if (invoice.status === 'draft') figures.unsent += balance.outstanding;
     if (isAwaitingPayment(invoice)) {
-      sheet.due.push([invoice.dueDate, balance.outstanding]);
+      figures.due.push([invoice.dueDate, balance.outstanding]);
     }
   }
-  return sheet;
+  return figures;
 }
