@@ -13,6 +13,9 @@ export const LIMITS = {
   leadMinutes: 365 * 24 * 60,
   pdfBytes: 200 * MIB,
   pdfPages: 1000,
+  importBytes: 20 * MIB,
+  importUnpackedBytes: 100 * MIB,
+  importRows: 200_000,
   linkMinHours: 1,
   linkMaxDays: 90,
 } as const;

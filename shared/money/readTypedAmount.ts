@@ -22,15 +22,15 @@ export type TypedAmount = { amount: Milli } | { problem: string };
 // Not ¢, k€ or m$: those change what the number means.
 const SIGN =
   /^(?:(?![km][^a-z])[a-z]{0,3}[$£¥฿₠-₿]|kr|zł|kč|ft|lei|rs|rp|rm|r|fr|s\/|円|元|원)\.?$/i;
-const AROUND_NUMBER = /^(\D*?)([.,]?\d(?:[\d.,' ]*\d)?[.,]?)(\D*)$/;
+export const AROUND_NUMBER = /^(\D*?)([.,]?\d(?:[\d.,' ]*\d)?[.,]?)(\D*)$/;
 // Threes, or the lakh and crore's twos before a last three.
-const GROUPED =
+export const GROUPED =
   /^(?:[1-9]\d{0,2}([.,' ])\d{3}(?:\1\d{3})*|[1-9]\d?(?:,\d{2})+,\d{3})$/;
 
-const isSign = (text: string): boolean =>
+export const isCurrencySign = (text: string): boolean =>
   text === '' || SIGN.test(text) || isCurrency(text.toUpperCase());
 
-function toPlainCharacters(text: string): string {
+export function toPlainCharacters(text: string): string {
   return text
     .normalize('NFKC')
     .replace(/[\u200e\u200f\u061c]/g, '')
@@ -72,7 +72,11 @@ export function readTypedAmount(text: string, style: TypingStyle): TypedAmount {
     problem: `Type a plain number, such as 1250${style.digits ? `${style.decimalMark}50` : ''}.`,
   };
   const [, before = '', number, after = ''] = AROUND_NUMBER.exec(plain) ?? [];
-  if (!number || !isSign(before.trim()) || !isSign(after.trim())) {
+  if (
+    !number ||
+    !isCurrencySign(before.trim()) ||
+    !isCurrencySign(after.trim())
+  ) {
     return unreadable;
   }
 
