@@ -1,9 +1,11 @@
-import { fstatSync, openSync, readFileSync, readSync } from 'node:fs';
+import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { init } from '@embedpdf/pdfium';
 import type { PageSize } from '../db/models/albums';
-import { isWholePdf } from './isWholePdf';
+import { PdfFile } from './PdfFile';
+import { placedImages } from './placedImages';
 import { screenSize } from './screenSize';
+import { shrinkPhotos } from './shrinkPhotos';
 import { UnusablePdf } from './UnusablePdf';
 
 // From PDFium's fpdfview.h.
@@ -22,15 +24,14 @@ export interface DrawnPage extends PageSize {
 export interface Pdf {
   pageCount: number;
   /** Draws a page at screen size. Pages count from 1. */
-  draw(page: number): DrawnPage;
+  draw(page: number): Promise<DrawnPage>;
+  /** The same picture by PDFium alone, which takes longer. */
+  drawUnaided(page: number): DrawnPage;
 }
 
 /** Opens a PDF for the rest of this process's life. PDFium reads only the parts that it needs. */
 export async function openPdf(path: string): Promise<Pdf> {
-  const descriptor = openSync(path, 'r');
-  const fileSize = fstatSync(descriptor).size;
-  if (!isWholePdf(descriptor, fileSize)) throw new UnusablePdf();
-
+  const file = new PdfFile(path);
   const wasmPath = createRequire(import.meta.url).resolve(
     '@embedpdf/pdfium/pdfium.wasm',
   );
@@ -43,14 +44,13 @@ export async function openPdf(path: string): Promise<Pdf> {
   const readBlock = pdfium.addFunction(
     (_: number, position: number, target: number, length: number) =>
       Number(
-        readSync(descriptor, pdfium.HEAPU8, target, length, position) ===
-          length,
+        file.serve(pdfium.HEAPU8.subarray(target, target + length), position),
       ),
     'iiiii',
   );
   // struct FPDF_FILEACCESS: the length, the reader and the reader's own argument.
   const fileAccess = pdfium.wasmExports.malloc(12);
-  [fileSize, readBlock, 0].forEach((value, index) =>
+  [file.size, readBlock, 0].forEach((value, index) =>
     pdfium.setValue(fileAccess + 4 * index, value, 'i32'),
   );
 
@@ -82,32 +82,50 @@ export async function openPdf(path: string): Promise<Pdf> {
     });
   }
 
+  const sizeOf = (handle: number): PageSize =>
+    screenSize({
+      width: api.FPDF_GetPageWidthF(handle),
+      height: api.FPDF_GetPageHeightF(handle),
+    });
+
+  function render(handle: number): DrawnPage {
+    const { width, height } = sizeOf(handle);
+    const bitmap = api.FPDFBitmap_Create(width, height, 0);
+    if (!bitmap) throw new UnusablePdf();
+    api.FPDFBitmap_FillRect(bitmap, 0, 0, width, height, OPAQUE_WHITE);
+    api.FPDF_RenderPageBitmap(
+      bitmap,
+      handle,
+      0,
+      0,
+      width,
+      height,
+      0,
+      RENDER_FLAGS,
+    );
+    const start = api.FPDFBitmap_GetBuffer(bitmap);
+    const pixels = pdfium.HEAPU8.slice(start, start + width * height * 4);
+    api.FPDFBitmap_Destroy(bitmap);
+    return { width, height, pixels };
+  }
+
   return {
     pageCount: withDocument(api.FPDF_GetPageCount),
 
-    draw: (page) =>
-      withPage(page, (handle) => {
-        const { width, height } = screenSize({
-          width: api.FPDF_GetPageWidthF(handle),
-          height: api.FPDF_GetPageHeightF(handle),
-        });
-        const bitmap = api.FPDFBitmap_Create(width, height, 0);
-        if (!bitmap) throw new UnusablePdf();
-        api.FPDFBitmap_FillRect(bitmap, 0, 0, width, height, OPAQUE_WHITE);
-        api.FPDF_RenderPageBitmap(
-          bitmap,
+    async draw(page) {
+      const images = withPage(page, (handle) =>
+        placedImages(
+          api,
           handle,
-          0,
-          0,
-          width,
-          height,
-          0,
-          RENDER_FLAGS,
-        );
-        const start = api.FPDFBitmap_GetBuffer(bitmap);
-        const pixels = pdfium.HEAPU8.slice(start, start + width * height * 4);
-        api.FPDFBitmap_Destroy(bitmap);
-        return { width, height, pixels };
-      }),
+          sizeOf(handle).width / api.FPDF_GetPageWidthF(handle),
+        ),
+      );
+      await shrinkPhotos(file, images);
+      const drawn = withPage(page, render);
+      file.forget();
+      return drawn;
+    },
+
+    drawUnaided: (page) => withPage(page, render),
   };
 }

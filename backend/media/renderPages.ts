@@ -1,8 +1,9 @@
+import { availableParallelism } from 'node:os';
 import type { PageSize } from '../db/models/albums';
 import { runWorker, type RenderedPages } from './runWorker';
 
 /** Each holds a few hundred megabytes while it draws a print-size photo. */
-const WORKERS = 2;
+const WORKERS = Math.min(4, availableParallelism());
 const PAGE_TIME_LIMIT_MS = 60_000;
 
 interface RenderOptions {

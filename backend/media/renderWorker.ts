@@ -11,6 +11,8 @@ const report = (message: WorkerMessage): void => void process.send?.(message);
 setPriority(Math.max(getPriority(), constants.priority.PRIORITY_BELOW_NORMAL));
 process.on('disconnect', () => process.exit());
 sharp.cache(false);
+// The other cores have workers of their own.
+sharp.concurrency(1);
 
 try {
   const share = JSON.parse(String(process.argv[2])) as PageShare;

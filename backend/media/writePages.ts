@@ -15,7 +15,8 @@ async function saveImage(path: string, page: DrawnPage): Promise<PageSize> {
   const { width, height, pixels } = page;
   const jpeg = await sharp(pixels, { raw: { width, height, channels: 4 } })
     .removeAlpha()
-    .jpeg({ quality: JPEG_QUALITY })
+    // Optimised coding would double the time, to save 4% of the bytes.
+    .jpeg({ quality: JPEG_QUALITY, optimiseCoding: false })
     .toBuffer();
   // A page appears whole or not at all, so one that exists need not be drawn again.
   await writeFile(`${path}.part`, jpeg, { flush: true, mode: 0o600 });
@@ -43,6 +44,8 @@ export async function* writePages({
   }
   for (let page = firstPage; page <= pdf.pageCount; page += step) {
     const path = join(folder, pageFile(page));
-    yield existsSync(path) ? savedSize(path) : saveImage(path, pdf.draw(page));
+    yield existsSync(path)
+      ? savedSize(path)
+      : saveImage(path, await pdf.draw(page));
   }
 }

@@ -147,8 +147,8 @@ describe('renderPages', { timeout: 60_000 }, () => {
   test('gives up on a page that passes the time limit', async () => {
     const folder = await folderWith(await samplePdf(plainPages(2)));
     await expect(renderPages(folder, { pageTimeLimitMs: 1 })).rejects.toThrow(
-      // Either worker may be the first to be ended.
-      /^Page [12] of this PDF takes too long/,
+      // Any worker may be the first to be ended.
+      /^Page [1-4] of this PDF takes too long/,
     );
   });
 
