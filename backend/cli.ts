@@ -3,6 +3,7 @@ import { resolve } from 'node:path';
 import { parseArgs } from 'node:util';
 import manifest from '../package.json';
 import { backUp } from './backup/backUp';
+import { describeRestore } from './backup/describeRestore';
 import { restore } from './backup/restore';
 import { serve } from './commands/serve';
 import { CommandError, reasonOf } from './config/CommandError';
@@ -57,15 +58,13 @@ async function run(): Promise<void> {
     await backUp(settings, createLogger(), path);
     console.log(`Backed up to ${path}`);
   } else if (command === 'restore' && file && !extra) {
-    const { createdAt, withAlbums } = await restore(
+    const report = await restore(
       settings,
       createLogger(),
       resolve(file),
       values,
     );
-    console.log(`Restored the backup of ${createdAt}.`);
-    if (!withAlbums)
-      console.log('It holds no album files, so those here were kept.');
+    console.log(describeRestore(report));
   } else {
     throw new CommandError(`Cannot run "${positionals.join(' ')}".\n\n${HELP}`);
   }

@@ -1,6 +1,7 @@
 import type { Logger } from 'winston';
 import { createMailer, type Mailer } from './auth/Mailer';
 import { startDumpService } from './backup/dumpService';
+import { endIdleness } from './backup/idleSinceBackup';
 import { createLogger } from './config/createLogger';
 import type { Settings } from './config/readSettings';
 import { startUpkeep } from './db/embedded/startUpkeep';
@@ -46,6 +47,7 @@ export async function createBackend({
   try {
     const storage = await openStorage(settings, logger, { inMemory });
     parts.push(storage);
+    endIdleness(settings.dataDir);
     const listener = await listen(settings.host, settings.port);
     parts.unshift(listener);
     const services: Services = {

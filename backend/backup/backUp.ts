@@ -1,3 +1,4 @@
+import { toInstant } from '@pbm/shared/dates/day';
 import { existsSync } from 'node:fs';
 import { stat } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
@@ -9,6 +10,7 @@ import { DataDirInUse, lockFile } from '../files/lockDataDir';
 import { tableFile } from './backedUpTables';
 import { dumpDatabase } from './dumpDatabase';
 import { requestDump } from './dumpService';
+import { markIfIdle } from './idleSinceBackup';
 import { writeBackup } from './writeBackup';
 
 async function dumpTables(
@@ -45,10 +47,12 @@ export async function backUp(
   if (existsSync(file)) throw new CommandError(`${file} already exists.`);
   if (!existsSync(dirname(file)))
     throw new CommandError(`There is no folder ${dirname(file)}.`);
+  const now = Date.now();
+  markIfIdle(dataDir, toInstant(now));
   await writeBackup({
     dataDir,
     file,
-    now: Date.now(),
+    now,
     withAlbums: true,
     dump: (folder) => dumpTables(settings, logger, folder),
   });

@@ -3,8 +3,8 @@ import { selectRows } from '../db/selectRows';
 import type { Database } from '../db/Database';
 
 /**
- * The accounts, then every table whose rows belong to an account. The database is asked, so a new
- * table cannot be forgotten. The rest, such as sign-in codes, belong to this installation.
+ * The accounts, the deleted ones, and every table whose rows belong to an account. The database is
+ * asked, so a new table cannot be forgotten. The rest, such as sign-in codes, are short-lived.
  */
 export async function backedUpTables(db: Database): Promise<string[]> {
   const owned = await selectRows<{ name: string }>(
@@ -13,7 +13,7 @@ export async function backedUpTables(db: Database): Promise<string[]> {
       where oid in (select conrelid from pg_constraint where confrelid = 'users'::regclass)
       order by 1`,
   );
-  return ['users', ...owned.map(({ name }) => name)];
+  return ['users', 'removedAccounts', ...owned.map(({ name }) => name)];
 }
 
 export const tableFile = (table: string): string => `${table}.jsonl`;

@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import { createReadStream } from 'node:fs';
+import { createReadStream, existsSync } from 'node:fs';
 import { join } from 'node:path';
 import type { Database } from '../db/Database';
 import { insertJson } from '../db/upsertRows';
@@ -37,7 +37,10 @@ async function loadTable(
 /** Fills the empty tables of `db` from what `dumpDatabase` wrote at the same migration. */
 export async function loadTables(db: Database, folder: string): Promise<void> {
   for (const table of await backedUpTables(db)) {
-    await loadTable(db, table, join(folder, tableFile(table)));
+    const path = join(folder, tableFile(table));
+    // Format 1 left the deleted accounts out.
+    if (table === 'removedAccounts' && !existsSync(path)) continue;
+    await loadTable(db, table, path);
     await db.execute(sql`analyze ${sql.identifier(table)}`);
   }
 }

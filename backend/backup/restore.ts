@@ -6,10 +6,12 @@ import type { Logger } from 'winston';
 import { CommandError, reasonOf } from '../config/CommandError';
 import type { Settings } from '../config/readSettings';
 import type { Database } from '../db/Database';
+import { sessions } from '../db/models/sessions';
 import { users } from '../db/models/users';
 import { openStorage } from '../db/openStorage';
 import { listFiles } from '../files/listFiles';
 import { syncPath, syncTree } from '../files/syncPath';
+import { isIdleSince } from './idleSinceBackup';
 import { loadDatabase } from './loadDatabase';
 import {
   ALBUMS_FOLDER,
@@ -45,13 +47,21 @@ async function unpack(file: string, cwd: string): Promise<Manifest> {
   }
 }
 
+/** What a restore did besides putting the backup in place. */
+export interface RestoreReport extends Manifest {
+  /** No backend has run since the backup, so sign-ins and links were kept. */
+  isMove: boolean;
+  /** The addresses of accounts that have been deleted since. */
+  leftOut: string[];
+}
+
 /** Replaces the database and the album files, or on any failure neither. */
 async function replaceAll(
   db: Database,
   dataDir: string,
   folder: string,
-  withAlbums: boolean,
-): Promise<void> {
+  manifest: Manifest,
+): Promise<RestoreReport> {
   const live = join(dataDir, ALBUMS_FOLDER);
   const incoming = join(folder, ALBUMS_FOLDER);
   const undo: [string, string][] = [];
@@ -61,14 +71,18 @@ async function replaceAll(
   };
   try {
     const tables = await migrateTables(join(folder, TABLES_FOLDER), folder);
-    await db.transaction(async (tx) => {
-      await loadDatabase(tx, tables);
-      if (!withAlbums) return;
-      await mkdir(incoming, { recursive: true });
-      syncTree(incoming);
-      if (existsSync(live)) await move(live, join(folder, 'replaced'));
-      await move(incoming, live);
-      syncPath(dataDir);
+    const isMove = await isIdleSince(dataDir, manifest.createdAt);
+    return await db.transaction(async (tx) => {
+      const leftOut = await loadDatabase(tx, tables);
+      if (manifest.withAlbums) {
+        await mkdir(incoming, { recursive: true });
+        syncTree(incoming);
+        if (existsSync(live)) await move(live, join(folder, 'replaced'));
+        await move(incoming, live);
+        syncPath(dataDir);
+      }
+      if (!isMove) await tx.delete(sessions);
+      return { ...manifest, isMove, leftOut };
     });
   } catch (error) {
     for (const [from, to] of undo) await rename(from, to);
@@ -85,7 +99,7 @@ export async function restore(
   logger: Logger,
   file: string,
   { force }: { force: boolean },
-): Promise<Manifest> {
+): Promise<RestoreReport> {
   const { dataDir } = settings;
   if (!existsSync(file)) throw new CommandError(`There is no file ${file}.`);
   const storage = await openStorage(settings, logger, { alone: true });
@@ -100,7 +114,6 @@ export async function restore(
         'There is already data here. To replace it with the backup, add --force.',
       );
     }
-    await replaceAll(storage.db, dataDir, folder, withAlbums);
-    return manifest;
+    return replaceAll(storage.db, dataDir, folder, manifest);
   }).finally(() => storage.close());
 }

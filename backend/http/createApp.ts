@@ -7,6 +7,7 @@ import express, { type Express, type Router } from 'express';
 import type { Mailer } from '../auth/Mailer';
 import { requireSignIn } from '../auth/requireSignIn';
 import { accountRoutes } from '../routes/accountRoutes';
+import { deletedAccountRoutes } from '../routes/deletedAccountRoutes';
 import { historyRoutes } from '../routes/historyRoutes';
 import type { RemovalHooks } from '../routes/RemovalHooks';
 import { reminderRoutes } from '../routes/reminderRoutes';
@@ -43,6 +44,7 @@ export function createApp(
   });
   if (webDir) app.use(webAppRoutes(webDir));
   app.use(signInRoutes(services, mailer), albums.publicRouter);
+  app.use(deletedAccountRoutes(services));
 
   app.use(requireSignIn(services), albums.ownerRouter, jsonBody);
   app.use(

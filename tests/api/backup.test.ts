@@ -19,7 +19,7 @@ import winston from 'winston';
 import { backUp } from '../../backend/backup/backUp';
 import { writeManifest } from '../../backend/backup/manifest';
 import { restore } from '../../backend/backup/restore';
-import { ApiClient, signIn } from '../support/ApiClient';
+import { signIn, type ApiClient } from '../support/ApiClient';
 import {
   createSite,
   ENGINES,
@@ -35,13 +35,14 @@ const clock = () => START;
 const restoreTo = (site: Site, file: string, force = false) =>
   restore(site.settings, logger, file, { force });
 
+/** Signs in afresh, since a restore ends every sign-in. */
 async function visit<T>(
   site: Site,
-  token: string,
+  email: string,
   work: (api: ApiClient) => Promise<T>,
 ) {
   const backend = await site.start(clock);
-  return work(new ApiClient(backend.url, token)).finally(backend.close);
+  return work(await signIn(backend, email)).finally(backend.close);
 }
 
 /** A studio with one of everything, backed up while it runs. */
@@ -62,17 +63,18 @@ async function backedUpStudio(engine?: Engine) {
 
   const everything = (client: ApiClient) =>
     Promise.all([client.sync(), client.history(seeded.customers.id)]);
+  const { email } = await api.me();
   const expected = await everything(api);
   const file = join(site.folder, 'studio.tar.gz');
   await backUp(site.settings, logger, file);
   await backend.close();
   const expectIn = async (target: Site) => {
-    expect(await visit(target, api.token, everything)).toEqual(expected);
+    expect(await visit(target, email, everything)).toEqual(expected);
     expect(readFileSync(join(target.settings.dataDir, page), 'utf8')).toBe(
       'A page',
     );
   };
-  return { site, file, token: api.token, expectIn };
+  return { site, file, email, expectIn };
 }
 
 test.each(ENGINES.flatMap((from) => ENGINES.map((to) => [from, to])))(
@@ -159,15 +161,15 @@ describe('over existing data', { timeout: 180_000 }, () => {
 
   test('later cursors are unknown and later numbers are not given again', async () => {
     const own = await backedUpStudio();
-    const { site, token } = own;
+    const { site, email } = own;
     onTestFinished(site.remove);
-    const [early, late] = await visit(site, token, async (api) => {
+    const [early, late] = await visit(site, email, async (api) => {
       const before = await api.sync();
       await api.invoice(1);
       return [before.cursor, (await api.sync()).cursor];
     });
     await restoreTo(site, own.file, true);
-    await visit(site, token, async (api) => {
+    await visit(site, email, async (api) => {
       // On a clock that stands still, these writes take the very stamps that were lost.
       expect((await api.invoice(1)).number).toBe('INV-2027-0003');
       expect(await outcome(api.get(`/sync?updatedSince=${late}`))).toBe(
@@ -182,9 +184,9 @@ test(
   'a daily backup restores the database and keeps the album files',
   { timeout: 180_000 },
   async () => {
-    const { site, token, expectIn } = await backedUpStudio('embedded');
+    const { site, email, expectIn } = await backedUpStudio('embedded');
     onTestFinished(site.remove);
-    await visit(site, token, (api) => api.me());
+    await visit(site, email, (api) => api.me());
     rmSync(join(site.settings.dataDir, 'database'), { recursive: true });
     await restoreTo(
       site,

@@ -1,6 +1,6 @@
 import { pgTable, uuid } from 'drizzle-orm/pg-core';
 
-/** Deleted accounts whose album files may still be on disk. A row goes once they have. */
+/** The ids of deleted accounts, kept so that their other devices can be told and no restore brings them back. */
 export const removedAccounts = pgTable('removedAccounts', {
   id: uuid().primaryKey(),
 });
