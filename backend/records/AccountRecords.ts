@@ -39,7 +39,9 @@ export class AccountRecords implements RecordSource {
       resource,
       sql`${RECORD_TABLES[resource].id} = any(${sql.param(ids)}::uuid[])`,
     );
-    const byId = new Map(found.map((record) => [record.id, record]));
+    const byId = new Map<string, RecordOf[R]>(
+      found.map((record) => [record.id, record]),
+    );
     return ids.flatMap((id) => byId.get(id) ?? []);
   }
 

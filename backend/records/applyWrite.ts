@@ -1,8 +1,8 @@
 import { later, toInstant, type Instant } from '@pbm/shared/dates/day';
 import { Refusal } from '@pbm/shared/errors/Refusal';
-import { RESOURCE_NOUNS } from '@pbm/shared/records/labels';
+import { MODELS } from '@pbm/shared/model/models';
 import type { AnyRecord, Resource } from '@pbm/shared/records/resources';
-import { lastEditWithin } from '@pbm/shared/writes/lastEditWithin';
+import { lastEditWithin } from '@pbm/shared/writes/removal';
 import { planWrite } from '@pbm/shared/writes/planWrite';
 import type { Change, Write } from '@pbm/shared/writes/write';
 import { and, eq } from 'drizzle-orm';
@@ -37,7 +37,7 @@ interface Target {
 }
 
 export const notFound = (resource: Resource): Refusal =>
-  new Refusal('not_found', { detail: RESOURCE_NOUNS[resource] });
+  new Refusal('not_found', { detail: MODELS[resource].noun });
 
 export const justAfter = (instant: Instant): Instant =>
   toInstant(Date.parse(instant) + 1);

@@ -6,7 +6,7 @@ import { removedAccounts } from '../db/models/removedAccounts';
 import { users } from '../db/models/users';
 import { userOf } from '../records/userOf';
 import type { Services } from '../Services';
-import { present } from './present';
+import { presentRecord } from './present';
 import type { RemovalHooks } from './RemovalHooks';
 import { submitWrite } from './submitWrite';
 
@@ -20,7 +20,7 @@ export function accountRoutes(services: Services, hooks: RemovalHooks): Router {
 
   router.get('/me', (request, response) => {
     const owner = ownerOf(request);
-    response.json(present(owner, userOf(owner)));
+    response.json(presentRecord(owner, 'me', userOf(owner)));
   });
 
   router.patch('/me', async (request, response) => {
@@ -30,7 +30,7 @@ export function accountRoutes(services: Services, hooks: RemovalHooks): Router {
       id,
       op: 'update',
     });
-    response.json(present(owner, userOf(owner)));
+    response.json(presentRecord(owner, 'me', userOf(owner)));
   });
 
   router.delete('/me', async (request, response) => {

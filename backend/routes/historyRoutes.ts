@@ -6,6 +6,10 @@ import {
 import { customerStatement } from '@pbm/shared/history/customerStatement';
 import { customerTotals } from '@pbm/shared/history/customerTotals';
 import { flattenEntry } from '@pbm/shared/history/flattenEntry';
+import {
+  HISTORY_DECIMALS,
+  STATEMENT_DECIMALS,
+} from '@pbm/shared/history/replyDecimals';
 import * as field from '@pbm/shared/schemas/fields';
 import { Router, type Request } from 'express';
 import { z } from 'zod';
@@ -52,10 +56,14 @@ export function historyRoutes(services: Services): Router {
     );
     const records = await readCustomer(services, request);
     response.json(
-      present(ownerOf(request), {
-        totals: customerTotals(records.documents, records.payments, today),
-        entries: customerHistory(records).map(flattenEntry),
-      }),
+      present(
+        ownerOf(request),
+        {
+          totals: customerTotals(records.documents, records.payments, today),
+          entries: customerHistory(records).map(flattenEntry),
+        },
+        HISTORY_DECIMALS,
+      ),
     );
   });
 
@@ -66,7 +74,9 @@ export function historyRoutes(services: Services): Router {
       period,
     );
     const entries = statement.entries.map(flattenEntry);
-    response.json(present(ownerOf(request), { ...statement, entries }));
+    response.json(
+      present(ownerOf(request), { ...statement, entries }, STATEMENT_DECIMALS),
+    );
   });
 
   return router;

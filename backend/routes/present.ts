@@ -1,12 +1,25 @@
+import type { ModelName } from '@pbm/shared/model/models';
 import { currencyDigits } from '@pbm/shared/money/currency';
+import type { Decimals, DecimalsIn } from '@pbm/shared/records/decimals';
 import type { AnyRecord } from '@pbm/shared/records/resources';
 import type { User } from '@pbm/shared/records/types';
-import { toWire, type Wire } from '@pbm/shared/records/wire';
+import { recordToWire, toWire } from '@pbm/shared/records/wire';
 import type { Services } from '../Services';
 
-/** Any reply, with its amounts written in the account's currency. */
-export const present = <T>(user: User, value: T): Wire<T> =>
-  toWire(value, currencyDigits(user.currency));
+/** A reply of figures, with its amounts written in the account's currency. */
+export const present = <T>(
+  user: User,
+  value: T,
+  decimals: NoInfer<DecimalsIn<T>>,
+): unknown =>
+  toWire(value, decimals as Decimals, currencyDigits(user.currency));
+
+/** The same for a record, whose model tells which fields are amounts. */
+export const presentRecord = (
+  user: User,
+  model: ModelName,
+  record: object,
+): object => recordToWire(model, record, currencyDigits(user.currency));
 
 /** A record with the fields that replies carry and the database does not. */
 export function withReplyFields(

@@ -10,7 +10,7 @@ import { AccountRecords } from '../records/AccountRecords';
 import { notFound } from '../records/applyWrite';
 import type { Services } from '../Services';
 import type { RemovalHooks } from './RemovalHooks';
-import { present, withReplyFields } from './present';
+import { presentRecord, withReplyFields } from './present';
 import { bodyOf, idOf } from './requestInput';
 import { submitWrite } from './submitWrite';
 
@@ -25,7 +25,11 @@ export function resourceRoutes(
   const router = Router();
   const reply = (user: User, record: AnyRecord | undefined): object => {
     if (!record) throw notFound(resource);
-    return present(user, withReplyFields(services, user, record));
+    return presentRecord(
+      user,
+      resource,
+      withReplyFields(services, user, record),
+    );
   };
 
   router.get('/:id', async (request, response) => {

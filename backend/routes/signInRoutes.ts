@@ -10,7 +10,7 @@ import { reasonOf } from '../config/CommandError';
 import { jsonBody } from '../http/jsonBody';
 import { userOf } from '../records/userOf';
 import type { Services } from '../Services';
-import { present } from './present';
+import { presentRecord } from './present';
 import { bodyOf } from './requestInput';
 
 export function signInRoutes(services: Services, mailer: Mailer): Router {
@@ -62,7 +62,7 @@ export function signInRoutes(services: Services, mailer: Mailer): Router {
       const { token, owner } = await openSession(services, email);
       response
         .set('Cache-Control', 'no-store')
-        .json({ token, user: present(owner, userOf(owner)) });
+        .json({ token, user: presentRecord(owner, 'me', userOf(owner)) });
     },
   );
 

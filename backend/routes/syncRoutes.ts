@@ -17,7 +17,7 @@ import {
   type Stamp,
 } from '../sync/cursor';
 import { readChanges } from '../sync/readChanges';
-import { present, withReplyFields } from './present';
+import { presentRecord, withReplyFields } from './present';
 import { bodyOf, queryOf } from './requestInput';
 
 const since = z.object({
@@ -56,7 +56,7 @@ export function syncRoutes(services: Services): Router {
     resource: Resource,
   ): object => ({
     items: changes[resource].items.map((item) =>
-      withReplyFields(services, user, item),
+      presentRecord(user, resource, withReplyFields(services, user, item)),
     ),
     removed: changes[resource].removed,
   });
@@ -80,7 +80,11 @@ export function syncRoutes(services: Services): Router {
     const changes = Object.fromEntries(
       RESOURCES.map((each) => [each, changesOf(page, each)]),
     );
-    response.json(present(page.user, { ...page, changes }));
+    response.json({
+      ...page,
+      changes,
+      user: presentRecord(page.user, 'me', page.user),
+    });
   });
 
   for (const only of RESOURCES) {
@@ -91,8 +95,8 @@ export function syncRoutes(services: Services): Router {
         ownerOf(request).id,
         ({ tx, owner }) => readChanges(tx, owner, { after, only }),
       );
-      const { user, cursor, more } = page;
-      response.json(present(user, { ...changesOf(page, only), cursor, more }));
+      const { cursor, more } = page;
+      response.json({ ...changesOf(page, only), cursor, more });
     });
   }
 

@@ -4,7 +4,7 @@ import { netAmount } from './documentTotal';
 import { isLiveInvoice } from './invoiceBalance';
 
 export interface Prefill {
-  lines: DocumentLine[];
+  lines: Omit<DocumentLine, 'id'>[];
   discount: Milli;
 }
 

@@ -5,21 +5,7 @@ import type {
   PaymentKind,
   PaymentMethod,
 } from './kinds';
-import type { Resource } from './resources';
 import type { BillingDocument } from './types';
-
-export const RESOURCE_NOUNS: Record<Resource, string> = {
-  customers: 'customer',
-  notes: 'note',
-  catalog: 'catalogue item',
-  packages: 'package',
-  orders: 'order',
-  expenses: 'expense',
-  documents: 'invoice or quotation',
-  payments: 'payment',
-  albums: 'album',
-  'share-links': 'preview link',
-};
 
 export const ORDER_STATUS_LABELS: Record<OrderStatus, string> = {
   enquiry: 'Enquiry',

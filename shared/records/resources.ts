@@ -1,46 +1,42 @@
-import type {
-  Album,
-  BillingDocument,
-  CatalogItem,
-  Customer,
-  Expense,
-  Note,
-  Order,
-  Package,
-  Payment,
-  ShareLink,
-} from './types';
+import type { Link, NamesWith, ValuesOf } from '../model/Field';
+import { fieldsOf, RESOURCE_MODELS, type FieldsOf } from '../model/models';
 
-export interface RecordOf {
-  customers: Customer;
-  catalog: CatalogItem;
-  packages: Package;
-  orders: Order;
-  notes: Note;
-  expenses: Expense;
-  documents: BillingDocument;
-  payments: Payment;
-  albums: Album;
-  'share-links': ShareLink;
-}
-
-export type Resource = keyof RecordOf;
+export type Resource = keyof typeof RESOURCE_MODELS;
+export type RecordOf = {
+  [R in Resource]: ValuesOf<FieldsOf<R>>;
+};
 export type AnyRecord = RecordOf[Resource];
 
-/** The fields by which each resource's records are looked up. Parents come before their children. */
-export const LINKS = {
-  customers: [],
-  catalog: [],
-  packages: [],
-  orders: ['customerId'],
-  notes: ['customerId', 'orderId'],
-  expenses: ['orderId'],
-  documents: ['customerId', 'orderId'],
-  payments: ['customerId', 'documentId'],
-  albums: ['orderId'],
-  'share-links': ['albumId'],
-} as const satisfies { [R in Resource]: readonly (keyof RecordOf[R])[] };
+/** Parents come before their children. */
+export const RESOURCES = Object.keys(RESOURCE_MODELS) as Resource[];
 
-export type LinkOf<R extends Resource> = (typeof LINKS)[R][number];
+type Links = {
+  [R in Resource]: NamesWith<FieldsOf<R>, { link: { to: Resource } }>[];
+};
 
-export const RESOURCES = Object.keys(LINKS) as Resource[];
+export type LinkOf<R extends Resource> = Links[R][number] &
+  Links[Resource][number];
+
+/** The fields by which each resource's records are looked up. */
+export const LINKS = Object.fromEntries(
+  RESOURCES.map((resource) => [
+    resource,
+    Object.entries(fieldsOf(resource)).flatMap(([name, { link }]) =>
+      link ? name : [],
+    ),
+  ]),
+) as Links;
+
+export interface Dependant extends Pick<Link, 'onDelete'> {
+  resource: Resource;
+  link: LinkOf<Resource>;
+}
+
+/** The links that lead to a record of `parent`. */
+export const dependantsOf = (parent: Resource): Dependant[] =>
+  RESOURCES.flatMap((resource) =>
+    LINKS[resource].flatMap((link) => {
+      const { to, onDelete } = fieldsOf(resource)[link]?.link ?? {};
+      return to === parent && onDelete ? { resource, link, onDelete } : [];
+    }),
+  );

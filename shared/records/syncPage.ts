@@ -1,4 +1,5 @@
-import type { RecordOf, Resource } from './resources';
+import { RECORD_DECIMALS, type Decimals } from './decimals';
+import { RESOURCES, type RecordOf, type Resource } from './resources';
 import type { User } from './types';
 
 export interface ResourceChanges<R extends Resource> {
@@ -15,6 +16,13 @@ export interface SyncPage {
   /** How many changes follow this page. Given on the first page of a first sync, for its progress. */
   remaining?: number;
 }
+
+export const SYNC_PAGE_DECIMALS: Decimals = {
+  changes: Object.fromEntries(
+    RESOURCES.map((each) => [each, { items: RECORD_DECIMALS[each] }]),
+  ),
+  user: RECORD_DECIMALS.me,
+};
 
 /**
  * A phone sends its cursor with each write. A restored backend then answers

@@ -1,22 +1,16 @@
 import type { RecordOf, Resource } from '../records/resources';
-import type { BaseRecord } from '../records/types';
 import type { CreateInput, PatchInput } from '../schemas/bodies';
 import type { WritePlan } from './WritePlan';
 
 /** What is particular to writing one resource. Each step refuses, or adds changes to the plan. */
 export interface ResourceRules<R extends Resource> {
-  /** Fields that a client sets at creation and cannot patch. */
-  fixed?: readonly (keyof RecordOf[R] & string)[];
-  create(
-    plan: WritePlan,
-    input: CreateInput<R> & BaseRecord,
-  ): Promise<void> | void;
+  create(plan: WritePlan, input: CreateInput<R>): Promise<void> | void;
   /** `patch` holds only the fields that won, and `current` already has its new `updatedAt`. */
   update(
     plan: WritePlan,
     current: RecordOf[R],
     patch: PatchInput<R>,
   ): Promise<void> | void;
-  /** Left out, the record alone is removed. */
+  /** Left out, the record is removed as its model says. */
   remove?(plan: WritePlan, current: RecordOf[R]): Promise<void> | void;
 }

@@ -3,8 +3,9 @@ import { Refusal } from '../errors/Refusal';
 import type { Milli } from '../money/amount';
 import { currencyDigits } from '../money/currency';
 import { moneyFormatter } from '../money/formatMoney';
-import { RESOURCE_NOUNS } from '../records/labels';
+import { MODELS } from '../model/models';
 import type { RecordOf, Resource } from '../records/resources';
+import { changesOfRemoval, removalOf } from './removal';
 import type { Change, RecordSource, WriteContext, WriteOutcome } from './write';
 
 /** Collects what one write changes. Reads see the records as they were before it. */
@@ -30,15 +31,21 @@ export class WritePlan {
   ): Promise<RecordOf[R]> {
     const record = await this.source.get(resource, id);
     if (record) return record;
-    throw new Refusal('not_found', { field, detail: RESOURCE_NOUNS[resource] });
+    throw new Refusal('not_found', { field, detail: MODELS[resource].noun });
   }
 
   put<R extends Resource>(resource: R, record: RecordOf[R]): void {
     this.outcome.changes.push({ resource, id: record.id, record } as Change);
   }
 
-  remove(resource: Resource, id: string): void {
-    this.outcome.changes.push({ resource, id, record: null });
+  /** Removes a record, and does to the records that name it what their links say. */
+  async remove<R extends Resource>(
+    resource: R,
+    record: RecordOf[R],
+  ): Promise<void> {
+    const removal = await removalOf(this.source, resource, record);
+    for (const change of changesOfRemoval(removal))
+      this.outcome.changes.push(change);
   }
 
   /** An amount as it reads in a refusal. */

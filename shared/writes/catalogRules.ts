@@ -8,20 +8,21 @@ function putItem(plan: WritePlan, item: CatalogItem): void {
 }
 
 export const catalogRules: ResourceRules<'catalog'> = {
-  create: (plan, input) =>
-    putItem(plan, { kind: null, cost: 0, archived: false, ...input }),
+  create: putItem,
 
   update: (plan, current, patch) => putItem(plan, { ...current, ...patch }),
 
-  async remove(plan, { id }) {
+  async remove(plan, removed) {
     for (const each of await plan.source.all('packages')) {
-      const items = each.items.filter((item) => item.catalogItemId !== id);
+      const items = each.items.filter(
+        (item) => item.catalogItemId !== removed.id,
+      );
       if (items.length === each.items.length) continue;
       // With nothing left in it, a package cannot be applied.
       const archived = each.archived || items.length === 0;
       plan.put('packages', { ...each, items, archived });
     }
-    plan.remove('catalog', id);
+    await plan.remove('catalog', removed);
   },
 };
 
@@ -37,7 +38,7 @@ async function requireItems(
 export const packageRules: ResourceRules<'packages'> = {
   async create(plan, input) {
     await requireItems(plan, input.items);
-    plan.put('packages', { archived: false, ...input });
+    plan.put('packages', input);
   },
 
   async update(plan, current, patch) {

@@ -6,19 +6,21 @@ import {
   tooManyDecimals,
   type Milli,
 } from '../money/amount';
-import { decimalKindOf } from '../records/amountFields';
+import type { ModelName } from '../model/models';
+import { mapDecimals, RECORD_DECIMALS } from '../records/decimals';
 import { AMOUNT_TOO_LARGE } from '../schemas/fields';
 
 /** Refuses a parsed body that holds an amount with more decimals than the currency has. */
-export function checkDecimals(body: unknown, digits: number, path = ''): void {
-  if (typeof body !== 'object' || body === null) return;
-  for (const [field, value] of Object.entries(body)) {
-    if (decimalKindOf(field) !== 'amount') {
-      checkDecimals(value, digits, `${path}${field}.`);
-    } else if (Number(value) % minorUnit(digits) !== 0) {
-      throw invalid(path + field, tooManyDecimals(digits));
+export function checkDecimals(
+  model: ModelName,
+  body: object,
+  digits: number,
+): void {
+  mapDecimals(body, RECORD_DECIMALS[model], (value, kind, path) => {
+    if (kind === 'amount' && Number(value) % minorUnit(digits) !== 0) {
+      throw invalid(path, tooManyDecimals(digits));
     }
-  }
+  });
 }
 
 export function checkTotal(total: Milli): void {

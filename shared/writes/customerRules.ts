@@ -1,5 +1,4 @@
 import type { BillTo, Customer } from '../records/types';
-import { removeOrderAlone } from './orderRemoval';
 import type { ResourceRules } from './ResourceRules';
 
 export const billToOf = ({ name, address }: Customer): BillTo => ({
@@ -8,16 +7,7 @@ export const billToOf = ({ name, address }: Customer): BillTo => ({
 });
 
 export const customerRules: ResourceRules<'customers'> = {
-  create(plan, input) {
-    plan.put('customers', {
-      phone: null,
-      email: null,
-      address: null,
-      notes: '',
-      deletedAt: null,
-      ...input,
-    });
-  },
+  create: (plan, input) => plan.put('customers', input),
 
   async update(plan, current, { deletedAt, ...patch }) {
     const customer = { ...current, ...patch };
@@ -49,21 +39,6 @@ export const customerRules: ResourceRules<'customers'> = {
       return;
     }
 
-    for (const { id } of documents) plan.remove('documents', id);
-    for (const { id } of await source.list(
-      'notes',
-      'customerId',
-      customer.id,
-    )) {
-      plan.remove('notes', id);
-    }
-    for (const { id } of await source.list(
-      'orders',
-      'customerId',
-      customer.id,
-    )) {
-      await removeOrderAlone(plan, id);
-    }
-    plan.remove('customers', customer.id);
+    await plan.remove('customers', customer);
   },
 };

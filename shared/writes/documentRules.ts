@@ -105,20 +105,12 @@ function withStatus(
 }
 
 export const documentRules: ResourceRules<'documents'> = {
-  fixed: ['kind', 'orderId', 'sourceQuotationId'],
-
   async create(plan, input) {
     const origin = await findOrigin(plan, input);
     const billTo = billToOf(await plan.require('customers', origin.customerId));
     putDocument(
       plan,
       {
-        number: null,
-        status: 'draft',
-        sourceQuotationId: null,
-        discount: 0,
-        notes: '',
-        sentAt: null,
         billTo,
         billToFixed: differs(input.billTo, billTo),
         ...input,
@@ -145,8 +137,8 @@ export const documentRules: ResourceRules<'documents'> = {
     );
   },
 
-  remove(plan, { id, status }) {
-    if (status !== 'draft') throw new Refusal('not_a_draft');
-    plan.remove('documents', id);
+  async remove(plan, document) {
+    if (document.status !== 'draft') throw new Refusal('not_a_draft');
+    await plan.remove('documents', document);
   },
 };

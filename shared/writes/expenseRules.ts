@@ -8,7 +8,6 @@ async function putExpense(plan: WritePlan, expense: Expense): Promise<void> {
 }
 
 export const expenseRules: ResourceRules<'expenses'> = {
-  create: (plan, input) =>
-    putExpense(plan, { orderId: null, note: '', ...input }),
+  create: putExpense,
   update: (plan, current, patch) => putExpense(plan, { ...current, ...patch }),
 };

@@ -14,11 +14,9 @@ async function putNote(plan: WritePlan, note: Note): Promise<void> {
 }
 
 export const noteRules: ResourceRules<'notes'> = {
-  fixed: ['customerId'],
-
   async create(plan, input) {
     await plan.require('customers', input.customerId, 'customerId');
-    await putNote(plan, { orderId: null, ...input });
+    await putNote(plan, input);
   },
 
   update: (plan, current, patch) => putNote(plan, { ...current, ...patch }),

@@ -14,18 +14,18 @@ async function requireOpenInvoice(
   return invoice;
 }
 
-/** Settles `invoice` with its row `id` replaced by `row`, or removed. */
+/** Settles `invoice` with its row `old` replaced by `row`, or removed. */
 async function replaceRow(
   plan: WritePlan,
   invoice: BillingDocument,
-  id: string,
+  old: Payment,
   row: Payment | null,
 ): Promise<void> {
   const stored = await plan.source.list('payments', 'documentId', invoice.id);
-  const rows = stored.filter((each) => each.id !== id).concat(row ?? []);
+  const rows = stored.filter((each) => each.id !== old.id).concat(row ?? []);
   const settled = settleInvoice(plan, invoice, rows, row ?? 'removal');
   if (row) plan.put('payments', row);
-  else plan.remove('payments', id);
+  else await plan.remove('payments', old);
   if (settled.status !== invoice.status) plan.put('documents', settled);
 }
 
@@ -34,14 +34,12 @@ const putRow = (
   invoice: BillingDocument,
   row: Payment,
 ): Promise<void> =>
-  replaceRow(plan, invoice, row.id, {
+  replaceRow(plan, invoice, row, {
     ...row,
     credited: row.kind === 'refund' && row.credited,
   });
 
 export const paymentRules: ResourceRules<'payments'> = {
-  fixed: ['documentId'],
-
   async create(plan, input) {
     // A credit moves no money, so it needs no method.
     if (!input.method && input.kind !== 'credit') {
@@ -49,10 +47,7 @@ export const paymentRules: ResourceRules<'payments'> = {
     }
     const invoice = await requireOpenInvoice(plan, input.documentId);
     await putRow(plan, invoice, {
-      kind: 'payment',
       method: 'other',
-      reference: null,
-      credited: false,
       ...input,
       customerId: invoice.customerId,
     });
@@ -63,12 +58,8 @@ export const paymentRules: ResourceRules<'payments'> = {
     await putRow(plan, invoice, { ...current, ...patch });
   },
 
-  async remove(plan, { id, documentId }) {
-    await replaceRow(
-      plan,
-      await requireOpenInvoice(plan, documentId),
-      id,
-      null,
-    );
+  async remove(plan, row) {
+    const invoice = await requireOpenInvoice(plan, row.documentId);
+    await replaceRow(plan, invoice, row, null);
   },
 };

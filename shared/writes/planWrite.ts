@@ -1,6 +1,8 @@
 import type { z } from 'zod';
 import { later } from '../dates/day';
 import { Refusal } from '../errors/Refusal';
+import { DEFAULTS, withWholeItems } from '../model/fillFields';
+import { fieldsOf } from '../model/models';
 import type { Resource } from '../records/resources';
 import { dequal } from 'dequal';
 import {
@@ -16,10 +18,10 @@ import { checkDecimals } from './checkAmounts';
 import { customerRules } from './customerRules';
 import { documentRules } from './documentRules';
 import { expenseRules } from './expenseRules';
-import { lastEditWithin } from './lastEditWithin';
 import { noteRules } from './noteRules';
 import { orderRules } from './orderRules';
 import { paymentRules } from './paymentRules';
+import { lastEditWithin } from './removal';
 import type { ResourceRules } from './ResourceRules';
 import { updateSettings } from './settingsRules';
 import type { Change, Write, WriteContext, WriteOutcome } from './write';
@@ -38,14 +40,14 @@ const RULES: { [R in Resource]: ResourceRules<R> } = {
   'share-links': shareLinkRules,
 };
 
-// These follow their own transitions, not the clock.
-const UNTIMED_FIELDS = ['status', 'revokedAt'];
-
 function parseBody(plan: WritePlan, schema: z.ZodObject, write: Write): object {
   const input = parseInput(schema, write.body);
-  checkDecimals(input, plan.digits);
-  return input;
+  checkDecimals(write.resource, input, plan.digits);
+  return withWholeItems(fieldsOf(write.resource), input, plan.context.newId);
 }
+
+const isStep = ({ resource }: Write, field: string): boolean =>
+  fieldsOf(resource)[field]?.steps === true;
 
 /** The fields of a patch that win, or null when none does. */
 function winningFields<R extends Write['resource']>(
@@ -56,20 +58,22 @@ function winningFields<R extends Write['resource']>(
   const { fieldWins = () => true } = plan.context;
   const won = Object.entries(
     parseBody(plan, PATCH_BODIES[resource], write),
-  ).filter(([field]) => UNTIMED_FIELDS.includes(field) || fieldWins(field));
+  ).filter(([field]) => isStep(write, field) || fieldWins(field));
   plan.outcome.editedFields = won.map(([field]) => field);
   return won.length ? (Object.fromEntries(won) as PatchInput<R>) : null;
 }
 
-/** Whether a body gives a fixed field another value. An id's case and an instant's offset make no difference. */
-function changesFixed(
-  resource: Resource,
-  field: string,
-  given: unknown,
-  current: unknown,
-): boolean {
-  const shape: Record<string, z.ZodType> = CREATE_BODIES[resource].shape;
-  return shape[field]?.safeParse(given).data !== current;
+/** Refuses another value for a field that only a create sets. An id's case and an instant's offset make no difference. */
+function checkFixedFields(
+  { resource, body }: Write,
+  current: Record<string, unknown>,
+): void {
+  for (const [field, { setBy, schema }] of Object.entries(fieldsOf(resource))) {
+    if (setBy !== 'create' || !(field in body)) continue;
+    if (!dequal(schema.safeParse(body[field]).data, current[field])) {
+      throw new Refusal('field_fixed', { field });
+    }
+  }
 }
 
 async function planDelete<R extends Resource>(
@@ -81,8 +85,9 @@ async function planDelete<R extends Resource>(
   const { source, outcome, at } = plan;
   const current = await source.get(resource, id);
   if (!current || current.updatedAt > at) return;
-  if (!rules.remove) return plan.remove(resource, id);
-  await rules.remove(plan, current);
+  await (rules.remove
+    ? rules.remove(plan, current)
+    : plan.remove(resource, current));
   // Hiding a customer destroys nothing, so only their own edits stand against it.
   const destroys = outcome.changes.some(({ record }) => !record);
   if (destroys && (await lastEditWithin(source, resource, current)) > at) {
@@ -101,28 +106,22 @@ async function planRecordWrite<R extends Resource>(
   if (write.op === 'create') {
     const input = parseBody(plan, CREATE_BODIES[resource], write);
     const base = { id, createdAt: updatedAt, updatedAt };
-    return rules.create(plan, { ...(input as CreateInput<R>), ...base });
+    const values: object = { ...DEFAULTS[resource], ...input, ...base };
+    return rules.create(plan, values as CreateInput<R>);
   }
 
   if (write.op === 'delete') return planDelete(plan, resource, id);
 
   const current = await plan.require(resource, id);
-  const field = rules.fixed?.find(
-    (name) =>
-      name in write.body &&
-      changesFixed(resource, name, write.body[name], current[name]),
-  );
-  if (field) throw new Refusal('field_fixed', { field });
+  checkFixedFields(write, current);
   const patch = winningFields(plan, resource, write);
   if (!patch) return;
   const edited = { ...current, updatedAt: later(current.updatedAt, updatedAt) };
   await rules.update(plan, edited, patch);
   // A step already taken is no edit. Any other field keeps its new stamp, even with the same value.
-  const isStep = Object.keys(patch).every((name) =>
-    UNTIMED_FIELDS.includes(name),
-  );
+  const onlySteps = Object.keys(patch).every((name) => isStep(write, name));
   const unchanged = ({ record }: Change): boolean => dequal(record, edited);
-  if (isStep && plan.outcome.changes.every(unchanged))
+  if (onlySteps && plan.outcome.changes.every(unchanged))
     plan.outcome.changes = [];
 }
 

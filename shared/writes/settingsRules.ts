@@ -5,30 +5,35 @@ import { invalid, Refusal } from '../errors/Refusal';
 import { AMOUNT_CEILING, roundAmount } from '../money/amount';
 import { currencyDigits } from '../money/currency';
 import { orderLinesCost } from '../orders/orderFigures';
-import { mapDecimals } from '../records/amountFields';
-import type { AnyRecord } from '../records/resources';
+import { mapDecimals, RECORD_DECIMALS } from '../records/decimals';
+import { RESOURCES, type AnyRecord, type Resource } from '../records/resources';
 import { dequal } from 'dequal';
 import type { BillingDocument } from '../records/types';
 import type { PatchInput } from '../schemas/bodies';
 import { AMOUNT_TOO_LARGE } from '../schemas/fields';
 import type { WritePlan } from './WritePlan';
 
-// Payment rows are not here: only a void invoice can have any, and those never change.
-const ROUNDED_RESOURCES = [
-  'catalog',
-  'packages',
-  'orders',
-  'expenses',
-  'documents',
-] as const;
+// Only a void invoice can have payment rows by now, and those never change.
+const ROUNDED_RESOURCES = RESOURCES.filter(
+  (resource) =>
+    resource !== 'payments' &&
+    Object.keys(RECORD_DECIMALS[resource]).length > 0,
+);
 
 /** A live invoice leaves draft exactly when it is sent or gets a payment row. */
 export const locksCurrency = (document: BillingDocument): boolean =>
   isLiveInvoice(document) && document.status !== 'draft';
 
-function roundRecord<T extends AnyRecord>(record: T, digits: number): T {
-  const rounded = mapDecimals(record, (value, kind) =>
-    kind === 'amount' ? roundAmount(Number(value), digits) : value,
+function roundRecord<T extends AnyRecord>(
+  resource: Resource,
+  record: T,
+  digits: number,
+): T {
+  const rounded = mapDecimals(
+    record,
+    RECORD_DECIMALS[resource],
+    (value, kind) =>
+      kind === 'amount' ? roundAmount(Number(value), digits) : value,
   ) as AnyRecord;
   if ('lines' in rounded) {
     rounded.discount = Math.min(rounded.discount, linesTotal(rounded.lines));
@@ -38,9 +43,11 @@ function roundRecord<T extends AnyRecord>(record: T, digits: number): T {
 }
 
 /** A record that rounding took to the limit would be refused at its next edit. */
-function reachesLimit(record: AnyRecord): boolean {
+function reachesLimit(resource: Resource, record: AnyRecord): boolean {
   const amounts: number[] = [];
-  mapDecimals(record, (value) => amounts.push(Number(value)));
+  mapDecimals(record, RECORD_DECIMALS[resource], (value) =>
+    amounts.push(Number(value)),
+  );
   if ('lines' in record) amounts.push(linesTotal(record.lines));
   if ('events' in record) amounts.push(orderLinesCost(record));
   return amounts.some((amount) => amount >= AMOUNT_CEILING);
@@ -57,8 +64,8 @@ async function changeCurrency(
   if (digits === plan.digits) return;
   for (const resource of ROUNDED_RESOURCES) {
     for (const record of await plan.source.all(resource)) {
-      const rounded = roundRecord(record, digits);
-      if (reachesLimit(rounded)) {
+      const rounded = roundRecord(resource, record, digits);
+      if (reachesLimit(resource, rounded)) {
         throw invalid(
           'currency',
           `Rounding to ${currency} would make an amount too large. It ${AMOUNT_TOO_LARGE}`,

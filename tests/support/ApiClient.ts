@@ -1,16 +1,23 @@
 import type { ErrorBody } from '@pbm/shared/errors/Refusal';
 import type { FlatEntry } from '@pbm/shared/history/flattenEntry';
 import type { CustomerTotals } from '@pbm/shared/history/customerTotals';
-import type { RecordOf, Resource } from '@pbm/shared/records/resources';
+import type { Resource } from '@pbm/shared/records/resources';
 import type { SyncPage } from '@pbm/shared/records/syncPage';
-import type { User } from '@pbm/shared/records/types';
-import type { Wire } from '@pbm/shared/records/wire';
+import type { HISTORY_DECIMALS } from '@pbm/shared/history/replyDecimals';
+import type { Wire, WireRecord } from '@pbm/shared/records/wire';
 import { randomUUID } from 'node:crypto';
 
-export type Stored<R extends Resource> = Wire<RecordOf[R]> & {
+export type Stored<R extends Resource> = WireRecord<R> & {
   ownerId: string;
 };
-export type History = Wire<{ totals: CustomerTotals; entries: FlatEntry[] }>;
+export type History = Wire<
+  { totals: CustomerTotals; entries: FlatEntry[] },
+  typeof HISTORY_DECIMALS
+>;
+type WirePage = Omit<SyncPage, 'changes' | 'user'> & {
+  changes: { [R in Resource]: { items: Stored<R>[]; removed: string[] } };
+  user: WireRecord<'me'>;
+};
 type Fields = Record<string, unknown>;
 
 export interface Reply<T = Fields> {
@@ -85,14 +92,14 @@ export class ApiClient {
   remove = (resource: Resource, id: string) =>
     this.ok('DELETE', `/${resource}/${id}`);
 
-  me = () => this.ok<Wire<User>>('GET', '/me');
+  me = () => this.ok<WireRecord<'me'>>('GET', '/me');
   sync = (cursor = '') =>
-    this.ok<Wire<SyncPage>>('GET', `/sync?updatedSince=${cursor}`);
+    this.ok<WirePage>('GET', `/sync?updatedSince=${cursor}`);
   history = (customerId: string, today = '') =>
     this.ok<History>('GET', `/customers/${customerId}/history?today=${today}`);
 
   /** Every page from `cursor` on. */
-  async syncAll(cursor = ''): Promise<Wire<SyncPage>[]> {
+  async syncAll(cursor = ''): Promise<WirePage[]> {
     const page = await this.sync(cursor);
     return page.more ? [page, ...(await this.syncAll(page.cursor))] : [page];
   }

@@ -5,6 +5,10 @@ import {
   type Period,
 } from '@pbm/shared/history/customerStatement';
 import { sumBy } from '@pbm/shared/money/amount';
+import {
+  HISTORY_DECIMALS,
+  STATEMENT_DECIMALS,
+} from '@pbm/shared/history/replyDecimals';
 import { fromWire } from '@pbm/shared/records/wire';
 import { expect, test } from 'vitest';
 import { callApi } from '../../app/src/sync/callApi';
@@ -82,7 +86,10 @@ test.each([1, 2, 3, 4, 5, 6])(
     expect(phone.studio.all('payments')).not.toEqual([]);
 
     const get = async (path: string) =>
-      fromWire(await callApi(account.transport, 'GET', path));
+      fromWire(await callApi(account.transport, 'GET', path), {
+        ...HISTORY_DECIMALS,
+        ...STATEMENT_DECIMALS,
+      });
     for (const { id } of phone.studio.all('customers')) {
       const { totals, statements } = modelFigures(books.movements(id));
       const entries = customerHistory(phone.studio.recordsOf(id)).map(

@@ -1,39 +1,26 @@
-import type { AlbumStatus } from '@pbm/shared/records/kinds';
-import {
-  index,
-  integer,
-  jsonb,
-  pgTable,
-  primaryKey,
-  text,
-  uuid,
-} from 'drizzle-orm/pg-core';
-import { instant, wideInteger } from '../columns';
-import { recordColumns } from '../recordColumns';
+import { MODELS } from '@pbm/shared/model/models';
+import { jsonb, pgTable, text } from 'drizzle-orm/pg-core';
+import { instant } from '../columns';
+import { columnsOf, keysOf } from '../modelTable';
+import { ownerColumns } from '../ownerColumns';
 
 export interface PageSize {
   width: number;
   height: number;
 }
 
+const { fields } = MODELS.albums;
+
 export const albums = pgTable(
   'albums',
   {
-    ...recordColumns,
-    orderId: uuid().notNull(),
-    title: text().notNull(),
-    status: text().$type<AlbumStatus>().notNull(),
-    pageCount: integer(),
-    sizeBytes: wideInteger().notNull(),
-    error: text(),
+    ...ownerColumns,
+    ...columnsOf(fields),
 
     // The renderer's own. They are not part of the record, and record writes leave them alone.
     pages: jsonb().$type<PageSize[]>(),
     renderClaim: text(),
     renderLeaseUntil: instant(),
   },
-  (table) => [
-    primaryKey({ columns: [table.ownerId, table.id] }),
-    index().on(table.orderId, table.ownerId),
-  ],
+  (table) => keysOf(fields, table),
 );

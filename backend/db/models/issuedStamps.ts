@@ -1,6 +1,6 @@
 import { integer, pgTable, primaryKey } from 'drizzle-orm/pg-core';
 import { wideInteger } from '../columns';
-import { ownerColumns } from '../recordColumns';
+import { ownerColumns } from '../ownerColumns';
 
 /** The last stamp of every write. A cursor that is not here comes from a history that a restore has undone. */
 export const issuedStamps = pgTable(

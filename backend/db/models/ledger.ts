@@ -11,7 +11,7 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import { wideInteger } from '../columns';
-import { ownerColumns } from '../recordColumns';
+import { ownerColumns } from '../ownerColumns';
 
 /** The `updatedAt` of the last edit of each field that has been edited. */
 export type FieldEdits = Record<string, Instant>;

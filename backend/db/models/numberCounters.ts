@@ -1,6 +1,6 @@
 import type { DocumentKind } from '@pbm/shared/records/kinds';
 import { integer, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
-import { ownerColumns } from '../recordColumns';
+import { ownerColumns } from '../ownerColumns';
 
 /** The highest serial given out for each kind of document and year. */
 export const numberCounters = pgTable(

@@ -1,6 +1,6 @@
 import { index, pgTable, text } from 'drizzle-orm/pg-core';
 import { instant } from '../columns';
-import { ownerColumns } from '../recordColumns';
+import { ownerColumns } from '../ownerColumns';
 
 export const sessions = pgTable(
   'sessions',

@@ -1,29 +1,12 @@
-import {
-  index,
-  integer,
-  pgTable,
-  primaryKey,
-  text,
-  uniqueIndex,
-  uuid,
-} from 'drizzle-orm/pg-core';
-import { instant } from '../columns';
-import { recordColumns } from '../recordColumns';
+import { MODELS } from '@pbm/shared/model/models';
+import { pgTable, uniqueIndex } from 'drizzle-orm/pg-core';
+import { columnsOf, keysOf } from '../modelTable';
+import { ownerColumns } from '../ownerColumns';
+
+const { url: _, ...fields } = MODELS['share-links'].fields;
 
 export const shareLinks = pgTable(
   'shareLinks',
-  {
-    ...recordColumns,
-    albumId: uuid().notNull(),
-    token: text().notNull(),
-    expiresAt: instant().notNull(),
-    revokedAt: instant(),
-    views: integer().notNull(),
-    lastViewedAt: instant(),
-  },
-  (table) => [
-    primaryKey({ columns: [table.ownerId, table.id] }),
-    index().on(table.albumId, table.ownerId),
-    uniqueIndex().on(table.token),
-  ],
+  { ...ownerColumns, ...columnsOf(fields) },
+  (table) => [...keysOf(fields, table), uniqueIndex().on(table.token)],
 );

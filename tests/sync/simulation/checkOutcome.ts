@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { isDeepStrictEqual } from 'node:util';
 import { ORDER_STATUSES } from '@pbm/shared/records/kinds';
 import type { AnyRecord } from '@pbm/shared/records/resources';
-import { toWire } from '@pbm/shared/records/wire';
+import { recordToWire } from '@pbm/shared/records/wire';
 import type { Write } from '@pbm/shared/writes/write';
 import type { Snapshot } from '../support/readBackend';
 import { isFoldedAway } from './isFoldedAway';
@@ -99,7 +99,10 @@ function checkFields(journal: Journal, backend: Snapshot): void {
   for (const { write, field } of winners.values()) {
     const record = find(backend, write);
     if (!record) continue;
-    const stored = Reflect.get(toWire(record, 2), field) as unknown;
+    const stored = Reflect.get(
+      recordToWire(write.resource, record, 2),
+      field,
+    ) as unknown;
     assert.deepEqual(
       JSON.parse(plain(stored)),
       JSON.parse(plain(write.body[field])),

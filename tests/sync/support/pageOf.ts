@@ -4,6 +4,7 @@ import {
   type Resource,
 } from '@pbm/shared/records/resources';
 import type { User } from '@pbm/shared/records/types';
+import { SYNC_PAGE_DECIMALS } from '@pbm/shared/records/syncPage';
 import { toWire } from '@pbm/shared/records/wire';
 import type { ApiReply } from '../../../app/src/sync/Transport';
 
@@ -19,5 +20,5 @@ export function pageOf(
     ]),
   );
   const page = { changes, user, cursor: user.createdAt, more: false };
-  return { status: 200, body: toWire(page, 2) };
+  return { status: 200, body: toWire(page, SYNC_PAGE_DECIMALS, 2) };
 }

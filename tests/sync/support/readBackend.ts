@@ -5,8 +5,11 @@ import {
   type RecordOf,
   type Resource,
 } from '@pbm/shared/records/resources';
-import type { SyncPage } from '@pbm/shared/records/syncPage';
-import { fromWire, type Wire } from '@pbm/shared/records/wire';
+import {
+  SYNC_PAGE_DECIMALS,
+  type SyncPage,
+} from '@pbm/shared/records/syncPage';
+import { fromWire } from '@pbm/shared/records/wire';
 import { callApi } from '../../../app/src/sync/callApi';
 import type { Studio } from '../../../app/src/sync/Studio';
 import type { Transport } from '../../../app/src/sync/Transport';
@@ -33,8 +36,8 @@ function withoutOwner(item: AnyRecord): AnyRecord {
 
 /** A small account's records, straight from the API. */
 export async function readBackend(transport: Transport): Promise<Snapshot> {
-  const page = await callApi<Wire<SyncPage>>(transport, 'GET', '/sync');
+  const page = await callApi(transport, 'GET', '/sync');
   if (page.more) throw new Error('The account does not fit in one page');
-  const { changes } = fromWire<SyncPage>(page);
+  const { changes } = fromWire(page, SYNC_PAGE_DECIMALS) as SyncPage;
   return snapshot((resource) => changes[resource].items.map(withoutOwner));
 }

@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { User } from '@pbm/shared/records/types';
-import { fromWire, type Wire } from '@pbm/shared/records/wire';
+import { recordFromWire } from '@pbm/shared/records/wire';
 import { callApi } from '../../../app/src/sync/callApi';
 import { createTransport } from '../../../app/src/sync/createTransport';
 import type { StandIn } from '../../../backend/startStandIn';
@@ -13,11 +12,14 @@ export async function signInPhone(
 ): Promise<PhoneAccount> {
   const visitor = createTransport(url);
   await callApi(visitor, 'POST', '/auth/code', { email });
-  const { token, user } = await callApi<{ token: string; user: Wire<User> }>(
+  const { token, user } = await callApi<{ token: string; user: object }>(
     visitor,
     'POST',
     '/auth/verify',
     { email, code: codeFor(email) },
   );
-  return { user: fromWire<User>(user), transport: createTransport(url, token) };
+  return {
+    user: recordFromWire('me', user),
+    transport: createTransport(url, token),
+  };
 }

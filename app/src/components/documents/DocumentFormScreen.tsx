@@ -30,7 +30,7 @@ import {
 } from './documentDraft';
 import { LineFields } from './LineFields';
 import { LiveTotal } from './LiveTotal';
-import { BLANK_LINE, lineAsTyped, typedLineShape } from './typedLines';
+import { blankLine, lineAsTyped, typedLineShape } from './typedLines';
 
 function DocumentForm({ draft }: { draft: DocumentDraft }): ReactNode {
   const { id, kind, orderId, sourceQuotationId, billTo } = draft;
@@ -56,7 +56,7 @@ function DocumentForm({ draft }: { draft: DocumentDraft }): ReactNode {
       dueDate: draft.dueDate,
       lines: draft.lines.length
         ? draft.lines.map((line) => lineAsTyped(line, digits))
-        : [BLANK_LINE],
+        : [blankLine()],
       discount: draft.discount ? amountText(draft.discount, digits) : '',
       taxRate: amountText(draft.taxRate, 0),
       notes: draft.notes,
@@ -101,7 +101,7 @@ function DocumentForm({ draft }: { draft: DocumentDraft }): ReactNode {
         label="Add line"
         icon="add"
         kind="secondary"
-        onPress={() => lines.append(BLANK_LINE)}
+        onPress={() => lines.append(blankLine())}
       />
       <FieldRow>
         <AmountField name="discount" label="Discount" basis={160} />

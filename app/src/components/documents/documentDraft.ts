@@ -1,6 +1,10 @@
 import { addDays, type Day } from '@pbm/shared/dates/day';
 import { isLiveInvoice } from '@pbm/shared/documents/invoiceBalance';
-import { copyLines, prefillInvoice } from '@pbm/shared/documents/prefill';
+import {
+  copyLines,
+  prefillInvoice,
+  type Prefill,
+} from '@pbm/shared/documents/prefill';
 import type { DocumentKind } from '@pbm/shared/records/kinds';
 import type { BillingDocument, BillTo } from '@pbm/shared/records/types';
 import type { Studio } from '@/sync/Studio';
@@ -11,19 +15,20 @@ export type DocumentParams = Partial<
 >;
 
 /** What the editor opens with. */
-export interface DocumentDraft extends Pick<
-  BillingDocument,
-  | 'kind'
-  | 'orderId'
-  | 'orderTitle'
-  | 'sourceQuotationId'
-  | 'issueDate'
-  | 'dueDate'
-  | 'lines'
-  | 'discount'
-  | 'taxRate'
-  | 'notes'
-> {
+export interface DocumentDraft
+  extends
+    Pick<
+      BillingDocument,
+      | 'kind'
+      | 'orderId'
+      | 'orderTitle'
+      | 'sourceQuotationId'
+      | 'issueDate'
+      | 'dueDate'
+      | 'taxRate'
+      | 'notes'
+    >,
+    Prefill {
   id?: string;
   billTo?: BillTo;
   /** The order has invoices already, so only the rest is pre-filled. */

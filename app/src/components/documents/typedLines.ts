@@ -2,7 +2,8 @@ import { linesTotal, type Priced } from '@pbm/shared/documents/documentTotal';
 import { AMOUNT_CEILING } from '@pbm/shared/money/amount';
 import type { DocumentLine } from '@pbm/shared/records/types';
 import { requiredText } from '@pbm/shared/schemas/fields';
-import type { z } from 'zod';
+import { z } from 'zod';
+import { newId } from '@/platform/newId';
 import {
   amountOrZero,
   amountText,
@@ -12,6 +13,7 @@ import {
 } from '../forms/typedValues';
 
 export interface TypedLine {
+  id: string;
   description: string;
   qty: string;
   unitPrice: string;
@@ -22,13 +24,18 @@ export interface TypedPricing {
   discount: string;
 }
 
-export const BLANK_LINE: TypedLine = {
+export const blankLine = (): TypedLine => ({
+  id: newId(),
   description: '',
   qty: '1',
   unitPrice: '',
-};
+});
 
-export const lineAsTyped = (line: DocumentLine, digits: number): TypedLine => ({
+export const lineAsTyped = (
+  line: Omit<DocumentLine, 'id'> & { id?: string },
+  digits: number,
+): TypedLine => ({
+  id: line.id ?? newId(),
   description: line.description,
   qty: String(line.qty),
   unitPrice: amountText(line.unitPrice, digits),
@@ -37,10 +44,12 @@ export const lineAsTyped = (line: DocumentLine, digits: number): TypedLine => ({
 export const typedLineShape = (
   digits: number,
 ): {
+  id: z.ZodString;
   description: z.ZodString;
   qty: z.ZodType<number, string>;
   unitPrice: z.ZodType<string, string>;
 } => ({
+  id: z.string(),
   description: requiredText('Description'),
   qty: typedQuantity,
   unitPrice: typedAmount(digits),

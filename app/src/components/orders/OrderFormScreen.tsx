@@ -70,7 +70,6 @@ function OrderForm({
       lines: z.array(
         z.object({
           ...typedLineShape(digits),
-          id: z.string(),
           catalogItemId: z.string().nullable(),
           unitCost: optionalAmount(digits),
           delivered: z.boolean(),

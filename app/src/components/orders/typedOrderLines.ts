@@ -1,14 +1,13 @@
 import type { OrderLine } from '@pbm/shared/records/types';
-import { newId } from '@/platform/newId';
 import {
-  BLANK_LINE,
+  blankLine,
   lineAsTyped,
   type TypedLine,
 } from '../documents/typedLines';
 import { amountText } from '../forms/typedValues';
 
 export interface TypedOrderLine
-  extends TypedLine, Pick<OrderLine, 'id' | 'catalogItemId' | 'delivered'> {
+  extends TypedLine, Pick<OrderLine, 'catalogItemId' | 'delivered'> {
   unitCost: string;
 }
 
@@ -18,13 +17,11 @@ export const orderLineAsTyped = (
 ): TypedOrderLine => ({
   ...line,
   ...lineAsTyped(line, digits),
-  id: line.id ?? newId(),
   unitCost: line.unitCost ? amountText(line.unitCost, digits) : '',
 });
 
 export const blankOrderLine = (): TypedOrderLine => ({
-  ...BLANK_LINE,
-  id: newId(),
+  ...blankLine(),
   catalogItemId: null,
   unitCost: '',
   delivered: false,

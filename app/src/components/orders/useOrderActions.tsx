@@ -1,7 +1,7 @@
 import { sumBy } from '@pbm/shared/money/amount';
 import type { DocumentKind, OrderStatus } from '@pbm/shared/records/kinds';
 import type { Order } from '@pbm/shared/records/types';
-import { toWire } from '@pbm/shared/records/wire';
+import { recordToWire } from '@pbm/shared/records/wire';
 import type { PatchBody } from '@pbm/shared/schemas/bodies';
 import { countOf } from '@pbm/shared/text/countOf';
 import { router } from 'expo-router';
@@ -63,9 +63,11 @@ export function useOrderActions(order: Order, studio: Studio): OrderActions {
       ...line,
       delivered: ticks.get(line.id) ?? line.delivered,
     }));
-    await update({ lines: toWire(ticked, digits) }).finally(() => {
-      if (ticks.get(lineId) === delivered) ticks.delete(lineId);
-    });
+    await update(recordToWire('orders', { lines: ticked }, digits)).finally(
+      () => {
+        if (ticks.get(lineId) === delivered) ticks.delete(lineId);
+      },
+    );
   }
 
   async function mayComplete(): Promise<boolean> {

@@ -1,5 +1,4 @@
-import type { User } from '@pbm/shared/records/types';
-import { fromWire, type Wire } from '@pbm/shared/records/wire';
+import { recordFromWire, type WireRecord } from '@pbm/shared/records/wire';
 import { verifyRequest } from '@pbm/shared/schemas/signIn';
 import { useAtomValue } from 'jotai';
 import type { ReactNode } from 'react';
@@ -41,7 +40,7 @@ export function CodeStep({ request, onBack }: Props): ReactNode {
     async save(body) {
       const { token, user } = await callApi<{
         token: string;
-        user: Wire<User>;
+        user: WireRecord<'me'>;
       }>(createTransport(serverUrl), 'POST', '/auth/verify', body);
       if (
         current &&
@@ -51,7 +50,7 @@ export function CodeStep({ request, onBack }: Props): ReactNode {
         onBack();
         return false;
       }
-      await start(serverUrl, token, fromWire<User>(user));
+      await start(serverUrl, token, recordFromWire('me', user));
     },
   });
   return (

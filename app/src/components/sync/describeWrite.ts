@@ -1,8 +1,8 @@
 import { formatDay, formatInstant } from '@pbm/shared/dates/formatDate';
 import { parseDecimal } from '@pbm/shared/money/amount';
 import type { MoneyFormatter } from '@pbm/shared/money/formatMoney';
-import { decimalKindOf } from '@pbm/shared/records/amountFields';
-import { RESOURCE_NOUNS } from '@pbm/shared/records/labels';
+import type { Field, Fields } from '@pbm/shared/model/Field';
+import { MODELS } from '@pbm/shared/model/models';
 import type { Resource } from '@pbm/shared/records/resources';
 import { joinDetails } from '@pbm/shared/text/joinDetails';
 import type { Write } from '@pbm/shared/writes/write';
@@ -40,17 +40,19 @@ function asWords(name: string): string {
 
 function scalarText(
   field: string,
+  kind: Field['kind'] | undefined,
   value: string,
   format: MoneyFormatter,
 ): string {
-  const amount = decimalKindOf(field) === 'amount' ? parseDecimal(value) : null;
+  const amount = kind === 'amount' ? parseDecimal(value) : null;
   if (amount !== null) return amount ? format(amount) : '';
-  if (/date$/i.test(field)) return formatDay(value);
-  if (field.endsWith('At')) return formatInstant(value, LOCALE);
+  if (kind === 'day') return formatDay(value);
+  if (kind === 'instant') return formatInstant(value, LOCALE);
   return CHOICES.includes(field) ? asWords(value) : value;
 }
 
 function fieldLines(
+  fields: Fields,
   body: object,
   studio: Studio,
   format: MoneyFormatter,
@@ -60,11 +62,16 @@ function fieldLines(
     const link = LINKED[field];
     const texts = [value].flat().map((item: unknown) => {
       if (typeof item === 'object' && item)
-        return fieldLines(item, studio, format).join(', ');
+        return fieldLines(
+          fields[field]?.parts ?? {},
+          item,
+          studio,
+          format,
+        ).join(', ');
       if (item === true) return 'Yes';
       return link
         ? nameOf(studio, link[1], String(item))
-        : scalarText(field, String(item), format);
+        : scalarText(field, fields[field]?.kind, String(item), format);
     });
     const label = link?.[0] ?? asWords(field);
     return texts
@@ -84,11 +91,16 @@ export function describeWrite(
   format: MoneyFormatter,
 ): { title: string; contents: string } {
   const { resource, id, op, body } = write;
-  const contents = fieldLines(body, studio, format).join('\n');
+  const contents = fieldLines(
+    MODELS[resource].fields,
+    body,
+    studio,
+    format,
+  ).join('\n');
   if (resource === 'me') return { title: 'Change to settings', contents };
   const hasKinds = resource === 'documents' || resource === 'payments';
   const kind = hasKinds ? (body.kind ?? studio.get(resource, id)?.kind) : null;
-  const noun = typeof kind === 'string' ? kind : RESOURCE_NOUNS[resource];
+  const noun = typeof kind === 'string' ? kind : MODELS[resource].noun;
   return {
     title: joinDetails(
       `${VERBS[op]} ${noun}`,

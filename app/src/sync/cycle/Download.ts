@@ -1,7 +1,10 @@
 import { RESOURCES, type AnyRecord } from '@pbm/shared/records/resources';
-import type { SyncPage } from '@pbm/shared/records/syncPage';
+import {
+  SYNC_PAGE_DECIMALS,
+  type SyncPage,
+} from '@pbm/shared/records/syncPage';
 import type { User } from '@pbm/shared/records/types';
-import { fromWire, type Wire } from '@pbm/shared/records/wire';
+import { fromWire } from '@pbm/shared/records/wire';
 import type { Change } from '@pbm/shared/writes/write';
 import { changeOf, recordKey } from '../cache/Records';
 import { requestApi, Unreachable } from '../callApi';
@@ -23,11 +26,12 @@ async function fetchPage(
   const query = since ? `?updatedSince=${encodeURIComponent(since)}` : '';
   const path = `/sync${query}`;
   const reply = await requestApi(transport, { method: 'GET', path, cursor });
-  const page = reply.body as Wire<SyncPage> | undefined;
-  if (!page?.changes || !RESOURCES.every((each) => each in page.changes)) {
+  const page = reply.body as { changes?: object } | undefined;
+  const changes = page?.changes;
+  if (!changes || !RESOURCES.every((each) => each in changes)) {
     throw new Unreachable(200);
   }
-  return fromWire<SyncPage>(page);
+  return fromWire(page, SYNC_PAGE_DECIMALS) as SyncPage;
 }
 
 /** Gathers a pull's pages, so that they land together. After a failure it goes on where it stopped. */

@@ -1,5 +1,5 @@
 import { later, toInstant, type Instant } from '@pbm/shared/dates/day';
-import { lastEditWithin } from '@pbm/shared/writes/lastEditWithin';
+import { lastEditWithin } from '@pbm/shared/writes/removal';
 import type { Write } from '@pbm/shared/writes/write';
 import type { Records } from '../cache/Records';
 import type { LocalStudio } from '../LocalStudio';

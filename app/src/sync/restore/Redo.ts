@@ -3,7 +3,7 @@ import { toInstant, type Instant } from '@pbm/shared/dates/day';
 import { currencyDigits } from '@pbm/shared/money/currency';
 import type { Resource } from '@pbm/shared/records/resources';
 import type { BaseRecord } from '@pbm/shared/records/types';
-import { toWire } from '@pbm/shared/records/wire';
+import { recordToWire } from '@pbm/shared/records/wire';
 import { CREATE_BODIES, PATCH_BODIES } from '@pbm/shared/schemas/bodies';
 import type { Write } from '@pbm/shared/writes/write';
 import type { Records } from '../cache/Records';
@@ -63,7 +63,11 @@ export class Redo {
     fields: object = {},
   ): void {
     if (op === 'update' && Object.keys(fields).length === 0) return;
-    const body = toWire(fields, currencyDigits(this.before.user.currency));
+    const body = recordToWire(
+      resource,
+      fields,
+      currencyDigits(this.before.user.currency),
+    );
     this.writes.push({ op, resource, id, body: { ...body }, updatedAt });
   }
 

@@ -1,6 +1,6 @@
-import type { Resource } from '@pbm/shared/records/resources';
-import type { BaseRecord, Note, Order } from '@pbm/shared/records/types';
-import { lastEditWithin } from '@pbm/shared/writes/lastEditWithin';
+import type { AnyRecord, Resource } from '@pbm/shared/records/resources';
+import type { Note, Order } from '@pbm/shared/records/types';
+import { lastEditWithin } from '@pbm/shared/writes/removal';
 import { sourceOf } from '../queue/layWrite';
 import { msAfter, type Redo } from './Redo';
 
@@ -39,7 +39,7 @@ function lastCustomerOf(redo: Redo, { orderId, customerId }: Note): string {
 async function redoDeletion(
   redo: Redo,
   resource: Resource,
-  record: BaseRecord,
+  record: AnyRecord,
 ): Promise<void> {
   if (!redo.isRevived(resource, record)) return;
   const updatedAt = await lastEditWithin(
@@ -58,7 +58,7 @@ export async function redoDeletions(redo: Redo): Promise<void> {
   const { before, after } = redo;
   const stays = (customerId: string): boolean =>
     !before.wasRemoved('customers', customerId);
-  const candidates: [Resource, BaseRecord[]][] = [
+  const candidates: [Resource, AnyRecord[]][] = [
     ['expenses', after.all('expenses')],
     [
       'notes',

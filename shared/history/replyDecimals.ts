@@ -1,0 +1,24 @@
+// Where the replies about a customer's history hold amounts.
+
+const entries = {
+  amount: 'amount',
+  change: 'amount',
+  balance: 'amount',
+} as const;
+
+export const HISTORY_DECIMALS = {
+  totals: {
+    billed: 'amount',
+    paid: 'amount',
+    outstanding: 'amount',
+    unsent: 'amount',
+    overdue: 'amount',
+  },
+  entries,
+} as const;
+
+export const STATEMENT_DECIMALS = {
+  opening: 'amount',
+  entries,
+  closing: 'amount',
+} as const;

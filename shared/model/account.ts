@@ -1,0 +1,52 @@
+import { z } from 'zod';
+import { LIMITS } from '../limits';
+import { isCurrency } from '../money/currency';
+import { THEMES } from '../records/kinds';
+import * as check from '../schemas/fields';
+import type { Model } from './Field';
+import * as field from './fieldTypes';
+
+const LEAD_RANGE = 'A lead time is whole minutes, up to a year.';
+const leads = field.fieldOf(
+  'json',
+  check
+    .listOf(
+      z.int(LEAD_RANGE).min(0, LEAD_RANGE).max(LIMITS.leadMinutes, LEAD_RANGE),
+      LIMITS.reminderLeads,
+      'lead times',
+    )
+    .transform((minutes) => [...new Set(minutes)]),
+);
+
+const currency = field.fieldOf(
+  'text',
+  check.shortText
+    .toUpperCase()
+    .refine(isCurrency, 'Use an ISO 4217 code, such as USD.'),
+);
+
+export const account = {
+  noun: 'settings',
+  fields: {
+    ...field.baseFields,
+    email: { ...field.email, setBy: 'rules' },
+    businessName: { ...field.shortText, default: '' },
+    businessAddress: { ...field.longText, default: '' },
+    businessPhone: { ...field.shortText, default: '' },
+    businessEmail: { ...field.email, default: '' },
+    taxId: { ...field.shortText, default: '' },
+    paymentInstructions: { ...field.longText, default: '' },
+    currency: { ...currency, default: 'USD' },
+    currencyConfirmed: { ...field.flag, default: false, setBy: 'rules' },
+    defaultTaxRate: { ...field.taxRate, default: 0 },
+    /** What a new order takes as its `taxIncluded`. */
+    pricesIncludeTax: { ...field.flag, default: false },
+    /** What papers call the tax, such as VAT or GST. */
+    taxName: { ...field.name('The name of the tax'), default: 'Tax' },
+    /** Minutes before an event. */
+    reminderLeads: { ...leads, default: [1440, 120] },
+    /** Minutes before 09:00 on a due or valid-until date. */
+    dueReminderLeads: { ...leads, default: [4320] },
+    theme: { ...field.oneOf(THEMES), default: 'system' },
+  },
+} as const satisfies Model;

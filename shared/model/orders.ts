@@ -1,0 +1,63 @@
+import { z } from 'zod';
+import { LIMITS } from '../limits';
+import { ORDER_STATUSES } from '../records/kinds';
+import * as check from '../schemas/fields';
+import type { Model } from './Field';
+import * as field from './fieldTypes';
+import { lineFields } from './lineFields';
+
+const lines = field.listOf(
+  {
+    ...lineFields,
+    catalogItemId: field.orNull(field.id),
+    unitCost: { ...field.amount, default: 0 },
+    delivered: { ...field.flag, default: false },
+  },
+  { max: LIMITS.lines, noun: 'lines' },
+);
+
+const events = field.listOf(
+  {
+    id: field.itemId,
+    type: { ...field.shortText, default: '' },
+    startsAt: field.instant,
+    endsAt: field.orNull(field.instant),
+    location: { ...field.longText, default: '' },
+    assignedLineIds: {
+      ...field.fieldOf('json', check.listOf(check.id, LIMITS.lines, 'lines')),
+      default: [],
+    },
+  },
+  {
+    max: LIMITS.events,
+    noun: 'events',
+    refine: (event) =>
+      event.refine(({ startsAt, endsAt }) => !endsAt || endsAt > startsAt, {
+        path: ['endsAt'],
+        error: 'The end must be later than the start.',
+      }),
+  },
+);
+
+export const orders = {
+  noun: 'order',
+  fields: {
+    ...field.baseFields,
+    customerId: {
+      ...field.linkTo('customers', 'remove'),
+      schema: z.guid('Choose a customer.').toLowerCase(),
+    },
+    title: field.name('Title'),
+    status: {
+      ...field.oneOf(ORDER_STATUSES),
+      atCreation: check.oneOf(['enquiry', 'booked']),
+      default: 'enquiry',
+      steps: true,
+    },
+    date: { ...field.day, optional: true },
+    discount: { ...field.amount, default: 0 },
+    notes: { ...field.longText, default: '' },
+    lines: { ...lines, default: [] },
+    events: { ...events, default: [] },
+  },
+} as const satisfies Model;
