@@ -30,7 +30,12 @@ export const remove = ({ resource, id }: Target<Resource>): Edit => ({
 export const oneLine = (
   unitPrice: number | string,
 ): CreateBody<'documents'>['lines'] => [
-  { description: 'Photography', qty: 1, unitPrice },
+  {
+    id: '00000000-0000-4000-8000-000000000001',
+    description: 'Photography',
+    qty: 1,
+    unitPrice,
+  },
 ];
 
 export const invoiceFor = (
