@@ -1,3 +1,5 @@
+import { eq } from 'drizzle-orm';
+import { users } from '../../backend/db/models/users';
 import { signIn as signInOverApi } from '../support/ApiClient';
 import {
   button,
@@ -132,10 +134,10 @@ test('signing in again to a server that has lost the account asks before leaving
   expectError,
 }) => {
   expectError(/401/);
-  const { email } = await account.me();
+  const { id, email } = await account.me();
   await account.customer();
   await signIn(page);
-  await account.ok('DELETE', '/me');
+  await backend.services.db.delete(users).where(eq(users.id, id));
   await page.reload();
   await tap(page, /Sign in again to sync/);
   await tap(page, 'Send code');

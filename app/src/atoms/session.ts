@@ -16,6 +16,9 @@ export const sessionAtom = atom<Session | null | undefined>(undefined);
 
 export const userAtom = atom<User | null>(null);
 
+/** The address of an account that this device has just left, because it was deleted elsewhere. */
+export const deletedAccountAtom = atom<string | null>(null);
+
 export const syncStatusAtom = atom<SyncStatus | null>(null);
 
 /** Takes the sync object's current user and status, which most of the app follows. */

@@ -1,9 +1,32 @@
 import { countOf } from '@pbm/shared/text/countOf';
 import { callApi } from '@/sync/callApi';
+import type { SyncStatus } from '@/sync/StudioSync';
 import { useAttempt } from './useAttempt';
-import { useConfirm } from './useConfirm';
+import { useConfirm, type Question } from './useConfirm';
 import { useSession } from './useSession';
 import { useSessionControls } from './useSessionControls';
+
+const UNCONFIRMED =
+  'This device cannot check that the server still has your records, and signing out removes its own copy. If the server has moved or was restored, sign in there first under Server address.';
+
+/** It promises that the server has everything only after a sync that worked. */
+function signOutQuestion(status: SyncStatus): Question {
+  const { pendingCount, notSaved, online, failing, signInEnded } = status;
+  const unsent = pendingCount + notSaved.length;
+  const warnings = [
+    unsent > 0 &&
+      `${countOf(unsent, 'unsent change')} will be lost. Connect and sync first to keep everything.`,
+    (!online || failing || signInEnded) && UNCONFIRMED,
+  ].filter(Boolean);
+  return {
+    title: 'Sign out?',
+    message:
+      warnings.join(' ') ||
+      'Your records stay on the server, and are removed from this device.',
+    confirm: 'Sign out',
+    destructive: warnings.length > 0,
+  };
+}
 
 export function useSignOut(): () => void {
   const { sync, transport } = useSession();
@@ -12,17 +35,7 @@ export function useSignOut(): () => void {
   const attempt = useAttempt();
 
   async function signOut(): Promise<void> {
-    const { pendingCount, notSaved } = sync.status();
-    const unsent =
-      pendingCount + notSaved.flatMap(({ writes }) => writes).length;
-    const agreed = await confirm({
-      title: 'Sign out?',
-      message: unsent
-        ? `${countOf(unsent, 'unsent change')} will be lost. Connect and sync first to keep everything.`
-        : 'Your records stay on the server, and are removed from this device.',
-      confirm: 'Sign out',
-      destructive: unsent > 0,
-    });
+    const agreed = await confirm(signOutQuestion(sync.status()));
     if (!agreed) return;
     await end();
     // Offline this fails, and the token is gone from the device all the same.

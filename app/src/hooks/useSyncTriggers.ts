@@ -8,6 +8,7 @@ import { publishSyncAtom, sessionAtom } from '@/atoms/session';
 import { onConnectionChange } from '@/platform/connection';
 import type { StudioSync, SyncNotice } from '@/sync/StudioSync';
 import { isWorthSyncing } from './useCatchUp';
+import { useDeletedAccount } from './useDeletedAccount';
 import { useToast } from './useToast';
 
 const POLL_MS = 30_000;
@@ -48,6 +49,7 @@ function toastFor(notice: SyncNotice, sync: StudioSync): Toast {
 
 /** Connects the sync object to the device, and to the app's state and toasts. */
 export function useSyncTriggers(): void {
+  useDeletedAccount();
   const sync = useAtomValue(sessionAtom)?.sync;
   const publish = useSetAtom(publishSyncAtom);
   const toast = useToast();

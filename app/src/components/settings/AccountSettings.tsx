@@ -1,6 +1,7 @@
 import { formatInstant } from '@pbm/shared/dates/formatDate';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { useSession } from '@/hooks/useSession';
 import { useSheet } from '@/hooks/useSheet';
 import { useSignOut } from '@/hooks/useSignOut';
 import { useSyncStatus } from '@/hooks/useSyncStatus';
@@ -8,10 +9,12 @@ import { LOCALE } from '@/platform/locale';
 import { ListRow } from '../ui/ListRow';
 import { Section } from '../ui/Section';
 import { DeleteAccountSheet } from './DeleteAccountSheet';
+import { ServerAddressSheet } from './ServerAddressSheet';
 import { SettingRow } from './SettingRow';
 
 export function AccountSettings({ email }: { email: string }): ReactNode {
   const { lastSyncedAt } = useSyncStatus();
+  const { serverUrl } = useSession();
   const sheet = useSheet();
   const signOut = useSignOut();
   return (
@@ -25,6 +28,12 @@ export function AccountSettings({ email }: { email: string }): ReactNode {
             : 'Not synced yet'
         }
         onPress={() => router.push('/sync')}
+      />
+      <SettingRow
+        icon="server-outline"
+        title="Server address"
+        subtitle={serverUrl}
+        onPress={() => sheet.open(<ServerAddressSheet />)}
       />
       <ListRow
         icon="log-out-outline"

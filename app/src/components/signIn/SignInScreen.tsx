@@ -1,12 +1,16 @@
+import { useAtomValue } from 'jotai';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useErrorBoundary } from 'react-error-boundary';
+import { deletedAccountAtom } from '@/atoms/session';
 import { readSignIn } from '@/hooks/useSessionControls';
 import { DEFAULT_SERVER } from '@/platform/defaultServer';
+import { Banner } from '../ui/Banner';
 import { SignInSteps } from './SignInSteps';
 import { WelcomeFrame } from './WelcomeFrame';
 
 export function SignInScreen(): ReactNode {
   const [serverUrl, setServerUrl] = useState<string>();
+  const deletedAccount = useAtomValue(deletedAccountAtom);
   const { showBoundary } = useErrorBoundary();
   useEffect(() => {
     readSignIn()
@@ -15,6 +19,13 @@ export function SignInScreen(): ReactNode {
   }, [showBoundary]);
   return (
     <WelcomeFrame title="Welcome">
+      {deletedAccount !== null && (
+        <Banner
+          alert
+          tone="warning"
+          message={`The account of ${deletedAccount} was deleted, so its records have been removed from this device.`}
+        />
+      )}
       {serverUrl !== undefined && (
         <SignInSteps serverUrl={serverUrl} email="" />
       )}
