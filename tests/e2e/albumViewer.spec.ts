@@ -174,3 +174,52 @@ test('pages that a lost connection held back load when it returns', async ({
   await expect(page.getByAltText('Page 4')).toBeAttached();
   await expect(page.getByRole('status')).toBeEmpty();
 });
+
+test('a page whose request stalls is given up and tried again, and later pages load', async ({
+  page,
+  account,
+}) => {
+  const album = await readyAlbum(account, plainPages(3));
+  await page.clock.install();
+  await page.route(/\/2\?expires/, () => undefined, { times: 1 });
+  const stalled = page.waitForRequest(/\/2\?expires/);
+  await page.goto((await dayLink(account, album.id)).url);
+  await stalled;
+
+  await page.clock.fastForward(10_000);
+  await expect(page.getByAltText('Page 3')).toBeAttached();
+  await page.clock.fastForward(3000);
+  await expect(page.getByAltText('Page 2')).toBeAttached();
+  await expect(page.getByRole('status')).toBeEmpty();
+});
+
+test('a single page among spreads is not folded, a reload keeps the place, and an open book is idle', async ({
+  page,
+  account,
+}) => {
+  const album = await readyAlbum(account, [SPREAD, SPREAD, {}, SPREAD]);
+  const { url } = await dayLink(account, album.id);
+  await page.goto(url);
+  await expect(counter(page)).toHaveText('1 / 4');
+  await turnTo(page, '2 / 4');
+  await turnTo(page, '3 / 4');
+  const single = page.getByAltText('Page 3');
+  await expect(page.locator('.leaf:visible img')).toHaveCount(1);
+
+  await page.reload();
+  await expect(counter(page)).toHaveText('3 / 4');
+  await expect(single).toBeVisible();
+  expect(page.url()).toBe(url);
+  await turnTo(page, '4 / 4');
+
+  const framesAskedFor = () =>
+    page.evaluate(async () => {
+      const requestFrame = window.requestAnimationFrame;
+      let count = 0;
+      window.requestAnimationFrame = (draw) => (count++, requestFrame(draw));
+      for (let frame = 0; frame < 10; frame++) await new Promise(requestFrame);
+      window.requestAnimationFrame = requestFrame;
+      return count;
+    });
+  expect(await framesAskedFor()).toBe(0);
+});

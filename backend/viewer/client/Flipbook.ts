@@ -1,5 +1,6 @@
 import { PageFlip, type SizeType } from 'page-flip';
 import type { Binding, Leaf } from './bindAlbum';
+import { drawOnDemand } from './drawOnDemand';
 import { element } from './element';
 
 const TURN_MS = 700;
@@ -21,9 +22,10 @@ export class Flipbook {
   private readonly book = element('book');
   private readonly leafElements: HTMLElement[];
   private readonly pageFlip: PageFlip;
+  private readonly draw: () => void;
 
-  /** `onShow` is told the first and the last page in view, from 0. */
-  constructor(binding: Binding, onShow: Flipbook['onShow']) {
+  /** `onShow` is told the first and the last page in view. Pages count from 0. */
+  constructor(binding: Binding, startPage: number, onShow: Flipbook['onShow']) {
     this.binding = binding;
     this.onShow = onShow;
     this.leafElements = binding.leaves.map(leafElement);
@@ -35,13 +37,18 @@ export class Flipbook {
       minWidth: UNBOUNDED,
       maxWidth: UNBOUNDED,
       autoSize: false,
+      startPage: Math.max(
+        0,
+        binding.leaves.findIndex(({ page }) => page === startPage),
+      ),
       showCover: binding.cover,
       flippingTime: still ? 1 : TURN_MS,
       maxShadowOpacity: 0.35,
       // Its own gestures miss slow swipes and fight with pinching.
       useMouseEvents: false,
     });
-    this.pageFlip.loadFromHTML(this.leafElements);
+    this.draw = drawOnDemand(this.pageFlip, this.leafElements);
+    this.pageFlip.on('init', this.draw);
     this.pageFlip.on('flip', () => this.announce());
     new ResizeObserver(([stage]) => {
       if (stage?.contentRect.height) this.fit(stage.contentRect);
@@ -49,13 +56,16 @@ export class Flipbook {
   }
 
   turn(step: 1 | -1): void {
+    // A turn is timed from the last drawing.
+    this.draw();
     if (step > 0) this.pageFlip.flipNext();
     else this.pageFlip.flipPrev();
+    this.draw();
   }
 
   showImage(page: number, address: string | null): void {
     this.binding.leaves.forEach((leaf, index) => {
-      if (leaf.page !== page) return;
+      if (leaf.page !== page || leaf.part === 'blank') return;
       const holder = this.leafElements[index];
       if (!address) return holder?.replaceChildren();
       const image = new Image();
@@ -78,6 +88,7 @@ export class Flipbook {
     this.book.classList.toggle('facing', facing);
     this.pageFlip.getSettings().usePortrait = !facing;
     this.pageFlip.update();
+    this.draw();
   }
 
   private announce(): void {

@@ -42,19 +42,22 @@ export class NearbyImages {
   async loadMissing(): Promise<void> {
     if (this.loading) return;
     this.loading = true;
-    try {
-      for (;;) {
-        const page = this.wanted.find((each) => !this.held.has(each));
-        if (page === undefined) break;
+    // A page that fails waits for the next call, and holds up no other.
+    const failed = new Set<number>();
+    for (;;) {
+      const page = this.wanted.find(
+        (each) => !this.held.has(each) && !failed.has(each),
+      );
+      if (page === undefined) break;
+      try {
         const address = URL.createObjectURL(await this.source.load(page));
         this.held.set(page, address);
         this.source.show(page, address);
+      } catch {
+        failed.add(page);
       }
-      this.source.onTrouble(false);
-    } catch {
-      this.source.onTrouble(true);
-    } finally {
-      this.loading = false;
     }
+    this.loading = false;
+    this.source.onTrouble(this.wanted.some((page) => failed.has(page)));
   }
 }

@@ -1,4 +1,5 @@
 import type { Preview } from '../Preview';
+import { download, type Download } from './download';
 
 const ADDRESS_LIFE_MS = 8 * 60_000;
 const CHECK_GAP_MS = 3000;
@@ -34,13 +35,13 @@ export class PreviewLink {
       await this.renew();
       reply = await this.requestImage(page);
     }
-    return this.accepted(reply).blob();
+    return this.bodyOf(reply);
   }
 
-  private requestImage(page: number): Promise<Response> {
+  private requestImage(page: number): Promise<Download> {
     // From the host that served this page, whichever name it was reached by.
     const { pathname, search } = new URL(this.latest?.pages[page]?.url ?? '');
-    return fetch(pathname + search);
+    return download(pathname + search);
   }
 
   private async renewIfOlderThan(age: number): Promise<void> {
@@ -55,15 +56,15 @@ export class PreviewLink {
   }
 
   private async read(address: string): Promise<Preview> {
-    const reply = this.accepted(await fetch(address));
-    this.latest = (await reply.json()) as Preview;
+    const body = this.bodyOf(await download(address));
+    this.latest = JSON.parse(await body.text()) as Preview;
     this.readAt = Date.now();
     return this.latest;
   }
 
-  private accepted(reply: Response): Response {
-    if (reply.status === 410) this.onEnded();
-    if (!reply.ok) throw new Error(`The server answered ${reply.status}`);
-    return reply;
+  private bodyOf({ status, body }: Download): Blob {
+    if (status === 410) this.onEnded();
+    if (status !== 200) throw new Error(`The server answered ${status}`);
+    return body;
   }
 }

@@ -37,12 +37,12 @@ test('spreads fold at the middle, and narrow covers stand alone', () => {
   ]);
 });
 
-test('a narrow page among spreads does not push later spreads off the fold', () => {
+test('a single page among spreads has a leaf to itself, and later spreads stay on the fold', () => {
   expect(leavesOf([spread, square, spread])).toEqual([
     '0 left',
     '0 right',
-    '1 left',
-    '1 right',
+    '1 blank',
+    '1 whole',
     '2 left',
     '2 right',
   ]);

@@ -4,7 +4,8 @@ const SPREAD_RATIO = 1.55;
 export interface Leaf {
   /** The PDF's page, from 0. */
   page: number;
-  part: 'whole' | 'left' | 'right';
+  /** A blank leaf faces a single page among spreads. */
+  part: 'whole' | 'left' | 'right' | 'blank';
 }
 
 export interface Binding {
@@ -30,12 +31,13 @@ export function bindAlbum(
   const spreads = usual >= SPREAD_RATIO;
   const leaves = ratios.flatMap((ratio, page): Leaf[] => {
     const isOuter = page === 0 || page === ratios.length - 1;
-    return !spreads || (isOuter && ratio < SPREAD_RATIO)
-      ? [{ page, part: 'whole' }]
-      : [
-          { page, part: 'left' },
-          { page, part: 'right' },
-        ];
+    const parts: Leaf['part'][] =
+      spreads && ratio >= SPREAD_RATIO
+        ? ['left', 'right']
+        : spreads && !isOuter
+          ? ['blank', 'whole']
+          : ['whole'];
+    return parts.map((part) => ({ page, part }));
   });
   return {
     leafRatio: spreads ? usual / 2 : usual,

@@ -170,7 +170,7 @@ header {
   margin-left: -100%;
 }
 
-.leaf:empty::before {
+.leaf:empty:not(.blank)::before {
   content: '';
   position: absolute;
   inset: calc(50% - 12px);

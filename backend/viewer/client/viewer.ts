@@ -1,6 +1,7 @@
 // The entry point of the page that a client sees.
 import type { Preview } from '../Preview';
 import { bindAlbum } from './bindAlbum';
+import { placeBookmark, readBookmark } from './bookmark';
 import { element } from './element';
 import { Flipbook } from './Flipbook';
 import { listenForTurns } from './listenForTurns';
@@ -9,6 +10,7 @@ import { PreviewLink } from './PreviewLink';
 import './viewer.css';
 
 const CHECK_EVERY_MS = 20_000;
+const RETRY_MS = 3000;
 
 const album = element('album');
 const link = new PreviewLink(location.pathname.split('/')[2] ?? '', () =>
@@ -36,6 +38,7 @@ function showAlbum({ title, businessName, pages }: Preview): void {
   const binding = bindAlbum(pages);
   album.classList.toggle('spreads', binding.spreads);
 
+  let retry = 0;
   const images = new NearbyImages(pages.length, {
     load: (page) => link.image(page),
     show: (page, address) => book.showImage(page, address),
@@ -43,15 +46,18 @@ function showAlbum({ title, businessName, pages }: Preview): void {
       hint.textContent = troubled
         ? 'Some pages could not be loaded. Trying again…'
         : '';
+      clearTimeout(retry);
+      if (troubled) retry = setTimeout(catchUp, RETRY_MS);
     },
   });
 
-  const book = new Flipbook(binding, (first, last) => {
+  const book = new Flipbook(binding, readBookmark(), (first, last) => {
     if (!album.isConnected) return;
     const shown = first === last ? first + 1 : `${first + 1}–${last + 1}`;
     counter.textContent = `${shown} / ${pages.length}`;
     previous.toggleAttribute('disabled', first === 0);
     next.toggleAttribute('disabled', last === pages.length - 1);
+    placeBookmark(first);
     images.moveTo(first, last);
     link.check();
   });
