@@ -4,7 +4,7 @@ import { expect, test } from 'vitest';
 import { TestStudio, TODAY } from '../testing/TestStudio';
 import { balancesCsv } from './balancesCsv';
 import { historyCsv } from './historyCsv';
-import { toCsv } from './toCsv';
+import { fromCell, toCsv } from './toCsv';
 
 const read = (csv: string) =>
   Papa.parse<Record<string, string>>(csv, {
@@ -81,6 +81,17 @@ test('no text becomes a formula, whichever separator the spreadsheet expects', (
         );
       },
     ),
+    { seed: 7, numRuns: 3000 },
+  );
+});
+
+test('text comes back from its cell unchanged', () => {
+  const text = fc.string({ unit: fc.constantFrom(...'\'=+ \t\n;"a1e.') });
+  fc.assert(
+    fc.property(text, (written) => {
+      const [row] = read(toCsv(['A', 'B'], [[written, 'b']], 'USD'));
+      expect(fromCell(row?.A ?? '')).toBe(written);
+    }),
     { seed: 7, numRuns: 3000 },
   );
 });

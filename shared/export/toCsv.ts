@@ -10,13 +10,22 @@ const BYTE_ORDER_MARK = '\ufeff';
 
 // A spreadsheet may trim a cell, and one set to semicolons or tabs starts a
 // cell after each of those, and a row after each line break, quoted or not.
-const FORMULA_START = /(^|[;\t\r\n])(?=[ "\u00a0\u3000]*[=+\-@＝＋－＠])/g;
+const BEFORE_FORMULA = `(?='*[ "\u00a0\u3000]*[=+\\-@＝＋－＠])`;
 // As a number, a phone number or reference would lose its zeros or last digits.
-const DIGITS_ALONE = /^\d[\d.,]*(e\d+)?$/i;
+const BEFORE_DIGITS_ALONE = `(?='*\\d[\\d.,]*(?:[eE]\\d+)?$)`;
+const placesForMark = (mark: string): RegExp =>
+  new RegExp(
+    `(?<=^|[;\t\r\n])${mark}${BEFORE_FORMULA}|^${mark}${BEFORE_DIGITS_ALONE}`,
+    'g',
+  );
+const [UNMARKED, MARKED] = [placesForMark(''), placesForMark("'")];
 
-/** An apostrophe in front makes a spreadsheet take a cell as text. */
-const asText = (text: string): string =>
-  DIGITS_ALONE.test(text) ? `'${text}` : text.replace(FORMULA_START, "$1'");
+/** An apostrophe in front makes a spreadsheet take a cell as text. One that is there already gets a second. */
+const asText = (text: string): string => text.replace(UNMARKED, "'");
+
+/** The text that `toCsv` was given for a cell. */
+export const fromCell = (text: string): string =>
+  text.includes("'") ? text.replace(MARKED, '') : text;
 
 /** A file for spreadsheets, in which amounts are numbers and no cell is a formula. */
 export function toCsv(

@@ -1,0 +1,55 @@
+/** What a column of an imported file can mean, and how the app names that. */
+export const MEANING_LABELS = {
+  customer: 'Customer',
+  firstName: 'First name',
+  middleName: 'Middle name',
+  lastName: 'Last name',
+  company: 'Company',
+  email: 'E-mail',
+  phone: 'Phone',
+  address: 'Address, or a part of it',
+  notes: 'Notes',
+  customerId: 'Customer’s ID',
+  invoiceNumber: 'Invoice number',
+  number: 'Number of the row’s invoice or payment',
+  title: 'Title',
+  date: 'Date',
+  dueDate: 'Due date',
+  paidDate: 'Date paid',
+  status: 'Status',
+  type: 'Type: invoice, payment, refund or credit',
+  total: 'Amount, with tax',
+  subtotal: 'Amount before tax',
+  tax: 'Tax',
+  taxRate: 'Tax rate',
+  discount: 'Discount',
+  paid: 'Amount paid',
+  credited: 'Credited',
+  balance: 'Left to pay on the invoice',
+  openingBalance: 'Customer’s balance',
+  agedBalance: 'Part of a balance, by age',
+  refunded: 'Amount refunded',
+  tip: 'Tip',
+  unapplied: 'Amount not applied to an invoice',
+  currency: 'Currency',
+  item: 'Line description',
+  quantity: 'Line quantity',
+  unitPrice: 'Line unit price',
+  lineTotal: 'Line amount',
+  lineSubtotal: 'Line amount before tax',
+  lineTax: 'Line tax',
+  method: 'Payment method',
+  reference: 'Reference',
+  transfer: 'Payment’s ID',
+  accountType: 'Account type',
+  broughtForward: 'Brought forward (yes or no)',
+  fromHeld: 'From held money (yes or no)',
+  undated: 'No date of its own (yes or no)',
+} as const;
+
+export type Meaning = keyof typeof MEANING_LABELS;
+
+export const MEANINGS = Object.keys(MEANING_LABELS) as Meaning[];
+
+/** Each heading of a file with its meaning, or null where the column is not used. */
+export type Columns = Record<string, Meaning | null>;
