@@ -8,21 +8,22 @@ import { orderLinesCost } from '../orders/orderFigures';
 import { mapDecimals, RECORD_DECIMALS } from '../records/decimals';
 import { RESOURCES, type AnyRecord, type Resource } from '../records/resources';
 import { dequal } from 'dequal';
-import type { BillingDocument } from '../records/types';
+import type { BillingDocument, Payment } from '../records/types';
 import type { PatchInput } from '../schemas/bodies';
 import { AMOUNT_TOO_LARGE } from '../schemas/fields';
 import type { WritePlan } from './WritePlan';
 
-// Only a void invoice can have payment rows by now, and those never change.
 const ROUNDED_RESOURCES = RESOURCES.filter(
-  (resource) =>
-    resource !== 'payments' &&
-    Object.keys(RECORD_DECIMALS[resource]).length > 0,
+  (resource) => Object.keys(RECORD_DECIMALS[resource]).length > 0,
 );
 
-/** A live invoice leaves draft exactly when it is sent or gets a payment row. */
-export const locksCurrency = (document: BillingDocument): boolean =>
-  isLiveInvoice(document) && document.status !== 'draft';
+/** True once a client has an invoice, or any money is recorded. */
+export const isCurrencyLocked = (
+  documents: readonly BillingDocument[],
+  payments: readonly Payment[],
+): boolean =>
+  payments.length > 0 ||
+  documents.some((each) => isLiveInvoice(each) && each.status !== 'draft');
 
 function roundRecord<T extends AnyRecord>(
   resource: Resource,
@@ -57,7 +58,13 @@ async function changeCurrency(
   plan: WritePlan,
   currency: string,
 ): Promise<void> {
-  if ((await plan.source.all('documents')).some(locksCurrency)) {
+  const { source } = plan;
+  if (
+    isCurrencyLocked(
+      await source.all('documents'),
+      await source.all('payments'),
+    )
+  ) {
     throw new Refusal('currency_locked', { field: 'currency' });
   }
   const digits = currencyDigits(currency);

@@ -1,6 +1,6 @@
 import { currencyDigits } from '@pbm/shared/money/currency';
 import { ERRORS } from '@pbm/shared/errors/registry';
-import { locksCurrency } from '@pbm/shared/writes/settingsRules';
+import { isCurrencyLocked } from '@pbm/shared/writes/settingsRules';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
@@ -19,7 +19,10 @@ const schema = z.object({ currency: z.string(), defaultTaxRate: typedRate });
 export function MoneySheet(): ReactNode {
   const studio = useStudio();
   const { currency, defaultTaxRate } = studio.user;
-  const locked = studio.all('documents').some(locksCurrency);
+  const locked = isCurrencyLocked(
+    studio.all('documents'),
+    studio.all('payments'),
+  );
   const { close } = useSheet();
   const confirm = useConfirm();
   const form = useSettingsForm({
