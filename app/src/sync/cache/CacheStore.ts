@@ -6,6 +6,7 @@ import {
   encodeBucket,
   type BucketContents,
 } from './bucketFormat';
+import { CACHE_SHAPE, upgraded } from './cacheShape';
 import { Replica } from './Replica';
 
 const FORMAT = 1;
@@ -28,8 +29,13 @@ export interface CacheState {
 /** Writing this one key commits a pull: until then, nothing refers to its buckets. */
 export interface Manifest extends CacheState {
   format: number;
+  /** The `CACHE_SHAPE` of the release that wrote it. Release 0.1.0 had none. */
+  shape?: number;
   buckets: BucketRef[];
 }
+
+export const isOutdated = ({ shape }: Manifest): boolean =>
+  shape !== CACHE_SHAPE;
 
 function splitIntoParts(text: string): string[] {
   const parts: string[] = [];
@@ -66,14 +72,21 @@ export class CacheStore {
     }
   }
 
-  async readReplica({ user, buckets }: Manifest): Promise<Replica> {
+  /** `ifOutdated` says how to read a cache that another release wrote. */
+  async readReplica(
+    manifest: Manifest,
+    ifOutdated = upgraded,
+  ): Promise<Replica> {
+    const { buckets } = manifest;
+    const reading = isOutdated(manifest) ? ifOutdated : undefined;
+    const user = (reading?.('me', manifest.user) ?? manifest.user) as User;
     try {
       const parts = await this.storage.read(this.keysOf(buckets));
       if (parts.includes(null)) throw new Error('A bucket is missing');
       const stored = buckets.map(([, count]) =>
         decodeBucket(parts.splice(0, count).join('')),
       );
-      return new Replica(user, buckets.length, stored);
+      return new Replica(user, buckets.length, stored, reading);
     } catch {
       return Object.assign(new Replica(user), { damaged: true });
     }
@@ -85,9 +98,14 @@ export class CacheStore {
     kept: readonly BucketRef[],
     changed: Map<number, BucketContents>,
   ): Promise<Manifest> {
-    const manifest: Manifest = { ...state, format: FORMAT, buckets: [...kept] };
+    const manifest: Manifest = {
+      ...state,
+      format: FORMAT,
+      shape: CACHE_SHAPE,
+      buckets: [...kept],
+    };
     for (const [bucket, contents] of changed) {
-      const parts = splitIntoParts(encodeBucket(contents));
+      const parts = splitIntoParts(encodeBucket(contents, state.user));
       manifest.buckets[bucket] = [state.revision, parts.length];
       for (const [part, text] of parts.entries()) {
         await this.storage.write(this.key(bucket, state.revision, part), text);

@@ -16,6 +16,7 @@ import {
   type BucketContents,
   type StoredBucket,
 } from './bucketFormat';
+import type { Reading } from './cacheShape';
 import { RecordIndex } from './RecordIndex';
 import { changeOf, recordKey, type Records } from './Records';
 import { decodeShelf } from './shelfFormat';
@@ -29,7 +30,7 @@ export class Replica implements Records {
   readonly bucketCount: number;
   /** Part of the cache could not be read, so everything must be pulled again. */
   damaged = false;
-  /** Each customer's balances as they were stored. */
+  /** Each customer's figures as they were stored. */
   readonly storedFigures = new Map<string, CustomerFigures>();
   private readonly index = new RecordIndex();
   private readonly contents = new Map<number, BucketContents>();
@@ -37,15 +38,24 @@ export class Replica implements Records {
   /** Parsed, and not yet in `contents`: only a pull needs them there. */
   private readonly parsed = new Map<number, [Resource, AnyRecord[]][]>();
   private searches = 0;
+  private readonly reading: Reading | undefined;
 
-  constructor(user: User, bucketCount = 1, stored: StoredBucket[] = []) {
+  /** `reading` is for a cache of another shape, whose stored figures are then passed over. */
+  constructor(
+    user: User,
+    bucketCount = 1,
+    stored: StoredBucket[] = [],
+    reading?: Reading,
+  ) {
+    this.reading = reading;
     this.user = user;
     this.bucketCount = bucketCount;
-    stored.forEach(({ shelves, lines, sheets, removed }, bucket) => {
+    stored.forEach(({ shelves, lines, figures, removed }, bucket) => {
       shelves.forEach((resource, line) =>
         this.shelves(resource).set(bucket, lines[line] ?? ''),
       );
-      for (const each of sheets) this.storedFigures.set(each[0], each[1]);
+      for (const each of reading ? [] : figures)
+        this.storedFigures.set(each[0], each[1]);
       for (const [resource, id] of removed)
         this.hold(bucket, resource, id, null);
     });
@@ -150,7 +160,11 @@ export class Replica implements Records {
     if (line === undefined) return;
     shelves.delete(bucket);
     try {
-      const records = decodeShelf(line);
+      const { reading } = this;
+      const stored = decodeShelf(line);
+      const records = reading
+        ? stored.map((each) => reading(resource, each) as AnyRecord)
+        : stored;
       this.index.add(resource, records);
       getOrAdd(this.parsed, bucket, () => []).push([resource, records]);
     } catch {

@@ -1,15 +1,16 @@
 import { compareText } from '@pbm/shared/dates/day';
-import {
-  customerFigures,
-  type CustomerFigures,
-} from '@pbm/shared/history/customerFigures';
+import type { CustomerFigures } from '@pbm/shared/history/customerFigures';
 import {
   RESOURCES,
   type AnyRecord,
   type Resource,
 } from '@pbm/shared/records/resources';
+import type { User } from '@pbm/shared/records/types';
 import type { Change } from '@pbm/shared/writes/write';
+import { figuresOf, type FigureSource } from './figuresOf';
+import { hashText } from './hashText';
 import { RecordIndex } from './RecordIndex';
+import { linkedId } from './Records';
 import { encodeShelf } from './shelfFormat';
 
 /** The part of a bucket that is parsed on opening. */
@@ -17,7 +18,7 @@ interface BucketHead {
   /** The resource of each line that follows. */
   shelves: Resource[];
   /** Derived from this bucket's own records, whenever it is written. */
-  sheets: [customerId: string, sheet: CustomerFigures][];
+  figures: [customerId: string, figures: CustomerFigures][];
   removed: [Resource, string][];
 }
 
@@ -28,7 +29,7 @@ export interface StoredBucket extends BucketHead {
 /** A bucket's records and removals, by `recordKey`. */
 export type BucketContents = Map<string, Change>;
 
-export function encodeBucket(contents: BucketContents): string {
+export function encodeBucket(contents: BucketContents, user: User): string {
   const index = new RecordIndex();
   const removed: BucketHead['removed'] = [];
   // A customer's records side by side have the most in common.
@@ -39,17 +40,12 @@ export function encodeBucket(contents: BucketContents): string {
     if (record) index.set(resource, id, record);
     else removed.push([resource, id]);
   }
+  const source: FigureSource = { user, list: index.list.bind(index) };
   const head: BucketHead = {
     shelves: RESOURCES.filter((resource) => index.all(resource).length > 0),
-    sheets: index
+    figures: index
       .all('customers')
-      .map(({ id }) => [
-        id,
-        customerFigures(
-          index.list('documents', 'customerId', id),
-          index.list('payments', 'customerId', id),
-        ),
-      ]),
+      .map(({ id }) => [id, figuresOf(source, id)]),
     removed,
   };
   const lines = head.shelves.map((each) => encodeShelf(index.all(each)));
@@ -61,15 +57,9 @@ export function decodeBucket(text: string): StoredBucket {
   return { ...(JSON.parse(head) as BucketHead), lines };
 }
 
-/** FNV-1a. It is part of the stored format. */
-export function bucketOf(key: string, bucketCount: number): number {
-  let hash = 0x811c9dc5;
-  for (let i = 0; i < key.length; i++) {
-    hash = Math.imul(hash ^ key.charCodeAt(i), 0x01000193);
-  }
-  return (hash >>> 8) % bucketCount;
-}
+export const bucketOf = (key: string, bucketCount: number): number =>
+  hashText(key) % bucketCount;
 
 /** A customer's records share the customer's bucket. */
 export const filingKey = (id: string, record: AnyRecord | null): string =>
-  record && 'customerId' in record ? record.customerId : id;
+  (record && linkedId(record, 'customerId')) ?? id;

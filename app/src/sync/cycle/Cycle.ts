@@ -1,3 +1,4 @@
+import { isOutdated } from '../cache/CacheStore';
 import { callApi, Unreachable } from '../callApi';
 import { isWaiting } from '../queue/Queued';
 import { listLost } from '../restore/listLost';
@@ -40,8 +41,12 @@ export class Cycle {
 
   private async pull(): Promise<void> {
     const { local } = this.parts;
-    const since = local.hasWholeCache ? local.manifest?.cursor : null;
-    const pulled = await this.fetch(since ?? null, local.newestCursor());
+    const { manifest, hasWholeCache } = local;
+    const canAdd = manifest && hasWholeCache && !isOutdated(manifest);
+    const pulled = await this.fetch(
+      canAdd ? manifest.cursor : null,
+      local.newestCursor(),
+    );
     await local.change(() => storePull(local, pulled));
     if (!local.hasWholeCache) await this.pull();
   }

@@ -1,6 +1,7 @@
 import { dequal } from 'dequal';
 import { toInstant } from '@pbm/shared/dates/day';
 import type { BucketContents } from '../cache/bucketFormat';
+import { changesFigures } from '../cache/figuresOf';
 import { highestNumbers } from '../cache/highestNumbers';
 import { Layer } from '../cache/Layer';
 import { Replica } from '../cache/Replica';
@@ -37,10 +38,12 @@ function countAfter(local: LocalStudio, { since, changes }: Pulled): number {
   return count;
 }
 
-/** A new replica, where the old one is replaced or has outgrown its buckets. */
+/** A new replica, where the old one is replaced, has outgrown its buckets, or holds figures that no longer apply. */
 function rebuilt(old: Replica, pulled: Pulled, count: number): Replica | null {
   const bucketCount = bucketsFor(count);
-  if (pulled.since && bucketCount <= old.bucketCount) return null;
+  const stillFits =
+    bucketCount <= old.bucketCount && !changesFigures(old.user, pulled.user);
+  if (pulled.since && stillFits) return null;
   const replica = pulled.since
     ? old.spreadOver(bucketCount)
     : new Replica(pulled.user, bucketCount);

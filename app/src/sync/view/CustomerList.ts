@@ -1,8 +1,5 @@
 import { compareText, type Day } from '@pbm/shared/dates/day';
-import {
-  customerFigures,
-  type CustomerFigures,
-} from '@pbm/shared/history/customerFigures';
+import type { CustomerFigures } from '@pbm/shared/history/customerFigures';
 import {
   totalsOn,
   type CustomerTotals,
@@ -14,6 +11,7 @@ import {
   type SearchKey,
 } from '@pbm/shared/search/customerSearch';
 import { foldText } from '@pbm/shared/search/foldText';
+import { figuresOf, type FigureSource } from '../cache/figuresOf';
 import { getOrAdd } from '../getOrAdd';
 import type { CustomerQuery, CustomerRow, Studio } from '../Studio';
 
@@ -24,7 +22,7 @@ interface Entry {
   row: CustomerRow | null;
 }
 
-type Source = Pick<Studio, 'all' | 'list'>;
+type Source = FigureSource & Pick<Studio, 'all'>;
 
 const entryOf = (customer: Customer): Entry => ({
   customer,
@@ -68,6 +66,11 @@ export class CustomerList {
     if (entry) entry.row = null;
   }
 
+  settingsChanged(): void {
+    this.figures.clear();
+    this.forgetTotals();
+  }
+
   /** `customer` is left out where it has been removed. */
   customerChanged(id: string, customer?: Customer): void {
     const { sorted, entries } = this;
@@ -106,17 +109,16 @@ export class CustomerList {
   }
 
   private figuresOf(id: string): CustomerFigures {
-    return getOrAdd(this.figures, id, () =>
-      customerFigures(
-        this.source.list('documents', 'customerId', id),
-        this.source.list('payments', 'customerId', id),
-      ),
-    );
+    return getOrAdd(this.figures, id, () => figuresOf(this.source, id));
   }
 
   private turnTo(today: Day): void {
     if (today === this.today) return;
     this.today = today;
+    this.forgetTotals();
+  }
+
+  private forgetTotals(): void {
     this.totals.clear();
     for (const entry of this.entries.values()) entry.row = null;
   }

@@ -9,6 +9,7 @@ import {
 import type { CustomerRecords } from '@pbm/shared/history/customerHistory';
 import type { User } from '@pbm/shared/records/types';
 import type { Change } from '@pbm/shared/writes/write';
+import { changesFigures } from '../cache/figuresOf';
 import { Layer } from '../cache/Layer';
 import { linkedId } from '../cache/Records';
 import type { Replica } from '../cache/Replica';
@@ -20,10 +21,10 @@ import { CustomerList } from './CustomerList';
 export class StudioView {
   readonly replica: Replica;
   overlay: Layer;
+  user: User;
   private readonly lists = new Map<string, readonly AnyRecord[]>();
   private readonly histories = new Map<string, CustomerRecords>();
   private readonly customers: CustomerList;
-  private user: User;
 
   constructor(replica: Replica) {
     this.replica = replica;
@@ -106,7 +107,9 @@ export class StudioView {
         this.customers.customerChanged(id, this.overlay.get(resource, id));
       }
     });
-    if (!dequal(this.user, this.overlay.user)) this.user = this.overlay.user;
+    const { user } = this.overlay;
+    if (changesFigures(this.user, user)) this.customers.settingsChanged();
+    if (!dequal(this.user, user)) this.user = user;
   }
 
   private forget(resource: Resource, record: AnyRecord): void {
@@ -114,10 +117,9 @@ export class StudioView {
     for (const link of LINKS[resource]) {
       this.lists.delete(resource + link + (linkedId(record, link) ?? ''));
     }
-    if (!('customerId' in record)) return;
-    this.histories.delete(record.customerId);
-    if (resource === 'documents' || resource === 'payments') {
-      this.customers.moneyChanged(record.customerId);
-    }
+    const customerId = linkedId(record, 'customerId');
+    if (!customerId) return;
+    this.histories.delete(customerId);
+    this.customers.moneyChanged(customerId);
   }
 }

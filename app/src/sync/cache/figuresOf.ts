@@ -1,0 +1,28 @@
+import {
+  customerFigures,
+  type CustomerFigures,
+} from '@pbm/shared/history/customerFigures';
+import type { User } from '@pbm/shared/records/types';
+import type { Studio } from '../Studio';
+
+export type FigureSource = Pick<Studio, 'user' | 'list'>;
+
+/** One customer's figures, for the cache and the screens alike. It may read only records that have their `customerId`. */
+export const figuresOf = (
+  source: FigureSource,
+  customerId: string,
+): CustomerFigures =>
+  customerFigures(
+    source.list('documents', 'customerId', customerId),
+    source.list('payments', 'customerId', customerId),
+  );
+
+const FIGURE_SETTINGS = [
+  'currency',
+  'defaultTaxRate',
+  'pricesIncludeTax',
+] as const;
+
+/** Whether every customer's figures must be worked out again. */
+export const changesFigures = (before: User, after: User): boolean =>
+  FIGURE_SETTINGS.some((name) => before[name] !== after[name]);
