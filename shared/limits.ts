@@ -2,6 +2,7 @@ const MIB = 1024 * 1024;
 
 export const LIMITS = {
   bodyBytes: MIB,
+  batchWrites: 1000,
   nameLength: 200,
   textLength: 20_000,
   lines: 500,

@@ -3,11 +3,11 @@ import { Refusal } from '@pbm/shared/errors/Refusal';
 import { newUser } from '@pbm/shared/records/newUser';
 import { eq } from 'drizzle-orm';
 import { createHash, randomBytes, randomUUID } from 'node:crypto';
-import { issuedStamps } from '../db/models/issuedStamps';
+import { sequenceRuns } from '../db/models/sequenceRuns';
 import { sessions } from '../db/models/sessions';
 import { users, type Owner } from '../db/models/users';
 import type { Services } from '../Services';
-import { newStampTag, stampAt } from '../sync/cursor';
+import { newRunTag, sequenceAt } from '../sync/cursor';
 
 export const randomToken = (): string => randomBytes(32).toString('base64url');
 
@@ -29,18 +29,18 @@ export function openSession(
       .insert(users)
       .values({
         ...newUser(randomUUID(), email, now),
-        fieldEdits: {},
-        stamp: stampAt(ms),
-        stampTag: newStampTag(),
+        editTimes: {},
+        sequence: sequenceAt(ms),
+        runTag: newRunTag(),
         lastWriteAt: now,
       })
       .onConflictDoUpdate({ target: users.email, set: { email } })
       .returning();
     if (!owner) throw new Refusal('server_error');
-    const { id: ownerId, stamp, stampTag: tag } = owner;
+    const { id: ownerId, sequence, runTag: tag } = owner;
     await tx
-      .insert(issuedStamps)
-      .values({ ownerId, stamp, tag })
+      .insert(sequenceRuns)
+      .values({ ownerId, sequence, tag })
       .onConflictDoNothing();
     const token = randomToken();
     await tx

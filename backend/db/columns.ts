@@ -10,6 +10,6 @@ export const instant = customType<{ data: Instant; driverData: string }>({
   fromDriver: (text) => new Date(text).toISOString(),
 });
 
-/** Amounts, byte counts and stamps: past 32 bits, and within a safe JavaScript integer. */
+/** Amounts, byte counts and sequence numbers: past 32 bits, and within a safe JavaScript integer. */
 export const wideInteger = (): PgBigInt53BuilderInitial<''> =>
   bigint({ mode: 'number' });

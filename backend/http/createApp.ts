@@ -7,6 +7,7 @@ import express, { type Express, type Router } from 'express';
 import type { Mailer } from '../auth/Mailer';
 import { requireSignIn } from '../auth/requireSignIn';
 import { accountRoutes } from '../routes/accountRoutes';
+import { batchRoutes } from '../routes/batchRoutes';
 import { deletedAccountRoutes } from '../routes/deletedAccountRoutes';
 import { historyRoutes } from '../routes/historyRoutes';
 import type { RemovalHooks } from '../routes/RemovalHooks';
@@ -49,6 +50,7 @@ export function createApp(
   app.use(requireSignIn(services), albums.ownerRouter, jsonBody);
   app.use(
     syncRoutes(services),
+    batchRoutes(services, albums),
     historyRoutes(services),
     reminderRoutes(services),
     accountRoutes(services, albums),

@@ -1,7 +1,7 @@
 import { mkdir, readdir, stat } from 'node:fs/promises';
 import { join } from 'node:path';
 import { and, eq } from 'drizzle-orm';
-import { ledger } from '../db/models/ledger';
+import { changeLog } from '../db/models/changeLog';
 import { removedAccounts } from '../db/models/removedAccounts';
 import type { Services } from '../Services';
 import { albumFolder, removeFolder, uploadsFolder } from './albumFiles';
@@ -31,9 +31,9 @@ export async function removeLeftovers(services: Services): Promise<void> {
   }
 
   const deleted = await db
-    .select({ ownerId: ledger.ownerId, id: ledger.id })
-    .from(ledger)
-    .where(and(eq(ledger.resource, 'albums'), eq(ledger.removed, true)));
+    .select({ ownerId: changeLog.ownerId, id: changeLog.id })
+    .from(changeLog)
+    .where(and(eq(changeLog.resource, 'albums'), eq(changeLog.removed, true)));
   for (const album of deleted) {
     await removeFolder(albumFolder(settings.dataDir, album));
   }

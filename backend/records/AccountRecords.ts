@@ -10,12 +10,17 @@ import { userOf } from './userOf';
 
 /** One account's records in the database. Every read here is scoped to that owner. */
 export class AccountRecords implements RecordSource {
-  readonly user: User;
   private readonly db: Database;
+  private readonly owner: Owner;
 
   constructor(db: Database, owner: Owner) {
     this.db = db;
-    this.user = userOf(owner);
+    this.owner = owner;
+  }
+
+  /** It follows the owner's row, which an earlier write of the same transaction may have changed. */
+  get user(): User {
+    return userOf(this.owner);
   }
 
   async get<R extends Resource>(
@@ -65,7 +70,7 @@ export class AccountRecords implements RecordSource {
     const rows: object[] = await this.db
       .select(fieldColumns(resource))
       .from(table)
-      .where(and(eq(RECORD_TABLES[resource].ownerId, this.user.id), filter));
+      .where(and(eq(RECORD_TABLES[resource].ownerId, this.owner.id), filter));
     return rows as RecordOf[R][];
   }
 }

@@ -4,11 +4,11 @@ import { MODELS } from '@pbm/shared/model/models';
 import type { AnyRecord, Resource } from '@pbm/shared/records/resources';
 import { lastEditWithin } from '@pbm/shared/writes/removal';
 import { planWrite } from '@pbm/shared/writes/planWrite';
-import type { Change, Write } from '@pbm/shared/writes/write';
+import type { Change, EditTimes, Write } from '@pbm/shared/writes/write';
 import { and, eq } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
 import { randomToken } from '../auth/session';
-import { ledger, type FieldEdits } from '../db/models/ledger';
+import { changeLog } from '../db/models/changeLog';
 import type { Owner } from '../db/models/users';
 import type { Services } from '../Services';
 import { requireKnownCursor } from '../sync/cursor';
@@ -33,7 +33,7 @@ export interface WriteResult {
 /** What the backend already knows of the record that a write names. */
 interface Target {
   record?: AnyRecord;
-  fieldEdits: FieldEdits;
+  editTimes: EditTimes;
 }
 
 export const notFound = (resource: Resource): Refusal =>
@@ -46,15 +46,15 @@ async function findTarget(
   { tx, owner, records }: LockedAccount,
   { resource, id }: WriteRequest,
 ): Promise<Target | undefined> {
-  if (resource === 'me') return { fieldEdits: owner.fieldEdits };
+  if (resource === 'me') return { editTimes: owner.editTimes };
   const [entry] = await tx
-    .select({ fieldEdits: ledger.fieldEdits })
-    .from(ledger)
+    .select({ editTimes: changeLog.editTimes })
+    .from(changeLog)
     .where(
       and(
-        eq(ledger.id, id),
-        eq(ledger.resource, resource),
-        eq(ledger.ownerId, owner.id),
+        eq(changeLog.id, id),
+        eq(changeLog.resource, resource),
+        eq(changeLog.ownerId, owner.id),
       ),
     );
   return entry && { ...entry, record: await records.get(resource, id) };
@@ -72,8 +72,8 @@ async function completeRecord(
   }
 }
 
-/** The stamp of a write that brings none: late enough to win. */
-async function stampAfterEdits(
+/** The time of a write that brings none: late enough to win. */
+async function timeAfterEdits(
   { owner, records }: LockedAccount,
   { resource, op }: WriteRequest,
   record: AnyRecord | undefined,
@@ -91,74 +91,70 @@ async function stampAfterEdits(
 async function writeTarget(
   account: LockedAccount,
   request: WriteRequest,
-  { record, fieldEdits }: Target,
-  now: Instant,
+  { record, editTimes }: Target,
 ): Promise<Change[]> {
-  const { owner, records: source } = account;
+  const { owner, records: source, now } = account;
   const { resource, id } = request;
   const lastWriteAt = later(now, justAfter(owner.lastWriteAt));
   const updatedAt =
     request.updatedAt ??
-    (await stampAfterEdits(account, request, record, lastWriteAt));
-  // A create stamps every field.
-  const editedAt = (field: string): Instant =>
-    fieldEdits[field] ?? record?.createdAt ?? '';
+    (await timeAfterEdits(account, request, record, lastWriteAt));
 
-  const { changes, user, editedFields } = await planWrite(
-    {
-      source,
-      now,
-      newId: randomUUID,
-      fieldWins: (field) => updatedAt > editedAt(field),
-    },
+  const { changes, user, editedPaths } = await planWrite(
+    { source, now, newId: randomUUID, editTimes },
     { ...request, updatedAt },
   );
   if (changes.length === 0 && !user) return [];
 
   for (const change of changes) await completeRecord(account, change);
-  const edits = { ...fieldEdits };
-  for (const field of editedFields)
-    edits[field] = later(editedAt(field), updatedAt);
+  const times = { ...editTimes };
+  for (const path of editedPaths) {
+    times[path] = later(times[path] ?? record?.createdAt ?? '', updatedAt);
+  }
   await account.commit(
     changes,
     resource === 'me'
-      ? { owner: { ...user, fieldEdits: edits, lastWriteAt } }
-      : { owner: { lastWriteAt }, edited: { resource, id, fieldEdits: edits } },
+      ? { owner: { ...user, editTimes: times, lastWriteAt } }
+      : { owner: { lastWriteAt }, edited: { resource, id, editTimes: times } },
   );
   return changes;
 }
 
-/** The one path of every POST, PATCH and DELETE: lock, repeat check, merge, rules, stamp. */
-export function applyWrite(
+/** The one path of every create, update and delete: repeat check, merge, rules, store. */
+export async function writeLocked(
+  account: LockedAccount,
+  request: WriteRequest,
+): Promise<WriteResult> {
+  const { resource, id, op } = request;
+  const { owner } = account;
+  const target = await findTarget(account, request);
+  if (target && op === 'create')
+    return { owner, record: target.record, changes: [] };
+  if (!target && op !== 'create' && resource !== 'me') throw notFound(resource);
+
+  const changes = await writeTarget(
+    account,
+    request,
+    target ?? { editTimes: {} },
+  );
+  const own = changes.findLast(
+    (each) => each.resource === resource && each.id === id,
+  );
+  return {
+    owner,
+    record: own ? (own.record ?? undefined) : target?.record,
+    changes,
+  };
+}
+
+/** One write, in a transaction of its own. */
+export const applyWrite = (
   services: Pick<Services, 'db' | 'clock'>,
   ownerId: string,
   request: WriteRequest,
-): Promise<WriteResult> {
-  const { resource, id, op, cursor } = request;
-  return withOwnerLock(services, ownerId, async (account) => {
+): Promise<WriteResult> =>
+  withOwnerLock(services, ownerId, async (account) => {
     const { tx, owner } = account;
-    if (cursor) await requireKnownCursor(tx, owner, cursor);
-
-    const target = await findTarget(account, request);
-    if (target && op === 'create')
-      return { owner, record: target.record, changes: [] };
-    if (!target && op !== 'create' && resource !== 'me')
-      throw notFound(resource);
-
-    const now = toInstant(services.clock());
-    const changes = await writeTarget(
-      account,
-      request,
-      target ?? { fieldEdits: {} },
-      now,
-    );
-    const own = changes.findLast(
-      (each) => each.resource === resource && each.id === id,
-    );
-    return {
-      owner,
-      record: own ? (own.record ?? undefined) : target?.record,
-      changes,
-    };
+    if (request.cursor) await requireKnownCursor(tx, owner, request.cursor);
+    return writeLocked(account, request);
   });
-}

@@ -1,12 +1,12 @@
 import { RESOURCES, type Resource } from '@pbm/shared/records/resources';
-import type { Change } from '@pbm/shared/writes/write';
+import type { Change, EditTimes } from '@pbm/shared/writes/write';
 import { sql, type SQL } from 'drizzle-orm';
 import type { Database } from '../db/Database';
-import { issuedStamps } from '../db/models/issuedStamps';
-import { ledger, type FieldEdits } from '../db/models/ledger';
+import { sequenceRuns } from '../db/models/sequenceRuns';
+import { changeLog } from '../db/models/changeLog';
 import { users, type Owner } from '../db/models/users';
 import { insertJson, upsertRows } from '../db/upsertRows';
-import { newStampTag, stampAt } from '../sync/cursor';
+import { sequenceAt, type Head } from '../sync/cursor';
 import { fieldColumns, RECORD_TABLES } from './recordTables';
 
 /** What a user's write stores besides its records. */
@@ -14,7 +14,7 @@ export interface Bookkeeping {
   /** Columns of the owner's row. */
   owner?: Partial<Owner>;
   /** Edit times to add to one of the changed records. */
-  edited?: { resource: Resource; id: string; fieldEdits: FieldEdits };
+  edited?: { resource: Resource; id: string; editTimes: EditTimes };
 }
 
 type Keyed = Pick<Change, 'resource' | 'id'>;
@@ -44,22 +44,23 @@ function recordStatements(
   return statements;
 }
 
-const ledgerStatement = (entries: (typeof ledger.$inferInsert)[]): SQL =>
-  sql`${insertJson(ledger, JSON.stringify(entries))}
+const changeLogStatement = (entries: (typeof changeLog.$inferInsert)[]): SQL =>
+  sql`${insertJson(changeLog, JSON.stringify(entries))}
     on conflict (id, resource, "ownerId") do update set
-      stamp = excluded.stamp,
+      sequence = excluded.sequence,
       removed = excluded.removed,
       bytes = excluded.bytes,
-      "fieldEdits" = ${ledger}."fieldEdits" || excluded."fieldEdits"`;
+      "editTimes" = ${changeLog}."editTimes" || excluded."editTimes"`;
 
 /**
- * Stores one write, however many records it touches, in one round trip. Each record takes a stamp
- * of its own, so that a page of a sync can end anywhere. Returns what changed in the owner's row.
+ * Stores one write, however many records it touches, in one round trip. Each record takes a sequence
+ * number of its own, so that a page of a sync can end anywhere. Returns what changed in the owner's row.
  */
 export async function storeChanges(
   tx: Database,
   owner: Owner,
   now: number,
+  run: Head,
   allChanges: Change[],
   { owner: ownerColumns, edited }: Bookkeeping,
 ): Promise<Partial<Owner>> {
@@ -67,20 +68,20 @@ export async function storeChanges(
   const changes = [
     ...new Map(allChanges.map((each) => [keyOf(each), each])).values(),
   ];
-  const firstStamp = Math.max(owner.stamp + 1, stampAt(now));
+  const firstSequence = Math.max(owner.sequence + 1, sequenceAt(now));
   const entries = changes.map((change, index) => ({
     ownerId,
     resource: change.resource,
     id: change.id,
-    stamp: firstStamp + index,
+    sequence: firstSequence + index,
     removed: !change.record,
     bytes: Buffer.byteLength(JSON.stringify(change.record)),
-    fieldEdits:
-      edited && keyOf(edited) === keyOf(change) ? edited.fieldEdits : {},
+    editTimes:
+      edited && keyOf(edited) === keyOf(change) ? edited.editTimes : {},
   }));
   const head = {
-    stamp: entries.at(-1)?.stamp ?? firstStamp,
-    stampTag: newStampTag(),
+    sequence: entries.at(-1)?.sequence ?? firstSequence,
+    runTag: run.runTag,
   };
   const updated = { ...ownerColumns, ...head };
 
@@ -88,8 +89,9 @@ export async function storeChanges(
     ...RESOURCES.flatMap((resource) =>
       recordStatements(ownerId, resource, changes),
     ),
-    ledgerStatement(entries),
-    sql`insert into ${issuedStamps} ("ownerId", stamp, tag) values (${ownerId}, ${head.stamp}, ${head.stampTag})`,
+    changeLogStatement(entries),
+    sql`delete from ${sequenceRuns} where "ownerId" = ${ownerId} and sequence >= ${run.sequence} and tag = ${run.runTag}`,
+    sql`insert into ${sequenceRuns} ("ownerId", sequence, tag) values (${ownerId}, ${head.sequence}, ${head.runTag})`,
     tx
       .update(users)
       .set(updated)

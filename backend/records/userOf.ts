@@ -3,6 +3,6 @@ import type { Owner } from '../db/models/users';
 
 /** An account's row without the backend's own bookkeeping. */
 export function userOf(owner: Owner): User {
-  const { fieldEdits, stamp, stampTag, lastWriteAt, ...user } = owner;
+  const { editTimes, sequence, runTag, lastWriteAt, ...user } = owner;
   return user;
 }

@@ -1,9 +1,12 @@
+import { toInstant, type Instant } from '@pbm/shared/dates/day';
 import { Refusal } from '@pbm/shared/errors/Refusal';
 import type { Change } from '@pbm/shared/writes/write';
 import { eq } from 'drizzle-orm';
 import { inSnapshot, type Database } from '../db/Database';
 import { users, type Owner } from '../db/models/users';
 import type { Services } from '../Services';
+import type { Head } from '../sync/cursor';
+import { currentRun, rememberRun } from '../sync/runs';
 import { AccountRecords } from './AccountRecords';
 import { storeChanges, type Bookkeeping } from './storeChanges';
 
@@ -14,7 +17,9 @@ export interface OpenAccount {
 }
 
 export interface LockedAccount extends OpenAccount {
-  /** Stores changes under the owner's next stamps, so that phones pull them. Updates `owner`. */
+  /** When the lock was taken. */
+  now: Instant;
+  /** Stores changes under the owner's next sequence numbers, so that phones pull them. Updates `owner`. */
   commit: (changes: Change[], bookkeeping?: Bookkeeping) => Promise<void>;
 }
 
@@ -39,13 +44,14 @@ export const withOwnerSnapshot = <T>(
     ),
   );
 
-/** One transaction under the owner's lock, which orders numbering, payment checks and stamps. */
-export const withOwnerLock = <T>(
+/** One transaction under the owner's lock, which orders numbering, payment checks and the change log. */
+export async function withOwnerLock<T>(
   { db, clock }: Pick<Services, 'db' | 'clock'>,
   ownerId: string,
   write: (account: LockedAccount) => Promise<T>,
-): Promise<T> =>
-  db.transaction(async (tx) => {
+): Promise<T> {
+  let run: Head | undefined;
+  const { owner, result } = await db.transaction(async (tx) => {
     const account = openAccount(
       tx,
       await tx
@@ -54,17 +60,15 @@ export const withOwnerLock = <T>(
         .where(eq(users.id, ownerId))
         .for('no key update'),
     );
-    return write({
-      ...account,
-      commit: async (changes, bookkeeping = {}) => {
-        const stored = await storeChanges(
-          tx,
-          account.owner,
-          clock(),
-          changes,
-          bookkeeping,
-        );
-        Object.assign(account.owner, stored);
-      },
-    });
+    const { owner } = account;
+    const commit: LockedAccount['commit'] = async (changes, kept = {}) => {
+      run ??= await currentRun(db, tx, owner);
+      const stored = await storeChanges(tx, owner, clock(), run, changes, kept);
+      Object.assign(owner, stored);
+    };
+    const now = toInstant(clock());
+    return { owner, result: await write({ ...account, now, commit }) };
   });
+  if (owner.runTag === run?.runTag) rememberRun(db, owner);
+  return result;
+}

@@ -9,7 +9,7 @@ import { ownerOf } from '../auth/requireSignIn';
 import { AccountRecords } from '../records/AccountRecords';
 import { notFound } from '../records/applyWrite';
 import type { Services } from '../Services';
-import type { RemovalHooks } from './RemovalHooks';
+import { removeAlbumFiles, type RemovalHooks } from './RemovalHooks';
 import { presentRecord, withReplyFields } from './present';
 import { bodyOf, idOf } from './requestInput';
 import { submitWrite } from './submitWrite';
@@ -70,10 +70,7 @@ export function resourceRoutes(
       id,
       op: 'delete',
     });
-    const albumIds = changes
-      .filter((each) => each.resource === 'albums' && !each.record)
-      .map((each) => each.id);
-    if (albumIds.length > 0) await hooks.onAlbumsRemoved(owner.id, albumIds);
+    await removeAlbumFiles(hooks, owner.id, changes);
     response.status(204).end();
   });
 

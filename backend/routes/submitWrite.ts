@@ -13,9 +13,7 @@ import { bodyOf, queryOf } from './requestInput';
 
 const timed = z.object({ updatedAt: field.instant.optional() });
 
-function editTime(request: Request, op: Write['op']): Instant | undefined {
-  if (op === 'delete') return queryOf(request, timed).updatedAt;
-  const body = bodyOf(request);
+export function editTimeOf(op: Write['op'], body: object): Instant | undefined {
   const { updatedAt } = parseInput(timed, body);
   // A record that is sent back whole has the time of the version that was read, and would lose to it.
   const isWholeRecord = op === 'update' && 'createdAt' in body;
@@ -30,7 +28,10 @@ export async function submitWrite(
   write: Pick<Write, 'resource' | 'id' | 'op'>,
 ): Promise<WriteResult> {
   const body = bodyOf(request);
-  const updatedAt = editTime(request, write.op);
+  const updatedAt =
+    write.op === 'delete'
+      ? queryOf(request, timed).updatedAt
+      : editTimeOf(write.op, body);
   const cursor = request.get(CURSOR_HEADER);
   const result = await applyWrite(services, ownerOf(request).id, {
     ...write,

@@ -13,8 +13,8 @@ import {
   formatCursor,
   parseCursor,
   requireKnownCursor,
-  stampAt,
-  type Stamp,
+  sequenceAt,
+  type Sequence,
 } from '../sync/cursor';
 import { readChanges } from '../sync/readChanges';
 import { presentRecord, withReplyFields } from './present';
@@ -37,12 +37,12 @@ const seenNumbers = z.object({
 });
 
 /** A list takes any instant as well as a cursor, and includes what changed at that instant. */
-function listPosition(updatedSince: string | undefined): Stamp {
+function listPosition(updatedSince: string | undefined): Sequence {
   if (!updatedSince) return 0;
   const cursor = parseCursor(updatedSince);
   if (cursor) return cursor.position;
   return (
-    stampAt(
+    sequenceAt(
       Date.parse(parseInput(sinceInstant, { updatedSince }).updatedSince),
     ) - 1
   );
@@ -68,7 +68,7 @@ export function syncRoutes(services: Services): Router {
     if (lastSeen) await requireKnownCursor(services.db, arrived, lastSeen);
     const page =
       updatedSince === formatCursor(arrived)
-        ? await readChanges(services.db, arrived, { after: arrived.stamp })
+        ? await readChanges(services.db, arrived, { after: arrived.sequence })
         : await withOwnerSnapshot(services, arrived.id, async ({ tx, owner }) =>
             readChanges(tx, owner, {
               after: updatedSince

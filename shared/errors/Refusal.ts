@@ -10,6 +10,8 @@ export interface ErrorBody {
   code: string;
   message: string;
   field?: string;
+  /** Which write of a batch was refused. */
+  index?: number;
 }
 
 interface RefusalOptions {
@@ -25,6 +27,7 @@ export class Refusal extends Error {
   readonly field: string | undefined;
   /** Every field at fault, so that a form can mark them all at once. */
   readonly issues: FieldIssue[];
+  index: number | undefined;
 
   constructor(code: ErrorCode, options: RefusalOptions = {}) {
     const { field, detail = '', issues } = options;
@@ -44,7 +47,8 @@ export class Refusal extends Error {
   }
 
   toBody(): ErrorBody {
-    return { code: this.code, message: this.message, field: this.field };
+    const { code, message, field, index } = this;
+    return { code, message, field, index };
   }
 }
 

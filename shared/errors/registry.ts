@@ -98,6 +98,14 @@ export const ERRORS = {
     words: 'This album is not ready to share yet.',
   },
   album_busy: { status: 409, words: 'This album already has its PDF.' },
+  currency_changed: {
+    status: 409,
+    words: 'This was entered in {}. Check its amounts, and save it again.',
+  },
+  changed_elsewhere: {
+    status: 409,
+    words: 'This would delete something that another device has changed.',
+  },
   cursor_unknown: {
     status: 409,
     words: 'The server was restored from a backup. Everything is read again.',

@@ -78,7 +78,7 @@ export const earlierValue = (field: Field): unknown =>
   'earlier' in field ? field.earlier : field.default;
 
 // The database's migration gives items the same ids, so a phone and its server agree without asking.
-const idOfPosition = (position: number): string =>
+export const idOfPosition = (position: number): string =>
   `00000000-0000-4000-8000-${String(position + 1).padStart(12, '0')}`;
 
 /** A record that an earlier release stored, with the fields that were added since. */

@@ -1,6 +1,7 @@
 import { account } from './account';
 import { albums } from './albums';
 import { catalog } from './catalog';
+import { clashes } from './clashes';
 import { customers } from './customers';
 import { documents } from './documents';
 import { expenses } from './expenses';
@@ -23,6 +24,7 @@ export const RESOURCE_MODELS = {
   payments,
   albums,
   'share-links': shareLinks,
+  clashes,
 };
 
 /** The resources, and the account's settings as `me`. */

@@ -9,7 +9,12 @@ import { newUser } from '../records/newUser';
 import type { LinkOf, RecordOf, Resource } from '../records/resources';
 import type { BillingDocument, Payment } from '../records/types';
 import { planWrite } from '../writes/planWrite';
-import type { RecordSource, Write, WriteOutcome } from '../writes/write';
+import type {
+  EditTimes,
+  RecordSource,
+  Write,
+  WriteOutcome,
+} from '../writes/write';
 
 type Body = Write['body'];
 
@@ -68,11 +73,11 @@ export class TestStudio implements RecordSource {
 
   async write(
     write: Omit<Write, 'updatedAt'> & Partial<Write>,
-    fieldWins?: (field: string) => boolean,
+    editTimes?: EditTimes,
   ): Promise<WriteOutcome> {
     const now = this.now();
     const outcome = await planWrite(
-      { source: this, now, newId: () => this.newId(), fieldWins },
+      { source: this, now, newId: () => this.newId(), editTimes },
       { updatedAt: now, ...write },
     );
     for (const { resource, id, record } of outcome.changes) {

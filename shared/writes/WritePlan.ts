@@ -10,7 +10,7 @@ import type { Change, RecordSource, WriteContext, WriteOutcome } from './write';
 
 /** Collects what one write changes. Reads see the records as they were before it. */
 export class WritePlan {
-  readonly outcome: WriteOutcome = { changes: [], editedFields: [] };
+  readonly outcome: WriteOutcome = { changes: [], editedPaths: [] };
   readonly source: RecordSource;
   readonly context: WriteContext;
   /** When the user made this write. */

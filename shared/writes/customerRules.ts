@@ -35,7 +35,7 @@ export const customerRules: ResourceRules<'customers'> = {
     if (documents.some(({ kind }) => kind === 'invoice')) {
       const deletedAt = customer.deletedAt ?? at;
       plan.put('customers', { ...customer, deletedAt, updatedAt: at });
-      plan.outcome.editedFields = ['deletedAt'];
+      plan.outcome.editedPaths = ['deletedAt'];
       return;
     }
 

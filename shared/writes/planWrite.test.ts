@@ -156,7 +156,7 @@ describe('a patch', () => {
     const body = { title: 'Stale', notes: 'Fresh', status: 'booked' };
     await studio.write(
       { resource: 'orders', id, op: 'update', body },
-      (field) => field === 'notes',
+      { title: '2099-01-01T00:00:00.000Z', status: '2099-01-01T00:00:00.000Z' },
     );
     expect(studio.read('orders', id)).toMatchObject({
       ...body,

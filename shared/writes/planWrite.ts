@@ -1,6 +1,15 @@
 import type { z } from 'zod';
 import { later } from '../dates/day';
 import { Refusal } from '../errors/Refusal';
+import { clashRules } from '../merge/clashRecords';
+import {
+  loseDeletion,
+  takesLaterEdit,
+  takesUnseen,
+} from '../merge/deletionLoses';
+import { PatchMerge } from '../merge/PatchMerge';
+import type { Values } from '../merge/Spot';
+import { withoutGoneLinks } from '../merge/withoutGoneLinks';
 import { DEFAULTS, withWholeItems } from '../model/fillFields';
 import { fieldsOf } from '../model/models';
 import type { Resource } from '../records/resources';
@@ -14,6 +23,7 @@ import {
 import { parseInput } from '../schemas/parseInput';
 import { albumRules, shareLinkRules } from './albumRules';
 import { catalogRules, packageRules } from './catalogRules';
+import { checkCurrency } from './checkCurrency';
 import { checkDecimals } from './checkAmounts';
 import { customerRules } from './customerRules';
 import { documentRules } from './documentRules';
@@ -21,7 +31,6 @@ import { expenseRules } from './expenseRules';
 import { noteRules } from './noteRules';
 import { orderRules } from './orderRules';
 import { paymentRules } from './paymentRules';
-import { lastEditWithin } from './removal';
 import type { ResourceRules } from './ResourceRules';
 import { updateSettings } from './settingsRules';
 import type { Change, Write, WriteContext, WriteOutcome } from './write';
@@ -38,9 +47,10 @@ const RULES: { [R in Resource]: ResourceRules<R> } = {
   payments: paymentRules,
   albums: albumRules,
   'share-links': shareLinkRules,
+  clashes: clashRules,
 };
 
-function parseBody(plan: WritePlan, schema: z.ZodObject, write: Write): object {
+function parseBody(plan: WritePlan, schema: z.ZodObject, write: Write): Values {
   const input = parseInput(schema, write.body);
   checkDecimals(write.resource, input, plan.digits);
   return withWholeItems(fieldsOf(write.resource), input, plan.context.newId);
@@ -49,18 +59,16 @@ function parseBody(plan: WritePlan, schema: z.ZodObject, write: Write): object {
 const isStep = ({ resource }: Write, field: string): boolean =>
   fieldsOf(resource)[field]?.steps === true;
 
-/** The fields of a patch that win, or null when none does. */
-function winningFields<R extends Write['resource']>(
+/** The fields of an update that stand against other devices' edits, or null when none does. */
+async function standingPatch<R extends Write['resource']>(
   plan: WritePlan,
   resource: R,
   write: Write,
-): PatchInput<R> | null {
-  const { fieldWins = () => true } = plan.context;
-  const won = Object.entries(
-    parseBody(plan, PATCH_BODIES[resource], write),
-  ).filter(([field]) => isStep(write, field) || fieldWins(field));
-  plan.outcome.editedFields = won.map(([field]) => field);
-  return won.length ? (Object.fromEntries(won) as PatchInput<R>) : null;
+  current: Values,
+): Promise<PatchInput<R> | null> {
+  const patch = parseBody(plan, PATCH_BODIES[resource], write);
+  const stands = await new PatchMerge(plan, write, current).standing(patch);
+  return stands as PatchInput<R> | null;
 }
 
 /** Refuses another value for a field that only a create sets. An id's case and an instant's offset make no difference. */
@@ -79,20 +87,20 @@ function checkFixedFields(
 async function planDelete<R extends Resource>(
   plan: WritePlan,
   resource: R,
-  id: string,
+  write: Write,
 ): Promise<void> {
   const rules: ResourceRules<R> = RULES[resource];
-  const { source, outcome, at } = plan;
-  const current = await source.get(resource, id);
-  if (!current || current.updatedAt > at) return;
+  const { seen } = write;
+  const current = await plan.source.get(resource, write.id);
+  if (!current) return;
+  if (!seen && current.updatedAt > plan.at) return loseDeletion(plan, write);
   await (rules.remove
     ? rules.remove(plan, current)
     : plan.remove(resource, current));
-  // Hiding a customer destroys nothing, so only their own edits stand against it.
-  const destroys = outcome.changes.some(({ record }) => !record);
-  if (destroys && (await lastEditWithin(source, resource, current)) > at) {
-    outcome.changes = [];
-  }
+  const loses = seen
+    ? await takesUnseen(plan, seen.removes ?? {})
+    : await takesLaterEdit(plan, resource, current);
+  if (loses) await loseDeletion(plan, write);
 }
 
 async function planRecordWrite<R extends Resource>(
@@ -110,15 +118,15 @@ async function planRecordWrite<R extends Resource>(
     return rules.create(plan, values as CreateInput<R>);
   }
 
-  if (write.op === 'delete') return planDelete(plan, resource, id);
+  if (write.op === 'delete') return planDelete(plan, resource, write);
 
   const current = await plan.require(resource, id);
   checkFixedFields(write, current);
-  const patch = winningFields(plan, resource, write);
+  const patch = await standingPatch(plan, resource, write, current);
   if (!patch) return;
   const edited = { ...current, updatedAt: later(current.updatedAt, updatedAt) };
   await rules.update(plan, edited, patch);
-  // A step already taken is no edit. Any other field keeps its new stamp, even with the same value.
+  // A step already taken is no edit. Any other field keeps its new time, even with the same value.
   const onlySteps = Object.keys(patch).every((name) => isStep(write, name));
   const unchanged = ({ record }: Change): boolean => dequal(record, edited);
   if (onlySteps && plan.outcome.changes.every(unchanged))
@@ -139,9 +147,14 @@ export async function planWrite(
   const sent = Object.entries(given.body).filter(
     ([, value]) => value !== undefined,
   );
-  const write = { ...given, body: Object.fromEntries(sent) };
+  let write = { ...given, body: Object.fromEntries(sent) };
+  const { source } = context;
+  if (write.seen) {
+    checkCurrency(write.seen, source.user);
+    write = await withoutGoneLinks(source, write);
+  }
   if (write.resource === 'me') {
-    const patch = winningFields(plan, 'me', write);
+    const patch = await standingPatch(plan, 'me', write, source.user);
     if (patch) await updateSettings(plan, patch);
   } else {
     await planRecordWrite(plan, write.resource, write);

@@ -2,6 +2,18 @@ import type { Instant } from '../dates/day';
 import type { LinkOf, RecordOf, Resource } from '../records/resources';
 import type { User } from '../records/types';
 
+/** What a device's user had in sight when they made a write. Values are as records store them. */
+export interface Seen {
+  /** For an update, what it replaces: see `seenValues`. A field that is left out was not in sight. */
+  values?: Record<string, unknown>;
+  /** For a deletion, what its question counted: see `countRemovals`. */
+  removes?: Record<string, string>;
+  /** The deletion is one of several writes that stand or fall together. */
+  isPart?: boolean;
+  /** Set where the write holds an amount. */
+  currency?: string;
+}
+
 /** One POST, PATCH or DELETE. It is also what waits in a phone's queue. */
 export interface Write {
   /** `me` is the account's settings, and takes only updates. */
@@ -11,6 +23,8 @@ export interface Write {
   /** As sent over REST, and not yet validated. */
   body: Record<string, unknown>;
   updatedAt: Instant;
+  /** A script's write has none, and is merged by its time alone. */
+  seen?: Seen;
 }
 
 /** One account's records: the backend's database, or a phone's memory. */
@@ -28,12 +42,15 @@ export interface RecordSource {
   all<R extends Resource>(resource: R): Promise<readonly RecordOf[R][]>;
 }
 
+/** By path, such as `notes` or `lines/<id>/qty`, the `updatedAt` of its last edit. */
+export type EditTimes = Record<string, Instant>;
+
 export interface WriteContext {
   source: RecordSource;
   now: Instant;
   newId: () => string;
-  /** Whether this write is later than the field's last edit. Left out, every field wins. */
-  fieldWins?: (field: string) => boolean;
+  /** When each path of the written record was last edited. Only the backend knows. Left out, the write is the later. */
+  editTimes?: EditTimes;
 }
 
 /** A record's new state. Null removes it. */
@@ -42,10 +59,10 @@ export type Change = {
 }[Resource];
 
 export interface WriteOutcome {
-  /** The written record and all that follows from it. Empty when the write lost or changed nothing. */
+  /** The written record and all that follows from it. A write that lost leaves only its clash. */
   changes: Change[];
   /** The account's new settings, after a write to `me`. */
   user?: User;
-  /** The written record's fields that an update or a hiding delete has set, for stamping. */
-  editedFields: string[];
+  /** The paths of the written record that an update or a hiding delete has set. */
+  editedPaths: string[];
 }

@@ -170,7 +170,7 @@ describe('over existing data', { timeout: 180_000 }, () => {
     });
     await restoreTo(site, own.file, true);
     await visit(site, email, async (api) => {
-      // On a clock that stands still, these writes take the very stamps that were lost.
+      // On a clock that stands still, these writes take the very sequence numbers that were lost.
       expect((await api.invoice(1)).number).toBe('INV-2027-0003');
       expect(await outcome(api.get(`/sync?updatedSince=${late}`))).toBe(
         '409 cursor_unknown',

@@ -1,8 +1,8 @@
+import type { EditTimes } from '@pbm/shared/writes/write';
 import { MODELS } from '@pbm/shared/model/models';
 import { integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { instant, wideInteger } from '../columns';
 import { columnsOf } from '../modelTable';
-import type { FieldEdits } from './ledger';
 
 /** An account. Every write locks this row first. */
 export const users = pgTable('users', {
@@ -10,10 +10,10 @@ export const users = pgTable('users', {
   id: uuid().primaryKey(),
   email: text().notNull().unique(),
 
-  fieldEdits: jsonb().$type<FieldEdits>().notNull(),
-  /** The newest row of `issuedStamps`, kept here so that a sync with nothing new reads nothing else. */
-  stamp: wideInteger().notNull(),
-  stampTag: integer().notNull(),
+  editTimes: jsonb().$type<EditTimes>().notNull(),
+  /** The newest row of `sequenceRuns`, kept here so that a sync with nothing new reads nothing else. */
+  sequence: wideInteger().notNull(),
+  runTag: integer().notNull(),
   /** When the last write arrived. It rises even while the clock stands still. */
   lastWriteAt: instant().notNull(),
 });

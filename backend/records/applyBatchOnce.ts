@@ -1,0 +1,35 @@
+import { Refusal } from '@pbm/shared/errors/Refusal';
+import { derivedId } from '@pbm/shared/records/derivedId';
+import { acceptedKeys, rememberKeys } from '../sync/acceptedKeys';
+import { applyBatch, forEachWrite } from './applyBatch';
+import type { WriteRequest, WriteResult } from './applyWrite';
+import type { LockedAccount } from './withOwner';
+
+/**
+ * A script's batch, which has no key but its contents. Sent again, one that creates a record is a repeat.
+ * Any other may be meant again, and is a repeat only where its own first run makes the rules refuse it.
+ */
+export async function applyBatchOnce(
+  account: LockedAccount,
+  writes: readonly WriteRequest[],
+): Promise<WriteResult[]> {
+  const { owner, records } = account;
+  const key = derivedId(writes);
+  const isKnown = (await acceptedKeys(account, [key])).size > 0;
+  const asTheyStand = (): Promise<WriteResult[]> =>
+    forEachWrite(writes, async ({ resource, id }) => ({
+      owner,
+      record: resource === 'me' ? undefined : await records.get(resource, id),
+      changes: [],
+    }));
+
+  if (isKnown && writes.some(({ op }) => op === 'create')) return asTheyStand();
+  try {
+    const results = await applyBatch(account, writes);
+    await rememberKeys(account, [key]);
+    return results;
+  } catch (error) {
+    if (isKnown && error instanceof Refusal) return asTheyStand();
+    throw error;
+  }
+}

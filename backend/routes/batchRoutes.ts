@@ -1,0 +1,137 @@
+import { LIMITS } from '@pbm/shared/limits';
+import { RESOURCES } from '@pbm/shared/records/resources';
+import { CURSOR_HEADER } from '@pbm/shared/records/syncPage';
+import * as field from '@pbm/shared/schemas/fields';
+import { parseInput } from '@pbm/shared/schemas/parseInput';
+import { Router, type Request, type Response } from 'express';
+import { z } from 'zod';
+import { ownerOf } from '../auth/requireSignIn';
+import { forEachWrite } from '../records/applyBatch';
+import { applyBatchOnce } from '../records/applyBatchOnce';
+import type { WriteRequest, WriteResult } from '../records/applyWrite';
+import { userOf } from '../records/userOf';
+import { withOwnerLock, type LockedAccount } from '../records/withOwner';
+import type { Services } from '../Services';
+import { applySaves } from '../sync/applySaves';
+import { formatCursor, requireKnownCursor } from '../sync/cursor';
+import { presentRecord, withReplyFields } from './present';
+import { removeAlbumFiles, type RemovalHooks } from './RemovalHooks';
+import { bodyOf } from './requestInput';
+import { editTimeOf } from './submitWrite';
+
+const values = z.record(z.string(), z.unknown(), 'This must be an object.');
+
+const write = z.object(
+  {
+    resource: field.oneOf([...RESOURCES, 'me']),
+    op: field.oneOf(['create', 'update', 'delete']),
+    id: field.id,
+    body: values.default({}),
+    updatedAt: field.instant.optional(),
+  },
+  'A write must be an object.',
+);
+
+const seen = z.object({
+  values: values.optional(),
+  removes: z.record(z.string(), z.string()).optional(),
+  isPart: field.flag.optional(),
+  currency: field.shortText.optional(),
+});
+
+const isAllowed = ({ resource, op }: z.output<typeof write>): boolean =>
+  resource !== 'me' || op === 'update';
+const ONLY_UPDATED = { path: ['op'], error: 'Settings can only be updated.' };
+
+const scriptWrite = write.refine(isAllowed, ONLY_UPDATED);
+const deviceWrite = write
+  .extend({ seen: seen.optional() })
+  .refine(isAllowed, ONLY_UPDATED);
+
+const batchBody = z.object({
+  writes: field.listOf(z.unknown(), LIMITS.batchWrites, 'writes'),
+});
+
+const save = z.object({
+  key: field.requiredName('A key'),
+  writes: z.array(deviceWrite),
+  alike: z.array(z.string()).optional(),
+});
+
+const savesBody = z.object({
+  saves: field
+    .listOf(save, LIMITS.batchWrites, 'saves')
+    .refine(
+      (saves) =>
+        saves.flatMap(({ writes }) => writes).length <= LIMITS.batchWrites,
+      'Use at most 1,000 writes.',
+    ),
+});
+
+function readScriptWrite(given: unknown): WriteRequest {
+  const { updatedAt, ...request } = parseInput(scriptWrite, given);
+  const { op, body } = request;
+  const timed = updatedAt ? { ...body, updatedAt } : body;
+  return { ...request, updatedAt: editTimeOf(op, timed) };
+}
+
+/** Many writes in one request: a script's batch, and a device's waiting saves. */
+export function batchRoutes(services: Services, hooks: RemovalHooks): Router {
+  const router = Router();
+
+  async function underLock<T>(
+    request: Request,
+    response: Response,
+    job: (account: LockedAccount) => Promise<T>,
+  ): Promise<T> {
+    const cursor = request.get(CURSOR_HEADER);
+    const { owner, result } = await withOwnerLock(
+      services,
+      ownerOf(request).id,
+      async (account) => {
+        const { tx, owner } = account;
+        if (cursor) await requireKnownCursor(tx, owner, cursor);
+        return { owner, result: await job(account) };
+      },
+    );
+    response.set(CURSOR_HEADER, formatCursor(owner));
+    return result;
+  }
+
+  function presentResult(
+    { resource }: WriteRequest,
+    { owner, record }: WriteResult,
+  ): object | null {
+    if (resource === 'me') return presentRecord(owner, 'me', userOf(owner));
+    if (!record) return null;
+    const whole = withReplyFields(services, owner, record);
+    return presentRecord(owner, resource, whole);
+  }
+
+  router.post('/batch', async (request, response) => {
+    const given = parseInput(batchBody, bodyOf(request)).writes;
+    const writes = await forEachWrite(given, readScriptWrite);
+    const results = await underLock(request, response, (account) =>
+      applyBatchOnce(account, writes),
+    );
+    const changes = results.flatMap((each) => each.changes);
+    await removeAlbumFiles(hooks, ownerOf(request).id, changes);
+    response.json({
+      results: writes.map((each, at) => {
+        const result = results[at];
+        return result && presentResult(each, result);
+      }),
+    });
+  });
+
+  router.post('/sync', async (request, response) => {
+    const { saves } = parseInput(savesBody, bodyOf(request));
+    const { results, changes } = await underLock(request, response, (account) =>
+      applySaves(account, saves),
+    );
+    await removeAlbumFiles(hooks, ownerOf(request).id, changes);
+    response.json({ results });
+  });
+
+  return router;
+}

@@ -1,0 +1,39 @@
+import { Refusal } from '../errors/Refusal';
+import type { AnyRecord, Resource } from '../records/resources';
+import { lastEditWithin } from '../writes/removal';
+import type { Write } from '../writes/write';
+import type { WritePlan } from '../writes/WritePlan';
+import { keepClash } from './clashRecords';
+import { countRemovals } from './countRemovals';
+
+/** Whether the deletion that `plan` holds would take something that its user did not have in sight. */
+export async function takesUnseen(
+  { source, outcome }: WritePlan,
+  counted: Record<string, string>,
+): Promise<boolean> {
+  const taken = await countRemovals(source, outcome.changes);
+  return Object.entries(taken).some(([id, digest]) => counted[id] !== digest);
+}
+
+/** The same for a script's deletion, which does not say what it saw and goes by its time. */
+export async function takesLaterEdit(
+  { source, outcome, at }: WritePlan,
+  resource: Resource,
+  record: AnyRecord,
+): Promise<boolean> {
+  // Hiding a customer destroys nothing, so only their own edits stand against it.
+  const destroys = outcome.changes.some((change) => !change.record);
+  return destroys && (await lastEditWithin(source, resource, record)) > at;
+}
+
+/** Drops all that a deletion had planned, and keeps it as a clash. */
+export async function loseDeletion(
+  plan: WritePlan,
+  { resource, id, seen }: Write,
+): Promise<void> {
+  // The rest of its save may put something in the place of what it removes.
+  if (seen?.isPart) throw new Refusal('changed_elsewhere');
+  plan.outcome.changes = [];
+  plan.outcome.editedPaths = [];
+  await keepClash(plan, { kind: 'deletion', resource, recordId: id });
+}

@@ -1,0 +1,78 @@
+import { dequal } from 'dequal';
+import { withWholeItems } from '../model/fillFields';
+import { fieldsOf } from '../model/models';
+import { mapDecimals, RECORD_DECIMALS } from '../records/decimals';
+import { CREATE_BODIES, PATCH_BODIES } from '../schemas/bodies';
+import { parseInput } from '../schemas/parseInput';
+import { planWrite } from '../writes/planWrite';
+import type { Write, WriteContext } from '../writes/write';
+import { countRemovals } from './countRemovals';
+import { itemIds } from './itemIds';
+import { seenValues } from './seenValues';
+import { hasItems, type Item, type Values } from './Spot';
+
+const AFTER_EVERY_EDIT = '9999-12-31T00:00:00.000Z';
+
+/** What deleting a record would take from the records in `context`. */
+export async function countDeletion(
+  context: WriteContext,
+  { resource, id }: Pick<Write, 'resource' | 'id'>,
+): Promise<Record<string, string>> {
+  const { changes } = await planWrite(context, {
+    op: 'delete',
+    resource,
+    id,
+    body: {},
+    updatedAt: AFTER_EVERY_EDIT,
+  });
+  return countRemovals(context.source, changes);
+}
+
+/** A create's or an update's body as the rules will read it. An item that has no id gets an empty one. */
+export function parsedBody({
+  op,
+  resource,
+  body,
+}: Pick<Write, 'op' | 'resource' | 'body'>): Values {
+  const isCreate = op === 'create' && resource !== 'me';
+  const schema = isCreate ? CREATE_BODIES[resource] : PATCH_BODIES[resource];
+  const input: Values = parseInput(schema, body);
+  return withWholeItems(fieldsOf(resource), input, () => '');
+}
+
+function amountsIn({ resource }: Write, values: Values): unknown[] {
+  const amounts: unknown[] = [];
+  mapDecimals(values, RECORD_DECIMALS[resource], (value, kind, path) => {
+    if (kind === 'amount' && value) amounts.push([path, value]);
+  });
+  return amounts;
+}
+
+/** A create or an update with an id on every item, and with what its user had in sight: `opened`, in `currency`. */
+export function withWhatWasSeen(
+  write: Write,
+  opened: Values | undefined,
+  currency: string,
+  newId: (position: number) => string,
+): Write {
+  const fields = fieldsOf(write.resource);
+  const [body, parsed] = [{ ...write.body }, parsedBody(write)];
+  for (const name of Object.keys(parsed)) {
+    if (!hasItems(fields[name])) continue;
+    const was = (opened?.[name] ?? []) as Item[];
+    const ids = itemIds(parsed[name] as Values[], was, newId);
+    for (const values of [body, parsed]) {
+      const items = values[name] as Values[];
+      values[name] = items.map((item, at) => ({ ...item, id: ids[at] }));
+    }
+  }
+  const setsAmounts = !dequal(
+    amountsIn(write, { ...opened, ...parsed }),
+    amountsIn(write, opened ?? {}),
+  );
+  const seen = {
+    ...(opened && { values: seenValues(fields, opened, parsed) }),
+    ...(setsAmounts && { currency }),
+  };
+  return { ...write, body, seen };
+}

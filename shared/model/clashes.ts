@@ -1,0 +1,34 @@
+import { z } from 'zod';
+import type { Model } from './Field';
+import * as field from './fieldTypes';
+
+/** `value`: an edit lost. `deletion`: a deletion lost. `duplicate`: two devices may have entered one thing. */
+const CLASH_KINDS = ['value', 'deletion', 'duplicate'] as const;
+
+const byRules = { setBy: 'rules' } as const;
+
+const values = field.fieldOf(
+  'json',
+  z.object({ lost: z.unknown(), kept: z.unknown() }),
+);
+
+/** What two devices did that could not both stand. Every device shows it until one deletes it. */
+export const clashes = {
+  noun: 'clash',
+  fields: {
+    ...field.baseFields,
+    kind: { ...field.oneOf(CLASH_KINDS), ...byRules },
+    /** A resource's name, or `me`. */
+    resource: { ...field.shortText, ...byRules },
+    recordId: { ...field.id, ...byRules },
+    field: { ...field.orNull(field.shortText), ...byRules },
+    /** Set where the clash is over one item of a list. */
+    itemId: { ...field.orNull(field.id), ...byRules },
+    /** Set where it is over one field of that item. */
+    part: { ...field.orNull(field.shortText), ...byRules },
+    /** Both as a request body would give them. An item that was removed is null. */
+    values: { ...field.orNull(values), ...byRules },
+    /** The earlier record, of which this one may be a duplicate. */
+    otherId: { ...field.orNull(field.id), ...byRules },
+  },
+} as const satisfies Model;

@@ -1,0 +1,11 @@
+import { Refusal } from '../errors/Refusal';
+import type { User } from '../records/types';
+import type { Seen } from './write';
+
+/** Refuses amounts that were entered before another device changed the account's currency. */
+export function checkCurrency({ currency }: Seen, user: User): void {
+  if (!currency || currency === user.currency) return;
+  throw new Refusal('currency_changed', {
+    detail: `${currency}, and the account is now in ${user.currency}`,
+  });
+}
