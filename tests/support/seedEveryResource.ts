@@ -84,7 +84,15 @@ export async function seedEveryResource(
   const expiresAt = new Date(services.clock() + 86_400_000).toISOString();
   const links = await make('share-links', { albumId: albums.id, expiresAt });
 
+  // Only the backend makes a clash: here, of an edit that is older than its record.
+  await api.edit('notes', notes.id, {
+    text: 'Too late',
+    updatedAt: '2001-01-01T00:00:00Z',
+  });
+  const [clash] = (await api.sync()).changes.clashes.items.slice(-1);
+
   return {
+    clashes: { id: clash.id, body: {} },
     customers,
     catalog,
     packages,
