@@ -1,6 +1,6 @@
 import type { Day } from '../dates/day';
-import { cashMoved } from '../documents/invoiceBalance';
 import { sumBy, type Milli } from '../money/amount';
+import { cashMoved } from '../payments/rowFigures';
 import type { Expense, Payment } from '../records/types';
 import { datedIn, daysOf, type DayRange } from './period';
 
@@ -10,7 +10,7 @@ export interface CashRecords {
 }
 
 export interface CashFigures {
-  /** Payments less refunds. */
+  /** Payments and tips, less refunds. Held money counts on the day that it came. */
   revenue: Milli;
   expenses: Milli;
   profit: Milli;
@@ -22,12 +22,12 @@ export interface CashFlowBar extends DayRange {
   net: Milli;
 }
 
-/** The money that moved in a range. A credit moves none; a void invoice's payments did. */
+/** The money that moved in a range. A void invoice's payments moved too. */
 export const cashRecordsIn = (
   { payments, expenses }: CashRecords,
   range: DayRange,
 ): CashRecords => ({
-  payments: datedIn(payments, range).filter(({ kind }) => kind !== 'credit'),
+  payments: datedIn(payments, range).filter((row) => cashMoved(row) !== 0),
   expenses: datedIn(expenses, range),
 });
 

@@ -1,5 +1,6 @@
 import type { Day } from '../dates/day';
 import { sumBy, type Milli } from '../money/amount';
+import { amountCredited, amountPaid } from '../payments/rowFigures';
 import type { DocumentStatus } from '../records/kinds';
 import { DOCUMENT_STATUS_LABELS } from '../records/labels';
 import type { BillingDocument, Payment } from '../records/types';
@@ -10,14 +11,6 @@ export interface InvoiceBalance {
   credited: Milli;
   outstanding: Milli;
 }
-
-/** What a row adds to the amount paid, which is also its cash flow. */
-export const cashMoved = ({ kind, amount }: Payment): Milli =>
-  kind === 'payment' ? amount : kind === 'refund' ? -amount : 0;
-
-/** What a row takes off the amount billed. */
-export const amountCredited = ({ kind, amount, credited }: Payment): Milli =>
-  kind === 'credit' || credited ? amount : 0;
 
 /** True for an invoice that counts towards a customer's totals. */
 export const isLiveInvoice = ({ kind, status }: BillingDocument): boolean =>
@@ -39,7 +32,7 @@ export function invoiceBalance(
   invoice: BillingDocument,
   rows: readonly Payment[],
 ): InvoiceBalance {
-  const paid = sumBy(rows, cashMoved);
+  const paid = sumBy(rows, amountPaid);
   const credited = sumBy(rows, amountCredited);
   const outstanding = isLiveInvoice(invoice)
     ? invoice.total - credited - paid

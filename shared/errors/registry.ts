@@ -39,6 +39,18 @@ export const ERRORS = {
     words:
       'More would be paid than was billed. Change the later payment or credit first.',
   },
+  held_too_low: {
+    status: 409,
+    words: 'That is more than the {} held for this customer.',
+  },
+  held_spent: {
+    status: 409,
+    words: 'This held money has been used or refunded. Change that first.',
+  },
+  invoice_of_other_customer: {
+    status: 409,
+    words: 'That invoice belongs to another customer.',
+  },
   total_below_settled: {
     status: 409,
     words: 'The total cannot go below the {} already paid or credited.',
@@ -91,7 +103,7 @@ export const ERRORS = {
   currency_locked: {
     status: 409,
     words:
-      'The currency cannot change while an invoice is sent or has a payment.',
+      'The currency cannot change once an invoice is sent or money is recorded.',
   },
   album_not_ready: {
     status: 409,

@@ -1,14 +1,19 @@
-import { isVoidEntry, type HistoryEntry } from './customerHistory';
 import type { Milli } from '../money/amount';
-import { cashMoved } from '../documents/invoiceBalance';
+import { amountHeld, amountPaid } from '../payments/rowFigures';
+import {
+  isMoneyEntry,
+  isVoidEntry,
+  type HistoryEntry,
+} from './customerHistory';
 
-/** What a history entry adds to a customer's billed and paid totals. Its change of balance is the difference. */
+/** What a history entry adds to a customer's totals. Its change of balance is billed − paid − held. */
 export function billedAndPaid(entry: HistoryEntry): {
   billed: Milli;
   paid: Milli;
+  held: Milli;
 } {
-  const { record, change } = entry;
-  const paid =
-    'documentId' in record && !isVoidEntry(entry) ? cashMoved(record) : 0;
-  return { billed: change + paid, paid };
+  if (!isMoneyEntry(entry)) return { billed: entry.change, paid: 0, held: 0 };
+  const paid = isVoidEntry(entry) ? 0 : amountPaid(entry.record);
+  const held = amountHeld(entry.record);
+  return { billed: entry.change + paid + held, paid, held };
 }

@@ -5,6 +5,7 @@ import {
   isLiveInvoice,
 } from '../documents/invoiceBalance';
 import type { Milli } from '../money/amount';
+import { heldIn } from '../payments/rowFigures';
 import type { BillingDocument, Payment } from '../records/types';
 
 /** The figures from which the totals of any day follow. A phone's cache stores this shape. */
@@ -12,6 +13,7 @@ export interface CustomerFigures {
   billed: Milli;
   paid: Milli;
   unsent: Milli;
+  held: Milli;
   /** What each invoice that its client has still needs, and by when. */
   due: [Day, Milli][];
 }
@@ -21,6 +23,7 @@ export function rowsByInvoice(
 ): Map<string, Payment[]> {
   const groups = new Map<string, Payment[]>();
   for (const payment of payments) {
+    if (!payment.documentId) continue;
     const group = groups.get(payment.documentId);
     if (group) group.push(payment);
     else groups.set(payment.documentId, [payment]);
@@ -33,7 +36,13 @@ export function customerFigures(
   payments: readonly Payment[],
 ): CustomerFigures {
   const rows = rowsByInvoice(payments);
-  const figures: CustomerFigures = { billed: 0, paid: 0, unsent: 0, due: [] };
+  const figures: CustomerFigures = {
+    billed: 0,
+    paid: 0,
+    unsent: 0,
+    held: heldIn(payments),
+    due: [],
+  };
   for (const invoice of documents) {
     if (!isLiveInvoice(invoice)) continue;
     const balance = invoiceBalance(invoice, rows.get(invoice.id) ?? []);

@@ -1,11 +1,9 @@
 import { compareText, type Day } from '../dates/day';
 import { netAmount } from '../documents/documentTotal';
-import {
-  amountCredited,
-  cashMoved,
-  isLiveInvoice,
-} from '../documents/invoiceBalance';
+import { isLiveInvoice } from '../documents/invoiceBalance';
 import type { Milli } from '../money/amount';
+import { amountCredited, amountHeld, amountPaid } from '../payments/rowFigures';
+import { compareParts, transferKey } from '../payments/transfers';
 import type { DocumentKind, PaymentKind } from '../records/kinds';
 import type { BillingDocument, Note, Order, Payment } from '../records/types';
 
@@ -19,7 +17,7 @@ export interface CustomerRecords {
 interface Entry<Kind, Source, Parent> {
   kind: Kind;
   record: Source;
-  /** The document itself, or a payment row's invoice. */
+  /** The document itself, or a money row's invoice. */
   document: Parent;
   date: Day;
   /** The face value, whether or not it moves the balance. */
@@ -30,10 +28,12 @@ interface Entry<Kind, Source, Parent> {
   balance: Milli;
 }
 
+export type MoneyEntry = Entry<PaymentKind, Payment, BillingDocument | null>;
+
 export type HistoryEntry =
   | Entry<'order', Order, null>
   | Entry<DocumentKind, BillingDocument, BillingDocument>
-  | Entry<PaymentKind, Payment, BillingDocument>
+  | MoneyEntry
   | Entry<'note', Note, null>;
 
 const PLACE_IN_DAY: Record<HistoryEntry['kind'], number> = {
@@ -41,16 +41,41 @@ const PLACE_IN_DAY: Record<HistoryEntry['kind'], number> = {
   quotation: 1,
   invoice: 2,
   payment: 3,
+  tip: 3,
   refund: 4,
   credit: 5,
   note: 6,
 };
 
-const compareEntries = (a: HistoryEntry, b: HistoryEntry): number =>
-  compareText(a.date, b.date) ||
-  PLACE_IN_DAY[a.kind] - PLACE_IN_DAY[b.kind] ||
-  compareText(a.record.createdAt, b.record.createdAt) ||
-  compareText(a.record.id, b.record.id);
+export const isMoneyEntry = (entry: HistoryEntry): entry is MoneyEntry =>
+  'documentId' in entry.record;
+
+/** Within a day and a kind, by creation. The rows of one transfer stay together, at the place of the first. */
+function entryOrder(
+  payments: readonly Payment[],
+): (a: HistoryEntry, b: HistoryEntry) => number {
+  const firsts = new Map<string, Payment>();
+  for (const row of payments) {
+    const key = transferKey(row);
+    const first = firsts.get(key);
+    if (!first || compareParts(row, first) < 0) firsts.set(key, row);
+  }
+  const leaders = new Map<object, Payment | undefined>(
+    payments.map((row) => [row, firsts.get(transferKey(row))]),
+  );
+  function byCreation(a: HistoryEntry, b: HistoryEntry): number {
+    const first = leaders.get(a.record) ?? a.record;
+    const second = leaders.get(b.record) ?? b.record;
+    return first === second && isMoneyEntry(a) && isMoneyEntry(b)
+      ? compareParts(a.record, b.record)
+      : compareText(first.createdAt, second.createdAt) ||
+          compareText(first.id, second.id);
+  }
+  return (a, b) =>
+    compareText(a.date, b.date) ||
+    PLACE_IN_DAY[a.kind] - PLACE_IN_DAY[b.kind] ||
+    byCreation(a, b);
+}
 
 const entry = <Kind, Source, Parent>(
   kind: Kind,
@@ -73,7 +98,7 @@ const entry = <Kind, Source, Parent>(
 export const isVoidEntry = ({ document }: HistoryEntry): boolean =>
   document?.status === 'void';
 
-/** Everything that happened with one customer, oldest first, with the running balance. */
+/** Everything that happened with one customer, oldest first, with the running balance: outstanding less held. */
 export function customerHistory(records: CustomerRecords): HistoryEntry[] {
   const entries: HistoryEntry[] = [];
   const documents = new Map<string, BillingDocument>();
@@ -88,18 +113,21 @@ export function customerHistory(records: CustomerRecords): HistoryEntry[] {
     entries.push(entry(kind, document, document, issueDate, total, change));
   }
   for (const row of records.payments) {
-    const invoice = documents.get(row.documentId);
+    const invoice = row.documentId ? documents.get(row.documentId) : null;
     // While a sync is between pages, a row can be here before its invoice.
-    if (!invoice) continue;
-    const settled = cashMoved(row) + amountCredited(row);
-    const change = isLiveInvoice(invoice) ? 0 - settled : 0;
+    if (invoice === undefined) continue;
+    const settled =
+      invoice && isLiveInvoice(invoice)
+        ? amountPaid(row) + amountCredited(row)
+        : 0;
+    const change = 0 - settled - amountHeld(row);
     entries.push(entry(row.kind, row, invoice, row.date, row.amount, change));
   }
   for (const note of records.notes) {
     entries.push(entry('note', note, null, note.date, 0, 0));
   }
 
-  entries.sort(compareEntries);
+  entries.sort(entryOrder(records.payments));
   let balance = 0;
   for (const each of entries) each.balance = balance += each.change;
   return entries;

@@ -21,10 +21,13 @@ export interface FlatEntry {
   number?: string | null;
   status?: OrderStatus | DocumentStatus;
   dueDate?: Day;
-  documentId?: string;
+  documentId?: string | null;
   method?: PaymentMethod;
   reference?: string | null;
   credited?: boolean;
+  fromHeld?: boolean;
+  transferId?: string | null;
+  paidBy?: string | null;
 }
 
 export function flattenEntry(entry: HistoryEntry): FlatEntry {
@@ -50,9 +53,20 @@ export function flattenEntry(entry: HistoryEntry): FlatEntry {
       return { ...common, status: record.status, dueDate: record.dueDate };
     case 'payment':
     case 'refund':
-    case 'credit': {
+    case 'credit':
+    case 'tip': {
       const { documentId, method, reference, credited } = record;
-      return { ...common, documentId, method, reference, credited };
+      const { fromHeld, transferId, paidBy } = record;
+      return {
+        ...common,
+        documentId,
+        method,
+        reference,
+        credited,
+        fromHeld,
+        transferId,
+        paidBy,
+      };
     }
   }
 }

@@ -12,6 +12,7 @@ export const HISTORY_DECIMALS = {
     paid: 'amount',
     outstanding: 'amount',
     unsent: 'amount',
+    held: 'amount',
     overdue: 'amount',
   },
   entries,

@@ -3,13 +3,19 @@ import * as check from '../schemas/fields';
 import type { Model } from './Field';
 import * as field from './fieldTypes';
 
-/** Payments, refunds and credits. */
+/** Money rows: payments, refunds, credits and tips. */
 export const payments = {
   noun: 'payment',
   fields: {
     ...field.baseFields,
-    customerId: { ...field.linkTo('customers', 'remove'), setBy: 'rules' },
-    documentId: { ...field.linkTo('documents', 'remove'), setBy: 'create' },
+    /** Left out, it is the invoice's. */
+    customerId: {
+      ...field.linkTo('customers', 'remove'),
+      optional: true,
+      setBy: 'create',
+    },
+    /** Null on a tip, and on money that is held or given back from what is held. */
+    documentId: field.orNull(field.linkTo('documents', 'remove')),
     kind: { ...field.oneOf(PAYMENT_KINDS), default: 'payment' },
     amount: field.fieldOf(
       'amount',
@@ -20,5 +26,11 @@ export const payments = {
     reference: field.textOrNull(field.shortText),
     /** On a refund: the amount is no longer owed either. */
     credited: { ...field.flag, default: false },
+    /** On an invoice's payment: it uses held money, so no cash moves. */
+    fromHeld: { ...field.flag, default: false },
+    /** Shared by the rows that came from one transfer. */
+    transferId: field.orNull(field.id),
+    /** Who sent the money, where that was not the invoice's payer. */
+    paidBy: field.textOrNull(field.shortText),
   },
 } as const satisfies Model;

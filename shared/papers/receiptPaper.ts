@@ -17,6 +17,11 @@ const WORDS: Record<
     recipient: 'Received from',
     amount: 'Received with thanks',
   },
+  tip: {
+    kind: 'Receipt',
+    recipient: 'Received from',
+    amount: 'Received with thanks',
+  },
   refund: {
     kind: 'Refund receipt',
     recipient: 'Refunded to',

@@ -33,7 +33,7 @@ export const DOCUMENT_STATUSES = [
 ] as const;
 export type DocumentStatus = (typeof DOCUMENT_STATUSES)[number];
 
-export const PAYMENT_KINDS = ['payment', 'refund', 'credit'] as const;
+export const PAYMENT_KINDS = ['payment', 'refund', 'credit', 'tip'] as const;
 export type PaymentKind = (typeof PAYMENT_KINDS)[number];
 
 export const PAYMENT_METHODS = [

@@ -37,6 +37,7 @@ export const KIND_LABELS: Record<
   payment: 'Payment',
   refund: 'Refund',
   credit: 'Credit',
+  tip: 'Tip',
   note: 'Note',
 };
 

@@ -1,3 +1,4 @@
+import type { CustomerRecords } from '../history/customerHistory';
 import type { BillTo, Customer } from '../records/types';
 import type { ResourceRules } from './ResourceRules';
 
@@ -6,12 +7,19 @@ export const billToOf = ({ name, address }: Customer): BillTo => ({
   address,
 });
 
+/** Such a customer is hidden by a delete, and not removed. */
+export const hasMoneyHistory = ({
+  documents,
+  payments,
+}: Pick<CustomerRecords, 'documents' | 'payments'>): boolean =>
+  payments.length > 0 || documents.some(({ kind }) => kind === 'invoice');
+
 export const customerRules: ResourceRules<'customers'> = {
   create: (plan, input) => plan.put('customers', input),
 
   async update(plan, current, { deletedAt, ...patch }) {
     const customer = { ...current, ...patch };
-    // A patch can restore. Hiding is a delete, which first looks for invoices.
+    // A patch can restore. Hiding is a delete, which first looks for invoices and money.
     if (deletedAt === null) customer.deletedAt = null;
     plan.put('customers', customer);
 
@@ -32,7 +40,8 @@ export const customerRules: ResourceRules<'customers'> = {
     // A repeat of the delete that hid them. Their last draft may have gone since.
     if (customer.deletedAt && customer.updatedAt === at) return;
     const documents = await source.list('documents', 'customerId', customer.id);
-    if (documents.some(({ kind }) => kind === 'invoice')) {
+    const payments = await source.list('payments', 'customerId', customer.id);
+    if (hasMoneyHistory({ documents, payments })) {
       const deletedAt = customer.deletedAt ?? at;
       plan.put('customers', { ...customer, deletedAt, updatedAt: at });
       plan.outcome.editedPaths = ['deletedAt'];

@@ -1,9 +1,9 @@
 import { beforeEach, expect, test } from 'vitest';
 import {
-  cashMoved,
   documentStatusLabel,
   invoiceBalance,
 } from '../documents/invoiceBalance';
+import { cashMoved } from '../payments/rowFigures';
 import { oneLine, TestStudio } from '../testing/TestStudio';
 
 let studio: TestStudio;

@@ -1,4 +1,5 @@
 import { invalid, Refusal } from '../errors/Refusal';
+import { amountHeld, heldIn } from '../payments/rowFigures';
 import type { BillingDocument, Payment } from '../records/types';
 import type { ResourceRules } from './ResourceRules';
 import { settleInvoice } from './settleInvoice';
@@ -14,52 +15,104 @@ async function requireOpenInvoice(
   return invoice;
 }
 
-/** Settles `invoice` with its row `old` replaced by `row`, or removed. */
-async function replaceRow(
-  plan: WritePlan,
-  invoice: BillingDocument,
-  old: Payment,
-  row: Payment | null,
-): Promise<void> {
-  const stored = await plan.source.list('payments', 'documentId', invoice.id);
-  const rows = stored.filter((each) => each.id !== old.id).concat(row ?? []);
-  const settled = settleInvoice(plan, invoice, rows, row ?? 'removal');
-  if (row) plan.put('payments', row);
-  else await plan.remove('payments', old);
-  if (settled.status !== invoice.status) plan.put('documents', settled);
+/** A row as it is stored: a tip belongs to no invoice, and only an invoice's refund is credited. */
+function checkedRow(row: Payment): Payment {
+  const { kind, fromHeld } = row;
+  const documentId = kind === 'tip' ? null : row.documentId;
+  if (fromHeld && kind !== 'payment') {
+    throw invalid('fromHeld', 'Only a payment can come from held money.');
+  }
+  if (!documentId && (fromHeld || kind === 'credit')) {
+    throw invalid('documentId', 'Choose an invoice.');
+  }
+  const credited = row.credited && kind === 'refund' && documentId !== null;
+  return { ...row, documentId, credited };
 }
 
-const putRow = (
+/** One row before and after a write. */
+interface RowChange {
+  id: string;
+  customerId: string;
+  old: Payment | null;
+  row: Payment | null;
+}
+
+async function checkHeld(
   plan: WritePlan,
-  invoice: BillingDocument,
-  row: Payment,
-): Promise<void> =>
-  replaceRow(plan, invoice, row, {
-    ...row,
-    credited: row.kind === 'refund' && row.credited,
-  });
+  { id, customerId, old, row }: RowChange,
+): Promise<void> {
+  const adds = row ? amountHeld(row) : 0;
+  if (adds >= (old ? amountHeld(old) : 0)) return;
+  const rows = await plan.source.list('payments', 'customerId', customerId);
+  const others = heldIn(rows.filter((each) => each.id !== id));
+  if (others + adds >= 0) return;
+  const field = row ? 'amount' : undefined;
+  throw adds < 0 && others >= 0
+    ? new Refusal('held_too_low', { field, detail: plan.money(others) })
+    : new Refusal('held_spent', { field });
+}
+
+async function resettle(
+  plan: WritePlan,
+  documentId: string,
+  { id, customerId, row }: RowChange,
+): Promise<BillingDocument[]> {
+  const invoice = await requireOpenInvoice(plan, documentId);
+  if (invoice.customerId !== customerId) {
+    throw new Refusal('invoice_of_other_customer', { field: 'documentId' });
+  }
+  const stored = await plan.source.list('payments', 'documentId', documentId);
+  const own = row?.documentId === documentId ? row : null;
+  const rows = stored.filter((each) => each.id !== id).concat(own ?? []);
+  const settled = settleInvoice(plan, invoice, rows, own ?? 'removal');
+  return settled.status === invoice.status ? [] : [settled];
+}
+
+/** Checks the invoice that a row leaves, the one that it joins, and what is held. */
+async function changeRow(plan: WritePlan, change: RowChange): Promise<void> {
+  const { old, row } = change;
+  const settled: BillingDocument[] = [];
+  for (const id of new Set([old?.documentId, row?.documentId])) {
+    if (id) settled.push(...(await resettle(plan, id, change)));
+  }
+  await checkHeld(plan, change);
+  if (row) plan.put('payments', row);
+  else if (old) await plan.remove('payments', old);
+  for (const invoice of settled) plan.put('documents', invoice);
+}
+
+async function findCustomerId(
+  plan: WritePlan,
+  { documentId, customerId }: Partial<Payment>,
+): Promise<string> {
+  if (documentId) {
+    return (await requireOpenInvoice(plan, documentId)).customerId;
+  }
+  if (!customerId) {
+    throw invalid('documentId', 'Choose an invoice or a customer.');
+  }
+  return (await plan.require('customers', customerId, 'customerId')).id;
+}
 
 export const paymentRules: ResourceRules<'payments'> = {
   async create(plan, input) {
-    // A credit moves no money, so it needs no method.
-    if (!input.method && input.kind !== 'credit') {
+    // A credit and the use of held money move none, so they need no method.
+    if (!input.method && input.kind !== 'credit' && !input.fromHeld) {
       throw invalid('method', 'Choose how the money was paid.');
     }
-    const invoice = await requireOpenInvoice(plan, input.documentId);
-    await putRow(plan, invoice, {
-      method: 'other',
-      ...input,
-      customerId: invoice.customerId,
-    });
+    const customerId = await findCustomerId(plan, input);
+    const row = checkedRow({ method: 'other', ...input, customerId });
+    await changeRow(plan, { id: row.id, customerId, old: null, row });
   },
 
-  async update(plan, current, patch) {
-    const invoice = await requireOpenInvoice(plan, current.documentId);
-    await putRow(plan, invoice, { ...current, ...patch });
+  update(plan, old, patch) {
+    const { id, customerId } = old;
+    const row = checkedRow({ ...old, ...patch });
+    return changeRow(plan, { id, customerId, old, row });
   },
 
-  async remove(plan, row) {
-    const invoice = await requireOpenInvoice(plan, row.documentId);
-    await replaceRow(plan, invoice, row, null);
+  remove(plan, old) {
+    const { id, customerId } = old;
+    return changeRow(plan, { id, customerId, old, row: null });
   },
 };

@@ -34,7 +34,7 @@ describe('the currency', () => {
 
     const invoice = await studio.sent(500);
     await expect(studio.settings({ currency: 'EUR' })).rejects.toThrow(
-      'while an invoice is sent',
+      'once an invoice is sent',
     );
     await studio.update('documents', invoice.id, { status: 'void' });
     await studio.settings({ currency: 'eur' });
@@ -187,25 +187,19 @@ describe('a patch', () => {
 });
 
 test('a fixed field may be sent again in another spelling, but not changed', async () => {
-  const { id: orderId } = await studio.order();
-  const id = 'abcdef00-0000-4000-8000-000000000000';
+  const customerId = 'abcdef00-0000-4000-8000-000000000000';
   await studio.write({
-    resource: 'documents',
-    id,
+    resource: 'customers',
+    id: customerId,
     op: 'create',
-    body: {
-      kind: 'invoice',
-      orderId,
-      issueDate: TODAY,
-      dueDate: TODAY,
-      lines: oneLine(100),
-    },
+    body: { name: 'Ada Quinn' },
   });
-  const payment = await studio.pay(studio.read('documents', id), 10);
-  const edit = (documentId: unknown) =>
-    studio.update('payments', payment.id, { documentId, amount: 20 });
-  expect((await edit(id.toUpperCase())).amount).toBe(20_000);
-  for (const other of [orderId, null, 'x']) {
+  const invoice = await studio.sent(100);
+  const { id } = await studio.pay(invoice, 10);
+  const edit = (customerId: unknown) =>
+    studio.update('payments', id, { customerId, amount: 20 });
+  expect((await edit(customerId.toUpperCase())).amount).toBe(20_000);
+  for (const other of [invoice.id, null, 'x']) {
     await expect(edit(other)).rejects.toMatchObject({ code: 'field_fixed' });
   }
 });

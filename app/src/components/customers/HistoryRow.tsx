@@ -53,6 +53,7 @@ export function HistoryRow({ item, tab, studio }: Props): ReactNode {
     case 'payment':
     case 'refund':
     case 'credit':
+    case 'tip':
       return <PaymentRow payment={item.record} studio={studio} />;
   }
 }

@@ -64,10 +64,14 @@ function describe(
     case 'payment':
     case 'refund':
     case 'credit':
+    case 'tip':
       return {
         ...PAYMENT_LOOK[kind],
         title: paymentTitle(record),
-        subtitle: joinDetails(paymentDetails(record), numberLabel(document)),
+        subtitle: joinDetails(
+          paymentDetails(record),
+          document && numberLabel(document),
+        ),
         onPress: () => sheet.open(<PaymentSheet id={record.id} />),
       };
   }

@@ -21,6 +21,7 @@ const TAB_OF_KIND: Record<HistoryEntry['kind'], HistoryTab> = {
   payment: 'payments',
   refund: 'payments',
   credit: 'payments',
+  tip: 'payments',
   note: 'notes',
 };
 

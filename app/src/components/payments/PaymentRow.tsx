@@ -24,7 +24,7 @@ export function PaymentRow({
 }: Props): ReactNode {
   const { id, kind, amount, date } = payment;
   const sheet = useSheet();
-  const invoice = studio.get('documents', payment.documentId);
+  const invoice = studio.get('documents', payment.documentId ?? '');
   const struck = invoice?.status === 'void';
   return (
     <ListRow

@@ -26,7 +26,7 @@ export function PaymentSheet({ id }: { id: string }): ReactNode {
   const sharePaper = useSharePaper();
   const pathname = usePathname();
   const payment = studio.get('payments', id);
-  const invoice = payment && studio.get('documents', payment.documentId);
+  const invoice = payment && studio.get('documents', payment.documentId ?? '');
   if (!payment || !invoice)
     return <MenuSheet title="This payment was deleted" items={[]} />;
 

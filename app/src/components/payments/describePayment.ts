@@ -8,6 +8,7 @@ import type { IconName } from '../ui/Icon';
 export const PAYMENT_LOOK: Record<PaymentKind, { icon: IconName; tone: Tone }> =
   {
     payment: { icon: 'arrow-down-outline', tone: 'success' },
+    tip: { icon: 'heart-outline', tone: 'success' },
     refund: { icon: 'return-up-back-outline', tone: 'warning' },
     credit: { icon: 'remove-outline', tone: 'warning' },
   };

@@ -1,9 +1,6 @@
 import { later } from '@pbm/shared/dates/day';
-import {
-  amountCredited,
-  cashMoved,
-} from '@pbm/shared/documents/invoiceBalance';
 import { sumBy, type Milli } from '@pbm/shared/money/amount';
+import { amountCredited, amountPaid } from '@pbm/shared/payments/rowFigures';
 import type { BillingDocument, Payment } from '@pbm/shared/records/types';
 import { msAfter, type Redo } from './Redo';
 
@@ -15,7 +12,8 @@ interface RowStep {
   settled: Milli;
 }
 
-const settledBy = (row: Payment): Milli => cashMoved(row) + amountCredited(row);
+const settledBy = (row: Payment): Milli =>
+  amountPaid(row) + amountCredited(row);
 
 /** Money out comes first, unless that would refund what is not yet paid. */
 function rowSteps(redo: Redo, invoiceId: string): RowStep[] {
@@ -24,7 +22,7 @@ function rowSteps(redo: Redo, invoiceId: string): RowStep[] {
     const current = after.get('payments', row.id);
     const added = (measure: (row: Payment) => Milli): Milli =>
       (removes ? 0 : measure(row)) - (current ? measure(current) : 0);
-    return { row, removes, cash: added(cashMoved), settled: added(settledBy) };
+    return { row, removes, cash: added(amountPaid), settled: added(settledBy) };
   };
   const steps = [
     ...before
@@ -38,7 +36,7 @@ function rowSteps(redo: Redo, invoiceId: string): RowStep[] {
   ].sort((a, b) => a.cash - b.cash);
   const paid = sumBy(
     after.list('payments', 'documentId', invoiceId),
-    cashMoved,
+    amountPaid,
   );
   const taken = sumBy(steps, ({ cash }) => Math.max(0, -cash));
   return taken <= paid ? steps : steps.reverse();
