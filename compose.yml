@@ -1,6 +1,8 @@
 services:
   app:
     build: .
+    # Otherwise `up` after an update would start the image that is already there.
+    pull_policy: build
     restart: unless-stopped
     init: true
     env_file: .env
@@ -15,6 +17,7 @@ services:
       - 127.0.0.1:4300:4300
     volumes:
       - files:/data
+      - backups:/backups
     depends_on:
       db:
         condition: service_healthy
@@ -32,4 +35,5 @@ services:
       - database:/var/lib/postgresql/data
 volumes:
   files:
+  backups:
   database:

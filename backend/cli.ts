@@ -1,10 +1,12 @@
 #!/usr/bin/env node
 import { resolve } from 'node:path';
+import { fileURLToPath } from 'node:url';
 import { parseArgs } from 'node:util';
 import manifest from '../package.json';
 import { backUp } from './backup/backUp';
 import { describeRestore } from './backup/describeRestore';
 import { restore } from './backup/restore';
+import { defaultBackupFile } from './commands/defaultBackupFile';
 import { serve } from './commands/serve';
 import { CommandError, reasonOf } from './config/CommandError';
 import { createLogger } from './config/createLogger';
@@ -33,8 +35,7 @@ Settings come from the environment, or from .env in the current folder:
   ALBUM_QUOTA_GB            Album space for each account (20)
   SIGN_IN_RATE_LIMIT        Sign-in requests from one address in 15 minutes (100)`;
 
-const datedName = (): string =>
-  `studio-${new Date().toISOString().slice(0, 19).replaceAll(':', '')}.tar.gz`;
+const PROGRAM_DIR = fileURLToPath(new URL('..', import.meta.url));
 
 async function run(): Promise<void> {
   const { values, positionals } = parseArgs({
@@ -54,7 +55,7 @@ async function run(): Promise<void> {
   if (command === 'serve' && !file) {
     await serve(settings);
   } else if (command === 'backup' && !extra) {
-    const path = resolve(file ?? datedName());
+    const path = resolve(file ?? defaultBackupFile(PROGRAM_DIR));
     await backUp(settings, createLogger(), path);
     console.log(`Backed up to ${path}`);
   } else if (command === 'restore' && file && !extra) {

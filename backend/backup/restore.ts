@@ -6,6 +6,7 @@ import type { Logger } from 'winston';
 import { CommandError, reasonOf } from '../config/CommandError';
 import type { Settings } from '../config/readSettings';
 import type { Database } from '../db/Database';
+import { markEngine } from '../db/engineMarker';
 import { sessions } from '../db/models/sessions';
 import { users } from '../db/models/users';
 import { openStorage } from '../db/openStorage';
@@ -114,6 +115,8 @@ export async function restore(
         'There is already data here. To replace it with the backup, add --force.',
       );
     }
-    return replaceAll(storage.db, dataDir, folder, manifest);
+    const report = await replaceAll(storage.db, dataDir, folder, manifest);
+    markEngine(settings);
+    return report;
   }).finally(() => storage.close());
 }

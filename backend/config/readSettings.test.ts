@@ -52,6 +52,15 @@ test.each([
   );
 });
 
+test('a near miss in the environment stops the start, and other names do not', () => {
+  expect(() => readSettings({ Data_Dir: '/srv' })).toThrow(
+    'Did you mean DATA_DIR?',
+  );
+  expect(
+    readSettings({ HOSTS: 'a', datadir: '/usr', DATA_DIR: '/srv' }).dataDir,
+  ).toBe('/srv');
+});
+
 test('mail needs a sender', () => {
   expect(() => readSettings({ SMTP_URL: 'smtp://mail.example.com' })).toThrow(
     /^MAIL_FROM: /,

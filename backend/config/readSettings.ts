@@ -87,10 +87,31 @@ const ENVIRONMENT = z
     error: 'SMTP_URL needs the address that codes are sent from',
   });
 
+export const SETTING_NAMES = Object.keys(ENVIRONMENT.shape);
+
+const spelling = (name: string): string =>
+  name.toUpperCase().replace(/[^A-Z]|S$/g, '');
+
+/** The setting that `name` is, but for letter case, separators or a plural. */
+export const intendedName = (name: string): string | undefined =>
+  SETTING_NAMES.find((known) => spelling(known) === spelling(name));
+
+// Other programs' variables share the environment, so only a near miss of a two-word name counts.
+function refuseNearMisses(environment: Record<string, unknown>): void {
+  for (const name of Object.keys(environment)) {
+    const intended = intendedName(name);
+    if (intended?.includes('_') && !(intended in environment))
+      throw new CommandError(
+        `${name}: this is not a setting. Did you mean ${intended}?`,
+      );
+  }
+}
+
 /** Validates the environment. An empty value counts as not set. */
 export function readSettings(
   environment: Record<string, string | undefined>,
 ): Settings {
+  refuseNearMisses(environment);
   const result = ENVIRONMENT.safeParse(
     Object.fromEntries(
       Object.entries(environment).map(([name, value]) => [

@@ -5,8 +5,26 @@ import type { Logger } from 'winston';
 import { CommandError, reasonOf } from '../config/CommandError';
 import type { OpenDatabase } from './Database';
 import { migrationsFolder } from './migrationsFolder';
+import { refuseNewerSchema } from './refuseNewerSchema';
+import { watchServer } from './watchServer';
 
 const MIGRATION_LOCK = 0x70626d;
+
+// Days and instants are read as text, which must not depend on how the server is set up.
+const DATE_OPTIONS = '-c TimeZone=UTC -c DateStyle=ISO';
+
+/** pg keeps only the last `options` of an address, so that one repeats the user's before ours. */
+function withDateOptions(url: string): string {
+  const [, query] = /\?(.*)/.exec(url) ?? [];
+  const own = new URLSearchParams(query).getAll('options');
+  // Escaped no more than needed, since pg escapes an address again if it holds a space.
+  const options = [...own, DATE_OPTIONS]
+    .join(' ')
+    .replace(/[ %&+#]/g, (sign) =>
+      sign === ' ' ? '+' : encodeURIComponent(sign),
+    );
+  return `${url}${query === undefined ? '?' : '&'}options=${options}`;
+}
 
 // In any other encoding a name such as Łukasz fails with a 500, which blocks a phone's queue.
 // SQL_ASCII stores bytes as they come.
@@ -24,6 +42,7 @@ async function migrateInTurn(pool: pg.Pool): Promise<void> {
   try {
     await client.query('select pg_advisory_lock($1)', [MIGRATION_LOCK]);
     await migrate(drizzle(client), { migrationsFolder });
+    await refuseNewerSchema(drizzle(client));
   } finally {
     // Closing the connection releases the lock.
     client.release(true);
@@ -34,12 +53,9 @@ export async function openServerDatabase(
   url: string,
   logger: Logger,
 ): Promise<OpenDatabase> {
-  const pool = new pg.Pool({
-    connectionString: url,
-    connectionTimeoutMillis: 15_000,
-    // Days and instants are read as text, which must not depend on how the server is set up.
-    options: '-c TimeZone=UTC -c DateStyle=ISO',
-  });
+  const config = { connectionString: withDateOptions(url), keepAlive: true };
+  const pool = new pg.Pool({ ...config, connectionTimeoutMillis: 15_000 });
+  void watchServer(pool, config);
   // Unheard, a dropped connection would end the process. The pool repeats an idle client's error.
   pool.on('error', () => undefined);
   pool.on('connect', (client) =>

@@ -7,6 +7,8 @@ import {
   openEmbeddedDatabase,
   openMemoryDatabase,
 } from './embedded/openEmbeddedDatabase';
+import { markEngine, refuseStaleEmbedded } from './engineMarker';
+import { users } from './models/users';
 import { openServerDatabase } from './openServerDatabase';
 
 export const embeddedFolder = (dataDir: string): string =>
@@ -15,16 +17,18 @@ export const embeddedFolder = (dataDir: string): string =>
 interface StorageOptions {
   /** Without a PostgreSQL server, keep the database in memory. */
   inMemory?: boolean;
-  /** Shut out other backends even on a PostgreSQL server. */
+  /** For a restore: shut out other backends even on a PostgreSQL server, and accept a stale database. */
   alone?: boolean;
 }
 
 /** Locks the data folder, then opens and migrates the database that the settings name. */
 export async function openStorage(
-  { dataDir, databaseUrl }: Settings,
+  settings: Settings,
   logger: Logger,
   { inMemory = false, alone = false }: StorageOptions = {},
 ): Promise<OpenDatabase> {
+  const { dataDir, databaseUrl } = settings;
+  if (!alone) refuseStaleEmbedded(settings);
   const open = (): Promise<OpenDatabase> => {
     if (databaseUrl) return openServerDatabase(databaseUrl, logger);
     return inMemory
@@ -34,6 +38,9 @@ export async function openStorage(
   const unlock = lockDataDir(dataDir, { shared: !!databaseUrl && !alone });
   try {
     const database = await open();
+    // An empty server may be a mistyped address, and a restore marks its own success.
+    if (databaseUrl && !alone && (await database.db.$count(users)) > 0)
+      markEngine(settings);
     return { db: database.db, close: () => database.close().finally(unlock) };
   } catch (error) {
     unlock();

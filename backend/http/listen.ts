@@ -12,7 +12,7 @@ export interface Listener {
   close: () => Promise<void>;
 }
 
-const GRACE_MS = 5000;
+export const GRACE_MS = 5000;
 
 /** A wildcard is no address to give out, so this machine's own stands in for it. */
 function reachableHost(host: string): string {

@@ -50,6 +50,8 @@ test(
     const stopped = await server.stop();
     expect(stopped).toMatchObject({ code: 0, stderr: '' });
     expect(stopped.stdout).toContain(`Data folder: ${site.settings.dataDir}`);
+    expect(stopped.stdout).toContain('is at http://studio.test');
+    expect(stopped.stdout).toContain('new and empty');
 
     expect(await run('restore', file, '--force')).toMatchObject({
       code: 0,
@@ -59,7 +61,7 @@ test(
     expect(await (await signIn(server, email)).totals(customerId)).toBe(
       '1000.00 / 400.00 / 600.00',
     );
-    await server.stop();
+    expect((await server.stop()).stdout).not.toContain('new and empty');
     expect(readdirSync(join(site.settings.dataDir, 'scratch'))).toEqual([]);
   },
 );

@@ -1,8 +1,9 @@
 import { sql } from 'drizzle-orm';
 import fs from 'node:fs';
 import { join } from 'node:path';
-import { afterAll, beforeAll, expect, test, vi } from 'vitest';
+import { afterAll, beforeAll, expect, onTestFinished, test, vi } from 'vitest';
 import { takeDailyBackup } from '../../backend/backup/takeDailyBackup';
+import { openEmbeddedDatabase } from '../../backend/db/embedded/openEmbeddedDatabase';
 import { signIn } from '../support/ApiClient';
 import { createSite, type Site } from '../support/createSite';
 import { runCli } from '../support/runCli';
@@ -54,6 +55,36 @@ test('a checkpoint flushes the tables', async () => {
   expect(await flushedBy(() => db.execute(sql`checkpoint`))).toContain(
     inodeOf(path),
   );
+});
+
+test('it starts on Windows, which cannot flush a folder', async () => {
+  const windows = await createSite('embedded');
+  onTestFinished(windows.remove);
+  const { fsyncSync } = fs;
+  let refused = 0;
+  const flush = vi.spyOn(fs, 'fsyncSync').mockImplementation((descriptor) => {
+    if (!fs.fstatSync(descriptor).isDirectory()) return fsyncSync(descriptor);
+    // Thrown every time, the error would hang the test in place of failing it.
+    if (refused++ === 0)
+      throw Object.assign(new Error('operation not permitted'), {
+        code: 'EPERM',
+      });
+  });
+  const platform = vi
+    .spyOn(process, 'platform', 'get')
+    .mockReturnValue('win32');
+  try {
+    const database = await openEmbeddedDatabase(
+      join(windows.folder, 'database'),
+    );
+    await database.db.execute(sql`checkpoint`);
+    await database.close();
+    expect(flush).toHaveBeenCalled();
+  } finally {
+    flush.mockRestore();
+    platform.mockRestore();
+  }
+  expect(refused).toBe(0);
 });
 
 test('a second backend on the same folder is refused', async () => {

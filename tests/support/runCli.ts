@@ -44,7 +44,7 @@ export const runCli = (args: string[], settings: Environment) =>
 export async function serveCli(settings: Environment) {
   const { child, ended, printed } = spawnCli([], settings);
   return {
-    url: await printed(/is at (http:\/\/[\d.:]+)/),
+    url: await printed(/(?:is at|Listening on) (http:\/\/[\d.:]+)/),
     codeFor: (email: string) => printed(new RegExp(`${email}: (\\d{6})`)),
     stop(signal: NodeJS.Signals = 'SIGTERM') {
       child.kill(signal);

@@ -1,7 +1,9 @@
 import { sql } from 'drizzle-orm';
 import { takeDailyBackup } from '../../backup/takeDailyBackup';
 import { reasonOf } from '../../config/CommandError';
+import { lackOfRoom, LOG_RESERVE_BYTES } from '../../files/freeSpace';
 import type { Services } from '../../Services';
+import { selectRows } from '../selectRows';
 
 const INTERVAL_MS = 60 * 60_000;
 
@@ -10,7 +12,7 @@ const INTERVAL_MS = 60 * 60_000;
  * engine has neither: left alone, its log and dead rows grow until it is closed.
  */
 export function startUpkeep(services: Services): { close(): Promise<void> } {
-  const { db, logger } = services;
+  const { db, logger, settings } = services;
   const report = (job: string) => (error: unknown) => {
     logger.error(`${job} failed: ${reasonOf(error)}`);
   };
@@ -18,8 +20,20 @@ export function startUpkeep(services: Services): { close(): Promise<void> } {
     await db.execute(sql`vacuum (analyze)`);
     await db.execute(sql`checkpoint`);
   };
+  const backUpIfRoom = async (): Promise<void> => {
+    const [size] = await selectRows<{ bytes: number }>(
+      db,
+      sql`select pg_database_size(current_database())::float8 as bytes`,
+    );
+    const lack = lackOfRoom(
+      settings.dataDir,
+      LOG_RESERVE_BYTES + (size?.bytes ?? 0),
+    );
+    if (lack) throw new Error(lack);
+    await takeDailyBackup(services);
+  };
   const round = async (): Promise<void> => {
-    await takeDailyBackup(services).catch(report('The daily backup'));
+    await backUpIfRoom().catch(report('The daily backup'));
     await tidy().catch(report('Tidying the database'));
   };
 
