@@ -91,10 +91,17 @@ export function ownerRoutes(services: Services, queue: RenderQueue): Router {
     response.json(reply);
   });
 
-  router.get('/albums/:id/cover', (request, response) => {
-    const album = { ownerId: ownerOf(request).id, id: idOf(request, 'albums') };
-    return sendPageImage(response, albumFolder(dataDir, album), 1);
-  });
+  router.get(
+    ['/albums/:id/cover', '/albums/:id/pages/:page'],
+    (request, response) => {
+      const album = {
+        ownerId: ownerOf(request).id,
+        id: idOf(request, 'albums'),
+      };
+      const page = Number(request.params.page ?? 1);
+      return sendPageImage(response, albumFolder(dataDir, album), page);
+    },
+  );
 
   return router;
 }

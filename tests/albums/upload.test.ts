@@ -5,6 +5,7 @@ import { request, type IncomingMessage } from 'node:http';
 import { join } from 'node:path';
 import { json } from 'node:stream/consumers';
 import { LIMITS } from '@pbm/shared/limits';
+import sharp from 'sharp';
 import {
   afterAll,
   beforeAll,
@@ -127,6 +128,22 @@ test('only its owner can upload to an album or see its cover', async () => {
   expect((await cover(visitor)).status).toBe(401);
   expect((await uploadPdf(other, empty.id, 'x')).status).toBe(404);
   expect((await uploadPdf(visitor, empty.id, 'x')).status).toBe(401);
+});
+
+test('its owner alone can page through an album, which counts no view', async () => {
+  const album = await readyAlbum(api, [{}, { size: [1600, 800] }]);
+  const link = await dayLink(api, album.id);
+  const page = (number: unknown, { token } = api) =>
+    fetch(`${backend.url}/albums/${album.id}/pages/${String(number)}`, {
+      headers: { Authorization: `Bearer ${token}` },
+    });
+
+  const image = sharp(await (await page(2)).arrayBuffer());
+  expect(await image.metadata()).toMatchObject({ width: 2048, height: 1024 });
+  for (const number of [0, 3, 'album.pdf'])
+    expect((await page(number)).status).toBe(404);
+  expect((await page(1, await signIn(backend))).status).toBe(404);
+  expect((await api.read('share-links', link.id)).views).toBe(0);
 });
 
 test('a request without the file gets 400 and changes nothing', async () => {

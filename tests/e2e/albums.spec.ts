@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
-import { truncate, writeFile } from 'node:fs/promises';
+import { rm, truncate, writeFile } from 'node:fs/promises';
 import { LIMITS } from '@pbm/shared/limits';
+import { albumFolder } from '../../backend/media/albumFiles';
 import { DAY_MS, dayLink, readyAlbum } from '../albums/albumApi';
 import { plainPages, samplePdf } from '../albums/samplePdf';
 import { button, shown, tap } from './support/screens';
@@ -9,7 +10,11 @@ import { expect, test } from './support/test';
 const ENDED = 'This preview is no longer available.';
 const RENDERED = { timeout: 60_000 };
 
-async function choosePdf(app: Page, file: Buffer | string) {
+async function choosePdf(
+  app: Page,
+  file: Buffer | string,
+  name = 'Asha and Dev.pdf',
+) {
   const chooser = app.waitForEvent('filechooser');
   await app.getByRole('button', { name: /^Choose (another )?PDF$/ }).click();
   await (
@@ -17,7 +22,7 @@ async function choosePdf(app: Page, file: Buffer | string) {
   ).setFiles(
     typeof file === 'string'
       ? file
-      : { name: 'Asha and Dev.pdf', mimeType: 'application/pdf', buffer: file },
+      : { name, mimeType: 'application/pdf', buffer: file },
   );
   await expect(button(app, 'Choose another PDF')).toBeVisible();
 }
@@ -186,6 +191,12 @@ test('offline, neither an upload nor a link is queued, and a revocation says tha
   await tap(app, 'Generate link');
   await expect(offline).toBeVisible();
 
+  await tap(app, 'Delete album');
+  await expect(
+    shown(app, /Preview links keep working until this device has synced/),
+  ).toBeVisible();
+  await tap(app.getByRole('dialog'), 'Cancel');
+
   await app.goBack();
   await tap(app, 'Upload album');
   await choosePdf(app, await samplePdf([{}]));
@@ -223,4 +234,117 @@ test('a custom end is kept to the minute, and one past 90 days is refused', asyn
   expect((await account.sync()).changes['share-links']?.items).toMatchObject([
     { expiresAt: `${day}T18:30:00.000Z` },
   ]);
+});
+
+test('the title follows the file until one is typed, and a discarded upload takes its Retry along', async ({
+  app,
+  account,
+  expectError,
+}) => {
+  expectError(/ERR_FAILED/);
+  await openUploadForm(app, (await account.order()).id);
+  const pdf = await samplePdf([{}]);
+  const title = app.getByLabel('Title');
+  await choosePdf(app, pdf, 'Asha wedding.pdf');
+  await choosePdf(app, pdf, 'Mira portraits.pdf');
+  await expect(title).toHaveValue('Mira portraits');
+  await title.fill('For Mira');
+  await choosePdf(app, pdf, 'final v2.pdf');
+  await expect(shown(app, /^final v2\.pdf/)).toBeVisible();
+  await expect(title).toHaveValue('For Mira');
+
+  await app.route('**/file', (route) => route.abort());
+  await tap(app, 'Upload');
+  await expect(button(app, 'Retry')).toBeVisible();
+  await app.goBack();
+  await tap(app.getByRole('dialog'), 'Discard');
+  await expect(button(app, 'Upload album')).toBeVisible();
+  // Counted at once, since a toast also goes by itself in time.
+  expect(await button(app, 'Retry').count()).toBe(0);
+});
+
+test('the owner pages through an album, retries a page and renames it, and a refused upload changes nothing', async ({
+  app,
+  account,
+  backend,
+  expectError,
+}) => {
+  expectError(/ERR_FAILED|404|409/);
+  const album = await readyAlbum(account, plainPages(3));
+  const link = await dayLink(account, album.id);
+  await app.route('**/pages/1', (route) => route.abort(), { times: 1 });
+  await app.goto(`/app/albums/${album.id}`);
+  await expect(shown(app, 'This page did not load.')).toBeVisible();
+  await tap(app, 'Retry');
+  await expect(app.getByAltText('Page 1')).toHaveJSProperty(
+    'naturalHeight',
+    1536,
+  );
+  await tap(app, 'Next page');
+  await expect(app.getByAltText('Page 2')).toHaveJSProperty(
+    'naturalHeight',
+    1536,
+  );
+  expect((await account.read('share-links', link.id)).views).toBe(0);
+
+  const title = async () => (await account.read('albums', album.id)).title;
+  await tap(app, 'Rename album');
+  await app.getByLabel('Title').fill('Asha and Dev');
+  await tap(app, 'Save');
+  await expect.poll(title).toBe('Asha and Dev');
+
+  await app.goto(
+    `/app/albums/new?orderId=${album.orderId}&albumId=${album.id}`,
+  );
+  await choosePdf(app, await samplePdf([{}]));
+  await app.getByLabel('Title').fill('Second try');
+  await tap(app, 'Upload');
+  await expect(shown(app, 'This album already has its PDF.')).toBeVisible();
+  expect(await title()).toBe('Asha and Dev');
+
+  const folder = albumFolder(backend.services.settings.dataDir, album);
+  await rm(folder, { recursive: true });
+  await tap(app, 'Upload');
+  await expect(shown(app, /^1 page ·/)).toBeVisible(RENDERED);
+  await expect.poll(title).toBe('Second try');
+
+  await rm(folder, { recursive: true });
+  await app.reload();
+  await expect(
+    shown(app, /^The server has lost this album’s files/),
+  ).toBeVisible();
+});
+
+test('after a lost reply, the same length makes no second link, and another length is kept', async ({
+  app,
+  account,
+  expectError,
+}) => {
+  expectError(/ERR_FAILED/);
+  await app.goto(`/app/albums/${(await readyAlbum(account)).id}`);
+  await app.getByRole('radio', { name: '30 days' }).click();
+  let isLosing = true;
+  await app.route(/\/share-links$|\/sync\?/, async (route) => {
+    if (!isLosing) return route.continue();
+    await route.fetch();
+    return route.abort();
+  });
+  for (const name of ['Generate link', 'Retry']) {
+    const lost = app.waitForEvent('requestfailed', (request) =>
+      request.url().endsWith('/share-links'),
+    );
+    await tap(app, name);
+    await lost;
+  }
+  await expect(button(app, 'Retry')).toBeVisible();
+
+  isLosing = false;
+  await app.getByRole('radio', { name: '1 day' }).click();
+  await tap(app, 'Generate link');
+  await expect(shown(app, /^Active$/)).toHaveCount(2);
+  const links = (await account.sync()).changes['share-links']?.items ?? [];
+  const days = links.map(({ expiresAt }) =>
+    Math.round((Date.parse(String(expiresAt)) - Date.now()) / DAY_MS),
+  );
+  expect(days.toSorted((a, b) => a - b)).toEqual([1, 30]);
 });

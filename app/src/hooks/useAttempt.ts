@@ -1,5 +1,7 @@
 import { Refusal } from '@pbm/shared/errors/Refusal';
-import type { Toast } from '@/atoms/overlays';
+import { useSetAtom } from 'jotai';
+import { useEffect, useRef } from 'react';
+import { toastAtom, type Toast } from '@/atoms/overlays';
 import { Unreachable } from '@/sync/callApi';
 import { useToast } from './useToast';
 
@@ -30,4 +32,27 @@ function attempt(
 export function useAttempt(): Attempt {
   const toast = useToast();
   return (action) => attempt(action, toast);
+}
+
+/** The same for a form's save. Its Retry goes when the form is closed or saved again. */
+export function useFormAttempt(): Attempt {
+  const setToast = useSetAtom(toastAtom);
+  const isOpen = useRef(true);
+  const withdraw = useRef((): void => {});
+  useEffect(() => {
+    isOpen.current = true;
+    return () => {
+      isOpen.current = false;
+      withdraw.current();
+    };
+  }, []);
+
+  return (action) => {
+    withdraw.current();
+    attempt(action, (toast) => {
+      setToast(isOpen.current ? toast : { message: toast.message });
+      withdraw.current = () =>
+        setToast((shown) => (shown === toast ? null : shown));
+    });
+  };
 }

@@ -12,7 +12,7 @@ import {
 } from 'react-hook-form';
 import type { z } from 'zod';
 import { confirmByTouch } from '@/platform/haptics';
-import { useAttempt } from './useAttempt';
+import { useFormAttempt } from './useAttempt';
 
 export interface EditFormOptions<Typed, Body> {
   /** Turns what is typed into a request body. */
@@ -52,7 +52,7 @@ export function useEditForm<Typed extends FieldValues, Body extends object>(
     resolver: zodResolver(schema),
     defaultValues: defaults as DefaultValues<Typed>,
   });
-  const attempt = useAttempt();
+  const attempt = useFormAttempt();
   const saving = useRef(false);
   const saved = useRef(false);
 

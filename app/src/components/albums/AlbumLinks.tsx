@@ -1,11 +1,11 @@
 import { compareText, toInstant } from '@pbm/shared/dates/day';
 import type { Album } from '@pbm/shared/records/types';
 import { useEffect, useState, type ReactNode } from 'react';
+import { useQuickerPolling } from '@/hooks/usePolling';
 import { useStudio } from '@/hooks/useStudio';
 import { Section } from '../ui/Section';
 import { PreviewLinkRow } from './PreviewLinkRow';
 import { NewLinkForm } from './NewLinkForm';
-import { useRegularSync } from './useRegularSync';
 
 const REFRESH_MS = 15_000;
 
@@ -14,7 +14,7 @@ export function AlbumLinks({ album }: { album: Album }): ReactNode {
   const studio = useStudio();
   const [generated, setGenerated] = useState(0);
   const [now, setNow] = useState(Date.now);
-  useRegularSync(REFRESH_MS);
+  useQuickerPolling(REFRESH_MS);
   useEffect(() => {
     const timer = setInterval(() => setNow(Date.now()), REFRESH_MS);
     return () => clearInterval(timer);

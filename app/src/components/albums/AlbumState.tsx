@@ -3,12 +3,12 @@ import type { Album } from '@pbm/shared/records/types';
 import type { ReactNode } from 'react';
 import { EmptyState } from '../ui/EmptyState';
 import { openUpload } from './openUpload';
-import { useRegularSync, WHILE_PROCESSING_MS } from './useRegularSync';
+import { useProcessingPolling } from './useProcessingPolling';
 
 /** Says why an album cannot be shared yet, and what to do. */
 export function AlbumState({ album }: { album: Album }): ReactNode {
   const { status, error } = album;
-  useRegularSync(status === 'processing' ? WHILE_PROCESSING_MS : null);
+  useProcessingPolling([album]);
 
   if (status === 'processing') {
     return (

@@ -1,6 +1,6 @@
 import { addDays, toInstant } from '@pbm/shared/dates/day';
 import dayjs from 'dayjs';
-import { useState, type ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { FormProvider, useWatch } from 'react-hook-form';
 import { z } from 'zod';
 import { useEditForm } from '@/hooks/useEditForm';
@@ -30,7 +30,10 @@ const schema = z
       days === CUSTOM
         ? dayjs(`${date}T${time}`)
         : dayjs().add(Number(days), 'day');
-    if (end.isValid()) return { expiresAt: toInstant(end.valueOf()) };
+    if (end.isValid()) {
+      const choice = days === CUSTOM ? `${date} ${time}` : days;
+      return { choice, expiresAt: toInstant(end.valueOf()) };
+    }
     context.addIssue({
       code: 'custom',
       path: ['date'],
@@ -48,15 +51,26 @@ interface Props {
 export function NewLinkForm({ albumId, onCreated }: Props): ReactNode {
   const { sync, transport } = useSession();
   const today = useToday();
-  const [id] = useState(newId);
+  const lastTry = useRef<{ choice: string; id: string }>(null);
+
+  /** The same id only for the same choice whose reply was lost, so that a retry makes no second link. */
+  function idFor(choice: string): string {
+    const last = lastTry.current;
+    const isRetry =
+      last?.choice === choice && !sync.studio().get('share-links', last.id);
+    lastTry.current = isRetry ? last : { choice, id: newId() };
+    return lastTry.current.id;
+  }
+
   const form = useEditForm({
     schema,
     defaults: { days: '7', date: addDays(today, 14), time: '23:59' },
-    async save(body) {
+    async save({ choice, expiresAt }) {
+      const id = idFor(choice);
       await reachBackend(sync, albumId);
       // Not through the queue: only the backend can give a link its address.
       await callApi(transport, 'POST', '/share-links', {
-        ...body,
+        expiresAt,
         id,
         albumId,
       });

@@ -7,15 +7,14 @@ import { Section } from '../ui/Section';
 import { ALBUM_BADGES } from './albumBadges';
 import { describeAlbum } from './describeAlbum';
 import { openUpload } from './openUpload';
-import { useRegularSync, WHILE_PROCESSING_MS } from './useRegularSync';
+import { useProcessingPolling } from './useProcessingPolling';
 
 export function OrderAlbums({ orderId }: { orderId: string }): ReactNode {
   const router = useRouter();
   const albums = [...useStudio().list('albums', 'orderId', orderId)].sort(
     (a, b) => compareText(b.createdAt, a.createdAt),
   );
-  const processing = albums.some(({ status }) => status === 'processing');
-  useRegularSync(processing ? WHILE_PROCESSING_MS : null);
+  useProcessingPolling(albums);
 
   return (
     <Section

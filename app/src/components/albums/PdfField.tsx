@@ -5,7 +5,7 @@ import {
   getDocumentAsync,
   type DocumentPickerAsset,
 } from 'expo-document-picker';
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
 import { z } from 'zod';
 import { useAttempt } from '@/hooks/useAttempt';
@@ -29,8 +29,15 @@ export interface AlbumValues {
   title: string;
 }
 
-/** Picks the form's `pdf`, and offers its name as the title. */
-export function PdfField({ disabled }: { disabled: boolean }): ReactNode {
+interface Props {
+  disabled: boolean;
+  /** A title that may have come from an earlier file's name. */
+  offeredTitle: string;
+}
+
+/** Picks the form's `pdf`. The title follows the file's name until one is typed. */
+export function PdfField({ disabled, offeredTitle }: Props): ReactNode {
+  const offered = useRef(offeredTitle);
   const { getValues, setValue, trigger } = useFormContext<AlbumValues>();
   const {
     field: { value: pdf, onChange },
@@ -43,9 +50,10 @@ export function PdfField({ disabled }: { disabled: boolean }): ReactNode {
     const picked = assets?.[0];
     if (!picked) return;
     onChange(picked);
-    if (getValues('title').trim() === '') {
-      const title = picked.name.replace(/\.pdf$/i, '');
-      setValue('title', title, { shouldValidate: true });
+    const title = getValues('title');
+    if (title.trim() === '' || title === offered.current) {
+      offered.current = picked.name.replace(/\.pdf$/i, '');
+      setValue('title', offered.current, { shouldValidate: true });
     }
     await trigger('pdf');
   }

@@ -1,4 +1,3 @@
-import * as field from '@pbm/shared/schemas/fields';
 import { useLocalSearchParams, useRouter } from 'expo-router';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { z } from 'zod';
@@ -7,13 +6,13 @@ import { useSession } from '@/hooks/useSession';
 import { useStudio } from '@/hooks/useStudio';
 import { clearPickedFiles } from '@/platform/pickedFile';
 import { FormScreen } from '../forms/FormScreen';
-import { TextField } from '../forms/TextField';
 import { MissingRecord } from '../ui/MissingRecord';
 import { PdfField, pickedPdf } from './PdfField';
+import { albumTitle, TitleField } from './TitleField';
 import { uploadAlbum } from './uploadAlbum';
 import { UploadProgress } from './UploadProgress';
 
-const schema = z.object({ pdf: pickedPdf, title: field.requiredName('Title') });
+const schema = z.object({ pdf: pickedPdf, title: albumTitle });
 
 export function UploadScreen(): ReactNode {
   const { orderId, albumId } = useLocalSearchParams<{
@@ -22,6 +21,7 @@ export function UploadScreen(): ReactNode {
   }>();
   const session = useSession();
   const studio = useStudio();
+  const album = studio.get('albums', albumId ?? '');
   const router = useRouter();
   const [fraction, setFraction] = useState<number | null>(null);
   const running = useRef<AbortController>(null);
@@ -59,7 +59,7 @@ export function UploadScreen(): ReactNode {
     schema,
     defaults: {
       pdf: null,
-      title: studio.get('albums', albumId ?? '')?.title ?? '',
+      title: album?.title ?? '',
     },
     save,
     onSaved: () => router.dismissTo(`/albums/${uploadedId.current}`),
@@ -80,13 +80,12 @@ export function UploadScreen(): ReactNode {
         )
       }
     >
-      <PdfField disabled={fraction !== null} />
-      <TextField
-        name="title"
-        label="Title"
-        hint="Your client sees this above the pages."
-        editable={fraction === null}
+      <PdfField
+        disabled={fraction !== null}
+        // Clients may know a ready album by its title.
+        offeredTitle={album && album.status !== 'ready' ? album.title : ''}
       />
+      <TitleField editable={fraction === null} />
     </FormScreen>
   );
 }

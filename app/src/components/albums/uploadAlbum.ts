@@ -36,7 +36,7 @@ const fileTransport =
     return { status, body: data };
   };
 
-/** Sends the PDF and resolves with its album's id. A new album whose upload fails is removed again. */
+/** Sends the PDF and resolves with its album's id. An upload that fails leaves the albums as they were. */
 export async function uploadAlbum(
   session: Session,
   upload: Upload,
@@ -46,11 +46,9 @@ export async function uploadAlbum(
   const album = { resource: 'albums', id: albumId ?? newId() } as const;
 
   await reachBackend(sync, orderId);
-  await sync.save(
-    albumId
-      ? { ...album, op: 'update', body: { title } }
-      : { ...album, op: 'create', body: { orderId, title } },
-  );
+  if (!albumId) {
+    await sync.save({ ...album, op: 'create', body: { orderId, title } });
+  }
   try {
     await reachBackend(sync, album.id);
     const form = new FormData();
@@ -66,6 +64,9 @@ export async function uploadAlbum(
       await sync.save({ ...album, op: 'delete' });
     }
     throw error;
+  }
+  if (albumId && sync.studio().get('albums', albumId)?.title !== title) {
+    await sync.save({ ...album, op: 'update', body: { title } });
   }
   await sync.syncNow();
   return album.id;

@@ -15,6 +15,7 @@ import { useMoney } from '@/hooks/useMoney';
 import { useSession } from '@/hooks/useSession';
 import { useSheet } from '@/hooks/useSheet';
 import type { Studio } from '@/sync/Studio';
+import { describeLinksEnd } from '../albums/describeLinksEnd';
 import { findUnpaid } from '../payments/useUnpaid';
 import {
   CANCEL_IS_FINAL,
@@ -125,8 +126,7 @@ export function useOrderActions(order: Order, studio: Studio): OrderActions {
         id,
         leave: goBack,
         title: 'Delete this order?',
-        message:
-          'Its events, reminders and albums go, and their preview links end. Its quotations, invoices, payments, notes and expenses stay, so no total changes.',
+        message: `Its events, reminders and albums go. ${describeLinksEnd(sync.status())} Its quotations, invoices, payments, notes and expenses stay, so no total changes.`,
       }),
   };
 }

@@ -1,0 +1,110 @@
+import { Refusal } from '@pbm/shared/errors/Refusal';
+import type { Album } from '@pbm/shared/records/types';
+import { Image } from 'expo-image';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useSession } from '@/hooks/useSession';
+import { useTheme } from '@/hooks/useTheme';
+import { callApi } from '@/sync/callApi';
+import { RADIUS } from '@/theme/tokens';
+import { Banner } from '../ui/Banner';
+import { IconButton } from '../ui/IconButton';
+import { Column, Row } from '../ui/layout';
+import { ThemedText } from '../ui/ThemedText';
+import { openUpload } from './openUpload';
+
+function PageImage({ album, page }: { album: Album; page: number }): ReactNode {
+  const { serverUrl, token, transport } = useSession();
+  const { colors } = useTheme();
+  const [trouble, setTrouble] = useState<'failed' | 'lost' | null>(null);
+  const path = `/albums/${album.id}/pages/${page}`;
+  // Held, since the web build loads the image again for each new object.
+  const [source] = useState({
+    uri: serverUrl + path,
+    headers: { Authorization: `Bearer ${token}` },
+  });
+
+  function findCause(): void {
+    setTrouble('failed');
+    // An image's error does not carry the backend's answer.
+    callApi(transport, 'GET', path).catch((error: unknown) => {
+      if (error instanceof Refusal && error.code === 'not_found')
+        setTrouble('lost');
+    });
+  }
+
+  return (
+    <Column style={[styles.frame, { backgroundColor: colors.surface }]}>
+      {trouble === null && (
+        <Image
+          accessibilityLabel={`Page ${page}`}
+          source={source}
+          contentFit="contain"
+          // A client's photos do not stay on the phone after signing out.
+          cachePolicy="memory"
+          onError={findCause}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+      {trouble === 'failed' && (
+        <Banner
+          tone="warning"
+          message="This page did not load."
+          action={{ label: 'Retry', onPress: () => setTrouble(null) }}
+        />
+      )}
+      {trouble === 'lost' && (
+        <Banner
+          tone="warning"
+          message="The server has lost this album’s files. Upload the PDF again."
+          action={{
+            label: 'Upload',
+            onPress: () => openUpload(album.orderId, album.id),
+          }}
+        />
+      )}
+    </Column>
+  );
+}
+
+/** The images that a client will see, for the owner to check. Looking here counts no view. */
+export function AlbumPages({ album }: { album: Album }): ReactNode {
+  const [page, setPage] = useState(1);
+  const count = album.pageCount ?? 1;
+  const turn = (step: number): void =>
+    setPage((shown) => ((shown - 1 + step + count) % count) + 1);
+  return (
+    <Column padded gap="xs">
+      <PageImage key={page} album={album} page={page} />
+      {count > 1 && (
+        <Row style={styles.turns}>
+          <IconButton
+            icon="chevron-back"
+            label="Previous page"
+            repeatable
+            onPress={() => turn(-1)}
+          />
+          <ThemedText variant="small" color="muted">
+            Page {page} of {count}
+          </ThemedText>
+          <IconButton
+            icon="chevron-forward"
+            label="Next page"
+            repeatable
+            onPress={() => turn(1)}
+          />
+        </Row>
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: {
+    aspectRatio: 2,
+    justifyContent: 'center',
+    overflow: 'hidden',
+    borderRadius: RADIUS.control,
+  },
+  turns: { justifyContent: 'space-between' },
+});

@@ -1,0 +1,7 @@
+import type { SyncStatus } from '@/sync/StudioSync';
+
+/** When a deletion ends an album's links. Only the backend can end them. */
+export const describeLinksEnd = (status: SyncStatus): string =>
+  status.online && !status.failing && !status.signInEnded
+    ? 'Preview links stop working.'
+    : 'Preview links keep working until this device has synced.';

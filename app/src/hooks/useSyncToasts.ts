@@ -1,0 +1,46 @@
+import { countOf } from '@pbm/shared/text/countOf';
+import { router } from 'expo-router';
+import { useEffect } from 'react';
+import type { Toast } from '@/atoms/overlays';
+import type { StudioSync, SyncNotice } from '@/sync/StudioSync';
+import { useToast } from './useToast';
+
+function toastFor(notice: SyncNotice, sync: StudioSync): Toast {
+  const review = { label: 'Review', onPress: () => router.navigate('/sync') };
+  const retry = { label: 'Retry', onPress: () => void sync.syncNow() };
+  switch (notice.type) {
+    case 'refused':
+      return {
+        message: `Not saved. ${notice.notSaved.reason.message}`,
+        action: review,
+      };
+    case 'unreachable':
+      return {
+        message:
+          'Could not reach the server. Your changes are kept on this device.',
+        action: retry,
+      };
+    case 'restored':
+      return notice.missing
+        ? {
+            message: `The server was restored from a backup that lacks ${countOf(notice.missing, 'record')}.`,
+            action: review,
+          }
+        : { message: 'The server was restored from a backup.' };
+    case 'storage_failed':
+      return {
+        message:
+          'This device could not store the latest records. Free some space.',
+        action: retry,
+      };
+  }
+}
+
+/** Shows each of the sync object's notices as a toast. */
+export function useSyncToasts(sync: StudioSync | undefined): void {
+  const toast = useToast();
+  useEffect(
+    () => sync?.onNotice((notice) => toast(toastFor(notice, sync))),
+    [sync, toast],
+  );
+}
