@@ -4,7 +4,7 @@ import { netAmount } from './documentTotal';
 import { isLiveInvoice } from './invoiceBalance';
 
 export interface Prefill {
-  lines: Omit<DocumentLine, 'id'>[];
+  lines: Omit<DocumentLine, 'id' | 'contents'>[];
   discount: Milli;
 }
 

@@ -1,5 +1,6 @@
 import { LIMITS } from '../limits';
 import { DOCUMENT_KINDS, DOCUMENT_STATUSES } from '../records/kinds';
+import * as check from '../schemas/fields';
 import type { Model } from './Field';
 import * as field from './fieldTypes';
 import { lineFields } from './lineFields';
@@ -7,6 +8,56 @@ import { lineFields } from './lineFields';
 const billTo = field.objectOf({
   name: field.name('Name'),
   address: field.textOrNull(field.longText),
+});
+
+const lines = field.listOf(
+  {
+    ...lineFields,
+    /** Small print beneath the line, such as what a package holds. */
+    contents: { ...field.longText, default: '' },
+  },
+  { max: LIMITS.lines, noun: 'lines', ifEmpty: 'Add at least one line.' },
+);
+
+const instalments = field.listOf(
+  {
+    id: field.itemId,
+    dueDate: field.day,
+    amount: field.fieldOf(
+      'amount',
+      check.amount.refine((value) => value > 0, 'This must be above 0.'),
+    ),
+  },
+  { max: 60, noun: 'instalments' },
+);
+
+const shoots = field.listOf(
+  { type: field.shortText, startsAt: field.instant, location: field.longText },
+  { max: LIMITS.events, noun: 'events' },
+);
+
+/** How an invoice that bills only some of its order stands to the whole. */
+const part = field.objectOf({
+  bought: field.longText,
+  agreed: field.amount,
+  earlier: field.listOf(
+    {
+      number: field.orNull(field.shortText),
+      issueDate: field.day,
+      total: field.amount,
+    },
+    { max: LIMITS.lines, noun: 'invoices' },
+  ),
+});
+
+/** What a paper takes from the settings and from its order. */
+const paperDetails = field.objectOf({
+  businessName: field.shortText,
+  businessAddress: field.longText,
+  taxId: field.shortText,
+  taxName: field.shortText,
+  shoots,
+  part: field.orNull(part),
 });
 
 /** Quotations and invoices. */
@@ -33,18 +84,23 @@ export const documents = {
     issueDate: field.day,
     /** For a quotation, the day it is valid until. */
     dueDate: field.day,
-    lines: field.listOf(lineFields, {
-      max: LIMITS.lines,
-      noun: 'lines',
-      ifEmpty: 'Add at least one line.',
-    }),
+    lines,
     discount: { ...field.amount, default: 0 },
     taxRate: { ...field.taxRate, optional: true },
+    taxIncluded: { ...field.flag, optional: true, earlier: false },
     total: { ...field.amount, setBy: 'rules' },
-    notes: { ...field.longText, default: '' },
+    /** The part of `total` that is tax. */
+    tax: { ...field.amount, setBy: 'rules', earlier: 0 },
+    /** What falls due early, by date. The rest is due on `dueDate`. */
+    instalments: { ...instalments, optional: true, earlier: [] },
+    notes: { ...field.longText, optional: true, earlier: '' },
     sentAt: { ...field.orNull(field.instant), setBy: 'rules' },
     billTo: { ...billTo, optional: true },
     /** True once `billTo` no longer follows the customer. */
     billToFixed: { ...field.flag, setBy: 'rules' },
+    /** The details as they were when the document was sent. From then on `orderTitle` stays too. */
+    issued: { ...field.orNull(paperDetails), setBy: 'rules' },
+    /** Setting this takes `issued` and `orderTitle` afresh. */
+    refreshedAt: { ...field.orNull(field.instant), setBy: 'update' },
   },
 } as const satisfies Model;

@@ -12,6 +12,10 @@ const lines = field.listOf(
     catalogItemId: field.orNull(field.id),
     unitCost: { ...field.amount, default: 0 },
     delivered: { ...field.flag, default: false },
+    /** The package that the line came from. A document shows its lines as one, under `lineId`. */
+    fromPackage: field.orNull(
+      field.objectOf({ lineId: field.id, name: field.name('Name') }),
+    ),
   },
   { max: LIMITS.lines, noun: 'lines' },
 );
@@ -56,6 +60,16 @@ export const orders = {
     },
     date: { ...field.day, optional: true },
     discount: { ...field.amount, default: 0 },
+    /** While null, `taxTermsOf` works it out. */
+    taxRate: field.orNull(field.taxRate),
+    taxIncluded: { ...field.flag, optional: true, earlier: false },
+    /** False for an order from 0.1.0, whose lines may not be the price that was agreed. */
+    priceConfirmed: {
+      ...field.flag,
+      default: true,
+      earlier: false,
+      setBy: 'update',
+    },
     notes: { ...field.longText, default: '' },
     lines: { ...lines, default: [] },
     events: { ...events, default: [] },

@@ -35,6 +35,7 @@ export function packageLines(
     unitPrice,
     unitCost: item?.cost ?? 0,
     delivered: false,
+    fromPackage: null,
   });
   if (members.length === 0) return [line(null, 1, pkg.price)];
 

@@ -1,80 +1,36 @@
-import { documentTotal } from '../documents/documentTotal';
-import { isLiveInvoice } from '../documents/invoiceBalance';
+import { dequal } from 'dequal';
+import { priceOf } from '../documents/documentTotal';
+import { checkInstalments, trimInstalments } from '../documents/instalments';
+import { paperDetailsOf } from '../documents/paperDetails';
 import { invalid, Refusal } from '../errors/Refusal';
 import type { DocumentStatus } from '../records/kinds';
-import type { BillingDocument, BillTo, Payment } from '../records/types';
-import type { CreateInput } from '../schemas/bodies';
+import type { BillingDocument, BillTo } from '../records/types';
 import { checkPricing, checkTotal } from './checkAmounts';
+import { confirmSettledPrice } from './confirmPrice';
 import { billToOf } from './customerRules';
+import { findOrigin, isConverted } from './documentOrigin';
 import type { ResourceRules } from './ResourceRules';
 import { settleInvoice } from './settleInvoice';
 import type { WritePlan } from './WritePlan';
-
-type Origin = Pick<
-  BillingDocument,
-  'customerId' | 'orderId' | 'orderTitle' | 'taxRate'
->;
 
 const differs = (wanted: BillTo | undefined, current: BillTo): boolean =>
   wanted !== undefined &&
   (wanted.name !== current.name || wanted.address !== current.address);
 
-function putDocument(
+/** Instalments that this write sets must fit. Those that were there already give way. */
+function priced(
   plan: WritePlan,
-  draft: Omit<BillingDocument, 'total'>,
-  rows: readonly Payment[],
-): void {
+  draft: Omit<BillingDocument, 'total' | 'tax'>,
+  setsInstalments: boolean,
+): BillingDocument {
   if (draft.dueDate < draft.issueDate) {
     throw invalid('dueDate', 'This cannot be before the issue date.');
   }
   checkPricing(draft);
-  const document = { ...draft, total: documentTotal(draft, plan.digits) };
+  const document = { ...draft, ...priceOf(draft, plan.digits) };
   checkTotal(document.total);
-  plan.put(
-    'documents',
-    document.kind === 'invoice'
-      ? settleInvoice(plan, document, rows, 'invoice')
-      : document,
-  );
-}
-
-async function convertQuotation(plan: WritePlan, id: string): Promise<Origin> {
-  const field = 'sourceQuotationId';
-  const quotation = await plan.require('documents', id, field);
-  const { customerId, orderId, orderTitle, taxRate } = quotation;
-  if (quotation.kind !== 'quotation') {
-    throw new Refusal('not_a_quotation', { field });
-  }
-  if (quotation.status === 'void')
-    throw new Refusal('document_void', { field });
-  const siblings = await plan.source.list(
-    'documents',
-    'customerId',
-    customerId,
-  );
-  if (siblings.some((each) => each[field] === id && isLiveInvoice(each))) {
-    throw new Refusal('already_converted', { field });
-  }
-  plan.put('documents', { ...quotation, status: 'accepted' });
-  return { customerId, orderId, orderTitle, taxRate };
-}
-
-async function findOrigin(
-  plan: WritePlan,
-  { kind, orderId, sourceQuotationId }: CreateInput<'documents'>,
-): Promise<Origin> {
-  if (sourceQuotationId) {
-    if (kind === 'invoice') return convertQuotation(plan, sourceQuotationId);
-    throw invalid('sourceQuotationId', 'A quotation converts to an invoice.');
-  }
-  if (!orderId) throw invalid('orderId', 'Choose an order.');
-  const { customerId, title } = await plan.require(
-    'orders',
-    orderId,
-    'orderId',
-  );
-  const taxRate = plan.source.user.defaultTaxRate;
-  return { customerId, orderId, orderTitle: title, taxRate };
+  if (setsInstalments) checkInstalments(document);
+  return { ...document, instalments: trimInstalments(document) };
 }
 
 function withStatus(
@@ -104,21 +60,53 @@ function withStatus(
   }
 }
 
+/** Takes a sent document's details when it is first sent, and again when the user asks. */
+async function withIssuedDetails(
+  plan: WritePlan,
+  document: BillingDocument,
+  before: BillingDocument,
+): Promise<BillingDocument> {
+  const { issued, sentAt, orderId, refreshedAt, total } = document;
+  const keeps = issued !== null && refreshedAt === before.refreshedAt;
+  if (!sentAt || (keeps && total === before.total)) return document;
+
+  const { source } = plan;
+  const order = orderId ? await source.get('orders', orderId) : undefined;
+  const siblings = order
+    ? await source.list('documents', 'orderId', order.id)
+    : [];
+  const details = paperDetailsOf(document, order, siblings, source.user);
+  if (!keeps) {
+    const orderTitle = order?.title ?? document.orderTitle;
+    return { ...document, orderTitle, issued: details };
+  }
+  // With a new total, the old account of the whole order would not add up.
+  return { ...document, issued: { ...issued, part: details.part } };
+}
+
+const isRepricedOrDeclined = (
+  quotation: BillingDocument,
+  before: BillingDocument,
+): boolean =>
+  quotation.total !== before.total ||
+  quotation.tax !== before.tax ||
+  (quotation.status === 'declined' && before.status !== 'declined');
+
 export const documentRules: ResourceRules<'documents'> = {
   async create(plan, input) {
-    const origin = await findOrigin(plan, input);
-    const billTo = billToOf(await plan.require('customers', origin.customerId));
-    putDocument(
-      plan,
-      {
-        billTo,
-        billToFixed: differs(input.billTo, billTo),
-        ...input,
-        ...origin,
-        taxRate: input.taxRate ?? origin.taxRate,
-      },
-      [],
+    const { fixed, suggested } = await findOrigin(plan, input);
+    const customer = billToOf(
+      await plan.require('customers', fixed.customerId),
     );
+    const draft = { billTo: customer, ...suggested, ...input, ...fixed };
+    const document = priced(
+      plan,
+      { ...draft, billToFixed: differs(draft.billTo, customer) },
+      input.instalments !== undefined,
+    );
+    if (document.kind === 'quotation') return plan.put('documents', document);
+    plan.put('documents', settleInvoice(plan, document, [], 'invoice'));
+    await confirmSettledPrice(plan, document.orderId);
   },
 
   async update(plan, current, { status, ...patch }) {
@@ -130,11 +118,30 @@ export const documentRules: ResourceRules<'documents'> = {
     }
     const edited = { ...current, ...patch };
     edited.billToFixed ||= differs(patch.billTo, current.billTo);
-    putDocument(
+    const document = await withIssuedDetails(
       plan,
-      status ? withStatus(plan, edited, status) : edited,
-      await plan.source.list('payments', 'documentId', current.id),
+      priced(
+        plan,
+        status ? withStatus(plan, edited, status) : edited,
+        !dequal(edited.instalments, current.instalments),
+      ),
+      current,
     );
+
+    if (document.kind === 'quotation') {
+      if (
+        isRepricedOrDeclined(document, current) &&
+        (await isConverted(plan, current))
+      ) {
+        throw new Refusal('already_converted');
+      }
+      return plan.put('documents', document);
+    }
+    const rows = await plan.source.list('payments', 'documentId', current.id);
+    plan.put('documents', settleInvoice(plan, document, rows, 'invoice'));
+    if (document.total !== current.total || status === 'void') {
+      await confirmSettledPrice(plan, document.orderId);
+    }
   },
 
   async remove(plan, document) {

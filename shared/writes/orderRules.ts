@@ -1,10 +1,12 @@
 import { utcDay } from '../dates/day';
+import { netAmount } from '../documents/documentTotal';
 import { Refusal } from '../errors/Refusal';
 import { orderLinesCost } from '../orders/orderFigures';
 import { moveStatus } from '../orders/orderStatus';
 import type { Order } from '../records/types';
 import { checkPricing, checkTotal } from './checkAmounts';
 import { billToOf } from './customerRules';
+import { isPriceBeyondDoubt } from './confirmPrice';
 import type { ResourceRules } from './ResourceRules';
 import type { WritePlan } from './WritePlan';
 
@@ -31,8 +33,9 @@ async function moveToCustomer(plan: WritePlan, order: Order): Promise<void> {
         throw new Refusal('order_billed', { field: 'customerId' });
       }
     }
-    const moved = { ...each, customerId, orderTitle };
+    const moved = { ...each, customerId };
     if (!each.sentAt) {
+      moved.orderTitle = orderTitle;
       // A correction that was meant for the former customer goes with their name.
       moved.billTo = billToOf(customer);
       moved.billToFixed = each.status === 'void';
@@ -47,12 +50,19 @@ async function moveToCustomer(plan: WritePlan, order: Order): Promise<void> {
 export const orderRules: ResourceRules<'orders'> = {
   async create(plan, input) {
     await plan.require('customers', input.customerId, 'customerId');
-    putOrder(plan, { date: utcDay(plan.at), ...input });
+    putOrder(plan, {
+      date: utcDay(plan.at),
+      taxIncluded: plan.source.user.pricesIncludeTax,
+      ...input,
+    });
   },
 
   async update(plan, current, { status, ...patch }) {
     const order = { ...current, ...patch };
     if (status) order.status = moveStatus(current.status, status);
+    if (netAmount(order) !== netAmount(current)) {
+      order.priceConfirmed ||= await isPriceBeyondDoubt(plan, current);
+    }
     putOrder(plan, order);
 
     if (order.customerId !== current.customerId) {
@@ -63,6 +73,7 @@ export const orderRules: ResourceRules<'orders'> = {
         'orderId',
         order.id,
       )) {
+        if (each.sentAt) continue;
         plan.put('documents', { ...each, orderTitle: order.title });
       }
     }

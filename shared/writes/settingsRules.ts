@@ -1,5 +1,6 @@
 import { later } from '../dates/day';
-import { documentTotal, linesTotal } from '../documents/documentTotal';
+import { linesTotal, priceOf } from '../documents/documentTotal';
+import { trimInstalments } from '../documents/instalments';
 import { isLiveInvoice } from '../documents/invoiceBalance';
 import { invalid, Refusal } from '../errors/Refusal';
 import { AMOUNT_CEILING, roundAmount } from '../money/amount';
@@ -39,7 +40,12 @@ function roundRecord<T extends AnyRecord>(
   if ('lines' in rounded) {
     rounded.discount = Math.min(rounded.discount, linesTotal(rounded.lines));
   }
-  if ('total' in rounded) rounded.total = documentTotal(rounded, digits);
+  if ('total' in rounded) {
+    Object.assign(rounded, priceOf(rounded, digits));
+    rounded.instalments = trimInstalments(rounded).filter(
+      ({ amount }) => amount > 0,
+    );
+  }
   return rounded as T;
 }
 

@@ -9,7 +9,7 @@ export function LineRow({
   line,
   leading,
 }: {
-  line: DocumentLine;
+  line: Omit<DocumentLine, 'contents'>;
   leading?: ReactNode;
 }): ReactNode {
   const { format } = useMoney();

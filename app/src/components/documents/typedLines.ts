@@ -32,7 +32,7 @@ export const blankLine = (): TypedLine => ({
 });
 
 export const lineAsTyped = (
-  line: Omit<DocumentLine, 'id'> & { id?: string },
+  line: Omit<DocumentLine, 'id' | 'contents'> & { id?: string },
   digits: number,
 ): TypedLine => ({
   id: line.id ?? newId(),

@@ -43,6 +43,7 @@ function linesFor(
       unitPrice,
       unitCost,
       delivered: false,
+      fromPackage: null,
     },
   ];
 }

@@ -1,3 +1,4 @@
+import { upgradeDocument } from '@pbm/shared/documents/upgradeDocument';
 import type { Fields } from '@pbm/shared/model/Field';
 import { completeRecord } from '@pbm/shared/model/fillFields';
 import { MODELS, type ModelName } from '@pbm/shared/model/models';
@@ -42,4 +43,6 @@ export const asStored: Reading = (model, stored) =>
   ) as object;
 
 export const upgraded: Reading = (model, stored) =>
-  completeRecord(model, asStored(model, stored));
+  model === 'documents'
+    ? upgradeDocument(asStored(model, stored))
+    : completeRecord(model, asStored(model, stored));

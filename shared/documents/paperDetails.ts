@@ -1,0 +1,81 @@
+import { sumBy } from '../money/amount';
+import { byStart } from '../orders/nextEvent';
+import {
+  agreedTotal,
+  amountInDoubt,
+  invoicesOf,
+  unbilled,
+} from '../orders/orderBilling';
+import type { BillingDocument, Order, User } from '../records/types';
+import { isLiveInvoice } from './invoiceBalance';
+import { orderAsLines, withQuantity } from './orderAsLines';
+
+export type PaperDetails = NonNullable<BillingDocument['issued']>;
+export type PartDetails = NonNullable<PaperDetails['part']>;
+
+const whatWasBought = ({ lines }: Order): string =>
+  orderAsLines(lines)
+    .map(({ qty, description, contents }) =>
+      contents
+        ? `${description} (${contents.replaceAll('\n', ', ')})`
+        : withQuantity(qty, description),
+    )
+    .join('\n');
+
+// For the client, a draft is still to come.
+const cameBefore = (
+  other: BillingDocument,
+  invoice: BillingDocument,
+): boolean =>
+  other.status !== 'draft' &&
+  (!invoice.sentAt || (other.sentAt ?? other.createdAt) <= invoice.sentAt);
+
+function partOf(
+  invoice: BillingDocument,
+  order: Order,
+  documents: readonly BillingDocument[],
+  user: User,
+): PartDetails | null {
+  const others = documents.filter(({ id }) => id !== invoice.id);
+  const all = [...others, invoice];
+  const agreed = agreedTotal(order, all, user);
+  const wasInDoubt = amountInDoubt(order, documents, user) > 0;
+  if (!isLiveInvoice(invoice) || agreed === null || wasInDoubt) return null;
+
+  const earlier = invoicesOf(order, others).filter((each) =>
+    cameBefore(each, invoice),
+  );
+  const toCome = unbilled(order, [...earlier, invoice], user);
+  // An invoice for the whole price needs no account of it, and one beyond the price has none that adds up.
+  if (toCome < 0 || (toCome === 0 && earlier.length === 0)) return null;
+  const billed = invoice.total + sumBy(earlier, ({ total }) => total);
+  return {
+    bought: whatWasBought(order),
+    agreed: toCome === 0 ? billed : agreed,
+    earlier: earlier.map(({ number, issueDate, total }) => ({
+      number,
+      issueDate,
+      total,
+    })),
+  };
+}
+
+/** What a document's paper would take from the settings and its order today. `documents` are the order's. */
+export function paperDetailsOf(
+  document: BillingDocument,
+  order: Order | undefined,
+  documents: readonly BillingDocument[],
+  user: User,
+): PaperDetails {
+  const { businessName, businessAddress, taxId, taxName } = user;
+  return {
+    businessName,
+    businessAddress,
+    taxId,
+    taxName,
+    shoots: [...(order?.events ?? [])]
+      .sort(byStart)
+      .map(({ type, startsAt, location }) => ({ type, startsAt, location })),
+    part: order ? partOf(document, order, documents, user) : null,
+  };
+}

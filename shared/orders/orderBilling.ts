@@ -1,0 +1,133 @@
+import { compareText } from '../dates/day';
+import { priceOf, type TaxTerms } from '../documents/documentTotal';
+import { invoiceBalance, isLiveInvoice } from '../documents/invoiceBalance';
+import { minorUnit, sumBy, type Milli } from '../money/amount';
+import { currencyDigits } from '../money/currency';
+import type { BillingDocument, Order, Payment, User } from '../records/types';
+
+// `documents` and `payments` may hold other orders' records too. Every amount includes tax.
+
+export type PricingDefaults = Pick<User, 'currency' | 'defaultTaxRate'>;
+
+export interface OrderBilling {
+  /** Null for an order without lines. */
+  agreed: Milli | null;
+  invoiced: Milli;
+  credited: Milli;
+  paid: Milli;
+  outstanding: Milli;
+  toInvoice: Milli;
+  overInvoiced: Milli;
+}
+
+export const byIssue = (a: BillingDocument, b: BillingDocument): number =>
+  compareText(a.issueDate, b.issueDate) ||
+  compareText(a.createdAt, b.createdAt) ||
+  compareText(a.id, b.id);
+
+/** An order's invoices that are not void, oldest first. */
+export const invoicesOf = (
+  order: Order,
+  documents: readonly BillingDocument[],
+): BillingDocument[] =>
+  documents
+    .filter((each) => each.orderId === order.id && isLiveInvoice(each))
+    .sort(byIssue);
+
+/** An order's quotations that are open or accepted, oldest first. */
+export const standingQuotations = (
+  order: Order,
+  documents: readonly BillingDocument[],
+): BillingDocument[] =>
+  documents
+    .filter(({ orderId, kind }) => orderId === order.id && kind === 'quotation')
+    .filter(({ status }) => status !== 'void' && status !== 'declined')
+    .sort(byIssue);
+
+export const taxTermsOf = (
+  order: Order,
+  documents: readonly BillingDocument[],
+  user: PricingDefaults,
+): TaxTerms => ({
+  taxIncluded: order.taxIncluded,
+  taxRate:
+    order.taxRate ??
+    invoicesOf(order, documents)[0]?.taxRate ??
+    standingQuotations(order, documents).at(-1)?.taxRate ??
+    user.defaultTaxRate,
+});
+
+export function agreedTotal(
+  order: Order,
+  documents: readonly BillingDocument[],
+  user: PricingDefaults,
+): Milli | null {
+  const { lines, discount } = order;
+  if (lines.length === 0) return null;
+  const terms = taxTermsOf(order, documents, user);
+  return priceOf({ lines, discount, ...terms }, currencyDigits(user.currency))
+    .total;
+}
+
+/** The agreed total less the invoices, whatever the order's status. Below 0 when more was invoiced. */
+export function unbilled(
+  order: Order,
+  documents: readonly BillingDocument[],
+  user: PricingDefaults,
+): Milli {
+  const agreed = agreedTotal(order, documents, user);
+  if (agreed === null) return 0;
+  const invoices = invoicesOf(order, documents);
+  const gap = agreed - sumBy(invoices, ({ total }) => total);
+  // Each invoice rounds its own tax.
+  const rounding = invoices.length * minorUnit(currencyDigits(user.currency));
+  return Math.abs(gap) <= rounding ? 0 : gap;
+}
+
+const isClosed = ({ status }: Order): boolean =>
+  status === 'completed' || status === 'cancelled';
+
+/** What a partly invoiced order from 0.1.0 would have left to invoice, if its owner confirmed the price. */
+export const amountInDoubt = (
+  order: Order,
+  documents: readonly BillingDocument[],
+  user: PricingDefaults,
+): Milli =>
+  order.priceConfirmed ||
+  isClosed(order) ||
+  invoicesOf(order, documents).length === 0
+    ? 0
+    : Math.max(0, unbilled(order, documents, user));
+
+export const stillToInvoice = (
+  order: Order,
+  documents: readonly BillingDocument[],
+  user: PricingDefaults,
+): Milli =>
+  isClosed(order) || amountInDoubt(order, documents, user) > 0
+    ? 0
+    : Math.max(0, unbilled(order, documents, user));
+
+export function orderBilling(
+  order: Order,
+  documents: readonly BillingDocument[],
+  payments: readonly Payment[],
+  user: PricingDefaults,
+): OrderBilling {
+  const invoices = invoicesOf(order, documents);
+  const balances = invoices.map((invoice) =>
+    invoiceBalance(
+      invoice,
+      payments.filter(({ documentId }) => documentId === invoice.id),
+    ),
+  );
+  return {
+    agreed: agreedTotal(order, documents, user),
+    invoiced: sumBy(invoices, ({ total }) => total),
+    credited: sumBy(balances, ({ credited }) => credited),
+    paid: sumBy(balances, ({ paid }) => paid),
+    outstanding: sumBy(balances, ({ outstanding }) => outstanding),
+    toInvoice: stillToInvoice(order, documents, user),
+    overInvoiced: Math.max(0, -unbilled(order, documents, user)),
+  };
+}
