@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { DateInput } from '@/platform/DateInput';
+import { View } from '@/platform/primitives';
 import { IconButton } from '../ui/IconButton';
 import { layout } from '../ui/layout';
 import { FieldFrame, type FieldProps } from './FieldFrame';

@@ -1,21 +1,18 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
-import { Signika_600SemiBold } from '@expo-google-fonts/signika/600SemiBold';
-import { useFonts } from 'expo-font';
-import { SplashScreen, Stack } from 'expo-router';
+import { SplashScreen } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { Provider, useAtomValue, useStore } from 'jotai';
 import { useEffect, type ReactNode } from 'react';
 import { useErrorBoundary } from 'react-error-boundary';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { sessionAtom, stageAtom } from '@/atoms/session';
 import { useSessionControls } from '@/hooks/useSessionControls';
 import { useSyncTriggers } from '@/hooks/useSyncTriggers';
 import { useTheme } from '@/hooks/useTheme';
-import '@/platform/coveredScreens';
 import { DialogHost } from '@/platform/dialog';
-import { HEADING_FONT } from '@/theme/tokens';
+import { useFontsReady } from '@/platform/useFontsReady';
+import { GestureRoot } from '@/platform/GestureRoot';
 import { layout } from '../ui/layout';
 import { CrashBoundary } from './CrashBoundary';
+import { StageStack } from './StageStack';
 import { TapShield } from './TapShield';
 import { Themed } from './Themed';
 import { ToastHost } from './ToastHost';
@@ -42,12 +39,9 @@ function Routes(): ReactNode {
   useResumeSession();
 
   const stage = useAtomValue(stageAtom);
-  const [fontsLoaded, fontError] = useFonts({
-    [HEADING_FONT]: Signika_600SemiBold,
-    ...Ionicons.font,
-  });
+  const fontsReady = useFontsReady();
   const { scheme } = useTheme();
-  const ready = stage !== 'starting' && (fontsLoaded || fontError !== null);
+  const ready = stage !== 'starting' && fontsReady;
 
   useEffect(() => {
     if (ready) SplashScreen.hide();
@@ -59,17 +53,7 @@ function Routes(): ReactNode {
       <StatusBar
         style={scheme === 'dark' || stage !== 'ready' ? 'light' : 'dark'}
       />
-      <Stack screenOptions={{ headerShown: false }}>
-        <Stack.Protected guard={stage === 'ready'}>
-          <Stack.Screen name="(studio)" />
-        </Stack.Protected>
-        <Stack.Protected guard={stage === 'firstSync' || stage === 'currency'}>
-          <Stack.Screen name="welcome" />
-        </Stack.Protected>
-        <Stack.Protected guard={stage === 'signedOut'}>
-          <Stack.Screen name="sign-in" />
-        </Stack.Protected>
-      </Stack>
+      <StageStack stage={stage} />
       <SyncTriggers />
       <ToastHost />
       <DialogHost />
@@ -80,7 +64,7 @@ function Routes(): ReactNode {
 
 export function RootLayout(): ReactNode {
   return (
-    <GestureHandlerRootView style={layout.fill}>
+    <GestureRoot style={layout.fill}>
       <CrashBoundary>
         <Provider>
           <Themed>
@@ -88,6 +72,6 @@ export function RootLayout(): ReactNode {
           </Themed>
         </Provider>
       </CrashBoundary>
-    </GestureHandlerRootView>
+    </GestureRoot>
   );
 }

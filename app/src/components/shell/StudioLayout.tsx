@@ -1,4 +1,3 @@
-import { Stack } from 'expo-router';
 import { useAtomValue } from 'jotai';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -6,7 +5,7 @@ import { sheetAtom } from '@/atoms/overlays';
 import { userAtom } from '@/atoms/session';
 import { Reminders } from '@/reminders/Reminders';
 import { layout } from '../ui/layout';
-import { useHeaderOptions } from './useHeaderOptions';
+import { ScreenStack } from './ScreenStack';
 
 function UnderSheet({ children }: { children: ReactNode }): ReactNode {
   const sheet = useAtomValue(sheetAtom);
@@ -24,20 +23,10 @@ function UnderSheet({ children }: { children: ReactNode }): ReactNode {
 
 export function StudioLayout(): ReactNode {
   const user = useAtomValue(userAtom);
-  const header = useHeaderOptions('heading');
   if (!user) return null;
   return (
     <UnderSheet>
-      <Stack
-        key={user.id}
-        screenOptions={{
-          ...header,
-          title: '',
-          headerBackButtonDisplayMode: 'minimal',
-        }}
-      >
-        <Stack.Screen name="(tabs)" options={{ headerShown: false }} />
-      </Stack>
+      <ScreenStack key={user.id} />
       <Reminders />
     </UnderSheet>
   );

@@ -5,18 +5,8 @@ import { useTheme } from '@/hooks/useTheme';
 import { SPACE } from '@/theme/tokens';
 import { SyncStrip } from '../sync/SyncStrip';
 import { Icon } from '../ui/Icon';
+import { TAB_BAR_HEIGHT, TABS } from './tabs';
 import { useHeaderOptions } from './useHeaderOptions';
-
-// The default is a little short for the labels' descenders.
-const TAB_BAR_HEIGHT = 54;
-
-const TABS = [
-  { name: 'index', title: 'Dashboard', icon: 'stats-chart' },
-  { name: 'customers', title: 'Customers', icon: 'people' },
-  { name: 'orders', title: 'Orders', icon: 'camera' },
-  { name: 'calendar', title: 'Calendar', icon: 'calendar' },
-  { name: 'settings', title: 'Settings', icon: 'settings' },
-] as const;
 
 export function TabsLayout(): ReactNode {
   const { colors } = useTheme();

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useTheme } from '@/hooks/useTheme';
+import { View } from '@/platform/primitives';
 import type { Tone } from '@/theme/palettes';
 import { RADIUS, SPACE } from '@/theme/tokens';
 import { ThemedText } from './ThemedText';

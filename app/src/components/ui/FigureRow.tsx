@@ -1,6 +1,6 @@
 import type { Milli } from '@pbm/shared/money/amount';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { View } from '@/platform/primitives';
 import { Amount } from './Amount';
 import { layout } from './layout';
 import { ThemedText } from './ThemedText';

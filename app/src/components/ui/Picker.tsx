@@ -1,9 +1,9 @@
 import { foldText, wordMatcher } from '@pbm/shared/search/foldText';
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactNode } from 'react';
 import { Modal, View } from 'react-native';
 import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 import { useTheme } from '@/hooks/useTheme';
+import { LongList } from '@/platform/LongList';
 import { SPACE } from '@/theme/tokens';
 import { EmptyState } from './EmptyState';
 import { Icon } from './Icon';
@@ -62,13 +62,11 @@ export function Picker({
                 <SearchBox label="Search" value={search} onChange={setSearch} />
               )}
             </Column>
-            <FlashList
+            <LongList
+              topKey={search}
               data={shown}
               keyExtractor={(option) => option.value}
-              keyboardShouldPersistTaps="handled"
-              keyboardDismissMode="on-drag"
               automaticallyAdjustKeyboardInsets
-              maintainVisibleContentPosition={{ disabled: true }}
               ListEmptyComponent={
                 <EmptyState
                   icon="search-outline"

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { StyleSheet, TextInput } from 'react-native';
 import { useTheme } from '@/hooks/useTheme';
+import { View } from '@/platform/primitives';
 import { FONT_SIZE, RADIUS, SPACE, TOUCH_TARGET } from '@/theme/tokens';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';

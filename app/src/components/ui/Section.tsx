@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { View } from '@/platform/primitives';
 import { SPACE, TOUCH_TARGET } from '@/theme/tokens';
 import { Button, type ButtonProps } from './Button';
 import { layout } from './layout';

@@ -1,10 +1,9 @@
-import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { createContext, type ReactNode } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { DISCARD_QUESTION, useConfirm } from '@/hooks/useConfirm';
 import { useSheet } from '@/hooks/useSheet';
 import { useTheme } from '@/hooks/useTheme';
+import { SheetFrame } from '@/platform/SheetFrame';
 import { useBackGuard } from '@/platform/useBackGuard';
 import { RADIUS, SPACE } from '@/theme/tokens';
 import { ClosableHeading } from './ClosableHeading';
@@ -34,56 +33,30 @@ export function Sheet({ title, dirty, children }: Props): ReactNode {
   useBackGuard({ active: true, onBack: requestClose, dirty });
 
   return (
-    <View
-      role="dialog"
-      aria-modal
-      aria-label={title}
-      style={StyleSheet.absoluteFill}
+    <SheetFrame
+      title={title}
+      scrim={colors.scrim}
+      topInset={top + SPACE.md}
+      onDraggedAway={dirty ? undefined : close}
+      onRequestClose={requestClose}
+      style={{
+        backgroundColor: colors.ground,
+        borderColor: colors.hairline,
+        borderTopWidth: 1,
+        borderTopLeftRadius: RADIUS.panel,
+        borderTopRightRadius: RADIUS.panel,
+      }}
     >
-      <Pressable
-        aria-hidden
-        tabIndex={-1}
-        onPress={requestClose}
-        style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]}
-      />
-      <BottomSheet
-        // The library's own accessibility roles would hide the fields from a screen reader.
-        accessible={false}
-        accessibilityRole={null}
-        accessibilityLabel={null}
-        backgroundComponent={null}
-        handleComponent={null}
-        animationConfigs={{ duration: 180 }}
-        topInset={top + SPACE.md}
-        enablePanDownToClose={!dirty}
-        keyboardBlurBehavior="restore"
-        onClose={close}
+      <Column
+        padded
         style={[
-          styles.sheet,
-          { backgroundColor: colors.ground, borderColor: colors.hairline },
+          layout.content,
+          { paddingTop: SPACE.sm, paddingBottom: bottom + SPACE.md },
         ]}
       >
-        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-          <Column
-            padded
-            style={[
-              layout.content,
-              { paddingTop: SPACE.sm, paddingBottom: bottom + SPACE.md },
-            ]}
-          >
-            <ClosableHeading title={title} onClose={requestClose} />
-            <InSheetContext value>{children}</InSheetContext>
-          </Column>
-        </BottomSheetScrollView>
-      </BottomSheet>
-    </View>
+        <ClosableHeading title={title} onClose={requestClose} />
+        <InSheetContext value>{children}</InSheetContext>
+      </Column>
+    </SheetFrame>
   );
 }
-
-const styles = StyleSheet.create({
-  sheet: {
-    borderTopWidth: 1,
-    borderTopLeftRadius: RADIUS.panel,
-    borderTopRightRadius: RADIUS.panel,
-  },
-});

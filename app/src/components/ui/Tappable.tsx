@@ -1,18 +1,11 @@
-import { useSetAtom } from 'jotai';
+import { useStore } from 'jotai';
 import type { ReactNode } from 'react';
-import {
-  Pressable,
-  StyleSheet,
-  type GestureResponderEvent,
-  type PressableProps,
-  type StyleProp,
-  type ViewStyle,
-} from 'react-native';
+import { StyleSheet } from 'react-native';
 import { lastTapAtom } from '@/atoms/overlays';
+import { PressTarget, type PressTargetProps } from '@/platform/primitives';
 import { TOUCH_TARGET } from '@/theme/tokens';
 
-interface Props extends PressableProps {
-  style?: StyleProp<ViewStyle>;
+interface Props extends Omit<PressTargetProps, 'onPress'> {
   onPress?: () => void;
   /** Quick taps in a row are meant, as on a stepper. Otherwise a double tap counts once. */
   repeatable?: boolean;
@@ -25,30 +18,22 @@ export function Tappable({
   repeatable,
   ...props
 }: Props): ReactNode {
-  const setLastTap = useSetAtom(lastTapAtom);
-
-  function press(event?: GestureResponderEvent): void {
-    // A press from a keyboard or a screen reader has no place.
-    const { pageX: x, pageY: y } = event?.nativeEvent ?? {};
-    if (x && y && !repeatable) setLastTap({ x, y });
-    onPress?.();
-  }
-
+  const store = useStore();
   return (
-    <Pressable
+    <PressTarget
       role="button"
       {...props}
-      onPress={press}
-      style={({ pressed }) => [
-        styles.target,
-        style,
-        (pressed || props.disabled) && styles.dimmed,
-      ]}
+      style={[styles.target, style]}
+      onPress={(event) => {
+        // A press from a keyboard or a screen reader has no place.
+        const { pageX: x, pageY: y } = event?.nativeEvent ?? {};
+        if (x && y && !repeatable) store.set(lastTapAtom, { x, y });
+        onPress?.();
+      }}
     />
   );
 }
 
 const styles = StyleSheet.create({
   target: { minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET },
-  dimmed: { opacity: 0.55 },
 });

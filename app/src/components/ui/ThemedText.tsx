@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, Text, type TextProps, type TextStyle } from 'react-native';
+import { StyleSheet, type TextProps, type TextStyle } from 'react-native';
 import { useTheme } from '@/hooks/useTheme';
+import { Text } from '@/platform/primitives';
 import { PALETTES, type ColorName, type Palette } from '@/theme/palettes';
 import { FONT_SIZE, HEADING_FONT } from '@/theme/tokens';
 

@@ -1,8 +1,9 @@
 import type { Milli } from '@pbm/shared/money/amount';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useMoney } from '@/hooks/useMoney';
 import { useTheme } from '@/hooks/useTheme';
+import { View } from '@/platform/primitives';
 import { RADIUS, SPACE } from '@/theme/tokens';
 import { Amount } from './Amount';
 import { Icon } from './Icon';

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { StyleSheet, type ViewProps } from 'react-native';
+import { View } from '@/platform/primitives';
 import { CONTENT_WIDTH, SPACE } from '@/theme/tokens';
 
 interface Props extends ViewProps {

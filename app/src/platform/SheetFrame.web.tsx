@@ -1,0 +1,49 @@
+import { useEffect, useRef, useState, type KeyboardEvent } from 'react';
+import { View } from './primitives';
+import type * as Native from './SheetFrame';
+import './sheetFrame.css';
+
+export const SheetFrame: typeof Native.SheetFrame = (props) => {
+  const { title, scrim, style, topInset, onRequestClose, children } = props;
+  const dialog = useRef<HTMLDivElement>(null);
+  const [opener] = useState(() => document.activeElement);
+
+  useEffect(() => {
+    if (!dialog.current?.contains(document.activeElement))
+      dialog.current?.focus({ preventScroll: true });
+    return () => {
+      if (opener instanceof HTMLElement) opener.focus({ preventScroll: true });
+    };
+  }, [opener]);
+
+  // On release, as a Modal does it, so that one press never closes both.
+  function closeOnEscape(event: KeyboardEvent<HTMLElement>): void {
+    const { key, target, currentTarget } = event;
+    // Keys pressed in a picker over the sheet also arrive here.
+    if (key !== 'Escape' || !currentTarget.contains(target as Node)) return;
+    event.stopPropagation();
+    onRequestClose();
+  }
+
+  return (
+    <div
+      ref={dialog}
+      role="dialog"
+      aria-modal
+      aria-label={title}
+      tabIndex={-1}
+      className="view sheet"
+      style={{ paddingTop: topInset }}
+      onKeyUp={closeOnEscape}
+    >
+      <div
+        className="sheet-scrim"
+        style={{ background: scrim }}
+        onClick={onRequestClose}
+      />
+      <View style={[style, { flexShrink: 1, overflow: 'hidden' }]}>
+        <div className="view sheet-content">{children}</div>
+      </View>
+    </div>
+  );
+};
