@@ -1,6 +1,7 @@
 import { isLiveInvoice } from '../documents/invoiceBalance';
 import { sumBy } from '../money/amount';
-import type { Payment } from '../records/types';
+import { cashMoved } from '../payments/rowFigures';
+import { groupByTransfer, type Transfer } from '../payments/transfers';
 import type { RecordSource, Write } from '../writes/write';
 
 export interface LookAlike {
@@ -9,11 +10,10 @@ export interface LookAlike {
   otherId: string;
 }
 
-const isSameKind = (a: Payment, b: Payment): boolean =>
-  a.date === b.date && (a.kind === 'refund') === (b.kind === 'refund');
+const cashOf = (transfer: Transfer): number => sumBy(transfer, cashMoved);
 
-const totalOf = (rows: Payment[]): number =>
-  sumBy(rows, ({ amount }) => amount);
+const isSameMoney = (a: Transfer, b: Transfer): boolean =>
+  a[0].date === b[0].date && cashOf(a) === cashOf(b) && cashOf(a) !== 0;
 
 async function likePayments(
   source: RecordSource,
@@ -21,13 +21,21 @@ async function likePayments(
 ): Promise<LookAlike[]> {
   const row = ids[0] && (await source.get('payments', ids[0]));
   if (!row) return [];
-  const rows = (
-    await source.list('payments', 'customerId', row.customerId)
-  ).filter((each) => each.kind !== 'credit' && isSameKind(each, row));
-  const own = rows.filter(({ id }) => ids.includes(id));
-  return rows
-    .filter((each) => !own.includes(each) && each.amount === totalOf(own))
-    .map(({ id }) => ({ resource: 'payments', recordId: row.id, otherId: id }));
+  const transfers = groupByTransfer(
+    await source.list('payments', 'customerId', row.customerId),
+  );
+  const isNew = (rows: Transfer): boolean =>
+    rows.some(({ id }) => ids.includes(id));
+  const others = transfers.filter((each) => !isNew(each));
+  return transfers.filter(isNew).flatMap((own) =>
+    others
+      .filter((other) => isSameMoney(own, other))
+      .map(([other]) => ({
+        resource: 'payments' as const,
+        recordId: own[0].id,
+        otherId: other.id,
+      })),
+  );
 }
 
 async function likeInvoices(

@@ -9,7 +9,7 @@ import type { Write, WriteContext } from '../writes/write';
 import { countRemovals } from './countRemovals';
 import { itemIds } from './itemIds';
 import { seenValues } from './seenValues';
-import { hasItems, type Item, type Values } from './Spot';
+import { hasItems, withoutId, type Item, type Values } from './Spot';
 
 const AFTER_EVERY_EDIT = '9999-12-31T00:00:00.000Z';
 
@@ -28,7 +28,7 @@ export async function countDeletion(
   return countRemovals(context.source, changes);
 }
 
-/** A create's or an update's body as the rules will read it. An item that has no id gets an empty one. */
+/** A create's or an update's body as the rules will read it. An item that has no id gets a number in its place. */
 export function parsedBody({
   op,
   resource,
@@ -37,7 +37,8 @@ export function parsedBody({
   const isCreate = op === 'create' && resource !== 'me';
   const schema = isCreate ? CREATE_BODIES[resource] : PATCH_BODIES[resource];
   const input: Values = parseInput(schema, body);
-  return withWholeItems(fieldsOf(resource), input, () => '');
+  let unnamed = 0;
+  return withWholeItems(fieldsOf(resource), input, () => String(unnamed++));
 }
 
 function amountsIn({ resource }: Write, values: Values): unknown[] {
@@ -60,10 +61,14 @@ export function withWhatWasSeen(
   for (const name of Object.keys(parsed)) {
     if (!hasItems(fields[name])) continue;
     const was = (opened?.[name] ?? []) as Item[];
-    const ids = itemIds(parsed[name] as Values[], was, newId);
+    const given = body[name] as Values[];
+    const items = (parsed[name] as Values[]).map((item, at) =>
+      given[at]?.id ? item : withoutId(item),
+    );
+    const ids = itemIds(items, was, newId);
     for (const values of [body, parsed]) {
-      const items = values[name] as Values[];
-      values[name] = items.map((item, at) => ({ ...item, id: ids[at] }));
+      const list = values[name] as Values[];
+      values[name] = list.map((item, at) => ({ ...item, id: ids[at] }));
     }
   }
   const setsAmounts = !dequal(

@@ -1,3 +1,4 @@
+import type { Save } from '@pbm/shared/records/saves';
 import { describe, expect, test } from 'vitest';
 import type { Tabs } from '../../app/src/sync/KeyValueStorage';
 import { create, newJob, paymentOn, update } from './support/edits';
@@ -186,8 +187,9 @@ test('two tabs see each other’s changes, and send each of them once', async ()
   await b.save(paymentOn(invoice, 400));
 
   let writes = 0;
-  a.network = b.network = ({ path }, deliver) => {
-    if (!/sync|numbering/.test(path)) writes++;
+  a.network = b.network = ({ body }, deliver) => {
+    const { saves = [] } = (body ?? {}) as { saves?: Save[] };
+    writes += saves.flatMap((save) => save.writes).length;
     return deliver();
   };
   await Promise.all([a.connect(), b.connect()]);

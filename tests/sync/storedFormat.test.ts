@@ -46,7 +46,8 @@ test('a cache and queue in format 1 open, and what waits is sent', async () => {
   await phone.connect();
   expect(requests[0]).toMatchObject({
     method: 'POST',
-    path: '/documents',
+    path: '/sync',
+    body: { saves: [{ writes: [{ op: 'create', resource: 'documents' }] }] },
     cursor: expect.any(String),
   });
 });

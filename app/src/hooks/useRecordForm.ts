@@ -1,12 +1,9 @@
 import type { Resource } from '@pbm/shared/records/resources';
 import type { CreateBody, PatchBody } from '@pbm/shared/schemas/bodies';
-import { dequal } from 'dequal';
 import { useState } from 'react';
-import { get, type FieldValues } from 'react-hook-form';
+import type { FieldValues } from 'react-hook-form';
 import { newId } from '@/platform/newId';
 import type { Edit } from '@/sync/StudioSync';
-import { useCatchUp } from './useCatchUp';
-import { useConfirm } from './useConfirm';
 import {
   useEditForm,
   type EditForm,
@@ -38,39 +35,12 @@ export function useRecordForm<
   const { sync } = useSession();
   // Made as the form opens, so that saving twice cannot create two records.
   const [id] = useState(() => options.id ?? newId());
-
   const [opened] = useState(() => sync.studio().get(resource, id));
-  const catchUp = useCatchUp();
-  const confirm = useConfirm();
-
-  // A list is saved whole, so it would silently replace another device's edit of it.
-  async function mayReplaceLists(changed: Partial<Body>): Promise<boolean> {
-    const lists = Object.entries(changed).flatMap(([field, value]) =>
-      Array.isArray(value) ? field : [],
-    );
-    if (!opened || lists.length === 0) return true;
-    await catchUp();
-    const latest = sync.studio().get(resource, id) ?? opened;
-    const clashing = lists.filter(
-      (field) => !dequal(get(latest, field), get(opened, field)),
-    );
-    return (
-      clashing.length === 0 ||
-      confirm({
-        title: 'Changed on another device',
-        message: `The ${clashing.join(' and ')} were edited elsewhere after you opened this. Saving replaces them with yours.`,
-        confirm: 'Replace them',
-        cancel: 'Keep editing',
-        destructive: true,
-      })
-    );
-  }
 
   async function save(body: Body, changed: Partial<Body>): Promise<boolean> {
     if (approve && !(await approve(body, changed))) return false;
-    if (!(await mayReplaceLists(changed))) return false;
     const edit = options.id
-      ? { op: 'update', body: changed }
+      ? { op: 'update', body: changed, opened }
       : sync.studio().get(resource, id)
         ? { op: 'update', body }
         : { op: 'create', body: { ...origin, ...body } };

@@ -4,7 +4,6 @@ import { LOCALE } from '@/platform/locale';
 import { sharePaper } from '@/platform/shareFile';
 import type { Studio } from '@/sync/Studio';
 import { OFFLINE_MESSAGE } from './useAttempt';
-import { useCatchUp } from './useCatchUp';
 import { useSession } from './useSession';
 import { useToast } from './useToast';
 
@@ -20,12 +19,11 @@ type SharePaper = (
 export function useSharePaper(): SharePaper {
   const { sync } = useSession();
   const toast = useToast();
-  const catchUp = useCatchUp();
 
   return async (documentIds, make) => {
     const unnumbered = (): boolean =>
       documentIds.some((id) => !sync.studio().get('documents', id)?.number);
-    await (unnumbered() ? sync.syncNow() : catchUp());
+    if (unnumbered()) await sync.syncNow();
     if (unnumbered()) {
       toast({
         message: `${OFFLINE_MESSAGE}. This can be shared once the server has given its number.`,

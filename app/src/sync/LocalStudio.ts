@@ -1,17 +1,17 @@
-import { dequal } from 'dequal';
-import type { Instant } from '@pbm/shared/dates/day';
+import { later } from '@pbm/shared/dates/day';
 import type { User } from '@pbm/shared/records/types';
 import { CacheStore, type Manifest } from './cache/CacheStore';
 import type { Layer } from './cache/Layer';
 import { Replica } from './cache/Replica';
 import type { Clock } from './Clock';
 import type { KeyValueStorage } from './KeyValueStorage';
-import { groupNotSaved } from './queue/groupNotSaved';
 import { replay, type Planning } from './queue/layWrite';
-import type { Queued } from './queue/Queued';
+import type { QueuedSave } from './queue/QueuedSave';
 import { QueueStore } from './queue/QueueStore';
+import { QueueSummary } from './queue/QueueSummary';
+import { upgradeQueue } from './queue/upgradeQueue';
+import { StorageTurns } from './StorageTurns';
 import type { Studio } from './Studio';
-import type { NotSaved } from './StudioSync';
 import { StudioView } from './view/StudioView';
 
 export interface LocalOptions extends Planning {
@@ -20,33 +20,28 @@ export interface LocalOptions extends Planning {
   user: User;
 }
 
-/** One account's cache and queue on this device, and what screens see of them. */
+/** Keeps what screens see in step with one account's cache and queue on this device. */
 export class LocalStudio {
   readonly cache: CacheStore;
   readonly queue: QueueStore;
+  readonly turns: StorageTurns;
+  readonly summary = new QueueSummary();
   readonly clock: Clock;
   readonly newId: () => string;
   manifest: Manifest | null = null;
   view: StudioView;
   studio: Studio;
-  notSaved: readonly NotSaved[] = [];
-  pendingCount = 0;
-  /** By record, the stamp of its last pending write. */
-  pendingStamps = new Map<string, Instant>();
-  /** The latest place given to a write. */
-  lastPlace = 0;
-  closed = false;
   onChange = (): void => {};
-  private readonly options: LocalOptions;
-  private lastTurn: Promise<unknown> = Promise.resolve();
+  private readonly firstUser: User;
 
-  constructor(options: LocalOptions) {
-    this.options = options;
-    this.clock = options.clock;
-    this.newId = options.newId;
-    this.cache = new CacheStore(options.storage, options.prefix);
-    this.queue = new QueueStore(options.storage, options.prefix);
-    this.view = new StudioView(new Replica(options.user));
+  constructor({ storage, prefix, user, clock, newId }: LocalOptions) {
+    this.firstUser = user;
+    this.clock = clock;
+    this.newId = newId;
+    this.cache = new CacheStore(storage, prefix);
+    this.queue = new QueueStore(storage, prefix);
+    this.turns = new StorageTurns(prefix, storage.tabs);
+    this.view = new StudioView(new Replica(user));
     this.studio = this.view.studio(() => false);
   }
 
@@ -58,31 +53,36 @@ export class LocalStudio {
     return this.manifest !== null && !this.view.replica.damaged;
   }
 
-  /** Every change to storage takes its turn here, among this tab's and the others'. It never waits for the network. */
+  get closed(): boolean {
+    return this.turns.closed;
+  }
+
+  /** Every change to storage takes its turn here. */
   change<T>(job: () => Promise<T>): Promise<T> {
-    const { storage, prefix } = this.options;
-    return this.inTurn(job).finally(() => storage.tabs?.announce(prefix));
+    return this.turns.change(job);
   }
 
   /** Reads storage: on opening, and after another tab has changed it. */
   load(): Promise<void> {
-    return this.inTurn(async () => {
+    return this.turns.read(async () => {
       const manifest = await this.cache.readManifest();
       let { replica } = this.view;
       if (manifest?.revision !== this.manifest?.revision) {
         replica = manifest
           ? await this.cache.readReplica(manifest)
-          : new Replica(this.options.user);
+          : new Replica(this.firstUser);
       }
-      const hasChanged = await this.queue.load();
+      const hasChanged =
+        (await this.queue.load()) || this.queue.format1.length > 0;
       this.manifest = manifest;
+      await upgradeQueue(this, replica);
       if (hasChanged || replica !== this.view.replica) await this.show(replica);
       else this.onChange();
     });
   }
 
-  /** The writes that the replica does not hold yet, in order. */
-  pending(): Queued[] {
+  /** The saves that the replica does not hold yet, in order. */
+  pending(): QueuedSave[] {
     return this.queue
       .inOrder()
       .filter(
@@ -91,18 +91,16 @@ export class LocalStudio {
       );
   }
 
-  /** From the last acknowledged write, or else from the last pull. */
+  /** From the last acknowledged save, or else from the last pull. */
   newestCursor(): string | undefined {
     const cursors = this.pending().flatMap(({ sent }) => sent?.cursor ?? []);
-    return cursors.at(-1) ?? this.manifest?.cursor;
+    return cursors.length > 0 ? cursors.reduce(later) : this.manifest?.cursor;
   }
 
   /** Shows one save, without replaying those before it. */
-  showSaved(saved: readonly Queued[], layer: Layer): void {
+  showSaved(save: QueuedSave, layer: Layer): void {
     this.view.add(layer);
-    this.pendingCount += saved.length;
-    for (const { write } of saved)
-      this.pendingStamps.set(write.id, write.updatedAt);
+    this.summary.add(save);
     this.publish();
   }
 
@@ -112,35 +110,12 @@ export class LocalStudio {
     const overlay = await replay(pulled ?? replica, pending, this);
     if (replica !== this.view.replica) this.view = new StudioView(replica);
     this.view.replace(overlay, pulled);
-    this.pendingCount = pending.length;
-    this.pendingStamps = new Map(
-      pending.map(({ write }) => [write.id, write.updatedAt]),
-    );
-    this.lastPlace = Math.max(this.lastPlace, pending.at(-1)?.place ?? 0);
-    const notSaved = groupNotSaved(this.queue.inOrder());
-    if (!dequal(notSaved, this.notSaved)) this.notSaved = notSaved;
+    this.summary.replace(this.queue.inOrder(), pending);
     this.publish();
   }
 
-  /** Resolves once nothing more will be written. */
-  async close(): Promise<void> {
-    this.closed = true;
-    await this.lastTurn;
-  }
-
   private publish(): void {
-    this.studio = this.view.studio((id) => this.pendingStamps.has(id));
+    this.studio = this.view.studio((id) => this.summary.isPending(id));
     this.onChange();
-  }
-
-  private inTurn<T>(job: () => Promise<T>): Promise<T> {
-    const { storage, prefix } = this.options;
-    const turn = this.lastTurn.then(() => {
-      if (this.closed) throw new Error('This sign-in has been closed.');
-      return storage.tabs?.exclusive(`${prefix}storage`, job) ?? job();
-    });
-    // The caller hears of a failure. The next in line only waits.
-    this.lastTurn = turn.catch(() => undefined);
-    return turn;
   }
 }

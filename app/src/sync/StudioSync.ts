@@ -1,26 +1,61 @@
 import type { Instant } from '@pbm/shared/dates/day';
 import type { ErrorBody } from '@pbm/shared/errors/Refusal';
-import type { Resource } from '@pbm/shared/records/resources';
+import type {
+  AnyRecord,
+  RecordOf,
+  Resource,
+} from '@pbm/shared/records/resources';
+import type { User } from '@pbm/shared/records/types';
 import type { CreateBody, PatchBody } from '@pbm/shared/schemas/bodies';
 import type { Write } from '@pbm/shared/writes/write';
+import type { Named } from './queue/QueuedSave';
 import type { Studio } from './Studio';
 
-/** A change as a screen asks for it. The sync object stamps it. */
+/** By id, a digest of each record that a deletion would take. */
+export type Counted = Record<string, string>;
+
+/** A change as a screen asks for it. A list is given whole, with its items' ids. */
 export type Edit =
   | {
       [R in Resource]:
         | { op: 'create'; resource: R; id: string; body: CreateBody<R> }
-        | { op: 'update'; resource: R; id: string; body: PatchBody<R> }
-        | { op: 'delete'; resource: R; id: string };
+        | {
+            op: 'update';
+            resource: R;
+            id: string;
+            body: PatchBody<R>;
+            /** The record as the form opened it. Left out, as it is at the moment of saving. */
+            opened?: RecordOf[R];
+          }
+        | {
+            op: 'delete';
+            resource: R;
+            id: string;
+            /** From `countDeletion`, before the question was asked. Left out, it is counted at the moment of saving. */
+            counted?: Counted;
+          };
     }[Resource]
-  | { op: 'update'; resource: 'me'; id: string; body: PatchBody<'me'> };
+  | {
+      op: 'update';
+      resource: 'me';
+      id: string;
+      body: PatchBody<'me'>;
+      opened?: User;
+    };
 
-/** A refused change, with the changes that were refused because it was. */
+/** A refused save, with the saves that were refused because it was. */
 export interface NotSaved {
   key: string;
   writes: Write[];
+  /** The write that the reason is about. */
+  atFault?: Write;
+  /** That write's record, as this device showed it. */
+  record?: AnyRecord;
+  about: Named[];
   reason: ErrorBody;
   at: Instant;
+  /** The backend has not refused it, but keeps failing on it. It is still sent. */
+  isStuck: boolean;
 }
 
 export interface SyncStatus {
@@ -39,7 +74,8 @@ export interface SyncStatus {
 
 /** Something to tell the user once, in a toast. */
 export type SyncNotice =
-  | { type: 'refused'; notSaved: NotSaved }
+  /** The newest of `count` that one cycle has listed. */
+  | { type: 'refused'; notSaved: NotSaved; count: number }
   /** A waiting change could not be sent although there is a connection. */
   | { type: 'unreachable' }
   | { type: 'restored'; missing: number }
@@ -53,16 +89,19 @@ export interface StudioSync {
   subscribe(listener: () => void): () => void;
   onNotice(listener: (notice: SyncNotice) => void): () => void;
   /**
-   * Checks the edits against the rules, all or none, and resolves once they are in storage.
-   * Online it also waits briefly for the backend's answer. It rejects with a Refusal from
-   * either side, or with the storage's error, and then the form keeps its contents.
-   * A rejection means that no edit stands. One refused after another was taken goes to Not saved.
+   * Checks the edits against the rules, and resolves once they are in storage, as one save that stands
+   * or falls whole. It never waits for the network: what the backend refuses goes to Not saved.
+   * It rejects with a Refusal or the storage's error, and then no edit stands.
    */
   save(...edits: Edit[]): Promise<void>;
+  /** What deleting a record would take now. The deletion then takes nothing more. */
+  countDeletion(resource: Resource, id: string): Promise<Counted>;
   /** Runs a cycle now. It never rejects: the outcome is in `status()`. */
   syncNow(): Promise<void>;
   setOnline(online: boolean): void;
   retryNotSaved(key: string): Promise<void>;
+  /** Like `save`, for a form that was opened on a refused save. Its edits are made on top of that save. */
+  correctNotSaved(key: string, ...edits: Edit[]): Promise<void>;
   discardNotSaved(key: string): Promise<void>;
   /** Stops all work. Storage stays as it is. */
   close(): Promise<void>;

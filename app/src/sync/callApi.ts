@@ -17,13 +17,14 @@ export class Unreachable extends Error {
   }
 }
 
-const errorReply = z.object({
-  error: z.object({
-    code: z.string(),
-    message: z.string(),
-    field: z.string().optional(),
-  }),
+export const errorBody = z.object({
+  code: z.string(),
+  message: z.string(),
+  field: z.string().optional(),
+  index: z.number().optional(),
 });
+
+const errorReply = z.object({ error: errorBody });
 
 /** A successful reply. It throws a Refusal for this API's 4xx errors, and Unreachable for any other failure. */
 export async function requestApi(

@@ -1,3 +1,4 @@
+import { countDeletion } from '@pbm/shared/merge/withWhatWasSeen';
 import type { User } from '@pbm/shared/records/types';
 import { parseInBackground } from './cache/parseInBackground';
 import { systemClock, type Clock } from './Clock';
@@ -6,13 +7,14 @@ import { CycleRunner } from './cycle/CycleRunner';
 import type { CycleParts } from './cycle/CycleParts';
 import type { KeyValueStorage } from './KeyValueStorage';
 import { LocalStudio } from './LocalStudio';
+import { correctedEdits } from './queue/correction';
+import { contextOf } from './queue/layWrite';
 import {
+  correctGroup,
   discardGroup,
-  dropReplaced,
   retryGroup,
 } from './queue/notSavedActions';
 import { queueEdits } from './queue/queueEdits';
-import { WaitingForms } from './queue/WaitingForms';
 import { readStatus } from './readStatus';
 import type { StudioSync, SyncNotice } from './StudioSync';
 import type { Transport } from './Transport';
@@ -48,10 +50,8 @@ export async function openStudioSync(
 
   const listeners = new Set<() => void>();
   const noticeListeners = new Set<(notice: SyncNotice) => void>();
-  const forms = new WaitingForms(clock);
   const parts: CycleParts = {
     local,
-    forms,
     transport: (request) =>
       local.closed
         ? Promise.reject(new Error('This sign-in has been closed.'))
@@ -90,8 +90,13 @@ export async function openStudioSync(
   });
   const stopParsing = parseInBackground(local, () => void runner.run());
 
+  async function changeAndSend(job: () => Promise<void>): Promise<void> {
+    await local.change(job);
+    runner.runForUser();
+  }
+
   async function close(): Promise<void> {
-    const closing = local.close();
+    const closing = local.turns.close();
     stopWatching?.();
     stopParsing();
     runner.stop();
@@ -105,21 +110,10 @@ export async function openStudioSync(
     subscribe: (listener) => listen(listeners, listener),
     onNotice: (listener) => listen(noticeListeners, listener),
 
-    async save(...edits) {
-      const { answer } = await local.change(async () => {
-        const shared = forms.answerToSame(edits);
-        if (shared) return { answer: shared };
-        const saved = await queueEdits(local, edits);
-        // The save stands even if its refused forerunner cannot be cleared away.
-        await dropReplaced(local, saved).catch(storageFailed);
-        runner.runForUser();
-        const item = runner.canRun ? saved[0]?.item : undefined;
-        // Wrapped, so that the turn ends without waiting for the answer.
-        return { answer: item ? forms.add(item, edits) : undefined };
-      });
-      const refusal = await answer;
-      if (refusal) throw refusal;
-    },
+    save: (...edits) => changeAndSend(() => queueEdits(local, edits)),
+
+    countDeletion: (resource, id) =>
+      countDeletion(contextOf(local.view.overlay, local), { resource, id }),
 
     syncNow: () => runner.run(),
 
@@ -131,12 +125,17 @@ export async function openStudioSync(
       local.onChange();
     },
 
-    async retryNotSaved(key) {
-      await local.change(() => retryGroup(local, key));
-      runner.runForUser();
-    },
+    retryNotSaved: (key) => changeAndSend(() => retryGroup(local, key)),
 
-    discardNotSaved: (key) => local.change(() => discardGroup(local, key)),
+    correctNotSaved: (key, ...edits) =>
+      changeAndSend(() =>
+        correctGroup(local, key, (save) =>
+          correctedEdits(local.view.overlay, save, edits, newId),
+        ),
+      ),
+
+    // Other saves may have been waiting for it.
+    discardNotSaved: (key) => changeAndSend(() => discardGroup(local, key)),
 
     close,
 

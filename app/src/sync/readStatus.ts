@@ -16,12 +16,12 @@ export function readStatus(
     syncing: runner.syncing,
     failing: runner.failures > 0,
     signInEnded: runner.signInEnded,
-    pendingCount: local.pendingCount,
+    pendingCount: local.summary.pendingCount,
     lastSyncedAt: local.manifest?.syncedAt ?? null,
     firstSync: local.hasWholeCache
       ? null
       : { done: download?.changes.size ?? 0, total: download?.total ?? null },
-    notSaved: local.notSaved,
+    notSaved: local.summary.notSaved,
   };
   const isSame =
     last?.notSaved === status.notSaved &&

@@ -1,57 +1,59 @@
+import assert from 'node:assert/strict';
+import type { Clash } from '@pbm/shared/merge/clashRecords';
+import type { Save, SaveResult } from '@pbm/shared/records/saves';
 import type { Write } from '@pbm/shared/writes/write';
 import type { Edit } from '../../../app/src/sync/StudioSync';
 import type { ApiReply, ApiRequest } from '../../../app/src/sync/Transport';
 import type { TestPhone } from '../support/TestPhone';
+import type { Values } from './valuesOf';
 
-export interface Told {
+/** A save that the app said it had stored. */
+export interface Saved {
   phone: TestPhone;
-  edit: Edit;
-  /** `none`: the app crashed before it answered. */
-  answer: 'saved' | 'failed' | 'none';
+  /** Missing where the save held nothing new. */
+  key?: string;
+  edits: Edit[];
+  /** What the user changed, and what they had in sight there. */
+  entered: Values;
+  replaced: Values;
 }
 
-export interface Delivery {
+export interface Delivery extends Save, SaveResult {
   phone: TestPhone;
-  write: Write;
-  reply: ApiReply;
 }
 
-const OPS = { POST: 'create', PATCH: 'update', DELETE: 'delete' } as const;
-
-/** What the users were told and what reached the backend, each in order. */
+/** What the users did and saw, and what reached the backend, each in order. */
 export class Journal {
-  readonly told: Told[] = [];
+  readonly saved: Saved[] = [];
+  /** Edits that the app refused at once. */
+  readonly failed: Edit[] = [];
   readonly deliveries: Delivery[] = [];
   readonly retried: Write[] = [];
   readonly discarded: Write[] = [];
+  readonly dismissed: Clash[] = [];
+  /** By number, the document that it named when a device first saw it. */
+  readonly numbers = new Map<string, string>();
   crashes = 0;
   faults = 0;
 
   get accepted(): Delivery[] {
-    return this.deliveries.filter(({ reply }) => reply.status < 300);
+    return this.deliveries.filter(({ error }) => !error);
   }
 
   noteDelivery(phone: TestPhone, request: ApiRequest, reply: ApiReply): void {
-    if (request.method === 'GET' || request.path === '/numbering') return;
-    const url = new URL(request.path, 'https://studio.example.com');
-    const [, resource, pathId] = url.pathname.split('/');
-    const {
-      id = pathId,
-      updatedAt = url.searchParams.get('updatedAt'),
-      ...body
-    } = (request.body ?? {}) as Record<string, unknown>;
-    const write = { op: OPS[request.method], resource, id, body, updatedAt };
-    this.deliveries.push({ phone, write: write as Write, reply });
+    if (request.method !== 'POST' || request.path !== '/sync') return;
+    if (reply.status === 409) return;
+    assert.equal(reply.status, 200, JSON.stringify(reply.body));
+    const { saves } = request.body as { saves: Save[] };
+    const { results } = reply.body as { results: SaveResult[] };
+    saves.forEach((save, at) => {
+      this.deliveries.push({ phone, ...save, ...results[at] });
+    });
   }
 
-  /** Someone deleted this record, or a customer that could have taken it along. */
-  mayBeRemoved({ resource, id }: Pick<Write, 'resource' | 'id'>): boolean {
-    return this.told.some(
-      ({ edit, answer }) =>
-        edit.op === 'delete' &&
-        answer !== 'failed' &&
-        (edit.id === id ||
-          (edit.resource === 'customers' && resource !== 'payments')),
-    );
+  noteNumber(number: string | null, id: string): void {
+    if (!number) return;
+    assert.equal(this.numbers.get(number) ?? id, id, `${number} names two`);
+    this.numbers.set(number, id);
   }
 }

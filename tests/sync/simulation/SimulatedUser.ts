@@ -1,24 +1,21 @@
 import assert from 'node:assert/strict';
 import { setImmediate } from 'node:timers/promises';
-import { isDeepStrictEqual } from 'node:util';
+import { compareText } from '@pbm/shared/dates/day';
+import { RESOURCES } from '@pbm/shared/records/resources';
 import type { Write } from '@pbm/shared/writes/write';
+import { dismissal, takingLostValue } from '../../../app/src/sync/clashEdits';
 import type { Edit } from '../../../app/src/sync/StudioSync';
 import { randomEdits } from '../support/randomEdits';
+import { readPhone } from '../support/readBackend';
 import type { Random } from '../support/seededRandom';
 import type { TestPhone } from '../support/TestPhone';
 import type { FaultyNetwork } from './FaultyNetwork';
-import { isFoldedAway } from './isFoldedAway';
 import type { Journal } from './Journal';
+import { randomItemEdit } from './randomItemEdit';
+import { valuesIn } from './valuesOf';
+import { whatChanged } from './whatChanged';
 
-export const sameEdit = (
-  edit: Edit,
-  write: Omit<Write, 'updatedAt'>,
-): boolean =>
-  edit.id === write.id &&
-  edit.op === write.op &&
-  isDeepStrictEqual('body' in edit ? edit.body : {}, write.body);
-
-/** Someone using one phone, who notes in the journal what the app told them. */
+/** Someone using one phone, who notes in the journal what they saw and what the app told them. */
 export class SimulatedUser {
   constructor(
     readonly phone: TestPhone,
@@ -39,37 +36,51 @@ export class SimulatedUser {
     if (random.chance(0.5)) this.network.release();
     await this.rest();
 
-    if (status.notSaved.length > 0 && random.chance(0.3)) {
+    const { studio } = phone;
+    if (phone.status.notSaved.length > 0 && random.chance(0.3)) {
       await this.actOnNotSaved();
-    } else if (random.chance(0.15)) {
+    } else if (studio.all('clashes').length > 0 && random.chance(0.2)) {
+      await this.actOnClash();
+    } else if (random.chance(0.1)) {
       phone.clock.advance(60_000);
     } else {
-      await this.save(randomEdits(phone.studio, random));
+      const make = random.chance(0.4) ? randomItemEdit : randomEdits;
+      await this.save(make(studio, random), random.chance(0.2));
     }
     await this.rest();
     if (phone.storage.crashed) await this.reopen();
+    for (const { number, id } of phone.studio.all('documents')) {
+      this.journal.noteNumber(number, id);
+    }
   }
 
-  async save(edits: Edit[]): Promise<void> {
-    const { phone } = this;
-    let answer: 'saved' | 'failed' | 'none' | undefined;
-    let fault: unknown;
-    void phone.sync.save(...edits).then(
-      () => (answer = phone.storage.crashed ? 'none' : 'saved'),
-      (error: unknown) => {
-        answer = phone.storage.crashed ? 'none' : 'failed';
-        // By name: under tsx the app is CommonJS, and loads a Refusal class of its own.
-        const isRefusal = error instanceof Error && error.name === 'Refusal';
-        if (answer === 'failed' && !isRefusal) fault = error;
-      },
-    );
-    await this.rest();
-    // The reply is slow, and the form stops waiting for it.
-    if (!answer) phone.clock.advance(5000);
-    await this.rest();
-    assert.ifError(fault);
-    assert(answer, 'A save never ended');
-    for (const edit of edits) this.journal.told.push({ phone, edit, answer });
+  /** With `isSlow`, the phone syncs while the form or the question is open. */
+  async save(given: Edit[], isSlow = false): Promise<void> {
+    const { phone, journal } = this;
+    const inSight = valuesIn(readPhone(phone.studio));
+    const edits = await Promise.all(given.map((each) => this.open(each)));
+    if (isSlow) {
+      void phone.sync.syncNow();
+      await this.rest();
+    }
+    const [keys, ids] = [new Set(this.queueKeys()), this.recordIds()];
+    try {
+      await phone.sync.save(...edits);
+    } catch (error) {
+      // By name: under tsx the app is CommonJS, and loads a Refusal class of its own.
+      const isRefusal = error instanceof Error && error.name === 'Refusal';
+      if (!isRefusal && !phone.storage.crashed) throw error;
+      journal.failed.push(...edits);
+      return;
+    }
+    const left = new Set(this.recordIds());
+    const vanished = ids.filter((id) => !left.has(id));
+    journal.saved.push({
+      phone,
+      key: this.queueKeys().find((key) => !keys.has(key)),
+      edits: given,
+      ...whatChanged(edits, inSight, vanished),
+    });
   }
 
   /** Mends the network and syncs until nothing waits. */
@@ -86,9 +97,47 @@ export class SimulatedUser {
     );
   }
 
+  /** The edit as a form gives it: every item has an id, and it says what was in sight. */
+  private async open(edit: Edit): Promise<Edit> {
+    const { sync, studio } = this.phone;
+    if (edit.resource === 'me') return edit;
+    const { resource, id } = edit;
+    if (edit.op === 'delete') {
+      const counted = await sync.countDeletion(resource, id).catch(() => ({}));
+      return { ...edit, counted };
+    }
+    const { lines } = edit.body as { lines?: object[] };
+    const body = {
+      ...edit.body,
+      lines: lines?.map((line) => ({ id: this.random.uuid(), ...line })),
+    };
+    if (!lines) delete body.lines;
+    return { ...edit, body, opened: studio.get(resource, id) } as Edit;
+  }
+
+  private queueKeys(): string[] {
+    return [...this.phone.storage.values.keys()].flatMap(
+      (key) => key.split('/queue/')[1] ?? [],
+    );
+  }
+
+  private recordIds(): string[] {
+    const { studio } = this.phone;
+    return RESOURCES.flatMap((each) => studio.all(each).map(({ id }) => id));
+  }
+
+  private async actOnClash(): Promise<void> {
+    const { phone, random, journal } = this;
+    const clash = random.pick(
+      phone.studio.all('clashes').toSorted((a, b) => compareText(a.id, b.id)),
+    );
+    journal.dismissed.push(clash);
+    const taking = random.chance(0.5) && takingLostValue(phone.studio, clash);
+    await this.save(taking || [dismissal(clash)]);
+  }
+
   private async actOnNotSaved(): Promise<void> {
     const { phone, random, journal } = this;
-    if (phone.status.notSaved.length === 0) return;
     const { key, writes } = random.pick(phone.status.notSaved);
     const retries = random.chance(0.7);
     (retries ? journal.retried : journal.discarded).push(...writes);
@@ -97,24 +146,23 @@ export class SimulatedUser {
     ).catch((error: unknown) => assert(phone.storage.crashed, String(error)));
   }
 
-  /** What was saved must still be on the phone before it has reached the network again. */
+  /** All that was on the screen must be there again before the phone has reached the network. */
   private async reopen(): Promise<void> {
     const { phone, journal } = this;
+    const pending = this.recordIds().filter((id) => phone.studio.isPending(id));
     this.network.release();
     await phone.restart();
     journal.crashes++;
-    const accounted = [...this.listed, ...journal.discarded];
-    for (const told of journal.told) {
-      const { edit, answer, phone: from } = told;
-      if (from !== phone || answer !== 'saved' || edit.op !== 'create')
-        continue;
+    const there = new Set([
+      ...this.recordIds(),
+      ...[...this.listed, ...journal.discarded].map(({ id }) => id),
+      // A pull that was stored just before the crash may have brought a deletion.
+      ...journal.saved.flatMap(({ replaced }) => [...replaced.keys()]),
+    ]);
+    for (const id of pending) {
       assert(
-        phone.studio.get(edit.resource, edit.id) !== undefined ||
-          phone.studio.isPending(edit.id) ||
-          accounted.some((write) => sameEdit(edit, write)) ||
-          isFoldedAway(journal, told, this.listed) ||
-          journal.mayBeRemoved(edit),
-        `A saved record is gone after a crash: ${JSON.stringify(edit)}`,
+        there.has(id) || phone.studio.isPending(id),
+        `A saved record is gone after a crash: ${id}`,
       );
     }
   }

@@ -1,16 +1,11 @@
 import assert from 'node:assert/strict';
-import { isDeepStrictEqual } from 'node:util';
 import { ORDER_STATUSES } from '@pbm/shared/records/kinds';
 import type { AnyRecord } from '@pbm/shared/records/resources';
-import { recordToWire } from '@pbm/shared/records/wire';
 import type { Write } from '@pbm/shared/writes/write';
 import type { Snapshot } from '../support/readBackend';
-import { isFoldedAway } from './isFoldedAway';
+import { checkValues } from './checkValues';
 import type { Journal } from './Journal';
-import { sameEdit, type SimulatedUser } from './SimulatedUser';
-
-// The fields that only a user's own edit sets.
-const EDITED_FIELDS = ['name', 'notes', 'title', 'text', 'amount', 'lines'];
+import type { SimulatedUser } from './SimulatedUser';
 
 const show = (value: unknown): string => JSON.stringify(value);
 
@@ -22,109 +17,47 @@ function find(
   return records.find((record) => record.id === id);
 }
 
-/** A change that was said to be saved was taken or is listed. A record said to have failed is not there. */
-function checkAnswers(
-  journal: Journal,
-  user: SimulatedUser,
-  backend: Snapshot,
-): void {
-  const { phone, listed } = user;
-  const taken = journal.accepted.filter((each) => each.phone === phone);
-  const known = [
-    ...taken.map(({ write }) => write),
-    ...listed,
-    ...journal.discarded,
-  ];
-  for (const told of journal.told) {
-    const { edit, answer, phone: from } = told;
-    if (from !== phone) continue;
-    const isKnown = known.some((write) => sameEdit(edit, write));
-    if (answer === 'saved') {
+/** No record stands whose save was refused, by the app at once or by the backend later. */
+function checkRefused(journal: Journal, listed: Write[], backend: Snapshot) {
+  for (const write of [...journal.failed, ...listed]) {
+    if (write.op !== 'create') continue;
+    assert(!find(backend, write), `Refused, yet stands: ${show(write)}`);
+  }
+}
+
+/** One phone's writes to one record are accepted in the order of saving, unless the user retried them. */
+function checkOrder(
+  { saved, accepted, retried }: Journal,
+  { phone }: SimulatedUser,
+) {
+  const keys = new Set<string>();
+  const lastPlace = new Map<string, number>();
+  for (const { key, writes, phone: from } of accepted) {
+    if (from !== phone || keys.has(key)) continue;
+    keys.add(key);
+    const place = saved.findIndex((save) => save.key === key);
+    for (const { id } of writes) {
+      if (retried.some((write) => write.id === id)) continue;
       assert(
-        isKnown || isFoldedAway(journal, told, listed),
-        `Lost: ${show(edit)}`,
+        place >= (lastPlace.get(id) ?? -1),
+        `Out of order: ${show(writes)}`,
       );
+      lastPlace.set(id, place);
     }
-    if (answer === 'failed' && edit.op === 'create') {
-      assert(
-        !isKnown && !find(backend, edit),
-        `Failed, yet stands: ${show(edit)}`,
-      );
-    }
-  }
-  for (const write of listed.filter(({ op }) => op === 'create')) {
-    assert(!find(backend, write), `Stands, yet is listed: ${show(write)}`);
   }
 }
 
-/** A phone sends in the order of saving, and only its latest write can go twice. */
-function checkOrder(journal: Journal, { phone }: SimulatedUser): void {
-  const saves = journal.told.filter((each) => each.phone === phone);
-  const sent: Write[] = [];
-  let position = -1;
-  for (const { write, phone: from } of journal.deliveries) {
-    if (from !== phone || isDeepStrictEqual(write, sent.at(-1))) continue;
-    const isRepeat = sent.some((each) => isDeepStrictEqual(each, write));
-    const isRetry = journal.retried.some(({ id }) => id === write.id);
-    sent.push(write);
-    if (isRetry) continue;
-    // On a slow clock, a refused edit that is saved again gets the same stamp. It then has a save of its own.
-    position = saves.findIndex(
-      ({ edit }, at) => at > position && sameEdit(edit, write),
-    );
-    const fault = isRepeat ? 'again after a later write' : 'out of order';
-    assert(position >= 0, `Sent ${fault}: ${show(write)}`);
-  }
-}
-
-/** Each field holds the edit with the latest stamp, and a create counts once. */
-function checkFields(journal: Journal, backend: Snapshot): void {
-  const created = new Set<string>();
-  const winners = new Map<string, { write: Write; field: string }>();
-  for (const { write } of journal.accepted) {
-    if (write.op === 'create' && created.has(write.id)) continue;
-    created.add(write.id);
-    const exists = find(backend, write) !== undefined;
-    assert(exists || journal.mayBeRemoved(write), `Vanished: ${show(write)}`);
-    for (const field of EDITED_FIELDS.filter((each) => each in write.body)) {
-      const stamp = winners.get(write.id + field)?.write.updatedAt ?? '';
-      if (write.updatedAt > stamp)
-        winners.set(write.id + field, { write, field });
-    }
-  }
-  const plain = (value: unknown): string =>
-    show(value).replace(/"(\d+(?:\.\d+)?)"/g, (_, text) =>
-      String(Number(text)),
-    );
-  for (const { write, field } of winners.values()) {
-    const record = find(backend, write);
-    if (!record) continue;
-    const stored = Reflect.get(
-      recordToWire(write.resource, record, 2),
-      field,
-    ) as unknown;
-    assert.deepEqual(
-      JSON.parse(plain(stored)),
-      JSON.parse(plain(write.body[field])),
-      `The latest ${field} does not stand: ${show(write)}`,
-    );
-  }
-}
-
-/** No step of a status is undone, and a record that was removed stays removed. */
+/** No step of a status is undone. */
 function checkSteps(journal: Journal, backend: Snapshot): void {
-  const { accepted } = journal;
-  for (const { write } of accepted) {
+  for (const write of journal.accepted.flatMap(({ writes }) => writes)) {
     const record = find(backend, write);
-    if (!record) continue;
     const { status } = write.body;
-    if (write.op === 'delete' && write.resource !== 'customers') {
-      assert(record.updatedAt > write.updatedAt, `Not deleted: ${show(write)}`);
-    } else if (status && 'sentAt' in record) {
+    if (!record || !status) continue;
+    if ('sentAt' in record) {
       const stands =
         status === 'sent' ? record.sentAt : record.status === status;
       assert(stands, `Undone: ${show(write)}`);
-    } else if (status && 'events' in record) {
+    } else if ('events' in record) {
       const wanted = ORDER_STATUSES.findIndex((each) => each === status);
       assert(
         ORDER_STATUSES.indexOf(record.status) >= wanted,
@@ -134,19 +67,21 @@ function checkSteps(journal: Journal, backend: Snapshot): void {
   }
 }
 
-/** Each document was given one number, and no number was skipped or given twice. */
-function checkNumbers(journal: Journal): void {
-  const numbers = new Map<string, string>();
-  for (const { write, reply } of journal.accepted) {
-    const { number } = (reply.body || {}) as { number?: string };
-    if (!number) continue;
-    assert.equal(number, numbers.get(write.id) ?? number, 'Numbered twice');
-    numbers.set(write.id, number);
+/** Every number that a device has seen still names the same document, and none was skipped. */
+function checkNumbers(journal: Journal, { documents }: Snapshot): void {
+  for (const { numbers = {} } of journal.accepted) {
+    for (const [id, number] of Object.entries(numbers)) {
+      journal.noteNumber(number, id);
+    }
   }
+  for (const { number, id } of documents) journal.noteNumber(number, id);
+  const { numbers } = journal;
+  assert.equal(new Set(numbers.values()).size, numbers.size, 'Numbered twice');
   for (const series of ['INV', 'QUO']) {
-    const serials = [...numbers.values()]
+    const serials = [...numbers.keys()]
       .filter((number) => number.startsWith(series))
-      .map((number) => Number(number.slice(-4)));
+      .map((number) => Number(number.slice(-4)))
+      .sort((a, b) => a - b);
     assert.deepEqual(
       serials,
       serials.map((_, index) => index + 1),
@@ -187,12 +122,11 @@ export function checkOutcome(
   users: SimulatedUser[],
   backend: Snapshot,
 ): void {
-  for (const user of users) {
-    checkAnswers(journal, user, backend);
-    checkOrder(journal, user);
-  }
-  checkFields(journal, backend);
+  const listed = users.flatMap((user) => user.listed);
+  checkValues(journal, listed, backend);
+  checkRefused(journal, listed, backend);
+  for (const user of users) checkOrder(journal, user);
   checkSteps(journal, backend);
-  checkNumbers(journal);
+  checkNumbers(journal, backend);
   checkMoney(backend);
 }

@@ -9,11 +9,11 @@ import { FaultyNetwork } from './FaultyNetwork';
 import { Journal } from './Journal';
 import { SimulatedUser } from './SimulatedUser';
 
-const HOUR_MS = 3_600_000;
+const DAY_MS = 86_400_000;
 
 /** How much a schedule exercised. */
 export type Tally = Record<
-  'saves' | 'writes' | 'refusals' | 'faults' | 'crashes',
+  'saves' | 'deliveries' | 'refusals' | 'clashes' | 'faults' | 'crashes',
   number
 >;
 
@@ -45,7 +45,7 @@ export async function runSchedule(
   const journal = new Journal();
   const start = Date.parse(account.user.updatedAt);
   const users: SimulatedUser[] = [];
-  for (const skew of [0, HOUR_MS, -HOUR_MS]) {
+  for (const skew of [0, DAY_MS, -DAY_MS]) {
     const phone = await TestPhone.open(account, {
       online: false,
       now: start + skew,
@@ -79,8 +79,9 @@ export async function runSchedule(
     await phone.sync.close();
   }
   return {
-    saves: journal.told.filter(({ answer }) => answer === 'saved').length,
-    writes: journal.deliveries.length,
+    saves: journal.saved.length,
+    deliveries: journal.deliveries.length,
+    clashes: backend.clashes.length + journal.dismissed.length,
     refusals: journal.deliveries.length - journal.accepted.length,
     faults: journal.faults,
     crashes: journal.crashes,

@@ -1,11 +1,15 @@
+import { Refusal } from '@pbm/shared/errors/Refusal';
 import { isOutdated } from '../cache/CacheStore';
-import { callApi, Unreachable } from '../callApi';
-import { isWaiting } from '../queue/Queued';
+import { callApi } from '../callApi';
+import { isWaiting } from '../queue/QueuedSave';
 import { listLost } from '../restore/listLost';
 import { Download, type Pulled } from './Download';
-import { isRestored, push } from './push';
 import type { CycleParts } from './CycleParts';
 import { numbersSeen, recordsAfter, storePull } from './storePull';
+import { Upload } from './Upload';
+
+const isRestored = (error: unknown): boolean =>
+  error instanceof Refusal && error.code === 'cursor_unknown';
 
 /** Push, then pull. It keeps no progress that a crash could not work out again. */
 export class Cycle {
@@ -26,17 +30,10 @@ export class Cycle {
   }
 
   private async pushThenPull(): Promise<void> {
-    try {
-      await push(this.parts);
-    } catch (error) {
-      // One write that the backend fails on must not hide other phones' changes.
-      if (error instanceof Unreachable && error.status === 500) {
-        this.parts.forms.releaseAll();
-        await this.pull();
-      }
-      throw error;
-    }
+    const upload = new Upload(this.parts);
+    await upload.run(() => this.pull());
     await this.pull();
+    if (upload.fault) throw upload.fault;
   }
 
   private async pull(): Promise<void> {

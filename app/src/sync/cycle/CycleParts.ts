@@ -1,5 +1,4 @@
 import type { LocalStudio } from '../LocalStudio';
-import type { WaitingForms } from '../queue/WaitingForms';
 import type { SyncNotice } from '../StudioSync';
 import type { Transport } from '../Transport';
 
@@ -7,6 +6,5 @@ import type { Transport } from '../Transport';
 export interface CycleParts {
   local: LocalStudio;
   transport: Transport;
-  forms: WaitingForms;
   notify(notice: SyncNotice): void;
 }

@@ -1,6 +1,6 @@
 import { Refusal } from '@pbm/shared/errors/Refusal';
 import { Unreachable } from '../callApi';
-import { isWaiting } from '../queue/Queued';
+import { isWaiting } from '../queue/QueuedSave';
 import type { SyncNotice } from '../StudioSync';
 import type { CycleParts } from './CycleParts';
 
@@ -52,7 +52,6 @@ export class CycleRunner {
 
   stop(): void {
     this.stopTimer();
-    this.parts.forms.releaseAll();
   }
 
   private async runWhileWanted(): Promise<void> {
@@ -68,7 +67,6 @@ export class CycleRunner {
       }
     }
     this.running = null;
-    this.parts.forms.releaseAll();
     this.parts.local.onChange();
   }
 

@@ -18,7 +18,9 @@ const bucketsFor = (recordCount: number): number =>
 export const numbersSeen = (local: LocalStudio): string[] =>
   highestNumbers([
     ...(local.manifest?.numbers ?? []),
-    ...local.queue.inOrder().map(({ sent }) => sent?.number),
+    ...local.queue
+      .inOrder()
+      .flatMap(({ sent }) => Object.values(sent?.numbers ?? {})),
   ]);
 
 /** The backend's records as they stand after `pulled`. */
@@ -60,7 +62,7 @@ const everyBucket = (replica: Replica): Map<number, BucketContents> =>
     ]),
   );
 
-/** Stores a pull in this order: records, cursor, then the removal of acknowledged writes. */
+/** Stores a pull in this order: records, cursor, then the removal of acknowledged saves. */
 export async function storePull(
   local: LocalStudio,
   pulled: Pulled,

@@ -1,31 +1,37 @@
 import { dequal } from 'dequal';
 import { compareText } from '@pbm/shared/dates/day';
-import { getOrAdd } from '../getOrAdd';
 import type { KeyValueStorage } from '../KeyValueStorage';
-import type { Queued } from './Queued';
+import type { QueuedSave } from './QueuedSave';
+import type { Format1Change } from './upgradeQueue';
 
-const FORMAT = 1;
+const FORMAT = 2;
 
-interface StoredItem {
-  format: number;
-  changes: Queued[];
+interface Stored {
+  format?: number;
+  save?: QueuedSave;
+  changes?: Format1Change[];
 }
 
-/** An item that cannot be read is passed over, and stays in storage. */
-function decodeItem(text: string | null | undefined): Queued[] {
+/** A value that cannot be read is passed over, and stays in storage. */
+function decode(text: string | null): Stored {
   try {
-    const { format, changes } = JSON.parse(text ?? '') as StoredItem;
-    return format === FORMAT ? changes : [];
+    return { ...(JSON.parse(text ?? '') as Stored) };
   } catch {
-    return [];
+    return {};
   }
 }
 
+const saveIn = ({ format, save }: Stored): QueuedSave[] =>
+  format === FORMAT && save ? [save] : [];
+
 /** The queue and the Not saved list, one key a save. Storage changes first, then memory. */
 export class QueueStore {
+  /** What the last load found in format 1, for `upgradeQueue`. */
+  format1: Format1Change[] = [];
   private readonly storage: KeyValueStorage;
   private readonly prefix: string;
-  private items = new Map<string, Queued[]>();
+  private saves = new Map<string, QueuedSave>();
+  private lastPlace = 0;
 
   constructor(storage: KeyValueStorage, prefix: string) {
     this.storage = storage;
@@ -35,52 +41,62 @@ export class QueueStore {
   /** Returns whether storage differed from memory. */
   async load(): Promise<boolean> {
     const texts = await this.storage.read(await this.storage.keys(this.prefix));
+    const stored = texts.map(decode);
     const known = this.inOrder();
-    this.items = new Map();
-    for (const change of texts.flatMap(decodeItem)) {
-      getOrAdd(this.items, change.item, () => []).push(change);
-    }
+    this.saves = new Map();
+    for (const save of stored.flatMap(saveIn)) this.hold(save);
+    this.format1 = stored.flatMap(({ format, changes = [] }) =>
+      format === 1 ? changes : [],
+    );
     return !dequal(known, this.inOrder());
   }
 
-  inOrder(): Queued[] {
-    return Array.from(this.items.values())
-      .flat()
-      .sort((a, b) => a.place - b.place || compareText(a.key, b.key));
+  inOrder(): QueuedSave[] {
+    return Array.from(this.saves.values()).sort(
+      (a, b) => a.place - b.place || compareText(a.key, b.key),
+    );
   }
 
-  item(item: string): readonly Queued[] {
-    return this.items.get(item) ?? [];
+  get(key: string): QueuedSave | undefined {
+    return this.saves.get(key);
   }
 
-  async put(item: string, changes: Queued[]): Promise<void> {
-    if (changes.length === 0) {
-      await this.storage.remove([this.prefix + item]);
-      this.items.delete(item);
-      return;
-    }
-    const stored: StoredItem = { format: FORMAT, changes };
-    await this.storage.write(this.prefix + item, JSON.stringify(stored));
-    this.items.set(item, changes);
+  /** A place behind every save. Places follow the clock, so that tabs keep their order too. */
+  nextPlace(now: number): number {
+    this.lastPlace = Math.max(Math.floor(now), this.lastPlace + 1);
+    return this.lastPlace;
   }
 
-  /** Passes each of `changes` through `revise`, an item at a time in their order. Null removes one. */
+  async put(save: QueuedSave): Promise<void> {
+    const stored: Stored = { format: FORMAT, save };
+    await this.storage.write(this.prefix + save.key, JSON.stringify(stored));
+    this.hold(save);
+  }
+
+  /** Stores what `revise` makes of each of `saves`, in their order. One that has gone since stays gone. */
   async revise(
-    changes: readonly Queued[],
-    revise: (change: Queued) => Queued | null,
+    saves: readonly Pick<QueuedSave, 'key'>[],
+    revise: (save: QueuedSave) => QueuedSave,
   ): Promise<void> {
-    const keys = new Set(changes.map(({ key }) => key));
-    for (const item of new Set(changes.map((change) => change.item))) {
-      // Another tab may have changed the item since it was loaded.
-      const [text] = await this.storage.read([this.prefix + item]);
-      const revised = decodeItem(text).flatMap((change) =>
-        keys.has(change.key) ? (revise(change) ?? []) : change,
-      );
-      await this.put(item, revised);
+    // Another tab may have changed them since they were loaded.
+    const texts = await this.storage.read(this.keysOf(saves));
+    for (const save of texts.map(decode).flatMap(saveIn)) {
+      await this.put(revise(save));
     }
   }
 
-  remove(changes: readonly Queued[]): Promise<void> {
-    return this.revise(changes, () => null);
+  async remove(saves: readonly Pick<QueuedSave, 'key'>[]): Promise<void> {
+    if (saves.length === 0) return;
+    await this.storage.remove(this.keysOf(saves));
+    for (const { key } of saves) this.saves.delete(key);
+  }
+
+  private keysOf(saves: readonly Pick<QueuedSave, 'key'>[]): string[] {
+    return saves.map(({ key }) => this.prefix + key);
+  }
+
+  private hold(save: QueuedSave): void {
+    this.saves.set(save.key, save);
+    this.lastPlace = Math.max(this.lastPlace, save.place);
   }
 }

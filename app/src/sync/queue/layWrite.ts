@@ -1,11 +1,15 @@
 import { toInstant } from '@pbm/shared/dates/day';
 import { Refusal } from '@pbm/shared/errors/Refusal';
+import type { Save } from '@pbm/shared/records/saves';
 import { planWrite } from '@pbm/shared/writes/planWrite';
-import type { RecordSource, Write } from '@pbm/shared/writes/write';
+import type {
+  RecordSource,
+  Write,
+  WriteContext,
+} from '@pbm/shared/writes/write';
 import { Layer } from '../cache/Layer';
 import type { Records } from '../cache/Records';
 import type { Clock } from '../Clock';
-import type { Queued } from './Queued';
 
 export interface Planning {
   clock: Clock;
@@ -20,6 +24,15 @@ export const sourceOf = (records: Records): RecordSource => ({
   all: (resource) => Promise.resolve(records.all(resource)),
 });
 
+export const contextOf = (
+  records: Records,
+  { clock, newId }: Planning,
+): WriteContext => ({
+  source: sourceOf(records),
+  now: toInstant(clock.now()),
+  newId,
+});
+
 export const isRepeat = (
   records: Records,
   { op, resource, id }: Pick<Write, 'op' | 'resource' | 'id'>,
@@ -32,30 +45,35 @@ export const isRepeat = (
 export async function layWrite(
   layer: Layer,
   write: Write,
-  { clock, newId }: Planning,
+  planning: Planning,
 ): Promise<void> {
-  const now = toInstant(clock.now());
-  const outcome = await planWrite(
-    { source: sourceOf(layer), now, newId },
-    write,
-  );
+  const outcome = await planWrite(contextOf(layer, planning), write);
   layer.apply(outcome.changes, outcome.user);
+}
+
+/** Adds a whole save to `layer`, or none of it. The backend has the last word on one that no longer fits. */
+export async function laySave(
+  layer: Layer,
+  { writes }: Pick<Save, 'writes'>,
+  planning: Planning,
+): Promise<void> {
+  const own = new Layer(layer);
+  try {
+    for (const write of writes) {
+      if (!isRepeat(own, write)) await layWrite(own, write, planning);
+    }
+    layer.apply(own.changes.values(), own.changedUser);
+  } catch (error) {
+    if (!(error instanceof Refusal)) throw error;
+  }
 }
 
 export async function replay(
   base: Records,
-  queue: readonly Queued[],
+  saves: readonly Pick<Save, 'writes'>[],
   planning: Planning,
 ): Promise<Layer> {
   const layer = new Layer(base);
-  for (const { write } of queue) {
-    if (isRepeat(layer, write)) continue;
-    try {
-      await layWrite(layer, write, planning);
-    } catch (error) {
-      // A write that no longer fits is not shown. The backend has the last word on it.
-      if (!(error instanceof Refusal)) throw error;
-    }
-  }
+  for (const save of saves) await laySave(layer, save, planning);
   return layer;
 }

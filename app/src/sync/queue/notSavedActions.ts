@@ -1,99 +1,74 @@
-import { toInstant } from '@pbm/shared/dates/day';
-import type { ErrorBody } from '@pbm/shared/errors/Refusal';
-import type { Write } from '@pbm/shared/writes/write';
 import type { LocalStudio } from '../LocalStudio';
-import { dependants } from './dependants';
-import { dropUndone, foldEdits } from './foldEdits';
-import { isWaiting, type Queued } from './Queued';
-import { Stamper, type Placed } from './Stamper';
+import { editTime } from './editTime';
+import { foldEdits } from './foldEdits';
+import { groupSaves } from './groupNotSaved';
+import type { QueuedSave } from './QueuedSave';
+import { queueEdits, type AnyEdit } from './queueEdits';
 
-const membersOf = (local: LocalStudio, group: string): Queued[] =>
-  local.queue.inOrder().filter(({ refused }) => refused?.group === group);
+const savesOf = (local: LocalStudio, key: string): QueuedSave[] =>
+  groupSaves(local.queue.inOrder()).get(key) ?? [];
 
 /** Shows whatever reached storage, also when only a part did. */
-async function reviseAndShow(
+async function changeGroup(
   local: LocalStudio,
-  changes: readonly Queued[],
-  revise: (change: Queued) => Queued | null,
+  key: string,
+  change: (saves: QueuedSave[]) => Promise<void>,
 ): Promise<void> {
+  // Another tab may have dealt with it.
+  await local.queue.load();
   try {
-    await local.queue.revise(changes, revise);
+    await change(savesOf(local, key));
   } finally {
     await local.show();
   }
 }
 
-/** Moves a refused write to Not saved, with all that depends on it. */
-export function setAside(
+async function requeue(
   local: LocalStudio,
-  change: Queued,
-  reason: ErrorBody,
+  { refused: _, failed: __, ...save }: QueuedSave,
 ): Promise<void> {
-  const at = toInstant(local.clock.now());
-  const refused = { group: change.key, reason, at };
-  const others = local
-    .pending()
-    .filter((each) => isWaiting(each) && each.key !== change.key);
-  // The cause goes last: after a crash it is refused again, and joins the same group.
-  const group = [...dependants([change.write], others).reverse(), change];
-  return reviseAndShow(local, group, (each) => ({ ...each, refused }));
+  const writes = save.writes.map((write) => ({
+    ...write,
+    updatedAt: editTime(local, local.view.overlay, write),
+  }));
+  const place = local.queue.nextPlace(local.clock.now());
+  await local.queue.put({ ...save, writes, place });
 }
 
-/** Another phone may have put a record back first, and a final status takes no more steps. */
-function isPastStep(
-  { studio }: LocalStudio,
-  { resource, id, body }: Write,
-): boolean {
-  if (resource !== 'documents' && resource !== 'orders') return false;
-  const status = studio.get(resource, id)?.status;
-  return 'status' in body && (status === 'void' || status === 'cancelled');
+/** The saves that were folded into others go last, so a crash loses none of their edits. */
+async function sendAgain(
+  local: LocalStudio,
+  saves: readonly QueuedSave[],
+  folded: readonly QueuedSave[],
+): Promise<void> {
+  for (const save of folded) await requeue(local, save);
+  const kept = new Set(folded.map(({ key }) => key));
+  await local.queue.remove(saves.filter(({ key }) => !kept.has(key)));
 }
 
-export async function retryGroup(
-  local: LocalStudio,
-  group: string,
-): Promise<void> {
-  const members = membersOf(local, group);
-  const stamper = new Stamper(local, local.view.overlay);
-  const retried = new Map<string, Placed>();
-  for (const { key, write, recreates } of foldEdits(dropUndone(members))) {
-    retried.set(
-      key,
-      recreates ? stamper.place(write) : await stamper.stamp(write),
-    );
-  }
-  // A create is revised before the edits that it took in go, so a crash loses none of them.
-  return reviseAndShow(local, members, (change) => {
-    if (!change.refused) return change;
-    if (change.recreates && isPastStep(local, change.write)) return null;
-    const placed = retried.get(change.key);
-    return placed ? { ...change, ...placed, refused: undefined } : null;
+export const retryGroup = (local: LocalStudio, key: string): Promise<void> =>
+  changeGroup(local, key, (all) => {
+    // A stuck save is in the queue already, ahead of the saves that wait for it.
+    const saves = all.filter(({ refused }) => refused);
+    return sendAgain(local, saves, foldEdits(saves));
   });
-}
 
-const dropIfRefused = (change: Queued): Queued | null =>
-  change.refused ? null : change;
+export const discardGroup = (local: LocalStudio, key: string): Promise<void> =>
+  changeGroup(local, key, (saves) => local.queue.remove(saves));
 
-export const discardGroup = (
+/** Puts `correct`'s edits in the place of a group's first save, and sends the rest again behind them. */
+export const correctGroup = (
   local: LocalStudio,
-  group: string,
+  key: string,
+  correct: (first: QueuedSave) => AnyEdit[],
 ): Promise<void> =>
-  reviseAndShow(local, membersOf(local, group), dropIfRefused);
-
-/** A record that has been created anew replaces its refused create, and the edits behind that. */
-export async function dropReplaced(
-  local: LocalStudio,
-  saved: readonly Queued[],
-): Promise<void> {
-  const created = new Set(
-    saved.flatMap(({ write }) => (write.op === 'create' ? write.id : [])),
-  );
-  const isListed = local.notSaved.some(({ writes }) =>
-    writes.some(({ id }) => created.has(id)),
-  );
-  if (!isListed) return;
-  const replaced = local.queue
-    .inOrder()
-    .filter(({ refused, write }) => refused && created.has(write.id));
-  await reviseAndShow(local, replaced, dropIfRefused);
-}
+  changeGroup(local, key, async (saves) => {
+    const [first, ...rest] = foldEdits(saves);
+    if (!first) return;
+    await queueEdits(local, correct(first), first.key);
+    const isReplaced = !local.queue.get(first.key)?.refused;
+    const others = saves.filter(
+      (each) => !isReplaced || each.key !== first.key,
+    );
+    await sendAgain(local, others, rest);
+  });

@@ -1,43 +1,93 @@
 import { Refusal } from '@pbm/shared/errors/Refusal';
 import { LIMITS } from '@pbm/shared/limits';
+import { lookAlikes } from '@pbm/shared/merge/lookAlikes';
+import {
+  countDeletion,
+  withWhatWasSeen,
+} from '@pbm/shared/merge/withWhatWasSeen';
 import type { Write } from '@pbm/shared/writes/write';
 import { Layer } from '../cache/Layer';
 import type { LocalStudio } from '../LocalStudio';
-import type { Edit } from '../StudioSync';
-import { isRepeat, layWrite } from './layWrite';
-import type { Queued } from './Queued';
-import { Stamper } from './Stamper';
+import { editTime, targetOf } from './editTime';
+import { contextOf, isRepeat, layWrite, sourceOf } from './layWrite';
+import { namesAround } from './namesAround';
+import type { QueuedSave } from './QueuedSave';
 
-// A request adds the id and a stamp to a body.
-const STAMP_BYTES = 64;
+// What a request adds around its one save.
+const ENVELOPE_BYTES = 64;
 
-/** The edits as the backend will read them. One save is one stored value, so the limit is on all of it. */
-function throughJson(edits: readonly Edit[]): Omit<Write, 'updatedAt'>[] {
-  const text = JSON.stringify(edits.map((edit) => ({ body: {}, ...edit })));
-  if (new TextEncoder().encode(text).length + STAMP_BYTES > LIMITS.bodyBytes) {
-    throw new Refusal('too_large', { detail: '1 MB' });
-  }
-  return JSON.parse(text) as Omit<Write, 'updatedAt'>[];
+/** An `Edit` of any resource, or a write that was refused and already says what its user saw. */
+export interface AnyEdit extends Pick<
+  Write,
+  'op' | 'resource' | 'id' | 'seen'
+> {
+  body?: object;
+  opened?: object;
+  counted?: Record<string, string>;
 }
 
-/** Checks one save and stores it as one item. Returns its writes, less any repeated create. */
+export const bytesOf = (value: unknown): number =>
+  new TextEncoder().encode(JSON.stringify(value)).length;
+
+async function toWrite(
+  local: LocalStudio,
+  layer: Layer,
+  edit: AnyEdit,
+): Promise<Write> {
+  const { op, resource, id, seen } = edit;
+  // The body as the backend will read it.
+  const body = JSON.parse(JSON.stringify(edit.body ?? {})) as Write['body'];
+  const updatedAt = editTime(local, layer, edit);
+  const write = { op, resource, id, body, updatedAt };
+  if (seen) return { ...write, seen };
+  if (op === 'delete') {
+    const removes =
+      edit.counted ?? (await countDeletion(contextOf(layer, local), edit));
+    return { ...write, seen: { removes } };
+  }
+  const opened = edit.opened ?? targetOf(layer, edit);
+  return withWhatWasSeen(
+    write,
+    opened && { ...opened },
+    layer.user.currency,
+    () => local.newId(),
+  );
+}
+
+/** Checks one save against the rules, stores it under `key`, and shows it. A create whose id is known is left out. */
 export async function queueEdits(
   local: LocalStudio,
-  edits: readonly Edit[],
-): Promise<Queued[]> {
-  const item = local.newId();
-  const layer = new Layer(local.view.overlay);
-  const stamper = new Stamper(local, layer);
-  const saved: Queued[] = [];
-  for (const edit of throughJson(edits)) {
+  edits: readonly AnyEdit[],
+  key = local.newId(),
+): Promise<void> {
+  if (edits.length > LIMITS.batchWrites) {
+    throw new Refusal('too_large', { detail: '1,000 records at once' });
+  }
+  const { overlay } = local.view;
+  const layer = new Layer(overlay);
+  const writes: Write[] = [];
+  for (const edit of edits) {
     if (isRepeat(layer, edit)) continue;
-    const { place, write } = await stamper.stamp(edit);
+    const write = await toWrite(local, layer, edit);
+    if (write.op === 'delete' && edits.length > 1) {
+      write.seen = { ...write.seen, isPart: true };
+    }
     await layWrite(layer, write, local);
-    saved.push({ key: `${item}.${saved.length}`, item, place, write });
+    writes.push(write);
   }
-  if (saved.length > 0) {
-    await local.queue.put(item, saved);
-    local.showSaved(saved, layer);
+  if (writes.length === 0) return;
+
+  const alike = await lookAlikes(sourceOf(layer), writes);
+  const save: QueuedSave = {
+    key,
+    writes,
+    alike: alike.map(({ otherId }) => otherId),
+    place: local.queue.nextPlace(local.clock.now()),
+    about: namesAround(writes, layer, overlay),
+  };
+  if (bytesOf(save) + ENVELOPE_BYTES > LIMITS.bodyBytes) {
+    throw new Refusal('too_large', { detail: '1 MB' });
   }
-  return saved;
+  await local.queue.put(save);
+  local.showSaved(save, layer);
 }

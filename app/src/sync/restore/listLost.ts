@@ -1,9 +1,8 @@
 import { toInstant, type Instant } from '@pbm/shared/dates/day';
 import type { Records } from '../cache/Records';
 import type { LocalStudio } from '../LocalStudio';
-import { dependants } from '../queue/dependants';
 import { replay } from '../queue/layWrite';
-import { isWaiting, type Rejection } from '../queue/Queued';
+import { type Rejection } from '../queue/QueuedSave';
 import { lostWrites } from './lostWrites';
 import { revokeAgain } from './revokeAgain';
 
@@ -34,20 +33,17 @@ export async function listLost(
   const refused: Rejection = { group, reason: LOST, at };
   // A crash may have cut an earlier listing short.
   await queue.remove(
-    queue
-      .inOrder()
-      .filter((each) => each.recreates && each.refused?.group === group),
+    queue.inOrder().filter((each) => each.refused?.group === group),
   );
   for (const [place, write] of lost.entries()) {
-    const item = newId();
-    await queue.put(item, [
-      { key: item, item, place, write, recreates: true, refused },
-    ]);
+    await queue.put({
+      key: newId(),
+      place,
+      writes: [write],
+      about: [],
+      refused,
+    });
   }
-  await queue.revise(dependants(lost, pending.filter(isWaiting)), (change) => ({
-    ...change,
-    refused,
-  }));
   // An order that exists only while a document is put back is not the user's record.
   const own = lost.filter(
     ({ op, resource, id }) =>

@@ -24,7 +24,11 @@ export async function revokeAgain(
       body: { revokedAt },
       updatedAt,
     };
-    const item = local.newId();
-    await local.queue.put(item, [{ key: item, item, place: 0, write }]);
+    await local.queue.put({
+      key: local.newId(),
+      place: 0,
+      writes: [write],
+      about: [],
+    });
   }
 }

@@ -1,0 +1,35 @@
+import type { Tabs } from './KeyValueStorage';
+
+/** Lets one job at a time use an account's storage, among this tab's and the others'. No job waits for the network. */
+export class StorageTurns {
+  closed = false;
+  private readonly prefix: string;
+  private readonly tabs: Tabs | undefined;
+  private lastTurn: Promise<unknown> = Promise.resolve();
+
+  constructor(prefix: string, tabs: Tabs | undefined) {
+    this.prefix = prefix;
+    this.tabs = tabs;
+  }
+
+  read<T>(job: () => Promise<T>): Promise<T> {
+    const turn = this.lastTurn.then(() => {
+      if (this.closed) throw new Error('This sign-in has been closed.');
+      return this.tabs?.exclusive(`${this.prefix}storage`, job) ?? job();
+    });
+    // The caller hears of a failure. The next in line only waits.
+    this.lastTurn = turn.catch(() => undefined);
+    return turn;
+  }
+
+  /** Like `read`, and then tells the other tabs. */
+  change<T>(job: () => Promise<T>): Promise<T> {
+    return this.read(job).finally(() => this.tabs?.announce(this.prefix));
+  }
+
+  /** Resolves once nothing more will be written. */
+  async close(): Promise<void> {
+    this.closed = true;
+    await this.lastTurn;
+  }
+}

@@ -1,0 +1,64 @@
+import { toInstant } from '@pbm/shared/dates/day';
+import type { ErrorBody } from '@pbm/shared/errors/Refusal';
+import type { Save, SaveResult } from '@pbm/shared/records/saves';
+import { z } from 'zod';
+import { errorBody, requestApi, Unreachable } from '../callApi';
+import type { LocalStudio } from '../LocalStudio';
+import type { QueuedSave, Rejection } from '../queue/QueuedSave';
+import type { CycleParts } from './CycleParts';
+
+const reply = z.object({
+  results: z.array(
+    z.object({
+      error: errorBody.optional(),
+      numbers: z.record(z.string(), z.string()).optional(),
+    }),
+  ),
+});
+
+export const asSent = ({ key, writes, alike }: QueuedSave): Save => ({
+  key,
+  writes,
+  alike,
+});
+
+function rejectionOf(
+  { clock, view }: LocalStudio,
+  { writes }: QueuedSave,
+  reason: ErrorBody,
+): Rejection {
+  const { resource = 'me', id = '' } = writes[reason.index ?? 0] ?? {};
+  const record = resource === 'me' ? undefined : view.overlay.get(resource, id);
+  return { reason, at: toInstant(clock.now()), record };
+}
+
+/** Sends `saves` in one request and stores each one's answer. Returns the backend's new cursor. */
+export async function sendSaves(
+  { local, transport }: CycleParts,
+  saves: readonly QueuedSave[],
+  known: string | undefined,
+  onRefused: (key: string) => void,
+): Promise<string | undefined> {
+  const { status, body, cursor } = await requestApi(transport, {
+    method: 'POST',
+    path: '/sync',
+    body: { saves: saves.map(asSent) },
+    cursor: known,
+  });
+  const results = reply.safeParse(body).data?.results;
+  if (results?.length !== saves.length) throw new Unreachable(status);
+
+  const answers = new Map<string, SaveResult | undefined>(
+    saves.map(({ key }, index) => [key, results[index]]),
+  );
+  await local.change(() =>
+    local.queue.revise(saves, (save) => {
+      const { error, numbers } = answers.get(save.key) ?? {};
+      if (error) onRefused(save.key);
+      return error
+        ? { ...save, refused: rejectionOf(local, save, error) }
+        : { ...save, sent: { revision: local.revision, cursor, numbers } };
+    }),
+  );
+  return cursor;
+}
