@@ -7,11 +7,12 @@ import { ownerOf } from '../auth/requireSignIn';
 import { syncPath } from '../files/syncPath';
 import { AccountRecords } from '../records/AccountRecords';
 import { notFound } from '../records/applyWrite';
-import { withOwnerLock } from '../records/withOwner';
+import { withOwnerLock, type OpenAccount } from '../records/withOwner';
 import { withReplyFields } from '../routes/present';
 import { idOf } from '../routes/requestInput';
 import type { Services } from '../Services';
 import { albumFolder, hasPageImages, removeFolder } from './albumFiles';
+import { overQuota, roomFor } from './albumQuota';
 import { announcedBytes, receivePdf } from './receivePdf';
 import type { RenderQueue } from './RenderQueue';
 import { sendPageImage } from './sendPageImage';
@@ -19,28 +20,19 @@ import { sendPageImage } from './sendPageImage';
 /** The album, if it can take a PDF of this size. */
 async function albumWithRoom(
   { settings }: Services,
-  records: AccountRecords,
+  { tx, owner, records }: OpenAccount,
   id: string,
   bytes: number,
 ): Promise<Album> {
-  const all = await records.all('albums');
-  const album = all.find((each) => each.id === id);
+  const key = { ownerId: owner.id, id };
+  const album = await records.get('albums', id);
   if (!album) throw notFound('albums');
   const hasItsPdf =
     album.status === 'processing' ||
-    (album.status === 'ready' &&
-      hasPageImages(settings.dataDir, { ownerId: records.user.id, id }));
+    (album.status === 'ready' && hasPageImages(settings.dataDir, key));
   if (hasItsPdf) throw new Refusal('album_busy');
 
-  const others = all.reduce(
-    (sum, each) => sum + each.sizeBytes,
-    -album.sizeBytes,
-  );
-  if (others + bytes > settings.albumQuotaBytes) {
-    throw new Refusal('album_quota', {
-      detail: `${settings.albumQuotaBytes / 1e9} GB`,
-    });
-  }
+  if (bytes > (await roomFor(tx, settings, key))) throw overQuota(settings);
   return album;
 }
 
@@ -62,7 +54,11 @@ export function ownerRoutes(services: Services, queue: RenderQueue): Router {
     // Once to spare the phone a long upload, and again under the lock, where it counts.
     await albumWithRoom(
       services,
-      new AccountRecords(services.db, owner),
+      {
+        tx: services.db,
+        owner,
+        records: new AccountRecords(services.db, owner),
+      },
       id,
       announcedBytes(request),
     );
@@ -71,9 +67,10 @@ export function ownerRoutes(services: Services, queue: RenderQueue): Router {
       request,
       response,
       (upload, sizeBytes) =>
-        withOwnerLock(services, owner.id, async ({ records, commit }) => {
+        withOwnerLock(services, owner.id, async (account) => {
+          const { records, commit } = account;
           const record: Album = {
-            ...(await albumWithRoom(services, records, id, sizeBytes)),
+            ...(await albumWithRoom(services, account, id, sizeBytes)),
             status: 'processing',
             sizeBytes,
             pageCount: null,

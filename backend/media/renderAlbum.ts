@@ -1,8 +1,10 @@
 import { reasonOf } from '../config/CommandError';
 import { albums, type PageSize } from '../db/models/albums';
+import type { Database } from '../db/Database';
 import { withOwnerLock } from '../records/withOwner';
 import type { Services } from '../Services';
 import { albumFolder, removeFolder } from './albumFiles';
+import { folderBytes, overQuota, roomFor } from './albumQuota';
 import {
   heldBy,
   NO_CLAIM,
@@ -19,13 +21,27 @@ const SERVER_FAULT = 'The server could not prepare this album';
 type Outcome =
   { pages: PageSize[]; error: null } | { pages: null; error: string };
 
+/** A small PDF can make large images, so the upload's own check is not enough. */
+async function quotaFailure(
+  db: Database,
+  { settings }: Services,
+  claim: Claim,
+): Promise<Outcome | null> {
+  const bytes = await folderBytes(albumFolder(settings.dataDir, claim));
+  return bytes > (await roomFor(db, settings, claim))
+    ? { pages: null, error: overQuota(settings).message }
+    : null;
+}
+
 function storeOutcome(
   services: Services,
   claim: Claim,
-  { pages, error }: Outcome,
+  outcome: Outcome,
 ): Promise<void> {
   const { id, ownerId } = claim;
   return withOwnerLock(services, ownerId, async ({ tx, records, commit }) => {
+    const { pages, error } =
+      (outcome.pages && (await quotaFailure(tx, services, claim))) ?? outcome;
     const [held] = await tx
       .update(albums)
       .set({ ...NO_CLAIM, pages })
@@ -55,9 +71,15 @@ export async function renderAlbum(
   stop: AbortController,
 ): Promise<void> {
   const { db, settings, logger } = services;
+  let stoppedFor: Outcome | null = null;
+  async function mayGoOn(): Promise<boolean> {
+    if (!(await renewClaim(db, claim))) return false;
+    stoppedFor = await quotaFailure(db, services, claim);
+    return !stoppedFor;
+  }
   const renewal = setInterval(() => {
-    renewClaim(db, claim).then(
-      (held) => held || stop.abort(),
+    mayGoOn().then(
+      (may) => may || stop.abort(),
       () => stop.abort(),
     );
   }, RENEW_EVERY_MS);
@@ -68,7 +90,7 @@ export async function renderAlbum(
       albumFolder(settings.dataDir, claim),
       stop,
     );
-    outcome = rendered && { pages: rendered.pages, error: null };
+    outcome = rendered ? { pages: rendered.pages, error: null } : stoppedFor;
   } catch (error) {
     const unusable = error instanceof UnusablePdf;
     if (!unusable) logger.error(`Album ${claim.id}: ${reasonOf(error)}`);

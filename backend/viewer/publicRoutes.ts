@@ -51,13 +51,14 @@ const countView = (
 
 function previewOf(services: Services, link: LiveLink): Preview {
   const { title, businessName, linkId, album } = link;
-  const pages = (link.pages ?? []).map((size, index) => ({
+  const pages = (link.pages ?? []).map(({ width, height }, index) => ({
     url: imageAddress(services, {
       ownerId: album.ownerId,
       linkId,
       page: index + 1,
     }),
-    ...size,
+    width,
+    height,
   }));
   return { title, businessName, pages };
 }

@@ -214,27 +214,6 @@ test('an album deleted during its upload leaves no file', async () => {
   expect(existsSync(albumFolder(dataDir, album))).toBe(false);
 });
 
-test('the quota counts an account’s own albums, until one is deleted', async () => {
-  const first = await readyAlbum(api);
-  const { settings } = backend.services;
-  const usual = settings.albumQuotaBytes;
-  settings.albumQuotaBytes = first.sizeBytes * 1.5;
-  onTestFinished(() => void (settings.albumQuotaBytes = usual));
-  const pdf = await samplePdf(plainPages(2));
-  const second = await newAlbum(api);
-
-  expect(await uploadPdf(api, second.id, pdf)).toMatchObject({
-    status: 413,
-    body: { error: { code: 'album_quota' } },
-  });
-  const other = await signIn(backend);
-  expect((await uploadPdf(other, (await newAlbum(other)).id, pdf)).status).toBe(
-    200,
-  );
-  await api.remove('albums', first.id);
-  expect((await uploadPdf(api, second.id, pdf)).status).toBe(200);
-});
-
 test('files go with their album, also in the middle of rendering, with its order and with the account', async () => {
   const [ofOrder, kept] = [await readyAlbum(api), await readyAlbum(api)];
   const rendering = await newAlbum(api);

@@ -9,6 +9,11 @@ export interface PageSize {
   height: number;
 }
 
+interface StoredPage extends PageSize {
+  /** Of its image. Noted when the quota is next checked. */
+  bytes?: number;
+}
+
 const { fields } = MODELS.albums;
 
 export const albums = pgTable(
@@ -18,7 +23,7 @@ export const albums = pgTable(
     ...columnsOf(fields),
 
     // The renderer's own. They are not part of the record, and record writes leave them alone.
-    pages: jsonb().$type<PageSize[]>(),
+    pages: jsonb().$type<StoredPage[]>(),
     renderClaim: text(),
     renderLeaseUntil: instant(),
   },
