@@ -6,6 +6,7 @@ import { sql } from 'drizzle-orm';
 import express, { type Express, type Router } from 'express';
 import type { Mailer } from '../auth/Mailer';
 import { requireSignIn } from '../auth/requireSignIn';
+import { importRoutes } from '../imports/importRoutes';
 import { accountRoutes } from '../routes/accountRoutes';
 import { batchRoutes } from '../routes/batchRoutes';
 import { deletedAccountRoutes } from '../routes/deletedAccountRoutes';
@@ -47,7 +48,12 @@ export function createApp(
   app.use(signInRoutes(services, mailer), albums.publicRouter);
   app.use(deletedAccountRoutes(services));
 
-  app.use(requireSignIn(services), albums.ownerRouter, jsonBody);
+  app.use(
+    requireSignIn(services),
+    albums.ownerRouter,
+    importRoutes(services),
+    jsonBody,
+  );
   app.use(
     syncRoutes(services),
     batchRoutes(services, albums),

@@ -1,8 +1,5 @@
-import { fork, type ChildProcess } from 'node:child_process';
-import { createRequire } from 'node:module';
-import { pathToFileURL } from 'node:url';
 import type { PageSize } from '../db/models/albums';
-import { BUNDLED } from './bundled';
+import { forkWorker } from '../workers/forkWorker';
 import { UnusablePdf } from './UnusablePdf';
 
 export type WorkerMessage =
@@ -23,20 +20,6 @@ export interface PageShare {
   step: number;
 }
 
-function startWorker(share: PageShare): ChildProcess {
-  const entry = BUNDLED ? './renderWorker.js' : './renderWorker.ts';
-  const execArgv = BUNDLED
-    ? []
-    : [
-        '--import',
-        pathToFileURL(createRequire(import.meta.url).resolve('tsx')).href,
-      ];
-  return fork(new URL(entry, import.meta.url), [JSON.stringify(share)], {
-    execArgv,
-    stdio: ['ignore', 'ignore', 'pipe', 'ipc'],
-  });
-}
-
 /**
  * Renders a share of the pages in a process of its own, which can be ended in the
  * middle of a page and whose crash leaves the backend standing.
@@ -49,7 +32,9 @@ export function runWorker(
   pageTimeLimitMs: number,
 ): Promise<RenderedPages | null> {
   if (signal.aborted) return Promise.resolve(null);
-  const worker = startWorker(share);
+  const worker = forkWorker('media/renderWorker', {
+    args: [JSON.stringify(share)],
+  });
   const pages: PageSize[] = [];
   let outcome: RenderedPages | Error | null | undefined;
   let errorOutput = '';

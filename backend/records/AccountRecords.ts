@@ -1,8 +1,8 @@
 import type { LinkOf, RecordOf, Resource } from '@pbm/shared/records/resources';
 import type { User } from '@pbm/shared/records/types';
 import type { RecordSource } from '@pbm/shared/writes/write';
-import { and, eq, sql, type SQL } from 'drizzle-orm';
-import type { PgTable } from 'drizzle-orm/pg-core';
+import { and, eq, gt, sql, type SQL } from 'drizzle-orm';
+import type { PgSelect, PgTable } from 'drizzle-orm/pg-core';
 import type { Database } from '../db/Database';
 import type { Owner } from '../db/models/users';
 import { fieldColumns, RECORD_TABLES } from './recordTables';
@@ -62,15 +62,36 @@ export class AccountRecords implements RecordSource {
     return this.select(resource);
   }
 
+  /** Up to `count` records in the order of their ids, starting after the id `after`. */
+  async page<R extends Resource>(
+    resource: R,
+    after: string | undefined,
+    count: number,
+  ): Promise<RecordOf[R][]> {
+    const { id } = RECORD_TABLES[resource];
+    const rows: object[] = await this.query(
+      resource,
+      after ? gt(id, after) : undefined,
+    )
+      .orderBy(id)
+      .limit(count);
+    return rows as RecordOf[R][];
+  }
+
   private async select<R extends Resource>(
     resource: R,
     filter?: SQL,
   ): Promise<RecordOf[R][]> {
+    const rows: object[] = await this.query(resource, filter);
+    return rows as RecordOf[R][];
+  }
+
+  private query(resource: Resource, filter?: SQL): PgSelect {
     const table: PgTable = RECORD_TABLES[resource];
-    const rows: object[] = await this.db
+    return this.db
       .select(fieldColumns(resource))
       .from(table)
-      .where(and(eq(RECORD_TABLES[resource].ownerId, this.owner.id), filter));
-    return rows as RecordOf[R][];
+      .where(and(eq(RECORD_TABLES[resource].ownerId, this.owner.id), filter))
+      .$dynamic();
   }
 }

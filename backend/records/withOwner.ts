@@ -2,12 +2,14 @@ import { toInstant, type Instant } from '@pbm/shared/dates/day';
 import { Refusal } from '@pbm/shared/errors/Refusal';
 import type { Change } from '@pbm/shared/writes/write';
 import { eq } from 'drizzle-orm';
+import { setTimeout } from 'node:timers/promises';
 import { inSnapshot, type Database } from '../db/Database';
 import { users, type Owner } from '../db/models/users';
 import type { Services } from '../Services';
 import type { Head } from '../sync/cursor';
 import { currentRun, rememberRun } from '../sync/runs';
 import { AccountRecords } from './AccountRecords';
+import { storeNextPiece } from './pieces';
 import { storeChanges, type Bookkeeping } from './storeChanges';
 
 export interface OpenAccount {
@@ -23,29 +25,15 @@ export interface LockedAccount extends OpenAccount {
   commit: (changes: Change[], bookkeeping?: Bookkeeping) => Promise<void>;
 }
 
+const PAUSE_MS = 3;
+
 function openAccount(tx: Database, [owner]: Owner[]): OpenAccount {
   // The account was deleted while this request was on its way.
   if (!owner) throw new Refusal('not_signed_in');
   return { tx, owner, records: new AccountRecords(tx, owner) };
 }
 
-/** Reads an account as it stands at one moment. */
-export const withOwnerSnapshot = <T>(
-  { db }: Pick<Services, 'db'>,
-  ownerId: string,
-  read: (account: OpenAccount) => Promise<T>,
-): Promise<T> =>
-  inSnapshot(db, async (tx) =>
-    read(
-      openAccount(
-        tx,
-        await tx.select().from(users).where(eq(users.id, ownerId)),
-      ),
-    ),
-  );
-
-/** One transaction under the owner's lock, which orders numbering, payment checks and the change log. */
-export async function withOwnerLock<T>(
+async function lockOwner<T>(
   { db, clock }: Pick<Services, 'db' | 'clock'>,
   ownerId: string,
   write: (account: LockedAccount) => Promise<T>,
@@ -71,4 +59,46 @@ export async function withOwnerLock<T>(
   });
   if (owner.runTag === run?.runTag) rememberRun(db, owner);
   return result;
+}
+
+/**
+ * One transaction under the owner's lock, which orders numbering, payment checks and the change log.
+ * What is left of a large write is stored first.
+ */
+export async function withOwnerLock<T>(
+  services: Pick<Services, 'db' | 'clock'>,
+  ownerId: string,
+  write: (account: LockedAccount) => Promise<T>,
+): Promise<T> {
+  for (;;) {
+    const done = await lockOwner(services, ownerId, async (account) =>
+      account.owner.piecesLeft > 0
+        ? storeNextPiece(account)
+        : { result: await write(account) },
+    );
+    if (done) return done.result;
+    // The embedded database runs on this thread, so other requests are read only in a pause.
+    await setTimeout(PAUSE_MS);
+  }
+}
+
+/** Reads an account as it stands at one moment, which is never the middle of a large write. */
+export async function withOwnerSnapshot<T>(
+  services: Pick<Services, 'db' | 'clock'>,
+  ownerId: string,
+  read: (account: OpenAccount) => Promise<T>,
+): Promise<T> {
+  for (;;) {
+    const done = await inSnapshot(services.db, async (tx) => {
+      const account = openAccount(
+        tx,
+        await tx.select().from(users).where(eq(users.id, ownerId)),
+      );
+      return account.owner.piecesLeft > 0
+        ? undefined
+        : { result: await read(account) };
+    });
+    if (done) return done.result;
+    await withOwnerLock(services, ownerId, () => Promise.resolve());
+  }
 }

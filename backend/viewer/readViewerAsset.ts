@@ -1,5 +1,5 @@
 import { readFile } from 'node:fs/promises';
-import { BUNDLED } from '../media/bundled';
+import { BUNDLED } from '../workers/bundled';
 import { viewerBuildOptions } from './viewerBuildOptions';
 
 export const VIEWER_ASSETS = ['viewer.js', 'viewer.css'] as const;

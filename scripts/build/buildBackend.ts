@@ -12,6 +12,7 @@ export async function buildBackend(): Promise<void> {
     entryPoints: {
       cli: 'backend/cli.ts',
       renderWorker: 'backend/media/renderWorker.ts',
+      importWorker: 'backend/imports/importWorker.ts',
     },
     outdir: distDir,
     bundle: true,

@@ -22,12 +22,14 @@ export interface CashFlowBar extends DayRange {
   net: Milli;
 }
 
-/** The money that moved in a range. A void invoice's payments moved too. */
+/** The money that moved in a range. A void invoice's payments moved too, and undated money is in no range. */
 export const cashRecordsIn = (
   { payments, expenses }: CashRecords,
   range: DayRange,
 ): CashRecords => ({
-  payments: datedIn(payments, range).filter((row) => cashMoved(row) !== 0),
+  payments: datedIn(payments, range).filter(
+    (row) => !row.undated && cashMoved(row) !== 0,
+  ),
   expenses: datedIn(expenses, range),
 });
 

@@ -6,6 +6,7 @@ interface ErrorEntry {
 
 export const ERRORS = {
   invalid: { status: 400, words: '{}' },
+  choice_needed: { status: 400, words: '{}' },
   unreadable_body: { status: 400, words: 'The request is not valid JSON.' },
 
   not_signed_in: { status: 401, words: 'Please sign in again.' },
@@ -117,6 +118,10 @@ export const ERRORS = {
   changed_elsewhere: {
     status: 409,
     words: 'This would delete something that another device has changed.',
+  },
+  import_in_use: {
+    status: 409,
+    words: 'This import cannot be undone, since later work depends on it: {}.',
   },
   cursor_unknown: {
     status: 409,

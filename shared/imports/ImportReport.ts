@@ -70,3 +70,13 @@ export interface ImportList<Amount = Milli> {
   /** While a large import or its undoing is being stored, how much is done, from 0 to 1. */
   progress: number | null;
 }
+
+export const SUMMARY_DECIMALS = {
+  created: { customers: 'count', invoices: 'count', payments: 'count' },
+  totals: {
+    billed: 'amount',
+    paid: 'amount',
+    outstanding: 'amount',
+    held: 'amount',
+  },
+} as const;

@@ -24,5 +24,6 @@ export const customers = {
     contacts: { ...contacts, default: [] },
     /** Set while the customer is hidden. */
     deletedAt: { ...field.orNull(field.instant), setBy: 'update' },
+    importId: field.importId,
   },
 } as const satisfies Model;

@@ -102,5 +102,8 @@ export const documents = {
     issued: { ...field.orNull(paperDetails), setBy: 'rules' },
     /** Setting this takes `issued` and `orderTitle` afresh. */
     refreshedAt: { ...field.orNull(field.instant), setBy: 'update' },
+    /** An opening balance. It counts as billed, and never as sales. */
+    broughtForward: { ...field.flag, default: false, setBy: 'rules' },
+    importId: field.importId,
   },
 } as const satisfies Model;

@@ -107,6 +107,9 @@ export function listOf<const Parts extends Fields>(
 /** An item's id. One that is left out is made up as the item is stored. */
 export const itemId = { ...id, optional: true } as const;
 
+/** The import that added a record. */
+export const importId = { ...orNull(id), setBy: 'rules' } as const;
+
 /** What every record has. */
 export const baseFields = {
   id: { ...id, setBy: 'rules' },

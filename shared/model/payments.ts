@@ -32,5 +32,8 @@ export const payments = {
     transferId: field.orNull(field.id),
     /** Who sent the money, where that was not the invoice's payer. */
     paidBy: field.textOrNull(field.shortText),
+    /** Imported without a date of its own. `date` only places it in the history, so it counts in no period. */
+    undated: { ...field.flag, default: false, setBy: 'rules' },
+    importId: field.importId,
   },
 } as const satisfies Model;

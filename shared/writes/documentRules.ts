@@ -1,4 +1,9 @@
 import { dequal } from 'dequal';
+import {
+  DUE_TOO_EARLY,
+  isDueTooEarly,
+  type DocumentDates,
+} from '../documents/documentDates';
 import { priceOf } from '../documents/documentTotal';
 import { checkInstalments, trimInstalments } from '../documents/instalments';
 import { paperDetailsOf } from '../documents/paperDetails';
@@ -17,15 +22,16 @@ const differs = (wanted: BillTo | undefined, current: BillTo): boolean =>
   wanted !== undefined &&
   (wanted.name !== current.name || wanted.address !== current.address);
 
+function checkDates(dates: DocumentDates, before?: DocumentDates): void {
+  if (isDueTooEarly(dates, before)) throw invalid('dueDate', DUE_TOO_EARLY);
+}
+
 /** Instalments that this write sets must fit. Those that were there already give way. */
 function priced(
   plan: WritePlan,
   draft: Omit<BillingDocument, 'total' | 'tax'>,
   setsInstalments: boolean,
 ): BillingDocument {
-  if (draft.dueDate < draft.issueDate) {
-    throw invalid('dueDate', 'This cannot be before the issue date.');
-  }
   checkPricing(draft);
   const document = { ...draft, ...priceOf(draft, plan.digits) };
   checkTotal(document.total);
@@ -99,6 +105,7 @@ export const documentRules: ResourceRules<'documents'> = {
       await plan.require('customers', fixed.customerId),
     );
     const draft = { billTo: customer, ...suggested, ...input, ...fixed };
+    checkDates(draft);
     const document = priced(
       plan,
       { ...draft, billToFixed: differs(draft.billTo, customer) },
@@ -117,6 +124,7 @@ export const documentRules: ResourceRules<'documents'> = {
       throw new Refusal('document_void');
     }
     const edited = { ...current, ...patch };
+    checkDates(edited, current);
     edited.billToFixed ||= differs(patch.billTo, current.billTo);
     const document = await withIssuedDetails(
       plan,

@@ -107,7 +107,10 @@ export const paymentRules: ResourceRules<'payments'> = {
 
   update(plan, old, patch) {
     const { id, customerId } = old;
-    const row = checkedRow({ ...old, ...patch });
+    const edited = { ...old, ...patch };
+    // Giving undated money a date puts it into that day's figures.
+    edited.undated &&= edited.date === old.date;
+    const row = checkedRow(edited);
     return changeRow(plan, { id, customerId, old, row });
   },
 

@@ -1,0 +1,20 @@
+import { createHash } from 'node:crypto';
+
+/** What an import keeps for those after it, so that nothing comes in twice. */
+export interface ImportMemory {
+  /** A fingerprint of each entry that it took in. */
+  entries: string[];
+  /** The customer for each fingerprint of a person. */
+  people: Record<string, string>;
+  /**
+   * Records that a fuller file may put right: an invoice known only from its payments, a payment
+   * known only from a list of invoices, and money that is held because its invoice was missing.
+   */
+  provisional: string[];
+}
+
+export const fingerprint = (...parts: (string | number | null)[]): string =>
+  createHash('sha256')
+    .update(JSON.stringify(parts))
+    .digest('base64')
+    .slice(0, 16);

@@ -1,0 +1,162 @@
+import { LIMITS } from '@pbm/shared/limits';
+import { DEFAULTS } from '@pbm/shared/model/fillFields';
+import type { Customer } from '@pbm/shared/records/types';
+import { foldText } from '@pbm/shared/search/foldText';
+import { dequal } from 'dequal';
+import { fingerprint, type ImportMemory } from '../ImportMemory';
+import type { Person } from '../read/entries';
+import { cutTo } from '../read/Sheet';
+import type { ImportPlan } from './ImportPlan';
+
+/** A name that more customers have is a placeholder, such as "Guest", and tells nothing. */
+const MOST_NAMESAKES = 50;
+
+export const nameKey = (name: string): string =>
+  foldText(name).replace(/\s+/g, ' ').trim();
+
+const emailKey = (email: string | null): string => email?.toLowerCase() ?? '';
+
+// The last digits, since a country's code or a leading zero comes and goes.
+const phoneKey = (phone: string | null): string =>
+  phone?.replace(/\D/g, '').slice(-9) ?? '';
+
+const differ = (a: string, b: string): boolean =>
+  a !== '' && b !== '' && a !== b;
+
+/** Finds or adds the customer for each person: by e-mail, else by a name that only one can have. */
+export class CustomerMatcher {
+  private readonly plan: ImportPlan;
+  private readonly earlier: Map<string, string>;
+  private readonly found = new Map<Person, string>();
+  private readonly byEmail = new Map<string, Set<string>>();
+  private readonly byName = new Map<string, Set<string>>();
+  /** The id that this file gives each customer. Two ids are two customers. */
+  private readonly sourceIds = new Map<string, string>();
+
+  constructor(plan: ImportPlan, memories: ImportMemory[]) {
+    this.plan = plan;
+    this.earlier = new Map(
+      memories.flatMap(({ people }) => Object.entries(people)),
+    );
+    for (const customer of plan.customers.all()) this.index(customer);
+  }
+
+  idOf(person: Person): string {
+    let id = this.found.get(person);
+    if (!id) this.found.set(person, (id = this.settle(person).id));
+    return id;
+  }
+
+  private settle(person: Person): Customer {
+    const { plan } = this;
+    const { name, email, phone, sourceId } = person;
+    const key = sourceId
+      ? fingerprint(nameKey(name), sourceId)
+      : fingerprint(nameKey(name), emailKey(email), phoneKey(phone));
+    const known = plan.customers.get(plan.memory.people[key] ?? '');
+    const earlier = plan.customers.get(this.earlier.get(key) ?? '');
+    // A detail that the user has cleared since is not filled in again.
+    const customer =
+      earlier ?? this.complete(known ?? this.match(person), person);
+    plan.memory.people[key] = customer.id;
+    if (sourceId) this.sourceIds.set(customer.id, sourceId);
+    this.index(customer);
+    if (customer.deletedAt)
+      plan.notices.add(
+        'the customer is hidden here, and stays so.',
+        person.row,
+      );
+    return customer;
+  }
+
+  private match({
+    row,
+    name,
+    email,
+    phone,
+    sourceId,
+  }: Person): Customer | undefined {
+    const among = (ids: Set<string> | undefined): Customer[] =>
+      [...(ids ?? [])].flatMap((id) =>
+        differ(this.sourceIds.get(id) ?? '', sourceId)
+          ? []
+          : (this.plan.customers.get(id) ?? []),
+      );
+    const withEmail = among(this.byEmail.get(emailKey(email)));
+    const byEmail =
+      withEmail.find((each) => nameKey(each.name) === nameKey(name)) ??
+      withEmail[0];
+    if (byEmail) return byEmail;
+
+    const namesakes = this.byName.get(nameKey(name));
+    const fitting = among(
+      namesakes?.size && namesakes.size <= MOST_NAMESAKES
+        ? namesakes
+        : undefined,
+    ).filter(
+      (each) =>
+        !differ(emailKey(each.email), emailKey(email)) &&
+        !differ(phoneKey(each.phone), phoneKey(phone)),
+    );
+    if (fitting.length === 1) return fitting[0];
+    if (namesakes) {
+      this.plan.notices.add(
+        'a customer of this name is here already, but may be someone else, so a new one is added.',
+        row,
+      );
+    }
+    return undefined;
+  }
+
+  /** Adds the customer, or gives one who is here the details that they lack. */
+  private complete(match: Customer | undefined, person: Person): Customer {
+    const { plan } = this;
+    const current = match ?? {
+      ...DEFAULTS.customers,
+      ...plan.newRecord(),
+      name: person.name,
+    };
+    const kept = (label: string, value: string, same: boolean): string[] =>
+      value && !same ? [`${label}: ${value}`] : [];
+    // What a later row of the same file adds to a new customer has nowhere else to go.
+    const isNew = current.importId === plan.id;
+    const remarks = [
+      ...(isNew
+        ? kept(
+            'Also',
+            person.name,
+            nameKey(person.name) === nameKey(current.name),
+          )
+        : []),
+      ...(isNew
+        ? kept(
+            'Phone',
+            person.phone,
+            !differ(phoneKey(person.phone), phoneKey(current.phone)),
+          )
+        : []),
+      person.notes,
+    ].filter((text) => !current.notes.includes(text));
+    const customer = {
+      ...current,
+      email: current.email ?? (person.email || null),
+      phone: current.phone ?? (person.phone || null),
+      address: current.address ?? (person.address || null),
+      notes: cutTo(
+        [current.notes, ...remarks].filter(Boolean).join('\n'),
+        LIMITS.textLength,
+      ),
+    };
+    return match && dequal(customer, match)
+      ? match
+      : plan.customers.put(customer);
+  }
+
+  private index({ id, name, email }: Customer): void {
+    const add = (index: Map<string, Set<string>>, key: string): void => {
+      if (key) index.set(key, (index.get(key) ?? new Set<string>()).add(id));
+    };
+    add(this.byEmail, emailKey(email));
+    add(this.byName, nameKey(name));
+  }
+}

@@ -1,0 +1,99 @@
+import { compareText, later, type Day } from '@pbm/shared/dates/day';
+import { isLiveInvoice } from '@pbm/shared/documents/invoiceBalance';
+import type { Milli } from '@pbm/shared/money/amount';
+import { heldIn } from '@pbm/shared/payments/rowFigures';
+import type { BillingDocument, Payment } from '@pbm/shared/records/types';
+import { BROUGHT_FORWARD } from '@pbm/shared/imports/broughtForward';
+import { groupBy } from '../groupBy';
+import type { MoneyEntry } from '../read/entries';
+import type { ImportPlan } from './ImportPlan';
+import { OpenInvoice } from './OpenInvoice';
+import { Replaceable } from './Replaceable';
+
+/** One customer's invoices and held money, as a file's money is put on them. */
+export class CustomerMoney {
+  readonly plan: ImportPlan;
+  readonly customerId: string;
+  /** Those that the client has, oldest first. */
+  readonly invoices: OpenInvoice[];
+  readonly undatedHeld: Replaceable;
+  held: Milli;
+  /** The day of their opening balance, which has all earlier money in it. Empty without one. */
+  readonly balanceDay: Day;
+  /** The rows made for each entry. */
+  readonly rowsOf = new Map<MoneyEntry, Payment[]>();
+  private readonly byId = new Map<string, OpenInvoice>();
+
+  constructor(plan: ImportPlan, customerId: string) {
+    this.plan = plan;
+    this.customerId = customerId;
+    const rows = plan.payments.ofCustomer(customerId);
+    const byInvoice = groupBy(rows, ({ documentId }) => documentId);
+    const documents = plan.documents.ofCustomer(customerId);
+    this.invoices = documents
+      .sort(
+        (a, b) =>
+          compareText(a.issueDate, b.issueDate) || compareText(a.id, b.id),
+      )
+      .map((each) => this.open(each, byInvoice.get(each.id)))
+      .filter(
+        ({ invoice }) => isLiveInvoice(invoice) && invoice.status !== 'draft',
+      );
+    const undated = rows.filter(
+      (row) => row.undated && row.kind === 'payment' && !row.documentId,
+    );
+    this.undatedHeld = new Replaceable(plan, undated);
+    this.held = heldIn(rows);
+    this.balanceDay = [
+      ...documents.flatMap((each) =>
+        each.broughtForward && isLiveInvoice(each) ? each.issueDate : [],
+      ),
+      ...undated.flatMap((row) =>
+        row.reference === BROUGHT_FORWARD ? row.date : [],
+      ),
+    ].reduce(later, '');
+  }
+
+  open(invoice: BillingDocument, rows: Payment[] = []): OpenInvoice {
+    const open =
+      this.byId.get(invoice.id) ?? new OpenInvoice(this.plan, invoice, rows);
+    this.byId.set(invoice.id, open);
+    return open;
+  }
+
+  /** Records `amount` of an entry, on an invoice or beside them. */
+  add(
+    entry: MoneyEntry,
+    amount: Milli,
+    target: OpenInvoice | null,
+    changes: Partial<Payment> = {},
+  ): Payment | undefined {
+    if (amount <= 0) return undefined;
+    const { kind, undated, method, fromHeld, reference } = entry;
+    const row = this.plan.addPayment({
+      customerId: this.customerId,
+      documentId: target?.invoice.id ?? null,
+      date: entry.date ?? target?.invoice.issueDate ?? this.plan.today,
+      kind,
+      amount,
+      undated,
+      method,
+      fromHeld,
+      reference: reference || null,
+      ...changes,
+    });
+    target?.count(row);
+    this.held += heldIn([row]);
+    this.rowsOf.set(entry, [...(this.rowsOf.get(entry) ?? []), row]);
+    return row;
+  }
+
+  /** Holds `amount` for the customer. A credit moved no money, so it is held without a date. */
+  hold(entry: MoneyEntry, amount: Milli): Payment | undefined {
+    this.held -= this.undatedHeld.take(amount);
+    return this.add(entry, amount, null, {
+      kind: 'payment',
+      undated: entry.undated || entry.kind === 'credit',
+    });
+  }
+}

@@ -1,0 +1,190 @@
+import { compareText, type Day } from '@pbm/shared/dates/day';
+import {
+  invoiceBalance,
+  isLiveInvoice,
+} from '@pbm/shared/documents/invoiceBalance';
+import { BROUGHT_FORWARD } from '@pbm/shared/imports/broughtForward';
+import { AMOUNT_CEILING, sumBy, type Milli } from '@pbm/shared/money/amount';
+import { heldIn } from '@pbm/shared/payments/rowFigures';
+import type { BillingDocument, Payment } from '@pbm/shared/records/types';
+import { groupBy } from '../groupBy';
+import type { BalanceEntry } from '../read/entries';
+import type { CustomerMatcher } from './CustomerMatcher';
+import { fitPrice } from './fitPrice';
+import type { ImportPlan } from './ImportPlan';
+import { bareInvoice, completedKey, type InvoiceBook } from './InvoiceBook';
+import { Replaceable } from './Replaceable';
+
+const isIssuedBy = (invoice: BillingDocument, day: Day): boolean =>
+  isLiveInvoice(invoice) &&
+  invoice.status !== 'draft' &&
+  invoice.issueDate <= day;
+
+const balanceFacts = (
+  row: number,
+  total: Milli,
+  day: Day,
+): ReturnType<typeof bareInvoice> => ({
+  ...bareInvoice(row, total, day),
+  title: BROUGHT_FORWARD,
+  broughtForward: true,
+});
+
+/** What earlier imports say that a customer owed on a day, or null if they say nothing. */
+function importedBalance(
+  plan: ImportPlan,
+  customerId: string,
+  day: Day,
+): Milli | null {
+  const rows = plan.payments
+    .ofCustomer(customerId)
+    .filter((row) => row.importId && row.date <= day);
+  const rowsOf = groupBy(rows, ({ documentId }) => documentId);
+  const invoices = plan.documents
+    .ofCustomer(customerId)
+    .filter((each) => each.importId && isIssuedBy(each, day));
+  if (invoices.length + rows.length === 0) return null;
+  return (
+    sumBy(
+      invoices,
+      (each) => invoiceBalance(each, rowsOf.get(each.id) ?? []).outstanding,
+    ) - heldIn(rows)
+  );
+}
+
+/** Brings forward what each customer owes beyond their imported invoices, or holds what they are owed. */
+export function* planBalances(
+  plan: ImportPlan,
+  book: InvoiceBook,
+  matcher: CustomerMatcher,
+  entries: BalanceEntry[],
+): Generator<void> {
+  for (const [customerId, own] of groupBy(entries, ({ person }) =>
+    matcher.idOf(person),
+  )) {
+    const [first] = own;
+    const balance = sumBy(own, ({ amount }) => amount);
+    const day = first?.date ?? plan.today;
+    const imported = importedBalance(plan, customerId, day);
+    const paid = imported === null ? sumBy(own, (each) => each.paid) : 0;
+    if (!first || (balance === 0 && paid === 0)) continue;
+
+    const key = plan.identify('balance', customerId, balance);
+    const missing = balance - (imported ?? 0);
+    const amount =
+      missing > 0 ? missing : Math.max(missing, Math.min(balance, 0));
+    const skip = (reason: string): void =>
+      own.forEach((entry) => plan.skip(entry, reason));
+    if (plan.wasImported(key)) {
+      skip('It is here already.');
+    } else if (Math.abs(amount) + paid >= AMOUNT_CEILING) {
+      skip('The balance is too large.');
+    } else if (amount === 0 && paid === 0) {
+      skip(
+        missing === 0
+          ? 'What was imported before adds up to this balance.'
+          : 'The invoices imported before have more left to pay than this balance.',
+      );
+    } else {
+      const row = {
+        customerId,
+        date: day,
+        undated: true,
+        reference: BROUGHT_FORWARD,
+      };
+      const settled = Math.max(0, paid + Math.min(amount, 0));
+      const billed = settled + Math.max(amount, 0);
+      const invoice =
+        billed > 0
+          ? book.write(customerId, balanceFacts(first.row, billed, day))
+          : null;
+      if (settled > 0)
+        plan.addPayment({ ...row, documentId: invoice?.id, amount: settled });
+      if (amount < 0) plan.addPayment({ ...row, amount: -amount });
+      plan.remember(key);
+    }
+    yield;
+  }
+}
+
+/** Takes out of an opening balance what the invoices of this import now explain. */
+function reduceBalance(
+  plan: ImportPlan,
+  balance: BillingDocument,
+  added: Set<BillingDocument>,
+): void {
+  const { customerId, issueDate: day } = balance;
+  const rowsOf = groupBy(
+    plan.payments.ofCustomer(customerId),
+    ({ documentId }) => documentId,
+  );
+  const own = rowsOf.get(balance.id) ?? [];
+  const paymentsThat = (wanted: (row: Payment) => boolean): Replaceable =>
+    new Replaceable(
+      plan,
+      own.filter((row) => row.kind === 'payment' && wanted(row)),
+    );
+  const [paidBefore, paidSince] = [
+    paymentsThat((row) => row.undated),
+    paymentsThat((row) => !row.undated),
+  ];
+  let { total } = balance;
+  let { outstanding, paid } = invoiceBalance(balance, own);
+
+  for (const invoice of added) {
+    if (!isIssuedBy(invoice, day) || total === 0) continue;
+    added.delete(invoice);
+    const rows = rowsOf.get(invoice.id) ?? [];
+    const then = invoiceBalance(
+      invoice,
+      rows.filter((row) => row.date <= day),
+    );
+    const explained = Math.min(Math.max(0, then.outstanding), outstanding);
+    // What was paid on the balance since belongs to the invoice that it stood for.
+    const room = invoiceBalance(invoice, rows).outstanding - explained;
+    const moved = paidSince.takeParts(Math.min(room, paid));
+    for (const part of moved)
+      plan.addPayment({ ...part, documentId: invoice.id });
+    const gone = sumBy(moved, ({ amount }) => amount);
+    const settled = gone + paidBefore.take(Math.min(then.paid, paid - gone));
+    outstanding -= explained;
+    paid -= settled;
+    total -= explained + settled;
+  }
+  if (total === balance.total) return;
+  if (total === 0 && !own.some(({ id }) => plan.payments.get(id)))
+    plan.documents.remove(balance);
+  else
+    plan.documents.put({
+      ...balance,
+      ...fitPrice(plan, balanceFacts(0, total, day)),
+    });
+}
+
+export function* reduceBalances(plan: ImportPlan): Generator<void> {
+  const remembered = new Set(plan.memory.entries);
+  const invoices = plan.documents
+    .written()
+    .filter(
+      (each) =>
+        !each.broughtForward &&
+        (each.importId === plan.id || remembered.has(completedKey(each))),
+    );
+  for (const [customerId, own] of groupBy(
+    invoices,
+    (each) => each.customerId,
+  )) {
+    const added = new Set(
+      own.sort((a, b) => compareText(a.issueDate, b.issueDate)),
+    );
+    for (const each of plan.documents.ofCustomer(customerId)) {
+      if (
+        each.broughtForward &&
+        each.importId !== plan.id &&
+        isLiveInvoice(each)
+      )
+        reduceBalance(plan, each, added);
+    }
+    yield;
+  }
+}

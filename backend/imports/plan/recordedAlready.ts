@@ -1,0 +1,58 @@
+import { sumBy } from '@pbm/shared/money/amount';
+import type { Payment } from '@pbm/shared/records/types';
+import { groupBy } from '../groupBy';
+import type { MoneyEntry } from '../read/entries';
+import type { ImportPlan } from './ImportPlan';
+import type { InvoiceBook } from './InvoiceBook';
+
+/**
+ * Tells whether an entry is one of a customer's rows, or one of their transfers, by its day, kind,
+ * amount and invoice. So money that was typed in, or came from another file, does not come twice.
+ * Each row answers for one entry.
+ */
+export function recordedAlready(
+  plan: ImportPlan,
+  book: InvoiceBook,
+  customerId: string,
+): (entry: MoneyEntry) => boolean {
+  const rows = plan.payments
+    .ofCustomer(customerId)
+    .filter(
+      (row) =>
+        row.importId !== plan.id &&
+        !(row.documentId && (row.undated || plan.isProvisional(row))),
+    );
+  const transfers = groupBy(
+    rows.filter((row) => row.transferId),
+    (row) => `${row.transferId} ${row.kind}`,
+  );
+  const sums = groupBy(
+    [...rows.map((row) => [row]), ...transfers.values()],
+    (parts: Payment[]) =>
+      [
+        parts[0]?.date,
+        parts[0]?.kind,
+        sumBy(parts, ({ amount }) => amount),
+      ].join(),
+  );
+  const used = new Set<Payment>();
+
+  return ({ date, kind, amount, invoiceNumber }) => {
+    const candidates = sums.get([date, kind, amount].join()) ?? [];
+    const invoiceId =
+      invoiceNumber && kind !== 'tip'
+        ? book.find(invoiceNumber, customerId)?.id
+        : null;
+    const at = candidates.findIndex(
+      (parts) =>
+        !parts.some((row) => used.has(row)) &&
+        (invoiceId === null ||
+          parts.some(
+            ({ documentId }) => documentId === null || documentId === invoiceId,
+          )),
+    );
+    if (at < 0) return false;
+    for (const row of candidates.splice(at, 1).flat()) used.add(row);
+    return true;
+  };
+}

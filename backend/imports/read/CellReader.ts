@@ -1,0 +1,127 @@
+import type { Day } from '@pbm/shared/dates/day';
+import { fromCell } from '@pbm/shared/export/toCsv';
+import type { Meaning } from '@pbm/shared/imports/columnMeanings';
+import { LIMITS } from '@pbm/shared/limits';
+import { minorUnit, sumBy, type Milli } from '@pbm/shared/money/amount';
+import { currencyDigits } from '@pbm/shared/money/currency';
+import type { Column } from './describeColumns';
+import { unitOf } from './headings';
+import { foreignSignTest } from './numbers';
+import { LeftOut, quoted } from './problems';
+import { textOf, type Row } from './Sheet';
+import type { Spelling } from './Spelling';
+import { readYesOrNo } from './words';
+
+// Accounting formats write nothing as a dash, also after a currency sign.
+const NOTHING = /^\p{Sc}?\s*[-–—]*\s*\p{Sc}?$/u;
+
+/** Reads a table's cells by what their columns mean. */
+export class CellReader {
+  private readonly places = new Map<Meaning, number[]>();
+  private readonly headings: string[];
+  private readonly units: string[];
+  private readonly spelling: Spelling;
+  private readonly currency: string;
+  private readonly isForeign: (sign: string) => boolean;
+
+  constructor(columns: Column[], spelling: Spelling, currency: string) {
+    this.headings = columns.map(({ heading }) => heading);
+    this.units = this.headings.map(
+      (heading) => /\p{Sc}/u.exec(heading)?.[0] ?? unitOf(heading) ?? '',
+    );
+    this.spelling = spelling;
+    this.currency = currency;
+    this.isForeign = foreignSignTest(currency);
+    columns.forEach(({ meaning }, index) => {
+      if (meaning) this.places.set(meaning, [...this.placesOf(meaning), index]);
+    });
+  }
+
+  placesOf(meaning: Meaning): number[] {
+    return this.places.get(meaning) ?? [];
+  }
+
+  has(...meanings: Meaning[]): boolean {
+    return meanings.some((meaning) => this.places.has(meaning));
+  }
+
+  heading(meaning: Meaning): string {
+    return this.headings[this.placesOf(meaning)[0] ?? -1] ?? '';
+  }
+
+  /** The filled cells of this meaning, from left to right. */
+  texts({ cells }: Row, meaning: Meaning): string[] {
+    return this.placesOf(meaning)
+      .map((place) => fromCell(textOf(cells[place])))
+      .filter((text) => !/^[-–—]*$/.test(text));
+  }
+
+  text(row: Row, meaning: Meaning): string {
+    return this.texts(row, meaning)[0] ?? '';
+  }
+
+  /** Text for a field of one line. */
+  line(row: Row, meaning: Meaning): string {
+    return this.text(row, meaning).replace(/\s*[^\S ]\s*/g, ' ');
+  }
+
+  flag(row: Row, meaning: Meaning): boolean | null {
+    const answer = readYesOrNo(this.text(row, meaning));
+    return answer ? answer === 'yes' : null;
+  }
+
+  /** Null where the cell is empty or holds no date, such as "TBD". */
+  day(row: Row, meaning: Meaning): Day | null {
+    const cell = row.cells[this.placesOf(meaning)[0] ?? -1];
+    return cell ? this.spelling.day(cell, row.number) : null;
+  }
+
+  /** The same, but a cell that holds something else leaves the row out. */
+  strictDay(row: Row, meaning: Meaning): Day | null {
+    const day = this.day(row, meaning);
+    const text = this.text(row, meaning);
+    if (day || !text) return day;
+    throw new LeftOut(
+      `${this.heading(meaning)} ${quoted(text)} is not a date.`,
+    );
+  }
+
+  /** The sum of the cells of this meaning, or null if all are empty. */
+  number(row: Row, meaning: Meaning): number | null {
+    const values = this.placesOf(meaning).flatMap((place) => {
+      const cell = row.cells[place];
+      if (!cell || (typeof cell === 'string' && NOTHING.test(cell))) return [];
+      const read = this.spelling.number(cell, row.number);
+      if (!read || !(Math.abs(read.value) < LIMITS.amount)) {
+        const heading = this.headings[place] ?? '';
+        throw new LeftOut(
+          `${heading} ${quoted(textOf(cell))} is not an amount.`,
+        );
+      }
+      // A code is surer than a sign, which may be just the spreadsheet's format.
+      const code = this.text(row, 'currency');
+      this.requireCurrency(code || read.sign || (this.units[place] ?? ''));
+      return read.value;
+    });
+    return values.length > 0 ? sumBy(values, (value) => value) : null;
+  }
+
+  amount(row: Row, meaning: Meaning): Milli | null {
+    const value = this.number(row, meaning);
+    return value === null ? null : this.round(value);
+  }
+
+  /** To the currency's smallest unit, half up, and without a float's noise. */
+  round(value: number): Milli {
+    const digits = currencyDigits(this.currency);
+    const units = Number((Math.abs(value) * 10 ** digits).toPrecision(15));
+    return Math.sign(value) * Math.round(units) * minorUnit(digits) || 0;
+  }
+
+  private requireCurrency(sign: string): void {
+    if (!this.isForeign(sign)) return;
+    throw new LeftOut(
+      `The amount is in ${sign}, and your account is in ${this.currency}.`,
+    );
+  }
+}

@@ -1,0 +1,94 @@
+import type { Columns, Meaning } from '@pbm/shared/imports/columnMeanings';
+import { readDay } from './dates';
+import type { Table } from './findTable';
+import { matchHeading, type HeadingMatch } from './headings';
+import { readNumber } from './numbers';
+import { filledTexts, textOf } from './Sheet';
+import { readRowType, readStatus, readYesOrNo } from './words';
+
+export interface Column extends Partial<HeadingMatch> {
+  heading: string;
+  /** Its first few different values. */
+  values: string[];
+  /** True once the user has said what it means. */
+  chosen?: boolean;
+}
+
+const SAMPLED_VALUES = 200;
+
+function sample({ rows }: Table, index: number): string[] {
+  const values = new Set<string>();
+  for (const { cells } of rows) {
+    const text = textOf(cells[index]);
+    if (/[\p{L}\d✓✔]/u.test(text)) values.add(text);
+    if (values.size === SAMPLED_VALUES) break;
+  }
+  return [...values];
+}
+
+const mostly = (values: string[], fits: (text: string) => unknown): boolean =>
+  values.filter(fits).length > values.length / 2;
+
+const isDate = (text: string): boolean =>
+  !readNumber(text) && Object.values(readDay(text)).some(Boolean);
+
+/** Some headings mean one thing or another by what stands under them. */
+function meaningByValues({
+  heading,
+  meaning,
+  values,
+}: Column): Meaning | undefined {
+  const isFlag = mostly(values, readYesOrNo);
+  if (meaning === 'paid' && mostly(values, isDate)) return 'paidDate';
+  if (meaning === 'paid' && mostly(values, readStatus)) return 'status';
+  if (meaning === 'openingBalance' && isFlag) return 'broughtForward';
+  if (meaning === 'refunded' && isFlag) return undefined;
+  if (meaning === 'tax' && mostly(values, (text) => text.includes('%')))
+    return 'taxRate';
+  if (meaning === 'tax' && !mostly(values, readNumber)) return undefined;
+  if (meaning === 'type' && !values.some(readRowType)) return undefined;
+  if (meaning === 'dueDate' && /^(payment )?due$/i.test(heading))
+    return values.some(isDate) ? meaning : 'balance';
+  const isEmail = mostly(values, (text) => /^\S+@\S+\.\S+$/.test(text));
+  if (isEmail && (!meaning || /^contact$/i.test(heading))) return 'email';
+  return meaning;
+}
+
+/** A report may leave the heading above its customers empty. */
+function withNameColumn(columns: Column[], { rows }: Table): Column[] {
+  const [first, ...rest] = columns;
+  if (first?.heading !== 'Column 1' || first.chosen) return columns;
+  const namesSomeone = columns.some(({ meaning = '' }) =>
+    /^customer$|Name$|company/.test(meaning),
+  );
+  // A name that stands alone in its row heads a group of rows instead.
+  const hasNames = rows.some(
+    (row) =>
+      /^(?!total)\p{L}/iu.test(textOf(row.cells[0])) &&
+      filledTexts(row).length > 1,
+  );
+  return hasNames && !namesSomeone
+    ? [{ ...first, meaning: 'customer' }, ...rest]
+    : columns;
+}
+
+/** Each column with what it might mean. Several may still claim one meaning. */
+export function describeColumns(table: Table, chosen: Columns = {}): Column[] {
+  const columns = table.headings.map((heading, index): Column => {
+    const match = matchHeading(heading);
+    const column = { heading, values: sample(table, index), ...match };
+    const choice = Object.hasOwn(chosen, heading) ? chosen[heading] : undefined;
+    const meaning = meaningByValues(column);
+    if (choice === undefined) return { ...column, meaning };
+    // A guess that is sent back keeps what its heading hints at.
+    return choice === meaning
+      ? { ...column, meaning, chosen: true }
+      : {
+          heading,
+          values: column.values,
+          meaning: choice ?? undefined,
+          chosen: true,
+        };
+  });
+  return withNameColumn(columns, table);
+}

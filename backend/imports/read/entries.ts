@@ -1,0 +1,100 @@
+import type { Day } from '@pbm/shared/dates/day';
+import type {
+  FileKind,
+  FileLayout,
+  SkippedRow,
+} from '@pbm/shared/imports/ImportReport';
+import type { Milli, MilliPercent } from '@pbm/shared/money/amount';
+import type { PaymentMethod } from '@pbm/shared/records/kinds';
+
+/** A customer as a row gives them. A detail that it lacks is empty. */
+export interface Person {
+  /** The first row that gives them so. */
+  row: number;
+  name: string;
+  email: string;
+  phone: string;
+  address: string;
+  notes: string;
+  /** Their id in the product that wrote the file. */
+  sourceId: string;
+}
+
+export interface LineEntry {
+  description: string;
+  qty: number;
+  /** Below 0 for a discount. */
+  unitPrice: Milli;
+}
+
+export interface InvoiceEntry {
+  row: number;
+  person: Person;
+  number: string;
+  title: string;
+  notes: string;
+  issueDate: Day;
+  dueDate: Day;
+  stage: 'draft' | 'sent' | 'void';
+  broughtForward: boolean;
+  lines: LineEntry[];
+  total: Milli;
+  tax: Milli;
+  taxRate: MilliPercent | null;
+  /** Before any refund. It may be above the total. */
+  paid: Milli;
+  refunded: Milli;
+  credited: Milli;
+  tip: Milli;
+  /** Null where the list does not say when the money came. */
+  paidOn: Day | null;
+  method: PaymentMethod;
+}
+
+/** A payment, refund, credit or tip. */
+export interface MoneyEntry {
+  row: number;
+  /** Null where only the invoice number tells whose it is. */
+  person: Person | null;
+  invoiceNumber: string;
+  kind: 'payment' | 'refund' | 'credit' | 'tip';
+  amount: Milli;
+  date: Day | null;
+  undated: boolean;
+  method: PaymentMethod;
+  reference: string;
+  /** Entries that share this came as one sum. */
+  transfer: string;
+  /** The file says that it belongs to no invoice. */
+  held: boolean;
+  fromHeld: boolean;
+  /** On a refund, whether the amount is no longer owed either. Null where the file does not say. */
+  credited: boolean | null;
+  /** On a credit, that its invoice's balance already counts it. */
+  counted: boolean;
+  /** These two describe an invoice that is known only from its payments. */
+  tax: Milli;
+  title: string;
+}
+
+export interface BalanceEntry {
+  row: number;
+  person: Person;
+  /** Below 0 where the customer is in credit. */
+  amount: Milli;
+  /** What they have paid so far, where the file gives that too. */
+  paid: Milli;
+  date: Day | null;
+}
+
+/** What a file says, before it is compared with the account. */
+export interface FileContents extends FileLayout {
+  kind: FileKind;
+  /** Everyone whom it names, also in rows that are left out. */
+  people: Person[];
+  invoices: InvoiceEntry[];
+  money: MoneyEntry[];
+  balances: BalanceEntry[];
+  skipped: SkippedRow[];
+  notices: string[];
+}

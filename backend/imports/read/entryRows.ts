@@ -1,0 +1,102 @@
+import { foldText } from '@pbm/shared/search/foldText';
+import type { CellReader } from './CellReader';
+import type { Person } from './entries';
+import { readPerson } from './readPerson';
+import { filledTexts, textOf, type Row } from './Sheet';
+
+/** A row that lists something, and whose it is. */
+export interface EntryRow extends Row {
+  person: Person | null;
+}
+
+const TOTAL =
+  /^(?:(?:grand|sub|report|overall)[- ]?)?(?:totals?|sum|summe|gesamt(?:summe)?|totale|totaal)(?: (?:for .*|due|outstanding|amount|general|paid|\(.*\)|[a-z]{3}$(?<=usd|eur|gbp|cad|aud|nzd)))?:?(?: \d+(?: \w+)?)?$|^percentage of total$/;
+const FOOTER =
+  /^(?:```|(?:accrual|cash) basis\b|(?:report )?(?:generated|exported|printed)(?: on| at| by|:)|page \d+|\d+ (?:rows|records|customers|contacts|clients)$)|\b\d{4},? (?:at )?\d{1,2}:\d\d/;
+
+export const numberOf = (cells: CellReader, row: Row): string =>
+  cells.line(row, 'invoiceNumber') || cells.line(row, 'number');
+
+/** The rows of a table without its totals, footers and the headings of its groups. */
+export function entryRows(
+  cells: CellReader,
+  rows: Row[],
+  isContactList: boolean,
+): EntryRow[] {
+  const isGrouped = !cells.has(
+    'customer',
+    'firstName',
+    'lastName',
+    'company',
+    'email',
+  );
+  const people = new Map<string, Person>();
+  const names = new Set<string>();
+  const entries: EntryRow[] = [];
+  let groupName = '';
+
+  const isLabel = (text: string): boolean => {
+    const folded = foldText(text);
+    return (
+      TOTAL.test(folded) ||
+      (folded.startsWith('total ') && names.has(folded.slice(6)))
+    );
+  };
+  /** True where nothing but a label tells whose or which the row is. */
+  const isAnonymous = (row: Row): boolean =>
+    (
+      [
+        'customer',
+        'firstName',
+        'lastName',
+        'email',
+        'invoiceNumber',
+        'date',
+        'paidDate',
+        'dueDate',
+      ] as const
+    ).every((meaning) => cells.texts(row, meaning).every(isLabel));
+
+  for (const row of rows) {
+    const texts = filledTexts(row);
+    const [first = ''] = texts;
+    if (!texts.some((text) => /[\p{L}\d]/u.test(text))) continue;
+    if (texts.length === 1 && FOOTER.test(foldText(first))) continue;
+    if (isAnonymous(row) && texts.some(isLabel)) continue;
+    if (isGrouped && texts.length === 1 && textOf(row.cells[0])) {
+      names.add(foldText((groupName = first)));
+      continue;
+    }
+    const read = readPerson(cells, row, { isContactList, groupName });
+    // A line of text between the rows of a report is a heading, such as "31 - 60 days past due".
+    if (
+      !read &&
+      !isContactList &&
+      texts.length === 1 &&
+      isAnonymous(row) &&
+      /\p{L}{4}/u.test(first) &&
+      !cells.text(row, 'item')
+    )
+      continue;
+    // Rows share one object for one person, who is then matched only once.
+    const key = JSON.stringify({ ...read, row: 0 });
+    if (read && !people.has(key)) {
+      people.set(key, read);
+      names.add(foldText(read.name));
+    }
+    entries.push({ ...row, person: people.get(key) ?? null });
+  }
+
+  // Some reports end with their sums and no word for it.
+  const last = entries.at(-1);
+  if (
+    last &&
+    !isContactList &&
+    isAnonymous(last) &&
+    !numberOf(cells, last) &&
+    !cells.text(last, 'item') &&
+    (isGrouped || !last.person)
+  )
+    entries.pop();
+  return entries;
+}

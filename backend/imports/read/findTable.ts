@@ -1,0 +1,72 @@
+import type { Columns } from '@pbm/shared/imports/columnMeanings';
+import { LIMITS } from '@pbm/shared/limits';
+import { matchHeading } from './headings';
+import {
+  filledTexts,
+  textOf,
+  tooManyRows,
+  TOP_ROWS,
+  type Row,
+  type Sheet,
+} from './Sheet';
+
+export interface Table {
+  /** Whatever stands above the headings. */
+  titles: string[];
+  /** One for each column, and no two alike. */
+  headings: string[];
+  rows: Row[];
+}
+
+const MOST_COLUMNS = 500;
+
+/** The meanings that a row's cells name. Among equals, the wider row is the better one. */
+function rateRow(row: Row, chosen: Columns): number {
+  const texts = filledTexts(row).slice(0, MOST_COLUMNS);
+  const meanings = texts.flatMap((text) =>
+    Object.hasOwn(chosen, text) ? text : (matchHeading(text)?.meaning ?? []),
+  );
+  return new Set(meanings).size + Math.min(texts.length, 2) / 10;
+}
+
+const rateTop = (rows: Row[], chosen: Columns): number[] =>
+  rows.slice(0, TOP_ROWS).map((row) => rateRow(row, chosen));
+
+/** How much the best of these rows looks like a table's headings. At 1 or more, it names a meaning. */
+export const rateRows = (rows: Row[], chosen: Columns = {}): number =>
+  Math.max(0, ...rateTop(rows, chosen));
+
+function nameColumns({ cells }: Row, count: number): string[] {
+  const taken = new Set<string>();
+  return Array.from({ length: count }, (_, index) => {
+    const text =
+      textOf(cells[index]).replace(/\s+/g, ' ').slice(0, LIMITS.nameLength) ||
+      `Column ${index + 1}`;
+    let heading = text;
+    for (let n = 2; taken.has(heading); n++) heading = `${text} (${n})`;
+    taken.add(heading);
+    return heading;
+  });
+}
+
+export function findTable({ rows }: Sheet, chosen: Columns = {}): Table {
+  const ratings = rateTop(rows, chosen);
+  const at = ratings.indexOf(Math.max(...ratings));
+  const top = rows[at] ?? { number: 0, cells: [] };
+  const topTexts = filledTexts(top).join();
+  const [firstHeading] = filledTexts(top);
+  // A printed report repeats its headings on every page.
+  const body = rows
+    .slice(at + 1)
+    .filter(
+      (row) =>
+        !row.cells.includes(firstHeading) ||
+        filledTexts(row).join() !== topTexts,
+    );
+  if (body.length > LIMITS.importRows) throw tooManyRows();
+  return {
+    titles: rows.slice(0, at).flatMap(filledTexts),
+    headings: nameColumns(top, Math.min(top.cells.length, MOST_COLUMNS)),
+    rows: body,
+  };
+}

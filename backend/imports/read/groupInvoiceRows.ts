@@ -1,0 +1,82 @@
+import type { Meaning } from '@pbm/shared/imports/columnMeanings';
+import { foldText } from '@pbm/shared/search/foldText';
+import type { CellReader } from './CellReader';
+import { numberOf, type EntryRow } from './entryRows';
+import { hasPrices, type InvoiceRows } from './readPrice';
+import { textOf } from './Sheet';
+
+export interface GroupedRows {
+  invoices: InvoiceRows[];
+  /** Rows with the number of an earlier row, whose lines they cannot be. */
+  repeats: { row: EntryRow; first: EntryRow }[];
+  rowsAddUp: boolean;
+}
+
+const agree = (a: string, b: string): boolean =>
+  !a || !b || foldText(a) === foldText(b);
+
+/** Puts the rows of each invoice together, and tells what their amounts mean. */
+export function groupInvoiceRows(
+  cells: CellReader,
+  rows: EntryRow[],
+): GroupedRows {
+  const hasPricedLines = hasPrices(cells);
+  const invoices: InvoiceRows[] = [];
+  const repeats: GroupedRows['repeats'] = [];
+  const byNumber = new Map<string, InvoiceRows>();
+  const differ = (a: EntryRow, b: EntryRow, meaning: Meaning): boolean =>
+    !agree(cells.text(a, meaning), cells.text(b, meaning));
+
+  let previous: InvoiceRows | undefined;
+  for (const row of rows) {
+    const number = numberOf(cells, row).toLowerCase();
+    const carriesOn =
+      !number &&
+      !row.person &&
+      !cells.text(row, 'date') &&
+      cells.text(row, 'item');
+    const group = carriesOn ? previous : byNumber.get(number);
+    if (!group) {
+      invoices.push((previous = [row]));
+      if (number) byNumber.set(number, previous);
+      continue;
+    }
+    const [first] = (previous = group);
+    const isLine =
+      (hasPricedLines || cells.has('item')) &&
+      agree(row.person?.name ?? '', first.person?.name ?? '') &&
+      !differ(row, first, 'date');
+    if (isLine) group.push(row);
+    else repeats.push({ row, first });
+  }
+
+  // A total that changes within an invoice, or that is each row's own price, is a line's.
+  const several = invoices.filter((group) => group.length > 1);
+  const amountOf = cells.has('total') ? 'total' : 'subtotal';
+  const varies = several.some((group) =>
+    group.some((row) => differ(row, group[0], amountOf)),
+  );
+  const isOwnPrice = (row: EntryRow): boolean =>
+    cells.text(row, amountOf) === cells.text(row, 'unitPrice');
+  const rowsAddUp =
+    varies ||
+    (several.length > 0 &&
+      !cells.has('lineTotal') &&
+      several.flat().every(isOwnPrice));
+
+  // Equal amounts with nothing to check them against may be a total or two lines alike.
+  const asWritten = ({ cells: all }: EntryRow): string =>
+    all.map(textOf).join();
+  const isInDoubt = (row: EntryRow, first: EntryRow): boolean =>
+    !hasPricedLines &&
+    cells.text(row, amountOf) !== '' &&
+    (!rowsAddUp || asWritten(row) === asWritten(first));
+  for (const group of several) {
+    const [first] = group;
+    for (const row of group.splice(1)) {
+      if (isInDoubt(row, first)) repeats.push({ row, first });
+      else group.push(row);
+    }
+  }
+  return { invoices, repeats, rowsAddUp };
+}

@@ -1,0 +1,14 @@
+import { Refusal } from '@pbm/shared/errors/Refusal';
+import type { ImportChoices } from '@pbm/shared/imports/ImportReport';
+
+/** Thrown for a row that cannot be taken. The rest of the file goes on. */
+export class LeftOut extends Error {}
+
+/** The file can be read in more than one way, and `field` is the choice that settles it. */
+export const needsChoice = (
+  field: keyof ImportChoices,
+  detail: string,
+): Refusal => new Refusal('choice_needed', { field, detail });
+
+export const quoted = (text: string): string =>
+  `“${text.length > 60 ? `${text.slice(0, 60)}…` : text}”`;

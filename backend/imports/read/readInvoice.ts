@@ -1,0 +1,70 @@
+import { compareText, type Day } from '@pbm/shared/dates/day';
+import { LIMITS } from '@pbm/shared/limits';
+import { AMOUNT_CEILING } from '@pbm/shared/money/amount';
+import type { InvoiceEntry } from './entries';
+import { numberOf } from './entryRows';
+import { LeftOut } from './problems';
+import { cutTo } from './Sheet';
+import {
+  firstOf,
+  readPrice,
+  type InvoiceList,
+  type InvoiceRows,
+} from './readPrice';
+import { readSettlement } from './readSettlement';
+import { readMethod } from './words';
+
+function readDates(
+  { cells, notices }: InvoiceList,
+  rows: InvoiceRows,
+): { issueDate: Day; dueDate: Day; paidOn: Day | null } {
+  const due = firstOf(rows, (row) => cells.day(row, 'dueDate'));
+  const paidOn = firstOf(rows, (row) => cells.day(row, 'paidDate'));
+  const issueDate =
+    firstOf(rows, (row) => cells.strictDay(row, 'date')) ??
+    [due, paidOn].flatMap((day) => day ?? []).sort(compareText)[0];
+  if (!issueDate) throw new LeftOut('It has no date.');
+  const [row] = rows;
+  if (!due && cells.text(row, 'dueDate')) {
+    notices.add(
+      'the due date is not a date, so the invoice is due on the day of issue.',
+      row.number,
+    );
+  }
+  if (!paidOn && cells.text(row, 'paidDate')) {
+    notices.add(
+      'the date paid is not a date, so the money counts as having none.',
+      row.number,
+    );
+  }
+  return { issueDate, dueDate: due ?? issueDate, paidOn };
+}
+
+/** An invoice with what was paid on it. A credit note comes out with a total below 0. */
+export function readInvoice(
+  list: InvoiceList,
+  rows: InvoiceRows,
+): InvoiceEntry {
+  const { cells } = list;
+  const [row] = rows;
+  const person = firstOf(rows, (each) => each.person);
+  if (!person) throw new LeftOut('It names no customer.');
+  const number = numberOf(cells, row);
+  if (number.length > LIMITS.nameLength)
+    throw new LeftOut('Its number is too long.');
+  const price = readPrice(list, rows);
+  if (Math.abs(price.total) >= AMOUNT_CEILING)
+    throw new LeftOut('Its total is too large.');
+  return {
+    row: row.number,
+    person,
+    number,
+    title: cutTo(cells.line(row, 'title'), LIMITS.nameLength),
+    notes: cutTo(cells.texts(row, 'notes').join('\n'), LIMITS.textLength),
+    broughtForward: cells.flag(row, 'broughtForward') ?? false,
+    method: readMethod(cells.text(row, 'method')),
+    ...price,
+    ...readDates(list, rows),
+    ...readSettlement(list, row, price.total),
+  };
+}

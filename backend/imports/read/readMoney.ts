@@ -1,0 +1,163 @@
+import { LIMITS } from '@pbm/shared/limits';
+import type { Milli } from '@pbm/shared/money/amount';
+import type { CellReader } from './CellReader';
+import type { BalanceEntry, InvoiceEntry, MoneyEntry } from './entries';
+import type { EntryRow } from './entryRows';
+import { LeftOut, quoted } from './problems';
+import { cutTo } from './Sheet';
+import { readMethod, readRowType, readStatus } from './words';
+
+const PLAIN_ENTRY = {
+  invoiceNumber: '',
+  undated: false,
+  transfer: '',
+  held: false,
+  fromHeld: false,
+  credited: null,
+  counted: false,
+  tax: 0,
+  title: '',
+};
+
+function requireReceived(cells: CellReader, row: EntryRow): void {
+  const text = cells.text(row, 'status');
+  const status = readStatus(text);
+  const isCancelled =
+    status === 'failed' || status === 'void' || status === 'draft';
+  // Among invoices, an open payment is one that was received and not yet applied.
+  const isAwaited = status === 'unpaid' && !/^(open|approved)/i.test(text);
+  if (isCancelled || isAwaited) {
+    throw new LeftOut(
+      `Its status is ${quoted(text)}, so no money was received.`,
+    );
+  }
+}
+
+export const paymentAmount = (cells: CellReader, row: EntryRow): Milli | null =>
+  cells.amount(row, 'paid') ??
+  cells.amount(row, 'total') ??
+  cells.amount(row, 'subtotal');
+
+/**
+ * A row of a list of payments, which may hold a tip and a refund as well.
+ * `sign` is -1 for a file that writes money received below 0.
+ */
+export function readMoney(
+  cells: CellReader,
+  row: EntryRow,
+  sign: 1 | -1,
+): MoneyEntry[] {
+  const line = (
+    meaning: 'reference' | 'number' | 'title' | 'item' | 'notes',
+  ): string => cutTo(cells.line(row, meaning), LIMITS.nameLength);
+  const invoiceNumber = cells.line(row, 'invoiceNumber');
+  if (!row.person && !invoiceNumber) throw new LeftOut('It names no customer.');
+  if (invoiceNumber.length > LIMITS.nameLength)
+    throw new LeftOut('Its invoice number is too long.');
+  requireReceived(cells, row);
+
+  const date = cells.strictDay(row, 'paidDate') ?? cells.strictDay(row, 'date');
+  const amount = sign * (paymentAmount(cells, row) ?? 0);
+  const stated = Math.abs(cells.amount(row, 'refunded') ?? 0);
+  const entry = {
+    ...PLAIN_ENTRY,
+    row: row.number,
+    person: row.person,
+    invoiceNumber,
+    date,
+    undated: !date || (cells.flag(row, 'undated') ?? false),
+    method: readMethod(cells.text(row, 'method')),
+    reference: line('reference') || line('number') || line('notes'),
+    // Only our own export says where money is held, and it names every invoice that was paid.
+    held: cells.has('fromHeld') && !invoiceNumber,
+    fromHeld: cells.flag(row, 'fromHeld') ?? false,
+    credited: cells.flag(row, 'credited'),
+    title: line('title') || line('item'),
+  };
+  const transfer = cells.text(row, 'transfer');
+
+  const type = readRowType(cells.text(row, 'type'));
+  let entries: MoneyEntry[];
+  if (type === 'credit' || type === 'tip' || type === 'refund') {
+    entries = [
+      { ...entry, transfer, kind: type, amount: Math.abs(amount) || stated },
+    ];
+  } else if (amount < 0) {
+    entries = [{ ...entry, kind: 'refund', amount: -amount }];
+  } else {
+    const tip = Math.abs(cells.amount(row, 'tip') ?? 0);
+    const paid = tip > amount ? amount : amount - tip;
+    const isRefunded = readStatus(cells.text(row, 'status')) === 'refunded';
+    const together = {
+      ...entry,
+      transfer: transfer || (tip ? `row ${row.number}` : ''),
+    };
+    entries = [
+      {
+        ...together,
+        kind: 'payment',
+        amount: paid,
+        tax: Math.abs(cells.amount(row, 'tax') ?? 0),
+      },
+      { ...together, kind: 'tip', amount: tip },
+      { ...entry, kind: 'refund', amount: stated || (isRefunded ? paid : 0) },
+    ];
+    // What is left of a payment stands in each of its rows. The caller keeps one.
+    const unapplied =
+      paid > 0 && cells.amount(row, 'paid')
+        ? cells.amount(row, 'unapplied')
+        : 0;
+    if (unapplied) {
+      entries.push({
+        ...together,
+        kind: 'payment',
+        amount: unapplied,
+        invoiceNumber: '',
+        held: true,
+      });
+    }
+  }
+  const filled = entries.filter((each) => each.amount > 0);
+  if (filled.length === 0) throw new LeftOut('It has no amount.');
+  return filled;
+}
+
+/** A credit note in a list of invoices: the part that balances already count, and the rest. */
+export function creditNoteEntries(note: InvoiceEntry): MoneyEntry[] {
+  if (note.stage !== 'sent')
+    throw new LeftOut(`It is a ${note.stage} credit note.`);
+  const entry = {
+    ...PLAIN_ENTRY,
+    kind: 'credit' as const,
+    row: note.row,
+    person: note.person,
+    date: note.issueDate,
+    method: 'other' as const,
+    reference: note.number,
+  };
+  return [
+    { ...entry, amount: note.paid, counted: true },
+    { ...entry, amount: -note.total - note.paid },
+  ].filter(({ amount }) => amount > 0);
+}
+
+export function readBalance(cells: CellReader, row: EntryRow): BalanceEntry[] {
+  if (!row.person) throw new LeftOut('It names no customer.');
+  const total = cells.amount(row, 'total');
+  const paid = Math.abs(cells.amount(row, 'paid') ?? 0);
+  const amount = cells.has('openingBalance', 'balance')
+    ? (cells.amount(row, 'balance') ?? cells.amount(row, 'openingBalance'))
+    : total === null
+      ? cells.amount(row, 'agedBalance')
+      : total - paid;
+  if (amount === null) return [];
+  return [
+    {
+      row: row.number,
+      person: row.person,
+      amount,
+      paid,
+      date: cells.strictDay(row, 'date'),
+    },
+  ];
+}

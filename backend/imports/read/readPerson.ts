@@ -1,0 +1,94 @@
+import { LIMITS } from '@pbm/shared/limits';
+import { emailOrEmpty } from '@pbm/shared/schemas/fields';
+import { foldText } from '@pbm/shared/search/foldText';
+import type { CellReader } from './CellReader';
+import type { Person } from './entries';
+import { cutTo, type Row } from './Sheet';
+
+const NAME_WITH_EMAIL = /^(.*?) ?[(<]([^\s()<>]+@[^\s()<>]+)[)>]/;
+const PHONE_LABEL = /\b(?:phone|mobile|cell|work|home|fax|tel)\s*:/i;
+// Google puts several values in one cell with this between them.
+const SEVERAL = ' ::: ';
+
+const unique = (texts: string[]): string[] => [
+  ...new Set(texts.map((text) => text.trim()).filter(Boolean)),
+];
+
+const isEmail = (text: string): boolean => emailOrEmpty.safeParse(text).success;
+
+function readEmails(texts: string[]): string[] {
+  return unique(
+    texts.flatMap((text) => text.match(/[^\s,;:<>()]+@[^\s,;:<>()]+/g) ?? text),
+  );
+}
+
+const readPhones = (texts: string[]): string[] =>
+  unique(
+    texts
+      .flatMap((text) => text.split(SEVERAL))
+      .flatMap((text) => text.split(PHONE_LABEL))
+      .map((text) => text.replace(/^'|[,;]\s*$/g, '')),
+  );
+
+/**
+ * The customer whom a row names, or null. A detail that has no field of its own, such as a second
+ * phone, goes to the notes. `isContactList` says that the row's notes are about the customer too.
+ */
+export function readPerson(
+  cells: CellReader,
+  row: Row,
+  { isContactList, groupName }: { isContactList: boolean; groupName: string },
+): Person | null {
+  const written = cutTo(cells.line(row, 'customer') || groupName, 1000);
+  const [pair = '', pairedName, pairedEmail = ''] =
+    NAME_WITH_EMAIL.exec(written) ?? [];
+  const inParts = (['firstName', 'middleName', 'lastName'] as const)
+    .map((part) => cells.line(row, part))
+    .filter(Boolean)
+    .join(' ');
+  const company = cells.line(row, 'company');
+  const emails = readEmails([pairedEmail, ...cells.texts(row, 'email')]);
+  const phones = readPhones(cells.texts(row, 'phone'));
+  const email = emails.find(isEmail) ?? '';
+  const phone = phones.find((each) => each.length <= LIMITS.nameLength) ?? '';
+
+  const fullName =
+    (pairedName ?? written) ||
+    inParts ||
+    company ||
+    email ||
+    (isContactList ? phone : '');
+  if (!fullName) return null;
+  const name = cutTo(fullName.normalize(), LIMITS.nameLength);
+
+  const others = (label: string, texts: string[], kept: string): string[] =>
+    texts
+      .filter((text) => text && foldText(text) !== foldText(kept))
+      .map((text) => `${label}: ${text}`);
+  const notes = [
+    ...(isContactList ? cells.texts(row, 'notes') : []),
+    ...others('Name', [fullName], name),
+    ...others(
+      'With',
+      [pair && written.slice(pair.length).replace(/^[\s,;&]+/, '')],
+      name,
+    ),
+    ...others('Contact', [inParts], name),
+    ...others('Company', [company], name),
+    ...others('E-mail', emails, email),
+    ...others('Phone', phones, phone),
+  ];
+  const address = cells
+    .texts(row, 'address')
+    .map((part) => part.split(SEVERAL)[0] ?? '')
+    .join(', ');
+  return {
+    row: row.number,
+    name,
+    email,
+    phone,
+    address: cutTo(address, LIMITS.textLength),
+    notes: cutTo(notes.join('\n'), LIMITS.textLength),
+    sourceId: cells.text(row, 'customerId'),
+  };
+}

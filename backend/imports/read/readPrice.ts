@@ -1,0 +1,154 @@
+import { linesTotal } from '@pbm/shared/documents/documentTotal';
+import type { Meaning } from '@pbm/shared/imports/columnMeanings';
+import { LIMITS } from '@pbm/shared/limits';
+import { sumBy, type Milli } from '@pbm/shared/money/amount';
+import type { Notices } from '../Notices';
+import type { CellReader } from './CellReader';
+import type { InvoiceEntry, LineEntry } from './entries';
+import type { EntryRow } from './entryRows';
+import { LeftOut } from './problems';
+
+/** The rows of one invoice: a single one, or one for each of its lines. */
+export type InvoiceRows = [EntryRow, ...EntryRow[]];
+
+export interface InvoiceList {
+  cells: CellReader;
+  notices: Notices;
+  /** True where the amounts in an invoice's rows add up to it, false where each row repeats them. */
+  rowsAddUp: boolean;
+}
+
+export const hasPrices = (cells: CellReader): boolean =>
+  cells.has('lineTotal', 'lineSubtotal', 'unitPrice');
+
+/** The first value that an invoice's rows have. */
+export function firstOf<T>(
+  rows: EntryRow[],
+  read: (row: EntryRow) => T | null,
+): T | null {
+  for (const row of rows) {
+    const value = read(row);
+    if (value !== null && value !== '') return value;
+  }
+  return null;
+}
+
+function sumOf(
+  cells: CellReader,
+  rows: EntryRow[],
+  meaning: Meaning,
+): Milli | null {
+  const amounts = rows.flatMap((row) => cells.amount(row, meaning) ?? []);
+  return amounts.length > 0 ? sumBy(amounts, (each) => each) : null;
+}
+
+function readLine(
+  { cells, rowsAddUp }: InvoiceList,
+  row: EntryRow,
+): LineEntry[] {
+  const description = [...new Set(cells.texts(row, 'item'))].join(': ');
+  const qty = cells.number(row, 'quantity') ?? 1;
+  const price = cells.number(row, 'unitPrice');
+  const amount =
+    cells.amount(row, 'lineSubtotal') ??
+    cells.amount(row, 'lineTotal') ??
+    (price === null ? null : cells.round(price * qty)) ??
+    (rowsAddUp
+      ? (cells.amount(row, 'subtotal') ?? cells.amount(row, 'total'))
+      : null);
+  if (amount === null)
+    return description ? [{ description, qty: 1, unitPrice: 0 }] : [];
+
+  const unitPrice = cells.round(amount / 1000 / qty);
+  const isCountable =
+    Number.isInteger(qty) && qty > 0 && qty <= LIMITS.quantity;
+  if (isCountable && unitPrice * qty === amount)
+    return [{ description, qty, unitPrice }];
+  // Our lines count whole units, so 2.5 hours become one line that says so.
+  return [
+    {
+      description: `${description} (× ${qty})`.trim(),
+      qty: 1,
+      unitPrice: amount,
+    },
+  ];
+}
+
+function readTaxRate(cells: CellReader, rows: EntryRow[]): number | null {
+  const text = firstOf(rows, (row) => cells.text(row, 'taxRate'));
+  const rate = Math.round(parseFloat(text?.replace(',', '.') ?? '') * 1000);
+  return rate >= 0 && rate <= 100_000 ? rate : null;
+}
+
+/** The sum of the line amounts, where the rows show that these have their tax and discount in them. */
+function grossOfLines(
+  cells: CellReader,
+  rows: EntryRow[],
+  tax: Milli,
+): Milli | null {
+  const sum = sumOf(cells, rows, 'lineTotal');
+  if (sum === null || cells.has('lineSubtotal')) return sum;
+  const priced = sumBy(rows, (row) =>
+    cells.round(
+      (cells.number(row, 'unitPrice') ?? 0) *
+        (cells.number(row, 'quantity') ?? 1),
+    ),
+  );
+  return tax !== 0 && priced + tax === sum ? sum : null;
+}
+
+/** An invoice's lines, tax and total, from whichever of them its rows have. */
+export function readPrice(
+  list: InvoiceList,
+  rows: InvoiceRows,
+): Pick<InvoiceEntry, 'lines' | 'total' | 'tax' | 'taxRate'> {
+  const { cells, rowsAddUp } = list;
+  const amount = (meaning: Meaning): Milli | null =>
+    rowsAddUp
+      ? sumOf(cells, rows, meaning)
+      : firstOf(rows, (row) => cells.amount(row, meaning));
+  const lines = rows.flatMap((row) => readLine(list, row));
+  const taxRate = readTaxRate(cells, rows);
+  const [stated, subtotal] = [amount('total'), amount('subtotal')];
+  const ofLines =
+    hasPrices(cells) && lines.length > 0 ? linesTotal(lines) : null;
+  // Without a total to repeat, a row's tax is its own line's.
+  const isTaxOfLines = stated === null && subtotal === null;
+  let tax =
+    (isTaxOfLines ? sumOf(cells, rows, 'tax') : amount('tax')) ??
+    sumOf(cells, rows, 'lineTax');
+
+  if (stated !== null) {
+    const added =
+      stated - (subtotal ?? stated) + Math.abs(amount('discount') ?? 0);
+    if (
+      tax === null &&
+      taxRate === null &&
+      subtotal !== null &&
+      added > 0 &&
+      !cells.has('tax', 'lineTax')
+    ) {
+      list.notices.add(
+        'no column gives the tax, so it is taken to be the total less the subtotal.',
+        rows[0].number,
+      );
+      tax = added;
+    }
+    tax ??= taxRate
+      ? cells.round(((stated / 1000) * taxRate) / (100_000 + taxRate))
+      : 0;
+    return { lines, total: stated, tax, taxRate };
+  }
+  const gross = subtotal === null ? grossOfLines(cells, rows, tax ?? 0) : null;
+  if (gross !== null) return { lines, total: gross, tax: tax ?? 0, taxRate };
+  const net = subtotal ?? ofLines;
+  if (net !== null) {
+    const taxed = net - Math.abs(amount('discount') ?? 0);
+    tax ??= cells.round(((taxed / 1000) * (taxRate ?? 0)) / 100_000);
+    return { lines, total: taxed + tax, tax, taxRate };
+  }
+  const owed = amount('balance') ?? amount('agedBalance');
+  if (owed === null || cells.has('total', 'subtotal'))
+    throw new LeftOut('It has no amount.');
+  return { lines, total: owed + (amount('paid') ?? 0), tax: tax ?? 0, taxRate };
+}

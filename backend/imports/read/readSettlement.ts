@@ -1,0 +1,113 @@
+import type { Milli } from '@pbm/shared/money/amount';
+import type { InvoiceEntry } from './entries';
+import type { EntryRow } from './entryRows';
+import { LeftOut, quoted } from './problems';
+import type { InvoiceList } from './readPrice';
+import { readRowType, readStatus, type Status } from './words';
+
+type Settlement = Pick<
+  InvoiceEntry,
+  'stage' | 'total' | 'paid' | 'refunded' | 'credited' | 'tip'
+>;
+
+const isPaidInFull = (status: Status | undefined): boolean =>
+  status === 'paid' || status === 'refunded' || status === 'partlyRefunded';
+
+/** What was paid, for a row that gives no amount paid and no balance. */
+function paidByStatus(
+  { cells }: InvoiceList,
+  row: EntryRow,
+  total: Milli,
+): Milli {
+  const text = cells.text(row, 'status');
+  const status = readStatus(text);
+  if (status === 'partlyPaid') {
+    throw new LeftOut(
+      'It is partly paid, and the file does not say by how much.',
+    );
+  }
+  if (text && !status && !cells.has('paid', 'balance')) {
+    throw new LeftOut(
+      `The status ${quoted(text)} does not tell whether it was paid.`,
+    );
+  }
+  const isDatedPaid =
+    !text && !cells.has('accountType') && cells.day(row, 'paidDate');
+  const isCashSale = readRowType(cells.text(row, 'type')) === 'sale';
+  return isPaidInFull(status) || isDatedPaid || isCashSale ? total : 0;
+}
+
+/** How an invoice stands, from whichever of its status, amount paid and balance the row has. */
+export function readSettlement(
+  list: InvoiceList,
+  row: EntryRow,
+  statedTotal: Milli,
+): Settlement {
+  const { cells, notices } = list;
+  const status = readStatus(cells.text(row, 'status'));
+  const statedPaid = cells.amount(row, 'paid');
+  const balance = cells.amount(row, 'balance');
+  const tip = Math.abs(cells.amount(row, 'tip') ?? 0);
+  // A row with one amount lists what the client was charged, tip and all.
+  const hasTip = !cells.has('paid', 'balance') && tip <= statedTotal;
+  const isCreditNote = readRowType(cells.text(row, 'type')) === 'credit';
+  const total = isCreditNote
+    ? -Math.abs(statedTotal)
+    : statedTotal - (hasTip ? tip : 0);
+  const nothing = { total, paid: 0, refunded: 0, credited: 0, tip: 0 };
+
+  if (status === 'void') {
+    if (statedPaid)
+      notices.add(
+        'the invoice is void, so what was paid on it is not counted.',
+        row.number,
+      );
+    return { ...nothing, stage: 'void' };
+  }
+  if (status === 'draft' && !statedPaid) return { ...nothing, stage: 'draft' };
+  // Of a credit note, `paid` is the part that was already set against invoices.
+  if (total < 0) {
+    const unused = Math.abs(balance ?? (isPaidInFull(status) ? 0 : total));
+    return { ...nothing, stage: 'sent', paid: Math.max(0, -total - unused) };
+  }
+  if (balance !== null && balance > total) {
+    throw new LeftOut(
+      `${cells.heading('balance')} is more than the invoice’s total.`,
+    );
+  }
+
+  let credited = Math.abs(cells.amount(row, 'credited') ?? 0);
+  const statedRefund = Math.abs(cells.amount(row, 'refunded') ?? 0);
+  let paid = statedPaid === null ? null : Math.abs(statedPaid);
+  if (paid !== null && paid > total) paid = Math.max(total, paid - tip);
+  if (balance !== null) {
+    paid ??= status === 'writtenOff' ? 0 : total - credited - balance;
+    credited = total - paid - balance;
+    if (paid < 0 || (credited < 0 && paid <= total)) {
+      throw new LeftOut(
+        'What is paid and what is left do not add up to its total.',
+      );
+    }
+  } else if (!paid) {
+    paid = paidByStatus(list, row, Math.max(0, total - credited));
+  } else if (status === 'paid' && paid + credited < total) {
+    notices.add(
+      'the invoice is marked paid, so it counts as paid in full, though the amount paid is less.',
+      row.number,
+    );
+    paid = total - credited;
+  }
+  if (status === 'writtenOff') credited = total - paid;
+  const kept = Math.min(paid, total);
+  return {
+    stage: 'sent',
+    total,
+    paid,
+    credited: Math.max(0, Math.min(credited, total - kept)),
+    refunded: Math.min(
+      kept,
+      statedRefund || (status === 'refunded' ? kept : 0),
+    ),
+    tip: paid > 0 ? tip : 0,
+  };
+}

@@ -1,0 +1,99 @@
+import type { Meaning } from '@pbm/shared/imports/columnMeanings';
+import type { FileKind } from '@pbm/shared/imports/ImportReport';
+import type { Column } from './describeColumns';
+
+/** Columns of these meanings are joined or added up, where the others take only the surest. */
+const SEVERAL: readonly Meaning[] = [
+  'email',
+  'phone',
+  'address',
+  'notes',
+  'item',
+  'tax',
+  'lineTax',
+  'agedBalance',
+];
+
+const CONTACT: readonly Meaning[] = [
+  ...(['customer', 'firstName', 'middleName', 'lastName', 'company'] as const),
+  ...(['email', 'phone', 'address', 'notes', 'customerId'] as const),
+];
+
+function fitsKind({ meaning, hint }: Column, kind: FileKind): boolean {
+  if (!meaning) return false;
+  if (CONTACT.includes(meaning)) return true;
+  if (kind === 'customers') return false;
+  if (kind === 'balances') {
+    return meaning === 'date'
+      ? hint === undefined
+      : /^(total|paid|currency|(opening|aged)?balance)$/i.test(meaning);
+  }
+  // In a list of payments, the invoice's date is not the payment's.
+  if (kind === 'payments' && meaning === 'date')
+    return hint !== 'invoices' && hint !== 'lastResort';
+  return meaning !== 'openingBalance';
+}
+
+/** Settles what each column means in a file of this kind. */
+export function settleColumns(described: Column[], kind: FileKind): Column[] {
+  const columns = described.map((each) =>
+    each.chosen || fitsKind(each, kind)
+      ? { ...each }
+      : { ...each, meaning: undefined },
+  );
+  const all = (meaning: Meaning): Column[] =>
+    columns.filter((each) => each.meaning === meaning);
+  const has = (...meanings: Meaning[]): boolean =>
+    meanings.some((meaning) =>
+      all(meaning).some(({ values }) => values.length),
+    );
+  const change = (
+    from: Meaning,
+    to: Meaning | undefined,
+    applies: (column: Column) => boolean = () => true,
+  ): void => {
+    for (const each of all(from))
+      if (!each.chosen && applies(each)) each.meaning = to;
+  };
+  const isLastResort = ({ hint }: Column): boolean => hint === 'lastResort';
+
+  if (has('dueDate', 'paidDate')) change('date', undefined, isLastResort);
+  if (has('balance')) change('paid', undefined, isLastResort);
+  if (has('invoiceNumber')) change('number', undefined, isLastResort);
+  if (has('quantity') && !has('unitPrice'))
+    change('total', 'unitPrice', ({ heading }) =>
+      /^(price|cost)\b/i.test(heading),
+    );
+  if (has('unitPrice') && !has('lineTotal') && all('total').length > 1)
+    change('total', 'lineTotal', ({ heading }) => /^amount\b/i.test(heading));
+  if (kind === 'invoices' && !has('invoiceNumber', 'number'))
+    change('reference', 'number');
+  // Some exports name the studio itself in every row.
+  if (kind !== 'customers' && has('customer'))
+    change('company', undefined, ({ values }) => values.length === 1);
+  // "Nom" beside "Prénom", like "Name" beside "Vorname", is the last name.
+  if (has('firstName') && !has('lastName'))
+    change('customer', 'lastName', ({ heading }) =>
+      /^(nom|name|naam)$/i.test(heading),
+    );
+  if (has('lastName') && !has('firstName'))
+    change('customer', 'firstName', ({ heading }) =>
+      /^(name|nombre|nome)$/i.test(heading),
+    );
+
+  for (const meaning of new Set(
+    columns.flatMap((each) => each.meaning ?? []),
+  )) {
+    const [best] = all(meaning).sort(
+      (a, b) =>
+        Number(b.chosen ?? false) - Number(a.chosen ?? false) ||
+        Number(b.values.length > 0) - Number(a.values.length > 0) ||
+        (a.rank ?? 0) - (b.rank ?? 0),
+    );
+    // A total of the tax, or an address in one piece, makes its parts needless.
+    const isWhole = /total|formatted|full ?address/i.test(best?.heading ?? '');
+    if (!SEVERAL.includes(meaning) || isWhole)
+      change(meaning, undefined, (each) => each !== best);
+  }
+  return columns;
+}

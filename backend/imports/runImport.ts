@@ -1,0 +1,126 @@
+import { toInstant } from '@pbm/shared/dates/day';
+import { parseNumber } from '@pbm/shared/documents/documentNumber';
+import { Refusal } from '@pbm/shared/errors/Refusal';
+import { customerTotals } from '@pbm/shared/history/customerTotals';
+import type {
+  ImportReport,
+  ImportSummary,
+} from '@pbm/shared/imports/ImportReport';
+import { eq } from 'drizzle-orm';
+import { imports } from '../db/models/imports';
+import { raiseCounters } from '../records/numbering';
+import { userOf } from '../records/userOf';
+import type { Services } from '../Services';
+import { changeAccount, readImportable } from './changeAccount';
+import type { ImportedLists } from './Imported';
+import type { ImportPlan } from './plan/ImportPlan';
+import { planImport } from './plan/planImport';
+import { changesIn } from './plan/WorkingCopy';
+import type { FileContents } from './read/entries';
+
+function summarise(
+  plan: ImportPlan,
+  { kind }: FileContents,
+  stored: ImportedLists,
+): ImportSummary {
+  const before = customerTotals(stored.documents, stored.payments, plan.today);
+  const after = customerTotals(
+    plan.documents.all(),
+    plan.payments.all(),
+    plan.today,
+  );
+  return {
+    kind,
+    created: {
+      customers: plan.customers.added().length,
+      invoices: plan.documents.added().length,
+      payments: plan.payments.added().length,
+    },
+    totals: {
+      billed: after.billed - before.billed,
+      paid: after.paid - before.paid,
+      outstanding: after.outstanding - before.outstanding,
+      held: after.held - before.held,
+    },
+  };
+}
+
+function reportOf(
+  plan: ImportPlan,
+  file: FileContents,
+  summary: ImportSummary,
+): ImportReport {
+  const { columns, samples, sheets, sheet } = file;
+  // A row that holds a payment and its tip is left out once.
+  const skipped = new Map(
+    [...file.skipped, ...plan.skipped].map((each) => [each.row, each]),
+  );
+  return {
+    id: null,
+    ...summary,
+    completedCustomers: plan.customers.replaced().length,
+    skipped: [...skipped.values()].sort((a, b) => a.row - b.row),
+    notices: [...file.notices, ...plan.notices.list()],
+    columns,
+    samples,
+    sheets,
+    sheet,
+  };
+}
+
+/** Takes what a file says into an account, or with `dryRun` only reports what that would do. */
+export const runImport = (
+  services: Services,
+  ownerId: string,
+  file: FileContents,
+  {
+    fileName,
+    currency,
+    dryRun,
+  }: { fileName: string; currency: string; dryRun: boolean },
+): Promise<ImportReport> =>
+  changeAccount(services, ownerId, async (owner) => {
+    if (owner.currency !== currency)
+      throw new Refusal('currency_changed', { detail: currency });
+    const records = await readImportable(services, owner);
+    const earlier = await services.db
+      .select({ memory: imports.memory })
+      .from(imports)
+      .where(eq(imports.ownerId, ownerId));
+    const account = {
+      user: userOf(owner),
+      records,
+      memories: earlier.map(({ memory }) => memory),
+    };
+    const plan = await planImport(account, file, toInstant(services.clock()));
+    const summary = summarise(plan, file, records);
+    const report = reportOf(plan, file, summary);
+    const changes = dryRun ? [] : changesIn(plan);
+    if (changes.length === 0) return { changes, result: report };
+
+    return {
+      changes,
+      result: { ...report, id: plan.id },
+      async alongside({ tx }) {
+        await tx.insert(imports).values({
+          ownerId,
+          id: plan.id,
+          createdAt: plan.now,
+          fileName,
+          summary,
+          memory: plan.memory,
+          replaced: {
+            customers: plan.customers.replaced(),
+            documents: plan.documents.replaced(),
+            payments: plan.payments.replaced(),
+          },
+        });
+        const numbers = plan.documents
+          .added()
+          .flatMap(
+            ({ number }) => parseNumber(number?.toUpperCase() ?? '') ?? [],
+          );
+        await raiseCounters(tx, ownerId, numbers);
+      },
+    };
+  });

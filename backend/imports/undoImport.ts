@@ -1,0 +1,49 @@
+import { Refusal } from '@pbm/shared/errors/Refusal';
+import {
+  dependantsOf,
+  type AnyRecord,
+  type Resource,
+} from '@pbm/shared/records/resources';
+import { and, eq, ne } from 'drizzle-orm';
+import { imports } from '../db/models/imports';
+import type { Services } from '../Services';
+import { changeAccount, readImportable, readInPages } from './changeAccount';
+import { IMPORTED_RESOURCES } from './Imported';
+import { planUndo } from './plan/planUndo';
+
+const LINKED_RESOURCES = new Set(
+  IMPORTED_RESOURCES.flatMap(dependantsOf).map(({ resource }) => resource),
+);
+
+/** Removes what an import added and puts back what it changed, unless later work depends on either. */
+export const undoImport = (
+  services: Services,
+  ownerId: string,
+  id: string,
+): Promise<void> =>
+  changeAccount(services, ownerId, async (owner) => {
+    const { db } = services;
+    const isOwn = eq(imports.ownerId, ownerId);
+    const isThis = and(isOwn, eq(imports.id, id));
+    const [undone] = await db.select().from(imports).where(isThis);
+    if (!undone) throw new Refusal('not_found', { detail: 'import' });
+    const { fileName, replaced, createdAt } = imports;
+    const others = await db
+      .select({ id: imports.id, fileName, replaced, createdAt })
+      .from(imports)
+      .where(and(isOwn, ne(imports.id, id)));
+
+    const records = await readImportable(services, owner);
+    const linked = new Map<Resource, AnyRecord[]>();
+    for (const resource of LINKED_RESOURCES) {
+      if (!(resource in records))
+        linked.set(resource, await readInPages(services, owner, resource));
+    }
+    return {
+      changes: planUndo({ undone, others, records, linked }),
+      result: undefined,
+      async alongside({ tx }) {
+        await tx.delete(imports).where(isThis);
+      },
+    };
+  });
