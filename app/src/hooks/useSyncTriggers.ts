@@ -1,20 +1,21 @@
-import { useAtomValue, useSetAtom } from 'jotai';
 import { useEffect } from 'react';
-import { publishSyncAtom, sessionAtom } from '@/atoms/session';
-import { useDeletedAccount } from './useDeletedAccount';
-import { useSyncToasts } from './useSyncToasts';
-import { useDeviceTriggers } from './useDeviceTriggers';
+import { AppState } from 'react-native';
+import { onConnectionChange } from '@/platform/connection';
+import type { StudioSync } from '@/sync/StudioSync';
+import { usePolling } from './usePolling';
 
-/** Connects the session's sync object to the app's state, its toasts and the device. */
-export function useSyncTriggers(): void {
-  const sync = useAtomValue(sessionAtom)?.sync;
-  const publish = useSetAtom(publishSyncAtom);
+/** Syncs on coming to the front, on reconnection, and from time to time. */
+export function useSyncTriggers(sync: StudioSync | undefined): void {
+  usePolling(sync);
   useEffect(() => {
     if (!sync) return;
-    publish(sync);
-    return sync.subscribe(() => publish(sync));
-  }, [sync, publish]);
-  useSyncToasts(sync);
-  useDeviceTriggers(sync);
-  useDeletedAccount();
+    const wake = AppState.addEventListener('change', (state) => {
+      if (state === 'active') void sync.syncNow();
+    });
+    const stop = onConnectionChange((online) => sync.setOnline(online));
+    return () => {
+      wake.remove();
+      stop();
+    };
+  }, [sync]);
 }

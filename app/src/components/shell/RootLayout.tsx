@@ -5,7 +5,7 @@ import { useEffect, type ReactNode } from 'react';
 import { useErrorBoundary } from 'react-error-boundary';
 import { sessionAtom, stageAtom } from '@/atoms/session';
 import { useSessionControls } from '@/hooks/useSessionControls';
-import { useSyncTriggers } from '@/hooks/useSyncTriggers';
+import { useRunningSync } from '@/hooks/useRunningSync';
 import { useTheme } from '@/hooks/useTheme';
 import { DialogHost } from '@/platform/dialog';
 import { useFontsReady } from '@/platform/useFontsReady';
@@ -31,7 +31,7 @@ function useResumeSession(): void {
 
 // A component of its own, so that following the address does not redraw the navigator.
 function SyncTriggers(): ReactNode {
-  useSyncTriggers();
+  useRunningSync();
   return null;
 }
 
