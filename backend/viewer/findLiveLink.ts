@@ -21,7 +21,7 @@ const matching = (key: LinkKey): SQL | undefined =>
     ? eq(shareLinks.token, key.token)
     : and(eq(shareLinks.ownerId, key.ownerId), eq(shareLinks.id, key.linkId));
 
-/** The link, unless it is unknown, revoked or expired, or has no pages to show. */
+/** The link, unless it is unknown, revoked, paused or expired, or has no pages to show. */
 export async function findLiveLink(
   { db, clock, settings, logger }: Services,
   key: LinkKey,
@@ -49,6 +49,7 @@ export async function findLiveLink(
       and(
         matching(key),
         isNull(shareLinks.revokedAt),
+        eq(shareLinks.paused, false),
         gt(shareLinks.expiresAt, toInstant(clock())),
         eq(albums.status, 'ready'),
       ),

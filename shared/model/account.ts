@@ -25,6 +25,17 @@ const currency = field.fieldOf(
     .refine(isCurrency, 'Use an ISO 4217 code, such as USD.'),
 );
 
+const restores = field.listOf(
+  {
+    id: field.id,
+    /** The account's last write in the backup. */
+    backupSequence: { ...field.count, kind: 'wideInteger' },
+    /** The owner wants the backup as it was, so devices put nothing back. */
+    rollsBack: field.flag,
+  },
+  { max: 1000, noun: 'restores' },
+);
+
 export const account = {
   noun: 'settings',
   fields: {
@@ -48,5 +59,7 @@ export const account = {
     /** Minutes before 09:00 on a due or valid-until date. */
     dueReminderLeads: { ...leads, default: [4320] },
     theme: { ...field.oneOf(THEMES), default: 'system' },
+    /** Every restore in this account's past, oldest first. It tells where a device's history and the backend's part. */
+    restores: { ...restores, default: [], setBy: 'rules' },
   },
 } as const satisfies Model;

@@ -11,6 +11,8 @@ export const shareLinks = {
     url: { ...field.longText, setBy: 'rules' },
     expiresAt: { ...field.instant, setBy: 'create' },
     revokedAt: { ...field.orNull(field.instant), setBy: 'update', steps: true },
+    /** Set by a restore, since the backup cannot know whether the link was revoked afterwards. */
+    paused: { ...field.flag, default: false, setBy: 'update', steps: true },
     views: { ...field.count, default: 0, setBy: 'rules' },
     lastViewedAt: { ...field.orNull(field.instant), setBy: 'rules' },
   },

@@ -31,10 +31,9 @@ export const shareLinkRules: ResourceRules<'share-links'> = {
     plan.put('share-links', { ...input, token: '', url: '' });
   },
 
-  update(plan, current, { revokedAt }) {
+  update(plan, current, { revokedAt = null, paused = current.paused }) {
     // Revoking is final.
-    if (revokedAt && !current.revokedAt) {
-      plan.put('share-links', { ...current, revokedAt });
-    }
+    if (current.revokedAt || (!revokedAt && paused === current.paused)) return;
+    plan.put('share-links', { ...current, revokedAt, paused });
   },
 };

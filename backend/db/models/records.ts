@@ -4,7 +4,7 @@ import type { Resource } from '@pbm/shared/records/resources';
 import {
   pgTable,
   text,
-  uniqueIndex,
+  index,
   type PgColumn,
   type PgTable,
 } from 'drizzle-orm/pg-core';
@@ -41,6 +41,7 @@ export const documents = pgTable(
   },
   (table) => [
     ...keysOf(MODELS.documents.fields, table),
-    uniqueIndex().on(table.number, table.ownerId),
+    // Not unique: a restore can leave two documents that clients hold with one number.
+    index().on(table.number, table.ownerId),
   ],
 );
