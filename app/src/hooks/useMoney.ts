@@ -3,9 +3,9 @@ import {
   moneyFormatter,
   type MoneyFormatter,
 } from '@pbm/shared/money/formatMoney';
-import { useAtomValue } from 'jotai';
 import { currencyAtom } from '@/atoms/session';
 import { LOCALE } from '@/platform/locale';
+import { useRowAtom } from './useRowAtom';
 
 export interface Money {
   currency: string;
@@ -14,7 +14,7 @@ export interface Money {
 }
 
 export function useMoney(): Money {
-  const currency = useAtomValue(currencyAtom);
+  const currency = useRowAtom(currencyAtom);
   return {
     currency,
     digits: currencyDigits(currency),

@@ -1,5 +1,5 @@
 import type { Day } from '@pbm/shared/dates/day';
-import { useAtomValue } from 'jotai';
 import { todayAtom } from '@/atoms/today';
+import { useRowAtom } from './useRowAtom';
 
-export const useToday = (): Day => useAtomValue(todayAtom);
+export const useToday = (): Day => useRowAtom(todayAtom);

@@ -44,7 +44,7 @@ export function useReminders(sync: StudioSync): void {
 
   useEffect(() => {
     let timer: ReturnType<typeof setTimeout> | undefined;
-    let seen = recordsOf(sync.studio());
+    let seen: Records | undefined;
 
     function update(): void {
       clearTimeout(timer);
@@ -52,7 +52,10 @@ export function useReminders(sync: StudioSync): void {
       if (store.get(sessionAtom)?.sync !== sync) return;
       store
         .get(reminderKeeperAtom)
-        .update(() => remindersOf(sync.studio()))
+        .update(() => {
+          seen = recordsOf(sync.studio());
+          return remindersOf(sync.studio());
+        })
         .then((permission) => store.set(reminderPermissionAtom, permission))
         .catch((error: unknown) => {
           reportCrash(error);
@@ -63,19 +66,18 @@ export function useReminders(sync: StudioSync): void {
         });
     }
 
+    // Even the comparison waits, since it lists every order and document.
     function updateSoon(): void {
       clearTimeout(timer);
-      timer = setTimeout(update, SETTLE_MS);
+      timer = setTimeout(() => {
+        if (!seen || !sameRecords(seen, recordsOf(sync.studio()))) update();
+      }, SETTLE_MS);
     }
 
     updateSoon();
     // Timers stop in the background, so leaving the app does not wait.
     const wake = AppState.addEventListener('change', update);
-    const stop = sync.subscribe(() => {
-      const records = recordsOf(sync.studio());
-      if (!sameRecords(seen, records)) updateSoon();
-      seen = records;
-    });
+    const stop = sync.subscribe(updateSoon);
     return () => {
       clearTimeout(timer);
       wake.remove();

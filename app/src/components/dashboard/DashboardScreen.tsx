@@ -1,8 +1,8 @@
 import type { Period } from '@pbm/shared/dashboard/period';
 import { useDeferredValue, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { useAfterPaint } from '@/hooks/useAfterPaint';
 import { useStudio } from '@/hooks/useStudio';
-import type { Studio } from '@/sync/Studio';
 import { Stepper } from '../calendar/Stepper';
 import { layout } from '../ui/layout';
 import { ScrollScreen } from '../ui/ScrollScreen';
@@ -25,10 +25,14 @@ export function DashboardScreen(): ReactNode {
   const studio = useStudio();
   const { period, range, name, choose, step } = usePeriod();
   const cash = useCashRecords(studio, range);
-  const isNew =
-    studio.all('catalog').length + studio.all('orders').length === 0;
   // The tiles are drawn first, without waiting for the lists under them.
-  const settled = useDeferredValue<Studio | null>(studio, null);
+  const painted = useAfterPaint();
+  // Orders are looked at last, since that reads every one of them from storage.
+  const isNew =
+    studio.all('catalog').length === 0 &&
+    (studio.all('customers').length === 0 ||
+      (painted && studio.all('orders').length === 0));
+  const settled = useDeferredValue(studio);
   return (
     <ScrollScreen>
       {isNew && <FirstServicePrompt />}
@@ -44,7 +48,7 @@ export function DashboardScreen(): ReactNode {
         <Stepper title={name} unit={period} onStep={step} />
         <MoneyTiles studio={studio} cash={cash} />
       </View>
-      {settled && (
+      {painted && (
         <>
           <PendingSection studio={settled} />
           <CashFlowSection cash={cash} period={period} range={range} />

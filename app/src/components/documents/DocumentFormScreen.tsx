@@ -11,6 +11,7 @@ import { useToday } from '@/hooks/useToday';
 import { AmountField } from '../forms/AmountField';
 import { DateField } from '../forms/DateField';
 import { FieldRow } from '../forms/FieldFrame';
+import { FieldPages } from '../forms/FieldPages';
 import { FormScreen } from '../forms/FormScreen';
 import { TextField } from '../forms/TextField';
 import {
@@ -90,13 +91,11 @@ function DocumentForm({ draft }: { draft: DocumentDraft }): ReactNode {
           basis={150}
         />
       </FieldRow>
-      {lines.fields.map((line, index) => (
-        <LineFields
-          key={line.id}
-          index={index}
-          onRemove={() => lines.remove(index)}
-        />
-      ))}
+      <FieldPages name="lines" items={lines.fields}>
+        {(index) => (
+          <LineFields index={index} onRemove={() => lines.remove(index)} />
+        )}
+      </FieldPages>
       <Button
         label="Add line"
         icon="add"

@@ -11,6 +11,7 @@ import { useMoney } from '@/hooks/useMoney';
 import type { Studio } from '@/sync/Studio';
 import { inCatalogOrder } from '../catalog/inCatalogOrder';
 import { LineFields } from '../documents/LineFields';
+import { FieldPages } from '../forms/FieldPages';
 import { Button } from '../ui/Button';
 import { Row } from '../ui/layout';
 import { Picker } from '../ui/Picker';
@@ -73,14 +74,15 @@ export function OrderLinesEditor({ studio }: { studio: Studio }): ReactNode {
 
   return (
     <>
-      {lines.fields.map((line, index) => (
-        <LineFields
-          key={line.id}
-          index={index}
-          withCost
-          onRemove={() => lines.remove(index)}
-        />
-      ))}
+      <FieldPages name="lines" items={lines.fields}>
+        {(index) => (
+          <LineFields
+            index={index}
+            withCost
+            onRemove={() => lines.remove(index)}
+          />
+        )}
+      </FieldPages>
       <Row wrap>
         <Button
           grow

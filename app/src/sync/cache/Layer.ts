@@ -1,6 +1,7 @@
 import type { LinkOf, RecordOf, Resource } from '@pbm/shared/records/resources';
 import type { User } from '@pbm/shared/records/types';
 import type { Change } from '@pbm/shared/writes/write';
+import { getOrAdd } from '../getOrAdd';
 import { RecordIndex } from './RecordIndex';
 import { recordKey, type Records } from './Records';
 
@@ -10,6 +11,8 @@ export class Layer implements Records {
   readonly changes = new Map<string, Change>();
   changedUser: User | undefined;
   private readonly index = new RecordIndex();
+  /** So that listing thousands of records builds no key for each. */
+  private readonly changedIds = new Map<Resource, Set<string>>();
 
   constructor(base: Records) {
     this.base = base;
@@ -52,6 +55,9 @@ export class Layer implements Records {
   apply(changes: Iterable<Change>, user?: User): void {
     for (const change of changes) {
       this.changes.set(recordKey(change.resource, change.id), change);
+      getOrAdd(this.changedIds, change.resource, () => new Set<string>()).add(
+        change.id,
+      );
       this.index.set(change.resource, change.id, change.record);
     }
     if (user) this.changedUser = user;
@@ -62,9 +68,8 @@ export class Layer implements Records {
     below: T[],
     own: T[],
   ): T[] {
-    if (this.changes.size === 0) return below;
-    return below
-      .filter(({ id }) => !this.changes.has(recordKey(resource, id)))
-      .concat(own);
+    const changed = this.changedIds.get(resource);
+    if (!changed) return below;
+    return below.filter(({ id }) => !changed.has(id)).concat(own);
   }
 }
