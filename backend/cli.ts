@@ -7,6 +7,7 @@ import { backUp } from './backup/backUp';
 import { describeRestore } from './backup/describeRestore';
 import { restore } from './backup/restore';
 import { defaultBackupFile } from './commands/defaultBackupFile';
+import { printSpareCode } from './commands/printSpareCode';
 import { serve } from './commands/serve';
 import { CommandError, reasonOf } from './config/CommandError';
 import { createLogger } from './config/createLogger';
@@ -19,6 +20,7 @@ Commands:
   serve                     Serve the app and its API (the default)
   backup [file]             Write the database and album files to one .tar.gz
   restore <file> [--force]  Restore a backup; --force replaces existing data
+  code <email>              Print a spare sign-in code, which no limit applies to
 
 Options:
   -h, --help                Show this help
@@ -30,7 +32,7 @@ Settings come from the environment, or from .env in the current folder:
   DATABASE_URL              A PostgreSQL server, in place of the embedded database
   PUBLIC_URL                The start of every link given to a client
   SMTP_URL, MAIL_FROM       Mail sign-in codes, in place of printing them
-  ALLOWED_EMAILS            The addresses that may sign in (anyone)
+  ALLOWED_EMAILS            The addresses that may sign in, or * for anyone
   TRUST_PROXY               How many reverse proxies stand in front (0)
   ALBUM_QUOTA_GB            Album space for each account (20)
   SIGN_IN_RATE_LIMIT        Sign-in requests from one address in 15 minutes (100)`;
@@ -50,22 +52,24 @@ async function run(): Promise<void> {
   if (values.version) return console.log(manifest.version);
 
   const settings = readSettings({ ...readEnvFile('.env'), ...process.env });
-  const [command = 'serve', file, extra] = positionals;
+  const [command = 'serve', argument, extra] = positionals;
 
-  if (command === 'serve' && !file) {
+  if (command === 'serve' && !argument) {
     await serve(settings);
   } else if (command === 'backup' && !extra) {
-    const path = resolve(file ?? defaultBackupFile(PROGRAM_DIR));
+    const path = resolve(argument ?? defaultBackupFile(PROGRAM_DIR));
     await backUp(settings, createLogger(), path);
     console.log(`Backed up to ${path}`);
-  } else if (command === 'restore' && file && !extra) {
+  } else if (command === 'restore' && argument && !extra) {
     const report = await restore(
       settings,
       createLogger(),
-      resolve(file),
+      resolve(argument),
       values,
     );
     console.log(describeRestore(report));
+  } else if (command === 'code' && argument && !extra) {
+    await printSpareCode(settings, argument);
   } else {
     throw new CommandError(`Cannot run "${positionals.join(' ')}".\n\n${HELP}`);
   }

@@ -2,6 +2,9 @@ const MIB = 1024 * 1024;
 
 export const LIMITS = {
   bodyBytes: MIB,
+  accountRecords: 2_000_000,
+  /** An account's records as JSON. Albums have a quota of their own. */
+  accountBytes: 2_000_000_000,
   batchWrites: 1000,
   nameLength: 200,
   textLength: 20_000,

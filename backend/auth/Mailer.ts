@@ -1,6 +1,6 @@
+import { CODE_MINUTES } from '@pbm/shared/schemas/signIn';
 import nodemailer from 'nodemailer';
 import type { Settings } from '../config/readSettings';
-import { CODE_MINUTES } from './signInCode';
 
 export interface Mailer {
   /** Where the sign-in screen tells the user to look. */

@@ -1,38 +1,69 @@
+import { toInstant } from '@pbm/shared/dates/day';
 import { Refusal } from '@pbm/shared/errors/Refusal';
-import { eq, getTableColumns, sql } from 'drizzle-orm';
+import { and, eq, gt, sql } from 'drizzle-orm';
 import type { Request, RequestHandler } from 'express';
-import { sessions } from '../db/models/sessions';
+import { sessions, type Session } from '../db/models/sessions';
 import { users, type Owner } from '../db/models/users';
 import type { Services } from '../Services';
-import { hashToken, mayUse } from './session';
+import { mayUse } from './admission';
+import { hashToken, lapsedBy } from './session';
 
-const owners = new WeakMap<object, Owner>();
+// Noting every request would make each read a write.
+const SEEN_EVERY_MS = 15 * 60_000;
+
+interface SignedIn {
+  owner: Owner;
+  session: Session;
+}
+
+type AnyRequest = Pick<Request, 'headers'>;
+const signedIn = new WeakMap<AnyRequest, SignedIn>();
 
 export const bearerToken = (request: Request): string =>
   /^Bearer +(\S+)$/i.exec(request.get('Authorization') ?? '')?.[1] ?? '';
 
-/** The account behind a request that has passed `requireSignIn`, as it stood on arrival. */
-export function ownerOf(request: Pick<Request, 'headers'>): Owner {
-  const owner = owners.get(request);
-  if (!owner) throw new Refusal('not_signed_in');
-  return owner;
+/** The account and the sign-in behind a request that has passed `requireSignIn`, as they stood on arrival. */
+export function signInOf(request: AnyRequest): SignedIn {
+  const found = signedIn.get(request);
+  if (!found) throw new Refusal('not_signed_in');
+  return found;
 }
 
-export function requireSignIn(services: Services): RequestHandler {
-  const findOwner = services.db
-    .select(getTableColumns(users))
+export const ownerOf = (request: AnyRequest): Owner => signInOf(request).owner;
+
+export function requireSignIn({
+  db,
+  settings,
+  clock,
+}: Services): RequestHandler {
+  const findSignIn = db
+    .select({ owner: users, session: sessions })
     .from(sessions)
     .innerJoin(users, eq(users.id, sessions.ownerId))
-    .where(eq(sessions.tokenHash, sql.placeholder('tokenHash')))
-    .prepare('findOwner');
+    .where(
+      and(
+        eq(sessions.tokenHash, sql.placeholder('tokenHash')),
+        gt(sessions.lastSeenAt, sql.placeholder('lapsedBy')),
+      ),
+    )
+    .prepare('findSignIn');
 
   return async (request, response, next) => {
-    const [owner] = await findOwner.execute({
-      tokenHash: hashToken(bearerToken(request)),
+    const now = clock();
+    const tokenHash = hashToken(bearerToken(request));
+    const [found] = await findSignIn.execute({
+      tokenHash,
+      lapsedBy: lapsedBy(now),
     });
-    if (!owner || !mayUse(services, owner.email))
+    if (!found || !mayUse(settings, found.owner.email))
       throw new Refusal('not_signed_in');
-    owners.set(request, owner);
+    if (found.session.lastSeenAt <= toInstant(now - SEEN_EVERY_MS)) {
+      await db
+        .update(sessions)
+        .set({ lastSeenAt: toInstant(now) })
+        .where(eq(sessions.tokenHash, tokenHash));
+    }
+    signedIn.set(request, found);
     response.set('Cache-Control', 'no-store');
     next();
   };

@@ -1,7 +1,7 @@
-import { toInstant } from '@pbm/shared/dates/day';
+import { toInstant, type Instant } from '@pbm/shared/dates/day';
 import { Refusal } from '@pbm/shared/errors/Refusal';
 import { newUser } from '@pbm/shared/records/newUser';
-import { eq } from 'drizzle-orm';
+import { and, eq, gt, not, type SQL } from 'drizzle-orm';
 import { createHash, randomBytes, randomUUID } from 'node:crypto';
 import { sequenceRuns } from '../db/models/sequenceRuns';
 import { sessions } from '../db/models/sessions';
@@ -14,13 +14,26 @@ export const randomToken = (): string => randomBytes(32).toString('base64url');
 export const hashToken = (token: string): string =>
   createHash('sha256').update(token).digest('hex');
 
-export const mayUse = ({ settings }: Services, email: string): boolean =>
-  settings.allowedEmails?.includes(email) ?? true;
+const IDLE_DAYS = 180;
+
+/** A sign-in that was last used at this time or earlier has lapsed. */
+export const lapsedBy = (now: number): Instant =>
+  toInstant(now - IDLE_DAYS * 24 * 60 * 60_000);
+
+export const isLive = (now: number): SQL =>
+  gt(sessions.lastSeenAt, lapsedBy(now));
+
+interface NewDevice {
+  name?: string;
+  /** Its code came from the mailbox or the terminal, not from another device. */
+  isProved?: boolean;
+}
 
 /** Signs `email` in, and creates its account the first time. */
 export function openSession(
   { db, clock }: Services,
   email: string,
+  { name, isProved }: NewDevice = {},
 ): Promise<{ token: string; owner: Owner }> {
   const ms = clock();
   const now = toInstant(ms);
@@ -42,10 +55,20 @@ export function openSession(
       .insert(sequenceRuns)
       .values({ ownerId, sequence, tag })
       .onConflictDoNothing();
+    await tx
+      .delete(sessions)
+      .where(and(eq(sessions.ownerId, ownerId), not(isLive(ms))));
     const token = randomToken();
     await tx
       .insert(sessions)
-      .values({ ownerId, tokenHash: hashToken(token), createdAt: now });
+      .values({
+        ownerId,
+        tokenHash: hashToken(token),
+        name,
+        createdAt: now,
+        lastSeenAt: now,
+        provedAt: isProved ? now : null,
+      });
     return { token, owner };
   });
 }

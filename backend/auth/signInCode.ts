@@ -1,74 +1,87 @@
 import { toInstant } from '@pbm/shared/dates/day';
 import { Refusal } from '@pbm/shared/errors/Refusal';
-import { eq, lt } from 'drizzle-orm';
-import { createHmac, randomInt } from 'node:crypto';
-import { signInCodes } from '../db/models/signInCodes';
+import { CODE_MINUTES } from '@pbm/shared/schemas/signIn';
+import { eq, lte } from 'drizzle-orm';
+import { signInCodes, signInCounts } from '../db/models/signInCodes';
 import type { Services } from '../Services';
+import { randomToken } from './session';
+import { signedDigits } from './signedDigits';
+import { SignInCounts, type Allowance } from './SignInCounts';
 
-export const CODE_MINUTES = 10;
 export const RATE_WINDOW_MS = 15 * 60_000;
-const TRIES_PER_CODE = 5;
-// Counted across codes, or asking for new ones would allow endless guessing.
-const FAILURES_PER_DAY = 20;
 const DAY_MS = 24 * 60 * 60_000;
 
-// Keyed, since a plain hash of six digits is undone in a second.
-const hashCode = (key: Buffer, email: string, code: string): string =>
-  createHmac('sha256', key).update(`sign-in:${email}:${code}`).digest('hex');
+// Each caller has allowances of its own, so a stranger cannot use up the owner's. The higher ones
+// for all callers together bound the guesses and the mail of someone with many addresses.
+const ALL_ASKS: Allowance = {
+  name: 'asks',
+  most: 50,
+  windowMs: RATE_WINDOW_MS,
+};
+const ALL_FAILURES: Allowance = {
+  name: 'failures',
+  most: 100,
+  windowMs: DAY_MS,
+};
 
-/** Makes a code for `email`, in place of any earlier one. */
+const allowancesOf = (
+  caller: string,
+): Record<'asks' | 'tries' | 'failures', Allowance> => ({
+  asks: { name: `asks by ${caller}`, most: 10, windowMs: RATE_WINDOW_MS },
+  tries: { name: `tries by ${caller}`, most: 5, windowMs: DAY_MS },
+  // Counted across codes, or asking for new ones would allow endless guessing.
+  failures: { name: `failures by ${caller}`, most: 20, windowMs: DAY_MS },
+});
+
+const codeOf = (key: Buffer, seed: string): string =>
+  signedDigits(key, 6, ['code', seed]);
+
+/**
+ * The code to send to `email`. One that is still good is sent again and lasts longer, so neither
+ * a stranger's request nor a failed mail cancels the code that the owner is about to type.
+ */
 export async function issueCode(
-  { db, clock, settings, signingKey }: Services,
-  email: string,
-): Promise<string> {
-  const code = String(randomInt(1_000_000)).padStart(6, '0');
-  const ms = clock();
-  const now = toInstant(ms);
-  const fresh = {
-    codeHash: hashCode(signingKey, email, code),
-    expiresAt: toInstant(ms + CODE_MINUTES * 60_000),
-    triesLeft: TRIES_PER_CODE,
-  };
-  const noRequests = {
-    requests: 0,
-    requestsResetAt: toInstant(ms + RATE_WINDOW_MS),
-  };
-  const noFailures = { failures: 0, failuresResetAt: toInstant(ms + DAY_MS) };
-
-  await db
-    .delete(signInCodes)
-    .where(lt(signInCodes.expiresAt, toInstant(ms - DAY_MS)));
-  await db.transaction(async (tx) => {
-    const blank = { email, ...fresh, ...noRequests, ...noFailures };
-    // The idle update locks and returns the row that is already there.
-    const [row = blank] = await tx
-      .insert(signInCodes)
-      .values(blank)
-      .onConflictDoUpdate({ target: signInCodes.email, set: { email } })
-      .returning();
-    const counts = {
-      ...row,
-      ...(row.requestsResetAt <= now && noRequests),
-      ...(row.failuresResetAt <= now && noFailures),
-    };
-    if (counts.failures >= FAILURES_PER_DAY)
-      throw new Refusal('sign_in_paused');
-    if (counts.requests >= settings.codesPerEmail)
-      throw new Refusal('too_often');
-    await tx
-      .update(signInCodes)
-      .set({ ...counts, ...fresh, requests: counts.requests + 1 })
-      .where(eq(signInCodes.email, email));
-  });
-  return code;
-}
-
-/** Uses up the code if it is right, and one try if it is not. */
-export function redeemCode(
   { db, clock, signingKey }: Services,
   email: string,
-  code: string,
+  caller: string,
+): Promise<string> {
+  const now = clock();
+  const expiresAt = toInstant(now + CODE_MINUTES * 60_000);
+  const own = allowancesOf(caller);
+  await db
+    .delete(signInCodes)
+    .where(lte(signInCodes.expiresAt, toInstant(now)));
+  await db
+    .delete(signInCounts)
+    .where(lte(signInCounts.resetAt, toInstant(now)));
+
+  return db.transaction(async (tx) => {
+    const fresh = { email, seed: randomToken(), expiresAt };
+    // This also locks the row, which orders the address's requests.
+    const [{ seed } = fresh] = await tx
+      .insert(signInCodes)
+      .values(fresh)
+      .onConflictDoUpdate({ target: signInCodes.email, set: { expiresAt } })
+      .returning();
+    const counts = new SignInCounts(tx, email, now);
+    if (await counts.isUsedUp(own.failures, ALL_FAILURES, ALL_ASKS))
+      throw new Refusal('sign_in_paused');
+    if (!(await counts.use(own.asks))) throw new Refusal('too_often');
+    await counts.use(ALL_ASKS);
+    await counts.reset(own.tries);
+    return codeOf(signingKey, seed);
+  });
+}
+
+/** Uses up the code if it is right, and one of the caller's tries if it is not. */
+export function redeemCode(
+  { db, clock, signingKey }: Services,
+  { email, code }: { email: string; code: string },
+  caller: string,
 ): Promise<boolean> {
+  const now = clock();
+  const own = allowancesOf(caller);
+  const guesses = [own.tries, own.failures, ALL_FAILURES];
   const ofEmail = eq(signInCodes.email, email);
   return db.transaction(async (tx) => {
     const [row] = await tx
@@ -76,22 +89,19 @@ export function redeemCode(
       .from(signInCodes)
       .where(ofEmail)
       .for('update');
+    const counts = new SignInCounts(tx, email, now);
     if (
       !row ||
-      row.triesLeft === 0 ||
-      row.failures >= FAILURES_PER_DAY ||
-      row.expiresAt <= toInstant(clock())
-    ) {
+      row.expiresAt <= toInstant(now) ||
+      (await counts.isUsedUp(...guesses))
+    )
+      return false;
+    if (code !== codeOf(signingKey, row.seed)) {
+      for (const allowance of guesses) await counts.use(allowance);
       return false;
     }
-    if (row.codeHash === hashCode(signingKey, email, code)) {
-      await tx.delete(signInCodes).where(ofEmail);
-      return true;
-    }
-    await tx
-      .update(signInCodes)
-      .set({ triesLeft: row.triesLeft - 1, failures: row.failures + 1 })
-      .where(ofEmail);
-    return false;
+    await tx.delete(signInCodes).where(ofEmail);
+    await counts.reset(...guesses, own.asks, ALL_ASKS);
+    return true;
   });
 }

@@ -41,6 +41,8 @@ export async function serve(settings: Settings): Promise<void> {
     );
   if (!settings.smtpUrl)
     console.log('SMTP_URL is not set, so sign-in codes appear here.');
+  else if (!settings.allowedEmails)
+    console.log('ALLOWED_EMAILS is not set, so no new account can be opened.');
 
   await stopped;
   if (settings.databaseUrl) exitAfterGrace();

@@ -17,15 +17,13 @@ export interface Settings {
   publicUrl?: string;
   smtpUrl?: string;
   mailFrom?: string;
-  /** Left out, anyone may sign in. */
+  /** The addresses that may sign in, or `*`. */
   allowedEmails?: string[];
   /** How many proxies stand in front, or their addresses. */
   trustProxy: number | string;
   albumQuotaBytes: number;
-  /** Sign-in requests from one network address in 15 minutes. */
+  /** Sign-in requests from one network address and Origin in 15 minutes. */
   signInsPerAddress: number;
-  /** Codes sent to one e-mail address in 15 minutes. */
-  codesPerEmail: number;
 }
 
 function isProxyList(text: string): boolean {
@@ -69,7 +67,16 @@ const ENVIRONMENT = z
     ALLOWED_EMAILS: z
       .string()
       .transform((text) => text.split(/[\s,;]+/).filter(Boolean))
-      .pipe(z.array(signInEmail).min(1, 'list at least one address'))
+      .pipe(
+        z
+          .array(
+            z.union(
+              [z.literal('*'), signInEmail],
+              'list e-mail addresses, or use *',
+            ),
+          )
+          .min(1, 'list at least one address'),
+      )
       .optional(),
     TRUST_PROXY: z
       .string()
@@ -139,6 +146,5 @@ export function readSettings(
     trustProxy: env.TRUST_PROXY,
     albumQuotaBytes: env.ALBUM_QUOTA_GB * 1e9,
     signInsPerAddress: env.SIGN_IN_RATE_LIMIT,
-    codesPerEmail: 10,
   };
 }

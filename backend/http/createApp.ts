@@ -2,7 +2,6 @@ import { RESOURCES } from '@pbm/shared/records/resources';
 import { CURSOR_HEADER } from '@pbm/shared/records/syncPage';
 import compression from 'compression';
 import cors from 'cors';
-import { sql } from 'drizzle-orm';
 import express, { type Express, type Router } from 'express';
 import type { Mailer } from '../auth/Mailer';
 import { requireSignIn } from '../auth/requireSignIn';
@@ -10,6 +9,7 @@ import { importRoutes } from '../imports/importRoutes';
 import { accountRoutes } from '../routes/accountRoutes';
 import { batchRoutes } from '../routes/batchRoutes';
 import { deletedAccountRoutes } from '../routes/deletedAccountRoutes';
+import { deviceRoutes } from '../routes/deviceRoutes';
 import { historyRoutes } from '../routes/historyRoutes';
 import type { RemovalHooks } from '../routes/RemovalHooks';
 import { reminderRoutes } from '../routes/reminderRoutes';
@@ -17,9 +17,12 @@ import { resourceRoutes } from '../routes/resourceRoutes';
 import { signInRoutes } from '../routes/signInRoutes';
 import { syncRoutes } from '../routes/syncRoutes';
 import type { Services } from '../Services';
+import { health } from './health';
 import { jsonBody } from './jsonBody';
 import { replyWithError, unknownAddress } from './replyWithError';
+import { requireDiskRoom } from './requireDiskRoom';
 import { securityHeaders } from './securityHeaders';
+import { takeTurns } from './takeTurns';
 import { webAppRoutes } from './webAppRoutes';
 
 interface AppParts {
@@ -32,7 +35,7 @@ export function createApp(
   services: Services,
   { mailer, albums, webDir }: AppParts,
 ): Express {
-  const { db, settings, logger } = services;
+  const { settings, logger } = services;
   const app = express();
   app.set('trust proxy', settings.trustProxy);
   app.set('etag', false);
@@ -40,19 +43,19 @@ export function createApp(
   // Any origin may call: the token travels in a header, never in a cookie.
   app.use(cors({ maxAge: 7200, exposedHeaders: CURSOR_HEADER }));
 
-  app.get('/health', async (_request, response) => {
-    await db.execute(sql`select 1`);
-    response.json({ status: 'ok' });
-  });
+  app.get('/health', health(services));
   if (webDir) app.use(webAppRoutes(webDir));
   app.use(signInRoutes(services, mailer), albums.publicRouter);
   app.use(deletedAccountRoutes(services));
 
   app.use(
     requireSignIn(services),
+    deviceRoutes(services),
+    requireDiskRoom(services),
     albums.ownerRouter,
     importRoutes(services),
     jsonBody,
+    takeTurns(),
   );
   app.use(
     syncRoutes(services),

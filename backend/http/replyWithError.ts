@@ -17,6 +17,12 @@ function asRefusal(error: unknown): Refusal | undefined {
   return undefined;
 }
 
+/** As Node or PostgreSQL reports it, under any wrappers. */
+const isDiskFull = (error: unknown): boolean =>
+  error instanceof Error &&
+  (('code' in error && (error.code === 'ENOSPC' || error.code === '53100')) ||
+    isDiskFull(error.cause));
+
 const stackFrames = (error: unknown): string =>
   (error instanceof Error
     ? error.stack?.match(/\n {4}at .*/g)?.join('')
@@ -37,6 +43,7 @@ export const replyWithError =
       response.destroy();
       return;
     }
-    const reply = refusal ?? new Refusal('server_error');
+    const reply =
+      refusal ?? new Refusal(isDiskFull(error) ? 'disk_full' : 'server_error');
     response.status(reply.status).type('json').json({ error: reply.toBody() });
   };

@@ -8,6 +8,7 @@ import type {
 } from '@pbm/shared/imports/ImportReport';
 import { eq } from 'drizzle-orm';
 import { imports } from '../db/models/imports';
+import { requireAccountRoom } from '../records/accountRoom';
 import { raiseCounters } from '../records/numbering';
 import { userOf } from '../records/userOf';
 import type { Services } from '../Services';
@@ -101,7 +102,9 @@ export const runImport = (
     return {
       changes,
       result: { ...report, id: plan.id },
-      async alongside({ tx }) {
+      async alongside(locked) {
+        const { tx } = locked;
+        await requireAccountRoom(locked, { records: changes.length, bytes: 0 });
         await tx.insert(imports).values({
           ownerId,
           id: plan.id,

@@ -12,6 +12,7 @@ import { changeLog } from '../db/models/changeLog';
 import type { Owner } from '../db/models/users';
 import type { Services } from '../Services';
 import { requireKnownCursor } from '../sync/cursor';
+import { requireAccountRoom } from './accountRoom';
 import { takeNumber } from './numbering';
 import { withOwnerLock, type LockedAccount } from './withOwner';
 
@@ -106,6 +107,11 @@ async function writeTarget(
   );
   if (changes.length === 0 && !user) return [];
 
+  // A full account can still delete, and end a link.
+  if (request.op !== 'delete' && !(resource === 'share-links' && record)) {
+    const bytes = Buffer.byteLength(JSON.stringify(changes));
+    await requireAccountRoom(account, { records: changes.length, bytes });
+  }
   for (const change of changes) await completeRecord(account, change);
   const times = { ...editTimes };
   for (const path of editedPaths) {

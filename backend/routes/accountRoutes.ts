@@ -1,7 +1,8 @@
+import { toInstant } from '@pbm/shared/dates/day';
+import { Refusal } from '@pbm/shared/errors/Refusal';
 import { eq } from 'drizzle-orm';
 import { Router } from 'express';
-import { bearerToken, ownerOf } from '../auth/requireSignIn';
-import { endSession } from '../auth/session';
+import { ownerOf, signInOf } from '../auth/requireSignIn';
 import { removedAccounts } from '../db/models/removedAccounts';
 import { users } from '../db/models/users';
 import { userOf } from '../records/userOf';
@@ -10,13 +11,10 @@ import { presentRecord } from './present';
 import type { RemovalHooks } from './RemovalHooks';
 import { submitWrite } from './submitWrite';
 
+const RECENT_MS = 15 * 60_000;
+
 export function accountRoutes(services: Services, hooks: RemovalHooks): Router {
   const router = Router();
-
-  router.post('/auth/sign-out', async (request, response) => {
-    await endSession(services, bearerToken(request));
-    response.status(204).end();
-  });
 
   router.get('/me', (request, response) => {
     const owner = ownerOf(request);
@@ -34,7 +32,10 @@ export function accountRoutes(services: Services, hooks: RemovalHooks): Router {
   });
 
   router.delete('/me', async (request, response) => {
-    const { id } = ownerOf(request);
+    const { ownerId: id, provedAt } = signInOf(request).session;
+    // Whoever finds a phone has its token, but not a fresh code.
+    if (!provedAt || provedAt <= toInstant(services.clock() - RECENT_MS))
+      throw new Refusal('fresh_code_needed');
     await services.db.transaction(async (tx) => {
       await tx.delete(users).where(eq(users.id, id));
       // After a crash, the next start finds this and removes the files.

@@ -1,11 +1,13 @@
 import { Refusal } from '@pbm/shared/errors/Refusal';
 import { parseInput } from '@pbm/shared/schemas/parseInput';
 import { codeRequest, verifyRequest } from '@pbm/shared/schemas/signIn';
-import { Router } from 'express';
-import { rateLimit } from 'express-rate-limit';
+import { Router, type Request } from 'express';
+import { maySignIn } from '../auth/admission';
+import { callerLimits, callerOf } from '../auth/callerLimits';
 import type { Mailer } from '../auth/Mailer';
-import { mayUse, openSession } from '../auth/session';
-import { issueCode, RATE_WINDOW_MS, redeemCode } from '../auth/signInCode';
+import { openSession } from '../auth/session';
+import { issueCode, redeemCode } from '../auth/signInCode';
+import { isSpareCode, redeemSpareCode, TERMINAL } from '../auth/spareCode';
 import { reasonOf } from '../config/CommandError';
 import { jsonBody } from '../http/jsonBody';
 import { userOf } from '../records/userOf';
@@ -13,16 +15,21 @@ import type { Services } from '../Services';
 import { presentRecord } from './present';
 import { bodyOf } from './requestInput';
 
+/** A request that cannot be read does nothing, and a spare code cannot be guessed. */
+function usesNoTry({ path, body }: Request): boolean {
+  if (!/verify/i.test(path)) return !codeRequest.safeParse(body).success;
+  const { data } = verifyRequest.safeParse(body);
+  return !data || isSpareCode(data.code);
+}
+
 export function signInRoutes(services: Services, mailer: Mailer): Router {
   const { settings, logger } = services;
   const router = Router();
-  const perAddress = rateLimit({
-    windowMs: RATE_WINDOW_MS,
-    limit: settings.signInsPerAddress,
-    legacyHeaders: false,
-    standardHeaders: true,
-    handler: (_request, _response, next) => next(new Refusal('too_often')),
-  });
+  router.post(
+    ['/auth/code', '/auth/verify'],
+    jsonBody,
+    callerLimits(settings, usesNoTry),
+  );
 
   async function deliver(email: string, code: string): Promise<void> {
     try {
@@ -35,11 +42,11 @@ export function signInRoutes(services: Services, mailer: Mailer): Router {
     }
   }
 
-  router.post('/auth/code', perAddress, jsonBody, async (request, response) => {
+  router.post('/auth/code', async (request, response) => {
     const { email } = parseInput(codeRequest, bodyOf(request));
     // An address that may not sign in gets the same replies and limits, but no code.
-    const code = await issueCode(services, email);
-    if (mayUse(services, email)) await deliver(email, code);
+    const code = await issueCode(services, email, callerOf(request));
+    if (await maySignIn(services, mailer, email)) await deliver(email, code);
     else
       logger.warn(
         `ALLOWED_EMAILS does not list ${email}, so no code was sent.`,
@@ -47,24 +54,24 @@ export function signInRoutes(services: Services, mailer: Mailer): Router {
     response.json({ delivery: mailer.delivery });
   });
 
-  router.post(
-    '/auth/verify',
-    perAddress,
-    jsonBody,
-    async (request, response) => {
-      const { email, code } = parseInput(verifyRequest, bodyOf(request));
-      if (
-        !(await redeemCode(services, email, code)) ||
-        !mayUse(services, email)
-      ) {
-        throw new Refusal('wrong_code', { field: 'code' });
-      }
-      const { token, owner } = await openSession(services, email);
-      response
-        .set('Cache-Control', 'no-store')
-        .json({ token, user: presentRecord(owner, 'me', userOf(owner)) });
-    },
-  );
+  router.post('/auth/verify', async (request, response) => {
+    const body = parseInput(verifyRequest, bodyOf(request));
+    const isSpare = isSpareCode(body.code);
+    const issuer = isSpare ? await redeemSpareCode(services, body) : undefined;
+    const isRight = isSpare
+      ? issuer !== undefined
+      : await redeemCode(services, body, callerOf(request));
+    if (!isRight || !(await maySignIn(services, mailer, body.email)))
+      throw new Refusal('wrong_code', { field: 'code' });
+
+    const { token, owner } = await openSession(services, body.email, {
+      name: body.deviceName || undefined,
+      isProved: !isSpare || issuer === TERMINAL,
+    });
+    response
+      .set('Cache-Control', 'no-store')
+      .json({ token, user: presentRecord(owner, 'me', userOf(owner)) });
+  });
 
   return router;
 }

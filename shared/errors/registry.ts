@@ -15,6 +15,10 @@ export const ERRORS = {
     words: 'That code is wrong or has expired. Check it, or ask for a new one.',
   },
 
+  fresh_code_needed: {
+    status: 403,
+    words: 'This needs a new code from your mail or the server’s terminal.',
+  },
   image_expired: {
     status: 403,
     words: 'This image address has expired. Open the preview again.',
@@ -131,6 +135,11 @@ export const ERRORS = {
   link_ended: { status: 410, words: 'This preview is no longer available.' },
 
   too_large: { status: 413, words: 'This is too large. The limit is {}.' },
+  account_full: {
+    status: 413,
+    words:
+      'This account has reached its limit of 2 million records or 2 GB. Delete what you no longer need.',
+  },
   album_quota: {
     status: 413,
     words: 'Your albums would pass {}. Delete an album first.',
@@ -142,7 +151,8 @@ export const ERRORS = {
   },
   sign_in_paused: {
     status: 429,
-    words: 'Too many wrong codes for this address. Try again tomorrow.',
+    words:
+      'Too many tries for this address. Get a spare code from a signed-in device or the server, or try again tomorrow.',
   },
 
   server_error: {
@@ -152,6 +162,15 @@ export const ERRORS = {
   mail_failed: {
     status: 502,
     words: 'The server could not send the e-mail. Try again in a moment.',
+  },
+  database_silent: {
+    status: 503,
+    words: 'The server’s database does not answer.',
+  },
+  disk_full: {
+    status: 507,
+    words:
+      'The server’s disk is nearly full, so it takes no changes. Make room there.',
   },
 } as const satisfies Record<string, ErrorEntry>;
 

@@ -41,6 +41,10 @@ test(
     await api.payment(id, 400);
     const { email } = await api.me();
 
+    const { email } = await api.me();
+    const code = /: ([\d ]+)/.exec((await run('code', email)).stdout)?.[1];
+    expect((await api.post('/auth/verify', { email, code })).status).toBe(200);
+
     expect(await run('backup', file)).toMatchObject({ code: 0, stderr: '' });
     await api.payment(id, 100);
     expect(await run('restore', file, '--force')).toMatchObject({

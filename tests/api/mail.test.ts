@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import type { AddressInfo } from 'node:net';
 import { text } from 'node:stream/consumers';
 import { SMTPServer } from 'smtp-server';
-import { afterAll, beforeAll, expect, test, vi } from 'vitest';
+import { afterAll, beforeAll, expect, onTestFinished, test, vi } from 'vitest';
 import winston from 'winston';
 import { createMailer } from '../../backend/auth/Mailer';
 import { readSettings } from '../../backend/config/readSettings';
@@ -21,7 +21,7 @@ const smtp = new SMTPServer({
       ? done(null, { user: username })
       : done(new Error('Denied')),
   onRcptTo: ({ address }, _session, done) =>
-    done(address.startsWith('full') ? new Error('Mailbox full') : null),
+    done(fullMailboxes.has(address) ? new Error('Mailbox full') : null),
   async onData(stream, { envelope }, done) {
     inbox.set(envelope.rcptTo[0].address, await text(stream));
     done();
@@ -30,8 +30,10 @@ const smtp = new SMTPServer({
 const allowedEmails = [
   'asha@example.com',
   'full@example.com',
+  'flaky@example.com',
   'leaver@example.com',
 ];
+const fullMailboxes = new Set(['full@example.com']);
 const codeFor = (email: string) =>
   /is (\d{6})\./.exec(inbox.get(email) ?? '')?.[1] ?? '';
 let backend: StandIn;
@@ -48,7 +50,7 @@ beforeAll(async () => {
   backend = await startTestBackend({
     mailer,
     logger: winston.createLogger({ silent: true }),
-    settings: { allowedEmails, signInsPerAddress: 10, trustProxy: 1 },
+    settings: { allowedEmails, signInsPerAddress: 20, trustProxy: 1 },
   });
 });
 
@@ -77,6 +79,18 @@ test('a failed mail is an error, never a switch to the console', async () => {
   printed.mockRestore();
 });
 
+test('a failed mail does not cancel the earlier code', async () => {
+  const email = 'flaky@example.com';
+  await askFor(email);
+  fullMailboxes.add(email);
+  expect(await outcome(askFor(email))).toBe('502 mail_failed');
+  const reply = new ApiClient(backend.url).post('/auth/verify', {
+    email,
+    code: codeFor(email),
+  });
+  expect(await outcome(reply)).toBe('200');
+});
+
 test('an address that is not allowed gets the same reply and no mail', async () => {
   expect(await askFor('stranger@example.com')).toMatchObject({
     status: 200,
@@ -94,7 +108,35 @@ test('an address taken off the list loses its sign-in', async () => {
 test('behind a proxy, each client has a rate limit of its own', async () => {
   const from = (address: string, n: number) =>
     outcome(askFor(`visitor${n}@example.com`, { 'X-Forwarded-For': address }));
-  for (let n = 0; n < 10; n++) expect(await from('192.0.2.1', n)).toBe('200');
-  expect(await from('192.0.2.1', 10)).toBe('429 too_often');
+  for (let n = 0; n < 20; n++) expect(await from('192.0.2.1', n)).toBe('200');
+  expect(await from('192.0.2.1', 20)).toBe('429 too_often');
   expect(await from('192.0.2.2', 10)).toBe('200');
+});
+
+test('neither empty requests nor another web page use up the limit of an address', async () => {
+  const headers = { 'X-Forwarded-For': '192.0.2.3' };
+  const page = { ...headers, Origin: 'https://page.example' };
+  for (let n = 0; n < 20; n++) {
+    await askFor('', headers);
+    await askFor(`page${n}@example.com`, page);
+  }
+  expect(await outcome(askFor('asha@example.com', page))).toBe('429 too_often');
+  expect(await outcome(askFor('asha@example.com', headers))).toBe('200');
+});
+
+test('without a list, mail lets existing accounts in and opens none; * opens any', async () => {
+  const { settings } = backend.services;
+  onTestFinished(() => void (settings.allowedEmails = allowedEmails));
+  const server = { url: backend.url, codeFor };
+  await signIn(server, 'asha@example.com');
+
+  settings.allowedEmails = undefined;
+  await signIn(server, 'asha@example.com');
+  expect(await outcome(askFor('new@example.com'))).toBe('200');
+  expect(inbox.has('new@example.com')).toBe(false);
+
+  settings.allowedEmails = readSettings({ ALLOWED_EMAILS: '*' }).allowedEmails;
+  expect((await (await signIn(server, 'new@example.com')).me()).email).toBe(
+    'new@example.com',
+  );
 });

@@ -8,12 +8,13 @@ import { outcome, useBackend } from './useBackend';
 const world = useBackend();
 const MINUTE = 60_000;
 
-function visitor(email = `${randomUUID()}@example.com`) {
-  const api = new ApiClient(world.backend.url);
+function visitor(email = `${randomUUID()}@example.com`, Origin = '') {
+  const api = new ApiClient(world.backend.url, '', { Origin });
   const verify = (code: string) =>
     outcome(api.post('/auth/verify', { email, code }));
   const code = () => world.backend.codeFor(email);
   return {
+    email,
     code,
     verify,
     ask: () => outcome(api.post('/auth/code', { email })),
@@ -89,6 +90,61 @@ test('one address gets ten codes in a quarter of an hour', async () => {
   ]);
   world.now += 15 * MINUTE;
   expect(await ask()).toBe('200');
+});
+
+test('another web page can neither cancel a code nor use up its tries', async () => {
+  const owner = visitor();
+  await owner.ask();
+  const mailed = owner.code();
+  const page = visitor(owner.email, 'https://page.example');
+  for (let round = 0; round < 4; round++) {
+    await page.ask();
+    await page.guess(10);
+  }
+  expect(await page.ask()).toBe('429 sign_in_paused');
+  expect(await owner.ask()).toBe('200');
+  expect(await owner.verify(mailed)).toBe('200');
+});
+
+test('an empty code uses no try', async () => {
+  const { ask, verify, code } = visitor();
+  await ask();
+  for (let n = 0; n < 6; n++) expect(await verify(' ')).toBe('400 invalid');
+  expect(await verify(code())).toBe('200');
+});
+
+test('past the cap for all callers, a signed-in device still gives a code', async () => {
+  const owner = visitor((await world.api.me()).email);
+  for (let n = 0; n < 20; n++) {
+    const page = visitor(owner.email, `https://${n}.example`);
+    await page.ask();
+    await page.guess(5);
+  }
+  expect(await owner.ask()).toBe('429 sign_in_paused');
+  expect(await owner.verify(owner.code())).toBe('401 wrong_code');
+
+  const { code } = await world.api.ok<{ code: string }>(
+    'POST',
+    '/auth/spare-code',
+  );
+  expect(await visitor().verify(code)).toBe('401 wrong_code');
+  world.now += 10 * MINUTE - 1;
+  expect(await owner.verify(code)).toBe('200');
+  expect(await owner.verify(code)).toBe('401 wrong_code');
+});
+
+test('a spare code ends after ten minutes, or with the device that gave it', async () => {
+  const { verify } = visitor((await world.api.me()).email);
+  const spare = async () =>
+    (await world.api.ok<{ code: string }>('POST', '/auth/spare-code')).code;
+  const old = await spare();
+  for (const wait of [600_000, 400_000]) {
+    world.now += wait;
+    expect(await verify(old)).toBe('401 wrong_code');
+  }
+  const orphan = await spare();
+  await world.api.post('/auth/sign-out');
+  expect(await verify(orphan)).toBe('401 wrong_code');
 });
 
 test('codes and tokens are stored hashed', async () => {

@@ -1,13 +1,21 @@
-import { index, pgTable, text } from 'drizzle-orm/pg-core';
+import { index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { instant } from '../columns';
 import { ownerColumns } from '../ownerColumns';
 
+/** A device's sign-in. */
 export const sessions = pgTable(
   'sessions',
   {
     ...ownerColumns,
     tokenHash: text().primaryKey(),
+    id: uuid().notNull().defaultRandom(),
+    name: text().notNull().default('Unnamed device'),
     createdAt: instant().notNull(),
+    lastSeenAt: instant().notNull(),
+    /** When it showed a code from the mailbox or the terminal. Null if another device let it in. */
+    provedAt: instant(),
   },
   (table) => [index().on(table.ownerId)],
 );
+
+export type Session = typeof sessions.$inferSelect;

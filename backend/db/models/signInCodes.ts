@@ -1,14 +1,21 @@
-import { integer, pgTable, text } from 'drizzle-orm/pg-core';
+import { integer, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
 import { instant } from '../columns';
 
-/** An address's current code, and the counts that outlast it. */
+/** An address's current code, which follows from the seed and the signing key. */
 export const signInCodes = pgTable('signInCodes', {
   email: text().primaryKey(),
-  codeHash: text().notNull(),
+  seed: text().notNull(),
   expiresAt: instant().notNull(),
-  triesLeft: integer().notNull(),
-  requests: integer().notNull(),
-  requestsResetAt: instant().notNull(),
-  failures: integer().notNull(),
-  failuresResetAt: instant().notNull(),
 });
+
+/** How often something was tried for an address. Counts outlast its codes. */
+export const signInCounts = pgTable(
+  'signInCounts',
+  {
+    email: text().notNull(),
+    name: text().notNull(),
+    count: integer().notNull(),
+    resetAt: instant().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.email, table.name] })],
+);
