@@ -49,9 +49,7 @@ test('case 20: of two payments made offline, one stands and the other is listed 
   account,
   signIn,
   newPhone,
-  expectError,
 }) => {
-  expectError(/409/);
   const { customerId } = await account.invoice(1100);
   const second = await newPhone();
   for (const phone of [page, second]) {
@@ -73,7 +71,8 @@ test('case 20: of two payments made offline, one stands and the other is listed 
   await expect(
     shown(second, 'more than the $400.00 outstanding'),
   ).toBeVisible();
-  await expect(shown(second, /Amount: \$700\.00/)).toContainText('Asha Rao');
+  await expect(shown(second, /Amount: \$700\.00/)).toBeVisible();
+  await expect(shown(second, /^Asha Rao · Wedding · INV-/)).toBeVisible();
   await tap(second, 'Discard');
   await tap(dialog(second, 'Discard this for good?'), 'Discard');
   await expect(shown(second, 'The server has refused nothing.')).toBeVisible();
@@ -116,9 +115,7 @@ test('a refused customer takes its order and invoice along, and one Retry brings
   app,
   account,
   context,
-  expectError,
 }) => {
-  expectError(/409/);
   await context.setOffline(true);
   await addCustomer(app, 'Asha Rao');
   await tap(app, 'New order');
@@ -131,8 +128,8 @@ test('a refused customer takes its order and invoice along, and one Retry brings
 
   const error = { code: 'invalid', message: 'Not today.' };
   await app.route(
-    '**/customers',
-    (route) => route.fulfill({ status: 409, json: { error } }),
+    '**/sync',
+    (route) => route.fulfill({ json: { results: Array(3).fill({ error }) } }),
     { times: 1 },
   );
   await context.setOffline(false);
@@ -152,7 +149,7 @@ test('a server error gives a retry toast, and the change is kept and sent', asyn
   expectError,
 }) => {
   expectError(/503/);
-  await app.route('**/customers', (route) =>
+  await app.route('**/sync', (route) =>
     route.request().method() === 'POST'
       ? route.fulfill({ status: 503, body: 'Down' })
       : route.fallback(),
@@ -160,7 +157,7 @@ test('a server error gives a retry toast, and the change is kept and sent', asyn
   await addCustomer(app, 'Asha Rao');
   await expect(shown(app, 'Pending sync')).toBeVisible();
   await expect(button(app, 'Retry')).toBeVisible();
-  await app.unroute('**/customers');
+  await app.unroute('**/sync');
   await tap(app, 'Retry');
   await expect
     .poll(async () => (await account.sync()).changes.customers.items)

@@ -249,12 +249,12 @@ test('case 16: a lost reply and a double tap give one payment', async ({
   signIn,
   expectError,
 }) => {
-  expectError(/payments/);
+  expectError(/sync/);
   const { customerId } = await account.invoice(1100);
   await signIn(page);
   await openCustomer(page, 'Asha Rao');
   await page.route(
-    '**/payments',
+    '**/sync',
     (route) => route.fetch().then(() => route.abort()),
     { times: 1 },
   );
@@ -265,7 +265,7 @@ test('case 16: a lost reply and a double tap give one payment', async ({
     save.click();
   });
 
-  await page.waitForResponse('**/payments');
+  await page.waitForResponse('**/sync');
   await expect(shown(page, 'Pending sync')).toHaveCount(0);
   await expectTotals(page, '1,100 / 400 / 700');
   expect(await account.totals(customerId)).toBe('1100.00 / 400.00 / 700.00');

@@ -18,8 +18,10 @@ export function useDelete(): (deletion: Deletion) => void {
   const attempt = useAttempt();
   return ({ resource, id, leave, confirm = 'Delete', ...text }) =>
     attempt(async () => {
+      // What arrives while the question is open is not part of what it asks.
+      const counted = await sync.countDeletion(resource, id);
       if (!(await ask({ ...text, confirm, destructive: true }))) return;
       leave?.();
-      attempt(() => sync.save({ op: 'delete', resource, id }));
+      attempt(() => sync.save({ op: 'delete', resource, id, counted }));
     });
 }

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { newId } from '@/platform/newId';
 import type { Edit } from '@/sync/StudioSync';
+import { useCorrection } from './useCorrection';
 import {
   useEditForm,
   type EditForm,
@@ -35,6 +36,8 @@ export function useRecordForm<
   const { sync } = useSession();
   // Made as the form opens, so that saving twice cannot create two records.
   const [id] = useState(() => options.id ?? newId());
+  // A refused save is sent again also when the form leaves it as it was.
+  const isCorrection = useCorrection() !== null;
   const [opened] = useState(() => sync.studio().get(resource, id));
 
   async function save(body: Body, changed: Partial<Body>): Promise<boolean> {
@@ -44,7 +47,7 @@ export function useRecordForm<
       : sync.studio().get(resource, id)
         ? { op: 'update', body }
         : { op: 'create', body: { ...origin, ...body } };
-    if (Object.keys(edit.body).length > 0) {
+    if (isCorrection || Object.keys(edit.body).length > 0) {
       await sync.save({ ...edit, resource, id } as Edit);
     }
     return true;

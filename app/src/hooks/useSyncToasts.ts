@@ -11,9 +11,14 @@ function toastFor(notice: SyncNotice, sync: StudioSync): Toast {
   switch (notice.type) {
     case 'refused':
       return {
-        message: `Not saved. ${notice.notSaved.reason.message}`,
+        message:
+          notice.count > 1
+            ? `${countOf(notice.count, 'change')} were not saved.`
+            : `Not saved. ${notice.notSaved.reason.message}`,
         action: review,
       };
+    case 'clash':
+      return { message: 'Two devices changed the same thing.', action: review };
     case 'unreachable':
       return {
         message:

@@ -70,12 +70,16 @@ export interface SyncStatus {
   /** Set until the first full pull has ended. */
   firstSync: { done: number; total: number | null } | null;
   notSaved: readonly NotSaved[];
+  /** How many clashes between devices wait to be reviewed. */
+  clashCount: number;
 }
 
 /** Something to tell the user once, in a toast. */
 export type SyncNotice =
   /** The newest of `count` that one cycle has listed. */
   | { type: 'refused'; notSaved: NotSaved; count: number }
+  /** A pull has brought a clash to review. */
+  | { type: 'clash' }
   /** A waiting change could not be sent although there is a connection. */
   | { type: 'unreachable' }
   | { type: 'restored'; missing: number }

@@ -4,6 +4,8 @@ import type { ModelName } from '@pbm/shared/model/models';
 import { currencyDigits } from '@pbm/shared/money/currency';
 import { recordToWire } from '@pbm/shared/records/wire';
 import { targetOf } from './queue/editTime';
+import { namesAround } from './queue/namesAround';
+import type { Named } from './queue/QueuedSave';
 import type { Studio } from './Studio';
 import type { Edit } from './StudioSync';
 
@@ -12,6 +14,12 @@ export const dismissal = ({ id }: Clash): Edit => ({
   resource: 'clashes',
   id,
 });
+
+export const namesOfClash = (studio: Studio, clash: Clash): Named[] =>
+  namesAround(
+    [{ resource: clash.resource as ModelName, id: clash.recordId }],
+    studio,
+  );
 
 /** The record that a clash is over, as a request body would give it. Undefined once it has gone. */
 export function recordOfClash(

@@ -7,7 +7,6 @@ import { CycleRunner } from './cycle/CycleRunner';
 import type { CycleParts } from './cycle/CycleParts';
 import type { KeyValueStorage } from './KeyValueStorage';
 import { LocalStudio } from './LocalStudio';
-import { correctedEdits } from './queue/correction';
 import { contextOf } from './queue/layWrite';
 import {
   correctGroup,
@@ -71,7 +70,11 @@ export async function openStudioSync(
 
   let status = readStatus(local, runner, null);
   local.onChange = () => {
+    const before = status;
     status = readStatus(local, runner, cycle.download, status);
+    if (!before.firstSync && status.clashCount > before.clashCount) {
+      parts.notify({ type: 'clash' });
+    }
     if (!local.closed) listeners.forEach((each) => each());
   };
   const storageFailed = (): void => {
@@ -128,11 +131,7 @@ export async function openStudioSync(
     retryNotSaved: (key) => changeAndSend(() => retryGroup(local, key)),
 
     correctNotSaved: (key, ...edits) =>
-      changeAndSend(() =>
-        correctGroup(local, key, (save) =>
-          correctedEdits(local.view.overlay, save, edits, newId),
-        ),
-      ),
+      changeAndSend(() => correctGroup(local, key, edits)),
 
     // Other saves may have been waiting for it.
     discardNotSaved: (key) => changeAndSend(() => discardGroup(local, key)),

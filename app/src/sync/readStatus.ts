@@ -2,6 +2,7 @@ import { dequal } from 'dequal';
 import type { CycleRunner } from './cycle/CycleRunner';
 import type { Download } from './cycle/Download';
 import type { LocalStudio } from './LocalStudio';
+import { openClashes } from './openClashes';
 import type { SyncStatus } from './StudioSync';
 
 /** The present status. It is `last` itself where nothing has changed. */
@@ -22,6 +23,7 @@ export function readStatus(
       ? null
       : { done: download?.changes.size ?? 0, total: download?.total ?? null },
     notSaved: local.summary.notSaved,
+    clashCount: openClashes(local.studio).length,
   };
   const isSame =
     last?.notSaved === status.notSaved &&

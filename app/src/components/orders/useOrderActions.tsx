@@ -5,9 +5,7 @@ import { recordToWire } from '@pbm/shared/records/wire';
 import type { PatchBody } from '@pbm/shared/schemas/bodies';
 import { countOf } from '@pbm/shared/text/countOf';
 import { router } from 'expo-router';
-import { useState } from 'react';
 import { useAttempt } from '@/hooks/useAttempt';
-import { useCatchUp } from '@/hooks/useCatchUp';
 import { useConfirm } from '@/hooks/useConfirm';
 import { useDelete } from '@/hooks/useDelete';
 import { useGoBack } from '@/hooks/useGoBack';
@@ -41,8 +39,6 @@ export function useOrderActions(order: Order, studio: Studio): OrderActions {
   const remove = useDelete();
   const goBack = useGoBack();
   const sheet = useSheet();
-  const catchUp = useCatchUp();
-  const [ticks] = useState(() => new Map<string, boolean>());
   const unpaid = findUnpaid(
     studio,
     order.customerId,
@@ -50,25 +46,13 @@ export function useOrderActions(order: Order, studio: Studio): OrderActions {
   );
 
   const update = (body: PatchBody<'orders'>): Promise<void> =>
-    sync.save({ op: 'update', resource: 'orders', id, body });
+    sync.save({ op: 'update', resource: 'orders', id, body, opened: order });
 
-  // The lines are saved whole, so each save starts from the latest and carries the ticks still on their way.
-  async function setDelivered(
-    lineId: string,
-    delivered: boolean,
-  ): Promise<void> {
-    ticks.set(lineId, delivered);
-    await catchUp();
-    const latest = sync.studio().get('orders', id)?.lines ?? lines;
-    const ticked = latest.map((line) => ({
-      ...line,
-      delivered: ticks.get(line.id) ?? line.delivered,
-    }));
-    await update(recordToWire('orders', { lines: ticked }, digits)).finally(
-      () => {
-        if (ticks.get(lineId) === delivered) ticks.delete(lineId);
-      },
+  function setDelivered(lineId: string, delivered: boolean): Promise<void> {
+    const ticked = lines.map((line) =>
+      line.id === lineId ? { ...line, delivered } : line,
     );
+    return update(recordToWire('orders', { lines: ticked }, digits));
   }
 
   async function mayComplete(): Promise<boolean> {

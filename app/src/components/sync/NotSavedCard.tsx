@@ -1,21 +1,34 @@
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
 import { useAttempt } from '@/hooks/useAttempt';
 import { useConfirm } from '@/hooks/useConfirm';
-import { useMoney } from '@/hooks/useMoney';
 import { useSession } from '@/hooks/useSession';
-import { useTheme } from '@/hooks/useTheme';
 import type { Studio } from '@/sync/Studio';
 import type { NotSaved } from '@/sync/StudioSync';
-import { RADIUS, SPACE } from '@/theme/tokens';
-import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
-import { Column, Row } from '../ui/layout';
-import { ThemedText } from '../ui/ThemedText';
-import { describeWrite } from './describeWrite';
+import { Row } from '../ui/layout';
+import { describeSave } from './describeSave';
+import { CardDetail, ReviewCard } from './ReviewCard';
+import { useOpenInForm } from './useOpenInForm';
+import { useWording } from './useWording';
 
-// A restored server can lack hundreds of records, and one Retry covers them all.
+// A refused customer can take a season's work along, and one Retry covers it all.
 const FIRST_SHOWN = 10;
+
+/** False where sending the same writes again is sure to be refused again. */
+function mayRetry(
+  { reason, about, writes }: NotSaved,
+  studio: Studio,
+): boolean {
+  const isOtherCurrency = writes.some(
+    ({ seen }) => seen?.currency && seen.currency !== studio.user.currency,
+  );
+  const isGone = ({ resource, id }: NotSaved['about'][number]): boolean =>
+    !studio.get(resource, id) &&
+    !writes.some((write) => write.op === 'create' && write.id === id);
+  if (reason.code === 'not_found') return !about.some(isGone);
+  if (reason.code === 'currency_changed') return !isOtherCurrency;
+  return reason.code !== 'changed_elsewhere';
+}
 
 export function NotSavedCard({
   notSaved,
@@ -24,13 +37,14 @@ export function NotSavedCard({
   notSaved: NotSaved;
   studio: Studio;
 }): ReactNode {
-  const { key, writes, reason } = notSaved;
+  const { key, reason, about, isStuck, writes } = notSaved;
   const { sync } = useSession();
-  const { format } = useMoney();
-  const { colors } = useTheme();
   const attempt = useAttempt();
   const confirm = useConfirm();
+  const openInForm = useOpenInForm(notSaved, studio);
   const [shown, setShown] = useState(FIRST_SHOWN);
+  const currency = writes.find(({ seen }) => seen?.currency)?.seen?.currency;
+  const details = describeSave(notSaved, useWording(studio, about, currency));
 
   async function discard(): Promise<void> {
     const question = {
@@ -43,37 +57,23 @@ export function NotSavedCard({
   }
 
   return (
-    <Column
-      gap="sm"
-      style={{
-        margin: SPACE.md,
-        marginTop: 0,
-        padding: SPACE.md,
-        borderRadius: RADIUS.panel,
-        backgroundColor: colors.surface,
-      }}
+    <ReviewCard
+      tone="danger"
+      about={about.slice(0, shown)}
+      message={
+        isStuck
+          ? 'The server keeps failing on this change. It is sent again at every sync, and later changes to the same records wait for it.'
+          : reason.message
+      }
     >
-      <Banner
-        tone="danger"
-        icon="alert-circle-outline"
-        message={reason.message}
-      />
-      {writes.slice(0, shown).map((write, index) => {
-        const { title, contents } = describeWrite(write, studio, format);
-        return (
-          <View key={index}>
-            <ThemedText strong>{title}</ThemedText>
-            <ThemedText selectable variant="small" color="muted">
-              {contents}
-            </ThemedText>
-          </View>
-        );
-      })}
-      {writes.length > shown && (
+      {details.slice(0, shown).map((detail, index) => (
+        <CardDetail key={index} {...detail} />
+      ))}
+      {details.length > shown && (
         <Button
           small
           kind="plain"
-          label={`Show more of the other ${writes.length - shown}`}
+          label={`Show more of the other ${details.length - shown}`}
           onPress={() => setShown(shown * 3)}
         />
       )}
@@ -84,12 +84,16 @@ export function NotSavedCard({
           label="Discard"
           onPress={() => attempt(discard)}
         />
-        <Button
-          grow
-          label="Retry"
-          onPress={() => attempt(() => sync.retryNotSaved(key))}
-        />
+        {mayRetry(notSaved, studio) && (
+          <Button
+            grow
+            kind={openInForm ? 'secondary' : 'primary'}
+            label="Retry"
+            onPress={() => attempt(() => sync.retryNotSaved(key))}
+          />
+        )}
+        {openInForm && <Button grow label="Correct" onPress={openInForm} />}
       </Row>
-    </Column>
+    </ReviewCard>
   );
 }

@@ -1,4 +1,5 @@
 import { formatInstant } from '@pbm/shared/dates/formatDate';
+import type { Clash } from '@pbm/shared/merge/clashRecords';
 import { countOf } from '@pbm/shared/text/countOf';
 import type { ReactNode } from 'react';
 import { OFFLINE_MESSAGE } from '@/hooks/useAttempt';
@@ -7,6 +8,9 @@ import { useSheet } from '@/hooks/useSheet';
 import { useStudio } from '@/hooks/useStudio';
 import { useSyncStatus } from '@/hooks/useSyncStatus';
 import { LOCALE } from '@/platform/locale';
+import { openClashes } from '@/sync/openClashes';
+import type { Studio } from '@/sync/Studio';
+import type { NotSaved } from '@/sync/StudioSync';
 import { SignInAgainSheet } from '../signIn/SignInAgainSheet';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
@@ -15,7 +19,29 @@ import { ListRow } from '../ui/ListRow';
 import { RecordList } from '../ui/RecordList';
 import { ScreenHeader } from '../ui/ScreenHeader';
 import { Section } from '../ui/Section';
+import { DuplicateCard } from './DuplicateCard';
+import { LostDeletionCard } from './LostDeletionCard';
+import { LostValueCard } from './LostValueCard';
 import { NotSavedCard } from './NotSavedCard';
+
+const CLASH_CARDS = {
+  value: LostValueCard,
+  deletion: LostDeletionCard,
+  duplicate: DuplicateCard,
+};
+
+/** A card, or the heading over the clashes. */
+type Entry = NotSaved | Clash | 'clashes';
+
+const keyOf = (entry: Entry): string =>
+  typeof entry === 'string' ? entry : 'key' in entry ? entry.key : entry.id;
+
+function Card({ entry, studio }: { entry: Entry; studio: Studio }): ReactNode {
+  if (entry === 'clashes') return <Section title="Two devices" />;
+  if ('key' in entry) return <NotSavedCard notSaved={entry} studio={studio} />;
+  const ClashCard = CLASH_CARDS[entry.kind];
+  return <ClashCard clash={entry} studio={studio} />;
+}
 
 export function SyncScreen(): ReactNode {
   const { sync, serverUrl } = useSession();
@@ -30,6 +56,10 @@ export function SyncScreen(): ReactNode {
     lastSyncedAt,
     notSaved,
   } = useSyncStatus();
+
+  const clashes = openClashes(studio);
+  const entries: readonly Entry[] =
+    clashes.length > 0 ? [...notSaved, 'clashes', ...clashes] : notSaved;
 
   const header = (
     <Column>
@@ -80,11 +110,9 @@ export function SyncScreen(): ReactNode {
     <>
       <ScreenHeader title="Sync" />
       <RecordList
-        data={notSaved}
-        keyExtractor={({ key }) => key}
-        renderItem={({ item }) => (
-          <NotSavedCard notSaved={item} studio={studio} />
-        )}
+        data={entries}
+        keyExtractor={keyOf}
+        renderItem={({ item }) => <Card entry={item} studio={studio} />}
         ListHeaderComponent={header}
       />
     </>

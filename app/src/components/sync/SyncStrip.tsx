@@ -17,7 +17,7 @@ import { ThemedText } from '../ui/ThemedText';
 function summarise(
   status: SyncStatus,
 ): { text: string; tone: Tone; icon: IconName } | null {
-  const { signInEnded, notSaved, pendingCount, online } = status;
+  const { signInEnded, notSaved, pendingCount, clashCount, online } = status;
   const pending =
     pendingCount > 0 && `Pending sync: ${countOf(pendingCount, 'change')}`;
   if (signInEnded) {
@@ -33,6 +33,13 @@ function summarise(
       pending,
     );
     return { text, tone: 'danger', icon: 'alert-circle-outline' };
+  }
+  if (clashCount > 0) {
+    const text = joinDetails(
+      `Two devices: ${countOf(clashCount, 'change')} to review`,
+      pending,
+    );
+    return { text, tone: 'warning', icon: 'git-compare-outline' };
   }
   if (pending) {
     return {

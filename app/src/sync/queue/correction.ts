@@ -1,3 +1,4 @@
+import { Refusal } from '@pbm/shared/errors/Refusal';
 import { seenItems } from '@pbm/shared/merge/seenValues';
 import { hasItems, type Item, type Values } from '@pbm/shared/merge/Spot';
 import { parsedBody } from '@pbm/shared/merge/withWhatWasSeen';
@@ -14,6 +15,16 @@ import type { AnyEdit } from './queueEdits';
 
 type Source = Pick<Records, 'user' | 'get'>;
 
+/** Nothing, for a write of an earlier release that today's rules cannot read. */
+function enteredIn(write: Write): Values {
+  try {
+    return parsedBody(write);
+  } catch (error) {
+    if (error instanceof Refusal) return {};
+    throw error;
+  }
+}
+
 /** The record of the write at fault as that write would leave it, for its form to open on. */
 export function refusedRecord(
   source: Source,
@@ -23,9 +34,10 @@ export function refusedRecord(
   const known = targetOf(source, atFault) ?? record;
   if (!known) return undefined;
   const fields = fieldsOf(atFault.resource);
-  const entered = Object.entries(parsedBody(atFault)).filter(
+  const entered = Object.entries(enteredIn(atFault)).filter(
     ([name]) => !fields[name]?.steps,
   );
+  if (entered.length === 0) return undefined;
   return { ...known, ...Object.fromEntries(entered) } as AnyRecord;
 }
 
@@ -34,7 +46,7 @@ function beforeWrite(record: Values, write: Write): Values {
   const seen = write.seen?.values ?? {};
   const fields = fieldsOf(write.resource);
   const before = { ...record };
-  for (const [name, value] of Object.entries(parsedBody(write))) {
+  for (const [name, value] of Object.entries(enteredIn(write))) {
     if (!(name in seen)) continue;
     before[name] = hasItems(fields[name])
       ? seenItems(seen, name, value as Item[])

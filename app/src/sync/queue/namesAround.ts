@@ -4,7 +4,7 @@ import type { Write } from '@pbm/shared/writes/write';
 import type { Records } from '../cache/Records';
 import type { Named } from './QueuedSave';
 
-function nameOf(record: AnyRecord): string {
+export function nameOf(record: AnyRecord): string {
   if ('number' in record) return record.number ?? 'Number pending';
   return 'name' in record ? record.name : 'title' in record ? record.title : '';
 }

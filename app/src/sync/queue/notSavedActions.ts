@@ -1,4 +1,5 @@
 import type { LocalStudio } from '../LocalStudio';
+import { correctedEdits } from './correction';
 import { editTime } from './editTime';
 import { foldEdits } from './foldEdits';
 import { groupSaves } from './groupNotSaved';
@@ -56,16 +57,18 @@ export const retryGroup = (local: LocalStudio, key: string): Promise<void> =>
 export const discardGroup = (local: LocalStudio, key: string): Promise<void> =>
   changeGroup(local, key, (saves) => local.queue.remove(saves));
 
-/** Puts `correct`'s edits in the place of a group's first save, and sends the rest again behind them. */
+/** Saves a group's first save as `edits` correct it, and sends the rest again behind them. */
 export const correctGroup = (
   local: LocalStudio,
   key: string,
-  correct: (first: QueuedSave) => AnyEdit[],
+  edits: readonly AnyEdit[],
 ): Promise<void> =>
   changeGroup(local, key, async (saves) => {
     const [first, ...rest] = foldEdits(saves);
-    if (!first) return;
-    await queueEdits(local, correct(first), first.key);
+    if (!first) return queueEdits(local, edits);
+    const { view, newId } = local;
+    const corrected = correctedEdits(view.overlay, first, edits, newId);
+    await queueEdits(local, corrected, first.key);
     const isReplaced = !local.queue.get(first.key)?.refused;
     const others = saves.filter(
       (each) => !isReplaced || each.key !== first.key,

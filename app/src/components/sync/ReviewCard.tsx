@@ -1,0 +1,66 @@
+import { joinDetails } from '@pbm/shared/text/joinDetails';
+import type { ReactNode } from 'react';
+import { useTheme } from '@/hooks/useTheme';
+import type { Named } from '@/sync/queue/QueuedSave';
+import { RADIUS, SPACE } from '@/theme/tokens';
+import { Banner } from '../ui/Banner';
+import { Column } from '../ui/layout';
+import { ThemedText } from '../ui/ThemedText';
+
+interface Props {
+  tone: 'danger' | 'warning';
+  message: string;
+  about: readonly Named[];
+  children: ReactNode;
+}
+
+/** A card of the Sync screen: whose records it is about, what happened, and what can be done. */
+export function ReviewCard({
+  tone,
+  message,
+  about,
+  children,
+}: Props): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <Column
+      gap="sm"
+      style={{
+        margin: SPACE.md,
+        marginTop: 0,
+        padding: SPACE.md,
+        borderRadius: RADIUS.panel,
+        backgroundColor: colors.surface,
+      }}
+    >
+      {about.length > 0 && (
+        <ThemedText strong>
+          {joinDetails(...about.map(({ name }) => name))}
+        </ThemedText>
+      )}
+      <Banner tone={tone} icon="alert-circle-outline" message={message} />
+      {children}
+    </Column>
+  );
+}
+
+export function CardDetail({
+  title,
+  contents,
+}: {
+  title: string;
+  contents: string;
+}): ReactNode {
+  return (
+    <Column gap="xs">
+      <ThemedText variant="small" strong>
+        {title}
+      </ThemedText>
+      {contents !== '' && (
+        <ThemedText selectable variant="small" color="muted">
+          {contents}
+        </ThemedText>
+      )}
+    </Column>
+  );
+}

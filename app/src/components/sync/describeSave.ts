@@ -1,0 +1,108 @@
+import {
+  hasItems,
+  pathOf,
+  type Item,
+  type Values,
+} from '@pbm/shared/merge/Spot';
+import { fieldsOf, MODELS } from '@pbm/shared/model/models';
+import { parseDecimal, sumBy, toDecimal } from '@pbm/shared/money/amount';
+import type { Write } from '@pbm/shared/writes/write';
+import { getOrAdd } from '@/sync/getOrAdd';
+import type { NotSaved } from '@/sync/StudioSync';
+import { fieldLines, labelOf, valueText, type Wording } from './describeValue';
+
+const VERBS: Record<Write['op'], string> = {
+  create: 'New',
+  update: 'Change to',
+  delete: 'Deletion of',
+};
+
+/** `writes` with the new rows of each transfer as one write, at the amount that the client sent. */
+export function withWholeTransfers(writes: readonly Write[]): Write[] {
+  const groups = new Map<unknown, Write[]>();
+  for (const write of writes) {
+    const transferId = write.op === 'create' && write.body.transferId;
+    getOrAdd(groups, transferId || write, () => []).push(write);
+  }
+  return Array.from(groups.values()).flatMap(([first, ...rest]) => {
+    if (!first || rest.length === 0) return first ?? [];
+    const total = sumBy(
+      [first, ...rest],
+      ({ body }) => parseDecimal(String(body.amount)) ?? 0,
+    );
+    return { ...first, body: { ...first.body, amount: toDecimal(total, 3) } };
+  });
+}
+
+/** The items that an update adds or changes. It holds the list whole. */
+function touchedItems({ body, seen }: Write, field: string): Item[] {
+  const items = body[field] as Item[];
+  const ids = seen?.values?.[field];
+  if (!Array.isArray(ids)) return items;
+  const paths = Object.keys(seen?.values ?? {});
+  return items.filter(
+    ({ id }) =>
+      !ids.includes(id) ||
+      paths.some((path) => path.startsWith(pathOf({ field, itemId: id }))),
+  );
+}
+
+function removedItems({ seen }: Write, field: string): Values[] {
+  return Object.entries(seen?.values ?? {})
+    .filter(([path]) => path.split('/').length === 2)
+    .filter(([path]) => path.startsWith(`${field}/`))
+    .map(([, item]) => item as Values);
+}
+
+/** What a list's item is called: the first text in it. */
+export function itemName(item: unknown): string {
+  const { description, name, type } = { ...(item as Values | null) };
+  return (
+    [description, name, type]
+      .map((each) => (typeof each === 'string' ? each : ''))
+      .find(Boolean) ?? ''
+  );
+}
+
+function updateLines(write: Write, wording: Wording): string[] {
+  return Object.entries(fieldsOf(write.resource)).flatMap(([name, field]) => {
+    if (!(name in write.body)) return [];
+    const label = labelOf(name);
+    if (!hasItems(field)) {
+      return `${label}: ${valueText(field, write.body[name], wording) || 'None'}`;
+    }
+    const removed = removedItems(write, name).map(
+      (item) => `• Removed ${itemName(item) || 'one'}`,
+    );
+    const touched = valueText(field, touchedItems(write, name), wording);
+    return [`${label}:`, touched, ...removed].filter(Boolean);
+  });
+}
+
+function nounOf(write: Write, { record }: NotSaved): string {
+  const { resource, id, body } = write;
+  if (resource !== 'documents' && resource !== 'payments') {
+    return MODELS[resource].noun;
+  }
+  const kind =
+    body.kind ?? (record?.id === id && 'kind' in record && record.kind);
+  return typeof kind === 'string' ? kind : MODELS[resource].noun;
+}
+
+/** Each write of a refused save in words, so that it can be checked or typed in again. */
+export const describeSave = (
+  notSaved: NotSaved,
+  wording: Wording,
+): { title: string; contents: string }[] =>
+  withWholeTransfers(notSaved.writes).map((write) => {
+    // The card names the customer, order and invoice above, and the title the kind.
+    const { customerId, orderId, documentId, kind, ...entered } = write.body;
+    const lines =
+      write.op === 'create'
+        ? fieldLines(fieldsOf(write.resource), entered, wording)
+        : updateLines(write, wording);
+    return {
+      title: `${VERBS[write.op]} ${nounOf(write, notSaved)}`,
+      contents: lines.join('\n'),
+    };
+  });
