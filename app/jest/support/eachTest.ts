@@ -24,6 +24,16 @@ globalThis.fetch = async (url, { method, headers, body } = {}) => {
   };
 };
 
+// The backend is on this machine, so going offline has to cut the app's requests too.
+const createClient = axios.create;
+axios.create = (config) => {
+  const client = createClient(config);
+  client.interceptors.request.use((request) =>
+    phone.online ? request : Promise.reject(new Error('Network Error')),
+  );
+  return client;
+};
+
 beforeAll(backend.start);
 afterAll(backend.stop);
 

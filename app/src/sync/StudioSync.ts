@@ -100,7 +100,7 @@ export interface StudioSync {
   save(...edits: Edit[]): Promise<void>;
   /** What deleting a record would take now. The deletion then takes nothing more. */
   countDeletion(resource: Resource, id: string): Promise<Counted>;
-  /** Runs a cycle now. It never rejects: the outcome is in `status()`. */
+  /** Runs a cycle now, even if the device reports no network. It never rejects: the outcome is in `status()`. */
   syncNow(): Promise<void>;
   setOnline(online: boolean): void;
   retryNotSaved(key: string): Promise<void>;

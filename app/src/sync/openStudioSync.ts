@@ -2,6 +2,7 @@ import { countDeletion } from '@pbm/shared/merge/withWhatWasSeen';
 import type { User } from '@pbm/shared/records/types';
 import { parseInBackground } from './cache/parseInBackground';
 import { systemClock, type Clock } from './Clock';
+import { Connection } from './cycle/Connection';
 import { Cycle } from './cycle/Cycle';
 import { CycleRunner } from './cycle/CycleRunner';
 import type { CycleParts } from './cycle/CycleParts';
@@ -65,7 +66,7 @@ export async function openStudioSync(
         await local.load();
         await cycle.run();
       }) ?? cycle.run(),
-    options.online,
+    new Connection(options.serverUrl, options.online),
   );
 
   let status = readStatus(local, runner, null);
@@ -118,13 +119,12 @@ export async function openStudioSync(
     countDeletion: (resource, id) =>
       countDeletion(contextOf(local.view.overlay, local), { resource, id }),
 
-    syncNow: () => runner.run(),
+    syncNow: () => runner.insist(),
 
     setOnline(online) {
-      if (online === runner.online) return;
-      runner.online = online;
-      if (online) void runner.run();
-      else runner.stop();
+      if (!runner.connection.report(online)) return;
+      runner.stop();
+      void runner.run();
       local.onChange();
     },
 

@@ -13,7 +13,7 @@ export function readStatus(
   last?: SyncStatus,
 ): SyncStatus {
   const status: SyncStatus = {
-    online: runner.online,
+    online: runner.connection.online,
     syncing: runner.syncing,
     failing: runner.failures > 0,
     signInEnded: runner.signInEnded,

@@ -27,6 +27,7 @@ export interface PhoneAccount {
 
 export interface PhoneOptions {
   online?: boolean;
+  serverUrl?: string;
   now?: number;
   newId?: () => string;
   values?: Map<string, string>;
@@ -94,7 +95,7 @@ export class TestPhone {
       },
       clock: this.clock,
       newId: this.options.newId ?? randomUUID,
-      serverUrl: 'https://studio.example.com',
+      serverUrl: this.options.serverUrl ?? 'https://studio.example.com',
       user: this.account.user,
       online: false,
     });

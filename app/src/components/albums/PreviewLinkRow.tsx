@@ -5,13 +5,12 @@ import { countOf } from '@pbm/shared/text/countOf';
 import { joinDetails } from '@pbm/shared/text/joinDetails';
 import type { ReactNode } from 'react';
 import { LOCALE } from '@/platform/locale';
+import { isLoopback } from '@/sync/isLoopback';
 import { PENDING_BADGE, type BadgeProps } from '../ui/Badge';
 import { Banner } from '../ui/Banner';
 import { ListRow } from '../ui/ListRow';
 import { ThemedText } from '../ui/ThemedText';
 import { LinkActions } from './LinkActions';
-
-const LOOPBACK = /^https?:\/\/(localhost|127\.[\d.]+|0\.0\.0\.0|\[::1?\])[:/]/;
 
 const STATES = {
   active: { label: 'Active', tone: 'success' },
@@ -60,7 +59,7 @@ export function PreviewLinkRow({
           >
             {url}
           </ThemedText>
-          {LOOPBACK.test(url) && (
+          {isLoopback(url) && (
             <Banner
               tone="warning"
               message="This address opens only on the server’s own computer. Set PUBLIC_URL there for links that reach a client."

@@ -8,9 +8,10 @@ export async function reachBackend(
   sync: StudioSync,
   id: string,
 ): Promise<void> {
+  if (!sync.status().online || sync.studio().isPending(id))
+    await sync.syncNow();
   if (!sync.status().online) {
     throw new Refusal('invalid', { detail: OFFLINE_MESSAGE });
   }
-  if (sync.studio().isPending(id)) await sync.syncNow();
   if (sync.studio().isPending(id)) throw new Unreachable();
 }

@@ -2,6 +2,7 @@ import { Refusal } from '@pbm/shared/errors/Refusal';
 import { Unreachable } from '../callApi';
 import { isWaiting } from '../queue/QueuedSave';
 import type { SyncNotice } from '../StudioSync';
+import type { Connection } from './Connection';
 import type { CycleParts } from './CycleParts';
 
 const FIRST_DELAY_MS = 2000;
@@ -9,20 +10,25 @@ const LONGEST_DELAY_MS = 5 * 60_000;
 
 /** Runs one cycle at a time, and tries again after a failure, ever later. */
 export class CycleRunner {
-  online: boolean;
+  readonly connection: Connection;
   signInEnded = false;
   failures = 0;
   private readonly parts: CycleParts;
   private readonly cycle: () => Promise<void>;
   private running: Promise<void> | null = null;
   private wanted = false;
+  private insisted = false;
   private told: SyncNotice['type'] | null = null;
   private stopTimer = (): void => {};
 
-  constructor(parts: CycleParts, cycle: () => Promise<void>, online: boolean) {
+  constructor(
+    parts: CycleParts,
+    cycle: () => Promise<void>,
+    connection: Connection,
+  ) {
     this.parts = parts;
     this.cycle = cycle;
-    this.online = online;
+    this.connection = connection;
   }
 
   get syncing(): boolean {
@@ -30,7 +36,8 @@ export class CycleRunner {
   }
 
   get canRun(): boolean {
-    return this.online && !this.signInEnded && !this.parts.local.closed;
+    const mayTry = this.connection.isWorthTrying || this.insisted;
+    return mayTry && !this.signInEnded && !this.parts.local.closed;
   }
 
   /** Resolves after a cycle that began later than this call. */
@@ -42,6 +49,12 @@ export class CycleRunner {
       this.parts.local.onChange();
     }
     return this.running;
+  }
+
+  /** Like `run`, even if the device says that it has no network. */
+  insist(): Promise<void> {
+    this.insisted = true;
+    return this.run();
   }
 
   /** Like `run`, for something that the user did: a failure is told even if it was told before. */
@@ -57,9 +70,10 @@ export class CycleRunner {
   private async runWhileWanted(): Promise<void> {
     while (this.wanted && this.canRun) {
       this.wanted = false;
+      this.insisted = false;
       this.stopTimer();
       try {
-        await this.cycle();
+        await this.connection.watch(this.cycle);
         this.failures = 0;
         this.told = null;
       } catch (error) {
@@ -83,7 +97,7 @@ export class CycleRunner {
     );
     if (!(error instanceof Unreachable || error instanceof Refusal)) {
       this.tell('storage_failed');
-    } else if (local.pending().some(isWaiting)) {
+    } else if (this.connection.online && local.pending().some(isWaiting)) {
       this.tell('unreachable');
     }
   }
