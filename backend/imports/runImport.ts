@@ -1,7 +1,11 @@
 import { toInstant } from '@pbm/shared/dates/day';
 import { parseNumber } from '@pbm/shared/documents/documentNumber';
 import { Refusal } from '@pbm/shared/errors/Refusal';
-import { customerTotals } from '@pbm/shared/history/customerTotals';
+import type { MoneyRecords } from '@pbm/shared/history/customerFigures';
+import {
+  customerTotals,
+  type CustomerTotals,
+} from '@pbm/shared/history/customerTotals';
 import type {
   ImportReport,
   ImportSummary,
@@ -24,12 +28,13 @@ function summarise(
   { kind }: FileContents,
   stored: ImportedLists,
 ): ImportSummary {
-  const before = customerTotals(stored.documents, stored.payments, plan.today);
-  const after = customerTotals(
-    plan.documents.all(),
-    plan.payments.all(),
-    plan.today,
-  );
+  const totalsOf = (records: Omit<MoneyRecords, 'orders'>): CustomerTotals =>
+    customerTotals({ ...records, orders: [] }, plan.user, plan.today);
+  const before = totalsOf(stored);
+  const after = totalsOf({
+    documents: plan.documents.all(),
+    payments: plan.payments.all(),
+  });
   return {
     kind,
     created: {

@@ -23,7 +23,11 @@ import { idOf, queryOf } from './requestInput';
 
 const historyQuery = z.object({ today: field.day.optional() });
 const statementQuery = z
-  .object({ from: field.day.optional(), to: field.day.optional() })
+  .object({
+    from: field.day.optional(),
+    to: field.day.optional(),
+    orderId: field.id.optional(),
+  })
   .refine(({ from, to }) => !from || !to || from <= to, {
     path: ['to'],
     error: 'The period cannot end before it starts.',
@@ -55,27 +59,31 @@ export function historyRoutes(services: Services): Router {
       historyQuery,
     );
     const records = await readCustomer(services, request);
-    response.json(
-      present(
-        ownerOf(request),
-        {
-          totals: customerTotals(records.documents, records.payments, today),
-          entries: customerHistory(records).map(flattenEntry),
-        },
-        HISTORY_DECIMALS,
-      ),
-    );
+    const user = ownerOf(request);
+    const totals = customerTotals(records, user, today);
+    const entries = customerHistory(records, user).map(flattenEntry);
+    response.json(present(user, { totals, entries }, HISTORY_DECIMALS));
   });
 
   router.get('/customers/:id/statement', async (request, response) => {
-    const period = queryOf(request, statementQuery);
-    const statement = customerStatement(
-      await readCustomer(services, request),
-      period,
-    );
+    const scope = queryOf(request, statementQuery);
+    const records = await readCustomer(services, request);
+    if (
+      scope.orderId &&
+      !records.orders.some(({ id }) => id === scope.orderId)
+    ) {
+      throw notFound('orders');
+    }
+    const user = ownerOf(request);
+    const statement = customerStatement(records, scope, user);
+    const { opening, closing, toInvoice } = statement;
     const entries = statement.entries.map(flattenEntry);
     response.json(
-      present(ownerOf(request), { ...statement, entries }, STATEMENT_DECIMALS),
+      present(
+        user,
+        { opening, entries, closing, toInvoice },
+        STATEMENT_DECIMALS,
+      ),
     );
   });
 

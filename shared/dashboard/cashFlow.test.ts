@@ -4,7 +4,7 @@ import { addDays, localDay } from '../dates/day';
 import { sumBy } from '../money/amount';
 import { TestStudio, TODAY } from '../testing/TestStudio';
 import { cashFigures, cashFlow, cashRecordsIn } from './cashFlow';
-import { unpaidInvoices } from '../history/splitPayment';
+import { unpaidInvoices } from '../payments/unpaidInvoices';
 import { periodRange, type DayRange } from './period';
 
 afterEach(() => vi.unstubAllEnvs());

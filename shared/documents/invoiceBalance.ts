@@ -55,7 +55,8 @@ export function documentStatusLabel(
   document: BillingDocument,
   { paid, credited }: InvoiceBalance,
 ): string {
-  return document.status === 'paid' && paid === 0 && credited > 0
-    ? 'Credited'
-    : DOCUMENT_STATUS_LABELS[document.status];
+  if (document.status !== 'paid' || credited === 0) {
+    return DOCUMENT_STATUS_LABELS[document.status];
+  }
+  return paid === 0 ? 'Credited' : 'Part paid, part credited';
 }

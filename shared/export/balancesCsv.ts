@@ -14,6 +14,9 @@ const HEADINGS = [
   'Overdue since',
   'Currency',
   'Hidden',
+  'Held',
+  'Still to invoice',
+  'Left to pay',
 ];
 
 export const balancesCsv = (
@@ -34,6 +37,9 @@ export const balancesCsv = (
       totals.overdueSince,
       currency,
       customer.deletedAt && 'Yes',
+      totals.held,
+      totals.toInvoice,
+      totals.leftToPay,
     ]),
     currency,
   );

@@ -1,6 +1,7 @@
 import { billedAndPaid } from '../history/billedAndPaid';
 import type { HistoryEntry } from '../history/customerHistory';
 import { flattenEntry } from '../history/flattenEntry';
+import { HELD_MONEY_USED } from '../payments/moneyWords';
 import {
   DOCUMENT_STATUS_LABELS,
   KIND_LABELS,
@@ -23,37 +24,46 @@ const HEADINGS = [
   'Paid',
   'Balance',
   'Currency',
+  'Held',
+  'Paid by',
+  'Transfer ID',
 ];
 
 const STATUS_LABELS = { ...ORDER_STATUS_LABELS, ...DOCUMENT_STATUS_LABELS };
 
-function historyRow(entry: HistoryEntry): Cell[] {
+function historyRow(entry: HistoryEntry, currency: string): Cell[] {
   const flat = flattenEntry(entry);
-  const { billed, paid } = billedAndPaid(entry);
+  const { billed, paid, held } = billedAndPaid(entry);
   const status = flat.void ? 'void' : flat.status;
   return [
     flat.date,
-    KIND_LABELS[flat.kind],
+    flat.fromHeld ? HELD_MONEY_USED : KIND_LABELS[flat.kind],
     flat.number,
     flat.text,
     status ? STATUS_LABELS[status] : flat.credited ? 'Credited' : null,
     flat.dueDate,
-    flat.method && flat.kind !== 'credit' ? METHOD_LABELS[flat.method] : null,
+    flat.method && flat.kind !== 'credit' && !flat.fromHeld
+      ? METHOD_LABELS[flat.method]
+      : null,
     flat.reference,
     flat.amount,
     billed || null,
     paid || null,
     flat.balance,
+    currency,
+    held || null,
+    flat.paidBy,
+    flat.transferId,
   ];
 }
 
-/** One customer's history. The Billed and Paid columns add up to that customer's totals. */
+/** One customer's history. The Billed, Paid and Held columns add up to that customer's totals. */
 export const historyCsv = (
   entries: readonly HistoryEntry[],
   currency: string,
 ): string =>
   toCsv(
     HEADINGS,
-    entries.map((entry) => [...historyRow(entry), currency]),
+    entries.map((entry) => historyRow(entry, currency)),
     currency,
   );

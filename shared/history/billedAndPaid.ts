@@ -1,5 +1,5 @@
 import type { Milli } from '../money/amount';
-import { amountHeld, amountPaid } from '../payments/rowFigures';
+import { amountCredited, amountHeld, amountPaid } from '../payments/rowFigures';
 import {
   isMoneyEntry,
   isVoidEntry,
@@ -13,7 +13,9 @@ export function billedAndPaid(entry: HistoryEntry): {
   held: Milli;
 } {
   if (!isMoneyEntry(entry)) return { billed: entry.change, paid: 0, held: 0 };
-  const paid = isVoidEntry(entry) ? 0 : amountPaid(entry.record);
-  const held = amountHeld(entry.record);
-  return { billed: entry.change + paid + held, paid, held };
+  const { record } = entry;
+  const held = amountHeld(record);
+  return isVoidEntry(entry)
+    ? { billed: 0, paid: 0, held }
+    : { billed: 0 - amountCredited(record), paid: amountPaid(record), held };
 }

@@ -1,12 +1,16 @@
 import type { Day } from '../dates/day';
-import {
-  invoiceBalance,
-  isAwaitingPayment,
-  isLiveInvoice,
-} from '../documents/invoiceBalance';
-import type { Milli } from '../money/amount';
+import { invoiceBalance, isLiveInvoice } from '../documents/invoiceBalance';
+import { openDues } from '../documents/invoiceDues';
+import { sumBy, type Milli } from '../money/amount';
+import { stillToInvoice, type PricingDefaults } from '../orders/orderBilling';
 import { heldIn } from '../payments/rowFigures';
-import type { BillingDocument, Payment } from '../records/types';
+import type { BillingDocument, Order, Payment } from '../records/types';
+
+export interface MoneyRecords {
+  orders: readonly Order[];
+  documents: readonly BillingDocument[];
+  payments: readonly Payment[];
+}
 
 /** The figures from which the totals of any day follow. A phone's cache stores this shape. */
 export interface CustomerFigures {
@@ -14,43 +18,69 @@ export interface CustomerFigures {
   paid: Milli;
   unsent: Milli;
   held: Milli;
-  /** What each invoice that its client has still needs, and by when. */
+  toInvoice: Milli;
+  /** What the invoices that the client has still need, and by when: an entry for each instalment. */
   due: [Day, Milli][];
 }
 
-export function rowsByInvoice(
-  payments: readonly Payment[],
-): Map<string, Payment[]> {
-  const groups = new Map<string, Payment[]>();
-  for (const payment of payments) {
-    if (!payment.documentId) continue;
-    const group = groups.get(payment.documentId);
-    if (group) group.push(payment);
-    else groups.set(payment.documentId, [payment]);
+function groupBy<T>(
+  records: readonly T[],
+  parentOf: (record: T) => string | null,
+): Map<string | null, T[]> {
+  const groups = new Map<string | null, T[]>();
+  for (const record of records) {
+    const group = groups.get(parentOf(record));
+    if (group) group.push(record);
+    else groups.set(parentOf(record), [record]);
   }
   return groups;
 }
 
-export function customerFigures(
-  documents: readonly BillingDocument[],
+export const rowsByInvoice = (
   payments: readonly Payment[],
+): Map<string | null, Payment[]> =>
+  groupBy(payments, ({ documentId }) => documentId);
+
+export const documentsByOrder = (
+  documents: readonly BillingDocument[],
+): Map<string | null, BillingDocument[]> =>
+  groupBy(documents, ({ orderId }) => orderId);
+
+function toInvoiceOf(
+  { orders, documents }: MoneyRecords,
+  user: PricingDefaults,
+): Milli {
+  const byOrder = documentsByOrder(documents);
+  // An enquiry has a price, but nobody has agreed to it.
+  return sumBy(orders, (order) =>
+    order.status === 'enquiry'
+      ? 0
+      : stillToInvoice(order, byOrder.get(order.id) ?? [], user),
+  );
+}
+
+export function customerFigures(
+  records: MoneyRecords,
+  user: PricingDefaults,
 ): CustomerFigures {
-  const rows = rowsByInvoice(payments);
+  const rowsOf = rowsByInvoice(records.payments);
   const figures: CustomerFigures = {
     billed: 0,
     paid: 0,
     unsent: 0,
-    held: heldIn(payments),
+    held: heldIn(records.payments),
+    toInvoice: toInvoiceOf(records, user),
     due: [],
   };
-  for (const invoice of documents) {
+  for (const invoice of records.documents) {
     if (!isLiveInvoice(invoice)) continue;
-    const balance = invoiceBalance(invoice, rows.get(invoice.id) ?? []);
+    const rows = rowsOf.get(invoice.id) ?? [];
+    const balance = invoiceBalance(invoice, rows);
     figures.billed += invoice.total - balance.credited;
     figures.paid += balance.paid;
     if (invoice.status === 'draft') figures.unsent += balance.outstanding;
-    if (isAwaitingPayment(invoice)) {
-      figures.due.push([invoice.dueDate, balance.outstanding]);
+    for (const { dueDate, left } of openDues(invoice, rows)) {
+      figures.due.push([dueDate, left]);
     }
   }
   return figures;

@@ -1,6 +1,5 @@
 import { expect, test } from 'vitest';
 import { TestStudio, TODAY } from '../testing/TestStudio';
-import { customerStatement } from './customerStatement';
 
 test('case 2: drafts count as billed, but are neither overdue nor on a statement', async () => {
   const studio = new TestStudio();
@@ -15,7 +14,7 @@ test('case 2: drafts count as billed, but are neither overdue nor on a statement
     overdue: 1_000_000,
     overdueSince: dueDate,
   });
-  expect(customerStatement(studio.records(), {}).closing).toBe(1_000_000);
+  expect(studio.statement().closing).toBe(1_000_000);
 });
 
 test('an invoice due today is not overdue', async () => {
@@ -34,7 +33,7 @@ test('case 4: a statement opens with what was owed before it, and includes both 
     ['2027-01-01', '2027-03-31'],
     ['2027-02-10', '2027-02-10'],
   ]) {
-    expect(customerStatement(studio.records(), { from, to })).toMatchObject({
+    expect(studio.statement({ from, to })).toMatchObject({
       opening: 2_000_000,
       entries: [{ date: '2027-02-10', balance: 1_500_000 }],
       closing: 1_500_000,

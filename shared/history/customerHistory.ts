@@ -1,16 +1,14 @@
 import { compareText, type Day } from '../dates/day';
-import { netAmount } from '../documents/documentTotal';
 import { isLiveInvoice } from '../documents/invoiceBalance';
 import type { Milli } from '../money/amount';
+import { agreedTotal, type PricingDefaults } from '../orders/orderBilling';
 import { amountCredited, amountHeld, amountPaid } from '../payments/rowFigures';
 import { compareParts, transferKey } from '../payments/transfers';
 import type { DocumentKind, PaymentKind } from '../records/kinds';
 import type { BillingDocument, Note, Order, Payment } from '../records/types';
+import { documentsByOrder, type MoneyRecords } from './customerFigures';
 
-export interface CustomerRecords {
-  orders: readonly Order[];
-  documents: readonly BillingDocument[];
-  payments: readonly Payment[];
+export interface CustomerRecords extends MoneyRecords {
   notes: readonly Note[];
 }
 
@@ -20,7 +18,7 @@ interface Entry<Kind, Source, Parent> {
   /** The document itself, or a money row's invoice. */
   document: Parent;
   date: Day;
-  /** The face value, whether or not it moves the balance. */
+  /** The face value, with tax, whether or not it moves the balance. */
   amount: Milli;
   /** What this entry adds to the balance. */
   change: Milli;
@@ -99,12 +97,17 @@ export const isVoidEntry = ({ document }: HistoryEntry): boolean =>
   document?.status === 'void';
 
 /** Everything that happened with one customer, oldest first, with the running balance: outstanding less held. */
-export function customerHistory(records: CustomerRecords): HistoryEntry[] {
+export function customerHistory(
+  records: CustomerRecords,
+  user: PricingDefaults,
+): HistoryEntry[] {
   const entries: HistoryEntry[] = [];
   const documents = new Map<string, BillingDocument>();
 
+  const byOrder = documentsByOrder(records.documents);
   for (const order of records.orders) {
-    entries.push(entry('order', order, null, order.date, netAmount(order), 0));
+    const agreed = agreedTotal(order, byOrder.get(order.id) ?? [], user) ?? 0;
+    entries.push(entry('order', order, null, order.date, agreed, 0));
   }
   for (const document of records.documents) {
     const { kind, issueDate, total } = document;

@@ -5,7 +5,6 @@ import { Refusal } from '../errors/Refusal';
 import { sumBy } from '../money/amount';
 import { oneLine, TestStudio, TODAY } from '../testing/TestStudio';
 import { billedAndPaid } from './billedAndPaid';
-import { customerStatement } from './customerStatement';
 
 const day = fc.integer({ min: -6, max: 6 }).map((days) => addDays(TODAY, days));
 const action = fc.record({
@@ -133,15 +132,15 @@ function expectConsistent(studio: TestStudio, cut: string) {
     want.billed,
   );
 
-  const first = customerStatement(studio.records(), { to: cut });
-  const second = customerStatement(studio.records(), { from: addDays(cut, 1) });
+  const first = studio.statement({ to: cut });
+  const second = studio.statement({ from: addDays(cut, 1) });
   expect([first.opening, second.opening, second.closing]).toEqual([
     0,
     first.closing,
     want.outstanding - want.unsent,
   ]);
   expect([...first.entries, ...second.entries]).toEqual(
-    customerStatement(studio.records(), {}).entries,
+    studio.statement().entries,
   );
 }
 

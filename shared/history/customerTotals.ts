@@ -1,7 +1,11 @@
 import type { Day } from '../dates/day';
 import type { Milli } from '../money/amount';
-import type { BillingDocument, Payment } from '../records/types';
-import { customerFigures, type CustomerFigures } from './customerFigures';
+import type { PricingDefaults } from '../orders/orderBilling';
+import {
+  customerFigures,
+  type CustomerFigures,
+  type MoneyRecords,
+} from './customerFigures';
 
 export interface CustomerTotals {
   billed: Milli;
@@ -11,13 +15,17 @@ export interface CustomerTotals {
   unsent: Milli;
   /** Money that came with no invoice, and is not yet used or given back. */
   held: Milli;
+  /** What is agreed and not yet invoiced, over the orders from Booked to Delivered. */
+  toInvoice: Milli;
+  /** Outstanding and still to invoice, less held. Never below 0: see `inCredit`. */
+  leftToPay: Milli;
   overdue: Milli;
   /** The earliest due date that has passed unpaid. */
   overdueSince: Day | null;
 }
 
 export function totalsOn(figures: CustomerFigures, today: Day): CustomerTotals {
-  const { billed, paid, unsent, held } = figures;
+  const { billed, paid, unsent, held, toInvoice } = figures;
   let overdue = 0;
   let overdueSince: Day | null = null;
   for (const [day, amount] of figures.due) {
@@ -26,12 +34,29 @@ export function totalsOn(figures: CustomerFigures, today: Day): CustomerTotals {
     if (!overdueSince || day < overdueSince) overdueSince = day;
   }
   const outstanding = billed - paid;
-  return { billed, paid, outstanding, unsent, held, overdue, overdueSince };
+  const leftToPay = Math.max(0, outstanding + toInvoice - held);
+  return {
+    billed,
+    paid,
+    outstanding,
+    unsent,
+    held,
+    toInvoice,
+    leftToPay,
+    overdue,
+    overdueSince,
+  };
 }
 
-/** Totals over any set of documents: a customer's, an order's or a whole studio's. */
+/** What is held beyond all that is left to pay. */
+export const inCredit = ({
+  outstanding,
+  toInvoice,
+  held,
+}: CustomerTotals): Milli => Math.max(0, held - outstanding - toInvoice);
+
 export const customerTotals = (
-  documents: readonly BillingDocument[],
-  payments: readonly Payment[],
+  records: MoneyRecords,
+  user: PricingDefaults,
   today: Day,
-): CustomerTotals => totalsOn(customerFigures(documents, payments), today);
+): CustomerTotals => totalsOn(customerFigures(records, user), today);

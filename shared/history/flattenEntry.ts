@@ -1,4 +1,5 @@
 import type { Day } from '../dates/day';
+import { netAmount } from '../documents/documentTotal';
 import type { Milli } from '../money/amount';
 import type {
   DocumentStatus,
@@ -12,6 +13,7 @@ export interface FlatEntry {
   kind: HistoryEntry['kind'];
   id: string;
   date: Day;
+  /** An order's is its lines less its discount. */
   amount: Milli | null;
   change: Milli;
   balance: Milli;
@@ -45,7 +47,12 @@ export function flattenEntry(entry: HistoryEntry): FlatEntry {
   };
   switch (kind) {
     case 'order':
-      return { ...common, text: record.title, status: record.status };
+      return {
+        ...common,
+        text: record.title,
+        status: record.status,
+        amount: netAmount(record),
+      };
     case 'note':
       return { ...common, text: record.text, amount: null };
     case 'quotation':

@@ -13,6 +13,8 @@ export const HISTORY_DECIMALS = {
     outstanding: 'amount',
     unsent: 'amount',
     held: 'amount',
+    toInvoice: 'amount',
+    leftToPay: 'amount',
     overdue: 'amount',
   },
   entries,
@@ -22,4 +24,5 @@ export const STATEMENT_DECIMALS = {
   opening: 'amount',
   entries,
   closing: 'amount',
+  toInvoice: 'amount',
 } as const;

@@ -1,27 +1,35 @@
 import { formatDay } from '../dates/formatDate';
-import { invoiceBalance } from '../documents/invoiceBalance';
+import type { MoneyRecords } from '../history/customerFigures';
 import { moneyFormatter } from '../money/formatMoney';
+import { rowDetail, rowName, transferTotal } from '../payments/moneyWords';
+import type { Transfer } from '../payments/transfers';
 import type { PaymentKind } from '../records/kinds';
 import { numberLabel } from '../records/labels';
-import type { BillingDocument, Payment } from '../records/types';
+import type {
+  BillingDocument,
+  BillTo,
+  Customer,
+  Payment,
+} from '../records/types';
+import { joinDetails } from '../text/joinDetails';
 import type { Paper, PaperContext } from './Paper';
-import { howToPay, rowDetail, rowName } from './paperWords';
+import type { Labelled } from './PaperContent';
+import { howToPay } from './paperWords';
+import { creditedTaxSums, receiptStanding } from './receiptSums';
 import { renderPaper } from './renderPaper';
 
-const WORDS: Record<
-  PaymentKind,
-  { kind: string; recipient: string; amount: string }
-> = {
-  payment: {
-    kind: 'Receipt',
-    recipient: 'Received from',
-    amount: 'Received with thanks',
-  },
-  tip: {
-    kind: 'Receipt',
-    recipient: 'Received from',
-    amount: 'Received with thanks',
-  },
+type Words = Record<'kind' | 'recipient' | 'amount', string>;
+
+const RECEIVED: Words = {
+  kind: 'Receipt',
+  recipient: 'Received from',
+  amount: 'Received with thanks',
+};
+
+const WORDS: Record<PaymentKind | 'fromHeld', Words> = {
+  payment: RECEIVED,
+  tip: RECEIVED,
+  fromHeld: { ...RECEIVED, amount: 'Paid from held money' },
   refund: {
     kind: 'Refund receipt',
     recipient: 'Refunded to',
@@ -34,67 +42,96 @@ const WORDS: Record<
   },
 };
 
-/** Proof of one payment, refund or credit, with its invoice as it stands today. `rows` are all of the invoice's. */
+function payerOf(
+  { paidBy }: Payment,
+  invoice: BillingDocument | undefined,
+  { name, address }: Customer,
+): BillTo {
+  const billed = invoice?.billTo ?? { name, address };
+  return paidBy && paidBy !== billed.name
+    ? { name: paidBy, address: null }
+    : billed;
+}
+
+function partName(row: Payment, invoice?: BillingDocument): string {
+  if (invoice) return `${rowName(row)}, invoice ${numberLabel(invoice)}`;
+  if (row.kind === 'payment') return 'Payment, held for you';
+  return row.kind === 'refund' ? 'Refund of money held for you' : rowName(row);
+}
+
+const invoiceFacts = (invoice: BillingDocument): Labelled[] => [
+  { label: 'For', value: invoice.orderTitle },
+  {
+    label: 'Invoice',
+    value: `${numberLabel(invoice)} of ${formatDay(invoice.issueDate)}`,
+  },
+];
+
+/** Proof of one transfer or credit, with its invoices as they stand today. `records` are the customer's. */
 export function receiptPaper(
-  { user, locale, today }: PaperContext,
-  payment: Payment,
-  invoice: BillingDocument,
-  rows: readonly Payment[],
+  context: PaperContext,
+  customer: Customer,
+  rows: Transfer,
+  records: MoneyRecords,
 ): Paper {
+  const { user, locale } = context;
   const money = moneyFormatter(user.currency, locale);
-  const { paid, credited, outstanding } = invoiceBalance(invoice, rows);
-  const words = WORDS[payment.kind];
-  const date = formatDay(payment.date);
-  const isVoid = invoice.status === 'void';
+  const [first] = rows;
+  const words = WORDS[first.fromHeld ? 'fromHeld' : first.kind];
+  const date = formatDay(first.date);
+  const parts = rows.map((row) => ({
+    row,
+    invoice: records.documents.find(({ id }) => id === row.documentId),
+  }));
+  const invoices = [...new Set(parts.flatMap(({ invoice }) => invoice ?? []))];
+  const [invoice] = invoices;
+  const isSingle = invoice !== undefined && invoices.length === 1;
+  const recipient = payerOf(first, invoice, customer);
+  const standing = receiptStanding(context, rows, invoices, records);
+  const withdrawn = invoices.filter(({ status }) => status === 'void');
 
   return renderPaper(user, {
     kind: words.kind,
     reference: date,
     recipientLabel: words.recipient,
-    recipient: invoice.billTo,
+    recipient,
     facts: [
-      { label: 'For', value: invoice.orderTitle },
-      { label: 'Invoice', value: numberLabel(invoice) },
+      {
+        label: 'On behalf of',
+        value:
+          first.paidBy && first.paidBy !== customer.name ? customer.name : '',
+      },
+      ...(isSingle ? invoiceFacts(invoice) : []),
     ],
-    headline: { label: words.amount, value: money(payment.amount) },
+    headline: { label: words.amount, value: money(transferTotal(rows)) },
     table: {
       columns: [
         { heading: 'Date', style: 'date' },
         { heading: 'Details', style: 'text' },
         { heading: 'Amount', style: 'figure' },
       ],
-      rows: [
-        {
-          cells: [date, rowName(payment), money(payment.amount)],
-          detail: rowDetail(payment),
-        },
-      ],
+      rows: parts.map(({ row, invoice }) => ({
+        cells: [date, partName(row, invoice), money(row.amount)],
+        detail: joinDetails(
+          !isSingle && invoice?.orderTitle,
+          row === first && rowDetail({ ...row, paidBy: null }),
+        ),
+      })),
     },
-    sums: isVoid
-      ? []
-      : [
-          { label: 'Invoice total', value: money(invoice.total) },
-          { label: 'Credited', value: credited ? money(-credited) : '' },
-          {
-            label: rows.some(({ kind }) => kind === 'refund')
-              ? 'Paid to date, less refunds'
-              : 'Paid to date',
-            value: money(-paid),
-          },
-          {
-            label: `Left to pay as of ${formatDay(today)}`,
-            value: money(outstanding),
-            strong: true,
-          },
-        ],
+    sums: [
+      ...(isSingle ? creditedTaxSums(context, rows, invoice) : []),
+      ...standing.sums,
+    ],
     remarks: [
       {
         label: 'Void',
-        value: isVoid
-          ? 'The invoice has since been withdrawn. Nothing is owed on it.'
-          : '',
+        value: withdrawn
+          .map(
+            (each) => `Invoice ${numberLabel(each)} has since been withdrawn.`,
+          )
+          .join('\n'),
       },
-      howToPay(user, outstanding),
+      howToPay(user, standing.outstanding),
     ],
   });
 }

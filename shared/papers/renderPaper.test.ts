@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { customerStatement, type Period } from '../history/customerStatement';
+import type { Period } from '../history/customerStatement';
 import { TestStudio, TODAY } from '../testing/TestStudio';
 import { documentPaper } from './documentPaper';
 import type { Paper } from './Paper';
@@ -13,16 +13,14 @@ const words = ({ html }: Paper) =>
 function papersOf(studio: TestStudio, id: string, period: Period = {}) {
   const context = { user: studio.user, locale: 'en-US', today: TODAY };
   const document = studio.read('documents', id);
+  const customer = studio.read('customers', document.customerId);
   const rows = studio.rows('payments');
   return {
     document: documentPaper(context, document, rows),
-    receipts: rows.map((row) => receiptPaper(context, row, document, rows)),
-    statement: statementPaper(
-      context,
-      studio.read('customers', document.customerId),
-      customerStatement(studio.records(), period),
-      period,
+    receipts: rows.map((row) =>
+      receiptPaper(context, customer, [row], studio.records()),
     ),
+    statement: statementPaper(context, customer, studio.records(), period),
   };
 }
 
@@ -49,9 +47,13 @@ test('a receipt says which way the money went', async () => {
   const { studio, id } = await changedWedding();
   const [payment, refund, credit] = papersOf(studio, id).receipts.map(words);
   expect(payment).toContain('Received with thanks $1,000.00');
-  expect(payment).toContain('Left to pay as of 15 Mar 2027 $2,000.00');
+  expect(payment).toContain('Left on this invoice as of 15 Mar 2027 $2,000.00');
   expect(refund).toContain('Amount refunded $400.00');
   expect(credit).toContain('Amount credited $240.00');
+  expect(credit).toContain(
+    'Before tax $200.00 Tax at 20% $40.00 Total credited $240.00',
+  );
+  expect(credit).toContain('Invoice Number pending of 1 Mar 2027');
   expect(credit).not.toContain('Bank transfer');
 });
 
@@ -60,7 +62,7 @@ test('a statement adds up from its opening balance, also with no entries', async
   expect(
     words(papersOf(studio, id, { from: '2027-03-02' }).statement),
   ).toContain(
-    'Opening balance $3,240.00 Billed -$640.00 Paid -$600.00 Closing balance $2,000.00',
+    'Brought forward $3,240.00 Billed -$640.00 Less paid $600.00 Closing balance $2,000.00',
   );
   expect(
     words(papersOf(studio, id, { from: '2027-04-01' }).statement),

@@ -1,16 +1,22 @@
 import { formatDay } from '../dates/formatDate';
-import { billedAndPaid } from '../history/billedAndPaid';
-import type { HistoryEntry } from '../history/customerHistory';
-import type { Period, Statement } from '../history/customerStatement';
-import { sumBy } from '../money/amount';
-import { moneyFormatter, type MoneyFormatter } from '../money/formatMoney';
-import { numberLabel } from '../records/labels';
+import type { MoneyRecords } from '../history/customerFigures';
+import {
+  customerStatement,
+  type Period,
+  type StatementScope,
+} from '../history/customerStatement';
+import {
+  statementStanding,
+  type StandingLine,
+} from '../history/statementStanding';
+import { sumBy, type Milli } from '../money/amount';
+import { moneyFormatter } from '../money/formatMoney';
 import type { Customer } from '../records/types';
-import { joinDetails } from '../text/joinDetails';
 import type { Paper, PaperContext } from './Paper';
-import type { PaperRow } from './PaperContent';
-import { howToPay, rowDetail, rowName } from './paperWords';
+import type { Labelled, PaperRow } from './PaperContent';
+import { howToPay, titleForClient } from './paperWords';
 import { renderPaper } from './renderPaper';
+import { statementLines } from './statementLines';
 
 function describePeriod({ from, to }: Period): string {
   if (from && to) return `${formatDay(from)} to ${formatDay(to)}`;
@@ -18,63 +24,67 @@ function describePeriod({ from, to }: Period): string {
   return to ? `Up to ${formatDay(to)}` : 'All time';
 }
 
-function entryRow(entry: HistoryEntry, money: MoneyFormatter): PaperRow[] {
-  const { record, document, date, balance } = entry;
-  if (!document) return [];
-  const { billed, paid } = billedAndPaid(entry);
-  const number = numberLabel(document);
-  const [text, detail] =
-    'documentId' in record
-      ? [rowName(record), joinDetails(number, rowDetail(record))]
-      : [
-          `Invoice ${number}`,
-          joinDetails(
-            document.orderTitle,
-            `due ${formatDay(document.dueDate)}`,
-          ),
-        ];
-  const figures = [billed, paid].map((each) => (each ? money(each) : ''));
-  return [
-    { cells: [formatDay(date), text, ...figures, money(balance)], detail },
-  ];
-}
-
+/** `records` are the customer's. */
 export function statementPaper(
   { user, locale, today }: PaperContext,
   customer: Customer,
-  { opening, entries, closing }: Statement,
-  period: Period,
+  records: MoneyRecords,
+  scope: StatementScope,
 ): Paper {
   const money = moneyFormatter(user.currency, locale);
-  const figures = entries.map(billedAndPaid);
-  const rows = entries.flatMap((entry) => entryRow(entry, money));
+  const unlessZero = (amount: Milli): string => (amount ? money(amount) : '');
+  const asBalance = (amount: Milli): string =>
+    amount < 0 ? `${money(-amount)} CR` : money(amount);
+  const labelled = ({ label, amount }: StandingLine): Labelled => ({
+    label,
+    value: money(amount),
+  });
+
+  const statement = customerStatement(records, scope, user);
+  const { opening, closing } = statement;
+  const { parts, left, result, apart } = statementStanding(
+    statement,
+    scope,
+    today,
+  );
+  const lines = statementLines(statement.entries, records.payments, money);
+  const rows: PaperRow[] = lines.map((line) => ({
+    cells: [
+      formatDay(line.date),
+      line.text,
+      unlessZero(line.billed),
+      unlessZero(line.paid),
+      asBalance(line.balance),
+    ],
+    detail: line.detail,
+  }));
+  const balanceRow = (date: string, text: string): PaperRow => ({
+    cells: [date, text, '', '', asBalance(opening)],
+  });
   if (rows.length === 0) {
-    rows.push({
-      cells: [
-        '',
-        'No invoices or payments in this period.',
-        '',
-        '',
-        money(closing),
-      ],
-    });
+    rows.push(balanceRow('', 'No invoices or payments in this period.'));
   }
-  // A period that has ended says nothing of what is owed today.
-  const isCurrent = !period.to || period.to >= today;
+  if (scope.from) {
+    rows.unshift(balanceRow(formatDay(scope.from), 'Brought forward'));
+  }
+  const closingSum = { label: 'Closing balance', value: asBalance(closing) };
+  // A period that has ended is about its own balance, and says apart how things stand today.
+  const hasEnded = scope.to !== undefined && scope.to < today;
+  const order = records.orders.find(({ id }) => id === scope.orderId);
 
   return renderPaper(user, {
     kind: 'Statement',
     reference: formatDay(today),
     recipientLabel: 'Prepared for',
     recipient: { name: customer.name, address: customer.address },
-    facts: [{ label: 'Period', value: describePeriod(period) }],
-    headline:
-      closing < 0
-        ? { label: 'Paid in advance', value: money(-closing) }
-        : {
-            label: isCurrent ? 'Left to pay' : 'Closing balance',
-            value: money(closing),
-          },
+    facts: [
+      {
+        label: 'For',
+        value: order ? titleForClient(order, records.documents) : '',
+      },
+      { label: 'Period', value: describePeriod(scope) },
+    ],
+    headline: hasEnded ? closingSum : labelled(result),
     table: {
       columns: [
         { heading: 'Date', style: 'date' },
@@ -86,11 +96,18 @@ export function statementPaper(
       rows,
     },
     sums: [
-      { label: 'Opening balance', value: money(opening) },
-      { label: 'Billed', value: money(sumBy(figures, ({ billed }) => billed)) },
-      { label: 'Paid', value: money(-sumBy(figures, ({ paid }) => paid)) },
-      { label: 'Closing balance', value: money(closing), strong: true },
+      { label: 'Brought forward', value: scope.from ? asBalance(opening) : '' },
+      { label: 'Billed', value: money(sumBy(lines, ({ billed }) => billed)) },
+      { label: 'Less paid', value: money(sumBy(lines, ({ paid }) => paid)) },
+      { ...closingSum, strong: true },
+      ...parts.map(labelled),
+      {
+        label: `${result.label} as of ${formatDay(today)}`,
+        value: money(result.amount),
+        strong: true,
+      },
+      ...apart.map(labelled),
     ],
-    remarks: [howToPay(user, closing)],
+    remarks: [howToPay(user, left)],
   });
 }

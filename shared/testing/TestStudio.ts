@@ -4,6 +4,11 @@ import {
   type CustomerRecords,
   type HistoryEntry,
 } from '../history/customerHistory';
+import {
+  customerStatement,
+  type Statement,
+  type StatementScope,
+} from '../history/customerStatement';
 import { customerTotals, type CustomerTotals } from '../history/customerTotals';
 import { newUser } from '../records/newUser';
 import type { LinkOf, RecordOf, Resource } from '../records/resources';
@@ -171,11 +176,15 @@ export class TestStudio implements RecordSource {
   }
 
   history(): HistoryEntry[] {
-    return customerHistory(this.records());
+    return customerHistory(this.records(), this.user);
+  }
+
+  statement(scope: StatementScope = {}): Statement {
+    return customerStatement(this.records(), scope, this.user);
   }
 
   totals(): CustomerTotals {
-    return customerTotals(this.rows('documents'), this.rows('payments'), TODAY);
+    return customerTotals(this.records(), this.user, TODAY);
   }
 
   /** Billed, paid and outstanding, in whole units. */

@@ -94,6 +94,13 @@ async function findCustomerId(
   return (await plan.require('customers', customerId, 'customerId')).id;
 }
 
+/** A part that is split off undated money has no date either. Such a transfer is named after its first row. */
+async function joinsUndated(plan: WritePlan, row: Payment): Promise<boolean> {
+  const first =
+    row.transferId && (await plan.source.get('payments', row.transferId));
+  return first ? first.undated && first.date === row.date : false;
+}
+
 export const paymentRules: ResourceRules<'payments'> = {
   async create(plan, input) {
     // A credit and the use of held money move none, so they need no method.
@@ -102,6 +109,7 @@ export const paymentRules: ResourceRules<'payments'> = {
     }
     const customerId = await findCustomerId(plan, input);
     const row = checkedRow({ method: 'other', ...input, customerId });
+    row.undated ||= await joinsUndated(plan, row);
     await changeRow(plan, { id: row.id, customerId, old: null, row });
   },
 

@@ -144,7 +144,7 @@ test('case 2: drafts count, show apart, and stay out of the statement', async ({
   await openCustomer(page, 'Asha Rao');
   await expectTotals(page, '1,400 / 0 / 1,400');
   await expect(shown(page, 'Includes $400.00 in drafts')).toBeVisible();
-  await expect(shown(page, /^Overdue for .*: \$1,000\.00$/)).toBeVisible();
+  await expect(shown(page, /^\$1,000\.00 overdue/)).toBeVisible();
   await tap(page, 'Statement');
   await expect(dialog(page, 'Statement')).toContainText('$400.00 is in drafts');
   await expect(figure(page, 'Closing balance')).toContainText('$1,000.00');
@@ -178,7 +178,7 @@ test('case 4: a statement for chosen dates, the history filter and its export', 
   await page.getByRole('radio', { name: 'Dates' }).click();
   await fill(page, { From: '2026-01-01', To: '2026-03-31' });
   await expect(dialog(page, 'Statement')).toContainText(
-    /Opening balance\$2,000\.001 line.*Closing balance\$1,500\.00/,
+    /Brought forward\$2,000\.00Closing balance\$1,500\.00/,
   );
 });
 

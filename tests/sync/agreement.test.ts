@@ -52,11 +52,11 @@ function checkPhone({ studio }: TestPhone, books: NaiveBooks, id: string) {
   const { totals, statements } = modelFigures(books.movements(id));
   const records = studio.recordsOf(id);
   expect(studio.totalsOf(id, TODAY)).toMatchObject(totals);
-  expect(customerHistory(records).at(-1)?.balance ?? 0).toBe(
+  expect(customerHistory(records, studio.user).at(-1)?.balance ?? 0).toBe(
     totals.outstanding,
   );
   expect(
-    PERIODS.map((period) => customerStatement(records, period)),
+    PERIODS.map((period) => customerStatement(records, period, studio.user)),
   ).toMatchObject(statements);
 }
 
@@ -92,14 +92,15 @@ test.each([1, 2, 3, 4, 5, 6])(
       });
     for (const { id } of phone.studio.all('customers')) {
       const { totals, statements } = modelFigures(books.movements(id));
-      const entries = customerHistory(phone.studio.recordsOf(id)).map(
-        ({ kind, record, date, balance }) => ({
-          kind,
-          id: record.id,
-          date,
-          balance,
-        }),
-      );
+      const entries = customerHistory(
+        phone.studio.recordsOf(id),
+        phone.studio.user,
+      ).map(({ kind, record, date, balance }) => ({
+        kind,
+        id: record.id,
+        date,
+        balance,
+      }));
       expect(
         await get(`/customers/${id}/history?today=${TODAY}`),
       ).toMatchObject({ totals, entries });

@@ -51,7 +51,12 @@ test('a cache that outgrew its buckets gives right answers the moment it opens',
     const payments = records.payments.filter(
       ({ customerId }) => customerId === customer.id,
     );
-    expect(totals).toEqual(customerTotals(documents, payments, TODAY));
+    const orders = records.orders.filter(
+      ({ customerId }) => customerId === customer.id,
+    );
+    expect(totals).toEqual(
+      customerTotals({ orders, documents, payments }, user, TODAY),
+    );
   }
   for (const payment of records.payments.slice(-30)) {
     expect(

@@ -23,14 +23,16 @@ function checkPhone({ studio }: TestPhone, backend: Snapshot): void {
     ...studio.customerRows({ today: TODAY }),
     ...studio.customerRows({ today: TODAY, filter: 'hidden' }),
   ];
-  const expected = backend.customers.map((customer) => ({
-    customer,
-    totals: customerTotals(
-      backend.documents.filter(({ customerId }) => customerId === customer.id),
-      backend.payments,
-      TODAY,
-    ),
-  }));
+  const expected = backend.customers.map((customer) => {
+    const isOwn = ({ customerId }: { customerId: string }): boolean =>
+      customerId === customer.id;
+    const records = {
+      orders: backend.orders.filter(isOwn),
+      documents: backend.documents.filter(isOwn),
+      payments: backend.payments.filter(isOwn),
+    };
+    return { customer, totals: customerTotals(records, studio.user, TODAY) };
+  });
   assert.deepEqual(new Set(rows), new Set(expected));
 }
 

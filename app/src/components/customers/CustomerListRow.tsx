@@ -9,9 +9,12 @@ import { ListRow } from '../ui/ListRow';
 export function CustomerListRow({
   row,
   pending,
+  overdueOnly,
 }: {
   row: CustomerRow;
   pending: boolean;
+  /** Shows what is overdue in place of what is outstanding. */
+  overdueOnly: boolean;
 }): ReactNode {
   const { id, name, phone, email } = row.customer;
   const { outstanding, overdue } = row.totals;
@@ -26,7 +29,7 @@ export function CustomerListRow({
       ]}
       trailing={
         <Amount
-          value={outstanding}
+          value={overdueOnly ? overdue : outstanding}
           strong={outstanding > 0}
           color={overdue > 0 ? 'danger' : outstanding > 0 ? 'text' : 'muted'}
         />

@@ -1,9 +1,11 @@
 import { customerHistory } from '@pbm/shared/history/customerHistory';
+import { joinTransfers } from '@pbm/shared/history/joinTransfers';
 import type { Customer } from '@pbm/shared/records/types';
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useMoney } from '@/hooks/useMoney';
 import { useStudio } from '@/hooks/useStudio';
+import { useToday } from '@/hooks/useToday';
 import type { Studio } from '@/sync/Studio';
 import { SPACE } from '@/theme/tokens';
 import { ActionBar } from '../ui/ActionBar';
@@ -41,9 +43,11 @@ function CustomerHistory({
   const actions = useCustomerActions(customer);
   const [tab, setTab] = useState<HistoryTab>('all');
   const [query, setQuery] = useState('');
-  const history = customerHistory(studio.recordsOf(customer.id));
+  const history = joinTransfers(
+    customerHistory(studio.recordsOf(customer.id), studio.user),
+  );
   const counts = countByTab(history);
-  const owes = (history.at(-1)?.balance ?? 0) > 0;
+  const owes = studio.totalsOf(customer.id, useToday()).leftToPay > 0;
   const items = historyItems(
     tab === 'all' ? filterHistory(history, query, digits) : history,
     tab,
@@ -99,6 +103,12 @@ function CustomerHistory({
               onPress: actions.addNote,
             },
             {
+              label: 'Record a deposit or tip',
+              hint: 'Money that belongs to no invoice',
+              icon: 'wallet-outline',
+              onPress: actions.recordWithoutInvoice,
+            },
+            {
               label: 'Export history as CSV',
               icon: 'download-outline',
               onPress: actions.exportCsv,
@@ -131,7 +141,6 @@ function CustomerHistory({
             <EmptyTab
               tab={tab}
               hasOrders={counts.orders > 0}
-              owes={owes}
               actions={actions}
               onShowOrders={() => setTab('orders')}
             />
@@ -155,13 +164,12 @@ function CustomerHistory({
               onPress={actions.newOrder}
             />
           )}
-          {owes && (
-            <Button
-              grow
-              label="Record payment"
-              onPress={actions.recordPayment}
-            />
-          )}
+          <Button
+            grow
+            kind={owes ? 'primary' : 'secondary'}
+            label="Record payment"
+            onPress={actions.recordPayment}
+          />
         </Row>
       </ActionBar>
     </>

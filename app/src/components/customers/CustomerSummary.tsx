@@ -6,20 +6,17 @@ import type { Customer } from '@pbm/shared/records/types';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useAttempt } from '@/hooks/useAttempt';
-import { useMoney } from '@/hooks/useMoney';
 import { useSession } from '@/hooks/useSession';
-import { useToday } from '@/hooks/useToday';
 import { LOCALE } from '@/platform/locale';
 import type { Studio } from '@/sync/Studio';
 import { SPACE } from '@/theme/tokens';
-import { daysLate } from '../documents/documentBadges';
 import { Banner } from '../ui/Banner';
 import { Icon } from '../ui/Icon';
 import { layout } from '../ui/layout';
 import { Tappable } from '../ui/Tappable';
 import { ThemedText } from '../ui/ThemedText';
-import { PanelNote, TotalsPanel } from '../ui/TotalsPanel';
 import { ContactCard } from './ContactCard';
+import { CustomerPanel } from './CustomerPanel';
 
 /** Who this is, what they owe, and when you see them next. */
 export function CustomerSummary({
@@ -32,11 +29,7 @@ export function CustomerSummary({
   const { id } = customer;
   const { sync } = useSession();
   const attempt = useAttempt();
-  const today = useToday();
-  const { format } = useMoney();
   const [openedAt] = useState(() => toInstant(Date.now()));
-  const { billed, paid, outstanding, unsent, overdue, overdueSince } =
-    studio.totalsOf(id, today);
   const shoot = nextEvent(studio.list('orders', 'customerId', id), openedAt);
   const restore = (): Promise<void> =>
     sync.save({
@@ -57,21 +50,7 @@ export function CustomerSummary({
         />
       )}
       <ContactCard customer={customer} pending={studio.isPending(id)} />
-      <TotalsPanel
-        label="Outstanding"
-        value={outstanding}
-        progress={{ billed, paid }}
-      >
-        {overdueSince && (
-          <PanelNote
-            urgent
-            text={`Overdue for ${daysLate(overdueSince, today)}: ${format(overdue)}`}
-          />
-        )}
-        {unsent > 0 && (
-          <PanelNote text={`Includes ${format(unsent)} in drafts`} />
-        )}
-      </TotalsPanel>
+      <CustomerPanel customerId={id} studio={studio} />
       {shoot && (
         <Tappable
           onPress={() => router.push(`/orders/${shoot.order.id}`)}

@@ -47,7 +47,7 @@ const EMPTY: Record<Filter | 'search', EmptyStateProps> = {
     icon: 'eye-off-outline',
     title: 'No hidden customers',
     message:
-      'A deleted customer who has invoices is kept here, and can be restored.',
+      'A deleted customer who has invoices or payments is kept here, and can be restored.',
   },
   search: {
     icon: 'search-outline',
@@ -71,7 +71,10 @@ export function CustomersScreen(): ReactNode {
     search && rows.length === 0
       ? studio.customerRows({ today, search, filter: 'hidden' }).length
       : 0;
-  const owed = sumBy(rows, ({ totals }) => totals.outstanding);
+  const overdueOnly = filter === 'overdue';
+  const owed = sumBy(rows, ({ totals }) =>
+    overdueOnly ? totals.overdue : totals.outstanding,
+  );
 
   function exportBalances(): Promise<void> {
     return shareCsv(
@@ -111,6 +114,7 @@ export function CustomersScreen(): ReactNode {
         renderItem={({ item }) => (
           <CustomerListRow
             row={item}
+            overdueOnly={overdueOnly}
             pending={studio.isPending(item.customer.id)}
           />
         )}
@@ -131,7 +135,8 @@ export function CustomersScreen(): ReactNode {
               <ThemedText variant="small" color="muted" style={layout.fill}>
                 {joinDetails(
                   countOf(rows.length, 'customer'),
-                  owed > 0 && `${format(owed)} owed`,
+                  owed > 0 &&
+                    `${format(owed)} ${overdueOnly ? 'overdue' : 'owed'}`,
                 )}
               </ThemedText>
               <Button

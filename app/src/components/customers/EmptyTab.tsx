@@ -6,7 +6,6 @@ import type { CustomerActions } from './useCustomerActions';
 interface Props {
   tab: HistoryTab;
   hasOrders: boolean;
-  owes: boolean;
   actions: CustomerActions;
   onShowOrders: () => void;
 }
@@ -15,7 +14,6 @@ interface Props {
 export function EmptyTab({
   tab,
   hasOrders,
-  owes,
   actions,
   onShowOrders,
 }: Props): ReactNode {
@@ -44,10 +42,7 @@ export function EmptyTab({
     payments: {
       icon: 'cash-outline',
       title: 'No payments yet',
-      message: owes ? undefined : 'A payment goes against an invoice.',
-      action: owes
-        ? { label: 'Record the first one', onPress: actions.recordPayment }
-        : toInvoice,
+      action: { label: 'Record the first one', onPress: actions.recordPayment },
     },
     notes: {
       icon: 'chatbox-outline',

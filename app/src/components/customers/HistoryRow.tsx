@@ -6,7 +6,7 @@ import { DocumentRow } from '../documents/DocumentRow';
 import { NoteRow } from '../notes/NoteRow';
 import { OrderBilling } from '../orders/OrderBilling';
 import { OrderRow } from '../orders/OrderRow';
-import { PaymentRow } from '../payments/PaymentRow';
+import { TransferRow } from '../payments/PaymentRow';
 import { ThemedText } from '../ui/ThemedText';
 import type { HistoryItem, HistoryTab } from './historyItems';
 import { TimelineRow } from './TimelineRow';
@@ -54,7 +54,7 @@ export function HistoryRow({ item, tab, studio }: Props): ReactNode {
     case 'refund':
     case 'credit':
     case 'tip':
-      return <PaymentRow payment={item.record} studio={studio} />;
+      return <TransferRow rows={item.rows} studio={studio} />;
   }
 }
 

@@ -1,9 +1,11 @@
+import { compareText } from '@pbm/shared/dates/day';
+import { formatDay } from '@pbm/shared/dates/formatDate';
 import {
   customerStatement,
   type Period,
 } from '@pbm/shared/history/customerStatement';
+import { statementStanding } from '@pbm/shared/history/statementStanding';
 import { statementPaper } from '@pbm/shared/papers/statementPaper';
-import { countOf } from '@pbm/shared/text/countOf';
 import { useState, type ReactNode } from 'react';
 import { FormProvider, useForm, useWatch } from 'react-hook-form';
 import { useAttempt } from '@/hooks/useAttempt';
@@ -15,13 +17,13 @@ import { useToday } from '@/hooks/useToday';
 import { LetterheadHint } from '../documents/LetterheadHint';
 import { DateField } from '../forms/DateField';
 import { FieldRow } from '../forms/FieldFrame';
+import { PickerField } from '../forms/PickerField';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { FigureRow } from '../ui/FigureRow';
 import { Column } from '../ui/layout';
 import { optionsOf, Segments } from '../ui/Segments';
 import { Sheet } from '../ui/Sheet';
-import { ThemedText } from '../ui/ThemedText';
 
 const SPANS = {
   all: 'All time',
@@ -37,8 +39,11 @@ const wholeYear = (year: number): Period => ({
 
 export function StatementSheet({
   customerId,
+  orderId: firstOrderId = '',
 }: {
   customerId: string;
+  /** The order that it opens on. Left out, it covers them all. */
+  orderId?: string;
 }): ReactNode {
   const studio = useStudio();
   const today = useToday();
@@ -48,10 +53,10 @@ export function StatementSheet({
   const sharePaper = useSharePaper();
   const year = Number(today.slice(0, 4));
   const [span, setSpan] = useState<keyof typeof SPANS>('all');
-  const dates = useForm({
-    defaultValues: { from: `${year}-01-01`, to: today },
+  const form = useForm({
+    defaultValues: { from: `${year}-01-01`, to: today, orderId: firstOrderId },
   });
-  const { from, to } = useWatch({ control: dates.control });
+  const { from, to, orderId } = useWatch({ control: form.control });
 
   const period: Period = {
     all: {},
@@ -62,10 +67,17 @@ export function StatementSheet({
   const backwards = Boolean(
     period.from && period.to && period.to < period.from,
   );
-  const { opening, entries, closing } = customerStatement(
-    studio.recordsOf(customerId),
-    period,
-  );
+  const scope = { ...period, orderId: orderId || undefined };
+  const records = studio.recordsOf(customerId);
+  const statement = customerStatement(records, scope, studio.user);
+  const { parts, result, apart } = statementStanding(statement, scope, today);
+  const orders = [...records.orders]
+    .sort((a, b) => compareText(b.date, a.date))
+    .map(({ id, title, date }) => ({
+      value: id,
+      label: title,
+      detail: formatDay(date),
+    }));
   const { unsent } = studio.totalsOf(customerId, today);
   const customer = studio.get('customers', customerId);
 
@@ -73,12 +85,7 @@ export function StatementSheet({
     if (!customer) return;
     // It waits for no number: a client who asks what they owe gets an answer with no signal.
     await sharePaper([], (context, latest) =>
-      statementPaper(
-        context,
-        customer,
-        customerStatement(latest.recordsOf(customerId), period),
-        period,
-      ),
+      statementPaper(context, customer, latest.recordsOf(customerId), scope),
     );
     sheet.close();
   }
@@ -92,14 +99,21 @@ export function StatementSheet({
         value={span}
         onChange={setSpan}
       />
-      {span === 'custom' && (
-        <FormProvider {...dates}>
+      <FormProvider {...form}>
+        {span === 'custom' && (
           <FieldRow>
             <DateField name="from" label="From" basis={150} />
             <DateField name="to" label="To" basis={150} />
           </FieldRow>
-        </FormProvider>
-      )}
+        )}
+        {(orders.length > 1 || firstOrderId !== '') && (
+          <PickerField
+            name="orderId"
+            label="Covers"
+            options={[{ value: '', label: 'All orders' }, ...orders]}
+          />
+        )}
+      </FormProvider>
       {backwards ? (
         <Banner
           alert
@@ -108,17 +122,24 @@ export function StatementSheet({
         />
       ) : (
         <Column gap="xs">
-          <FigureRow label="Opening balance" value={opening} />
-          <ThemedText color="muted">
-            {countOf(entries.length, 'line')} of invoices and payments
-          </ThemedText>
-          <FigureRow label="Closing balance" value={closing} strong />
+          {period.from && (
+            <FigureRow label="Brought forward" value={statement.opening} />
+          )}
+          <FigureRow label="Closing balance" value={statement.closing} strong />
+          {[...parts, result, ...apart].map((line) => (
+            <FigureRow
+              key={line.label}
+              label={line.label}
+              value={line.amount}
+              strong={line === result}
+            />
+          ))}
         </Column>
       )}
       {unsent > 0 && (
         <Banner
           tone="warning"
-          message={`${format(unsent)} is in drafts, which a statement leaves out.`}
+          message={`${format(unsent)} is in drafts, which a statement shows as still to invoice.`}
         />
       )}
       <LetterheadHint studio={studio} />

@@ -1,38 +1,40 @@
 import type { Day } from '@pbm/shared/dates/day';
 import { formatShortDay } from '@pbm/shared/dates/formatDate';
 import { invoiceBalance } from '@pbm/shared/documents/invoiceBalance';
+import { isVoidEntry } from '@pbm/shared/history/customerHistory';
 import {
-  isVoidEntry,
-  type HistoryEntry,
-} from '@pbm/shared/history/customerHistory';
+  isTransferEntry,
+  type TimelineEntry,
+} from '@pbm/shared/history/joinTransfers';
+import type { MoneyFormatter } from '@pbm/shared/money/formatMoney';
+import { signedTotal } from '@pbm/shared/payments/moneyWords';
+import { cashMoved } from '@pbm/shared/payments/rowFigures';
 import { KIND_LABELS, numberLabel } from '@pbm/shared/records/labels';
 import { joinDetails } from '@pbm/shared/text/joinDetails';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { useMoney } from '@/hooks/useMoney';
 import { useSheet, type SheetControls } from '@/hooks/useSheet';
 import { useToday } from '@/hooks/useToday';
 import type { Studio } from '@/sync/Studio';
 import { documentBadges } from '../documents/documentBadges';
 import { orderBadge } from '../orders/orderBadge';
-import {
-  PAYMENT_LOOK,
-  paymentDetails,
-  paymentTitle,
-} from '../payments/describePayment';
+import { describeTransfer } from '../payments/describePayment';
 import { PaymentSheet } from '../payments/PaymentSheet';
 import { Amount } from '../ui/Amount';
 import { PENDING_BADGE } from '../ui/Badge';
 import { ListRow, type ListRowProps } from '../ui/ListRow';
 
-type MoneyEntry = Exclude<HistoryEntry, { kind: 'note' }>;
+type PricedEntry = Exclude<TimelineEntry, { kind: 'note' }>;
 
 function describe(
-  entry: MoneyEntry,
+  entry: PricedEntry,
   studio: Studio,
   today: Day,
   sheet: SheetControls,
+  format: MoneyFormatter,
 ): ListRowProps {
-  const { kind, record, document } = entry;
+  const { kind, record } = entry;
   switch (kind) {
     case 'order':
       return {
@@ -66,30 +68,32 @@ function describe(
     case 'credit':
     case 'tip':
       return {
-        ...PAYMENT_LOOK[kind],
-        title: paymentTitle(record),
-        subtitle: joinDetails(
-          paymentDetails(record),
-          document && numberLabel(document),
-        ),
+        ...describeTransfer(entry.rows, studio, format),
         onPress: () => sheet.open(<PaymentSheet id={record.id} />),
       };
   }
 }
 
-/** An entry of the All tab: what happened, what it did to the balance, and the balance after it. */
+/** An entry of the All tab: what happened, its amount, and the balance after it. */
 export function TimelineRow({
   entry,
   studio,
 }: {
-  entry: MoneyEntry;
+  entry: PricedEntry;
   studio: Studio;
 }): ReactNode {
   const { kind, record, date, amount, balance } = entry;
-  const row = describe(entry, studio, useToday(), useSheet());
-  const struck = isVoidEntry(entry);
+  const row = describe(
+    entry,
+    studio,
+    useToday(),
+    useSheet(),
+    useMoney().format,
+  );
+  const struck = row.struck ?? isVoidEntry(entry);
   const onAccount = kind !== 'order' && kind !== 'quotation';
-  const lowersBalance = kind === 'payment' || kind === 'credit';
+  const rows = isTransferEntry(entry) ? entry.rows : null;
+  const isQuiet = struck || !onAccount || rows?.[0].fromHeld;
   return (
     <ListRow
       {...row}
@@ -97,26 +101,27 @@ export function TimelineRow({
       struck={struck}
       badges={[
         ...(row.badges ?? []),
-        studio.isPending(record.id) && PENDING_BADGE,
+        (rows ?? [record]).some(({ id }) => studio.isPending(id)) &&
+          PENDING_BADGE,
       ]}
       trailing={
         <>
           <Amount
-            value={lowersBalance ? -amount : amount}
+            value={rows ? signedTotal(rows) : amount}
             strong={onAccount}
             struck={struck}
             color={
-              struck || !onAccount
+              isQuiet
                 ? 'muted'
-                : kind === 'payment'
+                : rows && cashMoved(rows[0]) > 0
                   ? 'success'
                   : 'text'
             }
           />
           {onAccount && (
             <Amount
-              value={balance}
-              prefix="Balance"
+              value={Math.abs(balance)}
+              prefix={balance < 0 ? 'In credit' : 'Balance'}
               variant="caption"
               color="muted"
             />

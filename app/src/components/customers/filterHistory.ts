@@ -1,22 +1,29 @@
 import type { HistoryEntry } from '@pbm/shared/history/customerHistory';
 import { flattenEntry } from '@pbm/shared/history/flattenEntry';
+import {
+  isTransferEntry,
+  type TimelineEntry,
+} from '@pbm/shared/history/joinTransfers';
 import { toDecimal } from '@pbm/shared/money/amount';
+import { HELD_MONEY_USED } from '@pbm/shared/payments/moneyWords';
 import { KIND_LABELS, METHOD_LABELS } from '@pbm/shared/records/labels';
 import { foldText, wordMatcher } from '@pbm/shared/search/foldText';
 import { joinDetails } from '@pbm/shared/text/joinDetails';
 import { amountOrZero } from '../forms/typedValues';
 
 function searchableText(entry: HistoryEntry, digits: number): string {
-  const { kind, text, number, reference, method, amount } = flattenEntry(entry);
+  const { kind, text, number, reference, method, paidBy, fromHeld } =
+    flattenEntry(entry);
   const lines = 'lines' in entry.record ? entry.record.lines : [];
   return foldText(
     joinDetails(
-      KIND_LABELS[kind],
+      fromHeld ? HELD_MONEY_USED : KIND_LABELS[kind],
       text,
       number,
       reference,
-      method && kind !== 'credit' && METHOD_LABELS[method],
-      amount !== null && toDecimal(amount, digits),
+      paidBy,
+      method && kind !== 'credit' && !fromHeld && METHOD_LABELS[method],
+      kind !== 'note' && toDecimal(entry.amount, digits),
       ...lines.map(({ description }) => description),
     ),
   );
@@ -24,16 +31,18 @@ function searchableText(entry: HistoryEntry, digits: number): string {
 
 /** The entries that hold the typed words or number, or whose amount was typed in any usual way. */
 export function filterHistory(
-  entries: readonly HistoryEntry[],
+  entries: readonly TimelineEntry[],
   query: string,
   digits: number,
-): readonly HistoryEntry[] {
+): readonly TimelineEntry[] {
   if (query.trim() === '') return entries;
   const amount = amountOrZero(query, digits);
   const matches = wordMatcher(query);
+  const isHit = (entry: HistoryEntry): boolean =>
+    (amount > 0 && entry.amount === amount) ||
+    matches(searchableText(entry, digits));
   return entries.filter(
     (entry) =>
-      (amount > 0 && entry.amount === amount) ||
-      matches(searchableText(entry, digits)),
+      isHit(entry) || (isTransferEntry(entry) && entry.parts.some(isHit)),
   );
 }

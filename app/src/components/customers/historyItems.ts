@@ -1,5 +1,5 @@
 import { formatMonth } from '@pbm/shared/dates/formatDate';
-import type { HistoryEntry } from '@pbm/shared/history/customerHistory';
+import type { TimelineEntry } from '@pbm/shared/history/joinTransfers';
 
 export const TAB_LABELS = {
   all: 'All',
@@ -12,9 +12,9 @@ export const TAB_LABELS = {
 export type HistoryTab = keyof typeof TAB_LABELS;
 
 /** A row of the list: an entry, or a heading over those that follow. */
-export type HistoryItem = HistoryEntry | string;
+export type HistoryItem = TimelineEntry | string;
 
-const TAB_OF_KIND: Record<HistoryEntry['kind'], HistoryTab> = {
+const TAB_OF_KIND: Record<TimelineEntry['kind'], HistoryTab> = {
   order: 'orders',
   quotation: 'invoices',
   invoice: 'invoices',
@@ -26,7 +26,7 @@ const TAB_OF_KIND: Record<HistoryEntry['kind'], HistoryTab> = {
 };
 
 export function countByTab(
-  history: readonly HistoryEntry[],
+  history: readonly TimelineEntry[],
 ): Record<HistoryTab, number> {
   const counts = {
     all: history.length,
@@ -39,7 +39,7 @@ export function countByTab(
   return counts;
 }
 
-function underMonths(entries: readonly HistoryEntry[]): HistoryItem[] {
+function underMonths(entries: readonly TimelineEntry[]): HistoryItem[] {
   const items: HistoryItem[] = [];
   let month = '';
   for (const entry of entries) {
@@ -52,7 +52,7 @@ function underMonths(entries: readonly HistoryEntry[]): HistoryItem[] {
 
 /** One tab's rows, newest first. `history` is oldest first. */
 export function historyItems(
-  history: readonly HistoryEntry[],
+  history: readonly TimelineEntry[],
   tab: HistoryTab,
 ): HistoryItem[] {
   const entries = history

@@ -3,6 +3,7 @@ import { customerHistory } from '@pbm/shared/history/customerHistory';
 import { safeFileName } from '@pbm/shared/papers/safeFileName';
 import type { Customer } from '@pbm/shared/records/types';
 import { countOf } from '@pbm/shared/text/countOf';
+import { hasMoneyHistory } from '@pbm/shared/writes/customerRules';
 import { router } from 'expo-router';
 import { useAttempt } from '@/hooks/useAttempt';
 import { useDelete } from '@/hooks/useDelete';
@@ -22,6 +23,7 @@ export type CustomerActions = Record<
   | 'newOrder'
   | 'addNote'
   | 'recordPayment'
+  | 'recordWithoutInvoice'
   | 'statement'
   | 'exportCsv'
   | 'remove',
@@ -61,17 +63,16 @@ export function useCustomerActions({ id, name }: Customer): CustomerActions {
     confirm?: string;
   } {
     const studio = sync.studio();
-    if (
-      !studio.recordsOf(id).documents.some(({ kind }) => kind === 'invoice')
-    ) {
+    if (!hasMoneyHistory(studio.recordsOf(id))) {
       return { title: `Delete ${name}?`, message: whatGoes(studio, id) };
     }
-    const { outstanding } = studio.totalsOf(id, today);
+    const { outstanding, held } = studio.totalsOf(id, today);
     const owed =
-      outstanding > 0 ? `${format(outstanding)} is still outstanding. ` : '';
+      (outstanding > 0 ? `${format(outstanding)} is still outstanding. ` : '') +
+      (held > 0 ? `You hold ${format(held)} of theirs. ` : '');
     return {
       title: `Hide ${name}?`,
-      message: `${owed}They have invoices, so their history is kept and still counts on the dashboard. You can restore them from Hidden.`,
+      message: `${owed}They have invoices or payments, so their history is kept and still counts on the dashboard. You can restore them from Hidden.`,
       confirm: 'Hide',
     };
   }
@@ -82,12 +83,17 @@ export function useCustomerActions({ id, name }: Customer): CustomerActions {
       router.push({ pathname: '/orders/form', params: { customerId: id } }),
     addNote: () => sheet.open(<NoteSheet customerId={id} />),
     recordPayment: () => sheet.open(<RecordPaymentSheet customerId={id} />),
+    recordWithoutInvoice: () =>
+      sheet.open(<RecordPaymentSheet customerId={id} invoiceId={null} />),
     statement: () => sheet.open(<StatementSheet customerId={id} />),
     exportCsv: () =>
       attempt(() =>
         shareCsv(
           safeFileName(`History ${today} ${name}`),
-          historyCsv(customerHistory(sync.studio().recordsOf(id)), currency),
+          historyCsv(
+            customerHistory(sync.studio().recordsOf(id), sync.studio().user),
+            currency,
+          ),
         ),
       ),
     remove: () =>

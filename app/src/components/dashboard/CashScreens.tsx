@@ -1,5 +1,6 @@
 import { cashFigures, type CashFigures } from '@pbm/shared/dashboard/cashFlow';
 import { compareText } from '@pbm/shared/dates/day';
+import { groupByTransfer, type Transfer } from '@pbm/shared/payments/transfers';
 import type { Expense, Payment } from '@pbm/shared/records/types';
 import type { ReactNode } from 'react';
 import { useSheet } from '@/hooks/useSheet';
@@ -8,7 +9,7 @@ import type { Studio } from '@/sync/Studio';
 import { Stepper } from '../calendar/Stepper';
 import { ExpenseRow } from '../expenses/ExpenseRow';
 import { ExpenseSheet } from '../expenses/ExpenseSheet';
-import { PaymentRow } from '../payments/PaymentRow';
+import { TransferRow } from '../payments/PaymentRow';
 import { ActionBar } from '../ui/ActionBar';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
@@ -19,7 +20,10 @@ import { ListSummary } from './ListSummary';
 import { useCashRecords } from './useCashRecords';
 import { usePeriod } from './usePeriod';
 
-type CashRecord = Payment | Expense;
+type CashRecord = Transfer | Expense;
+
+const firstOf = (record: CashRecord): Payment | Expense =>
+  Array.isArray(record) ? record[0] : record;
 
 const TITLES = {
   revenue: 'Revenue collected',
@@ -34,7 +38,8 @@ const NOUNS = {
 };
 
 const newestFirst = (a: CashRecord, b: CashRecord): number =>
-  compareText(b.date, a.date) || compareText(b.createdAt, a.createdAt);
+  compareText(firstOf(b).date, firstOf(a).date) ||
+  compareText(firstOf(b).createdAt, firstOf(a).createdAt);
 
 function CashRow({
   record,
@@ -45,8 +50,8 @@ function CashRow({
   studio: Studio;
   mixed: boolean;
 }): ReactNode {
-  if ('kind' in record) {
-    return <PaymentRow payment={record} studio={studio} showCustomer />;
+  if (Array.isArray(record)) {
+    return <TransferRow rows={record} studio={studio} inCashFlow />;
   }
   return (
     <ExpenseRow
@@ -64,7 +69,7 @@ function CashList({ figure }: { figure: keyof CashFigures }): ReactNode {
   const cash = useCashRecords(studio, range);
   const figures = cashFigures(cash);
   const records = [
-    ...(figure === 'expenses' ? [] : cash.payments),
+    ...(figure === 'expenses' ? [] : groupByTransfer(cash.payments)),
     ...(figure === 'revenue' ? [] : cash.expenses),
   ].sort(newestFirst);
   return (
@@ -72,8 +77,10 @@ function CashList({ figure }: { figure: keyof CashFigures }): ReactNode {
       <ScreenHeader title={TITLES[figure]} />
       <RecordList
         data={records}
-        keyExtractor={({ id }) => id}
-        getItemType={(record) => ('kind' in record ? 'payment' : 'expense')}
+        keyExtractor={(record) => firstOf(record).id}
+        getItemType={(record) =>
+          Array.isArray(record) ? 'payment' : 'expense'
+        }
         renderItem={({ item }) => (
           <CashRow record={item} studio={studio} mixed={figure === 'profit'} />
         )}

@@ -50,6 +50,14 @@ export function DocumentRow({
             struck={struck}
             color={struck ? 'muted' : 'text'}
           />
+          {balance.credited > 0 && balance.paid > 0 && (
+            <Amount
+              value={balance.paid}
+              prefix="Paid"
+              variant="small"
+              color="muted"
+            />
+          )}
           {balance.outstanding > 0 && (
             <Amount
               value={balance.outstanding}

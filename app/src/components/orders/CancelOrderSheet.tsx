@@ -37,7 +37,7 @@ export function CancelOrderSheet({ order }: { order: Order }): ReactNode {
   const date = useToday();
   const sheet = useSheet();
   const creditId = useIdsByKey();
-  const { unpaid, whileHeld } = useUnpaid((studio) =>
+  const { unpaid, whileSaving } = useUnpaid((studio) =>
     findUnpaid(studio, order.customerId, ({ orderId }) => orderId === order.id),
   );
   const ids = unpaid.map(({ invoice }) => invoice.id);
@@ -69,7 +69,7 @@ export function CancelOrderSheet({ order }: { order: Order }): ReactNode {
     ),
     defaults: Object.fromEntries(ids.map((id) => [id, ''])),
     save: (fates) =>
-      whileHeld(() => sync.save(...settle(fates), cancelEdit(order.id))),
+      whileSaving(() => sync.save(...settle(fates), cancelEdit(order.id))),
     onSaved: sheet.close,
   });
 

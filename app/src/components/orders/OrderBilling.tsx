@@ -20,7 +20,11 @@ export function orderTotals(
   const rows = documents.flatMap(({ id }) =>
     studio.list('payments', 'documentId', id),
   );
-  return customerTotals(documents, rows, today);
+  return customerTotals(
+    { orders: [], documents, payments: rows },
+    studio.user,
+    today,
+  );
 }
 
 /** How far an order has been invoiced and paid. */

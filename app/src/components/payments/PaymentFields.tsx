@@ -1,8 +1,4 @@
-import {
-  PAYMENT_METHODS,
-  type PaymentKind,
-  type PaymentMethod,
-} from '@pbm/shared/records/kinds';
+import { PAYMENT_METHODS, type PaymentMethod } from '@pbm/shared/records/kinds';
 import { METHOD_LABELS } from '@pbm/shared/records/labels';
 import { oneOf, shortText } from '@pbm/shared/schemas/fields';
 import type { ReactNode } from 'react';
@@ -26,14 +22,19 @@ export const paymentShape = (
   reference: shortText,
 });
 
-export function PaymentFields({ kind }: { kind: PaymentKind }): ReactNode {
+/** `movesNoCash` leaves out the method. */
+export function PaymentFields({
+  movesNoCash,
+}: {
+  movesNoCash?: boolean;
+}): ReactNode {
   return (
     <>
       <FieldRow>
         <AmountField name="amount" label="Amount" basis={150} />
         <DateField name="date" label="Date" basis={150} />
       </FieldRow>
-      {kind !== 'credit' && (
+      {!movesNoCash && (
         <SegmentField
           name="method"
           label="Method"

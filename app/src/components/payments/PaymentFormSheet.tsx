@@ -1,10 +1,14 @@
+import type { Day } from '@pbm/shared/dates/day';
 import type { Milli } from '@pbm/shared/money/amount';
+import { firstPaidOn } from '@pbm/shared/payments/firstPaidOn';
 import type { PaymentKind } from '@pbm/shared/records/kinds';
+import { KIND_LABELS } from '@pbm/shared/records/labels';
 import type { Payment } from '@pbm/shared/records/types';
 import type { ReactNode } from 'react';
 import { z } from 'zod';
 import { useMoney } from '@/hooks/useMoney';
 import { useRecordForm } from '@/hooks/useRecordForm';
+import { useSession } from '@/hooks/useSession';
 import { useSheet } from '@/hooks/useSheet';
 import { useToday } from '@/hooks/useToday';
 import { FormSheet } from '../forms/FormSheet';
@@ -13,10 +17,13 @@ import { amountText } from '../forms/typedValues';
 import { ThemedText } from '../ui/ThemedText';
 import { PaymentFields, paymentShape } from './PaymentFields';
 import { useConfirmDate } from './useConfirmDate';
+import { useReceipts } from './useReceipts';
 
 interface Props {
   kind: PaymentKind;
-  invoiceId: string;
+  /** Null for a refund of held money, which then needs `customerId`. */
+  invoiceId: string | null;
+  customerId?: string;
   suggested: Milli;
   /** The row to correct. Left out, a new one is made. */
   payment?: Payment;
@@ -27,10 +34,11 @@ const AFTER_REFUND = [
   { value: 'false', label: 'Owed again' },
 ];
 
-/** Makes a refund or a credit, or corrects any one row. */
+/** Makes a refund or a credit, or corrects one, or a use of held money. */
 export function PaymentFormSheet({
   kind,
   invoiceId,
+  customerId,
   suggested,
   payment,
 }: Props): ReactNode {
@@ -38,10 +46,22 @@ export function PaymentFormSheet({
   const today = useToday();
   const sheet = useSheet();
   const confirmDate = useConfirmDate();
+  const { sync } = useSession();
+  const receipts = useReceipts();
+  const isInvoiceRefund = kind === 'refund' && invoiceId !== null;
+
+  function firstPaid(): Day | undefined {
+    const studio = sync.studio();
+    const rows = invoiceId
+      ? studio.list('payments', 'documentId', invoiceId)
+      : studio.list('payments', 'customerId', customerId ?? '');
+    return kind === 'refund' ? firstPaidOn(rows, invoiceId) : undefined;
+  }
+
   const form = useRecordForm({
     resource: 'payments',
     id: payment?.id,
-    origin: { documentId: invoiceId, kind },
+    origin: { documentId: invoiceId, customerId, kind },
     schema: z.object({
       ...paymentShape(digits),
       credited: z.stringbool('Choose one of the two.'),
@@ -54,10 +74,14 @@ export function PaymentFormSheet({
       reference: payment?.reference ?? '',
       // A new refund has no default, since either guess would misstate what is owed.
       credited:
-        !payment && kind === 'refund' ? '' : String(payment?.credited ?? false),
+        !payment && isInvoiceRefund ? '' : String(payment?.credited ?? false),
     },
-    approve: (body, changed) => confirmDate((payment ? changed : body).date),
-    onSaved: sheet.close,
+    approve: (body, changed) =>
+      confirmDate((payment ? changed : body).date, firstPaid()),
+    onSaved(id) {
+      sheet.close();
+      if (!payment) receipts.offer(id, `${KIND_LABELS[kind]} saved.`);
+    },
   });
 
   return (
@@ -71,8 +95,8 @@ export function PaymentFormSheet({
           The client no longer owes this amount. No money moves.
         </ThemedText>
       )}
-      <PaymentFields kind={kind} />
-      {kind === 'refund' && (
+      <PaymentFields movesNoCash={kind === 'credit' || payment?.fromHeld} />
+      {isInvoiceRefund && (
         <SegmentField
           name="credited"
           label="After the refund, this amount is"

@@ -1,55 +1,80 @@
 import { formatDay } from '@pbm/shared/dates/formatDate';
-import { numberLabel } from '@pbm/shared/records/labels';
+import { signedTotal, transferTotal } from '@pbm/shared/payments/moneyWords';
+import { transferOf, type Transfer } from '@pbm/shared/payments/transfers';
 import type { Payment } from '@pbm/shared/records/types';
 import { joinDetails } from '@pbm/shared/text/joinDetails';
 import type { ReactNode } from 'react';
+import { useMoney } from '@/hooks/useMoney';
 import { useSheet } from '@/hooks/useSheet';
 import type { Studio } from '@/sync/Studio';
 import { Amount } from '../ui/Amount';
 import { PENDING_BADGE } from '../ui/Badge';
 import { ListRow } from '../ui/ListRow';
-import { PAYMENT_LOOK, paymentDetails, paymentTitle } from './describePayment';
+import { describeTransfer } from './describePayment';
 import { PaymentSheet } from './PaymentSheet';
 
 interface Props {
-  payment: Payment;
+  rows: Transfer;
   studio: Studio;
-  showCustomer?: boolean;
+  /** Names the customer. Cash counts there even on a void invoice, so nothing is struck. */
+  inCashFlow?: boolean;
+  note?: string;
 }
 
-export function PaymentRow({
-  payment,
+export function TransferRow({
+  rows,
   studio,
-  showCustomer,
+  inCashFlow,
+  note,
 }: Props): ReactNode {
-  const { id, kind, amount, date } = payment;
+  const [{ id, customerId, date }] = rows;
   const sheet = useSheet();
-  const invoice = studio.get('documents', payment.documentId ?? '');
-  const struck = invoice?.status === 'void';
+  const look = describeTransfer(rows, studio, useMoney().format);
+  const struck = look.struck && !inCashFlow;
   return (
     <ListRow
-      {...PAYMENT_LOOK[kind]}
-      title={paymentTitle(payment)}
+      {...look}
       subtitle={joinDetails(
-        showCustomer && studio.get('customers', payment.customerId)?.name,
+        inCashFlow && studio.get('customers', customerId)?.name,
         formatDay(date),
-        paymentDetails(payment),
-        invoice && numberLabel(invoice),
+        look.subtitle,
+        note,
       )}
       struck={struck}
       badges={[
-        struck && { label: 'Void invoice', tone: 'muted' },
-        studio.isPending(id) && PENDING_BADGE,
+        look.struck === true && { label: 'Void invoice', tone: 'muted' },
+        rows.some((row) => studio.isPending(row.id)) && PENDING_BADGE,
       ]}
       trailing={
         <Amount
-          value={kind === 'refund' ? -amount : amount}
+          value={signedTotal(rows)}
           strong
           struck={struck}
           color={struck ? 'muted' : 'text'}
         />
       }
       onPress={() => sheet.open(<PaymentSheet id={id} />)}
+    />
+  );
+}
+
+/** One invoice's own row, which may be part of a larger transfer. */
+export function PaymentRow({
+  payment,
+  studio,
+}: {
+  payment: Payment;
+  studio: Studio;
+}): ReactNode {
+  const { format } = useMoney();
+  const sent = transferTotal(
+    transferOf(payment, studio.recordsOf(payment.customerId).payments),
+  );
+  return (
+    <TransferRow
+      rows={[payment]}
+      studio={studio}
+      note={sent > payment.amount ? `Part of ${format(sent)}` : undefined}
     />
   );
 }

@@ -1,95 +1,90 @@
 import { formatDay } from '@pbm/shared/dates/formatDate';
-import { receiptPaper } from '@pbm/shared/papers/receiptPaper';
+import {
+  rowDetail,
+  rowName,
+  transferTotal,
+} from '@pbm/shared/payments/moneyWords';
+import { destinationOf } from '@pbm/shared/payments/splitTransfer';
+import { transferOf, type Transfer } from '@pbm/shared/payments/transfers';
 import { numberLabel } from '@pbm/shared/records/labels';
 import { joinDetails } from '@pbm/shared/text/joinDetails';
 import { router, usePathname } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { useAttempt } from '@/hooks/useAttempt';
-import { useDelete } from '@/hooks/useDelete';
 import { useMoney } from '@/hooks/useMoney';
-import { useSharePaper } from '@/hooks/useSharePaper';
-import { useSheet } from '@/hooks/useSheet';
 import { useStudio } from '@/hooks/useStudio';
-import { MenuSheet } from '../ui/MenuSheet';
+import type { Studio } from '@/sync/Studio';
+import { FigureRow } from '../ui/FigureRow';
+import { MenuSheet, type MenuItem } from '../ui/MenuSheet';
 import { ThemedText } from '../ui/ThemedText';
-import { paymentDetails, paymentTitle } from './describePayment';
-import { PaymentFormSheet } from './PaymentFormSheet';
+import { invoicesOf } from './describePayment';
+import { destinationLabel } from './SplitPreview';
+import { shareLabel, useReceipts } from './useReceipts';
+import { useTransferChanges } from './useTransferChanges';
 
-/** One payment, refund or credit, with what can be done to it. */
-export function PaymentSheet({ id }: { id: string }): ReactNode {
-  const studio = useStudio();
+function TransferMenu({
+  rows,
+  studio,
+}: {
+  rows: Transfer;
+  studio: Studio;
+}): ReactNode {
   const { format } = useMoney();
-  const sheet = useSheet();
-  const attempt = useAttempt();
-  const remove = useDelete();
-  const sharePaper = useSharePaper();
+  const receipts = useReceipts();
   const pathname = usePathname();
-  const payment = studio.get('payments', id);
-  const invoice = payment && studio.get('documents', payment.documentId ?? '');
-  if (!payment || !invoice)
-    return <MenuSheet title="This payment was deleted" items={[]} />;
-
-  const { kind, amount, date } = payment;
-  const editable = invoice.status !== 'void';
-  const shareReceipt = (): Promise<boolean> =>
-    sharePaper([invoice.id], (context, latest) =>
-      receiptPaper(
-        context,
-        latest.get('payments', id) ?? payment,
-        latest.get('documents', invoice.id) ?? invoice,
-        latest.list('payments', 'documentId', invoice.id),
-      ),
-    );
-
+  const changeItems = useTransferChanges(rows);
+  const [first] = rows;
+  const invoices = invoicesOf(rows, studio);
   return (
     <MenuSheet
-      title={paymentTitle(payment)}
+      title={rowName(first)}
       items={[
         {
-          label: kind === 'credit' ? 'Share credit note' : 'Share receipt',
+          label: shareLabel(first),
           icon: 'share-outline',
-          onPress: () => attempt(shareReceipt),
+          onPress: () => receipts.share(first.id),
         },
-        pathname !== `/documents/${invoice.id}` && {
-          label: 'Open invoice',
-          hint: joinDetails(numberLabel(invoice), invoice.orderTitle),
-          icon: 'document-text-outline',
-          onPress: () => router.push(`/documents/${invoice.id}`),
-        },
-        editable && {
-          label: `Edit ${kind}`,
-          icon: 'create-outline',
-          onPress: () =>
-            sheet.open(
-              <PaymentFormSheet
-                kind={kind}
-                invoiceId={invoice.id}
-                suggested={amount}
-                payment={payment}
-              />,
-            ),
-        },
-        editable && {
-          label: `Delete ${kind}`,
-          icon: 'trash-outline',
-          destructive: true,
-          onPress: () =>
-            remove({
-              resource: 'payments',
-              id,
-              title: `Delete this ${kind}?`,
-              message: `The invoice and the customer's totals are worked out again without this ${format(amount)}.`,
-            }),
-        },
+        ...invoices.map(
+          (invoice): MenuItem | false =>
+            pathname !== `/documents/${invoice.id}` && {
+              label: 'Open invoice',
+              hint: joinDetails(numberLabel(invoice), invoice.orderTitle),
+              icon: 'document-text-outline',
+              onPress: () => router.push(`/documents/${invoice.id}`),
+            },
+        ),
+        ...(invoices.some(({ status }) => status === 'void')
+          ? []
+          : changeItems),
       ]}
     >
       <View>
-        <ThemedText variant="figure">{format(amount)}</ThemedText>
+        <ThemedText variant="figure">{format(transferTotal(rows))}</ThemedText>
         <ThemedText color="muted">
-          {joinDetails(formatDay(date), paymentDetails(payment))}
+          {joinDetails(formatDay(first.date), rowDetail(first))}
         </ThemedText>
       </View>
+      {rows.length > 1 && (
+        <View>
+          {rows.map((row) => (
+            <FigureRow
+              small
+              key={row.id}
+              label={destinationLabel(destinationOf(row), invoices)}
+              value={row.amount}
+            />
+          ))}
+        </View>
+      )}
     </MenuSheet>
   );
+}
+
+/** The transfer that a money row is part of, with what can be done to it. */
+export function PaymentSheet({ id }: { id: string }): ReactNode {
+  const studio = useStudio();
+  const row = studio.get('payments', id);
+  if (!row) return <MenuSheet title="This payment was deleted" items={[]} />;
+  const rows = transferOf(row, studio.recordsOf(row.customerId).payments);
+  return <TransferMenu rows={rows} studio={studio} />;
 }

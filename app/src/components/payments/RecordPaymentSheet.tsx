@@ -1,15 +1,19 @@
 import { compareText } from '@pbm/shared/dates/day';
-import { formatDay } from '@pbm/shared/dates/formatDate';
-import { invalid, Refusal } from '@pbm/shared/errors/Refusal';
-import { splitPayment } from '@pbm/shared/history/splitPayment';
-import { sumBy, toDecimal } from '@pbm/shared/money/amount';
+import { transferTotal } from '@pbm/shared/payments/moneyWords';
+import { planTransfer } from '@pbm/shared/payments/planTransfer';
+import { cashMoved } from '@pbm/shared/payments/rowFigures';
+import {
+  AS_RECORDED,
+  EARLIEST_DUE,
+  HELD,
+  type SplitChoice,
+} from '@pbm/shared/payments/splitTransfer';
+import type { Transfer } from '@pbm/shared/payments/transfers';
+import { likelyAmount } from '@pbm/shared/payments/unpaidInvoices';
 import type { PaymentMethod } from '@pbm/shared/records/kinds';
-import { numberLabel } from '@pbm/shared/records/labels';
 import type { Payment } from '@pbm/shared/records/types';
-import { CREATE_BODIES } from '@pbm/shared/schemas/bodies';
-import { parseInput } from '@pbm/shared/schemas/parseInput';
-import { joinDetails } from '@pbm/shared/text/joinDetails';
-import type { ReactNode } from 'react';
+import { shortText } from '@pbm/shared/schemas/fields';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { z } from 'zod';
 import { useEditForm } from '@/hooks/useEditForm';
 import { useIdsByKey } from '@/hooks/useIdsByKey';
@@ -17,131 +21,141 @@ import { useMoney } from '@/hooks/useMoney';
 import { useSession } from '@/hooks/useSession';
 import { useSheet } from '@/hooks/useSheet';
 import { useToday } from '@/hooks/useToday';
-
 import { FormSheet } from '../forms/FormSheet';
-import { PickerField } from '../forms/PickerField';
 import { amountText } from '../forms/typedValues';
-import { ThemedText } from '../ui/ThemedText';
+import { DestinationField } from './DestinationField';
+import { PaidByField } from './PaidByField';
 import { PaymentFields, paymentShape } from './PaymentFields';
-import { inPayingOrder, SplitPreview } from './SplitPreview';
+import { TransferSummary } from './TransferSummary';
 import { useConfirmDate } from './useConfirmDate';
+import { useReceipts } from './useReceipts';
 import { findUnpaid, useUnpaid } from './useUnpaid';
 
 interface Props {
   customerId: string;
-  /** Pays this invoice alone. Left out, the amount can cover several. */
-  invoiceId?: string;
+  /** Pays this invoice alone, or with null no invoice. Left out, the amount can cover several. */
+  invoiceId?: string | null;
+  /** Pays only this order's invoices. */
+  orderId?: string;
+  /** The transfer to correct. */
+  stored?: Transfer;
 }
 
 const lastMethod = (payments: readonly Payment[]): PaymentMethod =>
   payments
-    .filter(({ kind }) => kind === 'payment')
+    .filter((row) => cashMoved(row) > 0)
     .sort((a, b) => compareText(a.createdAt, b.createdAt))
     .at(-1)?.method ?? 'bank_transfer';
 
-export function RecordPaymentSheet(props: Props): ReactNode {
+/** Records what a client sent, or corrects it, as one transfer. */
+export function RecordPaymentSheet({
+  customerId,
+  invoiceId,
+  orderId,
+  stored,
+}: Props): ReactNode {
   const { sync } = useSession();
   const { digits, format } = useMoney();
   const today = useToday();
   const sheet = useSheet();
+  const receipts = useReceipts();
   const confirmDate = useConfirmDate();
-  const paymentId = useIdsByKey();
-  const { unpaid, whileHeld } = useUnpaid((studio) =>
+  const idOf = useIdsByKey();
+  const { unpaid, whileSaving } = useUnpaid((studio) =>
     findUnpaid(
       studio,
-      props.customerId,
-      ({ id }) => id === (props.invoiceId ?? id),
+      customerId,
+      (invoice) =>
+        (invoiceId === undefined || invoice.id === invoiceId) &&
+        (!orderId || invoice.orderId === orderId),
+      stored,
     ),
   );
-  const [oldest] = unpaid;
+  const first = stored?.[0];
 
+  function suggestionFor(to: string): string {
+    const open = unpaid.find(
+      ({ invoice }) => to === EARLIEST_DUE || to === invoice.id,
+    );
+    return open ? amountText(likelyAmount(open, today), digits) : '';
+  }
+
+  const excessChoice = useRef<SplitChoice['excessTo']>(undefined);
   const form = useEditForm({
-    schema: z.object({ ...paymentShape(digits), invoiceId: z.string() }),
+    schema: z.object({
+      ...paymentShape(digits),
+      to: z.string(),
+      paidBy: shortText,
+    }),
     defaults: {
-      invoiceId: oldest?.invoice.id ?? '',
-      amount: amountText(oldest?.outstanding ?? 0, digits),
-      date: today,
-      method: lastMethod(sync.studio().recordsOf(props.customerId).payments),
-      reference: '',
+      to: stored ? AS_RECORDED : unpaid.length > 0 ? EARLIEST_DUE : HELD,
+      amount: stored
+        ? amountText(transferTotal(stored), digits)
+        : suggestionFor(EARLIEST_DUE),
+      date: first?.date ?? today,
+      method:
+        first?.method ??
+        lastMethod(sync.studio().recordsOf(customerId).payments),
+      reference: first?.reference ?? '',
+      paidBy: first?.paidBy ?? '',
     },
-    async save({ invoiceId, ...body }) {
-      const { amount } = parseInput(CREATE_BODIES.payments, {
-        ...body,
-        documentId: invoiceId,
-      });
-      if (!unpaid.some(({ invoice }) => invoice.id === invoiceId)) {
-        throw invalid('amount', 'This invoice was settled on another device.');
-      }
-      const shares = splitPayment(amount, inPayingOrder(unpaid, invoiceId));
-      if (!shares) {
-        const detail = format(sumBy(unpaid, ({ outstanding }) => outstanding));
-        throw unpaid.length > 1
-          ? invalid(
-              'amount',
-              `That is more than the ${detail} that this customer owes.`,
-            )
-          : new Refusal('payment_too_large', { field: 'amount', detail });
-      }
-      if (!(await confirmDate(body.date))) return false;
-      await whileHeld(() =>
-        sync.save(
-          ...shares.map((share) => ({
-            op: 'create' as const,
-            resource: 'payments' as const,
-            id: paymentId(share.invoice.id),
-            body: {
-              ...body,
-              documentId: share.invoice.id,
-              amount: toDecimal(share.amount, digits),
-            },
-          })),
-        ),
+    async save({ to, ...body }, changed) {
+      // The choice is for one try, so that an amount typed afterwards is checked again.
+      const excessTo = excessChoice.current;
+      excessChoice.current = undefined;
+      const edits = planTransfer(
+        { ...body, customerId },
+        { to, unpaid, stored, excessTo },
+        { digits, idOf, format },
       );
+      if (!(await confirmDate((stored ? changed : body).date))) return false;
+      const [edit] = edits;
+      if (!edit) return;
+      await whileSaving(() => sync.save(...edits));
+      if (!stored) receipts.offer(edit.id, 'Payment saved.');
     },
     onSaved: sheet.close,
   });
 
-  const options = unpaid.map(({ invoice, outstanding }) => ({
-    value: invoice.id,
-    label: joinDetails(
-      numberLabel(invoice),
-      invoice.status === 'draft' && 'Draft',
-      `${format(outstanding)} left`,
-    ),
-    detail: joinDetails(
-      invoice.orderTitle,
-      `Due ${formatDay(invoice.dueDate)}`,
-    ),
-    amount: amountText(outstanding, digits),
-  }));
-
-  function suggestAmount(invoiceId: string): void {
-    const { getValues, setValue } = form.methods;
-    const amount = options.find(({ value }) => value === invoiceId)?.amount;
-    // What the user typed stays.
-    if (amount && options.some((each) => each.amount === getValues('amount'))) {
-      setValue('amount', amount);
-    }
+  // A suggestion follows the chosen invoice until the user types an amount.
+  const isTyped = useRef(stored !== undefined);
+  const { subscribe, setValue } = form.methods;
+  useEffect(
+    () =>
+      subscribe({
+        name: 'amount',
+        formState: { values: true },
+        callback: ({ type }) => void (isTyped.current ||= type === 'change'),
+      }),
+    [subscribe],
+  );
+  function suggestAmount(to: string): void {
+    if (!isTyped.current) setValue('amount', suggestionFor(to));
   }
 
   return (
     <FormSheet
-      title="Record payment"
+      title={first ? `Edit ${first.kind}` : 'Record payment'}
       submitLabel="Save payment"
       form={form}
-      summary={<SplitPreview unpaid={unpaid} />}
-    >
-      {options.length > 1 ? (
-        <PickerField
-          name="invoiceId"
-          label="Invoice"
-          options={options}
-          onPicked={suggestAmount}
+      summary={
+        <TransferSummary
+          unpaid={unpaid}
+          stored={stored}
+          onKeepExcess={(to) => {
+            excessChoice.current = to;
+            form.submit();
+          }}
         />
-      ) : (
-        <ThemedText color="muted">{options[0]?.label}</ThemedText>
-      )}
-      <PaymentFields kind="payment" />
+      }
+    >
+      <DestinationField
+        unpaid={unpaid}
+        isCorrection={stored !== undefined}
+        onPicked={suggestAmount}
+      />
+      <PaymentFields />
+      <PaidByField />
     </FormSheet>
   );
 }

@@ -1,52 +1,41 @@
-import {
-  splitPayment,
-  type OpenInvoice,
-} from '@pbm/shared/history/splitPayment';
+import { HELD, TIP, type Share } from '@pbm/shared/payments/splitTransfer';
+import type { OpenInvoice } from '@pbm/shared/payments/unpaidInvoices';
 import { numberLabel } from '@pbm/shared/records/labels';
+import type { BillingDocument } from '@pbm/shared/records/types';
 import type { ReactNode } from 'react';
-import { useWatch } from 'react-hook-form';
-import { useMoney } from '@/hooks/useMoney';
-import { amountOrZero } from '../forms/typedValues';
 import { FigureRow } from '../ui/FigureRow';
 import { Column } from '../ui/layout';
-import { ThemedText } from '../ui/ThemedText';
 
-/** The chosen invoice first, then the others from the oldest. */
-export const inPayingOrder = (
-  unpaid: readonly OpenInvoice[],
-  firstId: string,
-): OpenInvoice[] => [
-  ...unpaid.filter(({ invoice }) => invoice.id === firstId),
-  ...unpaid.filter(({ invoice }) => invoice.id !== firstId),
-];
+export function destinationLabel(
+  to: string,
+  invoices: readonly BillingDocument[],
+): string {
+  const invoice = invoices.find(({ id }) => id === to);
+  if (invoice) return numberLabel(invoice);
+  return to === HELD ? 'Held' : to === TIP ? 'Tip' : 'Invoice';
+}
 
-/** Shows how the typed amount will be spread, when it covers more than one invoice. */
-export function SplitPreview({
-  unpaid,
-}: {
+interface Props {
+  shares: readonly Share[];
   unpaid: readonly OpenInvoice[];
-}): ReactNode {
-  const { digits } = useMoney();
-  const [amount, invoiceId] = useWatch<
-    Record<string, string>,
-    ['amount', 'invoiceId']
-  >({ name: ['amount', 'invoiceId'] });
-  const shares =
-    splitPayment(
-      amountOrZero(amount, digits),
-      inPayingOrder(unpaid, invoiceId),
-    ) ?? [];
-  if (shares.length < 2) return null;
+}
+
+/** Where the typed amount will go. */
+export function SplitPreview({ shares, unpaid }: Props): ReactNode {
+  const invoices = unpaid.map(({ invoice }) => invoice);
+  function labelOf({ to, amount }: Share): string {
+    const name = destinationLabel(to, invoices);
+    const open = unpaid.find(({ invoice }) => invoice.id === to);
+    if (!open) return name;
+    return `${name}, ${amount === open.outstanding ? 'in full' : 'in part'}`;
+  }
   return (
     <Column gap="xs">
-      <ThemedText variant="small" strong>
-        Split over {shares.length} invoices
-      </ThemedText>
       {shares.map((share) => (
         <FigureRow
           small
-          key={share.invoice.id}
-          label={`${numberLabel(share.invoice)}, ${share.amount === share.outstanding ? 'in full' : 'in part'}`}
+          key={share.to}
+          label={labelOf(share)}
           value={share.amount}
         />
       ))}

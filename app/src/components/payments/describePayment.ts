@@ -1,21 +1,53 @@
-import { KIND_LABELS, METHOD_LABELS } from '@pbm/shared/records/labels';
+import type { MoneyFormatter } from '@pbm/shared/money/formatMoney';
+import {
+  besideInvoices,
+  rowDetail,
+  rowName,
+} from '@pbm/shared/payments/moneyWords';
+import type { Transfer } from '@pbm/shared/payments/transfers';
 import type { PaymentKind } from '@pbm/shared/records/kinds';
-import type { Payment } from '@pbm/shared/records/types';
+import { numberLabel } from '@pbm/shared/records/labels';
+import type { BillingDocument, Payment } from '@pbm/shared/records/types';
 import { joinDetails } from '@pbm/shared/text/joinDetails';
-import type { Tone } from '@/theme/palettes';
-import type { IconName } from '../ui/Icon';
+import type { Studio } from '@/sync/Studio';
+import type { ListRowProps } from '../ui/ListRow';
 
-export const PAYMENT_LOOK: Record<PaymentKind, { icon: IconName; tone: Tone }> =
-  {
-    payment: { icon: 'arrow-down-outline', tone: 'success' },
-    tip: { icon: 'heart-outline', tone: 'success' },
-    refund: { icon: 'return-up-back-outline', tone: 'warning' },
-    credit: { icon: 'remove-outline', tone: 'warning' },
+type Look = Pick<ListRowProps, 'icon' | 'tone'>;
+
+const LOOKS: Record<PaymentKind | 'fromHeld', Look> = {
+  payment: { icon: 'arrow-down-outline', tone: 'success' },
+  tip: { icon: 'heart-outline', tone: 'success' },
+  fromHeld: { icon: 'swap-horizontal-outline', tone: 'muted' },
+  refund: { icon: 'return-up-back-outline', tone: 'warning' },
+  credit: { icon: 'remove-outline', tone: 'warning' },
+};
+
+export const invoicesOf = (
+  rows: readonly Payment[],
+  studio: Studio,
+): BillingDocument[] =>
+  Array.from(new Set(rows.map(({ documentId }) => documentId))).flatMap(
+    (id) => (id && studio.get('documents', id)) || [],
+  );
+
+/** A transfer in a list: what it is, how it came and where it went. `struck` when all of it is on void invoices. */
+export function describeTransfer(
+  rows: Transfer,
+  studio: Studio,
+  format: MoneyFormatter,
+): ListRowProps {
+  const [first] = rows;
+  return {
+    ...LOOKS[first.fromHeld ? 'fromHeld' : first.kind],
+    title: rowName(first),
+    subtitle: joinDetails(
+      rowDetail(first),
+      ...invoicesOf(rows, studio).map(numberLabel),
+      besideInvoices(rows, format),
+    ),
+    struck: rows.every(
+      ({ documentId }) =>
+        documentId && studio.get('documents', documentId)?.status === 'void',
+    ),
   };
-
-export const paymentTitle = ({ kind, credited }: Payment): string =>
-  credited ? 'Refund, credited' : KIND_LABELS[kind];
-
-/** How the money moved. A credit moves none. */
-export const paymentDetails = ({ kind, method, reference }: Payment): string =>
-  joinDetails(kind !== 'credit' && METHOD_LABELS[method], reference);
+}

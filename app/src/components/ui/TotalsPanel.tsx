@@ -9,13 +9,22 @@ import { Amount } from './Amount';
 import { Icon } from './Icon';
 import { layout, Row } from './layout';
 import { ProgressBar } from './ProgressBar';
+import { Tappable } from './Tappable';
 import { ThemedText } from './ThemedText';
+
+export interface PanelFigure {
+  label: string;
+  value: Milli;
+  onPress?: () => void;
+}
 
 interface Props {
   label: string;
   value: Milli;
-  /** Adds the paid-of-billed bar. */
-  progress?: { billed: Milli; paid: Milli };
+  /** Adds a bar that is full once all is paid, also what is not yet invoiced. */
+  progress?: { billed: Milli; paid: Milli; toInvoice?: Milli };
+  /** Further figures, after Paid and Billed. */
+  figures?: readonly PanelFigure[];
   /** `PanelNote`s. */
   children?: ReactNode;
 }
@@ -23,17 +32,25 @@ interface Props {
 // Longer figures would not fit the narrowest phone at full size.
 const LONG_FIGURE = 14;
 
-function SmallTotal({ label, value }: Props): ReactNode {
+function SmallTotal({ label, value, onPress }: PanelFigure): ReactNode {
+  const Frame = onPress ? Tappable : View;
   return (
-    <View
-      style={[layout.row, layout.wrap, styles.small]}
+    <Frame
+      style={[
+        layout.row,
+        layout.wrap,
+        styles.small,
+        onPress && styles.tappable,
+      ]}
       testID={`total-${label}`}
+      onPress={onPress}
     >
       <ThemedText variant="small" color="onPanelMuted">
         {label}
       </ThemedText>
       <Amount value={value} variant="small" color="onPanel" strong />
-    </View>
+      {onPress && <Icon name="chevron-forward" color="onPanel" size={14} />}
+    </Frame>
   );
 }
 
@@ -70,9 +87,11 @@ export function TotalsPanel({
   label,
   value,
   progress,
+  figures = [],
   children,
 }: Props): ReactNode {
   const { colors } = useTheme();
+  const whole = progress ? progress.billed + (progress.toInvoice ?? 0) : 0;
   const long = useMoney().format(value).length > LONG_FIGURE;
   return (
     <View style={[styles.panel, { backgroundColor: colors.panel }]}>
@@ -89,12 +108,15 @@ export function TotalsPanel({
         <>
           <ProgressBar
             onPanel
-            label="Share of the amount billed that is paid"
-            fraction={progress.billed ? progress.paid / progress.billed : 0}
+            label="Share that is paid"
+            fraction={whole ? progress.paid / whole : 0}
           />
           <View style={[layout.row, layout.wrap, styles.spread]}>
             <SmallTotal label="Paid" value={progress.paid} />
             <SmallTotal label="Billed" value={progress.billed} />
+            {figures.map((figure) => (
+              <SmallTotal key={figure.label} {...figure} />
+            ))}
           </View>
         </>
       )}
@@ -110,6 +132,12 @@ const styles = StyleSheet.create({
     paddingVertical: SPACE.sm + SPACE.xs,
     borderRadius: RADIUS.panel,
   },
-  spread: { justifyContent: 'space-between', columnGap: SPACE.md },
+  spread: {
+    justifyContent: 'space-between',
+    columnGap: SPACE.md,
+    rowGap: SPACE.xs,
+  },
   small: { columnGap: SPACE.xs, maxWidth: '100%' },
+  // The target keeps its full height, and takes a line's room.
+  tappable: { marginVertical: -SPACE.sm - SPACE.xs, alignContent: 'center' },
 });

@@ -13,8 +13,12 @@ export const figuresOf = (
   customerId: string,
 ): CustomerFigures =>
   customerFigures(
-    source.list('documents', 'customerId', customerId),
-    source.list('payments', 'customerId', customerId),
+    {
+      orders: source.list('orders', 'customerId', customerId),
+      documents: source.list('documents', 'customerId', customerId),
+      payments: source.list('payments', 'customerId', customerId),
+    },
+    source.user,
   );
 
 const FIGURE_SETTINGS = [

@@ -1,0 +1,17 @@
+import type { Milli } from '@pbm/shared/money/amount';
+import { payFromHeld } from '@pbm/shared/payments/heldEdits';
+import { useAttempt } from '@/hooks/useAttempt';
+import { useMoney } from '@/hooks/useMoney';
+import { useSession } from '@/hooks/useSession';
+import { useToday } from '@/hooks/useToday';
+import { newId } from '@/platform/newId';
+
+export function usePayFromHeld(): (invoiceId: string, amount: Milli) => void {
+  const { sync } = useSession();
+  const { digits } = useMoney();
+  const today = useToday();
+  const attempt = useAttempt();
+  const context = { digits, idOf: () => newId() };
+  return (invoiceId, amount) =>
+    attempt(() => sync.save(payFromHeld(invoiceId, amount, today, context)));
+}

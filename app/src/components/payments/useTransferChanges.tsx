@@ -1,0 +1,71 @@
+import { transferTotal } from '@pbm/shared/payments/moneyWords';
+import { deleteRow } from '@pbm/shared/payments/PaymentEdit';
+import type { Transfer } from '@pbm/shared/payments/transfers';
+import { useAttempt } from '@/hooks/useAttempt';
+import { useConfirm } from '@/hooks/useConfirm';
+import { useMoney } from '@/hooks/useMoney';
+import { useSession } from '@/hooks/useSession';
+import { useSheet } from '@/hooks/useSheet';
+import type { MenuItem } from '../ui/MenuSheet';
+import { PaymentFormSheet } from './PaymentFormSheet';
+import { RecordPaymentSheet } from './RecordPaymentSheet';
+
+/** Edit and Delete, for a transfer's menu. */
+export function useTransferChanges(rows: Transfer): MenuItem[] {
+  const { sync } = useSession();
+  const { format } = useMoney();
+  const sheet = useSheet();
+  const attempt = useAttempt();
+  const confirm = useConfirm();
+  const [{ kind, fromHeld, customerId }] = rows;
+  const total = format(transferTotal(rows));
+
+  async function remove(): Promise<void> {
+    const agreed = await confirm({
+      title: `Delete this ${kind}?`,
+      message: fromHeld
+        ? `The ${total} is held again, and owed again on the invoice.`
+        : `The customer's totals are worked out again without this ${total}.`,
+      confirm: 'Delete',
+      destructive: true,
+    });
+    if (agreed) await sync.save(...rows.map(deleteRow));
+  }
+
+  const edit = { label: `Edit ${kind}`, icon: 'create-outline' } as const;
+  const isReceived = kind === 'tip' || (kind === 'payment' && !fromHeld);
+  const edits: MenuItem[] = isReceived
+    ? [
+        {
+          ...edit,
+          hint: 'Correct it, or move it to another invoice',
+          onPress: () =>
+            sheet.open(
+              <RecordPaymentSheet customerId={customerId} stored={rows} />,
+            ),
+        },
+      ]
+    : rows.map((row, index) => ({
+        ...edit,
+        ...(rows.length > 1 && { label: `Edit part ${index + 1}` }),
+        onPress: () =>
+          sheet.open(
+            <PaymentFormSheet
+              kind={kind}
+              customerId={customerId}
+              invoiceId={row.documentId}
+              suggested={row.amount}
+              payment={row}
+            />,
+          ),
+      }));
+  return [
+    ...edits,
+    {
+      label: `Delete ${kind}`,
+      icon: 'trash-outline',
+      destructive: true,
+      onPress: () => attempt(remove),
+    },
+  ];
+}

@@ -1,0 +1,44 @@
+import { transferKey, type Transfer } from '../payments/transfers';
+import {
+  isMoneyEntry,
+  type HistoryEntry,
+  type MoneyEntry,
+} from './customerHistory';
+
+/** One transfer, at the amount that was sent. Its kind, record and document are its first part's. */
+export interface TransferEntry extends MoneyEntry {
+  parts: MoneyEntry[];
+  rows: Transfer;
+}
+
+/** An entry as people read it. */
+export type TimelineEntry = Exclude<HistoryEntry, MoneyEntry> | TransferEntry;
+
+export const isTransferEntry = (entry: TimelineEntry): entry is TransferEntry =>
+  'parts' in entry;
+
+/** A history with the rows of each transfer as one entry. */
+export function joinTransfers(
+  history: readonly HistoryEntry[],
+): TimelineEntry[] {
+  const entries: TimelineEntry[] = [];
+  for (const entry of history) {
+    const last = entries.at(-1);
+    if (!isMoneyEntry(entry)) {
+      entries.push(entry);
+    } else if (
+      last &&
+      isTransferEntry(last) &&
+      transferKey(last.record) === transferKey(entry.record)
+    ) {
+      last.parts.push(entry);
+      last.rows.push(entry.record);
+      last.amount += entry.amount;
+      last.change += entry.change;
+      last.balance = entry.balance;
+    } else {
+      entries.push({ ...entry, parts: [entry], rows: [entry.record] });
+    }
+  }
+  return entries;
+}

@@ -1,0 +1,107 @@
+import { formatDay } from '../dates/formatDate';
+import { taxShare } from '../documents/documentTotal';
+import { invoiceBalance, isLiveInvoice } from '../documents/invoiceBalance';
+import { rowsByInvoice, type MoneyRecords } from '../history/customerFigures';
+import { customerStatement } from '../history/customerStatement';
+import { sumBy, type Milli } from '../money/amount';
+import { currencyDigits } from '../money/currency';
+import { formatRate, moneyFormatter } from '../money/formatMoney';
+import { amountCredited, amountHeld, heldIn } from '../payments/rowFigures';
+import type { Transfer } from '../payments/transfers';
+import { numberLabel } from '../records/labels';
+import type { BillingDocument } from '../records/types';
+import type { PaperContext } from './Paper';
+import type { PaperContent } from './PaperContent';
+
+type Sums = PaperContent['sums'];
+
+/** The tax within what was credited, which the client's books need as much as the studio's. */
+export function creditedTaxSums(
+  { user, locale }: PaperContext,
+  rows: Transfer,
+  invoice: BillingDocument,
+): Sums {
+  const credited = sumBy(rows, amountCredited);
+  if (credited === 0 || invoice.tax === 0) return [];
+  const money = moneyFormatter(user.currency, locale);
+  const tax = taxShare(invoice, credited, currencyDigits(user.currency));
+  const taxName = invoice.issued?.taxName || user.taxName || 'Tax';
+  return [
+    { label: 'Before tax', value: money(credited - tax) },
+    {
+      label: `${taxName} at ${formatRate(invoice.taxRate, locale)}`,
+      value: money(tax),
+    },
+    { label: 'Total credited', value: money(credited), strong: true },
+  ];
+}
+
+/**
+ * Where a transfer's invoices and their orders stand today. The payer may not be the
+ * customer, so it says nothing of other orders.
+ */
+export function receiptStanding(
+  { user, locale, today }: PaperContext,
+  rows: Transfer,
+  invoices: readonly BillingDocument[],
+  records: MoneyRecords,
+): { sums: Sums; outstanding: Milli } {
+  const money = moneyFormatter(user.currency, locale);
+  const unlessZero = (amount: Milli): string => (amount ? money(amount) : '');
+  const asOf = `as of ${formatDay(today)}`;
+  const rowsOf = rowsByInvoice(records.payments);
+  const live = invoices.filter(isLiveInvoice).map((invoice) => {
+    const own = rowsOf.get(invoice.id) ?? [];
+    return { invoice, own, ...invoiceBalance(invoice, own) };
+  });
+  const outstanding = sumBy(live, (each) => each.outstanding);
+
+  const sums: Sums = live.flatMap(({ invoice, own, ...balance }): Sums => {
+    const left = money(balance.outstanding);
+    if (live.length > 1) {
+      return [
+        { label: `Left on ${numberLabel(invoice)} ${asOf}`, value: left },
+      ];
+    }
+    return [
+      { label: 'Invoice total', value: money(invoice.total) },
+      { label: 'Less credited', value: unlessZero(balance.credited) },
+      {
+        label: own.some(({ kind }) => kind === 'refund')
+          ? 'Less paid to date, after refunds'
+          : 'Less paid to date',
+        value: money(balance.paid),
+      },
+      { label: `Left on this invoice ${asOf}`, value: left, strong: true },
+    ];
+  });
+
+  const orderIds = new Set(
+    live.flatMap(({ invoice }) => invoice.orderId ?? []),
+  );
+  const onOrders = sumBy([...orderIds], (orderId) => {
+    const { closing, toInvoice } = customerStatement(
+      records,
+      { orderId },
+      user,
+    );
+    return closing + toInvoice;
+  });
+  const onInvoices = sumBy(live, (each) =>
+    each.invoice.orderId ? each.outstanding : 0,
+  );
+  if (onOrders > onInvoices) {
+    sums.push({
+      label: `Left to pay on the whole ${orderIds.size > 1 ? 'of these orders' : 'order'}`,
+      value: money(onOrders),
+      strong: true,
+    });
+  }
+  if (rows.some((row) => amountHeld(row) !== 0)) {
+    sums.push({
+      label: `Held for you ${asOf}`,
+      value: money(heldIn(records.payments)),
+    });
+  }
+  return { sums, outstanding };
+}

@@ -1,0 +1,60 @@
+import { invalid, Refusal } from '../errors/Refusal';
+import type { MoneyFormatter } from '../money/formatMoney';
+import type { PaymentMethod } from '../records/kinds';
+import { CREATE_BODIES } from '../schemas/bodies';
+import { parseInput } from '../schemas/parseInput';
+import type { EditContext, PaymentEdit } from './PaymentEdit';
+import {
+  AS_RECORDED,
+  EARLIEST_DUE,
+  splitTransfer,
+  type SplitChoice,
+} from './splitTransfer';
+import { transferEdits } from './transferEdits';
+
+/** What a client sent, as a request body would give it. */
+export interface SentBody {
+  customerId: string;
+  amount: string;
+  date: string;
+  method: PaymentMethod;
+  reference?: string;
+  paidBy?: string;
+}
+
+/** The edits of one save that records or corrects a transfer. It refuses an excess that has nowhere to go. */
+export function planTransfer(
+  body: SentBody,
+  choice: SplitChoice,
+  context: EditContext & { format: MoneyFormatter },
+): PaymentEdit[] {
+  const { customerId, method } = body;
+  const {
+    amount,
+    date,
+    reference = null,
+    paidBy = null,
+  } = parseInput(CREATE_BODIES.payments, body);
+  const { to, unpaid, stored = [], excessTo } = choice;
+  const { shares, excess } = splitTransfer(amount, choice);
+
+  const isSpread = to === EARLIEST_DUE || to === AS_RECORDED;
+  const isMissed = isSpread ? shares.length === 0 : shares[0]?.to !== to;
+  if (isMissed && !excessTo) {
+    throw invalid('amount', 'This invoice was settled on another device.');
+  }
+  if (excess > 0) {
+    const detail = context.format(amount - excess);
+    throw unpaid.length > 1
+      ? invalid(
+          'amount',
+          `That is more than the ${detail} that this customer owes.`,
+        )
+      : new Refusal('payment_too_large', { field: 'amount', detail });
+  }
+  return transferEdits(
+    { customerId, shares, date, method, reference, paidBy },
+    stored,
+    context,
+  );
+}

@@ -1,0 +1,81 @@
+import { toDecimal, type Milli } from '../money/amount';
+import type { Payment } from '../records/types';
+import {
+  createRow,
+  deleteRow,
+  updateRow,
+  type EditContext,
+  type PaymentEdit,
+} from './PaymentEdit';
+import { destinationOf, HELD, TIP, type Share } from './splitTransfer';
+
+/** What all the rows of a transfer have in common. */
+export type TransferDetails = Pick<
+  Payment,
+  'date' | 'method' | 'reference' | 'paidBy'
+>;
+
+interface WantedTransfer extends TransferDetails {
+  customerId: string;
+  shares: readonly Share[];
+}
+
+interface Assignment extends Share {
+  /** The stored row that becomes this share. */
+  row?: Payment;
+}
+
+/** Rows stay where they are as far as they can, and the last takes any rise. */
+function spreadOver(rows: Payment[], { to, amount }: Share): Assignment[] {
+  const assignments: Assignment[] = [];
+  let left: Milli = amount;
+  for (const row of rows) {
+    const kept = row === rows.at(-1) ? left : Math.min(left, row.amount);
+    if (kept > 0) assignments.push({ to, amount: kept, row });
+    left -= kept;
+  }
+  return rows.length > 0 ? assignments : [{ to, amount }];
+}
+
+/**
+ * The edits that record a transfer, or that make its `stored` rows into it. A row that is no longer
+ * needed where it is moves rather than being made again, so two devices cannot double it.
+ */
+export function transferEdits(
+  { customerId, shares, ...details }: WantedTransfer,
+  stored: readonly Payment[],
+  { digits, idOf }: EditContext,
+): PaymentEdit[] {
+  const assignments = shares.flatMap((share) =>
+    spreadOver(
+      stored.filter((row) => destinationOf(row) === share.to),
+      share,
+    ),
+  );
+  const spare = stored.filter(
+    (row) => !assignments.some((each) => each.row === row),
+  );
+  const [first] = stored;
+  const transferId =
+    first?.transferId ??
+    (assignments.length > 1 ? (first?.id ?? idOf('transfer')) : null);
+
+  const edits = assignments.flatMap(({ to, amount, row = spare.shift() }) => {
+    const wanted = {
+      ...details,
+      kind: to === TIP ? ('tip' as const) : ('payment' as const),
+      documentId: to === TIP || to === HELD ? null : to,
+      transferId,
+    };
+    const body = { ...wanted, amount: toDecimal(amount, digits) };
+    if (!row) return createRow(idOf(to), { ...body, customerId });
+    const after = { ...wanted, amount };
+    const changed = Object.entries(body).filter(
+      ([name]) => Reflect.get(after, name) !== Reflect.get(row, name),
+    );
+    return changed.length > 0
+      ? updateRow(row, Object.fromEntries(changed))
+      : [];
+  });
+  return [...edits, ...spare.map(deleteRow)];
+}
