@@ -5,6 +5,7 @@ export const LIMITS = {
   accountRecords: 2_000_000,
   /** An account's records as JSON. Albums have a quota of their own. */
   accountBytes: 2_000_000_000,
+  recoveryBytes: 100 * MIB,
   batchWrites: 1000,
   nameLength: 200,
   textLength: 20_000,

@@ -7,11 +7,11 @@ import { CommandError, reasonOf } from '../config/CommandError';
 import type { Settings } from '../config/readSettings';
 import type { Database } from '../db/Database';
 import { markEngine } from '../db/engineMarker';
-import { sessions } from '../db/models/sessions';
 import { users } from '../db/models/users';
 import { openStorage } from '../db/openStorage';
 import { listFiles } from '../files/listFiles';
 import { syncPath, syncTree } from '../files/syncPath';
+import { afterRestore } from './afterRestore';
 import { isIdleSince } from './idleSinceBackup';
 import { loadDatabase } from './loadDatabase';
 import {
@@ -62,6 +62,7 @@ async function replaceAll(
   dataDir: string,
   folder: string,
   manifest: Manifest,
+  rollsBack: boolean,
 ): Promise<RestoreReport> {
   const live = join(dataDir, ALBUMS_FOLDER);
   const incoming = join(folder, ALBUMS_FOLDER);
@@ -82,7 +83,8 @@ async function replaceAll(
         await move(incoming, live);
         syncPath(dataDir);
       }
-      if (!isMove) await tx.delete(sessions);
+      if (!isMove)
+        await afterRestore({ db: tx, clock: Date.now }, { dataDir, rollsBack });
       return { ...manifest, isMove, leftOut };
     });
   } catch (error) {
@@ -99,7 +101,7 @@ export async function restore(
   settings: Settings,
   logger: Logger,
   file: string,
-  { force }: { force: boolean },
+  { force, rollsBack = false }: { force: boolean; rollsBack?: boolean },
 ): Promise<RestoreReport> {
   const { dataDir } = settings;
   if (!existsSync(file)) throw new CommandError(`There is no file ${file}.`);
@@ -115,7 +117,13 @@ export async function restore(
         'There is already data here. To replace it with the backup, add --force.',
       );
     }
-    const report = await replaceAll(storage.db, dataDir, folder, manifest);
+    const report = await replaceAll(
+      storage.db,
+      dataDir,
+      folder,
+      manifest,
+      rollsBack,
+    );
     markEngine(settings);
     return report;
   }).finally(() => storage.close());

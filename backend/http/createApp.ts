@@ -11,6 +11,7 @@ import { batchRoutes } from '../routes/batchRoutes';
 import { deletedAccountRoutes } from '../routes/deletedAccountRoutes';
 import { deviceRoutes } from '../routes/deviceRoutes';
 import { historyRoutes } from '../routes/historyRoutes';
+import { recoveryRoutes } from '../routes/recoveryRoutes';
 import type { RemovalHooks } from '../routes/RemovalHooks';
 import { reminderRoutes } from '../routes/reminderRoutes';
 import { resourceRoutes } from '../routes/resourceRoutes';
@@ -54,6 +55,7 @@ export function createApp(
     requireDiskRoom(services),
     albums.ownerRouter,
     importRoutes(services),
+    recoveryRoutes(services, albums),
     jsonBody,
     takeTurns(),
   );

@@ -3,20 +3,21 @@ import { LIMITS } from '@pbm/shared/limits';
 import express, { type RequestHandler } from 'express';
 import { isUtf8 } from 'node:buffer';
 
-const parse = express.json({
-  limit: LIMITS.bodyBytes,
-  // Whatever its Content-Type, so that `curl -d` is not taken for an empty patch.
-  type: () => true,
-  // Windows shells send their own code page, whose accents would be stored as U+FFFD.
-  verify(_request, _response, bytes, charset) {
-    if (charset === 'utf-8' && !isUtf8(bytes)) throw new Error('Not UTF-8');
-  },
-});
+const parserOf = (limit: number): RequestHandler =>
+  express.json({
+    limit,
+    // Whatever its Content-Type, so that `curl -d` is not taken for an empty patch.
+    type: () => true,
+    // Windows shells send their own code page, whose accents would be stored as U+FFFD.
+    verify(_request, _response, bytes, charset) {
+      if (charset === 'utf-8' && !isUtf8(bytes)) throw new Error('Not UTF-8');
+    },
+  });
 
-function asRefusal({ type }: { type?: string }): Refusal {
+function asRefusal({ type }: { type?: string }, limit: number): Refusal {
   switch (type) {
     case 'entity.too.large':
-      return new Refusal('too_large', { detail: '1 MB' });
+      return new Refusal('too_large', { detail: `${limit / 2 ** 20} MB` });
     case 'entity.verify.failed':
     case 'charset.unsupported':
       return new Refusal('invalid', { detail: 'Send the body as UTF-8.' });
@@ -25,5 +26,12 @@ function asRefusal({ type }: { type?: string }): Refusal {
   }
 }
 
-export const jsonBody: RequestHandler = (request, response, next) =>
-  parse(request, response, (error?: object) => next(error && asRefusal(error)));
+export function jsonBodyUpTo(limit: number): RequestHandler {
+  const parse = parserOf(limit);
+  return (request, response, next) =>
+    parse(request, response, (error?: unknown) =>
+      next(error ? asRefusal(error, limit) : undefined),
+    );
+}
+
+export const jsonBody = jsonBodyUpTo(LIMITS.bodyBytes);

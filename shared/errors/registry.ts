@@ -178,3 +178,4 @@ export type ErrorCode = keyof typeof ERRORS;
 
 /** A failed album's `error`. */
 export const PDF_UNREADABLE = 'Could not read this PDF';
+export const ALBUM_LOST = 'The backup did not have this album’s PDF';

@@ -3,8 +3,6 @@ import { z } from 'zod';
 import { later, type Instant } from '../dates/day';
 import type { Field } from '../model/Field';
 import { fieldsOf } from '../model/models';
-import { RECORD_DECIMALS, type Decimals } from '../records/decimals';
-import { toWire } from '../records/wire';
 import { parseInput } from '../schemas/parseInput';
 import type { Write } from '../writes/write';
 import type { WritePlan } from '../writes/WritePlan';
@@ -19,9 +17,7 @@ import {
   type Spot,
   type Values,
 } from './Spot';
-
-const within = (decimals: Decimals | undefined, name: string): Decimals =>
-  (typeof decimals === 'object' && decimals[name]) || 'count';
+import { valueAsSent } from './valueAsSent';
 
 /** Works out how much of one update stands against what others have done to its record, and keeps what lost. */
 export class PatchMerge {
@@ -150,9 +146,7 @@ export class PatchMerge {
     return { kind: 'value', resource, recordId, ...spot, values };
   }
 
-  private asSent({ field, part }: Spot, value: unknown): unknown {
-    const ofField = within(RECORD_DECIMALS[this.write.resource], field);
-    const decimals = part ? within(ofField, part) : ofField;
-    return toWire(value, decimals, this.plan.digits);
+  private asSent(spot: Spot, value: unknown): unknown {
+    return valueAsSent(this.write.resource, spot, value, this.plan.digits);
   }
 }

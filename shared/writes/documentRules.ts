@@ -27,7 +27,7 @@ function checkDates(dates: DocumentDates, before?: DocumentDates): void {
 }
 
 /** Instalments that this write sets must fit. Those that were there already give way. */
-function priced(
+export function priced(
   plan: WritePlan,
   draft: Omit<BillingDocument, 'total' | 'tax'>,
   setsInstalments: boolean,

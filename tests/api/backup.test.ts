@@ -61,8 +61,13 @@ async function backedUpStudio(engine?: Engine) {
   mkdirSync(dirname(join(site.settings.dataDir, page)), { recursive: true });
   writeFileSync(join(site.settings.dataDir, page), 'A page');
 
-  const everything = (client: ApiClient) =>
-    Promise.all([client.sync(), client.history(seeded.customers.id)]);
+  const everything = async (client: ApiClient) => {
+    const { changes, user } = await client.sync();
+    // A restore itself pauses the links and is noted in the account.
+    for (const link of changes['share-links'].items) link.paused = false;
+    const history = await client.history(seeded.customers.id);
+    return [changes, { ...user, restores: [] }, history];
+  };
   const { email } = await api.me();
   const expected = await everything(api);
   const file = join(site.folder, 'studio.tar.gz');

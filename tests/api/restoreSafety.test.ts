@@ -1,11 +1,14 @@
-import { existsSync, mkdirSync, writeFileSync } from 'node:fs';
+import { ALBUM_LOST } from '@pbm/shared/errors/registry';
+import { existsSync, mkdirSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { expect, onTestFinished, test } from 'vitest';
 import winston from 'winston';
 import { backUp } from '../../backend/backup/backUp';
 import { restore } from '../../backend/backup/restore';
+import { albumFolder, pageFile } from '../../backend/media/albumFiles';
 import { ApiClient, signIn } from '../support/ApiClient';
 import { createSite, type Site } from '../support/createSite';
+import { seedEveryResource } from '../support/seedEveryResource';
 import { outcome } from './useBackend';
 
 const logger = winston.createLogger({ silent: true });
@@ -31,35 +34,77 @@ async function visit<T>(
   return work(backend).finally(backend.close);
 }
 
-test('case 48: a restore revives no sign-in', SLOW, async () => {
+/** A stopped studio with a ready album and a live link. */
+const withLink = (site: Site) =>
+  visit(site, async (backend) => {
+    const api = await signIn(backend);
+    const seeded = await seedEveryResource(backend.services, api);
+    const { id: ownerId, email } = await api.me();
+    const folder = albumFolder(site.settings.dataDir, {
+      ownerId,
+      id: seeded.albums.id,
+    });
+    mkdirSync(folder, { recursive: true });
+    writeFileSync(join(folder, pageFile(1)), 'A page');
+    const link = await api.read('share-links', seeded['share-links'].id);
+    return { token: api.token, email, link, folder };
+  });
+
+test('case 48: a restore revives no sign-in and no link', SLOW, async () => {
   const { site, backUp, restoreTo } = await newSite();
-  const { token } = await visit(site, signIn);
+  const { token, email, link } = await withLink(site);
   await backUp();
-  await visit(site, ({ url }) =>
-    new ApiClient(url, token).ok('POST', '/auth/sign-out'),
-  );
+  await visit(site, async ({ url }) => {
+    const api = new ApiClient(url, token);
+    await api.edit('share-links', link.id, {
+      revokedAt: new Date().toISOString(),
+    });
+    await api.ok('POST', '/auth/sign-out');
+  });
 
   expect(await restoreTo(site)).toMatchObject({ isMove: false });
-  await visit(site, async ({ url }) => {
-    expect(await outcome(new ApiClient(url, token).get('/me'))).toBe(
-      '401 not_signed_in',
+  await visit(site, async (backend) => {
+    const ended = new ApiClient(backend.url, token);
+    expect(await outcome(ended.get('/me'))).toBe('401 not_signed_in');
+    expect(await outcome(ended.get(`/view/${link.token}`))).toBe(
+      '410 link_ended',
     );
+
+    const owner = await signIn(backend, email);
+    await owner.edit('share-links', link.id, { paused: false });
+    expect((await ended.get(`/view/${link.token}`)).status).toBe(200);
   });
 });
 
 test(
-  'a move, with no backend running in between, keeps sign-ins',
+  'a move, with no backend running in between, keeps both',
   SLOW,
   async () => {
     const { site, backUp, restoreTo } = await newSite();
-    const { token } = await visit(site, signIn);
+    const { token, link } = await withLink(site);
     await backUp();
     expect(await restoreTo(site)).toMatchObject({ isMove: true });
     await visit(site, async ({ url }) => {
-      expect((await new ApiClient(url, token).get('/me')).status).toBe(200);
+      for (const path of ['/me', `/view/${link.token}`])
+        expect((await new ApiClient(url, token).get(path)).status).toBe(200);
     });
   },
 );
+
+test('no album is restored as ready without its pages', SLOW, async () => {
+  const { site, backUp, restoreTo } = await newSite();
+  const { email, link, folder } = await withLink(site);
+  rmSync(folder, { recursive: true });
+  await visit(site, backUp);
+  await restoreTo(site);
+  await visit(site, async (backend) => {
+    const api = await signIn(backend, email);
+    expect(await api.read('albums', link.albumId)).toMatchObject({
+      status: 'failed',
+      error: ALBUM_LOST,
+    });
+  });
+});
 
 test(
   'a deleted account stays deleted, and its devices can find that out',

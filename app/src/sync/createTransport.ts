@@ -1,10 +1,17 @@
 import { CURSOR_HEADER } from '@pbm/shared/records/syncPage';
 import axios from 'axios';
-import type { Transport } from './Transport';
+import type { Method, Transport } from './Transport';
 
 const WRITE_TIMEOUT_MS = 20_000;
 // A page of a first sync is large, and a venue's signal is poor.
 const READ_TIMEOUT_MS = 60_000;
+// A recovery can carry a whole studio.
+const RECOVERY_TIMEOUT_MS = 15 * 60_000;
+
+function timeoutOf(method: Method, path: string): number {
+  if (path === '/recovery') return RECOVERY_TIMEOUT_MS;
+  return method === 'GET' ? READ_TIMEOUT_MS : WRITE_TIMEOUT_MS;
+}
 
 export function createTransport(serverUrl: string, token?: string): Transport {
   const client = axios.create({
@@ -18,7 +25,7 @@ export function createTransport(serverUrl: string, token?: string): Transport {
       url: path,
       data: body,
       headers: { [CURSOR_HEADER]: cursor },
-      timeout: method === 'GET' ? READ_TIMEOUT_MS : WRITE_TIMEOUT_MS,
+      timeout: timeoutOf(method, path),
     });
     const head = headers[CURSOR_HEADER.toLowerCase()] as string | undefined;
     return { status, body: data, cursor: head };

@@ -1,8 +1,9 @@
-import { afterAll, beforeAll } from 'vitest';
+import { afterAll, beforeAll, onTestFinished } from 'vitest';
 import type { StandIn } from '../../../backend/startStandIn';
 import { signIn } from '../../support/ApiClient';
 import { seedEveryResource } from '../../support/seedEveryResource';
 import { startTestBackend } from '../../support/startTestBackend';
+import { backUp } from './backUp';
 import { signInPhone } from './signInPhone';
 
 /** One backend for a test file. */
@@ -14,8 +15,15 @@ export function useBackend() {
   afterAll(() => standIn.close());
   return {
     database: () => standIn.services.db,
+    /** Takes a backup, and returns a way to restore it. */
+    async backUp() {
+      const { restore, remove } = await backUp(standIn.services);
+      onTestFinished(remove);
+      return restore;
+    },
     newAccount: () => signInPhone(standIn),
     signIn: (email: string) => signInPhone(standIn, email),
+    api: (email: string) => signIn(standIn, email),
     async seed(email: string) {
       const api = await signIn(standIn, email);
       return { api, seeded: await seedEveryResource(standIn.services, api) };

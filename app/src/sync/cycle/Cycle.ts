@@ -2,7 +2,8 @@ import { Refusal } from '@pbm/shared/errors/Refusal';
 import { isOutdated } from '../cache/CacheStore';
 import { callApi } from '../callApi';
 import { isWaiting } from '../queue/QueuedSave';
-import { listLost } from '../restore/listLost';
+import { listLeftOut } from '../recovery/listLeftOut';
+import { uploadRecords } from '../recovery/uploadRecords';
 import { Download, type Pulled } from './Download';
 import type { CycleParts } from './CycleParts';
 import { numbersSeen, recordsAfter, storePull } from './storePull';
@@ -50,12 +51,25 @@ export class Cycle {
 
   /** The old cursor is replaced last, so until then a restored backend refuses every write. */
   private async recover(): Promise<void> {
-    const { local, notify } = this.parts;
-    const pulled = await this.fetch(null);
+    const { local, notify, transport } = this.parts;
+    const found = await this.fetch(null);
+    const { putBack, leftOut } = await uploadRecords(
+      this.parts,
+      recordsAfter(local, found),
+    );
+    const since = await new Download(found.cursor).finish(
+      transport,
+      undefined,
+      () => {},
+    );
+    const changes = new Map([...found.changes, ...since.changes]);
+    const pulled = { ...since, since: null, changes };
     await local.change(async () => {
-      const missing = await listLost(local, recordsAfter(local, pulled));
+      await listLeftOut(local, leftOut, recordsAfter(local, pulled));
+      // The backend passes over those that its backup has.
+      await local.queue.revise(local.pending(), ({ sent: _, ...save }) => save);
       await storePull(local, pulled);
-      notify({ type: 'restored', missing });
+      notify({ type: 'restored', missing: putBack });
     });
     if (local.pending().some(isWaiting)) await this.pushThenPull();
   }

@@ -1,0 +1,68 @@
+import { toInstant } from '@pbm/shared/dates/day';
+import type { Values } from '@pbm/shared/merge/Spot';
+import { currencyDigits } from '@pbm/shared/money/currency';
+import { derivedId } from '@pbm/shared/records/derivedId';
+import type { LeftOut } from '@pbm/shared/records/recovery';
+import { recordToWire } from '@pbm/shared/records/wire';
+import { CREATE_BODIES, PATCH_BODIES } from '@pbm/shared/schemas/bodies';
+import type { Write } from '@pbm/shared/writes/write';
+import { dequal } from 'dequal';
+import type { Records } from '../cache/Records';
+import type { LocalStudio } from '../LocalStudio';
+import { namesAround } from '../queue/namesAround';
+
+/** The write that leads from the backend's record to this device's. Undefined where no user could make one. */
+function writeBetween(
+  before: Records,
+  current: Records,
+  { resource, id }: LeftOut,
+): Omit<Write, 'updatedAt'> | undefined {
+  const mine: Values | undefined = before.get(resource, id);
+  const theirs: Values | undefined = current.get(resource, id);
+  if (!mine) return { op: 'delete', resource, id, body: {} };
+
+  const { shape } = (theirs ? PATCH_BODIES : CREATE_BODIES)[resource];
+  const fields = Object.entries(mine).filter(
+    ([name, value]) => name in shape && !dequal(value, theirs?.[name] ?? null),
+  );
+  if (fields.length === 0) return undefined;
+  const body = recordToWire(
+    resource,
+    Object.fromEntries(fields),
+    currencyDigits(before.user.currency),
+  );
+  if (theirs) return { op: 'update', resource, id, body };
+  // The id of a deleted record cannot be used again.
+  return {
+    op: 'create',
+    resource,
+    id: current.wasRemoved(resource, id) ? derivedId(id) : id,
+    body,
+  };
+}
+
+/** Lists under Not saved what the backend could not take back. Doing so twice lists nothing twice. */
+export async function listLeftOut(
+  local: LocalStudio,
+  leftOut: readonly LeftOut[],
+  current: Records,
+): Promise<void> {
+  const { queue, clock, view } = local;
+  const at = toInstant(clock.now());
+  for (const each of leftOut) {
+    const write = writeBetween(view.replica, current, each);
+    if (!write) continue;
+    const record = view.replica.get(each.resource, each.id);
+    await queue.put({
+      key: derivedId(local.revision, each.resource, each.id),
+      place: queue.nextPlace(clock.now()),
+      writes: [{ ...write, updatedAt: at }],
+      about: namesAround([each], view.replica, current),
+      refused: {
+        reason: each.reason,
+        at,
+        record: record && { ...record, id: write.id },
+      },
+    });
+  }
+}

@@ -1,0 +1,95 @@
+import type { Refusal } from '@pbm/shared/errors/Refusal';
+import type { ClashFacts } from '@pbm/shared/merge/clashRecords';
+import type { LeftOut } from '@pbm/shared/records/recovery';
+import {
+  RESOURCES,
+  type AnyRecord,
+  type RecordOf,
+  type Resource,
+} from '@pbm/shared/records/resources';
+import type { Change, RecordSource } from '@pbm/shared/writes/write';
+import { dequal } from 'dequal';
+
+type Tables<Value> = Record<Resource, Map<string, Value>>;
+
+const newTables = <Value>(): Tables<Value> =>
+  Object.fromEntries(
+    RESOURCES.map((resource) => [resource, new Map<string, Value>()]),
+  ) as Tables<Value>;
+
+/** An account's records, in memory, as they will stand once a recovery is stored. */
+export class EndState {
+  readonly stored = newTables<AnyRecord>();
+  /** Null removes a record. */
+  readonly changed = newTables<AnyRecord | null>();
+  readonly leftOut: LeftOut[] = [];
+  readonly clashes: ClashFacts[] = [];
+  private readonly leftOutIds = new Set<string>();
+
+  static async read(source: RecordSource): Promise<EndState> {
+    const state = new EndState();
+    for (const resource of RESOURCES) {
+      for (const record of await source.all(resource))
+        state.stored[resource].set(record.id, record);
+    }
+    return state;
+  }
+
+  get<R extends Resource>(resource: R, id: string): RecordOf[R] | undefined {
+    const changed = this.changed[resource];
+    const record = (changed.has(id) ? changed : this.stored[resource]).get(id);
+    return (record ?? undefined) as RecordOf[R] | undefined;
+  }
+
+  idsOf(resource: Resource): string[] {
+    return [
+      ...new Set([
+        ...this.stored[resource].keys(),
+        ...this.changed[resource].keys(),
+      ]),
+    ];
+  }
+
+  all<R extends Resource>(resource: R): RecordOf[R][] {
+    return this.idsOf(resource).flatMap((id) => this.get(resource, id) ?? []);
+  }
+
+  /** A record as it is stored and as it is changed, as far as either exists. */
+  versionsOf<R extends Resource>(resource: R, id: string): RecordOf[R][] {
+    return [this.stored, this.changed].flatMap(
+      (tables) => tables[resource].get(id) ?? [],
+    ) as RecordOf[R][];
+  }
+
+  added<R extends Resource>(resource: R): RecordOf[R][] {
+    return this.all(resource).filter(
+      ({ id }) => !this.stored[resource].has(id),
+    );
+  }
+
+  set(resource: Resource, id: string, record: AnyRecord | null): void {
+    if (dequal(record, this.stored[resource].get(id)))
+      this.changed[resource].delete(id);
+    else this.changed[resource].set(id, record);
+  }
+
+  /** Keeps the backend's own state of a record, and tells the device why. */
+  leaveOut(resource: Resource, id: string, reason: Refusal): void {
+    this.changed[resource].delete(id);
+    this.leftOut.push({ resource, id, reason: reason.toBody() });
+    this.leftOutIds.add(id);
+  }
+
+  isLeftOut(id: string): boolean {
+    return this.leftOutIds.has(id);
+  }
+
+  changes(): Change[] {
+    return RESOURCES.flatMap((resource) =>
+      Array.from(
+        this.changed[resource],
+        ([id, record]) => ({ resource, id, record }) as Change,
+      ),
+    );
+  }
+}

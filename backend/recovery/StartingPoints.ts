@@ -1,0 +1,137 @@
+import { completeRecord } from '@pbm/shared/model/fillFields';
+import type { ModelName } from '@pbm/shared/model/models';
+import type { User } from '@pbm/shared/records/types';
+import type { Values } from '@pbm/shared/merge/Spot';
+import { UNSEEN } from '@pbm/shared/merge/mergeItems';
+import { and, eq, inArray } from 'drizzle-orm';
+import { changeLog } from '../db/models/changeLog';
+import { startingPoints } from '../db/models/startingPoints';
+import { upsertRows } from '../db/upsertRows';
+import type { OpenAccount } from '../records/withOwner';
+import type { Sequence } from '../sync/cursor';
+import { findFork } from './findFork';
+
+export interface Version {
+  resource: ModelName;
+  id: string;
+  record: object | null;
+}
+
+/** Null where the record did not exist, and UNSEEN where there is no telling. */
+export type StartingPoint = Values | null | typeof UNSEEN;
+
+const ROWS_A_STATEMENT = 2000;
+
+const keyOf = (resource: ModelName, id: string): string => `${resource}/${id}`;
+
+export async function keepStartingPoints(
+  { tx, owner }: OpenAccount,
+  source: string,
+  sequence: Sequence,
+  versions: readonly Version[],
+): Promise<void> {
+  const rows = versions.map((each) => ({
+    ...each,
+    ownerId: owner.id,
+    source,
+    sequence,
+  }));
+  for (let at = 0; at < rows.length; at += ROWS_A_STATEMENT) {
+    await tx.execute(
+      upsertRows(
+        startingPoints,
+        rows.slice(at, at + ROWS_A_STATEMENT),
+        ['ownerId', 'source', 'resource', 'id'],
+        ['sequence', 'record'],
+      ),
+    );
+  }
+}
+
+/** For each record, the last state that one device's history and the backend's had in common. */
+export class StartingPoints {
+  /** Shared by the devices whose lost history this is. */
+  readonly history: string;
+  /** The owner chose to drop that history, or a device that saw more of it has uploaded it. */
+  isSettled = false;
+  private readonly kept = new Map<string, object | null>();
+  private readonly log = new Map<
+    string,
+    { isChanged: boolean; removed: boolean }
+  >();
+  private hasBackup = false;
+
+  private constructor(device: User) {
+    this.history = `after ${device.restores.at(-1)?.id ?? 'none'}`;
+  }
+
+  static async read(
+    { tx, owner }: OpenAccount,
+    device: User,
+    lastSeen: Sequence,
+  ): Promise<StartingPoints> {
+    const points = new StartingPoints(device);
+    const fork = findFork(device.restores, owner.restores, lastSeen);
+    points.isSettled = fork.rollsBack;
+
+    const sources = [fork.restoreId ?? [], points.history].flat();
+    const rows = await tx
+      .select()
+      .from(startingPoints)
+      .where(
+        and(
+          eq(startingPoints.ownerId, owner.id),
+          inArray(startingPoints.source, sources),
+        ),
+      );
+    for (const { source, resource, id, sequence, record } of rows) {
+      const key = keyOf(resource, id);
+      const isUpload = source === points.history;
+      if (isUpload || !points.kept.has(key)) points.kept.set(key, record);
+      if (!isUpload) points.hasBackup = true;
+      else if (sequence > lastSeen) points.isSettled = true;
+    }
+
+    const { resource, id, sequence, removed } = changeLog;
+    const entries = await tx
+      .select({ resource, id, sequence, removed })
+      .from(changeLog)
+      .where(eq(changeLog.ownerId, owner.id));
+    for (const entry of entries) {
+      points.log.set(keyOf(entry.resource, entry.id), {
+        isChanged: entry.sequence > fork.sequence,
+        removed: entry.removed,
+      });
+    }
+    // Settings have no entry of their own, so any later write may have changed them.
+    points.log.set(keyOf('me', owner.id), {
+      isChanged: owner.sequence > fork.sequence,
+      removed: false,
+    });
+    return points;
+  }
+
+  /** `current` is the record as the backend has it now. */
+  of(
+    resource: ModelName,
+    id: string,
+    current: Values | undefined,
+  ): StartingPoint {
+    const key = keyOf(resource, id);
+    const kept = this.kept.get(key);
+    if (kept) return completeRecord(resource, kept);
+    if (kept === null || this.hasBackup) return null;
+    // No copy was kept, as when a data folder is put back by hand. The log still tells what is untouched.
+    return this.log.get(key)?.isChanged ? UNSEEN : (current ?? null);
+  }
+
+  /** Whether a stored record was made after the two histories parted. */
+  isNew(resource: ModelName, id: string): boolean {
+    const key = keyOf(resource, id);
+    return !this.kept.has(key) && (this.log.get(key)?.isChanged ?? false);
+  }
+
+  wasRemoved(resource: ModelName, id: string): boolean {
+    return this.log.get(keyOf(resource, id))?.removed ?? false;
+  }
+}

@@ -1,0 +1,157 @@
+import { compareText } from '@pbm/shared/dates/day';
+import { Refusal } from '@pbm/shared/errors/Refusal';
+import { heldIn } from '@pbm/shared/payments/rowFigures';
+import type { Payment } from '@pbm/shared/records/types';
+import { checkPricing } from '@pbm/shared/writes/checkAmounts';
+import { priced } from '@pbm/shared/writes/documentRules';
+import { settleInvoice } from '@pbm/shared/writes/settleInvoice';
+import type { WritePlan } from '@pbm/shared/writes/WritePlan';
+import type { EndState } from './EndState';
+
+// Each history kept the rules by itself. Together they may not, as when a lost payment has been entered again by hand.
+
+function refusalOf(check: () => unknown): Refusal | undefined {
+  try {
+    check();
+    return undefined;
+  } catch (error) {
+    if (error instanceof Refusal) return error;
+    throw error;
+  }
+}
+
+function checkPrices(state: EndState, plan: WritePlan): void {
+  for (const resource of ['orders', 'documents'] as const) {
+    for (const id of state.changed[resource].keys()) {
+      const record = state.get(resource, id);
+      if (!record) continue;
+      const refusal = refusalOf(() =>
+        'total' in record
+          ? state.set(resource, id, priced(plan, record, false))
+          : checkPricing(record),
+      );
+      if (refusal) state.leaveOut(resource, id, refusal);
+    }
+  }
+}
+
+/** Settles one customer's invoices and held money, leaving out the uploaded rows that do not fit. */
+class CustomerCheck {
+  private readonly state: EndState;
+  private readonly plan: WritePlan;
+  /** Each row as it is stored and as it was uploaded, newest first. */
+  private readonly versions: Payment[];
+
+  constructor(state: EndState, plan: WritePlan, versions: Payment[]) {
+    this.state = state;
+    this.plan = plan;
+    this.versions = versions.sort((a, b) =>
+      compareText(b.updatedAt, a.updatedAt),
+    );
+  }
+
+  run(customerId: string, invoiceIds: Set<string>): void {
+    let leftOut;
+    // Leaving a row out changes what the invoices and the held money checked before it have.
+    do {
+      leftOut = this.state.leftOut.length;
+      for (const id of invoiceIds) this.checkInvoice(id);
+      this.checkHeld(customerId);
+    } while (this.state.leftOut.length > leftOut);
+    for (const id of invoiceIds) this.setStatus(id);
+  }
+
+  private checkInvoice(id: string): void {
+    const invoice = this.state.get('documents', id);
+    if (invoice?.kind !== 'invoice') return;
+    const isOwn = (row: Payment): boolean => row.documentId === id;
+    const check = (
+      cause: Parameters<typeof settleInvoice>[3],
+    ): Refusal | undefined =>
+      refusalOf(() =>
+        settleInvoice(this.plan, invoice, this.rows(isOwn), cause),
+      );
+    const refusal = check('invoice');
+    if (!refusal) return;
+    const row = this.newestUploaded(isOwn);
+    if (row)
+      this.leaveOut(
+        row,
+        check(this.state.get('payments', row.id) ?? 'removal') ?? refusal,
+      );
+    else if (this.state.changed.documents.has(id))
+      this.state.leaveOut('documents', id, refusal);
+  }
+
+  private checkHeld(customerId: string): void {
+    if (heldIn(this.rows((row) => row.customerId === customerId)) >= 0) return;
+    const row = this.newestUploaded((each) => heldIn([each]) !== 0);
+    if (row) this.leaveOut(row, new Refusal('held_spent'));
+  }
+
+  private setStatus(id: string): void {
+    const invoice = this.state.get('documents', id);
+    if (invoice?.kind !== 'invoice') return;
+    const rows = this.rows((row) => row.documentId === id);
+    refusalOf(() =>
+      this.state.set(
+        'documents',
+        id,
+        settleInvoice(this.plan, invoice, rows, 'invoice'),
+      ),
+    );
+  }
+
+  private rows(test: (row: Payment) => boolean): Payment[] {
+    const ids = new Set(this.versions.map(({ id }) => id));
+    return Array.from(ids)
+      .flatMap((id) => this.state.get('payments', id) ?? [])
+      .filter(test);
+  }
+
+  private newestUploaded(test: (row: Payment) => boolean): Payment | undefined {
+    return this.versions.find(
+      (row) => this.state.changed.payments.has(row.id) && test(row),
+    );
+  }
+
+  /** The rows of one transfer stand or fall together. */
+  private leaveOut({ id, transferId }: Payment, reason: Refusal): void {
+    for (const row of this.versions) {
+      const goes =
+        row.id === id || (transferId && row.transferId === transferId);
+      if (goes && this.state.changed.payments.has(row.id))
+        this.state.leaveOut('payments', row.id, reason);
+    }
+  }
+}
+
+/** The one check of a recovery. It works out totals and statuses afresh, and leaves out what breaks a rule. */
+export function checkEndState(state: EndState, plan: WritePlan): void {
+  checkPrices(state, plan);
+  const customers = new Map<
+    string,
+    { rows: Payment[]; invoiceIds: Set<string> }
+  >();
+  for (const resource of ['documents', 'payments'] as const) {
+    for (const id of state.changed[resource].keys()) {
+      for (const record of state.versionsOf(resource, id)) {
+        const own = customers.get(record.customerId) ?? {
+          rows: [],
+          invoiceIds: new Set(),
+        };
+        const invoiceId = 'documentId' in record ? record.documentId : id;
+        if (invoiceId) own.invoiceIds.add(invoiceId);
+        customers.set(record.customerId, own);
+      }
+    }
+  }
+  for (const id of state.idsOf('payments')) {
+    const versions = state.versionsOf('payments', id);
+    for (const { customerId } of versions)
+      customers.get(customerId)?.rows.push(...versions);
+  }
+  for (const [id, { rows, invoiceIds }] of customers) {
+    new CustomerCheck(state, plan, rows).run(id, invoiceIds);
+  }
+}

@@ -1,0 +1,158 @@
+import { parseNumber } from '@pbm/shared/documents/documentNumber';
+import { Refusal } from '@pbm/shared/errors/Refusal';
+import { newClash, type ClashFacts } from '@pbm/shared/merge/clashRecords';
+import { UNSEEN } from '@pbm/shared/merge/mergeItems';
+import { currencyDigits } from '@pbm/shared/money/currency';
+import { RECORD_DECIMALS } from '@pbm/shared/records/decimals';
+import type {
+  RecoveryReply,
+  RecoveryRequest,
+} from '@pbm/shared/records/recovery';
+import type { User } from '@pbm/shared/records/types';
+import { checkCurrency } from '@pbm/shared/writes/checkCurrency';
+import type { Change } from '@pbm/shared/writes/write';
+import { WritePlan } from '@pbm/shared/writes/WritePlan';
+import { randomUUID } from 'node:crypto';
+import { AccountRecords } from '../records/AccountRecords';
+import { raiseCounters } from '../records/numbering';
+import type { LockedAccount } from '../records/withOwner';
+import { isKnownHead, type Head } from '../sync/cursor';
+import { recoverLink, withOwnFiles } from './albumRecords';
+import { checkEndState } from './checkEndState';
+import { EndState } from './EndState';
+import { enteredTwice, numbersGivenTwice } from './findDoubles';
+import { mergeRecord } from './mergeRecord';
+import { readUpload } from './readUpload';
+import { followParents, keepParents } from './repairLinks';
+import { keepStartingPoints, StartingPoints } from './StartingPoints';
+import { takeRecord } from './takeRecord';
+
+/** The uploaded records that can be read. The rest are left out. */
+function readRecords(
+  state: EndState,
+  { records }: RecoveryRequest,
+  device: User,
+  user: User,
+): Change[] {
+  return records.flatMap(({ resource, id, record }) => {
+    try {
+      if (record && Object.keys(RECORD_DECIMALS[resource]).length > 0)
+        checkCurrency({ currency: device.currency }, user);
+      const read =
+        record && readUpload(resource, id, record, state.get(resource, id));
+      return { resource, id, record: read } as Change;
+    } catch (error) {
+      if (!(error instanceof Refusal)) throw error;
+      state.leaveOut(resource, id, error);
+      return [];
+    }
+  });
+}
+
+async function mergeSettings(
+  state: EndState,
+  points: StartingPoints,
+  mine: User,
+  theirs: User,
+): Promise<User> {
+  if (points.isSettled) return theirs;
+  const was = points.of('me', theirs.id, theirs) ?? UNSEEN;
+  const { record, clashes } = await mergeRecord(
+    'me',
+    { was, mine, theirs },
+    currencyDigits(theirs.currency),
+  );
+  state.clashes.push(...clashes);
+  const { email, createdAt, restores } = theirs;
+  return { ...(record as User), email, createdAt, restores };
+}
+
+async function takeAll(
+  { tx }: LockedAccount,
+  state: EndState,
+  points: StartingPoints,
+  uploads: Change[],
+  digits: number,
+): Promise<void> {
+  for (const { resource, id, record } of uploads) {
+    const isFinal = resource === 'share-links' || resource === 'albums';
+    if (isFinal && points.wasRemoved(resource, id)) continue;
+    if (resource === 'share-links') {
+      const stored = state.get(resource, id);
+      // Even a history that is not wanted back may end a link.
+      if (!stored && points.isSettled) continue;
+      const link = await recoverLink(tx, record, stored);
+      if (link !== undefined) state.set(resource, id, link);
+    } else if (!points.isSettled) {
+      const mine =
+        resource === 'albums' && record
+          ? withOwnFiles(record, state.get(resource, id))
+          : record;
+      await takeRecord(state, points, { resource, id, mine }, digits);
+    }
+  }
+}
+
+async function keepClashes(
+  { commit, now }: LockedAccount,
+  facts: ClashFacts[],
+): Promise<void> {
+  const changes = facts
+    .filter(({ resource }) => resource !== 'clashes')
+    .map((each) => newClash(each, now))
+    .map((record): Change => ({ resource: 'clashes', id: record.id, record }));
+  if (changes.length > 0) await commit(changes);
+}
+
+/**
+ * Takes back what a restore has undone, from a device that saw it. Records are stored as they stand,
+ * numbers included, and merged with whatever has been done since. It is safe to repeat.
+ */
+export async function recover(
+  account: LockedAccount,
+  lastSeen: Head,
+  request: RecoveryRequest,
+): Promise<RecoveryReply & { changes: Change[] }> {
+  const { tx, owner, records, now } = account;
+  // The device is merely behind: the backup holds all that it saw.
+  if (await isKnownHead(tx, owner, lastSeen))
+    return { putBack: 0, leftOut: [], changes: [] };
+
+  const device = readUpload('me', owner.id, request.user) as User;
+  const points = await StartingPoints.read(account, device, lastSeen.sequence);
+  const state = await EndState.read(records);
+  const user = await mergeSettings(state, points, device, records.user);
+  const source = new AccountRecords(tx, { ...owner, ...user });
+  const plan = new WritePlan({ source, now, newId: randomUUID }, now);
+
+  const uploads = readRecords(state, request, device, user);
+  await takeAll(account, state, points, uploads, plan.digits);
+  keepParents(state, uploads);
+  followParents(state);
+  checkEndState(state, plan);
+
+  const changes = state.changes();
+  await account.commit(changes, { owner: user });
+  const numbers = state
+    .added('documents')
+    .flatMap(({ number }) => parseNumber(number ?? '') ?? []);
+  await raiseCounters(tx, owner.id, numbers);
+  await keepClashes(account, [
+    ...state.clashes.filter(({ recordId }) => !state.isLeftOut(recordId)),
+    ...numbersGivenTwice(state),
+    ...(await enteredTwice(state, points, source)),
+  ]);
+  if (!points.isSettled) {
+    await keepStartingPoints(account, points.history, lastSeen.sequence, [
+      { resource: 'me', id: owner.id, record: device },
+      ...uploads.filter(({ id }) => !state.isLeftOut(id)),
+    ]);
+  }
+  return {
+    putBack: changes.filter(
+      ({ resource, id, record }) => record ?? state.stored[resource].has(id),
+    ).length,
+    leftOut: points.isSettled ? [] : state.leftOut,
+    changes,
+  };
+}

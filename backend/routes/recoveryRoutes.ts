@@ -1,0 +1,51 @@
+import { invalid } from '@pbm/shared/errors/Refusal';
+import { LIMITS } from '@pbm/shared/limits';
+import { RESOURCES } from '@pbm/shared/records/resources';
+import * as field from '@pbm/shared/schemas/fields';
+import { parseInput } from '@pbm/shared/schemas/parseInput';
+import { Router } from 'express';
+import { z } from 'zod';
+import { ownerOf } from '../auth/requireSignIn';
+import { jsonBodyUpTo } from '../http/jsonBody';
+import { withOwnerLock } from '../records/withOwner';
+import { recover } from '../recovery/recover';
+import type { Services } from '../Services';
+import { parseCursor } from '../sync/cursor';
+import { removeAlbumFiles, type RemovalHooks } from './RemovalHooks';
+import { bodyOf } from './requestInput';
+
+const values = z.record(z.string(), z.unknown());
+const recoveryRequest = z.object({
+  cursor: z.string(),
+  user: values,
+  records: z.array(
+    z.object({
+      resource: field.oneOf(RESOURCES),
+      id: field.id,
+      record: values.nullable(),
+    }),
+  ),
+});
+
+/** It reads its own body, which is far larger than any other: the end state can only be checked whole. */
+export const recoveryRoutes = (
+  services: Services,
+  hooks: RemovalHooks,
+): Router =>
+  Router().post(
+    '/recovery',
+    jsonBodyUpTo(LIMITS.recoveryBytes),
+    async (request, response) => {
+      const upload = parseInput(recoveryRequest, bodyOf(request));
+      const cursor = parseCursor(upload.cursor);
+      if (!cursor) throw invalid('cursor', 'Give the cursor of the last sync.');
+      const { id } = ownerOf(request);
+      const { changes, ...reply } = await withOwnerLock(
+        services,
+        id,
+        (account) => recover(account, cursor.head, upload),
+      );
+      await removeAlbumFiles(hooks, id, changes);
+      response.json(reply);
+    },
+  );
