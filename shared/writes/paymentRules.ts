@@ -1,5 +1,6 @@
 import { invalid, Refusal } from '../errors/Refusal';
 import { amountHeld, heldIn } from '../payments/rowFigures';
+import { transferOf } from '../payments/transfers';
 import type { BillingDocument, Payment } from '../records/types';
 import type { ResourceRules } from './ResourceRules';
 import { settleInvoice } from './settleInvoice';
@@ -94,11 +95,11 @@ async function findCustomerId(
   return (await plan.require('customers', customerId, 'customerId')).id;
 }
 
-/** A part that is split off undated money has no date either. Such a transfer is named after its first row. */
+/** A part that is split off undated money has no date either. */
 async function joinsUndated(plan: WritePlan, row: Payment): Promise<boolean> {
-  const first =
-    row.transferId && (await plan.source.get('payments', row.transferId));
-  return first ? first.undated && first.date === row.date : false;
+  if (!row.transferId) return false;
+  const rows = await plan.source.list('payments', 'customerId', row.customerId);
+  return transferOf(row, rows).some(({ undated }) => undated);
 }
 
 export const paymentRules: ResourceRules<'payments'> = {

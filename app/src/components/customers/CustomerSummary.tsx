@@ -10,6 +10,7 @@ import { useSession } from '@/hooks/useSession';
 import { LOCALE } from '@/platform/locale';
 import type { Studio } from '@/sync/Studio';
 import { SPACE } from '@/theme/tokens';
+import { ClashBanner } from '../sync/ClashBanner';
 import { Banner } from '../ui/Banner';
 import { Icon } from '../ui/Icon';
 import { layout } from '../ui/layout';
@@ -49,6 +50,7 @@ export function CustomerSummary({
           action={{ label: 'Restore', onPress: () => attempt(restore) }}
         />
       )}
+      <ClashBanner id={id} studio={studio} />
       <ContactCard customer={customer} pending={studio.isPending(id)} />
       <CustomerPanel customerId={id} studio={studio} />
       {shoot && (

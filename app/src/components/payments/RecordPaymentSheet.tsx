@@ -8,6 +8,7 @@ import {
   HELD,
   type SplitChoice,
 } from '@pbm/shared/payments/splitTransfer';
+import type { TransferDetails } from '@pbm/shared/payments/transferEdits';
 import type { Transfer } from '@pbm/shared/payments/transfers';
 import { likelyAmount } from '@pbm/shared/payments/unpaidInvoices';
 import type { PaymentMethod } from '@pbm/shared/records/kinds';
@@ -39,6 +40,8 @@ interface Props {
   orderId?: string;
   /** The transfer to correct. */
   stored?: Transfer;
+  /** What a new payment starts with, such as one that was not saved. */
+  draft?: TransferDetails & Pick<Payment, 'amount'>;
 }
 
 const lastMethod = (payments: readonly Payment[]): PaymentMethod =>
@@ -53,6 +56,7 @@ export function RecordPaymentSheet({
   invoiceId,
   orderId,
   stored,
+  draft,
 }: Props): ReactNode {
   const { sync } = useSession();
   const { digits, format } = useMoney();
@@ -71,7 +75,9 @@ export function RecordPaymentSheet({
       stored,
     ),
   );
-  const first = stored?.[0];
+  const start = stored
+    ? { ...stored[0], amount: transferTotal(stored) }
+    : draft;
 
   function suggestionFor(to: string): string {
     const open = unpaid.find(
@@ -89,15 +95,15 @@ export function RecordPaymentSheet({
     }),
     defaults: {
       to: stored ? AS_RECORDED : unpaid.length > 0 ? EARLIEST_DUE : HELD,
-      amount: stored
-        ? amountText(transferTotal(stored), digits)
+      amount: start
+        ? amountText(start.amount, digits)
         : suggestionFor(EARLIEST_DUE),
-      date: first?.date ?? today,
+      date: start?.date ?? today,
       method:
-        first?.method ??
+        start?.method ??
         lastMethod(sync.studio().recordsOf(customerId).payments),
-      reference: first?.reference ?? '',
-      paidBy: first?.paidBy ?? '',
+      reference: start?.reference ?? '',
+      paidBy: start?.paidBy ?? '',
     },
     async save({ to, ...body }, changed) {
       // The choice is for one try, so that an amount typed afterwards is checked again.
@@ -118,7 +124,7 @@ export function RecordPaymentSheet({
   });
 
   // A suggestion follows the chosen invoice until the user types an amount.
-  const isTyped = useRef(stored !== undefined);
+  const isTyped = useRef(start !== undefined);
   const { subscribe, setValue } = form.methods;
   useEffect(
     () =>
@@ -135,7 +141,7 @@ export function RecordPaymentSheet({
 
   return (
     <FormSheet
-      title={first ? `Edit ${first.kind}` : 'Record payment'}
+      title={stored ? `Edit ${stored[0].kind}` : 'Record payment'}
       submitLabel="Save payment"
       form={form}
       summary={
