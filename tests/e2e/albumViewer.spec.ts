@@ -159,9 +159,7 @@ test('a link that ends while it is open takes the pages away by itself', async (
 test('pages that a lost connection held back load when it returns', async ({
   page,
   account,
-  expectError,
 }) => {
-  expectError(/ERR_INTERNET_DISCONNECTED/);
   await page.goto(
     (await dayLink(account, (await readyAlbum(account, plainPages(4))).id)).url,
   );

@@ -171,9 +171,7 @@ test('the bar follows the upload, and cancelling leaves no album', async ({
 test('offline, neither an upload nor a link is queued, and a revocation says that it waits', async ({
   app,
   account,
-  expectError,
 }) => {
-  expectError(/ERR_INTERNET_DISCONNECTED/);
   const album = await readyAlbum(account);
   const link = await dayLink(account, album.id);
   await app.goto(`/app/orders/${album.orderId}`);
