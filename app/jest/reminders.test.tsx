@@ -13,6 +13,7 @@ import {
   tap,
   type,
 } from './support/actions';
+import { backend } from './support/backend';
 import { openApp } from './support/openApp';
 import { phone } from './support/phone';
 
@@ -241,7 +242,9 @@ test.each(['signing out', 'deleting the account'])(
       await answer('Sign out');
     } else {
       await tap('Delete account');
-      await type('Your e-mail address, to confirm', (await account.me()).email);
+      await tap('Send code');
+      await screen.findByLabelText('Code');
+      await type('Code', await backend.codeFor((await account.me()).email));
       await tap('Delete everything');
     }
     await screen.findByRole('button', { name: 'Send code' });

@@ -41,7 +41,6 @@ test(
     await api.payment(id, 400);
     const { email } = await api.me();
 
-    const { email } = await api.me();
     const code = /: ([\d ]+)/.exec((await run('code', email)).stdout)?.[1];
     expect((await api.post('/auth/verify', { email, code })).status).toBe(200);
 

@@ -14,6 +14,7 @@ import { storage } from '@/platform/storage';
 import { reminderKeeperAtom } from '@/reminders/reminderAtoms';
 import { createTransport } from '@/sync/createTransport';
 import { openStudioSync } from '@/sync/openStudioSync';
+import { queueSignOut } from './unsentSignOuts';
 
 const SIGN_IN_KEY = 'sign-in.v1';
 
@@ -77,6 +78,14 @@ function sessionControls(store: ReturnType<typeof useStore>): SessionControls {
         userId: user.id,
         email: user.email,
       });
+      const replaced = store.get(sessionAtom);
+      if (replaced && !replaced.sync.status().signInEnded) {
+        // The same account at a new address is a server that has moved, with its sign-ins.
+        const isSameAccount = replaced.sync.studio().user.id === user.id;
+        await queueSignOut(
+          isSameAccount ? { ...replaced, serverUrl } : replaced,
+        );
+      }
       await open(serverUrl, token, user);
     },
 

@@ -1,6 +1,6 @@
 import { countOf } from '@pbm/shared/text/countOf';
-import { callApi } from '@/sync/callApi';
 import type { SyncStatus } from '@/sync/StudioSync';
+import { queueSignOut } from './unsentSignOuts';
 import { useAttempt } from './useAttempt';
 import { useConfirm, type Question } from './useConfirm';
 import { useSession } from './useSession';
@@ -29,17 +29,16 @@ function signOutQuestion(status: SyncStatus): Question {
 }
 
 export function useSignOut(): () => void {
-  const { sync, transport } = useSession();
+  const session = useSession();
   const { end } = useSessionControls();
   const confirm = useConfirm();
   const attempt = useAttempt();
 
   async function signOut(): Promise<void> {
-    const agreed = await confirm(signOutQuestion(sync.status()));
+    const agreed = await confirm(signOutQuestion(session.sync.status()));
     if (!agreed) return;
+    await queueSignOut(session);
     await end();
-    // Offline this fails, and the token is gone from the device all the same.
-    await Promise.allSettled([callApi(transport, 'POST', '/auth/sign-out')]);
   }
 
   return () => attempt(signOut);

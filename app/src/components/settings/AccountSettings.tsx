@@ -9,6 +9,7 @@ import { LOCALE } from '@/platform/locale';
 import { ListRow } from '../ui/ListRow';
 import { Section } from '../ui/Section';
 import { DeleteAccountSheet } from './DeleteAccountSheet';
+import { DevicesSheet } from './DevicesSheet';
 import { ServerAddressSheet } from './ServerAddressSheet';
 import { SettingRow } from './SettingRow';
 
@@ -34,6 +35,11 @@ export function AccountSettings({ email }: { email: string }): ReactNode {
         title="Server address"
         subtitle={serverUrl}
         onPress={() => sheet.open(<ServerAddressSheet />)}
+      />
+      <SettingRow
+        icon="phone-portrait-outline"
+        title="Signed-in devices"
+        onPress={() => sheet.open(<DevicesSheet />)}
       />
       <ListRow
         icon="log-out-outline"

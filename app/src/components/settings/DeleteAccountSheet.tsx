@@ -1,67 +1,48 @@
 import { countOf } from '@pbm/shared/text/countOf';
-import type { ReactNode } from 'react';
-import { FormProvider, useFormState } from 'react-hook-form';
-import { z } from 'zod';
-import { OFFLINE_MESSAGE } from '@/hooks/useAttempt';
-import { useEditForm } from '@/hooks/useEditForm';
+import { useState, type ReactNode } from 'react';
+import { OFFLINE_MESSAGE, useAttempt } from '@/hooks/useAttempt';
 import { useSession } from '@/hooks/useSession';
-import { useSessionControls } from '@/hooks/useSessionControls';
 import { useStudio } from '@/hooks/useStudio';
 import { useSyncStatus } from '@/hooks/useSyncStatus';
-import { callApi } from '@/sync/callApi';
-import { EMAIL_INPUT, TextField } from '../forms/TextField';
+import { requestCode, type CodeRequest } from '../signIn/codeRequest';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { Sheet } from '../ui/Sheet';
 import { ThemedText } from '../ui/ThemedText';
+import { DeleteWithCode } from './DeleteWithCode';
 
 export function DeleteAccountSheet(): ReactNode {
   const studio = useStudio();
-  const { transport } = useSession();
-  const { end } = useSessionControls();
+  const { serverUrl } = useSession();
   const { online } = useSyncStatus();
-  const { email } = studio.user;
-  const { methods, submit } = useEditForm({
-    schema: z.object({
-      email: z
-        .string()
-        .refine(
-          (typed) => typed.trim().toLowerCase() === email.toLowerCase(),
-          `Type ${email} to go on.`,
-        ),
-    }),
-    defaults: { email: '' },
-    async save() {
-      await callApi(transport, 'DELETE', '/me');
-      await end();
-    },
-  });
-  const { errors, isSubmitting } = useFormState({ control: methods.control });
-  const problem = online ? errors.root?.message : OFFLINE_MESSAGE;
+  const attempt = useAttempt();
+  const [request, setRequest] = useState<CodeRequest>();
+  const [isAsking, setAsking] = useState(false);
   const customers = countOf(studio.all('customers').length, 'customer');
+
+  function ask(): Promise<void> {
+    setAsking(true);
+    return requestCode(serverUrl, studio.user.email)
+      .then(setRequest)
+      .finally(() => setAsking(false));
+  }
+
   return (
-    <FormProvider {...methods}>
-      <Sheet title="Delete account">
-        <ThemedText>
-          This removes your {customers} and every order, invoice, payment and
-          album from the server, and ends all preview links. It cannot be
-          undone.
-        </ThemedText>
-        <TextField
-          name="email"
-          label="Your e-mail address, to confirm"
-          hint={email}
-          {...EMAIL_INPUT}
-        />
-        {problem ? <Banner alert tone="danger" message={problem} /> : null}
-        <Button
-          label="Delete everything"
-          kind="danger"
-          busy={isSubmitting}
-          disabled={!online}
-          onPress={submit}
-        />
-      </Sheet>
-    </FormProvider>
+    <Sheet title="Delete account">
+      <ThemedText>
+        This removes your {customers} and every order, invoice, payment and
+        album from the server, and ends all preview links. It cannot be undone,
+        so it needs a new sign-in code.
+      </ThemedText>
+      {!online && <Banner alert tone="danger" message={OFFLINE_MESSAGE} />}
+      {request && <DeleteWithCode request={request} />}
+      <Button
+        label={request ? 'Ask for a new one' : 'Send code'}
+        kind={request ? 'plain' : undefined}
+        busy={isAsking}
+        disabled={!online}
+        onPress={() => attempt(ask)}
+      />
+    </Sheet>
   );
 }

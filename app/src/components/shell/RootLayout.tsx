@@ -4,6 +4,7 @@ import { Provider, useAtomValue, useStore } from 'jotai';
 import { useEffect, type ReactNode } from 'react';
 import { useErrorBoundary } from 'react-error-boundary';
 import { sessionAtom, stageAtom } from '@/atoms/session';
+import { useSendSignOuts } from '@/hooks/useSendSignOuts';
 import { useSessionControls } from '@/hooks/useSessionControls';
 import { useRunningSync } from '@/hooks/useRunningSync';
 import { useTheme } from '@/hooks/useTheme';
@@ -32,6 +33,7 @@ function useResumeSession(): void {
 // A component of its own, so that following the address does not redraw the navigator.
 function SyncTriggers(): ReactNode {
   useRunningSync();
+  useSendSignOuts();
   return null;
 }
 

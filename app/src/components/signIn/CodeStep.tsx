@@ -1,4 +1,4 @@
-import { recordFromWire, type WireRecord } from '@pbm/shared/records/wire';
+import { recordFromWire } from '@pbm/shared/records/wire';
 import { verifyRequest } from '@pbm/shared/schemas/signIn';
 import { useAtomValue } from 'jotai';
 import type { ReactNode } from 'react';
@@ -7,13 +7,11 @@ import { userAtom } from '@/atoms/session';
 import { useConfirm, type Question } from '@/hooks/useConfirm';
 import { useEditForm } from '@/hooks/useEditForm';
 import { useSessionControls } from '@/hooks/useSessionControls';
-import { callApi } from '@/sync/callApi';
-import { createTransport } from '@/sync/createTransport';
 import { SubmitButton } from '../forms/SubmitButton';
-import { TextField } from '../forms/TextField';
 import { Button } from '../ui/Button';
-import { ThemedText } from '../ui/ThemedText';
-import type { CodeRequest } from './EmailStep';
+import { CodeField } from './CodeField';
+import { forgetRequest, type CodeRequest } from './codeRequest';
+import { verifyCode } from './verifyCode';
 
 interface Props {
   request: CodeRequest;
@@ -30,7 +28,7 @@ const OTHER_ACCOUNT: Question = {
 };
 
 export function CodeStep({ request, onBack }: Props): ReactNode {
-  const { serverUrl, email, delivery } = request;
+  const { serverUrl, email } = request;
   const { start } = useSessionControls();
   const current = useAtomValue(userAtom);
   const confirm = useConfirm();
@@ -38,10 +36,7 @@ export function CodeStep({ request, onBack }: Props): ReactNode {
     schema: verifyRequest,
     defaults: { email, code: '' },
     async save(body) {
-      const { token, user } = await callApi<{
-        token: string;
-        user: WireRecord<'me'>;
-      }>(createTransport(serverUrl), 'POST', '/auth/verify', body);
+      const { token, user } = await verifyCode(serverUrl, body);
       if (
         current &&
         current.id !== user.id &&
@@ -50,24 +45,13 @@ export function CodeStep({ request, onBack }: Props): ReactNode {
         onBack();
         return false;
       }
+      await forgetRequest();
       await start(serverUrl, token, recordFromWire('me', user));
     },
   });
   return (
     <FormProvider {...methods}>
-      <ThemedText color="muted" variant="small">
-        {delivery === 'email'
-          ? `We sent a six-digit code to ${email}. It lasts 10 minutes.`
-          : `This server sends no e-mail. Look for the code for ${email} in the terminal where the server runs.`}
-      </ThemedText>
-      <TextField
-        name="code"
-        label="Code"
-        inputMode="numeric"
-        autoComplete="one-time-code"
-        autoFocus
-        onSubmitEditing={submit}
-      />
+      <CodeField request={request} onSubmit={submit} />
       <SubmitButton label="Sign in" onPress={submit} />
       <Button label="Ask for a new one" kind="plain" onPress={onBack} />
     </FormProvider>

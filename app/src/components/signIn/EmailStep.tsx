@@ -3,18 +3,11 @@ import type { ReactNode } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { z } from 'zod';
 import { useEditForm } from '@/hooks/useEditForm';
-import { callApi } from '@/sync/callApi';
-import { createTransport } from '@/sync/createTransport';
 import { SubmitButton } from '../forms/SubmitButton';
 import { EMAIL_INPUT, TextField } from '../forms/TextField';
+import { Button } from '../ui/Button';
+import { requestCode, type CodeRequest } from './codeRequest';
 import { serverAddress } from './serverAddress';
-
-export interface CodeRequest {
-  serverUrl: string;
-  email: string;
-  /** Where the code went. Null until one is sent. */
-  delivery: 'email' | 'console' | null;
-}
 
 const schema = z.object({ serverUrl: serverAddress, email: signInEmail });
 
@@ -28,15 +21,12 @@ export function EmailStep({ defaults, onSent }: Props): ReactNode {
     schema,
     defaults,
     async save({ serverUrl, email }) {
-      const { delivery } = await callApi<CodeRequest>(
-        createTransport(serverUrl),
-        'POST',
-        '/auth/code',
-        { email },
-      );
-      onSent({ serverUrl, email, delivery });
+      onSent(await requestCode(serverUrl, email));
     },
   });
+  const bringCode = methods.handleSubmit((body) =>
+    onSent({ ...body, delivery: 'spare' }),
+  );
   return (
     <FormProvider {...methods}>
       <TextField
@@ -55,6 +45,11 @@ export function EmailStep({ defaults, onSent }: Props): ReactNode {
         {...EMAIL_INPUT}
       />
       <SubmitButton label="Send code" onPress={submit} />
+      <Button
+        label="I have a code"
+        kind="plain"
+        onPress={() => void bringCode()}
+      />
     </FormProvider>
   );
 }

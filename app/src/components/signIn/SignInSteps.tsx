@@ -1,6 +1,13 @@
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
+import { reportCrash } from '@/platform/crashReports';
+import {
+  forgetRequest,
+  recallRequest,
+  rememberRequest,
+  type CodeRequest,
+} from './codeRequest';
 import { CodeStep } from './CodeStep';
-import { EmailStep, type CodeRequest } from './EmailStep';
+import { EmailStep } from './EmailStep';
 
 interface Props {
   serverUrl: string;
@@ -8,17 +15,27 @@ interface Props {
 }
 
 export function SignInSteps({ serverUrl, email }: Props): ReactNode {
-  const [request, setRequest] = useState<CodeRequest>({
-    serverUrl,
-    email,
-    delivery: null,
-  });
+  const [request, setRequest] = useState<CodeRequest>();
+  useEffect(() => {
+    void recallRequest()
+      .catch(reportCrash)
+      .then((last) => setRequest(last ?? { serverUrl, email, delivery: null }));
+  }, [serverUrl, email]);
+
+  function show(next: CodeRequest): void {
+    setRequest(next);
+    (next.delivery ? rememberRequest(next) : forgetRequest()).catch(
+      reportCrash,
+    );
+  }
+
+  if (!request) return null;
   return request.delivery ? (
     <CodeStep
       request={request}
-      onBack={() => setRequest({ ...request, delivery: null })}
+      onBack={() => show({ ...request, delivery: null })}
     />
   ) : (
-    <EmailStep defaults={request} onSent={setRequest} />
+    <EmailStep defaults={request} onSent={show} />
   );
 }

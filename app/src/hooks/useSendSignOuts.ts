@@ -1,0 +1,25 @@
+import { useAtomValue } from 'jotai';
+import { useEffect } from 'react';
+import { AppState } from 'react-native';
+import { sessionAtom } from '@/atoms/session';
+import { onConnectionChange } from '@/platform/connection';
+import { sendSignOuts } from './unsentSignOuts';
+
+/** Tells the server of sign-outs: at once, and after a failure whenever it may be back in reach. */
+export function useSendSignOuts(): void {
+  const session = useAtomValue(sessionAtom);
+  useEffect(sendSignOuts, [session]);
+  useEffect(() => {
+    const stopListening = onConnectionChange(
+      (online) => online && sendSignOuts(),
+    );
+    const appState = AppState.addEventListener(
+      'change',
+      (state) => state === 'active' && sendSignOuts(),
+    );
+    return () => {
+      stopListening();
+      appState.remove();
+    };
+  }, []);
+}
