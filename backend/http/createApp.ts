@@ -8,6 +8,7 @@ import { requireSignIn } from '../auth/requireSignIn';
 import { importRoutes } from '../imports/importRoutes';
 import { accountRoutes } from '../routes/accountRoutes';
 import { batchRoutes } from '../routes/batchRoutes';
+import { billingRoutes } from '../routes/billingRoutes';
 import { deletedAccountRoutes } from '../routes/deletedAccountRoutes';
 import { deviceRoutes } from '../routes/deviceRoutes';
 import { historyRoutes } from '../routes/historyRoutes';
@@ -63,6 +64,7 @@ export function createApp(
     syncRoutes(services),
     batchRoutes(services, albums),
     historyRoutes(services),
+    billingRoutes(services),
     reminderRoutes(services),
     accountRoutes(services, albums),
   );

@@ -1,6 +1,12 @@
 import { toInstant } from '@pbm/shared/dates/day';
 import { zoneClock } from '@pbm/shared/dates/zoneClock';
-import { deriveReminders } from '@pbm/shared/reminders/deriveReminders';
+import { isAwaitingPayment } from '@pbm/shared/documents/invoiceBalance';
+import type { Payment } from '@pbm/shared/records/types';
+import {
+  deriveReminders,
+  type ReminderSources,
+} from '@pbm/shared/reminders/deriveReminders';
+import type { RecordSource } from '@pbm/shared/writes/write';
 import { Router } from 'express';
 import { z } from 'zod';
 import { ownerOf } from '../auth/requireSignIn';
@@ -22,17 +28,30 @@ const query = z.object({
   timeZone: z.string(USE_ZONE).refine(isTimeZone, USE_ZONE).default('UTC'),
 });
 
+async function readSources(
+  records: RecordSource,
+): Promise<Omit<ReminderSources, 'now' | 'timeZone'>> {
+  const documents = await records.all('documents');
+  const rows = new Map<string, readonly Payment[]>();
+  for (const each of documents.filter(isAwaitingPayment)) {
+    if (each.instalments.length === 0) continue;
+    rows.set(each.id, await records.list('payments', 'documentId', each.id));
+  }
+  return {
+    user: records.user,
+    orders: await records.all('orders'),
+    documents,
+    rowsOf: (id) => rows.get(id) ?? [],
+  };
+}
+
 export function reminderRoutes(services: Services): Router {
   return Router().get('/reminders', async (request, response) => {
     const { timeZone } = queryOf(request, query);
     const account = await withOwnerSnapshot(
       services,
       ownerOf(request).id,
-      async ({ records }) => ({
-        user: records.user,
-        orders: await records.all('orders'),
-        documents: await records.all('documents'),
-      }),
+      ({ records }) => readSources(records),
     );
     const now = toInstant(services.clock());
     response.json({ items: deriveReminders({ ...account, now, timeZone }) });

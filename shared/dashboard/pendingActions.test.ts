@@ -7,7 +7,12 @@ import { periodRange } from './period';
 
 const pendingOf = (studio: TestStudio) =>
   pendingActions(
-    { ...studio.records(), catalog: studio.rows('catalog') },
+    {
+      ...studio.records(),
+      catalog: studio.rows('catalog'),
+      rowsOf: (id) =>
+        studio.rows('payments').filter((row) => row.documentId === id),
+    },
     TODAY,
   );
 

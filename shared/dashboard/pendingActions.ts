@@ -1,6 +1,7 @@
 import { eventsIn, type Shoot } from '../calendar/eventsIn';
 import { addDays, compareText, type Day } from '../dates/day';
-import { isOverdue } from '../documents/invoiceBalance';
+import { isAwaitingPayment } from '../documents/invoiceBalance';
+import { openDueDates, type RowsOf } from '../documents/invoiceDues';
 import type {
   BillingDocument,
   CatalogItem,
@@ -12,6 +13,7 @@ export interface PendingSources {
   orders: readonly Order[];
   documents: readonly BillingDocument[];
   catalog: readonly CatalogItem[];
+  rowsOf: RowsOf;
 }
 
 export interface Undelivered {
@@ -22,7 +24,7 @@ export interface Undelivered {
 /** Each list has the most pressing first. */
 export interface PendingActions {
   overdue: BillingDocument[];
-  /** Draft invoices past their due date. Their clients cannot know that they are late. */
+  /** Draft invoices past their first due date. Their clients cannot know that they are late. */
   notSent: BillingDocument[];
   shoots: Shoot[];
   awaitingReply: BillingDocument[];
@@ -33,6 +35,24 @@ const SHOOT_DAYS = 7;
 
 export const byDueDate = (a: BillingDocument, b: BillingDocument): number =>
   compareText(a.dueDate, b.dueDate) || compareText(a.createdAt, b.createdAt);
+
+function overdueInvoices(
+  documents: readonly BillingDocument[],
+  rowsOf: RowsOf,
+  today: Day,
+): BillingDocument[] {
+  return documents
+    .filter(isAwaitingPayment)
+    .flatMap((invoice) => {
+      const dueDate = openDueDates(invoice, rowsOf)[0] ?? today;
+      return dueDate < today ? { invoice, dueDate } : [];
+    })
+    .sort(
+      (a, b) =>
+        compareText(a.dueDate, b.dueDate) || byDueDate(a.invoice, b.invoice),
+    )
+    .map(({ invoice }) => invoice);
+}
 
 function undelivered(
   orders: readonly Order[],
@@ -55,7 +75,7 @@ function undelivered(
 
 /** A cancelled order needs no shoot, reply or delivery, but its invoices are still owed. */
 export function pendingActions(
-  { orders, documents, catalog }: PendingSources,
+  { orders, documents, catalog, rowsOf }: PendingSources,
   today: Day,
 ): PendingActions {
   const live = orders.filter(({ status }) => status !== 'cancelled');
@@ -65,10 +85,12 @@ export function pendingActions(
   const where = (test: (each: BillingDocument) => boolean): BillingDocument[] =>
     documents.filter(test).sort(byDueDate);
   return {
-    overdue: where((each) => isOverdue(each, today)),
+    overdue: overdueInvoices(documents, rowsOf, today),
     notSent: where(
-      ({ kind, status, dueDate }) =>
-        kind === 'invoice' && status === 'draft' && dueDate < today,
+      ({ kind, status, dueDate, instalments }) =>
+        kind === 'invoice' &&
+        status === 'draft' &&
+        (instalments[0]?.dueDate ?? dueDate) < today,
     ),
     shoots: eventsIn(live, { from: today, to: addDays(today, SHOOT_DAYS) }),
     awaitingReply: where(

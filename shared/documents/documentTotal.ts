@@ -54,11 +54,6 @@ export function withTax(
 export const priceOf = (priced: Priced & TaxTerms, digits: number): Price =>
   withTax(netAmount(priced), priced, digits);
 
-export const documentTotal = (
-  document: Priced & { taxRate: MilliPercent },
-  digits: number,
-): Milli => priceOf({ taxIncluded: false, ...document }, digits).total;
-
 /** The tax within a payment or a credit of `amount` on an invoice. */
 export const taxShare = (
   { total, tax }: Price,

@@ -1,4 +1,3 @@
-import type { Day } from '../dates/day';
 import { sumBy, type Milli } from '../money/amount';
 import { amountCredited, amountPaid } from '../payments/rowFigures';
 import type { DocumentStatus } from '../records/kinds';
@@ -23,9 +22,6 @@ export const isAwaitingPayment = ({ kind, status }: BillingDocument): boolean =>
 /** True for an invoice with something left to pay, drafts included. The status tells, so no rows are needed. */
 export const hasOutstanding = (document: BillingDocument): boolean =>
   isLiveInvoice(document) && document.status !== 'paid' && document.total > 0;
-
-export const isOverdue = (document: BillingDocument, today: Day): boolean =>
-  isAwaitingPayment(document) && document.dueDate < today;
 
 /** `rows` are the invoice's own. A quotation or a void invoice has nothing outstanding. */
 export function invoiceBalance(

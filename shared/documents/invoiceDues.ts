@@ -1,7 +1,12 @@
 import type { Day } from '../dates/day';
+import { formatDay } from '../dates/formatDate';
 import { sumBy, type Milli } from '../money/amount';
 import type { BillingDocument, Payment } from '../records/types';
-import { invoiceBalance, isAwaitingPayment } from './invoiceBalance';
+import {
+  invoiceBalance,
+  isAwaitingPayment,
+  isLiveInvoice,
+} from './invoiceBalance';
 
 /** An instalment, or the rest of the invoice. */
 export interface Due {
@@ -56,6 +61,16 @@ export const openDues = (
     ? invoiceDues(invoice, rows).filter(({ left }) => left > 0)
     : [];
 
+/** An invoice's own payments, refunds and credits. */
+export type RowsOf = (invoiceId: string) => readonly Payment[];
+
+/** The days on which an unpaid invoice still has something due, earliest first. Only instalments need its rows. */
+export function openDueDates(invoice: BillingDocument, rowsOf: RowsOf): Day[] {
+  if (invoice.instalments.length === 0) return [invoice.dueDate];
+  const dues = invoiceDues(invoice, rowsOf(invoice.id));
+  return [...new Set(dues.flatMap((due) => (due.left > 0 ? due.dueDate : [])))];
+}
+
 export function overdueOf(
   invoice: BillingDocument,
   rows: readonly Payment[],
@@ -65,4 +80,20 @@ export function overdueOf(
   return missed[0]
     ? { amount: sumBy(missed, ({ left }) => left), since: missed[0].dueDate }
     : null;
+}
+
+/** A quotation gives no date for the rest. */
+export const dueLabel = ({ kind }: BillingDocument, due: Due): string =>
+  kind === 'quotation' && due.instalmentId === null
+    ? 'The rest'
+    : formatDay(due.dueDate);
+
+export function dueState(
+  document: BillingDocument,
+  { left, dueDate }: Due,
+  today: Day,
+): 'Settled' | 'Overdue' | null {
+  if (!isLiveInvoice(document)) return null;
+  if (left === 0) return 'Settled';
+  return isAwaitingPayment(document) && dueDate < today ? 'Overdue' : null;
 }

@@ -4,6 +4,7 @@ import {
   agreedTotal,
   amountInDoubt,
   invoicesOf,
+  isClosed,
   unbilled,
 } from '../orders/orderBilling';
 import type { BillingDocument, Order, User } from '../records/types';
@@ -46,6 +47,8 @@ function partOf(
     cameBefore(each, invoice),
   );
   const toCome = unbilled(order, [...earlier, invoice], user);
+  // Nothing more comes on an order that is closed.
+  if (toCome > 0 && isClosed(order)) return null;
   // An invoice for the whole price needs no account of it, and one beyond the price has none that adds up.
   if (toCome < 0 || (toCome === 0 && earlier.length === 0)) return null;
   const billed = invoice.total + sumBy(earlier, ({ total }) => total);

@@ -32,6 +32,7 @@ function linesOf(
     },
     (id) => items[Number(id)],
     digits,
+    'gold',
   );
 }
 
@@ -49,11 +50,11 @@ test('check 2: a package of 700 with a 50 expense makes 500', async () => {
   });
 
   expect(lines.map((line) => line.unitPrice)).toEqual([437_500, 262_500]);
-  expect(orderFigures(order, [])).toMatchObject({
+  expect(orderFigures(order, [], [], studio.user)).toMatchObject({
     revenue: 700_000,
     cost: 150_000,
   });
-  expect(orderFigures(order, [expense]).profit).toBe(500_000);
+  expect(orderFigures(order, [expense], [], studio.user).profit).toBe(500_000);
 });
 
 test('case 19: a line is split when its share does not divide', () => {

@@ -14,47 +14,56 @@ function apportion(whole: number, weights: readonly bigint[]): number[] {
   return parts.map(({ share }) => share);
 }
 
-/** A package's order lines, which add up to its price exactly. */
+/** The lines at prices that add up to `price` exactly, in proportion to what they were. */
+export function spreadPrice<Line extends Pick<OrderLine, 'qty' | 'unitPrice'>>(
+  lines: readonly Line[],
+  price: Milli,
+  digits: number,
+): Line[] {
+  const unit = minorUnit(digits);
+  const allFree = lines.every(({ unitPrice }) => unitPrice === 0);
+  const shares = apportion(
+    Math.round(price / unit),
+    lines.map(
+      ({ unitPrice, qty }) => BigInt(allFree ? 1 : unitPrice) * BigInt(qty),
+    ),
+  );
+  return lines.flatMap((line, index) => {
+    const share = shares[index] ?? 0;
+    // A share that does not divide by the quantity needs two prices, one minor unit apart.
+    const dearer = share % line.qty;
+    const unitPrice = ((share - dearer) / line.qty) * unit;
+    return [
+      { ...line, qty: line.qty - dearer, unitPrice },
+      { ...line, qty: dearer, unitPrice: unitPrice + unit },
+    ].filter(({ qty }) => qty > 0);
+  });
+}
+
+/** A package's order lines, which add up to its price exactly. `lineId` is new for each use of it. */
 export function packageLines(
   pkg: Package,
   itemOf: (id: string) => CatalogItem | undefined,
   digits: number,
+  lineId: string,
 ): Omit<OrderLine, 'id'>[] {
-  const members = pkg.items.flatMap(({ catalogItemId, qty }) => {
-    const item = itemOf(catalogItemId);
-    return item ? { item, qty } : [];
-  });
   const line = (
     item: CatalogItem | null,
     qty: number,
-    unitPrice: Milli,
   ): Omit<OrderLine, 'id'> => ({
     catalogItemId: item?.id ?? null,
     description: (item ?? pkg).name,
     qty,
-    unitPrice,
+    unitPrice: (item ?? pkg).price,
     unitCost: item?.cost ?? 0,
     delivered: false,
-    fromPackage: null,
+    fromPackage: item && { lineId, name: pkg.name },
   });
-  if (members.length === 0) return [line(null, 1, pkg.price)];
-
-  const unit = minorUnit(digits);
-  const allFree = members.every(({ item }) => item.price === 0);
-  const shares = apportion(
-    Math.round(pkg.price / unit),
-    members.map(
-      ({ item, qty }) => BigInt(allFree ? 1 : item.price) * BigInt(qty),
-    ),
-  );
-  return members.flatMap(({ item, qty }, index) => {
-    const share = shares[index] ?? 0;
-    // A share that does not divide by the quantity needs two prices, one minor unit apart.
-    const dearer = share % qty;
-    const unitPrice = ((share - dearer) / qty) * unit;
-    return [
-      line(item, qty - dearer, unitPrice),
-      line(item, dearer, unitPrice + unit),
-    ].filter((each) => each.qty > 0);
+  const members = pkg.items.flatMap(({ catalogItemId, qty }) => {
+    const item = itemOf(catalogItemId);
+    return item ? line(item, qty) : [];
   });
+  return members.length === 0
+    ? [line(null, 1)]
+    : spreadPrice(members, pkg.price, digits);
 }

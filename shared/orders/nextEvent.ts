@@ -1,8 +1,17 @@
-import { compareText, type Instant } from '../dates/day';
+import { compareText, localDay, type Day, type Instant } from '../dates/day';
 import type { Order, OrderEvent } from '../records/types';
 
 export const byStart = (a: OrderEvent, b: OrderEvent): number =>
   compareText(a.startsAt, b.startsAt);
+
+export function firstShootDay({
+  events,
+}: {
+  events: readonly Pick<OrderEvent, 'startsAt'>[];
+}): Day | undefined {
+  const [first] = events.map(({ startsAt }) => startsAt).sort(compareText);
+  return first && localDay(first);
+}
 
 /** The soonest event that is not over yet, leaving out cancelled orders. */
 export function nextEvent(

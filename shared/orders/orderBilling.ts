@@ -69,22 +69,32 @@ export function agreedTotal(
     .total;
 }
 
-/** The agreed total less the invoices, whatever the order's status. Below 0 when more was invoiced. */
+/** The gap that so many invoices can leave, since each rounds its own tax. */
+export const roundingAllowed = (
+  invoices: number,
+  user: PricingDefaults,
+): Milli => invoices * minorUnit(currencyDigits(user.currency));
+
+/**
+ * The agreed total less the invoices, whatever the order's status. Below 0 when more was invoiced.
+ * `planned` is the total of one more invoice, which is not saved yet.
+ */
 export function unbilled(
   order: Order,
   documents: readonly BillingDocument[],
   user: PricingDefaults,
+  planned?: Milli,
 ): Milli {
   const agreed = agreedTotal(order, documents, user);
   if (agreed === null) return 0;
-  const invoices = invoicesOf(order, documents);
-  const gap = agreed - sumBy(invoices, ({ total }) => total);
-  // Each invoice rounds its own tax.
-  const rounding = invoices.length * minorUnit(currencyDigits(user.currency));
-  return Math.abs(gap) <= rounding ? 0 : gap;
+  const totals = invoicesOf(order, documents)
+    .map(({ total }) => total)
+    .concat(planned ?? []);
+  const gap = agreed - sumBy(totals, (total) => total);
+  return Math.abs(gap) <= roundingAllowed(totals.length, user) ? 0 : gap;
 }
 
-const isClosed = ({ status }: Order): boolean =>
+export const isClosed = ({ status }: Order): boolean =>
   status === 'completed' || status === 'cancelled';
 
 /** What a partly invoiced order from 0.1.0 would have left to invoice, if its owner confirmed the price. */

@@ -1,6 +1,8 @@
-import { netAmount } from '../documents/documentTotal';
+import { priceOf } from '../documents/documentTotal';
 import { sumBy, type Milli } from '../money/amount';
-import type { Expense, Order } from '../records/types';
+import { currencyDigits } from '../money/currency';
+import type { BillingDocument, Expense, Order } from '../records/types';
+import { taxTermsOf, type PricingDefaults } from './orderBilling';
 
 export interface OrderFigures {
   revenue: Milli;
@@ -11,11 +13,18 @@ export interface OrderFigures {
 export const orderLinesCost = ({ lines }: Order): Milli =>
   sumBy(lines, ({ qty, unitCost }) => qty * unitCost);
 
+/** The only figures of an order that are without tax. */
 export function orderFigures(
   order: Order,
   expenses: readonly Expense[],
+  documents: readonly BillingDocument[],
+  user: PricingDefaults,
 ): OrderFigures {
-  const revenue = netAmount(order);
+  const { total, tax } = priceOf(
+    { ...order, ...taxTermsOf(order, documents, user) },
+    currencyDigits(user.currency),
+  );
+  const revenue = total - tax;
   const cost = orderLinesCost(order) + sumBy(expenses, ({ amount }) => amount);
   return { revenue, cost, profit: revenue - cost };
 }

@@ -18,6 +18,15 @@ export interface PaperTable {
   rows: PaperRow[];
 }
 
+export type Sum = Labelled & { strong?: boolean };
+
+/** A small account of its own beneath the sums, such as the instalments. */
+export interface PaperPanel {
+  heading: string;
+  text?: string;
+  sums: Sum[];
+}
+
 /**
  * All that a paper says, as plain text. The template sees no record, so nothing
  * private can reach a client unless it is named here. An empty value is left out.
@@ -32,6 +41,7 @@ export interface PaperContent {
   facts: Labelled[];
   headline: Labelled;
   table: PaperTable;
-  sums: (Labelled & { strong?: boolean })[];
+  sums: Sum[];
+  panels?: PaperPanel[];
   remarks: Labelled[];
 }

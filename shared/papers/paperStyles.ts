@@ -63,6 +63,11 @@ th:first-child, td:first-child { padding-left: 0; }
 .sums { min-width: 46%; margin: 8pt 0 0 auto; break-inside: avoid; }
 .sums td { padding-top: 3pt; padding-bottom: 3pt; }
 .sums .strong td { font-weight: 600; border-top: 0.5pt solid ${TEAL}; padding-top: 5pt; padding-bottom: 6pt; }
+.panels { display: flex; gap: 28pt; }
+.panels section { flex: 1; max-width: 60%; padding-top: 22pt; break-inside: avoid; }
+.panels table { width: 100%; margin-top: 3pt; }
+.panels td { padding-top: 3pt; padding-bottom: 3pt; border-top: 0.5pt solid #d5dddd; }
+.panels .strong td { font-weight: 600; }
 .remarks { display: flex; gap: 28pt; padding-top: 22pt; break-inside: avoid; }
 .remarks section { flex: 1; }
 `;

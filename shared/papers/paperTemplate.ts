@@ -1,5 +1,8 @@
 import { PAPER_STYLES } from './paperStyles';
 
+const SUM_ROW = `
+  <tr{{#strong}} class="strong"{{/strong}}><td>{{label}}</td><td class="figure">{{value}}</td></tr>`;
+
 /** A Mustache template. It has no unescaped tag, so whatever users typed stays text. */
 export const PAPER_TEMPLATE = `<!doctype html>
 <html lang="en">
@@ -45,10 +48,17 @@ export const PAPER_TEMPLATE = `<!doctype html>
 {{/pages}}
 </div>
 <table class="sums">
-  {{#sums}}
-  <tr{{#strong}} class="strong"{{/strong}}><td>{{label}}</td><td class="figure">{{value}}</td></tr>
-  {{/sums}}
+  {{#sums}}${SUM_ROW}{{/sums}}
 </table>
+<div class="panels">
+{{#panels}}
+<section>
+  <h2>{{heading}}</h2>
+  {{#text}}<p class="typed">{{.}}</p>{{/text}}
+  <table>{{#sums}}${SUM_ROW}{{/sums}}</table>
+</section>
+{{/panels}}
+</div>
 <div class="remarks">
 {{#remarks}}
 <section><h2>{{label}}</h2><p class="typed">{{value}}</p></section>

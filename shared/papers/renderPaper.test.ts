@@ -38,8 +38,8 @@ test('an invoice adds up from its lines to the amount due', async () => {
   const { studio, id } = await changedWedding();
   expect(words(papersOf(studio, id).document)).toContain(
     'Subtotal $3,000.00 Discount -$300.00 Tax at 20% $540.00 Total $3,240.00 ' +
-      'Payment, 2 Mar 2027 -$1,000.00 Refund, 15 Mar 2027 $400.00 Credit, 15 Mar 2027 -$400.00 ' +
-      'Credit, 15 Mar 2027 -$240.00 Amount due $2,000.00 How to pay Account 123',
+      'Less payment, 2 Mar 2027 $1,000.00 Plus refund, 15 Mar 2027 $400.00 Less credit, 15 Mar 2027 $400.00 ' +
+      'Less credit, 15 Mar 2027 $240.00 Amount due $2,000.00 How to pay Account 123',
   );
 });
 

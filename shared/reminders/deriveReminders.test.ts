@@ -6,7 +6,15 @@ const derive = (
   studio: TestStudio,
   now = '2027-03-15T08:00:00.000Z',
   timeZone = 'Europe/London',
-) => deriveReminders({ user: studio.user, ...studio.records(), now, timeZone });
+) =>
+  deriveReminders({
+    user: studio.user,
+    ...studio.records(),
+    rowsOf: (id) =>
+      studio.rows('payments').filter((row) => row.documentId === id),
+    now,
+    timeZone,
+  });
 
 const times = (...args: Parameters<typeof derive>) =>
   derive(...args).map(({ fireAt }) => fireAt.slice(5, 16));

@@ -8,6 +8,7 @@ import {
 import { formatDay } from '../dates/formatDate';
 import { zoneClock, type ZoneClock } from '../dates/zoneClock';
 import { isAwaitingPayment } from '../documents/invoiceBalance';
+import { openDueDates, type RowsOf } from '../documents/invoiceDues';
 import { KIND_LABELS } from '../records/labels';
 import type { BillingDocument, Order, User } from '../records/types';
 import { joinDetails } from '../text/joinDetails';
@@ -17,6 +18,7 @@ export interface ReminderSources {
   user: User;
   orders: readonly Order[];
   documents: readonly BillingDocument[];
+  rowsOf: RowsOf;
   now: Instant;
   /** An IANA name. An unknown one throws a RangeError. */
   timeZone: string;
@@ -98,24 +100,34 @@ function documentReminders(
   sources: ReminderSources,
   clock: ZoneClock,
 ): Reminder[] {
-  const { user, orders, documents, now } = sources;
+  const { user, orders, documents, rowsOf, now } = sources;
   const today = utcDay(toInstant(clock.toWall(Date.parse(now))));
   const cancelled = new Set(
     orders.filter(({ status }) => status === 'cancelled').map(({ id }) => id),
   );
   return documents
     .filter((each) => each.dueDate >= today && isOpen(each, cancelled))
-    .flatMap((document) => {
-      const { id, kind, number, status, dueDate } = document;
+    .flatMap((document) =>
+      (document.kind === 'invoice'
+        ? openDueDates(document, rowsOf)
+        : [document.dueDate]
+      ).map((dueDate) => ({ document, dueDate })),
+    )
+    .flatMap(({ document, dueDate }) => {
+      const { id, kind, number, status } = document;
+      const isEarly = dueDate !== document.dueDate;
       const [targetType, verb] =
         kind === 'invoice'
-          ? (['invoice_due', 'is due on'] as const)
+          ? ([
+              'invoice_due',
+              isEarly ? 'has an instalment due on' : 'is due on',
+            ] as const)
           : (['quotation_expiry', 'is valid until'] as const);
       const name = [KIND_LABELS[kind], number].filter(Boolean).join(' ');
       const target = clock.toMoment(Date.parse(dueDate) + DUE_HOUR_MS);
       return firings(sources, clock, target, user.dueReminderLeads).map(
         ({ lead, fireAt }): Reminder => ({
-          id: `${targetType}:${id}:${lead}`,
+          id: `${targetType}:${id}:${lead}${isEarly ? `:${dueDate}` : ''}`,
           ownerId: user.id,
           targetType,
           targetId: id,

@@ -23,6 +23,8 @@ interface RecordFormOptions<R extends Resource, Typed, Body> extends Pick<
   origin?: Partial<CreateBody<R>>;
   /** A last question before saving. */
   approve?: (body: Body, changed: Partial<Body>) => Promise<boolean>;
+  /** Edits of other records that belong in the same save. Null stays in the form. */
+  alsoSave?: (body: Body) => Promise<Edit[] | null>;
   onSaved: (id: string) => void;
 }
 
@@ -42,13 +44,15 @@ export function useRecordForm<
 
   async function save(body: Body, changed: Partial<Body>): Promise<boolean> {
     if (approve && !(await approve(body, changed))) return false;
+    const others = options.alsoSave ? await options.alsoSave(body) : [];
+    if (!others) return false;
     const edit = options.id
       ? { op: 'update', body: changed, opened }
       : sync.studio().get(resource, id)
         ? { op: 'update', body }
         : { op: 'create', body: { ...origin, ...body } };
     if (isCorrection || Object.keys(edit.body).length > 0) {
-      await sync.save({ ...edit, resource, id } as Edit);
+      await sync.save({ ...edit, resource, id } as Edit, ...others);
     }
     return true;
   }

@@ -1,7 +1,7 @@
 import { PAGE_MARGIN, pageSize } from '@pbm/shared/papers/pageSetup';
 import type { Paper } from '@pbm/shared/papers/Paper';
 import { Directory, File, Paths } from 'expo-file-system';
-import { printToFileAsync } from 'expo-print';
+import { printAsync, printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { REGION } from './locale';
 
@@ -20,11 +20,7 @@ function outboxFile(name: string): File {
   return new File(folder, name);
 }
 
-export async function sharePaper({
-  html,
-  title,
-  fileName,
-}: Paper): Promise<void> {
+async function paperFile({ html, fileName }: Paper): Promise<File> {
   const { uri } = await printToFileAsync({
     html,
     ...pageSize(REGION),
@@ -39,10 +35,25 @@ export async function sharePaper({
   });
   const file = outboxFile(`${fileName}.pdf`);
   await new File(uri).move(file, { overwrite: true });
+  return file;
+}
+
+/** Shows a paper in the system's print preview. */
+export async function previewPaper(paper: Paper): Promise<void> {
+  const { uri } = await paperFile(paper);
+  await printAsync({ uri }).catch((error: unknown) => {
+    // iOS rejects when the preview is closed without printing.
+    if (Reflect.get(Object(error), 'code') !== 'ERR_PRINT_INCOMPLETE')
+      throw error;
+  });
+}
+
+export async function sharePaper(paper: Paper): Promise<void> {
+  const file = await paperFile(paper);
   await shareAsync(file.uri, {
     mimeType: 'application/pdf',
     UTI: 'com.adobe.pdf',
-    dialogTitle: title,
+    dialogTitle: paper.title,
   });
 }
 

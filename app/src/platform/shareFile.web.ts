@@ -28,6 +28,9 @@ export const sharePaper: typeof Native.sharePaper = async (paper) => {
   document.title = title;
 };
 
+/** A browser's print dialog is its preview too. */
+export const previewPaper: typeof Native.previewPaper = sharePaper;
+
 export const shareCsv: typeof Native.shareCsv = (fileName, csv) => {
   const href = URL.createObjectURL(
     new Blob([csv], { type: 'text/csv;charset=utf-8' }),

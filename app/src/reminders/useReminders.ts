@@ -1,4 +1,5 @@
 import { toInstant } from '@pbm/shared/dates/day';
+import type { Payment } from '@pbm/shared/records/types';
 import {
   deriveReminders,
   type ReminderSources,
@@ -19,20 +20,27 @@ import { reminderKeeperAtom, reminderPermissionAtom } from './reminderAtoms';
 // Lets the screen answer a save first, and gathers a run of changes into one pass.
 const SETTLE_MS = 400;
 
-type Records = Pick<ReminderSources, 'user' | 'orders' | 'documents'>;
+type Records = Pick<ReminderSources, 'user' | 'orders' | 'documents'> & {
+  payments: readonly Payment[];
+};
 
 const recordsOf = (studio: Studio): Records => ({
   user: studio.user,
   orders: studio.all('orders'),
   documents: studio.all('documents'),
+  payments: studio.all('payments'),
 });
 
 const sameRecords = (a: Records, b: Records): boolean =>
-  a.user === b.user && a.orders === b.orders && a.documents === b.documents;
+  a.user === b.user &&
+  a.orders === b.orders &&
+  a.documents === b.documents &&
+  a.payments === b.payments;
 
 const remindersOf = (studio: Studio): Reminder[] =>
   deriveReminders({
     ...recordsOf(studio),
+    rowsOf: (id) => studio.list('payments', 'documentId', id),
     now: toInstant(Date.now()),
     timeZone: currentTimeZone(),
     locale: LOCALE,

@@ -1,40 +1,16 @@
 import type { Instant } from '@pbm/shared/dates/day';
 import type { ErrorBody } from '@pbm/shared/errors/Refusal';
-import type {
-  AnyRecord,
-  RecordOf,
-  Resource,
-} from '@pbm/shared/records/resources';
+import type { AnyRecord, Resource } from '@pbm/shared/records/resources';
 import type { User } from '@pbm/shared/records/types';
-import type { CreateBody, PatchBody } from '@pbm/shared/schemas/bodies';
+import type { PatchBody } from '@pbm/shared/schemas/bodies';
+import type { Counted, RecordEdit } from '@pbm/shared/writes/RecordEdit';
 import type { Write } from '@pbm/shared/writes/write';
 import type { Named } from './queue/QueuedSave';
 import type { Studio } from './Studio';
 
-/** By id, a digest of each record that a deletion would take. */
-export type Counted = Record<string, string>;
-
 /** A change as a screen asks for it. A list is given whole, with its items' ids. */
 export type Edit =
-  | {
-      [R in Resource]:
-        | { op: 'create'; resource: R; id: string; body: CreateBody<R> }
-        | {
-            op: 'update';
-            resource: R;
-            id: string;
-            body: PatchBody<R>;
-            /** The record as the form opened it. Left out, as it is at the moment of saving. */
-            opened?: RecordOf[R];
-          }
-        | {
-            op: 'delete';
-            resource: R;
-            id: string;
-            /** From `countDeletion`, before the question was asked. Left out, it is counted at the moment of saving. */
-            counted?: Counted;
-          };
-    }[Resource]
+  | RecordEdit
   | {
       op: 'update';
       resource: 'me';

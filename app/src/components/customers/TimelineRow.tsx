@@ -1,6 +1,5 @@
 import type { Day } from '@pbm/shared/dates/day';
 import { formatShortDay } from '@pbm/shared/dates/formatDate';
-import { invoiceBalance } from '@pbm/shared/documents/invoiceBalance';
 import { isVoidEntry } from '@pbm/shared/history/customerHistory';
 import {
   isTransferEntry,
@@ -55,10 +54,7 @@ function describe(
         subtitle: record.orderTitle,
         badges: documentBadges(
           record,
-          invoiceBalance(
-            record,
-            studio.list('payments', 'documentId', record.id),
-          ),
+          studio.list('payments', 'documentId', record.id),
           today,
         ),
         onPress: () => router.push(`/documents/${record.id}`),

@@ -1,8 +1,15 @@
 import {
+  ordersToInvoice,
+  type OrderAmount,
+  type OrdersToInvoice,
+} from '@pbm/shared/dashboard/ordersToInvoice';
+import {
   pendingActions,
   type PendingActions,
+  type PendingSources,
   type Undelivered,
 } from '@pbm/shared/dashboard/pendingActions';
+import type { Day } from '@pbm/shared/dates/day';
 import type { BillingDocument } from '@pbm/shared/records/types';
 import { joinDetails } from '@pbm/shared/text/joinDetails';
 import { router } from 'expo-router';
@@ -11,10 +18,11 @@ import { useToday } from '@/hooks/useToday';
 import type { Studio } from '@/sync/Studio';
 import { ShootRow } from '../calendar/ShootRow';
 import { DocumentRow } from '../documents/DocumentRow';
+import { Amount } from '../ui/Amount';
 import { ListRow } from '../ui/ListRow';
 
 export interface PendingGroup {
-  key: keyof PendingActions;
+  key: keyof PendingActions | keyof OrdersToInvoice;
   title: string;
   count: number;
   /** Rows are made on demand, since a group can hold thousands. */
@@ -38,15 +46,29 @@ function group<T>(
   };
 }
 
+function pendingIn(
+  studio: Studio,
+  today: Day,
+): PendingActions & OrdersToInvoice {
+  const orders = studio.all('orders');
+  const sources: PendingSources = {
+    orders,
+    documents: studio.all('documents'),
+    catalog: studio.all('catalog'),
+    rowsOf: (id) => studio.list('payments', 'documentId', id),
+  };
+  const documentsOf = (id: string): readonly BillingDocument[] =>
+    studio.list('documents', 'orderId', id);
+  return {
+    ...pendingActions(sources, today),
+    ...ordersToInvoice(orders, documentsOf, studio.user, today),
+  };
+}
+
 export function usePendingGroups(studio: Studio): PendingGroup[] {
   const today = useToday();
-  const orders = studio.all('orders');
-  const documents = studio.all('documents');
-  const catalog = studio.all('catalog');
-  const { overdue, notSent, shoots, awaitingReply, undelivered } = useMemo(
-    () => pendingActions({ orders, documents, catalog }, today),
-    [orders, documents, catalog, today],
-  );
+  const pending = useMemo(() => pendingIn(studio, today), [studio, today]);
+  const { overdue, notSent, shoots, awaitingReply, undelivered } = pending;
 
   const documentRow = (document: BillingDocument): ReactElement => (
     <DocumentRow document={document} studio={studio} showCustomer />
@@ -63,6 +85,15 @@ export function usePendingGroups(studio: Studio): PendingGroup[] {
       onPress={() => router.push(`/orders/${order.id}`)}
     />
   );
+  const amountRow = ({ order, amount }: OrderAmount): ReactElement => (
+    <ListRow
+      icon="document-text-outline"
+      title={order.title}
+      subtitle={studio.get('customers', order.customerId)?.name}
+      trailing={<Amount value={amount} strong />}
+      onPress={() => router.push(`/orders/${order.id}`)}
+    />
+  );
 
   return [
     group('overdue', 'Overdue invoices', overdue, documentRow),
@@ -70,6 +101,13 @@ export function usePendingGroups(studio: Studio): PendingGroup[] {
     group('shoots', 'Events in the next 7 days', shoots, (shoot) => (
       <ShootRow {...shoot} studio={studio} />
     )),
+    group(
+      'needsInvoicing',
+      'Needs invoicing',
+      pending.needsInvoicing,
+      amountRow,
+    ),
+    group('priceInDoubt', 'Confirm the price', pending.priceInDoubt, amountRow),
     group('awaitingReply', 'Awaiting a reply', awaitingReply, documentRow),
     group('undelivered', 'Not yet delivered', undelivered, deliveryRow),
   ];

@@ -1,123 +1,109 @@
-import { longText, requiredName } from '@pbm/shared/schemas/fields';
+import { saveDocument } from '@pbm/shared/documents/saveDocument';
+import { firstShootDay } from '@pbm/shared/orders/nextEvent';
 import { router, useLocalSearchParams } from 'expo-router';
-import { useState, type ReactNode } from 'react';
-import { useFieldArray } from 'react-hook-form';
-import { z } from 'zod';
+import { useRef, useState, type ReactNode } from 'react';
+import { useCorrection } from '@/hooks/useCorrection';
+import { useEditForm } from '@/hooks/useEditForm';
 import { useGoBack } from '@/hooks/useGoBack';
 import { useMoney } from '@/hooks/useMoney';
-import { useRecordForm } from '@/hooks/useRecordForm';
 import { useSession } from '@/hooks/useSession';
 import { useToday } from '@/hooks/useToday';
-import { AmountField } from '../forms/AmountField';
-import { DateField } from '../forms/DateField';
-import { FieldRow } from '../forms/FieldFrame';
-import { FieldPages } from '../forms/FieldPages';
+import { newId } from '@/platform/newId';
 import { FormScreen } from '../forms/FormScreen';
 import { TextField } from '../forms/TextField';
-import {
-  amountText,
-  optionalAmount,
-  typedRate,
-  typedDay,
-} from '../forms/typedValues';
 import { Banner } from '../ui/Banner';
-import { Button } from '../ui/Button';
 import { MissingRecord } from '../ui/MissingRecord';
 import { ThemedText } from '../ui/ThemedText';
-import {
-  documentDraft,
-  type DocumentDraft,
-  type DocumentParams,
-} from './documentDraft';
-import { LineFields } from './LineFields';
+import { BillToFields } from './BillToFields';
+import { DocumentDates } from './DocumentDates';
+import { InstalmentsEditor } from './InstalmentsEditor';
 import { LiveTotal } from './LiveTotal';
-import { blankLine, lineAsTyped, typedLineShape } from './typedLines';
+import {
+  openDraft,
+  withLatestDocuments,
+  type DocumentParams,
+  type OpenedDraft,
+} from './openDraft';
+import { PricingFields } from './PricingFields';
+import { documentAsTyped, documentSchema } from './typedDocument';
+import { useLivePrice } from './useLivePrice';
+import { useSaveQuestions } from './useSaveQuestions';
 
-function DocumentForm({ draft }: { draft: DocumentDraft }): ReactNode {
-  const { id, kind, orderId, sourceQuotationId, billTo } = draft;
+const DocumentTotal = (opened: OpenedDraft): ReactNode => (
+  <LiveTotal price={useLivePrice(opened)} />
+);
+
+function noticeOf({ draft, records: { order } }: OpenedDraft): string | null {
+  if (draft.covers === 'rest') {
+    return 'This order has been invoiced before, so only what is left is filled in.';
+  }
+  if (draft.books && order?.status === 'enquiry') {
+    return 'Saving this invoice also books the order.';
+  }
+  return draft.content.lines.length === 0 && order?.lines.length
+    ? "All of this order's price is invoiced already."
+    : null;
+}
+
+function DocumentForm({ opened }: { opened: OpenedDraft }): ReactNode {
+  const { draft, records, customerId } = opened;
+  const { kind, existing } = draft;
+  const { sync } = useSession();
   const { digits } = useMoney();
   const goBack = useGoBack();
-  const form = useRecordForm({
-    resource: 'documents',
-    id,
-    origin: { kind, orderId, sourceQuotationId },
-    schema: z.object({
-      issueDate: typedDay,
-      dueDate: typedDay,
-      lines: z.array(z.object(typedLineShape(digits))),
-      discount: optionalAmount(digits),
-      taxRate: typedRate,
-      notes: longText,
-      billTo: z
-        .object({ name: requiredName('Name'), address: longText })
-        .optional(),
-    }),
-    defaults: {
-      issueDate: draft.issueDate,
-      dueDate: draft.dueDate,
-      lines: draft.lines.length
-        ? draft.lines.map((line) => lineAsTyped(line, digits))
-        : [blankLine()],
-      discount: draft.discount ? amountText(draft.discount, digits) : '',
-      taxRate: amountText(draft.taxRate, 0),
-      notes: draft.notes,
-      ...(billTo && {
-        billTo: { name: billTo.name, address: billTo.address ?? '' },
-      }),
+  const ask = useSaveQuestions();
+  // Made as the form opens, so that saving twice cannot create two documents.
+  const [id] = useState(newId);
+  const [customer] = useState(() => sync.studio().get('customers', customerId));
+  const isCorrection = useCorrection() !== null;
+  const isCreated = useRef(false);
+  const shoot = records.order && firstShootDay(records.order);
+  const anchors = { today: useToday(), shoot };
+
+  const form = useEditForm({
+    schema: documentSchema(digits, anchors),
+    defaults: documentAsTyped(draft, digits),
+    async save(entered) {
+      const studio = sync.studio();
+      const latest = withLatestDocuments(studio, records);
+      const rows = studio.list('payments', 'documentId', existing?.id ?? id);
+      const edits = await saveDocument(latest, draft, entered, {
+        id,
+        rows,
+        ask,
+      });
+      if (!edits) return false;
+      if (edits.length > 0 || isCorrection) await sync.save(...edits);
+      isCreated.current = edits.some((edit) => edit.id === id);
+      return true;
     },
-    onSaved: (savedId) =>
-      id ? goBack() : router.replace(`/documents/${savedId}`),
+    onSaved() {
+      if (!isCreated.current) return goBack();
+      // A copy also takes the place of the draft's own screen.
+      if (existing) goBack();
+      router.replace(`/documents/${id}`);
+    },
   });
-  const lines = useFieldArray({ control: form.methods.control, name: 'lines' });
+  const notice = noticeOf(opened);
 
   return (
     <FormScreen
-      title={`${id ? 'Edit' : 'New'} ${kind}`}
+      title={`${existing ? 'Edit' : 'New'} ${kind}`}
       form={form}
-      summary={<LiveTotal />}
+      summary={<DocumentTotal {...opened} />}
     >
       <ThemedText variant="heading">{draft.orderTitle}</ThemedText>
-      {draft.isBalance && (
-        <Banner
-          tone="brand"
-          message="This order has been invoiced before, so only what is left is filled in."
-        />
-      )}
-      <FieldRow>
-        <DateField name="issueDate" label="Issue date" basis={150} />
-        <DateField
-          name="dueDate"
-          label={kind === 'invoice' ? 'Due date' : 'Valid until'}
-          basis={150}
-        />
-      </FieldRow>
-      <FieldPages name="lines" items={lines.fields}>
-        {(index) => (
-          <LineFields index={index} onRemove={() => lines.remove(index)} />
-        )}
-      </FieldPages>
-      <Button
-        label="Add line"
-        icon="add"
-        kind="secondary"
-        onPress={() => lines.append(blankLine())}
-      />
-      <FieldRow>
-        <AmountField name="discount" label="Discount" basis={160} />
-        <AmountField name="taxRate" label="Tax rate (%)" rate basis={100} />
-      </FieldRow>
+      {notice && <Banner tone="brand" message={notice} />}
+      <PricingFields {...opened} />
+      <DocumentDates kind={kind} />
+      <InstalmentsEditor opened={opened} anchors={anchors} />
       <TextField
         name="notes"
         label="Notes"
         hint={`Printed on the ${kind}.`}
         multiline
       />
-      {billTo && (
-        <>
-          <TextField name="billTo.name" label="Bill to" />
-          <TextField name="billTo.address" label="Billing address" multiline />
-        </>
-      )}
+      <BillToFields customer={customer} />
     </FormScreen>
   );
 }
@@ -126,9 +112,9 @@ export function DocumentFormScreen(): ReactNode {
   const params = useLocalSearchParams<DocumentParams>();
   const { sync } = useSession();
   const today = useToday();
-  const [draft] = useState(() => documentDraft(sync.studio(), params, today));
-  return draft ? (
-    <DocumentForm draft={draft} />
+  const [opened] = useState(() => openDraft(sync.studio(), params, today));
+  return opened ? (
+    <DocumentForm opened={opened} />
   ) : (
     <MissingRecord noun="record" />
   );

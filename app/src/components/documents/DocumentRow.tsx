@@ -1,5 +1,9 @@
 import { formatDay } from '@pbm/shared/dates/formatDate';
-import { invoiceBalance } from '@pbm/shared/documents/invoiceBalance';
+import {
+  invoiceBalance,
+  isLiveInvoice,
+} from '@pbm/shared/documents/invoiceBalance';
+import { invoiceDues } from '@pbm/shared/documents/invoiceDues';
 import { numberLabel } from '@pbm/shared/records/labels';
 import type { BillingDocument } from '@pbm/shared/records/types';
 import { joinDetails } from '@pbm/shared/text/joinDetails';
@@ -25,21 +29,22 @@ export function DocumentRow({
 }: Props): ReactNode {
   const { id, kind, status, customerId, orderTitle, dueDate, total } = document;
   const today = useToday();
-  const balance = invoiceBalance(
-    document,
-    studio.list('payments', 'documentId', id),
-  );
+  const rows = studio.list('payments', 'documentId', id);
+  const balance = invoiceBalance(document, rows);
+  const next = isLiveInvoice(document)
+    ? invoiceDues(document, rows).find(({ left }) => left > 0)
+    : undefined;
   const struck = status === 'void';
   return (
     <ListRow
       title={numberLabel(document)}
       subtitle={joinDetails(
         showCustomer ? studio.get('customers', customerId)?.name : orderTitle,
-        `${kind === 'invoice' ? 'Due' : 'Valid until'} ${formatDay(dueDate)}`,
+        `${kind === 'invoice' ? 'Due' : 'Valid until'} ${formatDay(next?.dueDate ?? dueDate)}`,
       )}
       struck={struck}
       badges={[
-        ...documentBadges(document, balance, today),
+        ...documentBadges(document, rows, today),
         studio.isPending(id) && PENDING_BADGE,
       ]}
       trailing={

@@ -4,24 +4,24 @@ import {
   invoiceBalance,
   isLiveInvoice,
 } from '@pbm/shared/documents/invoiceBalance';
+import { overdueOf } from '@pbm/shared/documents/invoiceDues';
 import { KIND_LABELS, numberLabel } from '@pbm/shared/records/labels';
 import type { BillingDocument } from '@pbm/shared/records/types';
 import { joinDetails } from '@pbm/shared/text/joinDetails';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { useSheet } from '@/hooks/useSheet';
+import { useMoney } from '@/hooks/useMoney';
 import { useStudio } from '@/hooks/useStudio';
 import { useToday } from '@/hooks/useToday';
 import type { Studio } from '@/sync/Studio';
 import { CustomerLink } from '../customers/CustomerLink';
+import { HeldOffer } from '../payments/HeldOffer';
 import { PaymentRow } from '../payments/PaymentRow';
-import { RecordPaymentSheet } from '../payments/RecordPaymentSheet';
-import { ActionBar } from '../ui/ActionBar';
+import { ClashBanner } from '../sync/ClashBanner';
 import { BadgeRow, PENDING_BADGE } from '../ui/Badge';
-import { Button } from '../ui/Button';
 import { IconButton } from '../ui/IconButton';
-import { Column, layout, Row } from '../ui/layout';
+import { Column, layout } from '../ui/layout';
 import { ListRow } from '../ui/ListRow';
 import { MenuButton } from '../ui/MenuButton';
 import { MissingRecord } from '../ui/MissingRecord';
@@ -29,25 +29,34 @@ import { ScreenHeader } from '../ui/ScreenHeader';
 import { ScrollScreen } from '../ui/ScrollScreen';
 import { Section } from '../ui/Section';
 import { ThemedText } from '../ui/ThemedText';
-import { TotalsPanel } from '../ui/TotalsPanel';
+import { PanelNote, TotalsPanel } from '../ui/TotalsPanel';
+import { DocumentActionBar } from './DocumentActionBar';
 import { documentBadges } from './documentBadges';
 import { DocumentRow } from './DocumentRow';
-import { DocumentSums } from './DocumentSums';
+import { InstalmentRows } from './InstalmentRows';
 import { LetterheadHint } from './LetterheadHint';
 import { LineRow } from './LineRow';
+import { PricingSums } from './PricingSums';
 import { useDocumentActions } from './useDocumentActions';
+import { useDocumentSharing } from './useDocumentSharing';
+
+const asSent = (document: BillingDocument): BillingDocument => ({
+  ...document,
+  status: document.status === 'draft' ? 'sent' : document.status,
+  sentAt: document.sentAt ?? document.updatedAt,
+});
 
 function DocumentDetail({
-  document,
+  stored,
   studio,
 }: {
-  document: BillingDocument;
+  stored: BillingDocument;
   studio: Studio;
 }): ReactNode {
+  const { share, preview, isBeingSent } = useDocumentSharing(stored);
+  const document = isBeingSent ? asSent(stored) : stored;
   const { id, kind, status, customerId, orderId, total } = document;
   const today = useToday();
-  const sheet = useSheet();
-  const { share, menu } = useDocumentActions(document, studio);
   const rows = [...studio.list('payments', 'documentId', id)].sort(
     (a, b) =>
       compareText(a.date, b.date) || compareText(a.createdAt, b.createdAt),
@@ -59,12 +68,15 @@ function DocumentDetail({
       (each) =>
         each.sourceQuotationId === id || each.id === document.sourceQuotationId,
     );
-  const canConvert =
-    kind === 'quotation' && status !== 'void' && !related.some(isLiveInvoice);
+  const isConverted = kind === 'quotation' && related.some(isLiveInvoice);
+  const menu = useDocumentActions(document, studio, isConverted);
+  const overdue = overdueOf(document, rows, today);
+  const { format } = useMoney();
 
   return (
     <>
       <ScreenHeader title={KIND_LABELS[kind]}>
+        <IconButton icon="eye-outline" label="Preview" onPress={preview} />
         {status !== 'void' && (
           <IconButton
             icon="create-outline"
@@ -94,7 +106,7 @@ function DocumentDetail({
             </ThemedText>
             <BadgeRow
               badges={[
-                ...documentBadges(document, balance, today),
+                ...documentBadges(document, rows, today),
                 studio.isPending(id) && PENDING_BADGE,
               ]}
             />
@@ -107,11 +119,24 @@ function DocumentDetail({
                 billed: total - balance.credited,
                 paid: balance.paid,
               }}
-            />
+            >
+              {overdue && overdue.amount < balance.outstanding && (
+                <PanelNote
+                  urgent
+                  text={`${format(overdue.amount)} is overdue since ${formatDay(overdue.since)}`}
+                />
+              )}
+            </TotalsPanel>
           ) : (
             status !== 'void' && <TotalsPanel label="Quoted" value={total} />
           )}
-          <LetterheadHint studio={studio} />
+          <ClashBanner id={id} studio={studio} />
+          <HeldOffer
+            invoice={document}
+            outstanding={balance.outstanding}
+            studio={studio}
+          />
+          {!document.sentAt && <LetterheadHint studio={studio} />}
         </Column>
         <View>
           <CustomerLink
@@ -121,7 +146,9 @@ function DocumentDetail({
           />
           <ListRow
             icon="camera-outline"
-            title={document.orderTitle}
+            title={
+              studio.get('orders', orderId ?? '')?.title ?? document.orderTitle
+            }
             subtitle={orderId ? 'Order' : 'This order was deleted'}
             onPress={
               orderId ? () => router.push(`/orders/${orderId}`) : undefined
@@ -129,11 +156,15 @@ function DocumentDetail({
           />
         </View>
         <Section title="Lines">
-          {document.lines.map((line, index) => (
-            <LineRow key={index} line={line} />
+          {document.lines.map((line) => (
+            <LineRow key={line.id} line={line} />
           ))}
         </Section>
-        <DocumentSums document={document} />
+        <PricingSums
+          priced={document}
+          taxName={(document.issued ?? studio.user).taxName}
+        />
+        <InstalmentRows document={document} rows={rows} />
         {kind === 'invoice' && (
           <Section
             title="Payments"
@@ -159,42 +190,13 @@ function DocumentDetail({
           </Section>
         )}
       </ScrollScreen>
-      <ActionBar>
-        <Row wrap>
-          <Button
-            grow
-            label="Share"
-            icon="share-outline"
-            kind={status === 'draft' ? 'primary' : 'secondary'}
-            onPress={share}
-          />
-          {balance.outstanding > 0 && (
-            <Button
-              grow
-              label="Record payment"
-              kind={status === 'draft' ? 'secondary' : 'primary'}
-              onPress={() =>
-                sheet.open(
-                  <RecordPaymentSheet customerId={customerId} invoiceId={id} />,
-                )
-              }
-            />
-          )}
-          {canConvert && (
-            <Button
-              grow
-              label="Convert to invoice"
-              kind={status === 'draft' ? 'secondary' : 'primary'}
-              onPress={() =>
-                router.push({
-                  pathname: '/documents/form',
-                  params: { quotationId: id },
-                })
-              }
-            />
-          )}
-        </Row>
-      </ActionBar>
+      <DocumentActionBar
+        document={document}
+        studio={studio}
+        outstanding={balance.outstanding}
+        canConvert={kind === 'quotation' && status !== 'void' && !isConverted}
+        onShare={share}
+      />
     </>
   );
 }
@@ -204,7 +206,7 @@ export function DocumentScreen(): ReactNode {
   const studio = useStudio();
   const document = studio.get('documents', id);
   return document ? (
-    <DocumentDetail document={document} studio={studio} />
+    <DocumentDetail stored={document} studio={studio} />
   ) : (
     <MissingRecord noun="document" />
   );

@@ -1,5 +1,6 @@
 import { lineTotal } from '@pbm/shared/documents/documentTotal';
-import type { DocumentLine } from '@pbm/shared/records/types';
+import type { DocumentLine, OrderLine } from '@pbm/shared/records/types';
+import { joinDetails } from '@pbm/shared/text/joinDetails';
 import type { ReactNode } from 'react';
 import { useMoney } from '@/hooks/useMoney';
 import { Amount } from '../ui/Amount';
@@ -9,15 +10,23 @@ export function LineRow({
   line,
   leading,
 }: {
-  line: Omit<DocumentLine, 'contents'>;
+  line: DocumentLine | OrderLine;
   leading?: ReactNode;
 }): ReactNode {
   const { format } = useMoney();
+  const price = `${line.qty} × ${format(line.unitPrice)}`;
+  const subtitle =
+    'contents' in line
+      ? joinDetails(
+          (line.qty > 1 || !line.contents) && price,
+          line.contents.replaceAll('\n', ', '),
+        )
+      : joinDetails(price, line.fromPackage?.name);
   return (
     <ListRow
       leading={leading}
       title={line.description}
-      subtitle={`${line.qty} × ${format(line.unitPrice)}`}
+      subtitle={subtitle}
       trailing={<Amount value={lineTotal(line)} />}
     />
   );

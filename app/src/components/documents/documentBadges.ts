@@ -1,11 +1,12 @@
 import { daysBetween, type Day } from '@pbm/shared/dates/day';
 import {
   documentStatusLabel,
-  isOverdue,
-  type InvoiceBalance,
+  invoiceBalance,
 } from '@pbm/shared/documents/invoiceBalance';
+import { overdueOf } from '@pbm/shared/documents/invoiceDues';
+import { isExpired } from '@pbm/shared/documents/quotations';
 import type { DocumentStatus } from '@pbm/shared/records/kinds';
-import type { BillingDocument } from '@pbm/shared/records/types';
+import type { BillingDocument, Payment } from '@pbm/shared/records/types';
 import { countOf } from '@pbm/shared/text/countOf';
 import type { Tone } from '@/theme/palettes';
 import type { Badges } from '../ui/Badge';
@@ -23,17 +24,23 @@ const TONES: Record<DocumentStatus, Tone> = {
 export const daysLate = (dueDate: Day, today: Day): string =>
   countOf(daysBetween(dueDate, today), 'day');
 
-export const documentBadges = (
+/** `rows` are the document's own. */
+export function documentBadges(
   document: BillingDocument,
-  balance: InvoiceBalance,
+  rows: readonly Payment[],
   today: Day,
-): Badges => [
-  {
-    label: documentStatusLabel(document, balance),
-    tone: TONES[document.status],
-  },
-  isOverdue(document, today) && {
-    label: `${daysLate(document.dueDate, today)} overdue`,
-    tone: 'danger',
-  },
-];
+): Badges {
+  const overdue = overdueOf(document, rows, today);
+  const expired = isExpired(document, today);
+  return [
+    !(expired && document.status === 'sent') && {
+      label: documentStatusLabel(document, invoiceBalance(document, rows)),
+      tone: TONES[document.status],
+    },
+    expired && { label: 'Expired', tone: 'warning' },
+    overdue !== null && {
+      label: `${daysLate(overdue.since, today)} overdue`,
+      tone: 'danger',
+    },
+  ];
+}

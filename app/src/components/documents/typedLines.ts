@@ -1,5 +1,10 @@
-import { linesTotal, type Priced } from '@pbm/shared/documents/documentTotal';
-import { AMOUNT_CEILING } from '@pbm/shared/money/amount';
+import { linesTotal } from '@pbm/shared/documents/documentTotal';
+import {
+  AMOUNT_CEILING,
+  HUNDRED_PERCENT,
+  type Milli,
+  type MilliPercent,
+} from '@pbm/shared/money/amount';
 import type { DocumentLine } from '@pbm/shared/records/types';
 import { requiredText } from '@pbm/shared/schemas/fields';
 import { z } from 'zod';
@@ -7,6 +12,7 @@ import { newId } from '@/platform/newId';
 import {
   amountOrZero,
   amountText,
+  rateOrZero,
   readQuantity,
   typedAmount,
   typedQuantity,
@@ -19,10 +25,8 @@ export interface TypedLine {
   unitPrice: string;
 }
 
-export interface TypedPricing {
-  lines: TypedLine[];
-  discount: string;
-}
+type ReadLine<Line> = Omit<Line, 'qty' | 'unitPrice'> &
+  Pick<DocumentLine, 'qty' | 'unitPrice'>;
 
 export const blankLine = (): TypedLine => ({
   id: newId(),
@@ -55,12 +59,17 @@ export const typedLineShape = (
   unitPrice: typedAmount(digits),
 });
 
-/** The lines and discount as far as they can be read, for a live total. */
-export function readPricing(
-  { lines, discount }: TypedPricing,
+/** The lines, discount and rate as far as they can be read, for a live total. */
+export function readPricing<Line extends TypedLine>(
+  {
+    lines,
+    discount,
+    taxRate,
+  }: { lines: Line[]; discount: string; taxRate: string },
   digits: number,
-): Priced | null {
-  const read = lines.map(({ qty, unitPrice }) => ({
+): { lines: ReadLine<Line>[]; discount: Milli; taxRate: MilliPercent } | null {
+  const read = lines.map(({ qty, unitPrice, ...line }) => ({
+    ...line,
     qty: readQuantity(qty),
     unitPrice: amountOrZero(unitPrice, digits),
   }));
@@ -69,5 +78,6 @@ export function readPricing(
   return {
     lines: read,
     discount: Math.min(sum, amountOrZero(discount, digits)),
+    taxRate: Math.min(HUNDRED_PERCENT, rateOrZero(taxRate)),
   };
 }

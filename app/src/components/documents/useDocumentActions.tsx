@@ -2,116 +2,128 @@ import {
   invoiceBalance,
   isLiveInvoice,
 } from '@pbm/shared/documents/invoiceBalance';
-import { documentPaper } from '@pbm/shared/papers/documentPaper';
+import { moveToHeld } from '@pbm/shared/payments/heldEdits';
 import type { DocumentStatus } from '@pbm/shared/records/kinds';
 import { numberLabel } from '@pbm/shared/records/labels';
 import type { BillingDocument } from '@pbm/shared/records/types';
+import type { PatchBody } from '@pbm/shared/schemas/bodies';
+import { billToOf } from '@pbm/shared/writes/customerRules';
+import { dequal } from 'dequal';
 import { useAttempt } from '@/hooks/useAttempt';
 import { useConfirm } from '@/hooks/useConfirm';
 import { useDelete } from '@/hooks/useDelete';
 import { useGoBack } from '@/hooks/useGoBack';
+import { useMoney } from '@/hooks/useMoney';
 import { useSession } from '@/hooks/useSession';
-import { useSharePaper } from '@/hooks/useSharePaper';
 import { useSheet } from '@/hooks/useSheet';
+import { useDialog } from '@/platform/dialog';
+import { newId } from '@/platform/newId';
 import type { Studio } from '@/sync/Studio';
+import type { Edit } from '@/sync/StudioSync';
 import { PaymentFormSheet } from '../payments/PaymentFormSheet';
 import type { MenuItem } from '../ui/MenuSheet';
+import { useQuotationActions } from './useQuotationActions';
 
-interface DocumentActions {
-  share: () => void;
-  menu: (MenuItem | false)[];
-}
+const VOID_IS_FINAL =
+  'This is final. It keeps its number and stays in the history, struck through.';
 
+/** A document's menu. `isConverted` says whether a quotation's invoice stands. */
 export function useDocumentActions(
   document: BillingDocument,
   studio: Studio,
-): DocumentActions {
-  const { id, kind, status, sentAt } = document;
+  isConverted: boolean,
+): (MenuItem | false)[] {
+  const { id, kind, status, sentAt, billTo } = document;
   const { sync } = useSession();
+  const { digits, format } = useMoney();
   const attempt = useAttempt();
   const confirm = useConfirm();
+  const dialog = useDialog();
   const remove = useDelete();
   const goBack = useGoBack();
   const sheet = useSheet();
-  const sharePaper = useSharePaper();
-  const { paid, outstanding } = invoiceBalance(
-    document,
-    studio.list('payments', 'documentId', id),
-  );
+  const { accept } = useQuotationActions(document, studio);
+  const rows = studio.list('payments', 'documentId', id);
+  const { paid, outstanding } = invoiceBalance(document, rows);
   const isVoid = status === 'void';
-  const openQuotation = kind === 'quotation' && !isVoid;
-  const unsent = !sentAt && !isVoid;
+  const openQuotation = kind === 'quotation' && !isVoid && !isConverted;
 
-  const setStatus = (wanted: DocumentStatus): Promise<void> =>
-    sync.save({
-      op: 'update',
-      resource: 'documents',
-      id,
-      body: { status: wanted },
-    });
-
-  async function share(): Promise<void> {
-    const shared = await sharePaper([id], (context, latest) =>
-      documentPaper(
-        context,
-        latest.get('documents', id) ?? document,
-        latest.list('payments', 'documentId', id),
-      ),
-    );
-    if (shared && unsent) await setStatus('sent');
-  }
+  const update = (body: PatchBody<'documents'>): Edit => ({
+    op: 'update',
+    resource: 'documents',
+    id,
+    body,
+  });
+  const setStatus = (wanted: DocumentStatus): void =>
+    attempt(() => sync.save(update({ status: wanted })));
 
   async function makeVoid(): Promise<void> {
-    // With money paid, the rule's refusal says what to do first.
-    const agreed =
-      paid > 0 ||
-      (await confirm({
-        title: `Void this ${kind}?`,
-        message:
-          'This is final. It keeps its number and stays in the history, struck through.',
-        confirm: 'Void',
-        destructive: true,
-      }));
-    if (agreed) await setStatus('void');
+    const agreed = await confirm({
+      title: `Void this ${kind}?`,
+      message:
+        paid > 0
+          ? `The ${format(paid)} paid on it will be held for the customer, with its dates, to pay another invoice or be refunded. ${VOID_IS_FINAL}`
+          : VOID_IS_FINAL,
+      confirm: paid > 0 ? 'Hold it and void' : 'Void',
+      destructive: true,
+    });
+    if (!agreed) return;
+    const held = moveToHeld(rows, paid, { digits, idOf: newId });
+    await sync.save(...held, update({ status: 'void' }));
   }
 
-  return {
-    share: () => attempt(share),
-    menu: [
-      unsent && {
+  async function refresh(): Promise<void> {
+    const customer = studio.get('customers', document.customerId);
+    const current = customer ? billToOf(customer) : billTo;
+    const payers = dequal(current, billTo)
+      ? [{ label: 'Refresh', billTo }]
+      : [
+          { label: 'Refresh, and keep its payer', billTo },
+          { label: "Refresh with the customer's details", billTo: current },
+        ];
+    const choice = await dialog({
+      title: 'Refresh its details?',
+      message: `This ${kind} reads as it did when you sent it. Refreshing takes today's business details, order title, shoots and agreed price.`,
+      choices: payers,
+    });
+    if (choice === null) return;
+    const refreshedAt = new Date().toISOString();
+    await sync.save(update({ refreshedAt, billTo: payers[choice]?.billTo }));
+  }
+
+  return [
+    !sentAt &&
+      !isVoid && {
         label: 'Mark as sent',
         icon: 'paper-plane-outline',
-        onPress: () => attempt(() => setStatus('sent')),
+        onPress: () => setStatus('sent'),
       },
-      openQuotation &&
-        status !== 'accepted' && {
-          label: 'Mark as accepted',
-          icon: 'checkmark-circle-outline',
-          onPress: () => attempt(() => setStatus('accepted')),
-        },
-      openQuotation &&
-        status !== 'declined' && {
-          label: 'Mark as declined',
-          icon: 'close-circle-outline',
-          onPress: () => attempt(() => setStatus('declined')),
-        },
-      isLiveInvoice(document) &&
-        paid > 0 && {
-          label: 'Refund',
-          hint: 'You gave money back',
-          icon: 'return-up-back-outline',
-          onPress: () =>
-            sheet.open(
-              <PaymentFormSheet
-                kind="refund"
-                invoiceId={id}
-                suggested={paid}
-              />,
-            ),
-        },
-      outstanding > 0 && {
+    openQuotation &&
+      status !== 'accepted' && {
+        label: 'Mark as accepted',
+        icon: 'checkmark-circle-outline',
+        onPress: accept,
+      },
+    openQuotation &&
+      status !== 'declined' && {
+        label: 'Mark as declined',
+        icon: 'close-circle-outline',
+        onPress: () => setStatus('declined'),
+      },
+    isLiveInvoice(document) &&
+      paid > 0 && {
+        label: 'Refund',
+        hint: 'You gave money back',
+        icon: 'return-up-back-outline',
+        onPress: () =>
+          sheet.open(
+            <PaymentFormSheet kind="refund" invoiceId={id} suggested={paid} />,
+          ),
+      },
+    outstanding > 0 &&
+      status !== 'draft' && {
         label: 'Credit',
-        hint: 'The client no longer owes some or all of it',
+        hint: 'Write off some or all of what is owed',
         icon: 'remove-circle-outline',
         onPress: () =>
           sheet.open(
@@ -122,27 +134,33 @@ export function useDocumentActions(
             />,
           ),
       },
+    document.issued !== null &&
       !isVoid && {
-        label: 'Void',
-        icon: 'ban-outline',
-        destructive: true,
-        onPress: () => attempt(makeVoid),
+        label: 'Refresh details',
+        hint: "Print today's address, title and shoots",
+        icon: 'refresh-outline',
+        onPress: () => attempt(refresh),
       },
-      status === 'draft' && {
-        label: 'Delete draft',
-        icon: 'trash-outline',
-        destructive: true,
-        onPress: () =>
-          remove({
-            resource: 'documents',
-            id,
-            title: 'Delete this draft?',
-            message: document.number
-              ? `${numberLabel(document)} will not be given out again.`
-              : undefined,
-            leave: goBack,
-          }),
-      },
-    ],
-  };
+    !isVoid && {
+      label: 'Void',
+      icon: 'ban-outline',
+      destructive: true,
+      onPress: () => attempt(makeVoid),
+    },
+    status === 'draft' && {
+      label: 'Delete draft',
+      icon: 'trash-outline',
+      destructive: true,
+      onPress: () =>
+        remove({
+          resource: 'documents',
+          id,
+          title: 'Delete this draft?',
+          message: document.number
+            ? `${numberLabel(document)} will not be given out again.`
+            : undefined,
+          leave: goBack,
+        }),
+    },
+  ];
 }

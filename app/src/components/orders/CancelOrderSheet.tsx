@@ -1,7 +1,13 @@
-import { toDecimal } from '@pbm/shared/money/amount';
+import {
+  cancelOrder,
+  HELD_FATES,
+  INVOICE_FATES,
+} from '@pbm/shared/orders/cancelOrder';
+import { ratedOrder } from '@pbm/shared/orders/OrderRecords';
+import { heldIn } from '@pbm/shared/payments/rowFigures';
 import { numberLabel } from '@pbm/shared/records/labels';
-import type { Order } from '@pbm/shared/records/types';
-import type { ReactNode } from 'react';
+import type { BillingDocument, Order } from '@pbm/shared/records/types';
+import { useState, type ReactNode } from 'react';
 import { z } from 'zod';
 import { useEditForm } from '@/hooks/useEditForm';
 import { useIdsByKey } from '@/hooks/useIdsByKey';
@@ -9,67 +15,76 @@ import { useMoney } from '@/hooks/useMoney';
 import { useSession } from '@/hooks/useSession';
 import { useSheet } from '@/hooks/useSheet';
 import { useToday } from '@/hooks/useToday';
-import type { Edit } from '@/sync/StudioSync';
 import { FormSheet } from '../forms/FormSheet';
 import { SegmentField } from '../forms/SegmentField';
 import { findUnpaid, useUnpaid } from '../payments/useUnpaid';
-import { optionsOf } from '../ui/Segments';
+import { optionsOf, type Option } from '../ui/Segments';
 import { ThemedText } from '../ui/ThemedText';
+import { orderRecords } from './orderRecords';
 
 export const CANCEL_IS_FINAL =
   'Cancelling is final, and ends the reminders for its shoots.';
 
 const CHOOSE = 'Choose what happens to this amount.';
 
-const FATES = optionsOf({ void: 'Void', credit: 'Credit', keep: 'Still owed' });
-
-export const cancelEdit = (id: string): Edit => ({
-  op: 'update',
-  resource: 'orders',
-  id,
-  body: { status: 'cancelled' },
+const HELD_OPTIONS = optionsOf({
+  refund: 'Refund',
+  keep: 'Keep held',
+  fee: 'Bill as a fee',
 });
 
-/** Cancels an order that has money outstanding, and settles what becomes of each invoice. */
+// A draft is not credited, and an invoice with money on it is not voided here.
+const optionsFor = ({ status }: BillingDocument): Option<string>[] =>
+  optionsOf({ void: 'Void', credit: 'Credit', keep: 'Still owed' }).filter(
+    ({ value }) =>
+      !(value === 'void' && status === 'partially_paid') &&
+      !(value === 'credit' && status === 'draft'),
+  );
+
+const chosen = <T extends string>(fates: readonly T[]): z.ZodType<T, string> =>
+  z.string(CHOOSE).pipe(z.enum(fates, CHOOSE));
+
+/** Cancels an order, and settles what becomes of each unpaid invoice and of any held money. */
 export function CancelOrderSheet({ order }: { order: Order }): ReactNode {
   const { sync } = useSession();
   const { digits, format } = useMoney();
   const date = useToday();
   const sheet = useSheet();
-  const creditId = useIdsByKey();
+  const idOf = useIdsByKey();
   const { unpaid, whileSaving } = useUnpaid((studio) =>
     findUnpaid(studio, order.customerId, ({ orderId }) => orderId === order.id),
   );
   const ids = unpaid.map(({ invoice }) => invoice.id);
+  const [rows] = useState(() =>
+    sync.studio().list('payments', 'customerId', order.customerId),
+  );
+  const held = heldIn(rows);
 
-  const settle = (fates: Record<string, string>): Edit[] =>
-    unpaid.flatMap(({ invoice: { id }, outstanding }): Edit[] => {
-      if (fates[id] === 'keep') return [];
-      if (fates[id] === 'void')
-        return [
-          { op: 'update', resource: 'documents', id, body: { status: 'void' } },
-        ];
-      const amount = toDecimal(outstanding, digits);
-      const body = {
-        kind: 'credit' as const,
-        documentId: id,
-        amount,
-        date,
-        reference: 'Order cancelled',
-      };
-      return [{ op: 'create', resource: 'payments', id: creditId(id), body }];
-    });
-
-  // One field for each invoice, named by its id.
   const form = useEditForm({
-    schema: z.object(
-      Object.fromEntries(
-        ids.map((id) => [id, z.string(CHOOSE).min(1, CHOOSE)]),
+    schema: z.object({
+      invoices: z.object(
+        Object.fromEntries(ids.map((id) => [id, chosen(INVOICE_FATES)])),
       ),
-    ),
-    defaults: Object.fromEntries(ids.map((id) => [id, ''])),
-    save: (fates) =>
-      whileSaving(() => sync.save(...settle(fates), cancelEdit(order.id))),
+      held: chosen(HELD_FATES),
+    }),
+    defaults: {
+      invoices: Object.fromEntries(ids.map((id) => [id, ''])),
+      held: held > 0 ? '' : 'keep',
+    },
+    save(fates) {
+      const cancellation = {
+        order: ratedOrder(orderRecords(sync.studio(), order)),
+        invoices: unpaid.map(({ invoice: { id }, outstanding }) => ({
+          id,
+          outstanding,
+          fate: fates.invoices[id] ?? 'keep',
+        })),
+        held: { fate: fates.held, rows },
+        date,
+      };
+      const edits = cancelOrder(cancellation, { digits, idOf });
+      return whileSaving(() => sync.save(...edits));
+    },
     onSaved: sheet.close,
   });
 
@@ -80,20 +95,26 @@ export function CancelOrderSheet({ order }: { order: Order }): ReactNode {
       form={form}
     >
       <ThemedText color="muted" variant="small">
-        {CANCEL_IS_FINAL} Void strikes an invoice out. Credit keeps it and what
-        was paid, and writes off the rest.
+        {CANCEL_IS_FINAL}
+        {unpaid.length > 0 &&
+          ' Void strikes an invoice out. Credit keeps it and what was paid, and writes off the rest.'}
       </ThemedText>
       {unpaid.map(({ invoice, outstanding }) => (
         <SegmentField
           key={invoice.id}
-          name={invoice.id}
+          name={`invoices.${invoice.id}`}
           label={`${format(outstanding)} outstanding on ${numberLabel(invoice)}`}
-          options={FATES.filter(
-            ({ value }) =>
-              value !== 'void' || invoice.status !== 'partially_paid',
-          )}
+          options={optionsFor(invoice)}
         />
       ))}
+      {held > 0 && (
+        <SegmentField
+          name="held"
+          label={`${format(held)} held for this customer`}
+          hint="A fee makes an invoice that this money pays."
+          options={HELD_OPTIONS}
+        />
+      )}
     </FormSheet>
   );
 }

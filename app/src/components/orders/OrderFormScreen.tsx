@@ -1,7 +1,10 @@
-import type { Order } from '@pbm/shared/records/types';
+import { priceOf, type TaxTerms } from '@pbm/shared/documents/documentTotal';
+import { ratedOrder } from '@pbm/shared/orders/OrderRecords';
+import type { Order, OrderLine } from '@pbm/shared/records/types';
 import { longText, requiredName } from '@pbm/shared/schemas/fields';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
 import { useGoBack } from '@/hooks/useGoBack';
 import { useMoney } from '@/hooks/useMoney';
@@ -10,7 +13,11 @@ import { useStudio } from '@/hooks/useStudio';
 import { useToday } from '@/hooks/useToday';
 import type { Studio } from '@/sync/Studio';
 import { LiveTotal } from '../documents/LiveTotal';
-import { typedLineShape } from '../documents/typedLines';
+import {
+  readPricing,
+  typedLineShape,
+  type TypedLine,
+} from '../documents/typedLines';
 import { AmountField } from '../forms/AmountField';
 import { DateField } from '../forms/DateField';
 import { FieldRow } from '../forms/FieldFrame';
@@ -18,15 +25,22 @@ import { FormScreen } from '../forms/FormScreen';
 import { PickerField } from '../forms/PickerField';
 import { SegmentField } from '../forms/SegmentField';
 import { TextField } from '../forms/TextField';
-import { amountText, optionalAmount, typedDay } from '../forms/typedValues';
+import {
+  amountText,
+  optionalAmount,
+  typedDay,
+  typedRate,
+} from '../forms/typedValues';
 import { MissingRecord } from '../ui/MissingRecord';
 import type { PickerOption } from '../ui/Picker';
 import { optionsOf } from '../ui/Segments';
 import { ThemedText } from '../ui/ThemedText';
 import { EventsEditor } from './EventsEditor';
 import { OrderLinesEditor } from './OrderLinesEditor';
+import { orderRecords } from './orderRecords';
 import { eventAsTyped, typedEvent } from './typedEvents';
 import { orderLineAsTyped } from './typedOrderLines';
+import { useMovedShoot } from './useMovedShoot';
 
 const FIRST_STATUSES = optionsOf({ enquiry: 'Enquiry', booked: 'Booked' });
 
@@ -47,6 +61,18 @@ function customerOptions(
   }));
 }
 
+function OrderTotal({ taxIncluded }: { taxIncluded: boolean }): ReactNode {
+  const { digits } = useMoney();
+  const [lines, discount, rate] = useWatch<
+    { lines: TypedLine[]; discount: string; taxRate: string },
+    ['lines', 'discount', 'taxRate']
+  >({ name: ['lines', 'discount', 'taxRate'] });
+  const priced = readPricing({ lines, discount, taxRate: rate }, digits);
+  return (
+    <LiveTotal price={priced && priceOf({ ...priced, taxIncluded }, digits)} />
+  );
+}
+
 function OrderForm({
   order,
   customerId,
@@ -59,9 +85,17 @@ function OrderForm({
   const { digits } = useMoney();
   const today = useToday();
   const goBack = useGoBack();
+  const askAboutDates = useMovedShoot(order);
+  const { user } = studio;
+  const [{ taxRate, taxIncluded }] = useState((): TaxTerms =>
+    order
+      ? ratedOrder(orderRecords(studio, order))
+      : { taxRate: user.defaultTaxRate, taxIncluded: user.pricesIncludeTax },
+  );
   const form = useRecordForm({
     resource: 'orders',
     id: order?.id,
+    origin: { taxIncluded },
     schema: z.object({
       customerId: z.string().min(1, 'Choose a customer.'),
       title: requiredName('Title'),
@@ -73,9 +107,11 @@ function OrderForm({
           catalogItemId: z.string().nullable(),
           unitCost: optionalAmount(digits),
           delivered: z.boolean(),
+          fromPackage: z.custom<OrderLine['fromPackage']>(),
         }),
       ),
       discount: optionalAmount(digits),
+      taxRate: typedRate,
       events: z.array(typedEvent),
       notes: longText,
     }),
@@ -86,9 +122,11 @@ function OrderForm({
       date: order?.date ?? today,
       lines: order?.lines.map((line) => orderLineAsTyped(line, digits)) ?? [],
       discount: order?.discount ? amountText(order.discount, digits) : '',
+      taxRate: amountText(taxRate, 0),
       events: order?.events.map(eventAsTyped) ?? [],
       notes: order?.notes ?? '',
     },
+    alsoSave: ({ events }) => askAboutDates(events),
     onSaved: (id) => (order ? goBack() : router.replace(`/orders/${id}`)),
   });
 
@@ -96,7 +134,7 @@ function OrderForm({
     <FormScreen
       title={order ? 'Edit order' : 'New order'}
       form={form}
-      summary={<LiveTotal />}
+      summary={<OrderTotal taxIncluded={taxIncluded} />}
     >
       <PickerField
         name="customerId"
@@ -124,7 +162,18 @@ function OrderForm({
         Lines
       </ThemedText>
       <OrderLinesEditor studio={studio} />
-      <AmountField name="discount" label="Discount" />
+      <FieldRow>
+        <AmountField name="discount" label="Discount" basis={160} />
+        {(taxRate > 0 || user.defaultTaxRate > 0) && (
+          <AmountField
+            rate
+            name="taxRate"
+            label="Tax rate (%)"
+            hint={taxIncluded ? 'In the prices' : 'On top'}
+            basis={100}
+          />
+        )}
+      </FieldRow>
       <ThemedText role="heading" variant="heading">
         Events
       </ThemedText>

@@ -8,6 +8,7 @@ import { joinDetails } from '@pbm/shared/text/joinDetails';
 import { useState, type ReactNode } from 'react';
 import { useFieldArray } from 'react-hook-form';
 import { useMoney } from '@/hooks/useMoney';
+import { newId } from '@/platform/newId';
 import type { Studio } from '@/sync/Studio';
 import { inCatalogOrder } from '../catalog/inCatalogOrder';
 import { LineFields } from '../documents/LineFields';
@@ -32,6 +33,7 @@ function linesFor(
       bundle,
       (itemId) => studio.get('catalog', itemId),
       digits,
+      newId(),
     );
   const item = studio.get('catalog', id);
   if (!item) return [];

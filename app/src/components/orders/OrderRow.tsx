@@ -1,7 +1,7 @@
 import { localDay } from '@pbm/shared/dates/day';
 import { formatDay } from '@pbm/shared/dates/formatDate';
-import { netAmount } from '@pbm/shared/documents/documentTotal';
 import { byStart } from '@pbm/shared/orders/nextEvent';
+import { agreedTotal } from '@pbm/shared/orders/orderBilling';
 import type { Order } from '@pbm/shared/records/types';
 import { joinDetails } from '@pbm/shared/text/joinDetails';
 import { router } from 'expo-router';
@@ -31,6 +31,8 @@ export function OrderRow({
     .sort(byStart)
     .map(({ startsAt }) => localDay(startsAt));
   const shootDay = days.find((day) => day >= today) ?? days.at(-1);
+  const documents = studio.list('documents', 'orderId', order.id);
+  const agreed = agreedTotal(order, documents, studio.user);
   return (
     <ListRow
       title={order.title}
@@ -44,7 +46,7 @@ export function OrderRow({
         orderBadge(order.status),
         studio.isPending(order.id) && PENDING_BADGE,
       ]}
-      trailing={<Amount value={netAmount(order)} strong />}
+      trailing={agreed !== null && <Amount value={agreed} strong />}
       onPress={() => router.push(`/orders/${order.id}`)}
     >
       {children}

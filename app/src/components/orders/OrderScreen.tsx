@@ -12,11 +12,14 @@ import { useStudio } from '@/hooks/useStudio';
 import type { Studio } from '@/sync/Studio';
 import { OrderAlbums } from '../albums/OrderAlbums';
 import { CustomerLink } from '../customers/CustomerLink';
+import { StatementSheet } from '../customers/StatementSheet';
 import { DocumentRow } from '../documents/DocumentRow';
 import { LineRow } from '../documents/LineRow';
 import { ExpenseRow } from '../expenses/ExpenseRow';
 import { ExpenseSheet } from '../expenses/ExpenseSheet';
 import { NoteRow } from '../notes/NoteRow';
+import { RecordPaymentSheet } from '../payments/RecordPaymentSheet';
+import { ClashBanner } from '../sync/ClashBanner';
 import { ActionBar } from '../ui/ActionBar';
 import { BadgeRow, PENDING_BADGE } from '../ui/Badge';
 import { Button } from '../ui/Button';
@@ -31,8 +34,9 @@ import { ScrollScreen } from '../ui/ScrollScreen';
 import { Section } from '../ui/Section';
 import { ThemedText } from '../ui/ThemedText';
 import { EventRow } from './EventRow';
+import { OldPriceQuestion } from './OldPriceQuestion';
 import { orderBadge } from './orderBadge';
-import { OrderBilling } from './OrderBilling';
+import { OrderBilling, OrderPanel, OrderSums } from './OrderBilling';
 import { StatusSteps } from './StatusSteps';
 import { useOrderActions } from './useOrderActions';
 
@@ -53,7 +57,12 @@ function OrderDetail({
   const documents = oldestFirst(studio.list('documents', 'orderId', id));
   const expenses = oldestFirst(studio.list('expenses', 'orderId', id));
   const notes = oldestFirst(studio.list('notes', 'orderId', id));
-  const { revenue, cost, profit } = orderFigures(order, expenses);
+  const { revenue, cost, profit } = orderFigures(
+    order,
+    expenses,
+    documents,
+    studio.user,
+  );
   const next = nextStatus(status);
 
   return (
@@ -63,6 +72,26 @@ function OrderDetail({
         <MenuButton
           title={order.title}
           items={[
+            {
+              label: 'Record payment',
+              icon: 'cash-outline',
+              onPress: () =>
+                sheet.open(
+                  <RecordPaymentSheet
+                    customerId={order.customerId}
+                    orderId={id}
+                  />,
+                ),
+            },
+            {
+              label: 'Statement',
+              hint: 'For this order alone',
+              icon: 'reader-outline',
+              onPress: () =>
+                sheet.open(
+                  <StatementSheet customerId={order.customerId} orderId={id} />,
+                ),
+            },
             status !== 'cancelled' && {
               label: 'Cancel order',
               icon: 'ban-outline',
@@ -92,6 +121,9 @@ function OrderDetail({
             />
           </View>
           {status !== 'cancelled' && <StatusSteps status={status} />}
+          <ClashBanner id={id} studio={studio} />
+          <OldPriceQuestion order={order} studio={studio} />
+          <OrderPanel order={order} studio={studio} />
         </Column>
         <CustomerLink id={order.customerId} studio={studio} />
         <Section
@@ -129,6 +161,7 @@ function OrderDetail({
             />
           ))}
         </Section>
+        <OrderSums order={order} studio={studio} />
         <Section title="Quotations and invoices">
           {documents.map((document) => (
             <DocumentRow
@@ -178,11 +211,9 @@ function OrderDetail({
           title={
             status === 'cancelled' ? 'Profit, had it gone ahead' : 'Profit'
           }
+          hint="As priced, without tax"
         >
           <Column padded gap="xs">
-            {order.discount > 0 && (
-              <FigureRow label="Discount given" value={order.discount} />
-            )}
             <FigureRow label="Revenue" value={revenue} />
             <FigureRow label="Cost" value={cost} />
             <FigureRow label="Profit" value={profit} strong />

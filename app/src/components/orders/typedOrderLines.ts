@@ -7,7 +7,9 @@ import {
 import { amountText } from '../forms/typedValues';
 
 export interface TypedOrderLine
-  extends TypedLine, Pick<OrderLine, 'catalogItemId' | 'delivered'> {
+  extends
+    TypedLine,
+    Pick<OrderLine, 'catalogItemId' | 'delivered' | 'fromPackage'> {
   unitCost: string;
 }
 
@@ -25,4 +27,5 @@ export const blankOrderLine = (): TypedOrderLine => ({
   catalogItemId: null,
   unitCost: '',
   delivered: false,
+  fromPackage: null,
 });

@@ -1,4 +1,5 @@
-import { sumBy } from '@pbm/shared/money/amount';
+import { cancelEdit } from '@pbm/shared/orders/cancelOrder';
+import { heldIn } from '@pbm/shared/payments/rowFigures';
 import type { DocumentKind, OrderStatus } from '@pbm/shared/records/kinds';
 import type { Order } from '@pbm/shared/records/types';
 import { recordToWire } from '@pbm/shared/records/wire';
@@ -14,12 +15,8 @@ import { useSession } from '@/hooks/useSession';
 import { useSheet } from '@/hooks/useSheet';
 import type { Studio } from '@/sync/Studio';
 import { describeLinksEnd } from '../albums/describeLinksEnd';
-import { findUnpaid } from '../payments/useUnpaid';
-import {
-  CANCEL_IS_FINAL,
-  cancelEdit,
-  CancelOrderSheet,
-} from './CancelOrderSheet';
+import { CANCEL_IS_FINAL, CancelOrderSheet } from './CancelOrderSheet';
+import { billingOf } from './orderRecords';
 
 interface OrderActions {
   edit: () => void;
@@ -39,11 +36,7 @@ export function useOrderActions(order: Order, studio: Studio): OrderActions {
   const remove = useDelete();
   const goBack = useGoBack();
   const sheet = useSheet();
-  const unpaid = findUnpaid(
-    studio,
-    order.customerId,
-    ({ orderId }) => orderId === id,
-  );
+  const { outstanding, toInvoice } = billingOf(studio, order);
 
   const update = (body: PatchBody<'orders'>): Promise<void> =>
     sync.save({ op: 'update', resource: 'orders', id, body, opened: order });
@@ -57,15 +50,17 @@ export function useOrderActions(order: Order, studio: Studio): OrderActions {
 
   async function mayComplete(): Promise<boolean> {
     const undelivered = lines.filter(({ delivered }) => !delivered).length;
-    const owed = sumBy(unpaid, ({ outstanding }) => outstanding);
     const message = [
       undelivered > 0
         ? `${countOf(undelivered, 'line')} not yet delivered.`
         : '',
-      owed > 0 ? `${format(owed)} is still outstanding.` : '',
+      outstanding > 0 ? `${format(outstanding)} is still outstanding.` : '',
+      toInvoice > 0
+        ? `${format(toInvoice)} is not invoiced, and completing gives it up.`
+        : '',
     ]
-      .join(' ')
-      .trim();
+      .filter(Boolean)
+      .join(' ');
     return (
       !message ||
       confirm({
@@ -77,7 +72,10 @@ export function useOrderActions(order: Order, studio: Studio): OrderActions {
   }
 
   async function cancel(): Promise<void> {
-    if (unpaid.length > 0)
+    const held = heldIn(
+      studio.list('payments', 'customerId', order.customerId),
+    );
+    if (outstanding > 0 || held > 0)
       return sheet.open(<CancelOrderSheet order={order} />);
     const agreed = await confirm({
       title: 'Cancel this order?',
@@ -110,7 +108,7 @@ export function useOrderActions(order: Order, studio: Studio): OrderActions {
         id,
         leave: goBack,
         title: 'Delete this order?',
-        message: `Its events, reminders and albums go. ${describeLinksEnd(sync.status())} Its quotations, invoices, payments, notes and expenses stay, so no total changes.`,
+        message: `Its events, reminders and albums go. ${describeLinksEnd(sync.status())} Its quotations, invoices, payments, notes and expenses stay, so nothing billed or paid changes.`,
       }),
   };
 }

@@ -1,5 +1,6 @@
 import { currencyDigits } from '@pbm/shared/money/currency';
 import { ERRORS } from '@pbm/shared/errors/registry';
+import { requiredName } from '@pbm/shared/schemas/fields';
 import { isCurrencyLocked } from '@pbm/shared/writes/settingsRules';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -10,15 +11,25 @@ import { useStudio } from '@/hooks/useStudio';
 import { AmountField } from '../forms/AmountField';
 import { CurrencyField } from '../forms/CurrencyField';
 import { FormSheet } from '../forms/FormSheet';
+import { SegmentField } from '../forms/SegmentField';
+import { TextField } from '../forms/TextField';
 import { amountText, typedRate } from '../forms/typedValues';
 import { Banner } from '../ui/Banner';
+import { optionsOf } from '../ui/Segments';
 import { useSettingsForm } from './useSettingsForm';
 
-const schema = z.object({ currency: z.string(), defaultTaxRate: typedRate });
+const schema = z.object({
+  currency: z.string(),
+  defaultTaxRate: typedRate,
+  taxName: requiredName('The name of the tax'),
+  pricesIncludeTax: z.string().transform((typed) => typed === 'included'),
+});
+
+const PRICES = optionsOf({ added: 'Tax on top', included: 'Tax included' });
 
 export function MoneySheet(): ReactNode {
   const studio = useStudio();
-  const { currency, defaultTaxRate } = studio.user;
+  const { currency, defaultTaxRate, taxName, pricesIncludeTax } = studio.user;
   const locked = isCurrencyLocked(
     studio.all('documents'),
     studio.all('payments'),
@@ -27,7 +38,12 @@ export function MoneySheet(): ReactNode {
   const confirm = useConfirm();
   const form = useSettingsForm({
     schema,
-    defaults: { currency, defaultTaxRate: amountText(defaultTaxRate, 0) },
+    defaults: {
+      currency,
+      defaultTaxRate: amountText(defaultTaxRate, 0),
+      taxName,
+      pricesIncludeTax: pricesIncludeTax ? 'included' : 'added',
+    },
     approve: async ({ currency: next = currency }) =>
       currencyDigits(next) >= currencyDigits(currency) ||
       confirm({
@@ -54,7 +70,18 @@ export function MoneySheet(): ReactNode {
         rate
         name="defaultTaxRate"
         label="Default tax rate (%)"
-        hint="For new quotations and invoices."
+        hint="For new orders."
+      />
+      <SegmentField
+        name="pricesIncludeTax"
+        label="Your prices"
+        hint="Orders that you already have keep their choice."
+        options={PRICES}
+      />
+      <TextField
+        name="taxName"
+        label="Name of the tax"
+        hint="As papers print it, such as VAT, GST or Sales tax."
       />
     </FormSheet>
   );

@@ -1,13 +1,13 @@
 import { MODELS } from '@pbm/shared/model/models';
 import { RESOURCES, type Resource } from '@pbm/shared/records/resources';
 import { countOf } from '@pbm/shared/text/countOf';
+import type { Counted } from '@pbm/shared/writes/RecordEdit';
 import type { ReactNode } from 'react';
 import { useAttempt } from '@/hooks/useAttempt';
 import { useConfirm } from '@/hooks/useConfirm';
 import { useSession } from '@/hooks/useSession';
 import { dismissal, namesOfClash } from '@/sync/clashEdits';
 import type { Studio } from '@/sync/Studio';
-import type { Counted } from '@/sync/StudioSync';
 import { Button } from '../ui/Button';
 import { Row } from '../ui/layout';
 import { describeRecord } from './describeRecord';

@@ -1,0 +1,62 @@
+import type { Milli } from '@pbm/shared/money/amount';
+import type { BillingDocument } from '@pbm/shared/records/types';
+import type { ReactNode } from 'react';
+import { useSheet } from '@/hooks/useSheet';
+import type { Studio } from '@/sync/Studio';
+import { RecordPaymentSheet } from '../payments/RecordPaymentSheet';
+import { ActionBar } from '../ui/ActionBar';
+import { Button } from '../ui/Button';
+import { Row } from '../ui/layout';
+import { useQuotationActions } from './useQuotationActions';
+
+interface Props {
+  document: BillingDocument;
+  studio: Studio;
+  outstanding: Milli;
+  canConvert: boolean;
+  onShare: () => void;
+}
+
+export function DocumentActionBar(props: Props): ReactNode {
+  const { document, studio, outstanding, canConvert, onShare } = props;
+  const { id, status, customerId, orderId } = document;
+  const sheet = useSheet();
+  const { convert } = useQuotationActions(document, studio);
+  const nextKind = status === 'draft' ? 'secondary' : 'primary';
+  const books =
+    status === 'accepted' &&
+    studio.get('orders', orderId ?? '')?.status === 'enquiry';
+  return (
+    <ActionBar>
+      <Row wrap>
+        <Button
+          grow
+          label="Share"
+          icon="share-outline"
+          kind={status === 'draft' ? 'primary' : 'secondary'}
+          onPress={onShare}
+        />
+        {outstanding > 0 && (
+          <Button
+            grow
+            label="Record payment"
+            kind={nextKind}
+            onPress={() =>
+              sheet.open(
+                <RecordPaymentSheet customerId={customerId} invoiceId={id} />,
+              )
+            }
+          />
+        )}
+        {canConvert && (
+          <Button
+            grow
+            label={books ? 'Book and invoice' : 'Convert to invoice'}
+            kind={nextKind}
+            onPress={convert}
+          />
+        )}
+      </Row>
+    </ActionBar>
+  );
+}

@@ -1,0 +1,87 @@
+import { addsBeforeTax } from '@pbm/shared/documents/composeDocument';
+import type { ReactNode } from 'react';
+import { useFieldArray, useWatch } from 'react-hook-form';
+import { AmountField } from '../forms/AmountField';
+import { FieldRow } from '../forms/FieldFrame';
+import { FieldPages } from '../forms/FieldPages';
+import { SegmentField } from '../forms/SegmentField';
+import { TextField } from '../forms/TextField';
+import { Button } from '../ui/Button';
+import { optionsOf } from '../ui/Segments';
+import { LineFields } from './LineFields';
+import type { OpenedDraft } from './openDraft';
+import { blankDocumentLine, type TypedDocument } from './typedDocument';
+
+function Lines({ records, draft }: OpenedDraft): ReactNode {
+  const { fields, append, remove } = useFieldArray<
+    TypedDocument,
+    'lines',
+    'key'
+  >({ name: 'lines', keyName: 'key' });
+  const { lines: opened, taxIncluded, taxRate } = draft.content;
+  function priceLabel(id?: string): string | undefined {
+    if (!taxIncluded || taxRate === 0) return undefined;
+    const isNew = !opened.some((line) => line.id === id);
+    return isNew && addsBeforeTax(records, draft)
+      ? 'Price before tax'
+      : 'Price with tax';
+  }
+  return (
+    <>
+      <FieldPages name="lines" items={fields}>
+        {(index) => (
+          <LineFields
+            index={index}
+            priceLabel={priceLabel(fields[index]?.id)}
+            withContents={Boolean(fields[index]?.contents)}
+            onRemove={() => remove(index)}
+          />
+        )}
+      </FieldPages>
+      <Button
+        label="Add line"
+        icon="add"
+        kind="secondary"
+        onPress={() => append(blankDocumentLine())}
+      />
+    </>
+  );
+}
+
+/** What a document charges: its lines, or for a new invoice a part of the price. */
+export function PricingFields(opened: OpenedDraft): ReactNode {
+  const { covers } = opened.draft;
+  const scope = useWatch<TypedDocument, 'scope'>({ name: 'scope' });
+  const scopes = optionsOf({
+    lines: covers === 'rest' ? 'What is left' : 'Whole price',
+    percent: 'Percentage',
+    amount: 'Amount',
+  });
+  return (
+    <>
+      {covers && <SegmentField name="scope" label="Bill" options={scopes} />}
+      {scope === 'lines' ? (
+        <Lines {...opened} />
+      ) : (
+        <TextField name="partLine.description" label="Description" />
+      )}
+      <FieldRow>
+        {scope === 'lines' && (
+          <AmountField name="discount" label="Discount" basis={160} />
+        )}
+        {scope === 'percent' && (
+          <AmountField
+            rate
+            name="percent"
+            label="Part of the price (%)"
+            basis={160}
+          />
+        )}
+        {scope === 'amount' && (
+          <AmountField name="amount" label="Amount with tax" basis={160} />
+        )}
+        <AmountField name="taxRate" label="Tax rate (%)" rate basis={100} />
+      </FieldRow>
+    </>
+  );
+}

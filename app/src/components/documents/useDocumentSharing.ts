@@ -1,0 +1,66 @@
+import { localDay } from '@pbm/shared/dates/day';
+import { documentPaper } from '@pbm/shared/papers/documentPaper';
+import type { Paper, PaperContext } from '@pbm/shared/papers/Paper';
+import type { BillingDocument } from '@pbm/shared/records/types';
+import { useAttempt } from '@/hooks/useAttempt';
+import { useSession } from '@/hooks/useSession';
+import { useSharePaper } from '@/hooks/useSharePaper';
+import { useIsStepWaiting, useUndoableStep } from '@/hooks/useUndoableStep';
+import { LOCALE } from '@/platform/locale';
+import { previewPaper } from '@/platform/shareFile';
+import type { Studio } from '@/sync/Studio';
+import { recordsAround } from './openDraft';
+
+interface DocumentSharing {
+  share: () => void;
+  preview: () => void;
+  /** True for the few seconds in which marking it as sent can be undone. */
+  isBeingSent: boolean;
+}
+
+export function useDocumentSharing(document: BillingDocument): DocumentSharing {
+  const { id } = document;
+  const key = `send ${id}`;
+  const { sync } = useSession();
+  const attempt = useAttempt();
+  const sharePaper = useSharePaper();
+  const takeUndoably = useUndoableStep();
+  const isBeingSent = useIsStepWaiting(key);
+
+  function makePaper(context: PaperContext, studio: Studio): Paper {
+    const latest = studio.get('documents', id) ?? document;
+    const rows = studio.list('payments', 'documentId', id);
+    return documentPaper(context, latest, rows, recordsAround(studio, latest));
+  }
+
+  async function share(): Promise<void> {
+    const shared = await sharePaper([id], makePaper);
+    if (!shared || document.sentAt || document.status === 'void') return;
+    // The share sheet reports the same whether the paper was sent or the sheet was dismissed.
+    takeUndoably({
+      key,
+      message: 'Marked as sent.',
+      take: () =>
+        sync.save({
+          op: 'update',
+          resource: 'documents',
+          id,
+          body: { status: 'sent' },
+        }),
+    });
+  }
+
+  function preview(): Promise<void> {
+    const studio = sync.studio();
+    const today = localDay(Date.now());
+    return previewPaper(
+      makePaper({ user: studio.user, locale: LOCALE, today }, studio),
+    );
+  }
+
+  return {
+    share: () => attempt(share),
+    preview: () => attempt(preview),
+    isBeingSent,
+  };
+}

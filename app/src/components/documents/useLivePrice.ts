@@ -1,0 +1,15 @@
+import { composePricing } from '@pbm/shared/documents/composeDocument';
+import { priceOf, type Price } from '@pbm/shared/documents/documentTotal';
+import { useWatch } from 'react-hook-form';
+import { useMoney } from '@/hooks/useMoney';
+import type { OpenedDraft } from './openDraft';
+import { readEntered, type TypedDocument } from './typedDocument';
+
+/** What the surrounding editor comes to as it is typed. Null when it is too large. */
+export function useLivePrice({ records, draft }: OpenedDraft): Price | null {
+  const { digits } = useMoney();
+  const entered = readEntered(useWatch() as TypedDocument, digits);
+  return (
+    entered && priceOf(composePricing(records, draft, entered).pricing, digits)
+  );
+}

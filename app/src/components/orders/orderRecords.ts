@@ -1,0 +1,23 @@
+import {
+  orderBilling,
+  type OrderBilling,
+} from '@pbm/shared/orders/orderBilling';
+import type { OrderRecords } from '@pbm/shared/orders/OrderRecords';
+import type { Order } from '@pbm/shared/records/types';
+import { newId } from '@/platform/newId';
+import type { Studio } from '@/sync/Studio';
+
+export const orderRecords = (studio: Studio, order: Order): OrderRecords => ({
+  user: studio.user,
+  order,
+  documents: studio.list('documents', 'orderId', order.id),
+  newId,
+});
+
+export function billingOf(studio: Studio, order: Order): OrderBilling {
+  const documents = studio.list('documents', 'orderId', order.id);
+  const rows = documents.flatMap(({ id }) =>
+    studio.list('payments', 'documentId', id),
+  );
+  return orderBilling(order, documents, rows, studio.user);
+}

@@ -1,0 +1,56 @@
+import { atom, useAtomValue, useStore } from 'jotai';
+import { AppState } from 'react-native';
+import { toastAtom, type Toast } from '@/atoms/overlays';
+import { useAttempt } from './useAttempt';
+
+const UNDO_MS = 4000;
+
+export interface UndoableStep {
+  /** What a screen passes to `useIsStepWaiting`, to show the step as taken meanwhile. */
+  key: string;
+  message: string;
+  take: () => Promise<unknown>;
+}
+
+const waitingKeyAtom = atom<string | null>(null);
+
+export const useIsStepWaiting = (key: string): boolean =>
+  useAtomValue(waitingKeyAtom) === key;
+
+/**
+ * For a step that cannot be taken back: shows a toast with Undo, and takes the step as the toast
+ * goes, also after the screen has closed. Leaving the app takes it at once, since the app may be ended.
+ */
+export function useUndoableStep(): (step: UndoableStep) => void {
+  const store = useStore();
+  const attempt = useAttempt();
+
+  return ({ key, message, take }) => {
+    let isUndone = false;
+    const toast: Toast = {
+      message,
+      action: { label: 'Undo', onPress: () => (isUndone = true) },
+    };
+    const hide = (): void => store.set(toastAtom, null);
+    const stopWaiting = (): void =>
+      store.set(waitingKeyAtom, (waiting) =>
+        waiting === key ? null : waiting,
+      );
+
+    store.set(toastAtom, toast);
+    store.set(waitingKeyAtom, key);
+    const timer = setTimeout(hide, UNDO_MS);
+    const leaving = AppState.addEventListener('change', (state) => {
+      if (state === 'background') hide();
+    });
+    const unsubscribe = store.sub(toastAtom, () => {
+      unsubscribe();
+      leaving.remove();
+      clearTimeout(timer);
+      // The toast goes just before its action is called.
+      queueMicrotask(() =>
+        isUndone ? stopWaiting() : attempt(() => take().finally(stopWaiting)),
+      );
+    });
+  };
+}

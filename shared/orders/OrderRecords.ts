@@ -1,0 +1,38 @@
+import { currencyDigits } from '../money/currency';
+import type { BillingDocument, Order, User } from '../records/types';
+import { updatesTo, type RecordEdit } from '../writes/RecordEdit';
+import type { RatedOrder, Tools } from './changePrice';
+import { taxTermsOf } from './orderBilling';
+
+/** What a save that touches an order's price starts from. */
+export interface OrderRecords {
+  user: User;
+  order: Order;
+  /** The order's quotations and invoices. */
+  documents: readonly BillingDocument[];
+  newId: () => string;
+}
+
+export const toolsOf = ({
+  user,
+  newId,
+}: Pick<OrderRecords, 'user' | 'newId'>): Tools => ({
+  digits: currencyDigits(user.currency),
+  newId,
+});
+
+export const ratedOrder = ({
+  order,
+  documents,
+  user,
+}: OrderRecords): RatedOrder => ({
+  ...order,
+  ...taxTermsOf(order, documents, user),
+});
+
+/** The update that makes the order `wanted`. */
+export const orderEdits = (
+  records: OrderRecords,
+  wanted: Order,
+): RecordEdit[] =>
+  updatesTo('orders', records.order, wanted, toolsOf(records).digits);

@@ -1,0 +1,154 @@
+import type { EnteredPricing } from '../documents/composeDocument';
+import {
+  draftForOrder,
+  draftFromQuotation,
+  draftOf,
+  type DocumentDraft,
+} from '../documents/documentDraft';
+import { acceptQuotation, type PriceEffect } from '../documents/quotations';
+import { saveDocument, type EnteredDocument } from '../documents/saveDocument';
+import type { SaveQuestion } from '../documents/SaveQuestion';
+import { orderBilling, type OrderBilling } from '../orders/orderBilling';
+import type { OrderRecords } from '../orders/OrderRecords';
+import type { DocumentKind } from '../records/kinds';
+import type { BillingDocument, DocumentLine } from '../records/types';
+import type { RecordEdit } from '../writes/RecordEdit';
+import { TODAY, type TestStudio } from './TestStudio';
+
+type Typing =
+  | Partial<EnteredDocument>
+  | ((draft: DocumentDraft) => Partial<EnteredDocument>);
+type Answers = Partial<Record<SaveQuestion['about'], boolean>>;
+
+let ids = 0;
+const newId = (): string =>
+  `00000000-0000-4000-9000-${String(++ids).padStart(12, '0')}`;
+
+export const newLine = (
+  description: string,
+  unitPrice: number,
+  qty = 1,
+): DocumentLine => ({
+  id: newId(),
+  description,
+  qty,
+  unitPrice,
+  contents: '',
+});
+
+export const partOf = (
+  share: { percent: number } | { amount: number },
+): Pick<EnteredPricing, 'part'> => ({
+  part: { ...share, id: newId(), description: 'Retainer' },
+});
+
+/** One order's quotations and invoices, made as the app's editor makes them. A question without an answer fails the test. */
+export class DocumentEditor {
+  /** What the last save asked. */
+  asked: SaveQuestion[] = [];
+  private readonly studio: TestStudio;
+  private readonly orderId: string;
+
+  constructor(studio: TestStudio, orderId: string) {
+    this.studio = studio;
+    this.orderId = orderId;
+  }
+
+  records(): OrderRecords {
+    const { studio, orderId } = this;
+    return {
+      user: studio.user,
+      order: studio.read('orders', orderId),
+      documents: studio
+        .rows('documents')
+        .filter((each) => each.orderId === orderId),
+      newId,
+    };
+  }
+
+  billing(): OrderBilling {
+    const { order, documents, user } = this.records();
+    return orderBilling(order, documents, this.studio.rows('payments'), user);
+  }
+
+  async apply(edits: readonly RecordEdit[]): Promise<void> {
+    for (const edit of edits) await this.studio.write({ body: {}, ...edit });
+  }
+
+  create(
+    kind: DocumentKind,
+    typing: Typing = {},
+    answers: Answers = {},
+  ): Promise<BillingDocument> {
+    const billTo = { name: 'Ada Quinn', address: null };
+    return this.save(
+      draftForOrder(this.records(), kind, billTo, TODAY),
+      typing,
+      answers,
+    );
+  }
+
+  edit(
+    { id }: BillingDocument,
+    typing: Typing,
+    answers: Answers = {},
+  ): Promise<BillingDocument> {
+    return this.save(
+      draftOf(this.studio.read('documents', id)),
+      typing,
+      answers,
+    );
+  }
+
+  async accept(
+    quotation: BillingDocument,
+    effect?: PriceEffect,
+  ): Promise<BillingDocument> {
+    await this.apply(acceptQuotation(this.records(), quotation, effect));
+    return this.studio.read('documents', quotation.id);
+  }
+
+  convert(
+    quotation: BillingDocument,
+    effect?: PriceEffect,
+    typing: Typing = {},
+  ): Promise<BillingDocument> {
+    return this.save(
+      draftFromQuotation(this.records(), quotation, effect, TODAY),
+      typing,
+      {},
+    );
+  }
+
+  private async save(
+    draft: DocumentDraft,
+    typing: Typing,
+    answers: Answers,
+  ): Promise<BillingDocument> {
+    const { content, existing } = draft;
+    const typed = typeof typing === 'function' ? typing(draft) : typing;
+    const id = newId();
+    const rows = await this.studio.list(
+      'payments',
+      'documentId',
+      existing?.id ?? id,
+    );
+    this.asked = [];
+    const ask = (question: SaveQuestion): Promise<boolean> => {
+      const answer = answers[question.about];
+      if (answer === undefined)
+        throw new Error(`Asked about ${question.about}`);
+      this.asked.push(question);
+      return Promise.resolve(answer);
+    };
+    const edits = await saveDocument(
+      this.records(),
+      draft,
+      { ...content, ...typed },
+      { id, rows, ask },
+    );
+    await this.apply(edits ?? []);
+    const isCreated = edits?.some((edit) => edit.id === id);
+    return this.studio.read('documents', isCreated ? id : (existing?.id ?? id));
+  }
+}
