@@ -3,8 +3,10 @@ import { useFormState } from 'react-hook-form';
 import { IconButton } from '../ui/IconButton';
 import { layout, Row } from '../ui/layout';
 import { ThemedText } from '../ui/ThemedText';
+import { useFirstRowsFirst } from '../ui/useFirstRowsFirst';
 
 const PER_PAGE = 20;
+const SCREENFUL = 4;
 
 const pageOf = (index: number): number =>
   Math.floor(Math.max(index, 0) / PER_PAGE);
@@ -37,6 +39,7 @@ export function FieldPages({ name, items, children }: Props): ReactNode {
   const from = page * PER_PAGE;
   const shown = items.slice(from, from + PER_PAGE);
   const to = from + shown.length;
+  const drawn = useFirstRowsFirst(shown, SCREENFUL);
   return (
     <>
       {items.length > PER_PAGE && (
@@ -60,7 +63,7 @@ export function FieldPages({ name, items, children }: Props): ReactNode {
           />
         </Row>
       )}
-      {shown.map((item, index) => (
+      {drawn.map((item, index) => (
         <Fragment key={item.id}>{children(from + index)}</Fragment>
       ))}
       {items.length > PER_PAGE && (

@@ -1,4 +1,6 @@
+import { StyleSheet } from 'react-native';
 import { useTheme } from '@/hooks/useTheme';
+import { PALETTES, type Palette } from '@/theme/palettes';
 import { FONT_SIZE, RADIUS, SPACE, TOUCH_TARGET } from '@/theme/tokens';
 
 interface InputStyle {
@@ -13,17 +15,32 @@ interface InputStyle {
   text: { color: string; fontSize: number };
 }
 
-export function useInputStyle(invalid: boolean): InputStyle {
-  const { colors } = useTheme();
-  return {
+const styleOf = (colors: Palette, borderColor: string): InputStyle =>
+  StyleSheet.create({
     box: {
       minHeight: TOUCH_TARGET,
       paddingHorizontal: SPACE.sm + SPACE.xs,
       borderRadius: RADIUS.control,
       borderWidth: 1,
-      borderColor: invalid ? colors.danger : colors.outline,
+      borderColor,
       backgroundColor: colors.ground,
     },
     text: { color: colors.text, fontSize: FONT_SIZE.body },
-  };
+  });
+
+const stylesOf = (
+  colors: Palette,
+): Record<'valid' | 'invalid', InputStyle> => ({
+  valid: styleOf(colors, colors.outline),
+  invalid: styleOf(colors, colors.danger),
+});
+
+// Registered, so that a browser gets a few classes for each field in place of twenty properties.
+const STYLES = {
+  light: stylesOf(PALETTES.light),
+  dark: stylesOf(PALETTES.dark),
+};
+
+export function useInputStyle(invalid: boolean): InputStyle {
+  return STYLES[useTheme().scheme][invalid ? 'invalid' : 'valid'];
 }
