@@ -4,8 +4,7 @@ import pg from 'pg';
 import type { Logger } from 'winston';
 import { CommandError, reasonOf } from '../config/CommandError';
 import type { OpenDatabase } from './Database';
-import { migrationsFolder } from './migrationsFolder';
-import { refuseNewerSchema } from './refuseNewerSchema';
+import { migrateSchema } from './migrateSchema';
 import { watchServer } from './watchServer';
 
 const MIGRATION_LOCK = 0x70626d;
@@ -41,8 +40,7 @@ async function migrateInTurn(pool: pg.Pool): Promise<void> {
   const client = await pool.connect();
   try {
     await client.query('select pg_advisory_lock($1)', [MIGRATION_LOCK]);
-    await migrate(drizzle(client), { migrationsFolder });
-    await refuseNewerSchema(drizzle(client));
+    await migrateSchema(drizzle(client), migrate);
   } finally {
     // Closing the connection releases the lock.
     client.release(true);

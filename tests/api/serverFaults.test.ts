@@ -6,6 +6,7 @@ import { describe, expect, onTestFinished, test } from 'vitest';
 import winston from 'winston';
 import { backUp } from '../../backend/backup/backUp';
 import { restore } from '../../backend/backup/restore';
+import { reasonOf } from '../../backend/config/CommandError';
 import { openStorage } from '../../backend/db/openStorage';
 import { selectRows } from '../../backend/db/selectRows';
 import { signIn } from '../support/ApiClient';
@@ -53,7 +54,11 @@ test.each(ENGINES)(
     const { settings } = await newSite(engine);
     const storage = await openStorage(settings, logger);
     await storage.db.execute(
-      sql`insert into drizzle.__drizzle_migrations (hash, created_at) select '', max(created_at) + 1 from drizzle.__drizzle_migrations`,
+      sql`insert into drizzle.migrations (hash, created_at) select '', max(created_at) + 1 from drizzle.migrations`,
+    );
+    const asFirstRelease = sql`select id, hash, created_at from drizzle.__drizzle_migrations order by created_at desc limit 1`;
+    expect(await storage.db.execute(asFirstRelease).catch(reasonOf)).toContain(
+      'a newer release has used it',
     );
     await storage.close();
     await expect(openStorage(settings, logger)).rejects.toThrow(
