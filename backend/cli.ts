@@ -20,6 +20,7 @@ Commands:
   serve                     Serve the app and its API (the default)
   backup [file]             Write the database and album files to one .tar.gz
   restore <file> [--force]  Restore a backup; --force replaces existing data
+          [--roll-back]     Have devices drop their later work, not put it back
   code <email>              Print a spare sign-in code, which no limit applies to
 
 Options:
@@ -46,6 +47,7 @@ async function run(): Promise<void> {
       help: { type: 'boolean', short: 'h' },
       version: { type: 'boolean', short: 'v' },
       force: { type: 'boolean', default: false },
+      'roll-back': { type: 'boolean', default: false },
     },
   });
   if (values.help) return console.log(HELP);
@@ -61,12 +63,10 @@ async function run(): Promise<void> {
     await backUp(settings, createLogger(), path);
     console.log(`Backed up to ${path}`);
   } else if (command === 'restore' && argument && !extra) {
-    const report = await restore(
-      settings,
-      createLogger(),
-      resolve(argument),
-      values,
-    );
+    const report = await restore(settings, createLogger(), resolve(argument), {
+      force: values.force,
+      rollsBack: values['roll-back'],
+    });
     console.log(describeRestore(report));
   } else if (command === 'code' && argument && !extra) {
     await printSpareCode(settings, argument);

@@ -5,10 +5,10 @@ import { randomUUID } from 'node:crypto';
 import { sessions } from '../db/models/sessions';
 import { startingPoints } from '../db/models/startingPoints';
 import { users } from '../db/models/users';
-import { hasPageImages } from '../media/albumFiles';
+import { albumFolder, hasPageImages } from '../media/albumFiles';
 import { userOf } from '../records/userOf';
 import { withOwnerLock, type LockedAccount } from '../records/withOwner';
-import { WITHOUT_FILES } from '../recovery/albumRecords';
+import { withoutPages } from '../recovery/albumRecords';
 import { keepStartingPoints, type Version } from '../recovery/StartingPoints';
 import type { Services } from '../Services';
 
@@ -44,7 +44,10 @@ async function albumsWithoutPages(
     .map((album) => ({
       resource: 'albums',
       id: album.id,
-      record: { ...album, ...WITHOUT_FILES },
+      record: withoutPages(
+        album,
+        albumFolder(dataDir, { ownerId: owner.id, id: album.id }),
+      ),
     }));
 }
 

@@ -23,6 +23,7 @@ import { health } from './health';
 import { jsonBody } from './jsonBody';
 import { replyWithError, unknownAddress } from './replyWithError';
 import { requireDiskRoom } from './requireDiskRoom';
+import { requireCurrentApp } from './requireCurrentApp';
 import { securityHeaders } from './securityHeaders';
 import { takeTurns } from './takeTurns';
 import { webAppRoutes } from './webAppRoutes';
@@ -51,6 +52,7 @@ export function createApp(
   app.use(deletedAccountRoutes(services));
 
   app.use(
+    requireCurrentApp,
     requireSignIn(services),
     deviceRoutes(services),
     requireDiskRoom(services),

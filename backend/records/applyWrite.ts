@@ -13,7 +13,7 @@ import type { Owner } from '../db/models/users';
 import type { Services } from '../Services';
 import { requireKnownCursor } from '../sync/cursor';
 import { requireAccountRoom } from './accountRoom';
-import { takeNumber } from './numbering';
+import { takeNumber, takeNumberAgain } from './numbering';
 import { withOwnerLock, type LockedAccount } from './withOwner';
 
 export interface WriteRequest extends Omit<Write, 'updatedAt'> {
@@ -65,9 +65,12 @@ async function findTarget(
 async function completeRecord(
   { tx, owner }: LockedAccount,
   change: Change,
+  { seen }: WriteRequest,
 ): Promise<void> {
   if (change.resource === 'documents' && change.record) {
-    change.record.number ??= await takeNumber(tx, owner.id, change.record);
+    change.record.number ??=
+      (await takeNumberAgain(tx, owner.id, seen?.number)) ??
+      (await takeNumber(tx, owner.id, change.record));
   } else if (change.resource === 'share-links' && change.record) {
     change.record.token ||= randomToken();
   }
@@ -112,7 +115,7 @@ async function writeTarget(
     const bytes = Buffer.byteLength(JSON.stringify(changes));
     await requireAccountRoom(account, { records: changes.length, bytes });
   }
-  for (const change of changes) await completeRecord(account, change);
+  for (const change of changes) await completeRecord(account, change, request);
   const times = { ...editTimes };
   for (const path of editedPaths) {
     times[path] = later(times[path] ?? record?.createdAt ?? '', updatedAt);

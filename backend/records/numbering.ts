@@ -1,11 +1,13 @@
 import {
   formatNumber,
+  parseNumber,
   type DocumentNumber,
 } from '@pbm/shared/documents/documentNumber';
 import type { BillingDocument } from '@pbm/shared/records/types';
-import { sql } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import type { Database } from '../db/Database';
 import { numberCounters } from '../db/models/numberCounters';
+import { documents } from '../db/models/records';
 
 const target = [
   numberCounters.ownerId,
@@ -33,6 +35,22 @@ export async function takeNumber(
     })
     .returning();
   return formatNumber(taken);
+}
+
+/** A number from before a restore, unless another document has it by now. */
+export async function takeNumberAgain(
+  tx: Database,
+  ownerId: string,
+  text = '',
+): Promise<string | undefined> {
+  const number = parseNumber(text);
+  if (!number) return undefined;
+  const holders = await tx.$count(
+    documents,
+    and(eq(documents.ownerId, ownerId), eq(documents.number, text)),
+  );
+  await raiseCounters(tx, ownerId, [number]);
+  return holders === 0 ? text : undefined;
 }
 
 /** Makes sure that none of `numbers` is given out from now on. */

@@ -1,23 +1,41 @@
 import { ALBUM_LOST } from '@pbm/shared/errors/registry';
 import type { RecordOf } from '@pbm/shared/records/resources';
 import { eq } from 'drizzle-orm';
+import { statSync } from 'node:fs';
+import { join } from 'node:path';
 import type { Database } from '../db/Database';
 import { shareLinks } from '../db/models/shareLinks';
+import { PDF_FILE } from '../media/albumFiles';
 
 // A device has an album's record but not its files, so its word on them does not count.
-
-export const WITHOUT_FILES = {
-  status: 'failed',
-  error: ALBUM_LOST,
-  pageCount: null,
-  sizeBytes: 0,
-} as const;
 
 type Album = RecordOf['albums'];
 type Link = RecordOf['share-links'];
 
-export function withOwnFiles(album: Album, stored?: Album): Album {
-  const { status, error, pageCount, sizeBytes } = stored ?? WITHOUT_FILES;
+/** An album whose pages cannot be relied on. Where its PDF is still on the disk, it is rendered again. */
+export function withoutPages(album: Album, folder: string): Album {
+  const pdf = statSync(join(folder, PDF_FILE), { throwIfNoEntry: false });
+  return pdf
+    ? {
+        ...album,
+        status: 'processing',
+        error: null,
+        pageCount: null,
+        sizeBytes: pdf.size,
+      }
+    : {
+        ...album,
+        status: 'failed',
+        error: ALBUM_LOST,
+        pageCount: null,
+        sizeBytes: 0,
+      };
+}
+
+export function withFilesOf(
+  { status, error, pageCount, sizeBytes }: Album,
+  album: Album,
+): Album {
   return { ...album, status, error, pageCount, sizeBytes };
 }
 

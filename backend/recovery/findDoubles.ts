@@ -1,25 +1,32 @@
 import type { ClashFacts } from '@pbm/shared/merge/clashRecords';
 import { lookAlikes } from '@pbm/shared/merge/lookAlikes';
+import type { BillingDocument } from '@pbm/shared/records/types';
 import type { RecordSource } from '@pbm/shared/writes/write';
 import type { EndState } from './EndState';
 import type { StartingPoints } from './StartingPoints';
 
 /** Both documents keep the number, since clients hold both. */
 export function numbersGivenTwice(state: EndState): ClashFacts[] {
-  const idByNumber = new Map(
-    Array.from(state.stored.documents.keys())
-      .flatMap((id) => state.get('documents', id) ?? [])
-      .map(({ number, id }) => [number, id]),
-  );
-  return state.added('documents').flatMap(({ id, number }) => {
-    const otherId = idByNumber.get(number);
-    return otherId
+  const holders = new Map<string | null, string>();
+  const arriving: BillingDocument[] = [];
+  for (const document of state.all('documents')) {
+    const [before] = state.versionsOf('documents', document.id);
+    if (
+      state.stored.documents.has(document.id) &&
+      before?.number === document.number
+    )
+      holders.set(document.number, document.id);
+    else arriving.push(document);
+  }
+  return arriving.flatMap(({ id: otherId, number }) => {
+    const recordId = holders.get(number);
+    return recordId
       ? {
           kind: 'duplicate',
           resource: 'documents',
           field: 'number',
-          recordId: otherId,
-          otherId: id,
+          recordId,
+          otherId,
         }
       : [];
   });

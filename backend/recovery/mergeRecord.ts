@@ -44,11 +44,19 @@ export async function mergeRecord(
       if (dequal(value.mine, value.was) || dequal(value.mine, value.theirs))
         return value.theirs;
       if (dequal(value.theirs, value.was)) return value.mine;
-      const [kept, lost] = isMineLater
+      // A save whose answer was lost can get a second number. The first is the one that a client may hold.
+      const isNumber = name === 'number';
+      const mineWins = isNumber
+        ? String(value.mine) < String(value.theirs)
+        : isMineLater;
+      const [kept, lost] = mineWins
         ? [value.mine, value.theirs]
         : [value.theirs, value.mine];
       // Nobody typed these, so nobody has lost anything.
-      if (field.steps || field.setBy === 'rules' || field.setBy === 'create')
+      if (
+        !isNumber &&
+        (field.steps || field.setBy === 'rules' || field.setBy === 'create')
+      )
         return furthest(field, kept, lost);
       // With no telling who removed or added an item, it stays.
       if (value.was === UNSEEN && spot.itemId && !spot.part)

@@ -13,11 +13,11 @@ import { checkCurrency } from '@pbm/shared/writes/checkCurrency';
 import type { Change } from '@pbm/shared/writes/write';
 import { WritePlan } from '@pbm/shared/writes/WritePlan';
 import { randomUUID } from 'node:crypto';
+import { ownerFolder } from '../media/albumFiles';
 import { AccountRecords } from '../records/AccountRecords';
 import { raiseCounters } from '../records/numbering';
 import type { LockedAccount } from '../records/withOwner';
 import { isKnownHead, type Head } from '../sync/cursor';
-import { recoverLink, withOwnFiles } from './albumRecords';
 import { checkEndState } from './checkEndState';
 import { EndState } from './EndState';
 import { enteredTwice, numbersGivenTwice } from './findDoubles';
@@ -25,7 +25,7 @@ import { mergeRecord } from './mergeRecord';
 import { readUpload } from './readUpload';
 import { followParents, keepParents } from './repairLinks';
 import { keepStartingPoints, StartingPoints } from './StartingPoints';
-import { takeRecord } from './takeRecord';
+import { takeUpload } from './takeUpload';
 
 /** The uploaded records that can be read. The rest are left out. */
 function readRecords(
@@ -67,32 +67,6 @@ async function mergeSettings(
   return { ...(record as User), email, createdAt, restores };
 }
 
-async function takeAll(
-  { tx }: LockedAccount,
-  state: EndState,
-  points: StartingPoints,
-  uploads: Change[],
-  digits: number,
-): Promise<void> {
-  for (const { resource, id, record } of uploads) {
-    const isFinal = resource === 'share-links' || resource === 'albums';
-    if (isFinal && points.wasRemoved(resource, id)) continue;
-    if (resource === 'share-links') {
-      const stored = state.get(resource, id);
-      // Even a history that is not wanted back may end a link.
-      if (!stored && points.isSettled) continue;
-      const link = await recoverLink(tx, record, stored);
-      if (link !== undefined) state.set(resource, id, link);
-    } else if (!points.isSettled) {
-      const mine =
-        resource === 'albums' && record
-          ? withOwnFiles(record, state.get(resource, id))
-          : record;
-      await takeRecord(state, points, { resource, id, mine }, digits);
-    }
-  }
-}
-
 async function keepClashes(
   { commit, now }: LockedAccount,
   facts: ClashFacts[],
@@ -112,6 +86,7 @@ export async function recover(
   account: LockedAccount,
   lastSeen: Head,
   request: RecoveryRequest,
+  dataDir: string,
 ): Promise<RecoveryReply & { changes: Change[] }> {
   const { tx, owner, records, now } = account;
   // The device is merely behind: the backup holds all that it saw.
@@ -126,7 +101,14 @@ export async function recover(
   const plan = new WritePlan({ source, now, newId: randomUUID }, now);
 
   const uploads = readRecords(state, request, device, user);
-  await takeAll(account, state, points, uploads, plan.digits);
+  const merge = {
+    tx,
+    state,
+    points,
+    digits: plan.digits,
+    albums: ownerFolder(dataDir, owner.id),
+  };
+  for (const upload of uploads) await takeUpload(merge, upload);
   keepParents(state, uploads);
   followParents(state);
   checkEndState(state, plan);

@@ -37,6 +37,7 @@ const seen = z.object({
   removes: z.record(z.string(), z.string()).optional(),
   isPart: field.flag.optional(),
   currency: field.shortText.optional(),
+  number: field.shortText.optional(),
 });
 
 const isAllowed = ({ resource, op }: z.output<typeof write>): boolean =>

@@ -43,7 +43,8 @@ export const recoveryRoutes = (
       const { changes, ...reply } = await withOwnerLock(
         services,
         id,
-        (account) => recover(account, cursor.head, upload),
+        (account) =>
+          recover(account, cursor.head, upload, services.settings.dataDir),
       );
       await removeAlbumFiles(hooks, id, changes);
       response.json(reply);

@@ -145,6 +145,12 @@ export const ERRORS = {
     words: 'Your albums would pass {}. Delete an album first.',
   },
 
+  app_too_old: {
+    status: 426,
+    words:
+      'This app is too old for its server. Update it. Waiting changes are kept.',
+  },
+
   too_often: {
     status: 429,
     words: 'Too many tries. Wait a few minutes, then try again.',

@@ -12,6 +12,8 @@ export interface Seen {
   isPart?: boolean;
   /** Set where the write holds an amount. */
   currency?: string;
+  /** The number that a document got from this very write, before a restore undid it. */
+  number?: string;
 }
 
 /** One POST, PATCH or DELETE. It is also what waits in a phone's queue. */

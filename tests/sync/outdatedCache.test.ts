@@ -1,5 +1,7 @@
-import { expect, test } from 'vitest';
-import { create, newJob } from './support/edits';
+import { RULES_HEADER, RULES_VERSION } from '@pbm/shared/records/rulesVersion';
+import axios from 'axios';
+import { expect, test, vi } from 'vitest';
+import { create, newJob, paymentOn } from './support/edits';
 import { goodNetwork, TestPhone, TODAY } from './support/TestPhone';
 import { useBackend } from './support/useBackend';
 
@@ -55,4 +57,36 @@ test('an updated app shows its cache offline, then fetches once what it had pass
   phone.network = ({ path }, deliver) => (paths.push(path), deliver());
   await phone.connect();
   expect(paths).toEqual([expect.stringContaining('updatedSince')]);
+});
+
+test('an app with older rules than its server takes no records, and keeps its queue', async () => {
+  const account = await backend.newAccount();
+  const phone = await TestPhone.open(account);
+  const { customer, invoice, edits } = newJob(1000);
+  await phone.save(...edits);
+  await (await TestPhone.open(account)).save(paymentOn(invoice, 100));
+
+  const older = axios.create;
+  const spy = vi.spyOn(axios, 'create').mockImplementation((config) => {
+    const client = older(config);
+    client.interceptors.request.use((request) => {
+      request.headers.set(RULES_HEADER, RULES_VERSION - 1);
+      return request;
+    });
+    return client;
+  });
+  phone.account = await backend
+    .signIn(account.user.email)
+    .finally(() => spy.mockRestore());
+  await phone.save(paymentOn(invoice, 400));
+  expect(phone.status).toMatchObject({
+    needsUpdate: true,
+    pendingCount: 1,
+    notSaved: [],
+  });
+
+  phone.account = account;
+  await phone.connect();
+  expect(phone.status).toMatchObject({ needsUpdate: false, pendingCount: 0 });
+  expect(phone.header(customer.id)).toEqual([1000, 500, 500]);
 });

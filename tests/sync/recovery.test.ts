@@ -289,19 +289,21 @@ test('a second restore does not let one lost history undo another', async () => 
   expect(second.studio.all('clashes')).toEqual([]);
 });
 
-test('a save that was acknowledged and never pulled is sent again', async () => {
-  const { phone, customer, invoice, restore } = await backedUpJob();
+test('a save that was acknowledged and never pulled is sent again, and keeps its number', async () => {
+  const { phone, customer, order, invoice, restore } = await backedUpJob();
   phone.network = (request, deliver) =>
     request.method === 'GET'
       ? Promise.reject(new Error('No signal'))
       : deliver();
-  await phone.save(paymentOn(invoice, 400));
+  const second = invoiceFor(order, 50);
+  await phone.save(paymentOn(invoice, 400), second);
   await restore();
 
   phone.network = goodNetwork;
   await phone.connect();
   expect(phone.status).toMatchObject(SETTLED);
-  expect(phone.header(customer.id)).toEqual([1000, 400, 600]);
+  expect(phone.header(customer.id)).toEqual([1050, 400, 650]);
+  expect(numberOf(phone, second)).toBe('INV-2027-0002');
 });
 
 test('a roll-back is not undone by the phones', async () => {

@@ -26,12 +26,11 @@ function toastFor(notice: SyncNotice, sync: StudioSync): Toast {
         action: retry,
       };
     case 'restored':
-      return notice.missing
-        ? {
-            message: `The server was restored from a backup that lacks ${countOf(notice.missing, 'record')}.`,
-            action: review,
-          }
-        : { message: 'The server was restored from a backup.' };
+      return {
+        message: notice.putBack
+          ? `The server was restored from a backup. This device put back ${countOf(notice.putBack, 'record')}.`
+          : 'The server was restored from a backup.',
+      };
     case 'storage_failed':
       return {
         message:

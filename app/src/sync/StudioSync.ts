@@ -41,6 +41,8 @@ export interface SyncStatus {
   failing: boolean;
   /** The backend answered 401. The queue is kept until the user signs in again. */
   signInEnded: boolean;
+  /** The backend's records need newer rules than this app has. The queue is kept until it is updated. */
+  needsUpdate: boolean;
   pendingCount: number;
   lastSyncedAt: Instant | null;
   /** Set until the first full pull has ended. */
@@ -58,7 +60,7 @@ export type SyncNotice =
   | { type: 'clash' }
   /** A waiting change could not be sent although there is a connection. */
   | { type: 'unreachable' }
-  | { type: 'restored'; missing: number }
+  | { type: 'restored'; putBack: number }
   | { type: 'storage_failed' };
 
 /** One sign-in's records, queue and sync cycle. */

@@ -3,6 +3,7 @@ import type { Item, Values } from '@pbm/shared/merge/Spot';
 import type { ModelName } from '@pbm/shared/model/models';
 import { currencyDigits } from '@pbm/shared/money/currency';
 import { recordToWire } from '@pbm/shared/records/wire';
+import { PATCH_BODIES } from '@pbm/shared/schemas/bodies';
 import { targetOf } from './queue/editTime';
 import { namesAround } from './queue/namesAround';
 import type { Named } from './queue/QueuedSave';
@@ -51,6 +52,7 @@ export function takingLostValue(
   const { resource, recordId: id, field, itemId } = clash;
   const record = recordOfClash(studio, clash);
   if (!record || !field) return undefined;
+  if (!(field in PATCH_BODIES[resource as ModelName].shape)) return undefined;
   const value = itemId
     ? withLostItem(record[field] as Item[], clash)
     : clash.values?.lost;

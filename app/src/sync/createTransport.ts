@@ -1,3 +1,4 @@
+import { RULES_HEADER, RULES_VERSION } from '@pbm/shared/records/rulesVersion';
 import { CURSOR_HEADER } from '@pbm/shared/records/syncPage';
 import axios from 'axios';
 import type { Method, Transport } from './Transport';
@@ -24,7 +25,7 @@ export function createTransport(serverUrl: string, token?: string): Transport {
       method,
       url: path,
       data: body,
-      headers: { [CURSOR_HEADER]: cursor },
+      headers: { [CURSOR_HEADER]: cursor, [RULES_HEADER]: RULES_VERSION },
       timeout: timeoutOf(method, path),
     });
     const head = headers[CURSOR_HEADER.toLowerCase()] as string | undefined;

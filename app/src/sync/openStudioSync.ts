@@ -16,6 +16,7 @@ import {
 } from './queue/notSavedActions';
 import { queueEdits } from './queue/queueEdits';
 import { readStatus } from './readStatus';
+import { prefixKey, storagePrefix } from './storagePrefix';
 import type { StudioSync, SyncNotice } from './StudioSync';
 import type { Transport } from './Transport';
 
@@ -30,9 +31,6 @@ export interface StudioSyncOptions {
   online: boolean;
 }
 
-const storagePrefix = (serverUrl: string, user: User): string =>
-  `studio/${encodeURIComponent(serverUrl.replace(/\/+$/, ''))}/${user.id}/`;
-
 function listen<T>(listeners: Set<T>, listener: T): () => void {
   listeners.add(listener);
   return () => void listeners.delete(listener);
@@ -44,7 +42,7 @@ export async function openStudioSync(
 ): Promise<StudioSync> {
   const { storage, newId, user, clock = systemClock } = options;
   const { tabs } = storage;
-  const prefix = storagePrefix(options.serverUrl, user);
+  const prefix = await storagePrefix(storage, options.serverUrl, user.id);
   const local = new LocalStudio({ storage, prefix, user, clock, newId });
   await local.load();
 
@@ -140,7 +138,10 @@ export async function openStudioSync(
 
     async wipe() {
       await close();
-      await storage.remove(await storage.keys(prefix));
+      await storage.remove([
+        ...(await storage.keys(prefix)),
+        prefixKey(user.id),
+      ]);
       tabs?.announce(prefix);
     },
   };

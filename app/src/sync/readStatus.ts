@@ -17,6 +17,7 @@ export function readStatus(
     syncing: runner.syncing,
     failing: runner.failures > 0,
     signInEnded: runner.signInEnded,
+    needsUpdate: runner.needsUpdate,
     pendingCount: local.summary.pendingCount,
     lastSyncedAt: local.manifest?.syncedAt ?? null,
     firstSync: local.hasWholeCache

@@ -4,6 +4,7 @@ import type { ShareLink } from '@pbm/shared/records/types';
 import { countOf } from '@pbm/shared/text/countOf';
 import { joinDetails } from '@pbm/shared/text/joinDetails';
 import type { ReactNode } from 'react';
+import { useResumeLinks } from '@/hooks/useResumeLinks';
 import { LOCALE } from '@/platform/locale';
 import { isLoopback } from '@/sync/isLoopback';
 import { PENDING_BADGE, type BadgeProps } from '../ui/Badge';
@@ -14,6 +15,7 @@ import { LinkActions } from './LinkActions';
 
 const STATES = {
   active: { label: 'Active', tone: 'success' },
+  paused: { label: 'Paused', tone: 'warning' },
   expired: { label: 'Expired', tone: 'muted' },
   revoked: { label: 'Revoked', tone: 'danger' },
 } satisfies Record<string, BadgeProps>;
@@ -31,12 +33,14 @@ export function PreviewLinkRow({
   now,
   pending,
 }: Props): ReactNode {
+  const resume = useResumeLinks();
   const { revokedAt, expiresAt, views, lastViewedAt, url } = link;
-  const state = revokedAt ? 'revoked' : now < expiresAt ? 'active' : 'expired';
+  const ending = revokedAt ? 'revoked' : now < expiresAt ? null : 'expired';
+  const state = ending ?? (link.paused ? 'paused' : 'active');
   const end = formatInstant(revokedAt ?? expiresAt, LOCALE);
   return (
     <ListRow
-      title={state === 'active' ? `Until ${end}` : `Ended ${end}`}
+      title={ending ? `Ended ${end}` : `Until ${end}`}
       subtitle={joinDetails(
         countOf(views, 'view'),
         lastViewedAt ? `last on ${formatDay(lastViewedAt)}` : '',
@@ -49,7 +53,14 @@ export function PreviewLinkRow({
           message="The link still works until this device has synced."
         />
       )}
-      {state === 'active' && (
+      {state === 'paused' && (
+        <Banner
+          tone="warning"
+          message="The server was restored from a backup, so this link does not open."
+          action={{ label: 'Resume', onPress: () => resume([link]) }}
+        />
+      )}
+      {!ending && (
         <>
           <ThemedText
             selectable

@@ -10,7 +10,8 @@ export function SignInAgain(): ReactNode {
     <>
       <ThemedText color="muted" variant="small">
         Your sign-in has ended. Waiting changes stay on this device, and are
-        sent once you are back in.
+        sent once you are back in. If the server has moved, give its new
+        address.
       </ThemedText>
       <SignInSteps serverUrl={serverUrl} email={sync.studio().user.email} />
     </>

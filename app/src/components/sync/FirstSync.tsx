@@ -1,3 +1,4 @@
+import { ERRORS } from '@pbm/shared/errors/registry';
 import type { ReactNode } from 'react';
 import { OFFLINE_MESSAGE } from '@/hooks/useAttempt';
 import { useSession } from '@/hooks/useSession';
@@ -13,9 +14,11 @@ import { ThemedText } from '../ui/ThemedText';
 /** Until every record is here, a total could be wrong, so the studio stays closed. */
 export function FirstSync(): ReactNode {
   const { sync } = useSession();
-  const { firstSync, online, failing, signInEnded } = useSyncStatus();
+  const { firstSync, online, failing, signInEnded, needsUpdate } =
+    useSyncStatus();
   const signOut = useSignOut();
   const { done = 0, total } = firstSync ?? {};
+  const unreachable = online ? 'Could not reach the server.' : OFFLINE_MESSAGE;
 
   if (signInEnded) {
     return (
@@ -40,7 +43,7 @@ export function FirstSync(): ReactNode {
             alert
             tone="warning"
             icon="cloud-offline-outline"
-            message={online ? 'Could not reach the server.' : OFFLINE_MESSAGE}
+            message={needsUpdate ? ERRORS.app_too_old.words : unreachable}
             action={{ label: 'Retry', onPress: () => void sync.syncNow() }}
           />
           <Button label="Sign out" kind="plain" onPress={signOut} />

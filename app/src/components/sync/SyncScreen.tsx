@@ -1,4 +1,5 @@
 import { formatInstant } from '@pbm/shared/dates/formatDate';
+import { ERRORS } from '@pbm/shared/errors/registry';
 import type { Clash } from '@pbm/shared/merge/clashRecords';
 import { countOf } from '@pbm/shared/text/countOf';
 import type { ReactNode } from 'react';
@@ -19,10 +20,12 @@ import { ListRow } from '../ui/ListRow';
 import { RecordList } from '../ui/RecordList';
 import { ScreenHeader } from '../ui/ScreenHeader';
 import { Section } from '../ui/Section';
+import { AfterRestore } from './AfterRestore';
 import { DuplicateCard } from './DuplicateCard';
 import { LostDeletionCard } from './LostDeletionCard';
 import { LostValueCard } from './LostValueCard';
 import { NotSavedCard } from './NotSavedCard';
+import { SharedNumberCard } from './SharedNumberCard';
 
 const CLASH_CARDS = {
   value: LostValueCard,
@@ -39,7 +42,8 @@ const keyOf = (entry: Entry): string =>
 function Card({ entry, studio }: { entry: Entry; studio: Studio }): ReactNode {
   if (entry === 'clashes') return <Section title="Two devices" />;
   if ('key' in entry) return <NotSavedCard notSaved={entry} studio={studio} />;
-  const ClashCard = CLASH_CARDS[entry.kind];
+  const isSharedNumber = entry.kind === 'duplicate' && entry.field === 'number';
+  const ClashCard = isSharedNumber ? SharedNumberCard : CLASH_CARDS[entry.kind];
   return <ClashCard clash={entry} studio={studio} />;
 }
 
@@ -52,6 +56,7 @@ export function SyncScreen(): ReactNode {
     failing,
     syncing,
     signInEnded,
+    needsUpdate,
     pendingCount,
     lastSyncedAt,
     notSaved,
@@ -78,7 +83,10 @@ export function SyncScreen(): ReactNode {
         }
       />
       <Column padded gap="sm">
-        {!signInEnded && (failing || !online) && (
+        {needsUpdate && (
+          <Banner tone="danger" message={ERRORS.app_too_old.words} />
+        )}
+        {!signInEnded && !needsUpdate && (failing || !online) && (
           <Banner
             tone="warning"
             icon="cloud-offline-outline"
@@ -99,6 +107,7 @@ export function SyncScreen(): ReactNode {
           />
         )}
       </Column>
+      <AfterRestore />
       <Section
         title="Not saved"
         empty={notSaved.length === 0 && 'The server has refused nothing.'}

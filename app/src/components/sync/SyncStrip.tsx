@@ -3,8 +3,13 @@ import { joinDetails } from '@pbm/shared/text/joinDetails';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useSheet } from '@/hooks/useSheet';
+import { useStudio } from '@/hooks/useStudio';
 import { useSyncStatus } from '@/hooks/useSyncStatus';
 import { useTheme } from '@/hooks/useTheme';
+import {
+  leftByRestore,
+  type LeftByRestore,
+} from '@/sync/recovery/leftByRestore';
 import type { SyncStatus } from '@/sync/StudioSync';
 import type { Tone } from '@/theme/palettes';
 import { SPACE } from '@/theme/tokens';
@@ -16,6 +21,7 @@ import { ThemedText } from '../ui/ThemedText';
 
 function summarise(
   status: SyncStatus,
+  { pausedLinks, lostAlbums }: LeftByRestore,
 ): { text: string; tone: Tone; icon: IconName } | null {
   const { signInEnded, notSaved, pendingCount, clashCount, online } = status;
   const pending =
@@ -26,6 +32,10 @@ function summarise(
       tone: 'danger',
       icon: 'log-in-outline',
     };
+  }
+  if (status.needsUpdate) {
+    const text = joinDetails('Update the app to sync', pending);
+    return { text, tone: 'danger', icon: 'download-outline' };
   }
   if (notSaved.length > 0) {
     const text = joinDetails(
@@ -40,6 +50,16 @@ function summarise(
       pending,
     );
     return { text, tone: 'warning', icon: 'git-compare-outline' };
+  }
+  if (pausedLinks.length + lostAlbums.length > 0) {
+    const text = joinDetails(
+      pausedLinks.length > 0 &&
+        `${countOf(pausedLinks.length, 'preview link')} paused`,
+      lostAlbums.length > 0 &&
+        `${countOf(lostAlbums.length, 'album')} to upload again`,
+      pending,
+    );
+    return { text, tone: 'warning', icon: 'time-outline' };
   }
   if (pending) {
     return {
@@ -60,9 +80,10 @@ function summarise(
 /** The app's one word on sync, above the tabs. It is absent while all is well. */
 export function SyncStrip(): ReactNode {
   const status = useSyncStatus();
+  const studio = useStudio();
   const { colors } = useTheme();
   const sheet = useSheet();
-  const summary = summarise(status);
+  const summary = summarise(status, leftByRestore(studio, Date.now()));
   if (!summary) return null;
 
   const { text, tone, icon } = summary;

@@ -4,6 +4,7 @@ import { callApi } from '../callApi';
 import { isWaiting } from '../queue/QueuedSave';
 import { listLeftOut } from '../recovery/listLeftOut';
 import { uploadRecords } from '../recovery/uploadRecords';
+import { waitingAgain } from '../recovery/waitingAgain';
 import { Download, type Pulled } from './Download';
 import type { CycleParts } from './CycleParts';
 import { numbersSeen, recordsAfter, storePull } from './storePull';
@@ -66,10 +67,9 @@ export class Cycle {
     const pulled = { ...since, since: null, changes };
     await local.change(async () => {
       await listLeftOut(local, leftOut, recordsAfter(local, pulled));
-      // The backend passes over those that its backup has.
-      await local.queue.revise(local.pending(), ({ sent: _, ...save }) => save);
+      await local.queue.revise(local.pending(), waitingAgain);
       await storePull(local, pulled);
-      notify({ type: 'restored', missing: putBack });
+      notify({ type: 'restored', putBack });
     });
     if (local.pending().some(isWaiting)) await this.pushThenPull();
   }

@@ -12,6 +12,7 @@ const LONGEST_DELAY_MS = 5 * 60_000;
 export class CycleRunner {
   readonly connection: Connection;
   signInEnded = false;
+  needsUpdate = false;
   failures = 0;
   private readonly parts: CycleParts;
   private readonly cycle: () => Promise<void>;
@@ -75,6 +76,7 @@ export class CycleRunner {
       try {
         await this.connection.watch(this.cycle);
         this.failures = 0;
+        this.needsUpdate = false;
         this.told = null;
       } catch (error) {
         this.fail(error);
@@ -89,6 +91,10 @@ export class CycleRunner {
     const delay = FIRST_DELAY_MS * 2 ** this.failures++;
     if (error instanceof Refusal && error.status === 401) {
       this.signInEnded = true;
+    }
+    if (error instanceof Refusal && error.code === 'app_too_old') {
+      this.needsUpdate = true;
+      return;
     }
     if (!this.canRun) return;
     this.stopTimer = local.clock.after(

@@ -1,0 +1,21 @@
+import { toInstant } from '@pbm/shared/dates/day';
+import { ALBUM_LOST } from '@pbm/shared/errors/registry';
+import type { Album, ShareLink } from '@pbm/shared/records/types';
+import type { Studio } from '../Studio';
+
+export interface LeftByRestore {
+  pausedLinks: ShareLink[];
+  /** Their PDF must be uploaded again. */
+  lostAlbums: Album[];
+}
+
+/** What only the owner can put right after a restore. It follows from the records, so every device shows it. */
+export const leftByRestore = (studio: Studio, now: number): LeftByRestore => ({
+  pausedLinks: studio
+    .all('share-links')
+    .filter(
+      ({ paused, revokedAt, expiresAt }) =>
+        paused && !revokedAt && expiresAt > toInstant(now),
+    ),
+  lostAlbums: studio.all('albums').filter(({ error }) => error === ALBUM_LOST),
+});
