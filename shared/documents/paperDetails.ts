@@ -1,3 +1,4 @@
+import { LIMITS } from '../limits';
 import { sumBy } from '../money/amount';
 import { byStart } from '../orders/nextEvent';
 import {
@@ -8,20 +9,30 @@ import {
   unbilled,
 } from '../orders/orderBilling';
 import type { BillingDocument, Order, User } from '../records/types';
+import { countOf } from '../text/countOf';
 import { isLiveInvoice } from './invoiceBalance';
 import { orderAsLines, withQuantity } from './orderAsLines';
 
 export type PaperDetails = NonNullable<BillingDocument['issued']>;
 export type PartDetails = NonNullable<PaperDetails['part']>;
 
-const whatWasBought = ({ lines }: Order): string =>
-  orderAsLines(lines)
-    .map(({ qty, description, contents }) =>
-      contents
-        ? `${description} (${contents.replaceAll('\n', ', ')})`
-        : withQuantity(qty, description),
-    )
-    .join('\n');
+// A reminder of the order, which must not outgrow the invoice that it stands beside.
+const BOUGHT_CHARACTERS = 600;
+
+function whatWasBought({ lines }: Order): string {
+  const names = orderAsLines(lines).map(({ qty, description, contents }) =>
+    contents
+      ? `${description} (${contents.replaceAll('\n', ', ')})`
+      : withQuantity(qty, description),
+  );
+  let room = BOUGHT_CHARACTERS;
+  const listed = names.filter(({ length }, index) => {
+    room -= length;
+    return room >= 0 || (index === 0 && length < LIMITS.textLength / 2);
+  });
+  const more = names.length - listed.length;
+  return listed.concat(more > 0 ? countOf(more, 'more item') : []).join('\n');
+}
 
 // For the client, a draft is still to come.
 const cameBefore = (
