@@ -1,0 +1,166 @@
+import type { Page } from '@playwright/test';
+import { expectAccessible } from './support/expectAccessible';
+import {
+  button,
+  choose,
+  expectTotals,
+  field,
+  fill,
+  goBack,
+  openCustomer,
+  openRecord,
+  recordPayment,
+  shown,
+  tap,
+} from './support/screens';
+import { expect, test } from './support/test';
+
+// With the service worker blocked, the browser cannot fetch the app's icons while offline.
+test.beforeEach(({ expectError }) =>
+  expectError(/ERR_INTERNET_DISCONNECTED.*\/app\//),
+);
+
+async function reconnect(phone: Page) {
+  const pulled = phone.waitForResponse(/\/sync\?/);
+  await phone.context().setOffline(false);
+  await pulled;
+}
+
+test('case 41: a tick made offline leaves the lines that another device added and raised', async ({
+  page,
+  account,
+  signIn,
+  newPhone,
+}) => {
+  const { id } = await account.order({
+    lines: [
+      { description: 'Day', qty: 1, unitPrice: 300 },
+      { description: 'Prints', qty: 1, unitPrice: 100 },
+      { description: 'Album', qty: 1, unitPrice: 200 },
+    ],
+  });
+  const other = await newPhone();
+  for (const phone of [page, other]) {
+    await signIn(phone);
+    await openRecord(phone, 'orders', id);
+  }
+  const tick = page.getByRole('checkbox', { name: 'Prints delivered' });
+  await tick.waitFor();
+  await page.context().setOffline(true);
+
+  await tap(other, 'Edit');
+  await fill(other, { Price: '250' });
+  await tap(other, 'Add line');
+  await fill(other, { Description: 'Film', Price: '800' });
+  await tap(other, 'Save');
+  const lines = async () => (await account.read('orders', id)).lines;
+  await expect.poll(lines).toHaveLength(4);
+
+  await tick.click();
+  await expect(tick).toBeChecked();
+  await reconnect(page);
+  await expect(shown(page, '$1,450.00').first()).toBeVisible();
+  await expect(page.getByRole('checkbox', { checked: true })).toHaveCount(1);
+  expect((await lines()).filter(({ delivered }) => delivered)).toMatchObject([
+    { description: 'Prints' },
+  ]);
+});
+
+test('case 44: of two offline notes the later stands, and both devices show the other', async ({
+  page,
+  account,
+  signIn,
+  newPhone,
+}) => {
+  const { id } = await account.customer();
+  const other = await newPhone();
+  for (const [phone, notes] of [
+    [page, 'Prefers mornings'],
+    [other, 'Call after six'],
+  ] as const) {
+    await signIn(phone);
+    await openCustomer(phone, 'Asha Rao');
+    await phone.context().setOffline(true);
+    await choose(phone, /^Edit/);
+    await fill(phone, { Notes: notes });
+    await tap(phone, 'Save');
+    await goBack(phone);
+  }
+  await reconnect(other);
+  await reconnect(page);
+  await other.reload();
+
+  for (const phone of [page, other]) {
+    await tap(phone, 'Two devices: 1 change to review');
+    await expect(shown(phone, 'Two devices changed this: Notes')).toBeVisible();
+    await expect(shown(phone, 'Prefers mornings')).toBeVisible();
+  }
+  await expectAccessible(other);
+  const notes = async () => (await account.read('customers', id)).notes;
+  expect(await notes()).toBe('Call after six');
+
+  await tap(other, 'Use the other');
+  await expect.poll(notes).toBe('Prefers mornings');
+  await tap(page, 'Sync now');
+  await expect(shown(page, 'Two devices changed this')).toHaveCount(0);
+});
+
+test('case 46: a refused transfer is one card, and is corrected in its form', async ({
+  page,
+  account,
+  signIn,
+}) => {
+  const first = await account.invoice(1000);
+  const second = await account.invoice(500, { orderId: first.orderId });
+  await signIn(page);
+  await openCustomer(page, 'Asha Rao');
+  await page.context().setOffline(true);
+  await recordPayment(page, '1500');
+  await expectTotals(page, '1,500 / 1,500 / 0');
+  await account.payment(second.id, 500);
+  await reconnect(page);
+  await expectTotals(page, '1,500 / 500 / 1,000');
+
+  await tap(page, 'Review');
+  await expect(shown(page, /^Asha Rao · Wedding · INV/)).toBeVisible();
+  await expect(shown(page, 'Amount: $1,500.00')).toHaveCount(1);
+  await tap(page, 'Correct');
+  await expect(field(page, 'Amount')).toHaveValue(/^1,?500/);
+  await fill(page, { Amount: '1000' });
+  await tap(page, 'Save payment');
+  await expect(shown(page, 'The server has refused nothing.')).toBeVisible();
+  await expect
+    .poll(() => account.totals(first.customerId))
+    .toBe('1500.00 / 1500.00 / 0.00');
+});
+
+test('an order whose customer was deleted opens in its form, and goes to another', async ({
+  page,
+  account,
+  signIn,
+}) => {
+  const gone = await account.customer();
+  const { id } = await account.customer({ name: 'Ben Hill' });
+  await signIn(page);
+  await openCustomer(page, 'Asha Rao');
+  await page.context().setOffline(true);
+  await tap(page, 'New order');
+  await fill(page, { Title: 'Family' });
+  await tap(page, 'Save');
+  await expect(button(page, 'Edit')).toBeVisible();
+  await account.remove('customers', gone.id);
+  await reconnect(page);
+
+  await tap(page, 'Review');
+  await expect(shown(page, 'Asha Rao · Family')).toBeVisible();
+  await expect(button(page, 'Retry')).toHaveCount(0);
+  await tap(page, 'Correct');
+  await expect(field(page, 'Title')).toHaveValue('Family');
+  await tap(page, /^Customer/);
+  await tap(page.getByRole('dialog'), /^Ben Hill/);
+  await tap(page, 'Save');
+  await expect(shown(page, 'The server has refused nothing.')).toBeVisible();
+  await expect
+    .poll(async () => (await account.sync()).changes.orders.items)
+    .toMatchObject([{ title: 'Family', customerId: id }]);
+});
