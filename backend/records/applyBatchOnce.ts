@@ -1,6 +1,6 @@
 import { Refusal } from '@pbm/shared/errors/Refusal';
 import { derivedId } from '@pbm/shared/records/derivedId';
-import { acceptedKeys, rememberKeys } from '../sync/acceptedKeys';
+import { earlierAnswers, rememberAnswers } from '../sync/answers';
 import { applyBatch, forEachWrite } from './applyBatch';
 import type { WriteRequest, WriteResult } from './applyWrite';
 import type { LockedAccount } from './withOwner';
@@ -15,7 +15,7 @@ export async function applyBatchOnce(
 ): Promise<WriteResult[]> {
   const { owner, records } = account;
   const key = derivedId(writes);
-  const isKnown = (await acceptedKeys(account, [key])).size > 0;
+  const isKnown = (await earlierAnswers(account, [key])).size > 0;
   const asTheyStand = (): Promise<WriteResult[]> =>
     forEachWrite(writes, async ({ resource, id }) => ({
       owner,
@@ -26,7 +26,7 @@ export async function applyBatchOnce(
   if (isKnown && writes.some(({ op }) => op === 'create')) return asTheyStand();
   try {
     const results = await applyBatch(account, writes);
-    await rememberKeys(account, [key]);
+    await rememberAnswers(account, new Map([[key, null]]));
     return results;
   } catch (error) {
     if (isKnown && error instanceof Refusal) return asTheyStand();

@@ -6,7 +6,7 @@ import type { Change } from '@pbm/shared/writes/write';
 import { applyBatch } from '../records/applyBatch';
 import type { WriteRequest } from '../records/applyWrite';
 import type { LockedAccount } from '../records/withOwner';
-import { acceptedKeys, rememberKeys } from './acceptedKeys';
+import { earlierAnswers, rememberAnswers } from './answers';
 
 export interface SaveRequest extends Omit<Save, 'writes'> {
   writes: WriteRequest[];
@@ -50,30 +50,31 @@ async function numbersOf(
   return { numbers: Object.fromEntries(numbers) };
 }
 
-/** Takes a device's saves in order. Each stands or falls whole, and one that was accepted before is passed over. */
+/**
+ * Takes a device's saves in order. Each stands or falls whole. One that is sent again gets the answer
+ * that it got before, even a refusal: accepted now, it would come after the saves that followed it.
+ */
 export async function applySaves(
   account: LockedAccount,
   saves: readonly SaveRequest[],
 ): Promise<{ results: SaveResult[]; changes: Change[] }> {
-  const known = await acceptedKeys(
-    account,
-    saves.map(({ key }) => key),
-  );
+  const keys = saves.map(({ key }) => key);
+  const answers = await earlierAnswers(account, keys);
   const results: SaveResult[] = [];
   const changes: Change[][] = [];
-  const accepted: string[] = [];
   for (const save of saves) {
-    try {
-      if (!known.has(save.key)) {
+    if (!answers.has(save.key)) {
+      try {
         changes.push(await applySave(account, save));
-        accepted.push(save.key);
+        answers.set(save.key, null);
+      } catch (error) {
+        if (!(error instanceof Refusal)) throw error;
+        answers.set(save.key, error.toBody());
       }
-      results.push(await numbersOf(account, save));
-    } catch (error) {
-      if (!(error instanceof Refusal)) throw error;
-      results.push({ error: error.toBody() });
     }
+    const error = answers.get(save.key);
+    results.push(error ? { error } : await numbersOf(account, save));
   }
-  await rememberKeys(account, accepted);
+  await rememberAnswers(account, answers);
   return { results, changes: changes.flat() };
 }

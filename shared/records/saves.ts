@@ -3,7 +3,7 @@ import type { Write } from '../writes/write';
 
 /** What one tap on Save did. It stands or falls whole. */
 export interface Save {
-  /** The backend remembers it, so a save that is sent again counts once. */
+  /** The backend remembers it, so a save that is sent again gets the same answer. */
   key: string;
   writes: Write[];
   /** The look-alikes of its new records that the user had in sight. Left out, none is looked for. */

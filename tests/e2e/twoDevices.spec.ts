@@ -2,7 +2,6 @@ import type { Page } from '@playwright/test';
 import { expectAccessible } from './support/expectAccessible';
 import {
   button,
-  choose,
   expectTotals,
   field,
   fill,
@@ -14,11 +13,6 @@ import {
   tap,
 } from './support/screens';
 import { expect, test } from './support/test';
-
-// With the service worker blocked, the browser cannot fetch the app's icons while offline.
-test.beforeEach(({ expectError }) =>
-  expectError(/ERR_INTERNET_DISCONNECTED.*\/app\//),
-);
 
 async function reconnect(phone: Page) {
   const pulled = phone.waitForResponse(/\/sync\?/);
@@ -81,7 +75,7 @@ test('case 44: of two offline notes the later stands, and both devices show the 
     await signIn(phone);
     await openCustomer(phone, 'Asha Rao');
     await phone.context().setOffline(true);
-    await choose(phone, /^Edit/);
+    await tap(phone, 'Edit');
     await fill(phone, { Notes: notes });
     await tap(phone, 'Save');
     await goBack(phone);

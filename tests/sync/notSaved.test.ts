@@ -4,7 +4,12 @@ import { refusedRecord } from '../../app/src/sync/queue/correction';
 import type { Edit } from '../../app/src/sync/StudioSync';
 import { create, invoiceFor, paymentOn, remove, update } from './support/edits';
 import { readBackend } from './support/readBackend';
-import { goodNetwork, TestPhone, TODAY, type Network } from './support/TestPhone';
+import {
+  goodNetwork,
+  TestPhone,
+  TODAY,
+  type Network,
+} from './support/TestPhone';
 import { goOffline, twoPhones } from './support/twoPhones';
 import { useBackend } from './support/useBackend';
 
@@ -17,7 +22,11 @@ describe('a refused save', () => {
     goOffline(a);
     await a.save(paymentOn(invoice, 400));
     const other = invoiceFor(order, 900);
-    await b.save(remove(invoice), other, update(customer, { name: 'Ada Lind' }));
+    await b.save(
+      remove(invoice),
+      other,
+      update(customer, { name: 'Ada Lind' }),
+    );
     await a.connect();
     await a.restart();
     const [{ key, about }] = a.status.notSaved;
@@ -59,7 +68,10 @@ describe('a refused save', () => {
 
     const [card] = a.status.notSaved;
     expect(refusedRecord(a.studio, card)).toMatchObject({ title: 'Family' });
-    await a.sync.correctNotSaved(card.key, update(order, { customerId: customer.id }));
+    await a.sync.correctNotSaved(
+      card.key,
+      update(order, { customerId: customer.id }),
+    );
     await a.idle();
     expect(a.header(customer.id)).toEqual([1400, 0, 1400]);
     expect(a.status).toMatchObject({ pendingCount: 0, notSaved: [] });
@@ -72,7 +84,10 @@ describe('a refused save', () => {
     goOffline(a);
     await a.save(update(invoice, { lines: [{ ...line, unitPrice: 500 }] }));
     const prints = { description: 'Prints', qty: 1, unitPrice: 100 };
-    await b.save(update(invoice, { lines: [line, prints] }), paymentOn(invoice, 800));
+    await b.save(
+      update(invoice, { lines: [line, prints] }),
+      paymentOn(invoice, 800),
+    );
     await a.connect();
 
     const [card] = a.status.notSaved;
@@ -86,7 +101,11 @@ describe('a refused save', () => {
 
   test('of a record that was deleted can be saved as a new one', async () => {
     const { a, b, customer } = await setUp();
-    const note = create('notes', { customerId: customer.id, date: TODAY, text: 'Old' });
+    const note = create('notes', {
+      customerId: customer.id,
+      date: TODAY,
+      text: 'Old',
+    });
     await a.save(note);
     await b.connect();
     goOffline(a);
@@ -106,7 +125,10 @@ describe('a refused save', () => {
 describe('a save that the server keeps failing on', () => {
   const failsOnPoison: Network = async (request, deliver) =>
     JSON.stringify(request).includes('Poison')
-      ? { status: 500, body: { error: { code: 'server_error', message: 'No.' } } }
+      ? {
+          status: 500,
+          body: { error: { code: 'server_error', message: 'No.' } },
+        }
       : deliver();
 
   /** Twenty new customers wait, and one of them, with an order behind it, cannot be stored. */
@@ -115,10 +137,14 @@ describe('a save that the server keeps failing on', () => {
     const phone = await TestPhone.open(account);
     goOffline(phone);
     for (let n = 0; n < 20; n++) {
-      const customer = create('customers', { name: n === 6 ? 'Poison' : `No. ${n}` });
+      const customer = create('customers', {
+        name: n === 6 ? 'Poison' : `No. ${n}`,
+      });
       await phone.save(customer);
       if (n !== 6) continue;
-      await phone.save(create('orders', { customerId: customer.id, title: 'Family' }));
+      await phone.save(
+        create('orders', { customerId: customer.id, title: 'Family' }),
+      );
     }
     phone.network = failsOnPoison;
     await phone.connect();

@@ -171,6 +171,26 @@ describe('a refusal', () => {
     expect(b.status.notSaved).toEqual([]);
   });
 
+  test('stands when its answer is lost, though the save would now fit', async () => {
+    const { a, b, invoice, customer } = await twoPhones(
+      await backend.newAccount(),
+    );
+    a.sync.setOnline(false);
+    await a.save(update(invoice, { lines: oneLine(500) }));
+    const payment = paymentOn(invoice, 700);
+    await b.save(payment);
+    a.network = losesReplies;
+    await a.connect();
+    await b.save(remove(payment));
+
+    a.network = goodNetwork;
+    await a.connect();
+    expect(a.header(customer.id)).toEqual([1100, 0, 1100]);
+    await a.sync.retryNotSaved(a.status.notSaved[0]?.key ?? '');
+    await a.idle();
+    expect(a.header(customer.id)).toEqual([500, 0, 500]);
+  });
+
   test('of one part of a save lists all of it, and none of it stands', async () => {
     const { account, a, b, invoice, customer } = await twoPhones(
       await backend.newAccount(),

@@ -37,7 +37,9 @@ test.each(['before', 'after'])(
     const film = { description: 'Film', qty: 1, unitPrice: 800 };
     await b.save(update(order, { lines: [line, film] }));
     a.clock.advance(60_000);
-    storeInFormat1(a, [update(order, { lines: [{ ...line, delivered: true }] })]);
+    storeInFormat1(a, [
+      update(order, { lines: [{ ...line, delivered: true }] }),
+    ]);
     a.clock.advance(60_000);
     if (pulled === 'before') await a.connect();
 
@@ -52,10 +54,15 @@ test.each(['before', 'after'])(
 
 test('a format 1 save arrives once, wherever its upgrade crashes', async () => {
   for (let writes = 0; writes < 3; writes++) {
-    const { a, invoice, customer } = await twoPhones(await backend.newAccount());
+    const { a, invoice, customer } = await twoPhones(
+      await backend.newAccount(),
+    );
     a.clock.advance(60_000);
     // Release 0.1 gave an invoice's lines no ids.
-    const edits = [update(invoice, { lines: oneLine(1500) }), paymentOn(invoice, 1500)];
+    const edits = [
+      update(invoice, { lines: oneLine(1500) }),
+      paymentOn(invoice, 1500),
+    ];
     storeInFormat1(a, edits);
     const before = new Map(a.storage.values);
     await a.restart();
@@ -68,6 +75,10 @@ test('a format 1 save arrives once, wherever its upgrade crashes', async () => {
     expect(a.status.pendingCount).toBe(2);
     await a.connect();
     expect(a.header(customer.id)).toEqual([1500, 1500, 0]);
-    expect(a.status).toMatchObject({ pendingCount: 0, notSaved: [], clashCount: 0 });
+    expect(a.status).toMatchObject({
+      pendingCount: 0,
+      notSaved: [],
+      clashCount: 0,
+    });
   }
 });

@@ -58,7 +58,12 @@ describe('lists merge', () => {
     for (const { studio } of [a, b]) {
       const merged = studio.get('orders', order.id)?.lines ?? [];
       expect(linesTotal(merged)).toBe(1_450_000);
-      expect(merged.map(({ delivered }) => delivered)).toEqual([false, false, true, false]);
+      expect(merged.map(({ delivered }) => delivered)).toEqual([
+        false,
+        false,
+        true,
+        false,
+      ]);
       expect(studio.all('clashes')).toEqual([]);
     }
   });
@@ -81,14 +86,22 @@ describe('lists merge', () => {
     const { a, b, invoice, customer } = await setUp(1000);
     goOffline(a, b);
     const lines = linesOn(a, invoice.id);
-    await a.save(update(invoice, { lines: withChange(lines, 0, { unitPrice: 1500 }) }));
+    await a.save(
+      update(invoice, { lines: withChange(lines, 0, { unitPrice: 1500 }) }),
+    );
     await a.save(paymentOn(invoice, 1500));
     b.clock.advance(MINUTE_MS);
-    await b.save(update(invoice, { lines: withChange(lines, 0, { description: 'Full day' }) }));
+    await b.save(
+      update(invoice, {
+        lines: withChange(lines, 0, { description: 'Full day' }),
+      }),
+    );
     await syncInTurn(b, a);
     for (const phone of [a, b]) {
       expect(phone.header(customer.id)).toEqual([1500, 1500, 0]);
-      expect(linesOn(phone, invoice.id)).toMatchObject([{ description: 'Full day' }]);
+      expect(linesOn(phone, invoice.id)).toMatchObject([
+        { description: 'Full day' },
+      ]);
       expect(phone.status).toMatchObject({ notSaved: [], clashCount: 0 });
     }
   });
@@ -116,7 +129,10 @@ describe('lists merge', () => {
       await b.save(update(order, { lines: lines.slice(0, 2) }));
       await syncInTurn(a, b);
       const quantities = () => linesOn(b, order.id).map(({ qty }) => qty);
-      const outcomes = [[1, 1, 5], [1, 1]];
+      const outcomes = [
+        [1, 1, 5],
+        [1, 1],
+      ];
       if (later === 'removal') outcomes.reverse();
       expect(quantities()).toEqual(outcomes[0]);
 
@@ -155,7 +171,11 @@ describe('a value that lost', () => {
       for (const { studio, notices } of [a, b]) {
         expect(studio.get('customers', customer.id)?.notes).toBe('Later');
         expect(openClashes(studio)).toMatchObject([
-          { recordId: customer.id, field: 'notes', values: { lost: 'Earlier' } },
+          {
+            recordId: customer.id,
+            field: 'notes',
+            values: { lost: 'Earlier' },
+          },
         ]);
         expect(notices).toEqual([{ type: 'clash' }]);
       }
@@ -174,13 +194,17 @@ describe('a value that lost', () => {
     b.clock.advance(MINUTE_MS);
     await b.save(update(customer, { notes: 'Later' }));
     await syncInTurn(b, a);
-    expect(openClashes(b.studio)).toMatchObject([{ values: { lost: 'Final' } }]);
+    expect(openClashes(b.studio)).toMatchObject([
+      { values: { lost: 'Final' } },
+    ]);
   });
 
   test('is not made by an edit that had the latest in sight, though its clock is a day slow', async () => {
     const { account, a, customer } = await setUp();
     await a.save(update(customer, { notes: 'Seen' }));
-    const slow = await TestPhone.open(account, { now: Date.now() - 86_400_000 });
+    const slow = await TestPhone.open(account, {
+      now: Date.now() - 86_400_000,
+    });
     await slow.save(update(customer, { notes: 'Replaced' }));
     expect(await readBackend(account.transport)).toMatchObject({
       customers: [{ notes: 'Replaced' }],
@@ -195,7 +219,10 @@ describe('a deletion', () => {
     const customer = create('customers', { name: 'Bo Lind' });
     await phones.a.save(customer);
     await phones.b.connect();
-    const order = create('orders', { customerId: customer.id, title: 'Family' });
+    const order = create('orders', {
+      customerId: customer.id,
+      title: 'Family',
+    });
     return { ...phones, customer, order };
   }
 
@@ -246,11 +273,18 @@ describe('a deletion', () => {
   test('of an order keeps an expense that was on its way', async () => {
     const { a, b, order } = await setUp();
     goOffline(a);
-    const body = { orderId: order.id, amount: 40, category: 'Travel', date: TODAY };
+    const body = {
+      orderId: order.id,
+      amount: 40,
+      category: 'Travel',
+      date: TODAY,
+    };
     await a.save(create('expenses', body));
     await b.save(remove(order));
     await a.connect();
-    expect(a.studio.all('expenses')).toMatchObject([{ orderId: null, amount: 40_000 }]);
+    expect(a.studio.all('expenses')).toMatchObject([
+      { orderId: null, amount: 40_000 },
+    ]);
     expect(a.status).toMatchObject({ pendingCount: 0, notSaved: [] });
   });
 });
@@ -287,7 +321,13 @@ describe('a possible duplicate', () => {
     await a.save(paymentOn(invoice, 200));
     await b.save(
       paymentOn(invoice, 200, { transferId }),
-      create('payments', { customerId: customer.id, amount: 100, date: TODAY, method: 'card', transferId }),
+      create('payments', {
+        customerId: customer.id,
+        amount: 100,
+        date: TODAY,
+        method: 'card',
+        transferId,
+      }),
     );
     await b.save(paymentOn(invoice, 200, { date: '2027-03-14' }));
     await syncInTurn(a, b);
@@ -325,7 +365,9 @@ test('amounts entered in one currency are refused once the account has another',
   const { id } = account.user;
   await b.save({ op: 'update', resource: 'me', id, body: { currency: 'EUR' } });
   await a.save(paymentOn(invoice, 100));
-  await a.save(update(order, { lines: withChange(lines, 0, { delivered: true }) }));
+  await a.save(
+    update(order, { lines: withChange(lines, 0, { delivered: true }) }),
+  );
   await syncInTurn(b, a);
   expect(a.studio.all('payments')).toEqual([]);
   expect(linesOn(a, order.id)[0]).toMatchObject({ delivered: true });

@@ -47,7 +47,8 @@ export class Journal {
     const { saves } = request.body as { saves: Save[] };
     const { results } = reply.body as { results: SaveResult[] };
     saves.forEach((save, at) => {
-      this.deliveries.push({ phone, ...save, ...results[at] });
+      const [key] = save.key.split('@');
+      this.deliveries.push({ phone, ...save, ...results[at], key });
     });
   }
 

@@ -2,12 +2,12 @@ import { randomUUID } from 'node:crypto';
 import { recordFromWire } from '@pbm/shared/records/wire';
 import { callApi } from '../../../app/src/sync/callApi';
 import { createTransport } from '../../../app/src/sync/createTransport';
-import type { StandIn } from '../../../backend/startStandIn';
+import type { SignInServer } from '../../support/ApiClient';
 import type { PhoneAccount } from './TestPhone';
 
 /** Signs in as the app does. Left out, `email` is a new account's. */
 export async function signInPhone(
-  { url, codeFor }: StandIn,
+  { url, codeFor }: SignInServer,
   email = `${randomUUID()}@example.com`,
 ): Promise<PhoneAccount> {
   const visitor = createTransport(url);
@@ -16,7 +16,7 @@ export async function signInPhone(
     visitor,
     'POST',
     '/auth/verify',
-    { email, code: codeFor(email) },
+    { email, code: await codeFor(email) },
   );
   return {
     user: recordFromWire('me', user),

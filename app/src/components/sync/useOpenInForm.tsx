@@ -1,3 +1,4 @@
+import { parseDecimal } from '@pbm/shared/money/amount';
 import type { AnyRecord, RecordOf } from '@pbm/shared/records/resources';
 import type { Payment } from '@pbm/shared/records/types';
 import type { Write } from '@pbm/shared/writes/write';
@@ -14,17 +15,26 @@ import { PaymentFormSheet } from '../payments/PaymentFormSheet';
 import { RecordPaymentSheet } from '../payments/RecordPaymentSheet';
 import { Correcting } from './Correcting';
 import { FORM_SCREENS } from './CorrectionScreen';
+import { withWholeTransfers } from './describeSave';
 
 /** Money that was received is recorded afresh, since its invoice may be what has changed. */
 function paymentSheet(
   row: Payment,
-  { atFault }: NotSaved,
+  { writes, atFault }: NotSaved,
   studio: Studio,
 ): ReactElement | undefined {
-  const { kind, customerId, documentId, fromHeld } = row;
+  const { id, kind, customerId, documentId, transferId, fromHeld } = row;
   if (!studio.get('customers', customerId) || fromHeld) return undefined;
   if (atFault?.op === 'create' && (kind === 'payment' || kind === 'tip')) {
-    return <RecordPaymentSheet customerId={customerId} />;
+    const whole = withWholeTransfers(writes).find(
+      (write) =>
+        write.op === 'create' &&
+        (transferId ? write.body.transferId === transferId : write.id === id),
+    );
+    const amount = parseDecimal(String(whole?.body.amount)) ?? row.amount;
+    return (
+      <RecordPaymentSheet customerId={customerId} draft={{ ...row, amount }} />
+    );
   }
   if (!documentId || !studio.get('documents', documentId)) return undefined;
   return (

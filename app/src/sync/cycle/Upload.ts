@@ -20,9 +20,13 @@ const isFault = (error: unknown): error is Unreachable | Refusal =>
   (error instanceof Unreachable && error.status === 500) ||
   (error instanceof Refusal && [400, 413].includes(error.status));
 
+/** The backend may still be read, as when its disk is full. */
+const takesNoWrites = (error: unknown): error is Unreachable =>
+  error instanceof Unreachable && (error.status ?? 0) > 500;
+
 /** One cycle's sending of the waiting saves: in order, many a request, and round any that the backend fails on. */
 export class Upload {
-  /** A failure that has not yet happened often enough to be listed. The cycle is then tried again soon. */
+  /** A failure that lets the pull go ahead. The cycle is then tried again soon. */
   fault: Error | undefined;
   private readonly parts: CycleParts;
   private readonly waiting: QueuedSave[];
@@ -52,6 +56,7 @@ export class Upload {
         try {
           await this.send(saves);
         } catch (error) {
+          if (takesNoWrites(error)) return void (this.fault = error);
           if (!isFault(error)) throw error;
           if (!isUp) await pull();
           isUp = true;

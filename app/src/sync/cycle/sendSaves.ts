@@ -16,8 +16,9 @@ const reply = z.object({
   ),
 });
 
-export const asSent = ({ key, writes, alike }: QueuedSave): Save => ({
-  key,
+/** A save that is retried or corrected has a new place, and so is new to the backend. */
+export const asSent = ({ key, place, writes, alike }: QueuedSave): Save => ({
+  key: `${key}@${place}`,
   writes,
   alike,
 });

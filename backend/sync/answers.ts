@@ -1,0 +1,42 @@
+import { toInstant } from '@pbm/shared/dates/day';
+import type { ErrorBody } from '@pbm/shared/errors/Refusal';
+import { and, eq, inArray, lt } from 'drizzle-orm';
+import { answeredSaves } from '../db/models/answeredSaves';
+import type { LockedAccount } from '../records/withOwner';
+
+// A repeat after this still doubles no record, but may be shown as a clash with itself.
+const KEPT_MS = 90 * 24 * 3_600_000;
+
+/** By a save's key: its refusal, or null where it was accepted. */
+export type Answers = Map<string, ErrorBody | null>;
+
+export async function earlierAnswers(
+  { tx, owner }: LockedAccount,
+  keys: string[],
+): Promise<Answers> {
+  const { ownerId, key, error } = answeredSaves;
+  const rows = await tx
+    .select({ key, error })
+    .from(answeredSaves)
+    .where(and(eq(ownerId, owner.id), inArray(key, keys)));
+  return new Map(rows.map((row) => [row.key, row.error]));
+}
+
+export async function rememberAnswers(
+  { tx, owner, now }: LockedAccount,
+  answers: Answers,
+): Promise<void> {
+  if (answers.size === 0) return;
+  const { ownerId, answeredAt } = answeredSaves;
+  const oldest = toInstant(Date.parse(now) - KEPT_MS);
+  await tx
+    .delete(answeredSaves)
+    .where(and(eq(ownerId, owner.id), lt(answeredAt, oldest)));
+  const rows = Array.from(answers, ([key, error]) => ({
+    ownerId: owner.id,
+    key,
+    error,
+    answeredAt: now,
+  }));
+  await tx.insert(answeredSaves).values(rows).onConflictDoNothing();
+}
