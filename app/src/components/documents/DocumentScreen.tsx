@@ -20,6 +20,7 @@ import { HeldOffer } from '../payments/HeldOffer';
 import { PaymentRow } from '../payments/PaymentRow';
 import { ClashBanner } from '../sync/ClashBanner';
 import { BadgeRow, PENDING_BADGE } from '../ui/Badge';
+import { FirstRowsFirst } from '../ui/FirstRowsFirst';
 import { IconButton } from '../ui/IconButton';
 import { Column, layout } from '../ui/layout';
 import { ListRow } from '../ui/ListRow';
@@ -156,9 +157,9 @@ function DocumentDetail({
           />
         </View>
         <Section title="Lines">
-          {document.lines.map((line) => (
-            <LineRow key={line.id} line={line} />
-          ))}
+          <FirstRowsFirst rows={document.lines}>
+            {(line) => <LineRow key={line.id} line={line} />}
+          </FirstRowsFirst>
         </Section>
         <PricingSums
           priced={document}

@@ -1,9 +1,9 @@
 import { Fragment, useState, type ReactNode } from 'react';
 import { useFormState } from 'react-hook-form';
+import { FirstRowsFirst } from '../ui/FirstRowsFirst';
 import { IconButton } from '../ui/IconButton';
 import { layout, Row } from '../ui/layout';
 import { ThemedText } from '../ui/ThemedText';
-import { useFirstRowsFirst } from '../ui/useFirstRowsFirst';
 
 const PER_PAGE = 20;
 const SCREENFUL = 4;
@@ -39,7 +39,6 @@ export function FieldPages({ name, items, children }: Props): ReactNode {
   const from = page * PER_PAGE;
   const shown = items.slice(from, from + PER_PAGE);
   const to = from + shown.length;
-  const drawn = useFirstRowsFirst(shown, SCREENFUL);
   return (
     <>
       {items.length > PER_PAGE && (
@@ -63,9 +62,11 @@ export function FieldPages({ name, items, children }: Props): ReactNode {
           />
         </Row>
       )}
-      {drawn.map((item, index) => (
-        <Fragment key={item.id}>{children(from + index)}</Fragment>
-      ))}
+      <FirstRowsFirst rows={shown} screenful={SCREENFUL}>
+        {(item, index) => (
+          <Fragment key={item.id}>{children(from + index)}</Fragment>
+        )}
+      </FirstRowsFirst>
       {items.length > PER_PAGE && (
         <ThemedText variant="small" color="muted">
           {`${items.length - shown.length} more on the other pages, with the arrows above.`}

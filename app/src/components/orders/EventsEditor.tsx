@@ -14,6 +14,7 @@ import { FieldGroup } from '../forms/FieldGroup';
 import { TextField } from '../forms/TextField';
 import { Button } from '../ui/Button';
 import { Checkbox } from '../ui/Checkbox';
+import { FirstRowsFirst } from '../ui/FirstRowsFirst';
 import { blankEvent, type TypedEvent } from './typedEvents';
 import type { TypedOrderLine } from './typedOrderLines';
 
@@ -42,18 +43,22 @@ function AssignedServices({ index }: { index: number }): ReactNode {
   return (
     <FieldFrame label="Services at this event">
       <View>
-        {lines.map(({ id, description }) => (
-          <Checkbox
-            key={id}
-            label={description}
-            checked={value.includes(id)}
-            onChange={(checked) =>
-              onChange(
-                checked ? [...value, id] : value.filter((each) => each !== id),
-              )
-            }
-          />
-        ))}
+        <FirstRowsFirst rows={lines}>
+          {({ id, description }) => (
+            <Checkbox
+              key={id}
+              label={description}
+              checked={value.includes(id)}
+              onChange={(checked) =>
+                onChange(
+                  checked
+                    ? [...value, id]
+                    : value.filter((each) => each !== id),
+                )
+              }
+            />
+          )}
+        </FirstRowsFirst>
       </View>
     </FieldFrame>
   );

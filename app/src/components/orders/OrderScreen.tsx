@@ -25,6 +25,7 @@ import { BadgeRow, PENDING_BADGE } from '../ui/Badge';
 import { Button } from '../ui/Button';
 import { Checkbox } from '../ui/Checkbox';
 import { FigureRow } from '../ui/FigureRow';
+import { FirstRowsFirst } from '../ui/FirstRowsFirst';
 import { IconButton } from '../ui/IconButton';
 import { Column, layout, Row } from '../ui/layout';
 import { MenuButton } from '../ui/MenuButton';
@@ -144,22 +145,24 @@ function OrderDetail({
             'Nothing is priced yet. Edit the order to add lines.'
           }
         >
-          {lines.map((line) => (
-            <LineRow
-              key={line.id}
-              line={line}
-              leading={
-                <Checkbox
-                  hideLabel
-                  label={`${line.description} delivered`}
-                  checked={line.delivered}
-                  onChange={(delivered) =>
-                    actions.setDelivered(line.id, delivered)
-                  }
-                />
-              }
-            />
-          ))}
+          <FirstRowsFirst rows={lines}>
+            {(line) => (
+              <LineRow
+                key={line.id}
+                line={line}
+                leading={
+                  <Checkbox
+                    hideLabel
+                    label={`${line.description} delivered`}
+                    checked={line.delivered}
+                    onChange={(delivered) =>
+                      actions.setDelivered(line.id, delivered)
+                    }
+                  />
+                }
+              />
+            )}
+          </FirstRowsFirst>
         </Section>
         <OrderSums order={order} studio={studio} />
         <Section title="Quotations and invoices">
