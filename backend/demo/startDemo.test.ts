@@ -28,7 +28,10 @@ test(
         'invoice paid',
       ]),
     );
-    expect(new Set(payments.map(({ kind }) => kind)).size).toBe(3);
+    expect(new Set(payments.map(({ kind }) => kind)).size).toBe(4);
+    expect(documents.some(({ instalments }) => instalments.length > 0)).toBe(
+      true,
+    );
     expect(
       payments
         .map(({ date }) => date)
@@ -38,6 +41,10 @@ test(
 
     const regular = customers.find(({ name }) => name === REGULAR);
     const { totals } = await account.history(regular?.id ?? '', today);
-    expect(totals).toMatchObject({ outstanding: '442.00', overdue: '442.00' });
+    expect(totals).toMatchObject({
+      outstanding: '442.00',
+      overdue: '442.00',
+      held: '150.00',
+    });
   },
 );

@@ -2,7 +2,7 @@ import type { Day } from '../dates/day';
 import { partPricing } from '../documents/documentDraft';
 import { toDecimal, type Milli } from '../money/amount';
 import { payFromHeld, refundHeld } from '../payments/heldEdits';
-import { createRow, type EditContext } from '../payments/PaymentEdit';
+import { createRow, type EditContext } from '../payments/rowEdits';
 import { heldIn } from '../payments/rowFigures';
 import type { Payment } from '../records/types';
 import { recordToWire } from '../records/wire';

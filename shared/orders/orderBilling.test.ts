@@ -260,7 +260,7 @@ test('held money can become a cancellation fee', async () => {
     method: 'cash',
   });
   const held = { fate: 'fee', rows: studio.rows('payments') };
-  await editor.apply(
+  await studio.save(
     cancelOrder(
       { order: ratedOrder(editor.records()), invoices: [], held, date: TODAY },
       { digits: 2, idOf: editor.records().newId },
@@ -288,13 +288,13 @@ describe('an order from 0.1.0', () => {
   ])(
     'counts nothing to invoice until its price is confirmed (a discount: %s)',
     async (wasDiscount, toInvoice) => {
-      const { editor } = await oldOrder(2700);
+      const { studio, editor } = await oldOrder(2700);
       const { order, documents, user } = editor.records();
       expect([
         amountInDoubt(order, documents, user),
         editor.billing().toInvoice,
       ]).toEqual([300_000, 0]);
-      await editor.apply(confirmOldPrice(editor.records(), wasDiscount));
+      await studio.save(confirmOldPrice(editor.records(), wasDiscount));
       expect(editor.billing()).toMatchObject({
         agreed: 2_700_000 + toInvoice,
         toInvoice,

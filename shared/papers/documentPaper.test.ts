@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 import { upgradeDocument } from '../documents/upgradeDocument';
 import { DocumentEditor, newLine, partOf } from '../testing/DocumentEditor';
+import { paperText } from '../testing/paperText';
 import { oneLine, TestStudio, TODAY } from '../testing/TestStudio';
 import { documentPaper } from './documentPaper';
 
@@ -19,15 +20,14 @@ async function wedding() {
   });
   const editor = new DocumentEditor(studio, order.id);
   const textOf = ({ id }, today = TODAY) =>
-    documentPaper(
-      { user: studio.user, locale: 'en-US', today },
-      studio.read('documents', id),
-      studio.rows('payments').filter((row) => row.documentId === id),
-      editor.records(),
-    )
-      .html.split('<body>')[1]
-      .replace(/<[^>]+>/g, ' ')
-      .replace(/\s+/g, ' ');
+    paperText(
+      documentPaper(
+        { user: studio.user, locale: 'en-US', today },
+        studio.read('documents', id),
+        studio.rows('payments').filter((row) => row.documentId === id),
+        editor.records(),
+      ),
+    );
   const send = ({ id }) => studio.update('documents', id, { status: 'sent' });
   return { studio, order, editor, textOf, send };
 }

@@ -118,10 +118,8 @@ export function receiptPaper(
         ),
       })),
     },
-    sums: [
-      ...(isSingle ? creditedTaxSums(context, rows, invoice) : []),
-      ...standing.sums,
-    ],
+    sums: isSingle ? creditedTaxSums(context, rows, invoice) : [],
+    panels: standing.panels,
     remarks: [
       {
         label: 'Void',

@@ -11,16 +11,14 @@ import type { Transfer } from '../payments/transfers';
 import { numberLabel } from '../records/labels';
 import type { BillingDocument } from '../records/types';
 import type { PaperContext } from './Paper';
-import type { PaperContent } from './PaperContent';
-
-type Sums = PaperContent['sums'];
+import type { PaperPanel, Sum } from './PaperContent';
 
 /** The tax within what was credited, which the client's books need as much as the studio's. */
 export function creditedTaxSums(
   { user, locale }: PaperContext,
   rows: Transfer,
   invoice: BillingDocument,
-): Sums {
+): Sum[] {
   const credited = sumBy(rows, amountCredited);
   if (credited === 0 || invoice.tax === 0) return [];
   const money = moneyFormatter(user.currency, locale);
@@ -45,10 +43,8 @@ export function receiptStanding(
   rows: Transfer,
   invoices: readonly BillingDocument[],
   records: MoneyRecords,
-): { sums: Sums; outstanding: Milli } {
+): { panels: PaperPanel[]; outstanding: Milli } {
   const money = moneyFormatter(user.currency, locale);
-  const unlessZero = (amount: Milli): string => (amount ? money(amount) : '');
-  const asOf = `as of ${formatDay(today)}`;
   const rowsOf = rowsByInvoice(records.payments);
   const live = invoices.filter(isLiveInvoice).map((invoice) => {
     const own = rowsOf.get(invoice.id) ?? [];
@@ -56,23 +52,23 @@ export function receiptStanding(
   });
   const outstanding = sumBy(live, (each) => each.outstanding);
 
-  const sums: Sums = live.flatMap(({ invoice, own, ...balance }): Sums => {
+  const sums: Sum[] = live.flatMap(({ invoice, own, ...balance }): Sum[] => {
     const left = money(balance.outstanding);
     if (live.length > 1) {
-      return [
-        { label: `Left on ${numberLabel(invoice)} ${asOf}`, value: left },
-      ];
+      return [{ label: `Left on ${numberLabel(invoice)}`, value: left }];
     }
     return [
       { label: 'Invoice total', value: money(invoice.total) },
-      { label: 'Less credited', value: unlessZero(balance.credited) },
+      ...(balance.credited > 0
+        ? [{ label: 'Less credited', value: money(balance.credited) }]
+        : []),
       {
         label: own.some(({ kind }) => kind === 'refund')
           ? 'Less paid to date, after refunds'
           : 'Less paid to date',
         value: money(balance.paid),
       },
-      { label: `Left on this invoice ${asOf}`, value: left, strong: true },
+      { label: 'Left on this invoice', value: left, strong: true },
     ];
   });
 
@@ -99,9 +95,10 @@ export function receiptStanding(
   }
   if (rows.some((row) => amountHeld(row) !== 0)) {
     sums.push({
-      label: `Held for you ${asOf}`,
+      label: 'Held for you',
       value: money(heldIn(records.payments)),
     });
   }
-  return { sums, outstanding };
+  const heading = `As of ${formatDay(today)}`;
+  return { panels: sums.length > 0 ? [{ heading, sums }] : [], outstanding };
 }

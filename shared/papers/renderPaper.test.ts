@@ -1,14 +1,11 @@
 import { expect, test } from 'vitest';
 import type { Period } from '../history/customerStatement';
+import { paperText } from '../testing/paperText';
 import { TestStudio, TODAY } from '../testing/TestStudio';
 import { documentPaper } from './documentPaper';
-import type { Paper } from './Paper';
 import { receiptPaper } from './receiptPaper';
 import { safeFileName } from './safeFileName';
 import { statementPaper } from './statementPaper';
-
-const words = ({ html }: Paper) =>
-  html.slice(html.indexOf('<body>')).replace(/(<[^>]*>|\s)+/g, ' ');
 
 function papersOf(studio: TestStudio, id: string, period: Period = {}) {
   const context = { user: studio.user, locale: 'en-US', today: TODAY };
@@ -36,7 +33,7 @@ async function changedWedding() {
 
 test('an invoice adds up from its lines to the amount due', async () => {
   const { studio, id } = await changedWedding();
-  expect(words(papersOf(studio, id).document)).toContain(
+  expect(paperText(papersOf(studio, id).document)).toContain(
     'Subtotal $3,000.00 Discount -$300.00 Tax at 20% $540.00 Total $3,240.00 ' +
       'Less payment, 2 Mar 2027 $1,000.00 Plus refund, 15 Mar 2027 $400.00 Less credit, 15 Mar 2027 $400.00 ' +
       'Less credit, 15 Mar 2027 $240.00 Amount due $2,000.00 How to pay Account 123',
@@ -45,9 +42,11 @@ test('an invoice adds up from its lines to the amount due', async () => {
 
 test('a receipt says which way the money went', async () => {
   const { studio, id } = await changedWedding();
-  const [payment, refund, credit] = papersOf(studio, id).receipts.map(words);
+  const [payment, refund, credit] = papersOf(studio, id).receipts.map(
+    paperText,
+  );
   expect(payment).toContain('Received with thanks $1,000.00');
-  expect(payment).toContain('Left on this invoice as of 15 Mar 2027 $2,000.00');
+  expect(payment).toContain('Left on this invoice $2,000.00');
   expect(refund).toContain('Amount refunded $400.00');
   expect(credit).toContain('Amount credited $240.00');
   expect(credit).toContain(
@@ -60,12 +59,12 @@ test('a receipt says which way the money went', async () => {
 test('a statement adds up from its opening balance, also with no entries', async () => {
   const { studio, id } = await changedWedding();
   expect(
-    words(papersOf(studio, id, { from: '2027-03-02' }).statement),
+    paperText(papersOf(studio, id, { from: '2027-03-02' }).statement),
   ).toContain(
     'Brought forward $3,240.00 Billed -$640.00 Less paid $600.00 Closing balance $2,000.00',
   );
   expect(
-    words(papersOf(studio, id, { from: '2027-04-01' }).statement),
+    paperText(papersOf(studio, id, { from: '2027-04-01' }).statement),
   ).toContain('No invoices or payments in this period. $2,000.00');
 });
 
@@ -73,10 +72,10 @@ test('a void invoice says so and asks for nothing, and a draft has no mark', asy
   const studio = new TestStudio();
   await studio.settings({ paymentInstructions: 'Account 123' });
   const { id } = await studio.draft(100);
-  expect(words(papersOf(studio, id).document)).not.toMatch(/draft|void/i);
+  expect(paperText(papersOf(studio, id).document)).not.toMatch(/draft|void/i);
 
   await studio.update('documents', id, { status: 'void' });
-  const text = words(papersOf(studio, id).document);
+  const text = paperText(papersOf(studio, id).document);
   expect(text).toMatch(/Void .* Amount due \$0\.00/);
   expect(text).not.toContain('Account 123');
 });

@@ -100,13 +100,16 @@ export function statementPaper(
       { label: 'Billed', value: money(sumBy(lines, ({ billed }) => billed)) },
       { label: 'Less paid', value: money(sumBy(lines, ({ paid }) => paid)) },
       { ...closingSum, strong: true },
-      ...parts.map(labelled),
+    ],
+    panels: [
       {
-        label: `${result.label} as of ${formatDay(today)}`,
-        value: money(result.amount),
-        strong: true,
+        heading: `As of ${formatDay(today)}`,
+        sums: [
+          ...parts.map(labelled),
+          { ...labelled(result), strong: true },
+          ...apart.map(labelled),
+        ],
       },
-      ...apart.map(labelled),
     ],
     remarks: [howToPay(user, left)],
   });

@@ -1,13 +1,9 @@
 import { compareText, type Day } from '../dates/day';
 import { toDecimal, type Milli } from '../money/amount';
+import { derivedId } from '../records/derivedId';
 import type { Payment } from '../records/types';
-import {
-  createRow,
-  deleteRow,
-  updateRow,
-  type EditContext,
-  type PaymentEdit,
-} from './PaymentEdit';
+import type { RecordEdit } from '../writes/RecordEdit';
+import { createRow, deleteRow, updateRow, type EditContext } from './rowEdits';
 import { amountHeld, heldIn } from './rowFigures';
 
 // Held money goes back first, since that leaves every receipt as it was.
@@ -22,7 +18,7 @@ export const payFromHeld = (
   amount: Milli,
   date: Day,
   { digits, idOf }: EditContext,
-): PaymentEdit =>
+): RecordEdit =>
   createRow(idOf(`from held ${documentId}`), {
     documentId,
     fromHeld: true,
@@ -35,7 +31,7 @@ export function refundHeld(
   rows: readonly Payment[],
   date: Day,
   { digits, idOf }: EditContext,
-): PaymentEdit[] {
+): RecordEdit[] {
   const held = heldIn(rows);
   const [last] = rows
     .filter((row) => amountHeld(row) > 0)
@@ -57,8 +53,8 @@ export function refundHeld(
 function release(
   row: Payment,
   amount: Milli,
-  { digits, idOf }: EditContext,
-): PaymentEdit[] {
+  { digits }: EditContext,
+): RecordEdit[] {
   if (amount === row.amount) {
     return [
       row.fromHeld ? deleteRow(row) : updateRow(row, { documentId: null }),
@@ -68,9 +64,11 @@ function release(
   if (row.fromHeld) return [updateRow(row, { amount: rest })];
   const { customerId, date, method, reference, paidBy } = row;
   const transferId = row.transferId ?? row.id;
+  // Two devices that make the same split give its new row one id, so no money is doubled.
+  const id = derivedId(row.id, row.updatedAt, row.amount, amount);
   return [
     updateRow(row, { amount: rest, transferId }),
-    createRow(idOf(`held ${row.id}`), {
+    createRow(id, {
       customerId,
       amount: toDecimal(amount, digits),
       date,
@@ -90,8 +88,8 @@ export function moveToHeld(
   rows: readonly Payment[],
   amount: Milli,
   context: EditContext,
-): PaymentEdit[] {
-  const edits: PaymentEdit[] = [];
+): RecordEdit[] {
+  const edits: RecordEdit[] = [];
   let left = amount;
   const payments = rows.filter(({ kind }) => kind === 'payment');
   for (const row of payments.sort(inReleasingOrder)) {

@@ -3,7 +3,8 @@ import type { MoneyFormatter } from '../money/formatMoney';
 import type { PaymentMethod } from '../records/kinds';
 import { CREATE_BODIES } from '../schemas/bodies';
 import { parseInput } from '../schemas/parseInput';
-import type { EditContext, PaymentEdit } from './PaymentEdit';
+import type { RecordEdit } from '../writes/RecordEdit';
+import type { EditContext } from './rowEdits';
 import {
   AS_RECORDED,
   EARLIEST_DUE,
@@ -27,7 +28,7 @@ export function planTransfer(
   body: SentBody,
   choice: SplitChoice,
   context: EditContext & { format: MoneyFormatter },
-): PaymentEdit[] {
+): RecordEdit[] {
   const { customerId, method } = body;
   const {
     amount,

@@ -1,12 +1,7 @@
 import { toDecimal, type Milli } from '../money/amount';
 import type { Payment } from '../records/types';
-import {
-  createRow,
-  deleteRow,
-  updateRow,
-  type EditContext,
-  type PaymentEdit,
-} from './PaymentEdit';
+import { updatesTo, type RecordEdit } from '../writes/RecordEdit';
+import { createRow, deleteRow, type EditContext } from './rowEdits';
 import { destinationOf, HELD, TIP, type Share } from './splitTransfer';
 
 /** What all the rows of a transfer have in common. */
@@ -45,7 +40,7 @@ export function transferEdits(
   { customerId, shares, ...details }: WantedTransfer,
   stored: readonly Payment[],
   { digits, idOf }: EditContext,
-): PaymentEdit[] {
+): RecordEdit[] {
   const assignments = shares.flatMap((share) =>
     spreadOver(
       stored.filter((row) => destinationOf(row) === share.to),
@@ -67,15 +62,13 @@ export function transferEdits(
       documentId: to === TIP || to === HELD ? null : to,
       transferId,
     };
-    const body = { ...wanted, amount: toDecimal(amount, digits) };
-    if (!row) return createRow(idOf(to), { ...body, customerId });
-    const after = { ...wanted, amount };
-    const changed = Object.entries(body).filter(
-      ([name]) => Reflect.get(after, name) !== Reflect.get(row, name),
-    );
-    return changed.length > 0
-      ? updateRow(row, Object.fromEntries(changed))
-      : [];
+    return row
+      ? updatesTo('payments', row, { ...wanted, amount }, digits)
+      : createRow(idOf(to), {
+          ...wanted,
+          customerId,
+          amount: toDecimal(amount, digits),
+        });
   });
   return [...edits, ...spare.map(deleteRow)];
 }

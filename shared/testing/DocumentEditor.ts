@@ -12,7 +12,6 @@ import { orderBilling, type OrderBilling } from '../orders/orderBilling';
 import type { OrderRecords } from '../orders/OrderRecords';
 import type { DocumentKind } from '../records/kinds';
 import type { BillingDocument, DocumentLine } from '../records/types';
-import type { RecordEdit } from '../writes/RecordEdit';
 import { TODAY, type TestStudio } from './TestStudio';
 
 type Typing =
@@ -71,10 +70,6 @@ export class DocumentEditor {
     return orderBilling(order, documents, this.studio.rows('payments'), user);
   }
 
-  async apply(edits: readonly RecordEdit[]): Promise<void> {
-    for (const edit of edits) await this.studio.write({ body: {}, ...edit });
-  }
-
   create(
     kind: DocumentKind,
     typing: Typing = {},
@@ -104,7 +99,7 @@ export class DocumentEditor {
     quotation: BillingDocument,
     effect?: PriceEffect,
   ): Promise<BillingDocument> {
-    await this.apply(acceptQuotation(this.records(), quotation, effect));
+    await this.studio.save(acceptQuotation(this.records(), quotation, effect));
     return this.studio.read('documents', quotation.id);
   }
 
@@ -147,7 +142,7 @@ export class DocumentEditor {
       { ...content, ...typed },
       { id, rows, ask },
     );
-    await this.apply(edits ?? []);
+    await this.studio.save(edits ?? []);
     const isCreated = edits?.some((edit) => edit.id === id);
     return this.studio.read('documents', isCreated ? id : (existing?.id ?? id));
   }

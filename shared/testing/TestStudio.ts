@@ -93,6 +93,23 @@ export class TestStudio implements RecordSource {
     return outcome;
   }
 
+  /** Writes that stand or fall together. */
+  async save(
+    edits: (Omit<Write, 'updatedAt' | 'body'> & { body?: Body })[],
+  ): Promise<void> {
+    const before = Array.from(
+      this.tables,
+      ([resource, table]) => [resource, new Map(table)] as const,
+    );
+    try {
+      for (const edit of edits) await this.write({ body: {}, ...edit });
+    } catch (error) {
+      this.tables.clear();
+      for (const [resource, table] of before) this.tables.set(resource, table);
+      throw error;
+    }
+  }
+
   async create<R extends Resource>(
     resource: R,
     body: Body,

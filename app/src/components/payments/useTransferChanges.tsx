@@ -1,5 +1,5 @@
 import { transferTotal } from '@pbm/shared/payments/moneyWords';
-import { deleteRow } from '@pbm/shared/payments/PaymentEdit';
+import { deleteRow } from '@pbm/shared/payments/rowEdits';
 import type { Transfer } from '@pbm/shared/payments/transfers';
 import { useAttempt } from '@/hooks/useAttempt';
 import { useConfirm } from '@/hooks/useConfirm';
@@ -38,7 +38,6 @@ export function useTransferChanges(rows: Transfer): MenuItem[] {
     ? [
         {
           ...edit,
-          hint: 'Correct it, or move it to another invoice',
           onPress: () =>
             sheet.open(
               <RecordPaymentSheet customerId={customerId} stored={rows} />,

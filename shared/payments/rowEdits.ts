@@ -1,12 +1,6 @@
 import type { Payment } from '../records/types';
 import type { CreateBody, PatchBody } from '../schemas/bodies';
-
-/** One change to a money row, as part of a save. */
-export type PaymentEdit = { resource: 'payments'; id: string } & (
-  | { op: 'create'; body: CreateBody<'payments'> }
-  | { op: 'update'; body: PatchBody<'payments'> }
-  | { op: 'delete' }
-);
+import type { RecordEdit } from '../writes/RecordEdit';
 
 export interface EditContext {
   /** The currency's decimals. */
@@ -18,14 +12,20 @@ export interface EditContext {
 export const createRow = (
   id: string,
   body: CreateBody<'payments'>,
-): PaymentEdit => ({ resource: 'payments', op: 'create', id, body });
+): RecordEdit => ({ resource: 'payments', op: 'create', id, body });
 
 export const updateRow = (
-  { id }: Payment,
+  opened: Payment,
   body: PatchBody<'payments'>,
-): PaymentEdit => ({ resource: 'payments', op: 'update', id, body });
+): RecordEdit => ({
+  resource: 'payments',
+  op: 'update',
+  id: opened.id,
+  body,
+  opened,
+});
 
-export const deleteRow = ({ id }: Payment): PaymentEdit => ({
+export const deleteRow = ({ id }: Payment): RecordEdit => ({
   resource: 'payments',
   op: 'delete',
   id,

@@ -1,0 +1,160 @@
+import type { Page } from '@playwright/test';
+import type { ApiClient } from '../support/ApiClient';
+import {
+  button,
+  dialog,
+  expectTotals,
+  field,
+  fill,
+  openCustomer,
+  openTab,
+  paper,
+  recordPayment,
+  shown,
+  tap,
+} from './support/screens';
+import { expect, test } from './support/test';
+
+const total = (page: Page, label: string) =>
+  page.getByTestId(`total-${label}`).filter({ visible: true });
+
+async function sent(account: ApiClient, amount: number, fields = {}) {
+  const { id } = await account.invoice(amount, {
+    issueDate: '2026-01-01',
+    ...fields,
+  });
+  return account.edit('documents', id, { status: 'sent' });
+}
+
+test('case 31: too much is refused, then held, and is one entry with one receipt', async ({
+  page,
+  account,
+  signIn,
+}) => {
+  const { customerId } = await sent(account, 1260);
+  await signIn(page);
+  await openCustomer(page, 'Asha Rao');
+
+  await tap(page, 'Record payment');
+  await tap(page, 'Someone else paid');
+  await fill(page, { Amount: '1,300', 'Paid by': 'Vikram Rao' });
+  await tap(page, 'Save payment');
+  await expect(page.getByRole('alert')).toContainText(
+    'more than the $1,260.00 outstanding',
+  );
+  await tap(page, 'Hold the rest');
+  await tap(page.getByRole('status'), 'Share receipt');
+  await expect(paper(page)).toContainText(
+    /Received from\s*Vikram Rao.*On behalf of\s*Asha Rao.*\$1,300\.00.*\$1,260\.00.*held for you\s*\$40\.00/s,
+  );
+  await expectTotals(page, '1,260 / 1,260 / 0');
+  await expect(total(page, 'In credit')).toContainText('$40.00');
+  await expect(button(page, /^Payment/)).toHaveText([
+    /\$40\.00 held.*\$1,300\.00In credit \$40\.00/,
+  ]);
+
+  await tap(page, /^Held/);
+  await tap(page, /^Refund/);
+  await fill(page, { Amount: '41', Date: '2020-01-01' });
+  await tap(page, 'Save refund');
+  await tap(dialog(page, '1 Jan 2020 is before any payment'), 'Keep this date');
+  await expect(page.getByRole('alert')).toContainText(
+    'more than the $40.00 held',
+  );
+  await fill(page, { Amount: '40' });
+  await tap(page, 'Save refund');
+  await tap(page, 'Keep this date');
+  await expect(total(page, 'Held')).toHaveCount(0);
+  await expect
+    .poll(async () =>
+      (await account.history(customerId)).entries
+        .filter(({ kind }) => kind === 'payment' || kind === 'refund')
+        .map(({ amount }) => amount),
+    )
+    .toEqual(['40.00', '1260.00', '40.00']);
+});
+
+test('cases 33 and 35: a typed amount stays, and one transfer is found, moved and deleted whole', async ({
+  page,
+  account,
+  signIn,
+}) => {
+  const { id: orderId } = await account.order();
+
+  const numbered = async (amount: number) =>
+    String((await sent(account, amount, { orderId })).number);
+  const [first, second, last] = [
+    await numbered(500),
+    await numbered(700),
+    await numbered(900),
+  ];
+  const goesTo = async (number: string) => {
+    await tap(page, /^Goes to/);
+    await dialog(page, 'Goes to').getByText(number).click();
+  };
+  await signIn(page);
+  await openCustomer(page, 'Asha Rao');
+
+  await tap(page, 'Record payment');
+  await goesTo(last);
+  await expect(field(page, 'Amount')).toHaveValue('900.00');
+  await fill(page, { Amount: '700' });
+  await goesTo(first);
+  await goesTo(last);
+  await expect(field(page, 'Amount')).toHaveValue('700.00');
+  await fill(page, { Amount: '1500' });
+  await tap(page, 'Save payment');
+  await tap(page, 'Dismiss');
+  await expectTotals(page, '2,100 / 1,500 / 600');
+
+  await fill(page, { 'Filter history': '1,500' });
+  await expect(button(page, /Balance \$/)).toHaveText([
+    /\$1,500\.00Balance \$600\.00/,
+  ]);
+  await tap(page, /^Payment/);
+  await tap(page, /^Edit payment/);
+  await fill(page, { Amount: '700' });
+  await goesTo(second);
+  await tap(page, 'Save payment');
+  await expectTotals(page, '2,100 / 700 / 1,400');
+  await openTab(page, 'Payments');
+  await expect(button(page, /^Payment/)).toHaveText([
+    new RegExp(`transfer · ${second}.*\\$700\\.00$`),
+  ]);
+  await tap(page, /^Payment/);
+  await tap(page, 'Delete payment');
+  await tap(dialog(page, 'Delete this payment?'), 'Delete');
+  await expectTotals(page, '2,100 / 0 / 2,100');
+});
+
+test('cases 32 and 40: a deposit is used on a later invoice, and Overdue shows only what is late', async ({
+  page,
+  account,
+  signIn,
+}) => {
+  const { id: orderId } = await account.order();
+  await page.clock.setSystemTime(new Date('2027-01-06T12:00:00Z'));
+  await signIn(page);
+  await openCustomer(page, 'Asha Rao');
+  await recordPayment(page, '300');
+  await tap(page, 'Dismiss');
+  await expect(total(page, 'Held')).toContainText('$300.00');
+
+  const due = (amount: number, dueDate: string) =>
+    sent(account, amount, { orderId, dueDate });
+  await due(320, '2026-01-10');
+  await due(3000, '2027-01-05');
+  await due(2500, '2027-06-01');
+  await page.reload();
+  await expect(total(page, 'Left to pay')).toContainText('$5,520.00');
+  await tap(page, /^Held/);
+  await tap(page, /^Use \$300\.00 on INV-2026-0001/);
+  await expectTotals(page, '5,820 / 300 / 5,520');
+  await expect(
+    shown(page, '$3,020.00 overdue, the oldest for 361 days'),
+  ).toBeVisible();
+
+  await page.goto(new URL('/app/customers?filter=overdue', page.url()).href);
+  await expect(button(page, /^Asha Rao/)).toContainText('$3,020.00');
+  await expect(shown(page, '1 customer · $3,020.00 overdue')).toBeVisible();
+});
