@@ -1,3 +1,4 @@
+import type { Day } from '@pbm/shared/dates/day';
 import { createHash } from 'node:crypto';
 
 /** What an import keeps for those after it, so that nothing comes in twice. */
@@ -6,6 +7,8 @@ export interface ImportMemory {
   entries: string[];
   /** The customer for each fingerprint of a person. */
   people: Record<string, string>;
+  /** For each customer whose balance it gave, the day on which that stood. */
+  balanceDays: Record<string, Day>;
   /**
    * Records that a fuller file may put right: an invoice known only from its payments, a payment
    * known only from a list of invoices, and money that is held because its invoice was missing.

@@ -20,3 +20,6 @@ export const IMPORTED_RESOURCES = [
 ] as const;
 
 export type ImportedLists = { [R in ImportedResource]: Imported[R][] };
+
+export const isImportable = (resource: string): resource is ImportedResource =>
+  IMPORTED_RESOURCES.some((each) => each === resource);

@@ -11,7 +11,7 @@ import { imports } from '../db/models/imports';
 import { progressOfPieces } from '../records/pieces';
 import { present } from '../routes/present';
 import type { Services } from '../Services';
-import { readInWorker } from './readInWorker';
+import { ReaderProcess } from './ReaderProcess';
 import { receiveFile } from './receiveFile';
 import { runImport } from './runImport';
 import { undoImport } from './undoImport';
@@ -19,16 +19,13 @@ import { undoImport } from './undoImport';
 export function importRoutes(services: Services): Router {
   const router = Router();
   const { db } = services;
-  // Each reader may take most of a gigabyte, so they take turns.
-  let reader: Promise<unknown> = Promise.resolve();
+  const reader = new ReaderProcess();
 
   router.post('/imports', async (request, response) => {
     const owner = ownerOf(request);
     const { currency } = owner;
     const { dryRun, ...file } = await receiveFile(request, response);
-    const turn = reader.then(() => readInWorker({ ...file, currency }));
-    reader = turn.then(Boolean, Boolean);
-    const reading = await turn;
+    const reading = await reader.read({ ...file, currency });
     if ('refusal' in reading) {
       // With the columns as far as they were understood, the caller can answer a question about them.
       response

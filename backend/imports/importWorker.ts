@@ -1,5 +1,5 @@
 import { readFile, type FileToRead } from './read/readFile';
-import type { WorkerReply } from './readInWorker';
+import type { WorkerReply } from './ReaderProcess';
 
 async function answer(file: FileToRead): Promise<void> {
   const reading = await readFile(file);
@@ -16,5 +16,5 @@ async function answer(file: FileToRead): Promise<void> {
   process.send?.(reply);
 }
 
-process.once('message', (file: FileToRead) => void answer(file));
+process.on('message', (file: FileToRead) => void answer(file));
 process.once('disconnect', () => process.exit());

@@ -11,6 +11,7 @@ import type {
   ImportSummary,
 } from '@pbm/shared/imports/ImportReport';
 import { eq } from 'drizzle-orm';
+import { setImmediate } from 'node:timers/promises';
 import { imports } from '../db/models/imports';
 import { requireAccountRoom } from '../records/accountRoom';
 import { raiseCounters } from '../records/numbering';
@@ -20,7 +21,7 @@ import { changeAccount, readImportable } from './changeAccount';
 import type { ImportedLists } from './Imported';
 import type { ImportPlan } from './plan/ImportPlan';
 import { planImport } from './plan/planImport';
-import { changesIn } from './plan/WorkingCopy';
+import { changesIn, replacedIn } from './plan/WorkingCopy';
 import type { FileContents } from './read/entries';
 
 function summarise(
@@ -99,7 +100,9 @@ export const runImport = (
       memories: earlier.map(({ memory }) => memory),
     };
     const plan = await planImport(account, file, toInstant(services.clock()));
+    await setImmediate();
     const summary = summarise(plan, file, records);
+    await setImmediate();
     const report = reportOf(plan, file, summary);
     const changes = dryRun ? [] : changesIn(plan);
     if (changes.length === 0) return { changes, result: report };
@@ -117,11 +120,7 @@ export const runImport = (
           fileName,
           summary,
           memory: plan.memory,
-          replaced: {
-            customers: plan.customers.replaced(),
-            documents: plan.documents.replaced(),
-            payments: plan.payments.replaced(),
-          },
+          replaced: replacedIn(plan),
         });
         const numbers = plan.documents
           .added()

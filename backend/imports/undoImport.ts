@@ -8,7 +8,7 @@ import { and, eq, ne } from 'drizzle-orm';
 import { imports } from '../db/models/imports';
 import type { Services } from '../Services';
 import { changeAccount, readImportable, readInPages } from './changeAccount';
-import { IMPORTED_RESOURCES } from './Imported';
+import { IMPORTED_RESOURCES, isImportable } from './Imported';
 import { planUndo } from './plan/planUndo';
 
 const LINKED_RESOURCES = new Set(
@@ -36,7 +36,7 @@ export const undoImport = (
     const records = await readImportable(services, owner);
     const linked = new Map<Resource, AnyRecord[]>();
     for (const resource of LINKED_RESOURCES) {
-      if (!(resource in records))
+      if (!isImportable(resource))
         linked.set(resource, await readInPages(services, owner, resource));
     }
     return {

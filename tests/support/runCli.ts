@@ -7,14 +7,16 @@ import { fileURLToPath, pathToFileURL } from 'node:url';
 const CLI = fileURLToPath(new URL('../../backend/cli.ts', import.meta.url));
 const TSX = pathToFileURL(createRequire(import.meta.url).resolve('tsx')).href;
 
+const FROM_SOURCE = ['--import', TSX, CLI];
+
 export type Environment = { DATA_DIR: string } & Record<
   string,
   string | undefined
 >;
 
 /** The command in a process of its own, with none of this machine's settings. */
-export function spawnCli(args: string[], settings: Environment) {
-  const child = spawn(process.execPath, ['--import', TSX, CLI, ...args], {
+export function spawnCli(args: string[], settings: Environment, program = FROM_SOURCE) {
+  const child = spawn(process.execPath, [...program, ...args], {
     cwd: tmpdir(),
     env: { PATH: process.env.PATH, PORT: '0', ...settings },
   });
@@ -41,9 +43,10 @@ export function spawnCli(args: string[], settings: Environment) {
 export const runCli = (args: string[], settings: Environment) =>
   spawnCli(args, settings).ended;
 
-export async function serveCli(settings: Environment) {
-  const { child, ended, printed } = spawnCli([], settings);
+export async function serveCli(settings: Environment, program?: string[]) {
+  const { child, ended, printed } = spawnCli([], settings, program);
   return {
+    pid: child.pid,
     url: await printed(/(?:is at|Listening on) (http:\/\/[\d.:]+)/),
     codeFor: (email: string) => printed(new RegExp(`${email}: (\\d{6})`)),
     stop(signal: NodeJS.Signals = 'SIGTERM') {

@@ -1,9 +1,8 @@
-import { compareText, later, type Day } from '@pbm/shared/dates/day';
+import { compareText, type Day } from '@pbm/shared/dates/day';
 import { isLiveInvoice } from '@pbm/shared/documents/invoiceBalance';
 import type { Milli } from '@pbm/shared/money/amount';
 import { heldIn } from '@pbm/shared/payments/rowFigures';
 import type { BillingDocument, Payment } from '@pbm/shared/records/types';
-import { BROUGHT_FORWARD } from '@pbm/shared/imports/broughtForward';
 import { groupBy } from '../groupBy';
 import type { MoneyEntry } from '../read/entries';
 import type { ImportPlan } from './ImportPlan';
@@ -22,6 +21,8 @@ export class CustomerMoney {
   readonly balanceDay: Day;
   /** The rows made for each entry. */
   readonly rowsOf = new Map<MoneyEntry, Payment[]>();
+  /** Refunds of more than their invoice had been paid. They come out of the customer's other money. */
+  readonly unplacedRefunds: MoneyEntry[] = [];
   private readonly byId = new Map<string, OpenInvoice>();
 
   constructor(plan: ImportPlan, customerId: string) {
@@ -29,8 +30,7 @@ export class CustomerMoney {
     this.customerId = customerId;
     const rows = plan.payments.ofCustomer(customerId);
     const byInvoice = groupBy(rows, ({ documentId }) => documentId);
-    const documents = plan.documents.ofCustomer(customerId);
-    this.invoices = documents
+    this.invoices = plan.documents.ofCustomer(customerId)
       .sort(
         (a, b) =>
           compareText(a.issueDate, b.issueDate) || compareText(a.id, b.id),
@@ -40,18 +40,14 @@ export class CustomerMoney {
         ({ invoice }) => isLiveInvoice(invoice) && invoice.status !== 'draft',
       );
     const undated = rows.filter(
-      (row) => row.undated && row.kind === 'payment' && !row.documentId,
+      (row) => row.undated && row.kind === 'payment' && !row.documentId && !plan.isProvisional(row),
     );
-    this.undatedHeld = new Replaceable(plan, undated);
+    this.undatedHeld = new Replaceable(
+      plan,
+      undated,
+    );
     this.held = heldIn(rows);
-    this.balanceDay = [
-      ...documents.flatMap((each) =>
-        each.broughtForward && isLiveInvoice(each) ? each.issueDate : [],
-      ),
-      ...undated.flatMap((row) =>
-        row.reference === BROUGHT_FORWARD ? row.date : [],
-      ),
-    ].reduce(later, '');
+    this.balanceDay = plan.balanceDayOf(customerId);
   }
 
   open(invoice: BillingDocument, rows: Payment[] = []): OpenInvoice {
@@ -91,9 +87,9 @@ export class CustomerMoney {
   /** Holds `amount` for the customer. A credit moved no money, so it is held without a date. */
   hold(entry: MoneyEntry, amount: Milli): Payment | undefined {
     this.held -= this.undatedHeld.take(amount);
-    return this.add(entry, amount, null, {
-      kind: 'payment',
-      undated: entry.undated || entry.kind === 'credit',
-    });
+    const undated = entry.undated || entry.kind === 'credit';
+    const row = this.add(entry, amount, null, { kind: 'payment', undated });
+    if (row && !entry.held) this.plan.markProvisional(row);
+    return row;
   }
 }

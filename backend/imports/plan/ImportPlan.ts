@@ -1,4 +1,4 @@
-import { utcDay, type Day, type Instant } from '@pbm/shared/dates/day';
+import { later, utcDay, type Day, type Instant } from '@pbm/shared/dates/day';
 import type { SkippedRow } from '@pbm/shared/imports/ImportReport';
 import { DEFAULTS } from '@pbm/shared/model/fillFields';
 import { currencyDigits } from '@pbm/shared/money/currency';
@@ -33,17 +33,19 @@ export class ImportPlan {
   readonly customers: WorkingCopy<Customer>;
   readonly documents: WorkingCopy<BillingDocument>;
   readonly payments: WorkingCopy<Payment>;
-  readonly memory: ImportMemory = { entries: [], people: {}, provisional: [] };
+  readonly memory: ImportMemory = { entries: [], people: {}, balanceDays: {}, provisional: [] };
   readonly skipped: SkippedRow[] = [];
   readonly notices = new Notices();
 
   private readonly knownEntries: Set<string>;
   private readonly provisional: Set<string>;
+  private readonly memories: ImportMemory[];
   private readonly occurrences = new Map<string, number>();
   private idCount = 0;
 
   constructor({ user, records, memories }: AccountState, now: Instant) {
     this.user = user;
+    this.memories = memories;
     this.now = now;
     this.today = utcDay(now);
     this.digits = currencyDigits(user.currency);
@@ -73,8 +75,8 @@ export class ImportPlan {
 
   addPayment(fields: NewPayment): Payment {
     return this.payments.put({
-      ...DEFAULTS.payments,
       method: 'other',
+      ...DEFAULTS.payments,
       ...fields,
       ...this.newRecord(),
     });
@@ -104,6 +106,11 @@ export class ImportPlan {
   remember(key: string): void {
     this.memory.entries.push(key);
     this.knownEntries.add(key);
+  }
+
+  /** The day of a customer's latest imported balance, or empty text. */
+  balanceDayOf(customerId: string): Day {
+    return this.memories.map(({ balanceDays }) => balanceDays[customerId] ?? '').reduce(later, '');
   }
 
   isProvisional({ id }: { id: string }): boolean {

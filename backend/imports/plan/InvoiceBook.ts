@@ -91,8 +91,8 @@ export class InvoiceBook {
     if (!customer) throw new Error('An invoice was planned for no customer.');
     const { issueDate, dueDate, stage, broughtForward, notes } = facts;
     const invoice = plan.documents.put({
-      ...DEFAULTS.documents,
       instalments: [],
+      ...DEFAULTS.documents,
       ...(current ?? plan.newRecord()),
       ...fitPrice(plan, facts),
       kind: 'invoice',

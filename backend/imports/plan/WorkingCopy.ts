@@ -2,6 +2,7 @@ import type { Change } from '@pbm/shared/writes/write';
 import {
   IMPORTED_RESOURCES,
   type Imported,
+  type ImportedLists,
   type ImportedResource,
 } from '../Imported';
 
@@ -77,3 +78,13 @@ export const changesIn = (copies: Copies): Change[] =>
         ({ resource, id, record: copies[resource].get(id) ?? null }) as Change,
     ),
   );
+
+export const replacedIn = ({
+  customers,
+  documents,
+  payments,
+}: Copies): ImportedLists => ({
+  customers: customers.replaced(),
+  documents: documents.replaced(),
+  payments: payments.replaced(),
+});

@@ -70,9 +70,9 @@ export function fitPrice(plan: ImportPlan, facts: Facts): Price {
     taxIncluded: boolean,
     taxRate: MilliPercent,
   ): Omit<Price, 'lines' | 'total' | 'tax'> & { lines: LineEntry[] } => ({
-    ...linesComingTo(facts, taxIncluded ? total : total - tax),
     taxRate,
     taxIncluded,
+    ...linesComingTo(facts, taxIncluded ? total : total - tax),
   });
   const isExact = (price: ReturnType<typeof priced>): boolean =>
     dequal(priceOf(price, plan.digits), { total, tax });
@@ -102,9 +102,9 @@ export function fitPrice(plan: ImportPlan, facts: Facts): Price {
     ...price,
     ...priceOf(price, plan.digits),
     lines: price.lines.map((line) => ({
-      ...line,
       id: plan.newId(),
       contents: '',
+      ...line,
       description: cutTo(
         line.description || facts.title || 'Services',
         LIMITS.textLength,

@@ -65,6 +65,7 @@ export function* planBalances(
     const [first] = own;
     const balance = sumBy(own, ({ amount }) => amount);
     const day = first?.date ?? plan.today;
+    plan.memory.balanceDays[customerId] = day;
     const imported = importedBalance(plan, customerId, day);
     const paid = imported === null ? sumBy(own, (each) => each.paid) : 0;
     if (!first || (balance === 0 && paid === 0)) continue;

@@ -23,24 +23,20 @@ function placeRefunds(
   for (const entry of entries) {
     if (entry.kind !== 'refund') continue;
     const { amount } = entry;
-    const credited = entry.credited ?? !(standIn > 0 && incoming > standIn);
     const known = Math.min(amount, target.refunds.amount);
+    const credited = known > 0 || (entry.credited ?? !(standIn > 0 && incoming > standIn));
     const fits =
       amount - known <= target.paid + Math.max(0, incoming - standIn) &&
       (!credited ||
         amount - known <=
           target.paid + target.outstanding + target.credits.amount);
     if (!fits) {
-      money.plan.skip(
-        entry,
-        'More would be refunded than was paid on its invoice.',
-      );
+      money.unplacedRefunds.push(entry);
       continue;
     }
     target.replaceRefunds(known);
-    cancelled +=
-      credited || known > 0 ? target.replaceCredits(amount - known) : amount;
-    money.add(entry, amount, target, { credited: credited || known > 0 });
+    cancelled += credited ? target.replaceCredits(amount - known) : amount;
+    money.add(entry, amount, target, { credited });
   }
   return cancelled;
 }

@@ -114,7 +114,6 @@ export function placeUnnamed(
       isInBalance ? Math.min(left, money.undatedHeld.amount) : left,
     );
     if (!isInBalance) {
-      if (row) plan.markProvisional(row);
       plan.notices.add(
         'no invoice is left to take this money, so it is held for the customer.',
         entry.row,
@@ -131,6 +130,7 @@ export function placeUnnamed(
       );
     }
   }
-  for (const entry of entries)
+  for (const entry of [...money.unplacedRefunds, ...entries]) {
     if (entry.kind === 'refund') placeRefund(money, entry);
+  }
 }

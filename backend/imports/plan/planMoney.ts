@@ -82,6 +82,7 @@ function placeForCustomer(
     const invoice = invoiceOf(number);
     if (!number || (invoice && !isKnownByPayments(plan, invoice))) continue;
     const paid = sumOfKind(group, 'payment');
+    if (paid === 0 && sumOfKind(group, 'credit') === 0) continue;
     if (!invoice && paid <= unclaimed) unclaimed -= paid;
     else inferInvoice(plan, book, customerId, group);
   }

@@ -16,6 +16,7 @@ import type { Change } from '@pbm/shared/writes/write';
 import { groupBy } from '../groupBy';
 import {
   IMPORTED_RESOURCES,
+  isImportable,
   type Imported,
   type ImportedLists,
   type ImportedResource,
@@ -136,14 +137,12 @@ function removeTraces(
   const removals: Change[] = [];
   for (const parent of IMPORTED_RESOURCES) {
     for (const { resource, link } of dependantsOf(parent)) {
-      for (const record of linked.get(resource) ??
-        copies[resource as ImportedResource].all()) {
+      const copy = isImportable(resource) ? copies[resource] : undefined;
+      for (const record of copy?.all() ?? linked.get(resource) ?? []) {
         const id = (record as Partial<Record<typeof link, string | null>>)[
           link
         ];
-        const isRestored =
-          !linked.has(resource) &&
-          copies[resource as ImportedResource].before.has(record.id);
+        const isRestored = copy?.before.has(record.id);
         if (
           !id ||
           copies[parent].get(id) ||

@@ -51,7 +51,9 @@ export class CellReader {
 
   /** The filled cells of this meaning, from left to right. */
   texts({ cells }: Row, meaning: Meaning): string[] {
-    return this.placesOf(meaning)
+    const places = this.places.get(meaning);
+    if (!places) return [];
+    return places
       .map((place) => fromCell(textOf(cells[place])))
       .filter((text) => !/^[-–—]*$/.test(text));
   }
@@ -62,7 +64,9 @@ export class CellReader {
 
   /** Text for a field of one line. */
   line(row: Row, meaning: Meaning): string {
-    return this.text(row, meaning).replace(/\s*[^\S ]\s*/g, ' ');
+    return this.text(row, meaning).replace(/\s+/g, (gap) =>
+      /[^ ]/.test(gap) ? ' ' : gap,
+    );
   }
 
   flag(row: Row, meaning: Meaning): boolean | null {

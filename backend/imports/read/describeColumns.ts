@@ -3,7 +3,7 @@ import { readDay } from './dates';
 import type { Table } from './findTable';
 import { matchHeading, type HeadingMatch } from './headings';
 import { readNumber } from './numbers';
-import { filledTexts, textOf } from './Sheet';
+import { cutTo, filledTexts, textOf } from './Sheet';
 import { readRowType, readStatus, readYesOrNo } from './words';
 
 export interface Column extends Partial<HeadingMatch> {
@@ -15,12 +15,13 @@ export interface Column extends Partial<HeadingMatch> {
 }
 
 const SAMPLED_VALUES = 200;
+const SAMPLE_LENGTH = 80;
 
 function sample({ rows }: Table, index: number): string[] {
   const values = new Set<string>();
   for (const { cells } of rows) {
     const text = textOf(cells[index]);
-    if (/[\p{L}\d✓✔]/u.test(text)) values.add(text);
+    if (/[\p{L}\d✓✔]/u.test(text)) values.add(cutTo(text, SAMPLE_LENGTH));
     if (values.size === SAMPLED_VALUES) break;
   }
   return [...values];

@@ -84,7 +84,7 @@ export function entryRows(
       people.set(key, read);
       names.add(foldText(read.name));
     }
-    entries.push({ ...row, person: people.get(key) ?? null });
+    entries.push({ person: people.get(key) ?? null, ...row });
   }
 
   // Some reports end with their sums and no word for it.

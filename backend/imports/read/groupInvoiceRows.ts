@@ -50,19 +50,16 @@ export function groupInvoiceRows(
     else repeats.push({ row, first });
   }
 
-  // A total that changes within an invoice, or that is each row's own price, is a line's.
+  // What changes within an invoice is not the invoice's, so its rows are lines or instalments.
   const several = invoices.filter((group) => group.length > 1);
   const amountOf = cells.has('total') ? 'total' : 'subtotal';
-  const varies = several.some((group) =>
-    group.some((row) => differ(row, group[0], amountOf)),
+  const rowsAddUp = several.some((group) =>
+    group.some(
+      (row) =>
+        differ(row, group[0], amountOf) ||
+        (!hasPricedLines && differ(row, group[0], 'dueDate')),
+    ),
   );
-  const isOwnPrice = (row: EntryRow): boolean =>
-    cells.text(row, amountOf) === cells.text(row, 'unitPrice');
-  const rowsAddUp =
-    varies ||
-    (several.length > 0 &&
-      !cells.has('lineTotal') &&
-      several.flat().every(isOwnPrice));
 
   // Equal amounts with nothing to check them against may be a total or two lines alike.
   const asWritten = ({ cells: all }: EntryRow): string =>

@@ -14,6 +14,8 @@ export interface WrittenNumber {
   sign: string;
 }
 
+// Most amounts are like this, and need none of the work below.
+const PLAIN = /^\d+(?:\.\d\d?)?$/;
 const EXPONENT = /^[-+]?\d+(?:[.,]\d+)?e[-+]?\d+$/i;
 
 function valueWith(digits: string, mark: DecimalMark): number | null {
@@ -27,6 +29,13 @@ function valueWith(digits: string, mark: DecimalMark): number | null {
 
 /** Reads a number as reports write it: 1,250.50, 1.250,50 €, $-142.85, (200.00), 200.00 CR. */
 export function readNumber(written: string): WrittenNumber | null {
+  if (PLAIN.test(written)) {
+    const value = Number(written);
+    return {
+      values: { '.': value, ',': written.includes('.') ? null : value },
+      sign: '',
+    };
+  }
   const text = toPlainCharacters(written.slice(0, 80).replace(/^'/, ''));
   if (EXPONENT.test(text)) {
     const value = Number(text.replace(',', '.'));

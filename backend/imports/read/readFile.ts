@@ -12,7 +12,7 @@ import { readCsv } from './readCsv';
 import { readTable } from './readTable';
 import { isWorkbook, readWorkbook } from './readWorkbook';
 import { settleColumns } from './settleColumns';
-import { cutTo, unreadableFile, type Sheet } from './Sheet';
+import { unreadableFile, type Sheet } from './Sheet';
 
 export interface FileToRead {
   bytes: Uint8Array;
@@ -77,10 +77,7 @@ export async function readFile(file: FileToRead): Promise<FileReading> {
         columns.map(({ heading, meaning }) => [heading, meaning ?? null]),
       ),
       samples: Object.fromEntries(
-        columns.map(({ heading, values }) => [
-          heading,
-          cutTo(values[0] ?? '', 80),
-        ]),
+        columns.map(({ heading, values }) => [heading, values[0] ?? '']),
       ),
       sheets: sheets.flatMap(({ name }) => name ?? []),
       sheet: sheet.name,

@@ -1,4 +1,5 @@
 import { compareText, type Day } from '@pbm/shared/dates/day';
+import type { Meaning } from '@pbm/shared/imports/columnMeanings';
 import { LIMITS } from '@pbm/shared/limits';
 import { AMOUNT_CEILING } from '@pbm/shared/money/amount';
 import type { InvoiceEntry } from './entries';
@@ -6,6 +7,7 @@ import { numberOf } from './entryRows';
 import { LeftOut } from './problems';
 import { cutTo } from './Sheet';
 import {
+  areLinesAlike,
   firstOf,
   readPrice,
   type InvoiceList,
@@ -18,11 +20,15 @@ function readDates(
   { cells, notices }: InvoiceList,
   rows: InvoiceRows,
 ): { issueDate: Day; dueDate: Day; paidOn: Day | null } {
-  const due = firstOf(rows, (row) => cells.day(row, 'dueDate'));
-  const paidOn = firstOf(rows, (row) => cells.day(row, 'paidDate'));
+  const daysOf = (meaning: Meaning): Day[] =>
+    rows.flatMap((row) => cells.day(row, meaning) ?? []).sort(compareText);
+  const lastDay = (meaning: Meaning): Day | null =>
+    daysOf(meaning).at(-1) ?? null;
+  const due = lastDay('dueDate');
+  const paidOn = lastDay('paidDate');
   const issueDate =
     firstOf(rows, (row) => cells.strictDay(row, 'date')) ??
-    [due, paidOn].flatMap((day) => day ?? []).sort(compareText)[0];
+    [...daysOf('dueDate'), ...daysOf('paidDate')].sort(compareText)[0];
   if (!issueDate) throw new LeftOut('It has no date.');
   const [row] = rows;
   if (!due && cells.text(row, 'dueDate')) {
@@ -42,9 +48,13 @@ function readDates(
 
 /** An invoice with what was paid on it. A credit note comes out with a total below 0. */
 export function readInvoice(
-  list: InvoiceList,
+  file: InvoiceList,
   rows: InvoiceRows,
 ): InvoiceEntry {
+  const list = {
+    ...file,
+    rowsAddUp: file.rowsAddUp || areLinesAlike(file, rows),
+  };
   const { cells } = list;
   const [row] = rows;
   const person = firstOf(rows, (each) => each.person);
@@ -65,6 +75,6 @@ export function readInvoice(
     method: readMethod(cells.text(row, 'method')),
     ...price,
     ...readDates(list, rows),
-    ...readSettlement(list, row, price.total),
+    ...readSettlement(list, rows, price.total),
   };
 }

@@ -60,8 +60,8 @@ export function readMoney(
   const amount = sign * (paymentAmount(cells, row) ?? 0);
   const stated = Math.abs(cells.amount(row, 'refunded') ?? 0);
   const entry = {
-    ...PLAIN_ENTRY,
     row: row.number,
+    ...PLAIN_ENTRY,
     person: row.person,
     invoiceNumber,
     date,
@@ -94,13 +94,13 @@ export function readMoney(
     };
     entries = [
       {
-        ...together,
         kind: 'payment',
         amount: paid,
+        ...together,
         tax: Math.abs(cells.amount(row, 'tax') ?? 0),
       },
-      { ...together, kind: 'tip', amount: tip },
-      { ...entry, kind: 'refund', amount: stated || (isRefunded ? paid : 0) },
+      { kind: 'tip', amount: tip, ...together },
+      { kind: 'refund', amount: stated || (isRefunded ? paid : 0), ...entry },
     ];
     // What is left of a payment stands in each of its rows. The caller keeps one.
     const unapplied =

@@ -18,7 +18,11 @@ const isEmail = (text: string): boolean => emailOrEmpty.safeParse(text).success;
 
 function readEmails(texts: string[]): string[] {
   return unique(
-    texts.flatMap((text) => text.match(/[^\s,;:<>()]+@[^\s,;:<>()]+/g) ?? text),
+    texts.flatMap((text) =>
+      text.includes('@')
+        ? text.split(/[\s,;:<>()]+/).filter((word) => word.includes('@'))
+        : text,
+    ),
   );
 }
 

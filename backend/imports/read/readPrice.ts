@@ -97,6 +97,21 @@ function grossOfLines(
   return tax !== 0 && priced + tax === sum ? sum : null;
 }
 
+/** Lines of one price look like a repeated total. Their quantities and prices tell which it is. */
+export function areLinesAlike(list: InvoiceList, rows: InvoiceRows): boolean {
+  const { cells } = list;
+  if (rows.length === 1 || !cells.has('unitPrice') || cells.has('lineTotal'))
+    return false;
+  const discount = Math.abs(cells.amount(rows[0], 'discount') ?? 0);
+  const priced =
+    linesTotal(rows.flatMap((row) => readLine(list, row))) - discount;
+  const missBy = (amount: Milli | null): Milli =>
+    Math.abs((amount ?? 0) - priced);
+  return (
+    missBy(sumOf(cells, rows, 'total')) < missBy(cells.amount(rows[0], 'total'))
+  );
+}
+
 /** An invoice's lines, tax and total, from whichever of them its rows have. */
 export function readPrice(
   list: InvoiceList,

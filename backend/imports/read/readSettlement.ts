@@ -1,8 +1,8 @@
-import type { Milli } from '@pbm/shared/money/amount';
+import { sumBy, type Milli } from '@pbm/shared/money/amount';
 import type { InvoiceEntry } from './entries';
 import type { EntryRow } from './entryRows';
 import { LeftOut, quoted } from './problems';
-import type { InvoiceList } from './readPrice';
+import type { InvoiceList, InvoiceRows } from './readPrice';
 import { readRowType, readStatus, type Status } from './words';
 
 type Settlement = Pick<
@@ -38,7 +38,7 @@ function paidByStatus(
 }
 
 /** How an invoice stands, from whichever of its status, amount paid and balance the row has. */
-export function readSettlement(
+function settleRow(
   list: InvoiceList,
   row: EntryRow,
   statedTotal: Milli,
@@ -109,5 +109,47 @@ export function readSettlement(
       statedRefund || (status === 'refunded' ? kept : 0),
     ),
     tip: paid > 0 ? tip : 0,
+  };
+}
+
+/** An invoice's first row tells how it stands, unless its rows are parts that are each paid or not. */
+export function readSettlement(
+  list: InvoiceList,
+  rows: InvoiceRows,
+  total: Milli,
+): Settlement {
+  const { cells, rowsAddUp } = list;
+  const [first] = rows;
+  const totalOf = (row: EntryRow): Milli => cells.amount(row, 'total') ?? 0;
+  const isOwnPart = (row: EntryRow): boolean =>
+    (['status', 'paidDate', 'paid', 'balance'] as const).some((meaning) => {
+      const text = cells.text(row, meaning);
+      return (
+        text !== '' &&
+        (text !== cells.text(first, meaning) ||
+          text === cells.text(row, 'total'))
+      );
+    });
+  if (
+    !rowsAddUp ||
+    !rows.slice(1).some(isOwnPart) ||
+    rows.some((row) => totalOf(row) <= 0)
+  ) {
+    return settleRow(list, first, total);
+  }
+  const all = rows.map((row) => settleRow(list, row, totalOf(row)));
+  const standing = all.filter(({ stage }) => stage !== 'void');
+  const parts = standing.length > 0 ? standing : all;
+  const sum = (field: Exclude<keyof Settlement, 'stage'>): Milli =>
+    sumBy(parts, (part) => part[field]);
+  return {
+    stage: parts.every(({ stage }) => stage === parts[0]?.stage)
+      ? (parts[0]?.stage ?? 'sent')
+      : 'sent',
+    total: sum('total'),
+    paid: sum('paid'),
+    refunded: sum('refunded'),
+    credited: sum('credited'),
+    tip: sum('tip'),
   };
 }

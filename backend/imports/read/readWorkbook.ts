@@ -56,6 +56,19 @@ function readCell(
   return { value, text: /E\+/.test(shown) ? String(value) : shown.trim() };
 }
 
+/** A name that is merged over several rows belongs to each. An amount does not. */
+function repeatMergedText(rows: Row[], merges: SheetJs.Range[]): void {
+  const places = new Map(rows.map(({ number }, place) => [number - 1, place]));
+  for (const { s: start, e: end } of merges) {
+    const top = places.get(start.r) ?? rows.length;
+    const text = rows[top]?.cells[start.c];
+    if (typeof text !== 'string') continue;
+    for (const row of rows.slice(top + 1, top + 1 + end.r - start.r)) {
+      if (row.number - 1 <= end.r) row.cells[start.c] = text;
+    }
+  }
+}
+
 /** The cells are walked, not the sheet's range, which one stray cell can make endless. */
 function readRows(
   xlsx: typeof SheetJs,
@@ -73,6 +86,7 @@ function readRows(
     if (cells.length > 0) rows.push({ number: index + 1, cells });
   });
   if (rows.length > MOST_ROWS) throw tooManyRows();
+  repeatMergedText(rows, sheet['!merges'] ?? []);
   return rows;
 }
 

@@ -1,0 +1,319 @@
+import { priceOf } from '@pbm/shared/documents/documentTotal';
+import { invoiceBalance } from '@pbm/shared/documents/invoiceBalance';
+import { customerTotals } from '@pbm/shared/history/customerTotals';
+import { heldIn } from '@pbm/shared/payments/rowFigures';
+import { newUser } from '@pbm/shared/records/newUser';
+import type { Change } from '@pbm/shared/writes/write';
+import fc from 'fast-check';
+import { describe, expect, test } from 'vitest';
+import type { ImportedLists, ImportedResource } from '../Imported';
+import type { ImportMemory } from '../ImportMemory';
+import { readFile } from '../read/readFile';
+import { planImport } from './planImport';
+import { planUndo } from './planUndo';
+import { changesIn, replacedIn } from './WorkingCopy';
+
+/** An account in memory, which takes files and undoes them as the backend does. */
+class Account {
+  records: ImportedLists = { customers: [], documents: [], payments: [] };
+  imports: {
+    id: string;
+    fileName: string;
+    createdAt: string;
+    replaced: ImportedLists;
+    memory: ImportMemory;
+  }[] = [];
+
+  async take(...lines: string[]) {
+    const now = new Date(
+      Date.UTC(2027, 0, 15, 0, this.imports.length),
+    ).toISOString();
+    const bytes = Buffer.from(lines.join('\n'));
+    const reading = await readFile({
+      bytes,
+      name: '',
+      currency: 'USD',
+      choices: {},
+    });
+    if ('refusal' in reading) throw reading.refusal;
+    const user = newUser('', 'a@example.com', now);
+    const memories = this.imports.map(({ memory }) => memory);
+    const plan = await planImport(
+      { user, records: this.records, memories },
+      reading.contents,
+      now,
+    );
+    const changes = changesIn(plan);
+    this.apply(changes);
+    if (changes.length > 0) {
+      this.imports.push({
+        id: plan.id,
+        fileName: '',
+        createdAt: now,
+        replaced: replacedIn(plan),
+        memory: plan.memory,
+      });
+    }
+    return { changes, reasons: plan.skipped.map(({ reason }) => reason) };
+  }
+
+  undoLast() {
+    const undone = this.imports.pop();
+    if (undone)
+      this.apply(
+        planUndo({
+          undone,
+          others: this.imports,
+          records: this.records,
+          linked: new Map(),
+        }),
+      );
+  }
+
+  /** Billed, paid, outstanding and held, and then how much of the money has no date. */
+  totals() {
+    const { documents, payments } = this.records;
+    const { billed, paid, outstanding, held } = customerTotals(
+      documents,
+      payments,
+      '2027-01-15',
+    );
+    const undated = payments.reduce(
+      (sum, row) => sum + (row.undated ? row.amount : 0),
+      0,
+    );
+    return [billed, paid, outstanding, held, undated]
+      .map((each) => each / 1000)
+      .join(' ');
+  }
+
+  private apply(changes: Change[]) {
+    for (const { resource, id, record } of changes) {
+      const list: { id: string }[] = this.records[resource as ImportedResource];
+      const kept = [
+        ...list.filter((each) => each.id !== id),
+        ...(record ? [record] : []),
+      ];
+      this.records = {
+        ...this.records,
+        [resource]: kept.sort((a, b) => a.id.localeCompare(b.id)),
+      };
+    }
+  }
+}
+
+const INVOICES = [
+  'Invoice,Client,Date,Total,Paid',
+  'A1,Ada,2025-01-10,1000,1000',
+  'A2,Ada,2025-02-10,800,300',
+];
+const NAMED = [
+  'Payment date,Client,Invoice,Amount',
+  '2025-01-20,Ada,A1,1000',
+  '2025-02-20,Ada,A2,300',
+];
+const UNNAMED = [
+  'Payment date,Client,Amount',
+  '2025-01-20,Ada,400',
+  '2025-02-20,Ada,900',
+];
+const BALANCE = ['Client,Balance,As of', 'Ada,500,2025-06-30'];
+
+describe('nothing doubles', () => {
+  test.each<[string, string[][], string]>([
+    ['invoices alone', [INVOICES], '1800 1300 500 0 1300'],
+    ['invoices, then their payments', [INVOICES, NAMED], '1800 1300 500 0 0'],
+    [
+      'invoices, then payments that name none',
+      [INVOICES, UNNAMED],
+      '1800 1300 500 0 0',
+    ],
+    [
+      'invoices, then some of their payments',
+      [INVOICES, UNNAMED.slice(0, 2)],
+      '1800 1300 500 0 900',
+    ],
+    [
+      'invoices, then a newer payment too',
+      [INVOICES, [...NAMED, '2025-07-01,Ada,A2,600']],
+      '1800 1800 0 100 0',
+    ],
+    ['payments, then their invoices', [NAMED, INVOICES], '1800 1300 500 0 0'],
+    [
+      'payments that name none, then invoices',
+      [UNNAMED, INVOICES],
+      '1800 1300 500 0 0',
+    ],
+    [
+      'a balance, then its invoices',
+      [BALANCE, INVOICES],
+      '1800 1300 500 0 1300',
+    ],
+    [
+      'a balance, then some of its invoices',
+      [['Client,Balance', 'Ada,700'], INVOICES],
+      '2000 1300 700 0 1300',
+    ],
+    [
+      'invoices, then their balance',
+      [INVOICES, BALANCE],
+      '1800 1300 500 0 1300',
+    ],
+    [
+      'a balance, payments, then invoices',
+      [BALANCE, NAMED, INVOICES],
+      '1800 1300 500 0 0',
+    ],
+    [
+      'a balance, then payments that it counts',
+      [BALANCE, UNNAMED],
+      '500 0 500 0 0',
+    ],
+    [
+      'a balance, a later payment, then invoices',
+      [BALANCE, [UNNAMED[0] ?? '', '2025-07-01,Ada,200'], INVOICES],
+      '1800 1500 300 0 1300',
+    ],
+    [
+      'a balance with what was paid, then the payments',
+      [['Client,Total,Paid', 'Ada,1800,1300'], UNNAMED],
+      '1800 1300 500 0 0',
+    ],
+    [
+      'a balance in credit, then its payment',
+      [['Client,Balance', 'Ada,-400'], UNNAMED.slice(0, 2)],
+      '0 0 0 400 0',
+    ],
+    [
+      'an invoice with its last payment’s day, then each payment',
+      [
+        [
+          'Invoice,Client,Date,Total,Status,Date paid',
+          'A1,Ada,2025-01-10,1300,Paid,2025-02-20',
+        ],
+        UNNAMED,
+      ],
+      '1300 1300 0 0 0',
+    ],
+    [
+      'an invoice net of a refund, then both rows',
+      [
+        ['Invoice,Client,Date,Total,Paid', 'A1,Ada,2025-01-10,1000,800'],
+        [...NAMED.slice(0, 2), '2025-03-01,Ada,A1,-200'],
+      ],
+      '1000 800 200 0 0',
+    ],
+  ])('%s', async (_name, files, totals) => {
+    const account = new Account();
+    for (const file of files) await account.take(...file);
+    expect(account.totals()).toBe(totals);
+  });
+
+  test('two payments alike in one file are two, and a longer export adds only the new one', async () => {
+    const account = new Account();
+    const row = '2025-01-20,Ada,50';
+    await account.take('Payment date,Client,Amount', row, row);
+    const { reasons } = await account.take(
+      'Payment date,Client,Amount',
+      row,
+      row,
+      row,
+    );
+    expect([account.totals(), reasons.length]).toEqual(['0 0 0 150 0', 2]);
+  });
+});
+
+test.each([
+  ['the same e-mail, under another name', 'Ada King,ADA@example.com,', 3],
+  ['the same name, and no details', 'ada  lovelace,,', 3],
+  [
+    'the same name and phone, written otherwise',
+    'Ada Lovelace,,+44 20 7946 0958',
+    3,
+  ],
+  ['the same name and another e-mail', 'Ada Lovelace,other@example.com,', 4],
+  ['the same name and another phone', 'Ada Lovelace,,020 7946 0000', 4],
+  ['the same phone alone', 'Byron,,020 7946 0958', 4],
+  ['a name that two have', 'Jo Smith,,', 4],
+])('with %s, there are so many customers', async (_name, row, count) => {
+  const account = new Account();
+  await account.take(
+    'Name,Email,Phone',
+    'Ada Lovelace,ada@example.com,020 7946 0958',
+    'Jo Smith,jo@example.com,',
+    'Jo Smith,js@example.com,',
+  );
+  await account.take('Name,Email,Phone', row);
+  expect(account.records.customers).toHaveLength(count);
+});
+
+test('any files keep the rules of money, add nothing a second time, and are undone exactly', async () => {
+  const client = fc.constantFrom('Ada', 'Bo');
+  const number = fc.constantFrom('', '1', '2', '3');
+  const day = fc.constantFrom('2025-01-10', '2025-02-10', '2025-03-10');
+  const amount = fc.constantFrom(0, 0.07, 100, 250.55, 400, 1000, -100);
+  const fileOf = (headings: string, ...cells: fc.Arbitrary<unknown>[]) =>
+    fc
+      .array(fc.tuple(...cells), { minLength: 1, maxLength: 5 })
+      .map((rows) => [headings, ...rows.map((row) => row.join())]);
+  const file = fc.oneof(
+    fileOf(
+      'Invoice,Client,Date,Total,Tax,Paid,Refunded,Status,Date paid',
+      number,
+      client,
+      day,
+      amount,
+      amount,
+      amount,
+      fc.constantFrom(0, 0, 50),
+      fc.constantFrom('', '', 'Paid', 'Void', 'Draft', 'Written off'),
+      fc.oneof(day, fc.constant('')),
+    ),
+    fileOf(
+      'Payment date,Client,Invoice,Amount,Payment ID,Type',
+      day,
+      client,
+      number,
+      amount,
+      number,
+      fc.constantFrom('Payment', 'Payment', 'Refund', 'Credit', 'Tip'),
+    ),
+    fileOf('Client,Balance,As of', client, amount, day),
+  );
+
+  await fc.assert(
+    fc.asyncProperty(fc.array(file, { maxLength: 4 }), async (files) => {
+      const account = new Account();
+      const states: ImportedLists[] = [];
+      for (const lines of files) {
+        const before = account.records;
+        if ((await account.take(...lines)).changes.length > 0)
+          states.push(before);
+        const { customers, documents, payments } = account.records;
+        for (const invoice of documents) {
+          const { paid, outstanding } = invoiceBalance(
+            invoice,
+            payments.filter((row) => row.documentId === invoice.id),
+          );
+          expect(Math.min(paid, outstanding)).toBeGreaterThanOrEqual(0);
+          expect(invoice).toMatchObject(priceOf(invoice, 2));
+        }
+        for (const { id } of customers) {
+          expect(
+            heldIn(payments.filter((row) => row.customerId === id)),
+          ).toBeGreaterThanOrEqual(0);
+        }
+        expect(payments.filter((row) => row.amount <= 0)).toEqual([]);
+        expect(new Set(documents.map((each) => each.number)).size).toBe(
+          documents.length,
+        );
+        expect((await account.take(...lines)).changes).toEqual([]);
+      }
+      for (const state of states.reverse()) {
+        account.undoLast();
+        expect(account.records).toEqual(state);
+      }
+    }),
+    { seed: 12, numRuns: 500 },
+  );
+}, 600_000);
