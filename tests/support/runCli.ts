@@ -15,7 +15,11 @@ export type Environment = { DATA_DIR: string } & Record<
 >;
 
 /** The command in a process of its own, with none of this machine's settings. */
-export function spawnCli(args: string[], settings: Environment, program = FROM_SOURCE) {
+export function spawnCli(
+  args: string[],
+  settings: Environment,
+  program = FROM_SOURCE,
+) {
   const child = spawn(process.execPath, [...program, ...args], {
     cwd: tmpdir(),
     env: { PATH: process.env.PATH, PORT: '0', ...settings },
@@ -31,7 +35,7 @@ export function spawnCli(args: string[], settings: Environment, program = FROM_S
   async function printed(pattern: RegExp): Promise<string> {
     for (;;) {
       const match = pattern.exec(output.stdout);
-      if (match) return match[1];
+      if (match) return match[1] ?? match[0];
       const next = await Promise.race([once(child.stdout, 'data'), ended]);
       if ('code' in next)
         throw new Error(`The command ended: ${output.stderr}`);

@@ -30,7 +30,8 @@ export class CustomerMoney {
     this.customerId = customerId;
     const rows = plan.payments.ofCustomer(customerId);
     const byInvoice = groupBy(rows, ({ documentId }) => documentId);
-    this.invoices = plan.documents.ofCustomer(customerId)
+    this.invoices = plan.documents
+      .ofCustomer(customerId)
       .sort(
         (a, b) =>
           compareText(a.issueDate, b.issueDate) || compareText(a.id, b.id),
@@ -40,12 +41,13 @@ export class CustomerMoney {
         ({ invoice }) => isLiveInvoice(invoice) && invoice.status !== 'draft',
       );
     const undated = rows.filter(
-      (row) => row.undated && row.kind === 'payment' && !row.documentId && !plan.isProvisional(row),
+      (row) =>
+        row.undated &&
+        row.kind === 'payment' &&
+        !row.documentId &&
+        !plan.isProvisional(row),
     );
-    this.undatedHeld = new Replaceable(
-      plan,
-      undated,
-    );
+    this.undatedHeld = new Replaceable(plan, undated);
     this.held = heldIn(rows);
     this.balanceDay = plan.balanceDayOf(customerId);
   }

@@ -33,7 +33,12 @@ export class ImportPlan {
   readonly customers: WorkingCopy<Customer>;
   readonly documents: WorkingCopy<BillingDocument>;
   readonly payments: WorkingCopy<Payment>;
-  readonly memory: ImportMemory = { entries: [], people: {}, balanceDays: {}, provisional: [] };
+  readonly memory: ImportMemory = {
+    entries: [],
+    people: {},
+    balanceDays: {},
+    provisional: [],
+  };
   readonly skipped: SkippedRow[] = [];
   readonly notices = new Notices();
 
@@ -110,7 +115,9 @@ export class ImportPlan {
 
   /** The day of a customer's latest imported balance, or empty text. */
   balanceDayOf(customerId: string): Day {
-    return this.memories.map(({ balanceDays }) => balanceDays[customerId] ?? '').reduce(later, '');
+    return this.memories
+      .map(({ balanceDays }) => balanceDays[customerId] ?? '')
+      .reduce(later, '');
   }
 
   isProvisional({ id }: { id: string }): boolean {

@@ -24,7 +24,8 @@ function placeRefunds(
     if (entry.kind !== 'refund') continue;
     const { amount } = entry;
     const known = Math.min(amount, target.refunds.amount);
-    const credited = known > 0 || (entry.credited ?? !(standIn > 0 && incoming > standIn));
+    const credited =
+      known > 0 || (entry.credited ?? !(standIn > 0 && incoming > standIn));
     const fits =
       amount - known <= target.paid + Math.max(0, incoming - standIn) &&
       (!credited ||
