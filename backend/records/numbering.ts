@@ -2,6 +2,7 @@ import {
   formatNumber,
   parseNumber,
   type DocumentNumber,
+  type NextNumbers,
 } from '@pbm/shared/documents/documentNumber';
 import type { BillingDocument } from '@pbm/shared/records/types';
 import { and, eq, sql } from 'drizzle-orm';
@@ -51,6 +52,26 @@ export async function takeNumberAgain(
   );
   await raiseCounters(tx, ownerId, [number]);
   return holders === 0 ? text : undefined;
+}
+
+export async function nextNumbers(
+  tx: Database,
+  ownerId: string,
+  year: number,
+): Promise<NextNumbers> {
+  const counters = await tx
+    .select()
+    .from(numberCounters)
+    .where(
+      and(eq(numberCounters.ownerId, ownerId), eq(numberCounters.year, year)),
+    );
+  const next = (kind: DocumentNumber['kind']): string =>
+    formatNumber({
+      kind,
+      year,
+      serial: (counters.find((each) => each.kind === kind)?.serial ?? 0) + 1,
+    });
+  return { invoice: next('invoice'), quotation: next('quotation') };
 }
 
 /** Makes sure that none of `numbers` is given out from now on. */

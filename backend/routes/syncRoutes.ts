@@ -6,7 +6,7 @@ import { parseInput } from '@pbm/shared/schemas/parseInput';
 import { Router } from 'express';
 import { z } from 'zod';
 import { ownerOf } from '../auth/requireSignIn';
-import { raiseCounters } from '../records/numbering';
+import { nextNumbers, raiseCounters } from '../records/numbering';
 import { withOwnerLock, withOwnerSnapshot } from '../records/withOwner';
 import type { Services } from '../Services';
 import {
@@ -32,6 +32,13 @@ const documentNumber = z
     if (!number) context.addIssue('Use a number such as INV-2027-0042.');
     return number ?? z.NEVER;
   });
+const inYear = z.object({
+  year: z
+    .string()
+    .regex(/^(19|2\d)\d\d$/, 'Use a year from 1900 to 2999.')
+    .transform(Number)
+    .optional(),
+});
 const seenNumbers = z.object({
   numbers: field.listOf(documentNumber, 50_000, 'numbers'),
 });
@@ -99,6 +106,14 @@ export function syncRoutes(services: Services): Router {
       response.json({ ...changesOf(page, only), cursor, more });
     });
   }
+
+  router.get('/numbering', async (request, response) => {
+    const { year = new Date(services.clock()).getUTCFullYear() } = queryOf(
+      request,
+      inYear,
+    );
+    response.json(await nextNumbers(services.db, ownerOf(request).id, year));
+  });
 
   router.post('/numbering', async (request, response) => {
     const { numbers } = parseInput(seenNumbers, bodyOf(request));

@@ -6,6 +6,9 @@ export interface DocumentNumber {
   serial: number;
 }
 
+/** The numbers that the next documents of a year will get. */
+export type NextNumbers = Record<DocumentKind, string>;
+
 export const formatNumber = ({ kind, year, serial }: DocumentNumber): string =>
   `${kind === 'invoice' ? 'INV' : 'QUO'}-${year}-${String(serial).padStart(4, '0')}`;
 

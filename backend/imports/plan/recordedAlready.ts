@@ -31,14 +31,15 @@ export function recordedAlready(
     (parts: Payment[]) =>
       [
         parts[0]?.date,
+        parts[0]?.undated,
         parts[0]?.kind,
         sumBy(parts, ({ amount }) => amount),
       ].join(),
   );
   const used = new Set<Payment>();
 
-  return ({ date, kind, amount, invoiceNumber }) => {
-    const candidates = sums.get([date, kind, amount].join()) ?? [];
+  return ({ date, undated, kind, amount, invoiceNumber }) => {
+    const candidates = sums.get([date, undated, kind, amount].join()) ?? [];
     const invoiceId =
       invoiceNumber && kind !== 'tip'
         ? book.find(invoiceNumber, customerId)?.id

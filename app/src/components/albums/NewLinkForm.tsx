@@ -13,7 +13,7 @@ import { FieldRow } from '../forms/FieldFrame';
 import { SegmentField } from '../forms/SegmentField';
 import { SubmitButton } from '../forms/SubmitButton';
 import { Column } from '../ui/layout';
-import { reachBackend } from './reachBackend';
+import { reachBackend } from '../sync/reachBackend';
 
 const CUSTOM = 'custom';
 const LENGTHS = [

@@ -1,11 +1,10 @@
-import axios from 'axios';
 import type { DocumentPickerAsset } from 'expo-document-picker';
 import type { Session } from '@/atoms/session';
 import { newId } from '@/platform/newId';
 import { pickedFilePart } from '@/platform/pickedFile';
 import { callApi } from '@/sync/callApi';
-import type { Transport } from '@/sync/Transport';
-import { reachBackend } from './reachBackend';
+import { fileTransport } from '@/sync/fileTransport';
+import { reachBackend } from '../sync/reachBackend';
 
 interface Upload {
   orderId: string;
@@ -17,24 +16,6 @@ interface Upload {
   /** From 0 to 1. */
   onProgress: (fraction: number) => void;
 }
-
-/** It has no time limit, since a large album on a slow line takes as long as it takes. */
-const fileTransport =
-  ({ serverUrl, token }: Session, { signal, onProgress }: Upload): Transport =>
-  async ({ path, body }) => {
-    const { status, data } = await axios.post<unknown>(path, body, {
-      baseURL: serverUrl,
-      // Android refuses a form without this type. The platform adds the boundary.
-      headers: {
-        Authorization: `Bearer ${token}`,
-        'Content-Type': 'multipart/form-data',
-      },
-      validateStatus: null,
-      signal,
-      onUploadProgress: ({ progress }) => onProgress(progress ?? 0),
-    });
-    return { status, body: data };
-  };
 
 /** Sends the PDF and resolves with its album's id. An upload that fails leaves the albums as they were. */
 export async function uploadAlbum(

@@ -33,6 +33,8 @@ const FILTERS = optionsOf<Filter>({
 
 const addCustomer = (): void => router.push('/customers/form');
 
+const importFile = (): void => router.push('/customers/import');
+
 const EMPTY: Record<Filter | 'search', EmptyStateProps> = {
   all: {
     icon: 'people-outline',
@@ -40,6 +42,7 @@ const EMPTY: Record<Filter | 'search', EmptyStateProps> = {
     message:
       'Add one, and their orders, invoices and payments gather in one place.',
     action: { label: 'Add your first customer', onPress: addCustomer },
+    otherAction: { label: 'Import from a file', onPress: importFile },
   },
   owing: { icon: 'checkmark-done-outline', title: 'Nobody owes you anything' },
   overdue: { icon: 'checkmark-done-outline', title: 'Nothing is overdue' },
@@ -86,6 +89,11 @@ export function CustomersScreen(): ReactNode {
   return (
     <>
       <ScreenHeader title="Customers">
+        <IconButton
+          icon="cloud-upload-outline"
+          label="Import"
+          onPress={importFile}
+        />
         <IconButton
           icon="download-outline"
           label="Export balances as CSV"

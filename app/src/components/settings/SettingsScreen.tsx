@@ -10,6 +10,7 @@ import { Section } from '../ui/Section';
 import { AccountSettings } from './AccountSettings';
 import { SettingRow } from './SettingRow';
 import { MoneySheet } from './MoneySheet';
+import { NumbersSetting } from './NumbersSetting';
 import { ReminderSettings } from './ReminderSettings';
 import { ThemeSwitch } from './ThemeSwitch';
 
@@ -40,6 +41,7 @@ export function SettingsScreen(): ReactNode {
           )}
           onPress={() => sheet.open(<MoneySheet />)}
         />
+        <NumbersSetting />
       </Section>
       <Section title="Theme">
         <ThemeSwitch user={user} />

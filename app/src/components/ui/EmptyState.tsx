@@ -12,6 +12,7 @@ export interface EmptyStateProps {
   title: string;
   message?: string;
   action?: Pick<ButtonProps, 'label' | 'onPress'>;
+  otherAction?: EmptyStateProps['action'];
 }
 
 export function EmptyState({
@@ -19,6 +20,7 @@ export function EmptyState({
   title,
   message,
   action,
+  otherAction,
 }: EmptyStateProps): ReactNode {
   return (
     <Column gap="sm" style={styles.frame}>
@@ -34,6 +36,7 @@ export function EmptyState({
         </ThemedText>
       ) : null}
       {action && <Button {...action} kind="secondary" />}
+      {otherAction && <Button {...otherAction} kind="plain" />}
     </Column>
   );
 }

@@ -1,0 +1,99 @@
+import { formatDay } from '@pbm/shared/dates/formatDate';
+import { Refusal } from '@pbm/shared/errors/Refusal';
+import type { ImportList, PastImport } from '@pbm/shared/imports/ImportReport';
+import { joinDetails } from '@pbm/shared/text/joinDetails';
+import { useEffect, useState, type ReactNode } from 'react';
+import { useAttempt } from '@/hooks/useAttempt';
+import { useConfirm } from '@/hooks/useConfirm';
+import { useSession } from '@/hooks/useSession';
+import { useSyncStatus } from '@/hooks/useSyncStatus';
+import { useToast } from '@/hooks/useToast';
+import { callApi } from '@/sync/callApi';
+import { reachBackend } from '../sync/reachBackend';
+import { Banner } from '../ui/Banner';
+import { Button } from '../ui/Button';
+import { ListRow } from '../ui/ListRow';
+import { Section } from '../ui/Section';
+import { describeCreated } from './importWords';
+
+type Item = PastImport<string>;
+
+/** The imports that stand, each with Undo. They are read from the backend, so none shows offline. */
+export function PastImports({ onUndone }: { onUndone: () => void }): ReactNode {
+  const { transport, sync } = useSession();
+  const { online } = useSyncStatus();
+  const attempt = useAttempt();
+  const confirm = useConfirm();
+  const toast = useToast();
+  const [items, setItems] = useState<Item[]>([]);
+  const [undoing, setUndoing] = useState('');
+  const [obstacle, setObstacle] = useState({ id: '', message: '' });
+
+  useEffect(() => {
+    if (!online) return;
+    callApi<ImportList<string>>(transport, 'GET', '/imports').then(
+      (list) => setItems(list.items),
+      // The strip above the tabs already says when the server cannot be reached.
+      () => undefined,
+    );
+  }, [transport, online]);
+
+  async function remove({ id }: Item): Promise<void> {
+    // What was done offline counts as later work too.
+    await reachBackend(sync);
+    await callApi(transport, 'DELETE', `/imports/${id}`);
+    await sync.syncNow();
+    setItems((all) => all.filter((each) => each.id !== id));
+    toast({ message: 'The import was undone.' });
+    onUndone();
+  }
+
+  async function undo(item: Item): Promise<void> {
+    const added = describeCreated(item);
+    const isSure = await confirm({
+      title: `Undo the import of ${item.fileName}?`,
+      message: `${added && `This removes ${added}. `}What it changed is put back.`,
+      confirm: 'Undo import',
+      destructive: true,
+    });
+    if (!isSure) return;
+    setUndoing(item.id);
+    await remove(item)
+      .catch((error: unknown) => {
+        if (!(error instanceof Refusal) || error.code !== 'import_in_use')
+          throw error;
+        setObstacle({ id: item.id, message: error.message });
+      })
+      .finally(() => setUndoing(''));
+  }
+
+  if (items.length === 0) return null;
+  return (
+    <Section title="Imported files">
+      {items.map((item) => (
+        <ListRow
+          key={item.id}
+          title={item.fileName}
+          subtitle={joinDetails(
+            formatDay(item.createdAt),
+            describeCreated(item),
+          )}
+          trailing={
+            <Button
+              small
+              kind="plain"
+              label="Undo"
+              busy={undoing === item.id}
+              disabled={undoing !== ''}
+              onPress={() => attempt(() => undo(item))}
+            />
+          }
+        >
+          {obstacle.id === item.id && (
+            <Banner alert tone="danger" message={obstacle.message} />
+          )}
+        </ListRow>
+      ))}
+    </Section>
+  );
+}

@@ -1,0 +1,52 @@
+import type {
+  DateOrder,
+  DecimalMark,
+  FileKind,
+  ImportSummary,
+} from '@pbm/shared/imports/ImportReport';
+import { countOf } from '@pbm/shared/text/countOf';
+import { optionsOf, type Option } from '../ui/Segments';
+
+export type Question = 'kind' | 'dateOrder' | 'decimalMark';
+
+/** The choices that the backend may ask for, each with its answers. */
+export const QUESTIONS: Record<
+  Question,
+  { title: string; options: Option<string>[] }
+> = {
+  kind: {
+    title: 'The file lists',
+    options: optionsOf<FileKind>({
+      customers: 'Customers',
+      invoices: 'Invoices',
+      payments: 'Payments',
+      balances: 'Opening balances',
+    }),
+  },
+  dateOrder: {
+    title: 'Dates',
+    options: optionsOf<DateOrder>({
+      dmy: 'Day first: 31/01',
+      mdy: 'Month first: 01/31',
+    }),
+  },
+  decimalMark: {
+    title: 'Decimals',
+    options: optionsOf<DecimalMark>({
+      '.': 'After a point: 1,250.50',
+      ',': 'After a comma: 1.250,50',
+    }),
+  },
+};
+
+export const isQuestion = (field = ''): field is Question => field in QUESTIONS;
+
+/** Such as "12 customers, 40 invoices". Empty if nothing is added. */
+export const describeCreated = ({ created }: ImportSummary<string>): string =>
+  [
+    created.customers && countOf(created.customers, 'customer'),
+    created.invoices && countOf(created.invoices, 'invoice'),
+    created.payments && countOf(created.payments, 'payment'),
+  ]
+    .filter(Boolean)
+    .join(', ');
