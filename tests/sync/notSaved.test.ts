@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { recordToWire } from '@pbm/shared/records/wire';
 import { describe, expect, test } from 'vitest';
 import { refusedRecord } from '../../app/src/sync/queue/correction';
@@ -97,6 +98,31 @@ describe('a refused save', () => {
     await a.idle();
     expect(a.header(customer.id)).toEqual([800, 800, 0]);
     expect(a.status).toMatchObject({ notSaved: [], clashCount: 0 });
+  });
+
+  test('keeps its other writes when the form adds to the same records', async () => {
+    const { a, b, order, invoice } = await setUp();
+    const line = (description: string) => ({
+      id: randomUUID(),
+      description,
+      qty: 1,
+      unitPrice: 100,
+    });
+    const [film, prints] = [line('Film'), line('Prints')];
+    await b.save(paymentOn(invoice, 200));
+    await a.save(
+      update(invoice, { lines: [film] }),
+      update(order, { lines: [film] }),
+    );
+
+    await a.sync.correctNotSaved(
+      a.status.notSaved[0].key,
+      update(invoice, { lines: [film, prints] }),
+      update(order, { lines: [prints] }),
+    );
+    await a.idle();
+    expect(a.studio.get('orders', order.id)?.lines).toHaveLength(2);
+    expect(a.status).toMatchObject({ pendingCount: 0, notSaved: [] });
   });
 
   test('of a record that was deleted can be saved as a new one', async () => {

@@ -1,5 +1,6 @@
 import type { User } from '@pbm/shared/records/types';
 import { expect, test } from 'vitest';
+import { refusedRecord } from '../../app/src/sync/queue/correction';
 import type { ApiRequest } from '../../app/src/sync/Transport';
 import format1 from './fixtures/format1.json';
 import { readPhone } from './support/readBackend';
@@ -40,6 +41,13 @@ test('a cache and queue in format 1 open, and what waits is sent', async () => {
         writes: [{ body: { amount: 700 } }],
       },
     ],
+  });
+
+  const [refused] = phone.status.notSaved;
+  expect(refusedRecord(phone.studio, refused)).toMatchObject({
+    amount: 700_000,
+    customerId:
+      refused.about.find(({ name }) => name === 'Ada Quinn')?.id ?? '',
   });
 
   // The payment of 50 was acknowledged, so the invoice behind it goes first.

@@ -18,7 +18,14 @@ function toastFor(notice: SyncNotice, sync: StudioSync): Toast {
         action: review,
       };
     case 'clash':
-      return { message: 'Two devices changed the same thing.', action: review };
+      // It comes with the pull, and so takes the place of a refusal's toast.
+      return {
+        message:
+          sync.status().notSaved.length > 0
+            ? 'A change was not saved, and two devices changed the same thing.'
+            : 'Two devices changed the same thing.',
+        action: review,
+      };
     case 'unreachable':
       return {
         message:

@@ -1,4 +1,5 @@
 import type { PatchBody } from '@pbm/shared/schemas/bodies';
+import { useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import {
   useEditForm,
@@ -21,13 +22,14 @@ export function useSettingsForm<
   Body extends PatchBody<'me'>,
 >({ approve, ...options }: Options<Typed, Body>): EditForm<Typed, Body> {
   const { sync } = useSession();
+  const [opened] = useState(() => sync.studio().user);
   return useEditForm({
     ...options,
     async save(_, body) {
       if (Object.keys(body).length === 0) return true;
       if (approve && !(await approve(body))) return false;
-      const { id } = sync.studio().user;
-      await sync.save({ op: 'update', resource: 'me', id, body });
+      const { id } = opened;
+      await sync.save({ op: 'update', resource: 'me', id, body, opened });
       return true;
     },
   });

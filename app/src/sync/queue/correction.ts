@@ -2,6 +2,7 @@ import { Refusal } from '@pbm/shared/errors/Refusal';
 import { seenItems } from '@pbm/shared/merge/seenValues';
 import { hasItems, type Item, type Values } from '@pbm/shared/merge/Spot';
 import { parsedBody } from '@pbm/shared/merge/withWhatWasSeen';
+import { DEFAULTS } from '@pbm/shared/model/fillFields';
 import { fieldsOf } from '@pbm/shared/model/models';
 import { currencyDigits } from '@pbm/shared/money/currency';
 import type { AnyRecord } from '@pbm/shared/records/resources';
@@ -25,13 +26,22 @@ function enteredIn(write: Write): Values {
   }
 }
 
+/** A payment that no longer fitted by the time it was listed was never laid out as a record. */
+function unshownPayment(write: Write, { about }: NotSaved): Values | undefined {
+  if (write.op !== 'create' || write.resource !== 'payments') return undefined;
+  const customer = about.find(({ resource }) => resource === 'customers');
+  return { ...DEFAULTS.payments, id: write.id, customerId: customer?.id };
+}
+
 /** The record of the write at fault as that write would leave it, for its form to open on. */
 export function refusedRecord(
   source: Source,
-  { atFault, record }: Pick<NotSaved, 'atFault' | 'record'>,
+  notSaved: NotSaved,
 ): AnyRecord | undefined {
+  const { atFault, record } = notSaved;
   if (!atFault || atFault.op === 'delete') return undefined;
-  const known = targetOf(source, atFault) ?? record;
+  const known =
+    targetOf(source, atFault) ?? record ?? unshownPayment(atFault, notSaved);
   if (!known) return undefined;
   const fields = fieldsOf(atFault.resource);
   const entered = Object.entries(enteredIn(atFault)).filter(
@@ -88,8 +98,8 @@ function withCorrection(
 }
 
 /**
- * A refused save as a form has corrected it. An update of a record that the save wrote is folded into
- * that write. Any other edits take the place of the save's writes to the same resources.
+ * A refused save with a form's edits in the place of the write at fault. An update of that write's record
+ * is folded into it. A form that makes its records afresh, as for a transfer, replaces all their creates.
  */
 export function correctedEdits(
   source: Source,
@@ -97,20 +107,21 @@ export function correctedEdits(
   edits: readonly AnyEdit[],
   newId: () => string,
 ): AnyEdit[] {
-  const isFor = (write: Write, edit: AnyEdit): boolean =>
-    edit.op === 'update' && write.op !== 'delete' && edit.id === write.id;
-  const others = edits.filter(
-    (edit) => !save.writes.some((write) => isFor(write, edit)),
+  const atFault = save.writes[save.refused?.reason.index ?? 0];
+  if (!atFault) return [...save.writes, ...edits];
+  const isCorrection = ({ op, id }: AnyEdit): boolean =>
+    op === 'update' && id === atFault.id;
+  const own = edits.map((edit) =>
+    isCorrection(edit)
+      ? withCorrection(source, save, atFault, edit, newId)
+      : // The form saw other records without this save's writes to them.
+        { opened: targetOf(source, edit), ...edit },
   );
-  const kept = save.writes.flatMap((write): AnyEdit[] => {
-    const correction = edits.find((edit) => isFor(write, edit));
-    if (correction) {
-      return [withCorrection(source, save, write, correction, newId)];
-    }
-    const isReplaced = others.some(
-      ({ op, resource }) => op === write.op && resource === write.resource,
-    );
-    return isReplaced ? [] : [write];
+  const isAfresh = atFault.op === 'create' && !edits.some(isCorrection);
+  return save.writes.flatMap((write): AnyEdit[] => {
+    if (write === atFault) return own;
+    const isSibling =
+      write.op === 'create' && write.resource === atFault.resource;
+    return isAfresh && isSibling ? [] : [write];
   });
-  return [...kept, ...others];
 }
