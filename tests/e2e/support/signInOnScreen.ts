@@ -8,7 +8,16 @@ export async function signInOnScreen(
   email: string,
 ) {
   await page.goto(`${server.url}/app/`);
-  await page.getByLabel('Server address').fill(server.url);
+  await fillSignIn(page, server, email);
+}
+
+/** The same steps, wherever they are already shown. */
+export async function fillSignIn(
+  page: Page,
+  server: SignInServer,
+  email: string,
+) {
+  await page.getByLabel('Server address', { exact: true }).fill(server.url);
   await page.getByLabel('E-mail address').fill(email);
   await page.getByRole('button', { name: 'Send code' }).click();
   const codeField = page.getByLabel('Code', { exact: true });
