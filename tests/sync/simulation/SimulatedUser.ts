@@ -12,6 +12,7 @@ import type { TestPhone } from '../support/TestPhone';
 import type { FaultyNetwork } from './FaultyNetwork';
 import type { Journal } from './Journal';
 import { randomItemEdit } from './randomItemEdit';
+import { randomMoneyEdit } from './randomMoneyEdit';
 import { valuesIn } from './valuesOf';
 import { whatChanged } from './whatChanged';
 
@@ -44,7 +45,11 @@ export class SimulatedUser {
     } else if (random.chance(0.1)) {
       phone.clock.advance(60_000);
     } else {
-      const make = random.chance(0.4) ? randomItemEdit : randomEdits;
+      const make = random.chance(0.4)
+        ? randomItemEdit
+        : random.chance(0.3)
+          ? randomMoneyEdit
+          : randomEdits;
       await this.save(make(studio, random), random.chance(0.2));
     }
     await this.rest();

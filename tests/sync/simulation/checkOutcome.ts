@@ -90,14 +90,24 @@ function checkNumbers(journal: Journal, { documents }: Snapshot): void {
 }
 
 function checkMoney({ documents, payments, customers }: Snapshot): void {
-  for (const { documentId, customerId } of payments) {
+  const held = new Map<string, number>();
+  for (const { documentId, customerId, kind, amount, fromHeld } of payments) {
+    assert(customers.some(({ id }) => id === customerId));
+    const leaves = fromHeld || (!documentId && kind === 'refund');
+    const joins = !documentId && kind === 'payment';
+    const change = leaves ? -amount : joins ? amount : 0;
+    held.set(customerId, (held.get(customerId) ?? 0) + change);
+    if (!documentId) continue;
     const invoice = documents.find(({ id }) => id === documentId);
     assert.deepEqual(
       [invoice?.kind, invoice?.customerId],
       ['invoice', customerId],
     );
   }
-  for (const { id, total, status, customerId } of documents) {
+  for (const amount of held.values()) assert(amount >= 0, 'Held below 0');
+  for (const { id, total, status, customerId, instalments } of documents) {
+    const early = instalments.reduce((sum, { amount }) => sum + amount, 0);
+    assert(early === 0 || early < total, 'Instalments reach the total');
     assert(customers.some((each) => each.id === customerId));
     let [paid, credited] = [0, 0];
     for (const row of payments.filter((each) => each.documentId === id)) {

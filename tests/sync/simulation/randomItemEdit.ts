@@ -1,4 +1,4 @@
-import { compareText } from '@pbm/shared/dates/day';
+import { addDays, compareText } from '@pbm/shared/dates/day';
 import { recordToWire } from '@pbm/shared/records/wire';
 import type { Studio } from '../../../app/src/sync/Studio';
 import type { Edit } from '../../../app/src/sync/StudioSync';
@@ -11,6 +11,7 @@ const LISTS = [
   ['orders', 'lines'],
   ['orders', 'events'],
   ['documents', 'lines'],
+  ['documents', 'instalments'],
   ['customers', 'contacts'],
 ] as const;
 
@@ -29,6 +30,10 @@ export function randomItemEdit(studio: Studio, random: Random): Edit[] {
   const fresh: Item = {
     lines: { description: text(), qty: 1 + below(3), unitPrice: below(900) },
     events: { location: text(), startsAt: '2027-06-01T10:00:00.000Z' },
+    instalments: {
+      dueDate: addDays('2027-03-01', below(30)),
+      amount: 1 + below(400),
+    },
     contacts: { name: text(), role: text() },
   }[field];
 
