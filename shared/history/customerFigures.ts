@@ -1,5 +1,9 @@
 import type { Day } from '../dates/day';
-import { invoiceBalance, isLiveInvoice } from '../documents/invoiceBalance';
+import {
+  invoiceBalance,
+  isAwaitingPayment,
+  isLiveInvoice,
+} from '../documents/invoiceBalance';
 import { openDues } from '../documents/invoiceDues';
 import { sumBy, type Milli } from '../money/amount';
 import { stillToInvoice, type PricingDefaults } from '../orders/orderBilling';
@@ -79,8 +83,13 @@ export function customerFigures(
     figures.billed += invoice.total - balance.credited;
     figures.paid += balance.paid;
     if (invoice.status === 'draft') figures.unsent += balance.outstanding;
-    for (const { dueDate, left } of openDues(invoice, rows)) {
-      figures.due.push([dueDate, left]);
+    if (invoice.instalments.length > 0) {
+      for (const { dueDate, left } of openDues(invoice, rows)) {
+        figures.due.push([dueDate, left]);
+      }
+    } else if (isAwaitingPayment(invoice)) {
+      // The usual invoice has one due, and a long history is quicker without working that out.
+      figures.due.push([invoice.dueDate, balance.outstanding]);
     }
   }
   return figures;

@@ -3,8 +3,12 @@ import { isLiveInvoice } from '../documents/invoiceBalance';
 import type { Milli } from '../money/amount';
 import { agreedTotal, type PricingDefaults } from '../orders/orderBilling';
 import { amountCredited, amountHeld, amountPaid } from '../payments/rowFigures';
-import { compareParts, transferKey } from '../payments/transfers';
-import type { DocumentKind, PaymentKind } from '../records/kinds';
+import { compareParts, groupByTransfer } from '../payments/transfers';
+import {
+  PAYMENT_KINDS,
+  type DocumentKind,
+  type PaymentKind,
+} from '../records/kinds';
 import type { BillingDocument, Note, Order, Payment } from '../records/types';
 import { documentsByOrder, type MoneyRecords } from './customerFigures';
 
@@ -45,22 +49,21 @@ const PLACE_IN_DAY: Record<HistoryEntry['kind'], number> = {
   note: 6,
 };
 
+const MONEY_KINDS = new Set<string>(PAYMENT_KINDS);
+
 export const isMoneyEntry = (entry: HistoryEntry): entry is MoneyEntry =>
-  'documentId' in entry.record;
+  MONEY_KINDS.has(entry.kind);
 
 /** Within a day and a kind, by creation. The rows of one transfer stay together, at the place of the first. */
 function entryOrder(
   payments: readonly Payment[],
 ): (a: HistoryEntry, b: HistoryEntry) => number {
-  const firsts = new Map<string, Payment>();
-  for (const row of payments) {
-    const key = transferKey(row);
-    const first = firsts.get(key);
-    if (!first || compareParts(row, first) < 0) firsts.set(key, row);
+  const leaders = new Map<object, Payment>();
+  for (const rows of groupByTransfer(
+    payments.filter((row) => row.transferId),
+  )) {
+    for (const row of rows) leaders.set(row, rows[0]);
   }
-  const leaders = new Map<object, Payment | undefined>(
-    payments.map((row) => [row, firsts.get(transferKey(row))]),
-  );
   function byCreation(a: HistoryEntry, b: HistoryEntry): number {
     const first = leaders.get(a.record) ?? a.record;
     const second = leaders.get(b.record) ?? b.record;

@@ -27,6 +27,7 @@ export function joinTransfers(
     if (!isMoneyEntry(entry)) {
       entries.push(entry);
     } else if (
+      entry.record.transferId &&
       last &&
       isTransferEntry(last) &&
       transferKey(last.record) === transferKey(entry.record)
@@ -37,7 +38,19 @@ export function joinTransfers(
       last.change += entry.change;
       last.balance = entry.balance;
     } else {
-      entries.push({ ...entry, parts: [entry], rows: [entry.record] });
+      // Spreading the entry would take several times as long.
+      const { kind, record, document, date, amount, change, balance } = entry;
+      entries.push({
+        kind,
+        record,
+        document,
+        date,
+        amount,
+        change,
+        balance,
+        parts: [entry],
+        rows: [record],
+      });
     }
   }
   return entries;

@@ -36,10 +36,16 @@ export function scaleAmount(
   denominator: number,
   digits: number,
 ): Milli {
-  // The product can pass 2^53, where a float would drop digits.
+  const unit = minorUnit(digits);
+  const step = 2 * denominator * unit;
+  const raised = 2 * amount * numerator + denominator * unit;
+  if (Number.isSafeInteger(raised + step)) {
+    return ((raised - (raised % step)) / step) * unit;
+  }
+  // Past 2^53 a float would drop digits. BigInt is exact, but too slow for every order of a long history.
+  const half = BigInt(denominator) * BigInt(unit);
   const product = BigInt(amount) * BigInt(numerator);
-  const step = BigInt(denominator) * BigInt(minorUnit(digits));
-  return Number((2n * product + step) / (2n * step)) * minorUnit(digits);
+  return Number((2n * product + half) / (2n * half)) * unit;
 }
 
 export const roundAmount = (amount: Milli, digits: number): Milli =>

@@ -1,5 +1,5 @@
 import { compareText } from '../dates/day';
-import { priceOf, type TaxTerms } from '../documents/documentTotal';
+import { netAmount, withTax, type TaxTerms } from '../documents/documentTotal';
 import { invoiceBalance, isLiveInvoice } from '../documents/invoiceBalance';
 import { minorUnit, sumBy, type Milli } from '../money/amount';
 import { currencyDigits } from '../money/currency';
@@ -62,11 +62,9 @@ export function agreedTotal(
   documents: readonly BillingDocument[],
   user: PricingDefaults,
 ): Milli | null {
-  const { lines, discount } = order;
-  if (lines.length === 0) return null;
+  if (order.lines.length === 0) return null;
   const terms = taxTermsOf(order, documents, user);
-  return priceOf({ lines, discount, ...terms }, currencyDigits(user.currency))
-    .total;
+  return withTax(netAmount(order), terms, currencyDigits(user.currency)).total;
 }
 
 /** The gap that so many invoices can leave, since each rounds its own tax. */
@@ -87,11 +85,10 @@ export function unbilled(
 ): Milli {
   const agreed = agreedTotal(order, documents, user);
   if (agreed === null) return 0;
-  const totals = invoicesOf(order, documents)
-    .map(({ total }) => total)
-    .concat(planned ?? []);
-  const gap = agreed - sumBy(totals, (total) => total);
-  return Math.abs(gap) <= roundingAllowed(totals.length, user) ? 0 : gap;
+  const invoices = invoicesOf(order, documents);
+  const gap = agreed - sumBy(invoices, ({ total }) => total) - (planned ?? 0);
+  const count = invoices.length + (planned === undefined ? 0 : 1);
+  return Math.abs(gap) <= roundingAllowed(count, user) ? 0 : gap;
 }
 
 export const isClosed = ({ status }: Order): boolean =>

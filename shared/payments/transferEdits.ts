@@ -70,5 +70,7 @@ export function transferEdits(
           amount: toDecimal(amount, digits),
         });
   });
+  // Stored rows take the transfer's id before new ones join them.
+  edits.sort((a, b) => Number(a.op === 'create') - Number(b.op === 'create'));
   return [...edits, ...spare.map(deleteRow)];
 }

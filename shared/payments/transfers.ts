@@ -7,8 +7,9 @@ import type { Payment } from '../records/types';
  */
 export function transferKey(row: Payment): string {
   const { id, transferId, customerId, date, kind, fromHeld } = row;
+  if (!transferId) return id;
   const direction = fromHeld ? 'held' : kind === 'tip' ? 'payment' : kind;
-  return `${transferId ?? id} ${direction} ${date} ${customerId}`;
+  return `${transferId} ${direction} ${date} ${customerId}`;
 }
 
 const placeInTransfer = ({ documentId, kind }: Payment): number =>
