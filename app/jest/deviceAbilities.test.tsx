@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { File } from 'expo-file-system';
-import { printToFileAsync } from 'expo-print';
+import { printAsync, printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { goTo, newAccount, signInAs, tap, type } from './support/actions';
 import { pickDate } from './support/pickDate';
@@ -31,6 +31,26 @@ test('sharing a draft opens its PDF in the share sheet and marks it Sent', async
   expect(paper).toContain('Asha Rao');
   expect(paper).toContain('$1,100.00');
   await waitFor(async () => expect((await stored()).status).toBe('sent'));
+});
+
+test('a preview that is closed, and a share that is undone, leave a draft', async () => {
+  const { stored } = await openDraft();
+  jest.mocked(printAsync).mockRejectedValueOnce(
+    Object.assign(new Error('Printing did not complete'), {
+      code: 'ERR_PRINT_INCOMPLETE',
+    }),
+  );
+
+  await tap('Preview');
+  await waitFor(() => expect(printAsync).toHaveBeenCalledTimes(1));
+  const [{ uri = '' }] = jest.mocked(printAsync).mock.calls[0];
+  expect(await new File(uri).text()).toContain('$1,100.00');
+  expect(screen.queryByRole('button', { name: 'Retry' })).toBeNull();
+
+  await tap('Share');
+  await tap('Undo');
+  await screen.findByText('Draft');
+  expect((await stored()).status).toBe('draft');
 });
 
 test('a draft stays a draft when its PDF cannot be made', async () => {

@@ -17,7 +17,7 @@ export type PaperDetails = NonNullable<BillingDocument['issued']>;
 export type PartDetails = NonNullable<PaperDetails['part']>;
 
 // A reminder of the order, which must not outgrow the invoice that it stands beside.
-const BOUGHT_CHARACTERS = 600;
+const MOST_LISTED = 10;
 
 function whatWasBought({ lines }: Order): string {
   const names = orderAsLines(lines).map(({ qty, description, contents }) =>
@@ -25,11 +25,9 @@ function whatWasBought({ lines }: Order): string {
       ? `${description} (${contents.replaceAll('\n', ', ')})`
       : withQuantity(qty, description),
   );
-  let room = BOUGHT_CHARACTERS;
-  const listed = names.filter(({ length }, index) => {
-    room -= length;
-    return room >= 0 || (index === 0 && length < LIMITS.textLength / 2);
-  });
+  const listed = names
+    .slice(0, MOST_LISTED)
+    .filter(({ length }) => length < LIMITS.textLength / (MOST_LISTED + 1));
   const more = names.length - listed.length;
   return listed.concat(more > 0 ? countOf(more, 'more item') : []).join('\n');
 }

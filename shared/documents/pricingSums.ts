@@ -13,7 +13,7 @@ export interface PricingSum {
   strong?: boolean;
 }
 
-/** The way from lines to their total, as screens and papers give it. Tax that is included follows the total. */
+/** The way from lines to their total, as screens and papers give it. */
 export function pricingSums(
   {
     lines,
@@ -26,21 +26,19 @@ export function pricingSums(
   taxName: string,
   locale: string,
 ): PricingSum[] {
-  const taxLabel = `${taxName} at ${formatRate(taxRate, locale)}`;
-  const addsTax = taxRate > 0 && !taxIncluded;
-  const includesTax = taxRate > 0 && taxIncluded;
+  const isTaxed = taxRate > 0;
+  const withoutTax = `Without ${taxName === 'Tax' ? 'tax' : taxName}`;
   return [
-    (discount > 0 || addsTax) && {
+    (discount > 0 || (isTaxed && !taxIncluded)) && {
       label: 'Subtotal',
       amount: linesTotal(lines),
     },
     discount > 0 && { label: 'Discount', amount: -discount },
-    addsTax && { label: taxLabel, amount: tax },
-    { label: 'Total', amount: total, strong: true },
-    includesTax && { label: `${taxLabel}, included`, amount: tax },
-    includesTax && {
-      label: `Total without ${taxName === 'Tax' ? 'tax' : taxName}`,
-      amount: total - tax,
+    isTaxed && taxIncluded && { label: withoutTax, amount: total - tax },
+    isTaxed && {
+      label: `${taxName} at ${formatRate(taxRate, locale)}`,
+      amount: tax,
     },
+    { label: 'Total', amount: total, strong: true },
   ].filter((sum) => sum !== false);
 }

@@ -68,7 +68,7 @@ test('a part invoice shows what was bought, the invoices before it and what is t
   );
   expect(textOf(second)).toContain('Shoot 24 Aug 2027 · The Mill');
   expect(textOf(second)).toContain(
-    'Total $1,260.00 VAT at 20%, included $210.00',
+    'Without VAT $1,050.00 VAT at 20% $210.00 Total $1,260.00',
   );
   expect(textOf(second)).toContain(
     'Photography Agreed total $3,600.00 Invoice, 15 Mar 2027 $1,080.00 This invoice $1,260.00 Still to be invoiced $1,260.00',

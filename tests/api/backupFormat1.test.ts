@@ -41,6 +41,15 @@ test('a backup of format 1 restores', { timeout: 180_000 }, async () => {
       updatedAt: '2027-01-15T12:30:00Z',
     }),
   ).toMatchObject({ name: 'Zoë 山田', phone: '+44 20 7946 0958' });
+  expect(changes.orders.items).toMatchObject([
+    { taxRate: null, priceConfirmed: false },
+  ]);
+  await api.ok('PATCH', '/me', { businessName: 'Renamed' });
+  const [invoice] = changes.documents.items;
+  expect(await api.read('documents', invoice.id)).toMatchObject({
+    tax: '0.00',
+    issued: { businessName: 'Northlight Studio', shoots: [], part: null },
+  });
   expect((await api.invoice(1)).number).toBe('INV-2027-0002');
 
   await api.edit('share-links', changes['share-links'].items[0].id, {

@@ -98,6 +98,7 @@ test('case 21: an invoice made, edited and paid offline arrives whole an hour la
   await tap(page, 'Edit');
   await fill(page, { Price: '1500' });
   await tap(page, 'Save');
+  await tap(page, 'Raise the price');
   await recordPayment(page, '1500');
   await tap(page, 'Share');
   await expect(page.getByRole('status')).toContainText("You're offline");

@@ -110,6 +110,7 @@ test('check 4: a quotation converts to a numbered invoice with its tax', async (
 }) => {
   const quotation = await account.invoice(1000, {
     kind: 'quotation',
+    dueDate: '2099-01-01',
     taxRate: 10,
   });
   await signIn(page);
@@ -182,14 +183,19 @@ test('case 9: after a retainer only the rest is invoiced, also once the order is
   signIn,
 }) => {
   const { id: orderId } = await account.order({ lines: linesOf(3000) });
-  await account.invoice(3000, { orderId, kind: 'quotation' });
+  await account.invoice(3000, {
+    orderId,
+    kind: 'quotation',
+    taxRate: 10,
+    dueDate: '2099-01-01',
+  });
   await account.invoice(900, { orderId, taxRate: 10 });
   await signIn(page);
   await openCustomer(page, 'Asha Rao');
   await openTab(page, 'Orders');
   await tap(page, /^Wedding/);
   await tap(page, 'Create invoice');
-  await expect(field(page, 'Price')).toHaveValue('2100.00');
+  await expect(field(page, 'Price with tax')).toHaveValue('2310.00');
   await goBack(page);
 
   await choose(page, 'Delete order');
@@ -199,7 +205,7 @@ test('case 9: after a retainer only the rest is invoiced, also once the order is
   await openTab(page, 'Invoices');
   await tap(page, /^QUO-/);
   await tap(page, 'Convert to invoice');
-  await expect(field(page, 'Price')).toHaveValue('2100.00');
+  await expect(field(page, 'Price with tax')).toHaveValue('2310.00');
 });
 
 test('the invoice editor marks each field at fault and keeps the rest', async ({

@@ -139,20 +139,19 @@ test('case 6: a part-paid invoice can be edited, but not below what is paid', as
   await expectTotals(page, '400 / 400 / 0');
 });
 
-test('case 7: an invoice is voided only once its payment is refunded, and its rows stay listed', async ({
+test('case 7: an invoice is voided once its payment is refunded, and its rows stay listed', async ({
   page,
   account,
   signIn,
 }) => {
   const invoice = await account.invoice(1000);
-  await account.payment(invoice.id, 400);
+  await account.payment(invoice.id, 400, { date: '2026-12-01' });
   await signIn(page);
   await openRecord(page, 'documents', invoice.id);
   await choose(page, 'Void');
-  await expect(page.getByRole('status')).toContainText(
-    'Refund the $400.00 paid',
-  );
-  await tap(page, 'Dismiss');
+  const offer = dialog(page, 'Void this invoice?');
+  await expect(offer).toContainText('The $400.00 paid on it will be held');
+  await tap(offer, 'Cancel');
 
   await choose(page, /^Refund/);
   await tap(page, 'Save refund');

@@ -51,13 +51,14 @@ test("a wedding's whole life, from quotation to refund", async ({
 
   await test.step('retainer', async () => {
     await tap(page, 'Create invoice');
-    await fill(page, { Description: 'Retainer', Price: '900' });
+    await page.getByRole('radio', { name: 'Amount' }).click();
+    await fill(page, { 'Amount with tax': '900' });
     await tap(page, 'Save');
     await choose(page, 'Mark as sent');
     await recordPayment(page, '900');
     await expectTotals(page, '900 / 900 / 0');
     await goBack(page);
-    await expect(figure(page, 'Not yet invoiced')).toContainText('$2,100.00');
+    await expect(figure(page, 'Still to invoice')).toContainText('$2,100.00');
   });
 
   await test.step('balance invoice and part payment', async () => {

@@ -90,6 +90,7 @@ jest.mock('expo-notifications', () => {
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('expo-print', () => ({
+  printAsync: jest.fn(),
   // The "PDF" holds the page that it was made from, so that a test can read what was shared.
   printToFileAsync: jest.fn(async ({ html }) => {
     const { File, Paths } = require('expo-file-system');

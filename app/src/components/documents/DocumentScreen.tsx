@@ -124,7 +124,7 @@ function DocumentDetail({
               {overdue && overdue.amount < balance.outstanding && (
                 <PanelNote
                   urgent
-                  text={`${format(overdue.amount)} is overdue since ${formatDay(overdue.since)}`}
+                  text={`${format(overdue.amount)} overdue since ${formatDay(overdue.since)}`}
                 />
               )}
             </TotalsPanel>

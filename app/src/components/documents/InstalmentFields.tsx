@@ -21,7 +21,7 @@ import {
 } from './typedInstalments';
 
 const FROMS = optionsOf({
-  date: 'On a date',
+  date: 'Date',
   today: 'From today',
   shoot: 'Before shoot',
 });

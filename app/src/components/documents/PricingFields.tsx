@@ -1,16 +1,19 @@
+import { addDays } from '@pbm/shared/dates/day';
 import { addsBeforeTax } from '@pbm/shared/documents/composeDocument';
+import { DAYS_UNTIL_DUE } from '@pbm/shared/documents/documentDraft';
 import type { ReactNode } from 'react';
-import { useFieldArray, useWatch } from 'react-hook-form';
+import { useFieldArray, useFormContext, useWatch } from 'react-hook-form';
+import { useMoney } from '@/hooks/useMoney';
 import { AmountField } from '../forms/AmountField';
-import { FieldRow } from '../forms/FieldFrame';
+import { FieldFrame, FieldRow } from '../forms/FieldFrame';
 import { FieldPages } from '../forms/FieldPages';
-import { SegmentField } from '../forms/SegmentField';
 import { TextField } from '../forms/TextField';
 import { Button } from '../ui/Button';
-import { optionsOf } from '../ui/Segments';
+import { optionsOf, Segments } from '../ui/Segments';
 import { LineFields } from './LineFields';
 import type { OpenedDraft } from './openDraft';
 import { blankDocumentLine, type TypedDocument } from './typedDocument';
+import { instalmentAsTyped } from './typedInstalments';
 
 function Lines({ records, draft }: OpenedDraft): ReactNode {
   const { fields, append, remove } = useFieldArray<
@@ -50,16 +53,46 @@ function Lines({ records, draft }: OpenedDraft): ReactNode {
 
 /** What a document charges: its lines, or for a new invoice a part of the price. */
 export function PricingFields(opened: OpenedDraft): ReactNode {
-  const { covers } = opened.draft;
+  const { covers, content } = opened.draft;
+  const { digits } = useMoney();
+  const { getValues, setValue } = useFormContext<TypedDocument>();
   const scope = useWatch<TypedDocument, 'scope'>({ name: 'scope' });
   const scopes = optionsOf({
     lines: covers === 'rest' ? 'What is left' : 'Whole price',
     percent: 'Percentage',
     amount: 'Amount',
   });
+
+  function setScope(next: TypedDocument['scope']): void {
+    setValue('scope', next, { shouldDirty: true });
+    // A quotation's instalments divide its whole price, so a part goes without them.
+    const isWhole = next === 'lines';
+    if (content.instalments.length === 0 || isWhole === (scope === 'lines'))
+      return;
+    const plan = content.instalments.map((each) =>
+      instalmentAsTyped(each, digits),
+    );
+    const usualDue = addDays(
+      getValues('issueDate') || content.issueDate,
+      DAYS_UNTIL_DUE.invoice,
+    );
+    setValue('instalments', isWhole ? plan : []);
+    setValue('dueDate', isWhole ? content.dueDate : usualDue);
+  }
+
   return (
     <>
-      {covers && <SegmentField name="scope" label="Bill" options={scopes} />}
+      {covers && (
+        <FieldFrame label="Bill">
+          <Segments
+            role="radio"
+            label="Bill"
+            options={scopes}
+            value={scope}
+            onChange={setScope}
+          />
+        </FieldFrame>
+      )}
       {scope === 'lines' ? (
         <Lines {...opened} />
       ) : (

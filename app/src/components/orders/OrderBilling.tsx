@@ -1,4 +1,5 @@
 import { priceOf } from '@pbm/shared/documents/documentTotal';
+import type { Milli } from '@pbm/shared/money/amount';
 import { invoicesOf } from '@pbm/shared/orders/orderBilling';
 import { ratedOrder } from '@pbm/shared/orders/OrderRecords';
 import type { Order } from '@pbm/shared/records/types';
@@ -53,51 +54,47 @@ export function OrderPanel({ order, studio }: Props): ReactNode {
       label="Left to pay"
       value={outstanding + toInvoice}
       progress={{ billed: invoiced - credited, paid, toInvoice }}
+      figures={
+        toInvoice > 0 ? [{ label: 'Still to invoice', value: toInvoice }] : []
+      }
     />
   );
 }
 
 /** How far an order's price has been invoiced and paid. Every figure includes tax. */
 export function OrderBilling({ order, studio }: Props): ReactNode {
-  const { customerId, status } = order;
+  const { invoiced, credited, paid, outstanding, toInvoice, overInvoiced } =
+    billingOf(studio, order);
+  const unlessZero = (label: string, value: Milli): ReactNode =>
+    value > 0 && <FigureRow small label={label} value={value} />;
+  return (
+    <View>
+      <FigureRow small label="Invoiced" value={invoiced} />
+      {order.status !== 'cancelled' &&
+        unlessZero('More than agreed', overInvoiced)}
+      {unlessZero('Written off', credited)}
+      <FigureRow small label="Paid" value={paid} />
+      {unlessZero('Outstanding', outstanding)}
+      {unlessZero('Still to invoice', toInvoice)}
+    </View>
+  );
+}
+
+/** Held money is the customer's, so it stands apart from the order's figures. */
+export function HeldLine({ order: { customerId }, studio }: Props): ReactNode {
   const { format } = useMoney();
   const sheet = useSheet();
-  const billing = billingOf(studio, order);
   const { held } = studio.totalsOf(customerId, useToday());
-  const figures = [
-    ['Invoiced', billing.invoiced, true],
-    ['Written off', billing.credited],
-    ['Paid', billing.paid, true],
-    ['Outstanding', billing.outstanding],
-    ['Still to invoice', billing.toInvoice],
-  ] as const;
+  if (held === 0) return null;
   return (
-    <>
-      <View>
-        {figures.map(
-          ([label, value, always]) =>
-            (always ?? value > 0) && (
-              <FigureRow key={label} small label={label} value={value} />
-            ),
-        )}
-      </View>
-      {billing.overInvoiced > 0 && status !== 'cancelled' && (
-        <Banner
-          tone="warning"
-          message={`${format(billing.overInvoiced)} more is invoiced than the agreed total.`}
-        />
-      )}
-      {held > 0 && (
-        <Banner
-          tone="success"
-          icon="wallet-outline"
-          message={`${format(held)} is held for this customer.`}
-          action={{
-            label: 'Open',
-            onPress: () => sheet.open(<HeldSheet customerId={customerId} />),
-          }}
-        />
-      )}
-    </>
+    <Banner
+      tone="success"
+      icon="wallet-outline"
+      message={`${format(held)} is held for this customer.`}
+      action={{
+        label: 'Open',
+        onPress: () => sheet.open(<HeldSheet customerId={customerId} />),
+      }}
+    />
   );
 }

@@ -37,7 +37,7 @@ import { ThemedText } from '../ui/ThemedText';
 import { EventRow } from './EventRow';
 import { OldPriceQuestion } from './OldPriceQuestion';
 import { orderBadge } from './orderBadge';
-import { OrderBilling, OrderPanel, OrderSums } from './OrderBilling';
+import { HeldLine, OrderBilling, OrderPanel, OrderSums } from './OrderBilling';
 import { StatusSteps } from './StatusSteps';
 import { useOrderActions } from './useOrderActions';
 
@@ -176,6 +176,7 @@ function OrderDetail({
         </Section>
         <Column padded>
           <OrderBilling order={order} studio={studio} />
+          <HeldLine order={order} studio={studio} />
           <Row wrap>
             <Button
               grow
