@@ -14,6 +14,7 @@ import { useSharePaper } from '@/hooks/useSharePaper';
 import { useSheet } from '@/hooks/useSheet';
 import { useStudio } from '@/hooks/useStudio';
 import { useToday } from '@/hooks/useToday';
+import { SPACE } from '@/theme/tokens';
 import { LetterheadHint } from '../documents/LetterheadHint';
 import { DateField } from '../forms/DateField';
 import { FieldRow } from '../forms/FieldFrame';
@@ -24,6 +25,7 @@ import { FigureRow } from '../ui/FigureRow';
 import { Column } from '../ui/layout';
 import { optionsOf, Segments } from '../ui/Segments';
 import { Sheet } from '../ui/Sheet';
+import { ThemedText } from '../ui/ThemedText';
 
 const SPANS = {
   all: 'All time',
@@ -126,6 +128,13 @@ export function StatementSheet({
             <FigureRow label="Brought forward" value={statement.opening} />
           )}
           <FigureRow label="Closing balance" value={statement.closing} strong />
+          <ThemedText
+            variant="small"
+            color="muted"
+            style={{ marginTop: SPACE.sm }}
+          >
+            As of today
+          </ThemedText>
           {[...parts, result, ...apart].map((line) => (
             <FigureRow
               key={line.label}

@@ -37,7 +37,11 @@ export function filterHistory(
 ): readonly TimelineEntry[] {
   if (query.trim() === '') return entries;
   const amount = amountOrZero(query, digits);
-  const matches = wordMatcher(query);
+  // An amount is one word, whatever separates its thousands.
+  const matches =
+    amount > 0
+      ? (text: string) => text.includes(foldText(query.trim()))
+      : wordMatcher(query);
   const isHit = (entry: HistoryEntry): boolean =>
     (amount > 0 && entry.amount === amount) ||
     matches(searchableText(entry, digits));

@@ -22,18 +22,20 @@ export const paymentShape = (
   reference: shortText,
 });
 
-/** `movesNoCash` leaves out the method. */
-export function PaymentFields({
-  movesNoCash,
-}: {
+interface Props {
+  /** Leaves out the method. */
   movesNoCash?: boolean;
-}): ReactNode {
+  underAmount?: ReactNode;
+}
+
+export function PaymentFields({ movesNoCash, underAmount }: Props): ReactNode {
   return (
     <>
       <FieldRow>
         <AmountField name="amount" label="Amount" basis={150} />
         <DateField name="date" label="Date" basis={150} />
       </FieldRow>
+      {underAmount}
       {!movesNoCash && (
         <SegmentField
           name="method"

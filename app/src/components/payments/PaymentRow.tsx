@@ -27,7 +27,7 @@ export function TransferRow({
   inCashFlow,
   note,
 }: Props): ReactNode {
-  const [{ id, customerId, date }] = rows;
+  const [{ id, customerId, date, fromHeld }] = rows;
   const sheet = useSheet();
   const look = describeTransfer(rows, studio, useMoney().format);
   const struck = look.struck && !inCashFlow;
@@ -50,7 +50,7 @@ export function TransferRow({
           value={signedTotal(rows)}
           strong
           struck={struck}
-          color={struck ? 'muted' : 'text'}
+          color={struck || fromHeld ? 'muted' : 'text'}
         />
       }
       onPress={() => sheet.open(<PaymentSheet id={id} />)}

@@ -25,9 +25,10 @@ import { useToday } from '@/hooks/useToday';
 import { FormSheet } from '../forms/FormSheet';
 import { amountText } from '../forms/typedValues';
 import { DestinationField } from './DestinationField';
+import { ExcessOffer } from './ExcessOffer';
 import { PaidByField } from './PaidByField';
 import { PaymentFields, paymentShape } from './PaymentFields';
-import { TransferSummary } from './TransferSummary';
+import { SplitPreview } from './SplitPreview';
 import { useConfirmDate } from './useConfirmDate';
 import { useReceipts } from './useReceipts';
 import { findUnpaid, useUnpaid } from './useUnpaid';
@@ -144,23 +145,25 @@ export function RecordPaymentSheet({
       title={stored ? `Edit ${stored[0].kind}` : 'Record payment'}
       submitLabel="Save payment"
       form={form}
-      summary={
-        <TransferSummary
-          unpaid={unpaid}
-          stored={stored}
-          onKeepExcess={(to) => {
-            excessChoice.current = to;
-            form.submit();
-          }}
-        />
-      }
+      summary={<SplitPreview unpaid={unpaid} stored={stored} />}
     >
       <DestinationField
         unpaid={unpaid}
         isCorrection={stored !== undefined}
         onPicked={suggestAmount}
       />
-      <PaymentFields />
+      <PaymentFields
+        underAmount={
+          <ExcessOffer
+            unpaid={unpaid}
+            stored={stored}
+            onChoose={(to) => {
+              excessChoice.current = to;
+              form.submit();
+            }}
+          />
+        }
+      />
       <PaidByField />
     </FormSheet>
   );

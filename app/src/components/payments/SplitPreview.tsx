@@ -1,10 +1,10 @@
 import { HELD, TIP, type Share } from '@pbm/shared/payments/splitTransfer';
-import type { OpenInvoice } from '@pbm/shared/payments/unpaidInvoices';
 import { numberLabel } from '@pbm/shared/records/labels';
 import type { BillingDocument } from '@pbm/shared/records/types';
 import type { ReactNode } from 'react';
 import { FigureRow } from '../ui/FigureRow';
 import { Column } from '../ui/layout';
+import { useTypedSplit, type SplitBasis } from './useTypedSplit';
 
 export function destinationLabel(
   to: string,
@@ -15,13 +15,14 @@ export function destinationLabel(
   return to === HELD ? 'Held' : to === TIP ? 'Tip' : 'Invoice';
 }
 
-interface Props {
-  shares: readonly Share[];
-  unpaid: readonly OpenInvoice[];
-}
-
-/** Where the typed amount will go. */
-export function SplitPreview({ shares, unpaid }: Props): ReactNode {
+/** Where the typed amount will go, unless the form already says so. */
+export function SplitPreview(basis: SplitBasis): ReactNode {
+  const { unpaid } = basis;
+  const { shares, to: chosen } = useTypedSplit(basis);
+  const isObvious =
+    (unpaid.length === 1 && shares.length === 1) ||
+    shares.every(({ to }) => to === chosen);
+  if (isObvious) return null;
   const invoices = unpaid.map(({ invoice }) => invoice);
   function labelOf({ to, amount }: Share): string {
     const name = destinationLabel(to, invoices);
