@@ -12,6 +12,7 @@ import { billingRoutes } from '../routes/billingRoutes';
 import { deletedAccountRoutes } from '../routes/deletedAccountRoutes';
 import { deviceRoutes } from '../routes/deviceRoutes';
 import { historyRoutes } from '../routes/historyRoutes';
+import { mergeRoutes } from '../routes/mergeRoutes';
 import { recoveryRoutes } from '../routes/recoveryRoutes';
 import type { RemovalHooks } from '../routes/RemovalHooks';
 import { reminderRoutes } from '../routes/reminderRoutes';
@@ -66,6 +67,7 @@ export function createApp(
     syncRoutes(services),
     batchRoutes(services, albums),
     historyRoutes(services),
+    mergeRoutes(services),
     billingRoutes(services),
     reminderRoutes(services),
     accountRoutes(services, albums),

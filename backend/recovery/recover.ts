@@ -21,6 +21,7 @@ import { isKnownHead, type Head } from '../sync/cursor';
 import { checkEndState } from './checkEndState';
 import { EndState } from './EndState';
 import { enteredTwice, numbersGivenTwice } from './findDoubles';
+import { followMerges } from './followMerges';
 import { mergeRecord } from './mergeRecord';
 import { readUpload } from './readUpload';
 import { followParents, keepParents } from './repairLinks';
@@ -110,6 +111,7 @@ export async function recover(
   };
   for (const upload of uploads) await takeUpload(merge, upload);
   keepParents(state, uploads);
+  followMerges(state, uploads);
   followParents(state);
   checkEndState(state, plan);
 

@@ -10,6 +10,7 @@ import {
   HISTORY_DECIMALS,
   STATEMENT_DECIMALS,
 } from '@pbm/shared/history/replyDecimals';
+import { survivorIdOf } from '@pbm/shared/people/survivorOf';
 import * as field from '@pbm/shared/schemas/fields';
 import { Router, type Request } from 'express';
 import { z } from 'zod';
@@ -37,10 +38,12 @@ function readCustomer(
   { db }: Services,
   request: Request,
 ): Promise<CustomerRecords> {
-  const id = idOf(request, 'customers');
+  const given = idOf(request, 'customers');
   return inSnapshot(db, async (tx) => {
     const records = new AccountRecords(tx, ownerOf(request));
-    if (!(await records.get('customers', id))) throw notFound('customers');
+    const customer = await records.get('customers', given);
+    if (!customer) throw notFound('customers');
+    const id = survivorIdOf(customer);
     return {
       orders: await records.list('orders', 'customerId', id),
       documents: await records.list('documents', 'customerId', id),

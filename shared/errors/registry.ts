@@ -105,6 +105,14 @@ export const ERRORS = {
     status: 409,
     words: 'That order belongs to another customer.',
   },
+  already_merged: {
+    status: 409,
+    words: 'That customer has already been merged into {}.',
+  },
+  merge_too_large: {
+    status: 409,
+    words: 'One customer has no room for the {} of both. Remove some first.',
+  },
   currency_locked: {
     status: 409,
     words:

@@ -1,9 +1,18 @@
 import { fieldsOf } from '../model/models';
 import { derivedId } from '../records/derivedId';
+import type { Resource } from '../records/resources';
 import type { Change, RecordSource } from '../writes/write';
 import type { Values } from './Spot';
 
-/** By id, a digest of all that a user has entered in each record that `changes` remove. */
+/** A digest of all that a user has entered in a record. One that only the rules write holds nobody's work, and has none. */
+export function digestOf(resource: Resource, record: Values): string | null {
+  const entered = Object.entries(fieldsOf(resource)).flatMap(
+    ([name, { setBy }]) => (setBy === 'rules' ? [] : [record[name]]),
+  );
+  return entered.length > 0 ? derivedId(entered) : null;
+}
+
+/** By id, the digest of each record that `changes` remove. */
 export async function countRemovals(
   source: RecordSource,
   changes: readonly Change[],
@@ -13,12 +22,8 @@ export async function countRemovals(
     const removed: Values | undefined = record
       ? undefined
       : await source.get(resource, id);
-    if (!removed) continue;
-    const entered = Object.entries(fieldsOf(resource)).flatMap(
-      ([name, { setBy }]) => (setBy === 'rules' ? [] : [removed[name]]),
-    );
-    // A record that only the rules write holds nobody's work.
-    if (entered.length > 0) counted[id] = derivedId(entered);
+    const digest = removed && digestOf(resource, removed);
+    if (digest) counted[id] = digest;
   }
   return counted;
 }

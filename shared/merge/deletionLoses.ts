@@ -1,10 +1,29 @@
 import { Refusal } from '../errors/Refusal';
 import type { AnyRecord, Resource } from '../records/resources';
 import { lastEditWithin } from '../writes/removal';
-import type { Write } from '../writes/write';
+import type { RecordSource, Write } from '../writes/write';
 import type { WritePlan } from '../writes/WritePlan';
 import { keepClash } from './clashRecords';
-import { countRemovals } from './countRemovals';
+import { countRemovals, digestOf } from './countRemovals';
+import type { Values } from './Spot';
+
+/** A merge edits no record that it moves, so whoever saw one under its former customer has seen it. */
+async function digestsBeforeMerges(
+  source: RecordSource,
+  resource: Resource,
+  id: string,
+): Promise<(string | null)[]> {
+  const record: Values | undefined = await source.get(resource, id);
+  if (typeof record?.customerId !== 'string') return [];
+  const former = await source.list(
+    'customers',
+    'mergedInto',
+    record.customerId,
+  );
+  return former.map((each) =>
+    digestOf(resource, { ...record, customerId: each.id }),
+  );
+}
 
 /** Whether the deletion that `plan` holds would take something that its user did not have in sight. */
 export async function takesUnseen(
@@ -12,7 +31,12 @@ export async function takesUnseen(
   counted: Record<string, string>,
 ): Promise<boolean> {
   const taken = await countRemovals(source, outcome.changes);
-  return Object.entries(taken).some(([id, digest]) => counted[id] !== digest);
+  for (const { resource, id } of outcome.changes) {
+    if (!taken[id] || taken[id] === counted[id]) continue;
+    const digests = await digestsBeforeMerges(source, resource, id);
+    if (!digests.includes(counted[id] ?? '')) return true;
+  }
+  return false;
 }
 
 /** The same for a script's deletion, which does not say what it saw and goes by its time. */

@@ -22,8 +22,14 @@ export const customers = {
     address: field.textOrNull(field.longText),
     notes: { ...field.longText, default: '' },
     contacts: { ...contacts, default: [] },
-    /** Set while the customer is hidden. */
+    /** Set while the customer is hidden, and once they are merged. */
     deletedAt: { ...field.orNull(field.instant), setBy: 'update' },
+    /** The customer who has taken over this one's records. Setting it is the merge, which is final. */
+    mergedInto: {
+      ...field.orNull(field.linkTo('customers', 'remove')),
+      setBy: 'update',
+      steps: true,
+    },
     importId: field.importId,
   },
 } as const satisfies Model;

@@ -25,10 +25,10 @@ describe('the wire format', () => {
   });
 });
 
-test('every link leads to a resource that is listed earlier', () => {
+test('every link leads to its own resource or to one that is listed earlier', () => {
   for (const [place, resource] of RESOURCES.entries()) {
     for (const link of LINKS[resource]) {
-      expect(RESOURCES.slice(0, place)).toContain(
+      expect(RESOURCES.slice(0, place + 1)).toContain(
         fieldsOf(resource)[link].link.to,
       );
     }

@@ -13,21 +13,31 @@ const STROKED: Record<string, string> = {
   ς: 'σ',
 };
 
-/** Text without case, accents or apostrophes, for comparing. */
+// Text that is copied from a chat or a contact card brings direction marks and joiners with it.
+const INVISIBLE =
+  /[\u00ad\u061c\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g;
+// A couple is written with any of these between the names, or with none.
+const JOINING_WORDS = ['and', '+'];
+
+/** Text without case, accents, apostrophes or invisible marks, and with one kind of dash, for comparing. */
 export const foldText = (text: string): string =>
   /[^ -&(-_a-~]/.test(text)
     ? text
         .replace(/['’‘ʼʻ`´]/g, '')
+        .replace(INVISIBLE, '')
         .normalize('NFKD')
+        .replace(/[\u2010-\u2015\u2212]/g, '-')
         .toLowerCase()
         .replace(/[\u0300-\u036f]/g, '')
         .replace(/[łøđðħıßæœþς]/g, (letter) => STROKED[letter] ?? letter)
     : text.toLowerCase();
 
-export const searchWords = (query: string): string[] =>
-  foldText(query)
-    .split(/[\s,]+/)
-    .filter(Boolean);
+/** The words that must each be found. A comma between digits is part of its number. */
+export function searchWords(query: string): string[] {
+  const words = foldText(query).match(/(?:\d,(?=\d)|[^\s,&])+/g) ?? [];
+  const telling = words.filter((word) => !JOINING_WORDS.includes(word));
+  return telling.length > 0 ? telling : words;
+}
 
 /** Matches folded text that holds every word of `query`, in any order. */
 export function wordMatcher(query: string): (folded: string) => boolean {

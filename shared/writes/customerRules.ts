@@ -1,11 +1,13 @@
+import { dequal } from 'dequal';
+import { later } from '../dates/day';
+import { Refusal } from '../errors/Refusal';
 import type { CustomerRecords } from '../history/customerHistory';
-import type { BillTo, Customer } from '../records/types';
+import { carryDetails } from '../people/carryDetails';
+import { checkRoom, mergeCustomers } from '../people/mergeCustomers';
+import { billToOf, withPayerFollowing } from '../people/payers';
+import type { Customer } from '../records/types';
 import type { ResourceRules } from './ResourceRules';
-
-export const billToOf = ({ name, address }: Customer): BillTo => ({
-  name,
-  address,
-});
+import type { WritePlan } from './WritePlan';
 
 /** Such a customer is hidden by a delete, and not removed. */
 export const hasMoneyHistory = ({
@@ -14,24 +16,53 @@ export const hasMoneyHistory = ({
 }: Pick<CustomerRecords, 'documents' | 'payments'>): boolean =>
   payments.length > 0 || documents.some(({ kind }) => kind === 'invoice');
 
+/** The customer who is given an order. New work brings back one who is hidden. */
+export async function takeOrderFor(
+  plan: WritePlan,
+  customerId: string,
+): Promise<Customer> {
+  const customer = await plan.require('customers', customerId, 'customerId');
+  if (customer.deletedAt)
+    plan.put('customers', { ...customer, deletedAt: null });
+  return customer;
+}
+
+async function putCustomer(
+  plan: WritePlan,
+  customer: Customer,
+  before: Customer,
+): Promise<void> {
+  const { id, updatedAt } = customer;
+  plan.put('customers', { ...customer, updatedAt: later(updatedAt, plan.at) });
+  if (dequal(billToOf(customer), billToOf(before))) return;
+  for (const each of await plan.source.list('documents', 'customerId', id)) {
+    if (!each.billToFixed)
+      plan.put('documents', withPayerFollowing(each, customer));
+  }
+}
+
 export const customerRules: ResourceRules<'customers'> = {
   create: (plan, input) => plan.put('customers', input),
 
-  async update(plan, current, { deletedAt, ...patch }) {
-    const customer = { ...current, ...patch };
+  async update(plan, current, { deletedAt, mergedInto, ...patch }) {
+    const edited = { ...current, ...patch };
     // A patch can restore. Hiding is a delete, which first looks for invoices and money.
-    if (deletedAt === null) customer.deletedAt = null;
-    plan.put('customers', customer);
+    const restored = deletedAt === null && { deletedAt };
 
-    if (!('name' in patch || 'address' in patch)) return;
-    const { source } = plan;
-    for (const each of await source.list(
-      'documents',
-      'customerId',
-      current.id,
-    )) {
-      if (each.billToFixed) continue;
-      plan.put('documents', { ...each, billTo: billToOf(customer) });
+    if (current.mergedInto) {
+      const survivor = await plan.require('customers', current.mergedInto);
+      if (mergedInto && mergedInto !== survivor.id)
+        throw new Refusal('already_merged', { detail: survivor.name });
+      plan.put('customers', edited);
+      const next = checkRoom(carryDetails(survivor, edited, current));
+      if (restored || !dequal(next, survivor))
+        await putCustomer(plan, { ...next, ...restored }, survivor);
+    } else if (mergedInto && mergedInto !== current.id) {
+      const target = await plan.require('customers', mergedInto, 'into');
+      const survivor = await mergeCustomers(plan, edited, target);
+      await putCustomer(plan, survivor, target);
+    } else {
+      await putCustomer(plan, { ...edited, ...restored }, current);
     }
   },
 

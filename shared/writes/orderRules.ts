@@ -3,9 +3,10 @@ import { netAmount } from '../documents/documentTotal';
 import { Refusal } from '../errors/Refusal';
 import { orderLinesCost } from '../orders/orderFigures';
 import { moveStatus } from '../orders/orderStatus';
+import { billToOf } from '../people/payers';
 import type { Order } from '../records/types';
 import { checkPricing, checkTotal } from './checkAmounts';
-import { billToOf } from './customerRules';
+import { takeOrderFor } from './customerRules';
 import { isPriceBeyondDoubt } from './confirmPrice';
 import type { ResourceRules } from './ResourceRules';
 import type { WritePlan } from './WritePlan';
@@ -25,7 +26,7 @@ function putOrder(plan: WritePlan, draft: Order): void {
 
 async function moveToCustomer(plan: WritePlan, order: Order): Promise<void> {
   const { id, customerId, title: orderTitle } = order;
-  const customer = await plan.require('customers', customerId, 'customerId');
+  const customer = await takeOrderFor(plan, customerId);
   for (const each of await plan.source.list('documents', 'orderId', id)) {
     if (each.kind === 'invoice') {
       const rows = await plan.source.list('payments', 'documentId', each.id);
@@ -49,7 +50,7 @@ async function moveToCustomer(plan: WritePlan, order: Order): Promise<void> {
 
 export const orderRules: ResourceRules<'orders'> = {
   async create(plan, input) {
-    await plan.require('customers', input.customerId, 'customerId');
+    await takeOrderFor(plan, input.customerId);
     putOrder(plan, {
       date: utcDay(plan.at),
       taxIncluded: plan.source.user.pricesIncludeTax,

@@ -12,6 +12,7 @@ import type { Values } from '../merge/Spot';
 import { withoutGoneLinks } from '../merge/withoutGoneLinks';
 import { DEFAULTS, withWholeItems } from '../model/fillFields';
 import { fieldsOf } from '../model/models';
+import { followMerges } from '../people/followMerges';
 import type { Resource } from '../records/resources';
 import { dequal } from 'dequal';
 import {
@@ -92,7 +93,8 @@ async function planDelete<R extends Resource>(
   const rules: ResourceRules<R> = RULES[resource];
   const { seen } = write;
   const current = await plan.source.get(resource, write.id);
-  if (!current) return;
+  // What a merged customer had is the survivor's now, and nobody asked to delete that.
+  if (!current || ('mergedInto' in current && current.mergedInto)) return;
   if (!seen && current.updatedAt > plan.at) return loseDeletion(plan, write);
   await (rules.remove
     ? rules.remove(plan, current)
@@ -147,8 +149,11 @@ export async function planWrite(
   const sent = Object.entries(given.body).filter(
     ([, value]) => value !== undefined,
   );
-  let write = { ...given, body: Object.fromEntries(sent) };
   const { source } = context;
+  let write = await followMerges(source, {
+    ...given,
+    body: Object.fromEntries(sent),
+  });
   if (write.seen) {
     checkCurrency(write.seen, source.user);
     write = await withoutGoneLinks(source, write);

@@ -36,5 +36,8 @@ export interface Studio {
   isPending(id: string): boolean;
   recordsOf(customerId: string): CustomerRecords;
   totalsOf(customerId: string, today: Day): CustomerTotals;
+  /** With a search, those who are found by their own details come first. */
   customerRows(query: CustomerQuery): readonly CustomerRow[];
+  /** What `search` finds a customer by, where it is not their name. */
+  foundBy(customerId: string, search: string): string | undefined;
 }

@@ -1,5 +1,6 @@
 import { LIMITS } from '@pbm/shared/limits';
 import { DEFAULTS } from '@pbm/shared/model/fillFields';
+import { survivorIdOf } from '@pbm/shared/people/survivorOf';
 import type { Customer } from '@pbm/shared/records/types';
 import { foldText } from '@pbm/shared/search/foldText';
 import { dequal } from 'dequal';
@@ -55,11 +56,14 @@ export class CustomerMatcher {
       : fingerprint(nameKey(name), emailKey(email), phoneKey(phone));
     const known = plan.customers.get(plan.memory.people[key] ?? '');
     const earlier = plan.customers.get(this.earlier.get(key) ?? '');
+    const match = earlier ?? known ?? this.match(person);
+    // A merged customer is still known by their own details, and leads to the survivor.
+    const survivor = match && plan.customers.get(survivorIdOf(match));
     // A detail that the user has cleared since is not filled in again.
-    const customer =
-      earlier ?? this.complete(known ?? this.match(person), person);
-    plan.memory.people[key] = customer.id;
-    if (sourceId) this.sourceIds.set(customer.id, sourceId);
+    const customer = (earlier && survivor) ?? this.complete(survivor, person);
+    const { id } = match ?? customer;
+    plan.memory.people[key] = id;
+    if (sourceId) this.sourceIds.set(id, sourceId);
     this.index(customer);
     if (customer.deletedAt)
       plan.notices.add(
@@ -98,7 +102,7 @@ export class CustomerMatcher {
         !differ(emailKey(each.email), emailKey(email)) &&
         !differ(phoneKey(each.phone), phoneKey(phone)),
     );
-    if (fitting.length === 1) return fitting[0];
+    if (new Set(fitting.map(survivorIdOf)).size === 1) return fitting[0];
     if (namesakes) {
       this.plan.notices.add(
         'a customer of this name is here already, but may be someone else, so a new one is added.',

@@ -44,13 +44,12 @@ export class ImportPlan {
 
   private readonly knownEntries: Set<string>;
   private readonly provisional: Set<string>;
-  private readonly memories: ImportMemory[];
+  private readonly balanceDays = new Map<string, Day>();
   private readonly occurrences = new Map<string, number>();
   private idCount = 0;
 
   constructor({ user, records, memories }: AccountState, now: Instant) {
     this.user = user;
-    this.memories = memories;
     this.now = now;
     this.today = utcDay(now);
     this.digits = currencyDigits(user.currency);
@@ -59,6 +58,12 @@ export class ImportPlan {
     this.payments = new WorkingCopy(records.payments);
     this.knownEntries = new Set(memories.flatMap(({ entries }) => entries));
     this.provisional = new Set(memories.flatMap((each) => each.provisional));
+    for (const { balanceDays } of memories) {
+      for (const [given, day] of Object.entries(balanceDays)) {
+        const id = this.customers.get(given)?.mergedInto ?? given;
+        this.balanceDays.set(id, later(this.balanceDayOf(id), day));
+      }
+    }
   }
 
   /** Ids rise, so that a day's records stand in a history as they stood in the file. */
@@ -115,9 +120,7 @@ export class ImportPlan {
 
   /** The day of a customer's latest imported balance, or empty text. */
   balanceDayOf(customerId: string): Day {
-    return this.memories
-      .map(({ balanceDays }) => balanceDays[customerId] ?? '')
-      .reduce(later, '');
+    return this.balanceDays.get(customerId) ?? '';
   }
 
   isProvisional({ id }: { id: string }): boolean {

@@ -94,17 +94,22 @@ class Obstacles {
 }
 
 const EDITED = 'an edit of ';
+const MERGED = 'the merge of ';
 
 function revert<R extends ImportedResource>(
   resource: R,
   copy: WorkingCopy<Imported[R]>,
-  { undone, others }: UndoState,
+  { undone, others, records }: UndoState,
   obstacles: Obstacles,
 ): void {
   for (const record of copy.all()) {
     if (record.importId !== undone.id) continue;
     if (record.updatedAt !== record.createdAt)
-      obstacles.add(resource, record, EDITED);
+      obstacles.add(
+        resource,
+        record,
+        'mergedInto' in record && record.mergedInto ? MERGED : EDITED,
+      );
     copy.remove(record);
   }
   const replaced = new Set(undone.replaced[resource].map(({ id }) => id));
@@ -116,6 +121,9 @@ function revert<R extends ImportedResource>(
     );
     if (buildsOnIt) obstacles.addImport(other);
   }
+  const survivors = new Map(
+    records.customers.map(({ id, mergedInto }) => [id, mergedInto]),
+  );
   for (const stored of undone.replaced[resource]) {
     const record = completeRecord(resource, stored) as Imported[R];
     const current = copy.get(record.id);
@@ -124,7 +132,9 @@ function revert<R extends ImportedResource>(
       continue;
     if (current && current.updatedAt !== record.updatedAt)
       obstacles.add(resource, current, EDITED);
-    copy.put(record);
+    // Their customer may have been merged since.
+    const into = 'customerId' in record && survivors.get(record.customerId);
+    copy.put(into ? { ...record, customerId: into } : record);
   }
 }
 

@@ -1,18 +1,41 @@
 import type { Customer } from '@pbm/shared/records/types';
 import { joinDetails } from '@pbm/shared/text/joinDetails';
-import { openURL } from 'expo-linking';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { useAttempt } from '@/hooks/useAttempt';
+import { useSheet } from '@/hooks/useSheet';
+import { View } from '@/platform/primitives';
+import { SPACE } from '@/theme/tokens';
 import { Avatar } from '../ui/Avatar';
 import { BadgeRow, PENDING_BADGE } from '../ui/Badge';
-import { IconButton } from '../ui/IconButton';
+import { Icon } from '../ui/Icon';
 import { Column, layout, Row } from '../ui/layout';
+import { Tappable } from '../ui/Tappable';
 import { ThemedText } from '../ui/ThemedText';
-import { callLink, mailLink } from './contactLinks';
+import { ContactsSheet } from './ContactsSheet';
+import { ReachButtons } from './ReachButtons';
 
 // A longer name needs the whole width, so the buttons move down beside the details.
 const LONG_NAME = 24;
+
+/** One line however many there are, so that the totals stay in sight. */
+function ContactsLine({ customer }: { customer: Customer }): ReactNode {
+  const sheet = useSheet();
+  const names = customer.contacts
+    .map(({ name, role }) => (role ? `${name} (${role})` : name))
+    .join(', ');
+  return (
+    <Tappable
+      aria-label={`Contacts: ${names}`}
+      onPress={() => sheet.open(<ContactsSheet customer={customer} />)}
+      style={[layout.row, { gap: SPACE.sm, marginVertical: -SPACE.xs }]}
+    >
+      <Icon name="people-outline" color="brand" size={18} />
+      <ThemedText variant="small" numberOfLines={1} style={layout.fill}>
+        {names}
+      </ThemedText>
+      <Icon name="chevron-forward" size={16} />
+    </Tappable>
+  );
+}
 
 export function ContactCard({
   customer,
@@ -21,32 +44,14 @@ export function ContactCard({
   customer: Customer;
   pending: boolean;
 }): ReactNode {
-  const { name, phone, email, address } = customer;
-  const attempt = useAttempt();
+  const { name, phone, email, address, contacts } = customer;
   const details = joinDetails(
     phone,
     email,
     address?.replace(/\s*\n\s*/g, ', '),
   );
   const long = name.length > LONG_NAME;
-  const actions = (
-    <View style={layout.row}>
-      {phone && (
-        <IconButton
-          icon="call-outline"
-          label="Call"
-          onPress={() => attempt(() => openURL(callLink(phone)))}
-        />
-      )}
-      {email && (
-        <IconButton
-          icon="mail-outline"
-          label="Send e-mail"
-          onPress={() => attempt(() => openURL(mailLink(email)))}
-        />
-      )}
-    </View>
-  );
+  const actions = <ReachButtons person={customer} />;
   return (
     <Column gap="xs">
       <Row>
@@ -72,6 +77,7 @@ export function ContactCard({
           {long && actions}
         </Row>
       )}
+      {contacts.length > 0 && <ContactsLine customer={customer} />}
     </Column>
   );
 }

@@ -7,9 +7,17 @@ import { useRecordForm } from '@/hooks/useRecordForm';
 import { useSession } from '@/hooks/useSession';
 import type { Studio } from '@/sync/Studio';
 import { FormScreen } from '../forms/FormScreen';
-import { EMAIL_INPUT, TextField } from '../forms/TextField';
+import { TextField } from '../forms/TextField';
 import { MissingRecord } from '../ui/MissingRecord';
-import { DuplicateWarning } from './DuplicateWarning';
+import { contactAsTyped, ContactsEditor } from './ContactsEditor';
+import type { DuplicateOffer } from './DuplicateWarning';
+import { PersonFields } from './PersonFields';
+
+// The form stays underneath, so a look at the other customer costs nothing that was typed.
+const OPEN: DuplicateOffer = {
+  label: 'Open',
+  onPress: (id) => router.push(`/customers/${id}`),
+};
 
 function CustomerForm({
   customer,
@@ -30,22 +38,14 @@ function CustomerForm({
       email: customer?.email ?? '',
       address: customer?.address ?? '',
       notes: customer?.notes ?? '',
+      contacts: customer?.contacts.map(contactAsTyped) ?? [],
     },
     onSaved: (savedId) =>
       id ? goBack() : router.replace(`/customers/${savedId}`),
   });
   return (
     <FormScreen title={id ? 'Edit customer' : 'New customer'} form={form}>
-      <TextField
-        name="name"
-        label="Name"
-        autoCapitalize="words"
-        autoCorrect={false}
-      />
-      <TextField name="phone" label="Phone" inputMode="tel" />
-      <DuplicateWarning field="phone" studio={studio} exceptId={id} />
-      <TextField name="email" label="E-mail" {...EMAIL_INPUT} />
-      <DuplicateWarning field="email" studio={studio} exceptId={id} />
+      <PersonFields studio={studio} exceptId={id} offer={OPEN} />
       <TextField name="address" label="Address" multiline />
       <TextField
         name="notes"
@@ -53,6 +53,7 @@ function CustomerForm({
         hint="Pinned above their dated notes. Only you see them."
         multiline
       />
+      <ContactsEditor />
     </FormScreen>
   );
 }

@@ -1,5 +1,6 @@
 import { customerHistory } from '@pbm/shared/history/customerHistory';
 import { joinTransfers } from '@pbm/shared/history/joinTransfers';
+import { survivorOf } from '@pbm/shared/people/survivorOf';
 import type { Customer } from '@pbm/shared/records/types';
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
@@ -113,6 +114,11 @@ function CustomerHistory({
               icon: 'download-outline',
               onPress: actions.exportCsv,
             },
+            {
+              label: 'Merge with a duplicate',
+              icon: 'git-merge-outline',
+              onPress: actions.merge,
+            },
             !customer.deletedAt && {
               label: 'Delete',
               icon: 'trash-outline',
@@ -179,7 +185,7 @@ function CustomerHistory({
 export function CustomerScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const studio = useStudio();
-  const customer = studio.get('customers', id);
+  const customer = survivorOf(id, (each) => studio.get('customers', each));
   return customer ? (
     <CustomerHistory customer={customer} studio={studio} />
   ) : (

@@ -7,7 +7,6 @@ import { hasMoneyHistory } from '@pbm/shared/writes/customerRules';
 import { router } from 'expo-router';
 import { useAttempt } from '@/hooks/useAttempt';
 import { useDelete } from '@/hooks/useDelete';
-import { useGoBack } from '@/hooks/useGoBack';
 import { useMoney } from '@/hooks/useMoney';
 import { useSession } from '@/hooks/useSession';
 import { useSheet } from '@/hooks/useSheet';
@@ -16,6 +15,7 @@ import { shareCsv } from '@/platform/shareFile';
 import type { Studio } from '@/sync/Studio';
 import { NoteSheet } from '../notes/NoteSheet';
 import { RecordPaymentSheet } from '../payments/RecordPaymentSheet';
+import { MergeSheet } from './MergeSheet';
 import { StatementSheet } from './StatementSheet';
 
 export type CustomerActions = Record<
@@ -26,6 +26,7 @@ export type CustomerActions = Record<
   | 'recordWithoutInvoice'
   | 'statement'
   | 'exportCsv'
+  | 'merge'
   | 'remove',
   () => void
 >;
@@ -48,6 +49,9 @@ function whatGoes(studio: Studio, customerId: string): string {
     : 'This cannot be undone.';
 }
 
+// Going back could land on an order that goes with the customer.
+const showCustomers = (): void => router.dismissTo('/customers');
+
 export function useCustomerActions({ id, name }: Customer): CustomerActions {
   const { sync } = useSession();
   const { currency, format } = useMoney();
@@ -55,7 +59,6 @@ export function useCustomerActions({ id, name }: Customer): CustomerActions {
   const sheet = useSheet();
   const attempt = useAttempt();
   const remove = useDelete();
-  const goBack = useGoBack();
 
   function deleteQuestion(): {
     title: string;
@@ -96,7 +99,13 @@ export function useCustomerActions({ id, name }: Customer): CustomerActions {
           ),
         ),
       ),
+    merge: () => sheet.open(<MergeSheet customerId={id} />),
     remove: () =>
-      remove({ resource: 'customers', id, leave: goBack, ...deleteQuestion() }),
+      remove({
+        resource: 'customers',
+        id,
+        leave: showCustomers,
+        ...deleteQuestion(),
+      }),
   };
 }

@@ -7,7 +7,7 @@ import {
   type DraftRecords,
 } from '@pbm/shared/documents/documentDraft';
 import type { BillingDocument } from '@pbm/shared/records/types';
-import { billToOf } from '@pbm/shared/writes/customerRules';
+import { billToOf } from '@pbm/shared/people/payers';
 import { newId } from '@/platform/newId';
 import type { Studio } from '@/sync/Studio';
 import { orderRecords } from '../orders/orderRecords';

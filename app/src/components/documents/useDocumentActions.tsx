@@ -7,7 +7,7 @@ import type { DocumentStatus } from '@pbm/shared/records/kinds';
 import { numberLabel } from '@pbm/shared/records/labels';
 import type { BillingDocument } from '@pbm/shared/records/types';
 import type { PatchBody } from '@pbm/shared/schemas/bodies';
-import { billToOf } from '@pbm/shared/writes/customerRules';
+import { billToOf } from '@pbm/shared/people/payers';
 import { dequal } from 'dequal';
 import { useAttempt } from '@/hooks/useAttempt';
 import { useConfirm } from '@/hooks/useConfirm';

@@ -14,6 +14,11 @@ export interface TextFieldProps extends FieldProps, TextInputProps {
   tidy?: (text: string) => { text: string } | { problem: string };
 }
 
+export const NAME_INPUT: TextInputProps = {
+  autoCapitalize: 'words',
+  autoCorrect: false,
+};
+
 export const EMAIL_INPUT: TextInputProps = {
   inputMode: 'email',
   autoCapitalize: 'none',

@@ -1,3 +1,4 @@
+import { isUnmerged } from '@pbm/shared/people/survivorOf';
 import { countOf } from '@pbm/shared/text/countOf';
 import { useState, type ReactNode } from 'react';
 import { OFFLINE_MESSAGE, useAttempt } from '@/hooks/useAttempt';
@@ -18,7 +19,10 @@ export function DeleteAccountSheet(): ReactNode {
   const attempt = useAttempt();
   const [request, setRequest] = useState<CodeRequest>();
   const [isAsking, setAsking] = useState(false);
-  const customers = countOf(studio.all('customers').length, 'customer');
+  const customers = countOf(
+    studio.all('customers').filter(isUnmerged).length,
+    'customer',
+  );
 
   function ask(): Promise<void> {
     setAsking(true);

@@ -36,7 +36,11 @@ export function Banner({
       ]}
     >
       <Icon name={icon} color={tone} size={18} />
-      <ThemedText variant="small" color={tone} style={styles.message}>
+      <ThemedText
+        variant="small"
+        color={tone}
+        style={[layout.fill, styles.message]}
+      >
         {message}
       </ThemedText>
       {action && <Button {...action} kind="plain" small />}
@@ -50,5 +54,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACE.sm + SPACE.xs,
     borderRadius: RADIUS.control,
   },
-  message: { flex: 1, paddingVertical: SPACE.sm },
+  message: { paddingVertical: SPACE.sm },
 });

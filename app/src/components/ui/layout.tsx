@@ -41,7 +41,8 @@ const gaps = StyleSheet.create(
 );
 
 export const layout = StyleSheet.create({
-  fill: { flex: 1 },
+  // Without `minWidth`, a browser lets one long word push the rest of its row off the screen.
+  fill: { flex: 1, minWidth: 0 },
   row: { flexDirection: 'row', alignItems: 'center' },
   wrap: { flexWrap: 'wrap' },
   padded: { paddingHorizontal: SPACE.md },

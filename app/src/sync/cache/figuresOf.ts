@@ -1,25 +1,28 @@
 import {
   customerFigures,
   type CustomerFigures,
+  type MoneyRecords,
 } from '@pbm/shared/history/customerFigures';
 import type { User } from '@pbm/shared/records/types';
 import type { Studio } from '../Studio';
 
 export type FigureSource = Pick<Studio, 'user' | 'list'>;
 
+export const moneyRecordsOf = (
+  source: FigureSource,
+  customerId: string,
+): MoneyRecords => ({
+  orders: source.list('orders', 'customerId', customerId),
+  documents: source.list('documents', 'customerId', customerId),
+  payments: source.list('payments', 'customerId', customerId),
+});
+
 /** One customer's figures, for the cache and the screens alike. It may read only records that have their `customerId`. */
 export const figuresOf = (
   source: FigureSource,
   customerId: string,
 ): CustomerFigures =>
-  customerFigures(
-    {
-      orders: source.list('orders', 'customerId', customerId),
-      documents: source.list('documents', 'customerId', customerId),
-      payments: source.list('payments', 'customerId', customerId),
-    },
-    source.user,
-  );
+  customerFigures(moneyRecordsOf(source, customerId), source.user);
 
 const FIGURE_SETTINGS = [
   'currency',

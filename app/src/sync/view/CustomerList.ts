@@ -4,14 +4,16 @@ import {
   totalsOn,
   type CustomerTotals,
 } from '@pbm/shared/history/customerTotals';
+import { isUnmerged } from '@pbm/shared/people/survivorOf';
 import type { Customer } from '@pbm/shared/records/types';
-import {
-  customerMatcher,
-  searchKey,
-  type SearchKey,
-} from '@pbm/shared/search/customerSearch';
+import { CustomerSearch } from '@pbm/shared/search/CustomerSearch';
 import { foldText } from '@pbm/shared/search/foldText';
-import { figuresOf, type FigureSource } from '../cache/figuresOf';
+import { SearchKey } from '@pbm/shared/search/SearchKey';
+import {
+  figuresOf,
+  moneyRecordsOf,
+  type FigureSource,
+} from '../cache/figuresOf';
 import { getOrAdd } from '../getOrAdd';
 import type { CustomerQuery, CustomerRow, Studio } from '../Studio';
 
@@ -64,6 +66,7 @@ export class CustomerList {
     this.totals.delete(customerId);
     const entry = this.entries.get(customerId);
     if (entry) entry.row = null;
+    entry?.key?.recordsChanged();
   }
 
   settingsChanged(): void {
@@ -78,7 +81,7 @@ export class CustomerList {
     const old = entries.get(id);
     if (old) sorted.splice(placeOf(old, sorted), 1);
     entries.delete(id);
-    if (!customer) return;
+    if (!customer || !isUnmerged(customer)) return;
     const entry = entryOf(customer);
     entries.set(id, entry);
     sorted.splice(placeOf(entry, sorted), 0, entry);
@@ -91,21 +94,35 @@ export class CustomerList {
 
   rows({ today, search, filter, sort }: CustomerQuery): CustomerRow[] {
     this.turnTo(today);
-    const matches = search?.trim() ? customerMatcher(search) : null;
+    const sought = search?.trim() ? new CustomerSearch(search) : null;
     const wantsHidden = filter === 'hidden';
     const rows: CustomerRow[] = [];
+    const indirect: CustomerRow[] = [];
     for (const entry of (this.sorted ??= this.sort())) {
       const { customer } = entry;
-      if (matches && !matches((entry.key ??= searchKey(customer)))) continue;
       if ((customer.deletedAt !== null) !== wantsHidden) continue;
+      const isDirect = !sought || sought.findsDirectly(this.keyOf(entry));
+      if (!isDirect && !sought.findsIndirectly(this.keyOf(entry))) continue;
       entry.row ??= { customer, totals: this.totalsOf(customer.id, today) };
       if (filter === 'owing' && entry.row.totals.outstanding <= 0) continue;
       if (filter === 'overdue' && entry.row.totals.overdue <= 0) continue;
-      rows.push(entry.row);
+      (isDirect ? rows : indirect).push(entry.row);
     }
+    for (const row of indirect) rows.push(row);
     return sort === 'owed'
       ? rows.sort((a, b) => b.totals.outstanding - a.totals.outstanding)
       : rows;
+  }
+
+  foundBy(id: string, search: string): string | undefined {
+    const entry = this.entries.get(id);
+    return entry && new CustomerSearch(search).reasonFor(this.keyOf(entry));
+  }
+
+  private keyOf(entry: Entry): SearchKey {
+    return (entry.key ??= new SearchKey(entry.customer, () =>
+      moneyRecordsOf(this.source, entry.customer.id),
+    ));
   }
 
   private figuresOf(id: string): CustomerFigures {
@@ -124,7 +141,11 @@ export class CustomerList {
   }
 
   private sort(): Entry[] {
-    const sorted = this.source.all('customers').map(entryOf).sort(byName);
+    const sorted = this.source
+      .all('customers')
+      .filter(isUnmerged)
+      .map(entryOf)
+      .sort(byName);
     for (const entry of sorted) this.entries.set(entry.customer.id, entry);
     return sorted;
   }

@@ -1,0 +1,47 @@
+import { Refusal } from '../errors/Refusal';
+import { customers } from '../model/customers';
+import { dependantsOf } from '../records/resources';
+import type { Customer } from '../records/types';
+import type { WritePlan } from '../writes/WritePlan';
+import { carryDetails } from './carryDetails';
+import { withPayerFollowing } from './payers';
+
+/** Details are never cut to fit, so the survivor may have no room for them. */
+export function checkRoom(survivor: Customer): Customer {
+  for (const name of ['contacts', 'notes'] as const) {
+    if (customers.fields[name].schema.safeParse(survivor[name]).success)
+      continue;
+    throw new Refusal('merge_too_large', { detail: name });
+  }
+  return survivor;
+}
+
+/** Moves every record that names `merged`, who stays behind to lead to the survivor. Returns the survivor, yet to be stored. */
+export async function mergeCustomers(
+  plan: WritePlan,
+  merged: Customer,
+  target: Customer,
+): Promise<Customer> {
+  const survivor = checkRoom({
+    ...carryDetails(target, merged),
+    // Money that was in sight stays in sight.
+    deletedAt: merged.deletedAt && target.deletedAt,
+  });
+  // To a script that knows nothing of merges, this is a hidden customer with an empty history.
+  plan.put('customers', {
+    ...merged,
+    mergedInto: survivor.id,
+    deletedAt: merged.deletedAt ?? plan.at,
+  });
+
+  for (const { resource, link } of dependantsOf('customers')) {
+    for (const record of await plan.source.list(resource, link, merged.id)) {
+      const moved = { ...record, [link]: survivor.id };
+      plan.put(
+        resource,
+        'billTo' in moved ? withPayerFollowing(moved, survivor) : moved,
+      );
+    }
+  }
+  return survivor;
+}

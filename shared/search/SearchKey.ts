@@ -1,0 +1,56 @@
+import type { MoneyRecords } from '../history/customerFigures';
+import type { Person } from '../people/findDuplicates';
+import { numbersIn, type PhoneNumber } from '../people/phoneNumbers';
+import type { Customer } from '../records/types';
+import { foldText } from './foldText';
+import { recordClues } from './recordClues';
+
+/** Between two clues. It is a plain character, which `foldText` passes over quickly. */
+export const CLUE_BREAK = '|';
+
+/** A customer or a contact, prepared for searching. */
+export class PersonKey {
+  readonly text: string;
+  private readonly phone: string | null;
+  private read: PhoneNumber[] | undefined;
+
+  constructor({ name, phone, email }: Person, role?: string | null) {
+    this.text = foldText(`${name} ${email ?? ''} ${role ?? ''}`);
+    this.phone = phone;
+  }
+
+  get numbers(): PhoneNumber[] {
+    return (this.read ??= numbersIn(this.phone));
+  }
+}
+
+/** All that finds one customer. Each part is prepared when a search first needs it, and then kept. */
+export class SearchKey {
+  readonly customer: Customer;
+  readonly own: PersonKey;
+  readonly contacts: PersonKey[];
+  readonly records: () => MoneyRecords;
+  private clues: string | undefined;
+
+  constructor(customer: Customer, records: () => MoneyRecords) {
+    this.customer = customer;
+    this.own = new PersonKey(customer);
+    this.contacts = customer.contacts.map(
+      (contact) => new PersonKey(contact, contact.role),
+    );
+    this.records = records;
+  }
+
+  /** Every clue in one folded text, which is much quicker to look through than a list. */
+  clueText(): string {
+    return (this.clues ??= foldText(
+      recordClues(this.records())
+        .map(([, text]) => text.replaceAll(CLUE_BREAK, ' '))
+        .join(CLUE_BREAK),
+    ));
+  }
+
+  recordsChanged(): void {
+    this.clues = undefined;
+  }
+}
