@@ -114,3 +114,29 @@ test('reopened offline, it shows the history and the waiting change, and sends i
   await waitFor(() => expect(screen.queryByText('Pending sync')).toBeNull());
   expect(await account.totals(customerId)).toBe('1100.00 / 600.00 / 500.00');
 });
+
+test('too much is refused, then kept as a tip, and a deposit is held', async () => {
+  const account = await newAccount();
+  const { customerId } = await account.invoice(1260);
+  await signInAs(account);
+  await goTo(`/customers/${customerId}`);
+
+  await tap('Record payment');
+  await type('Amount', '1300');
+  await tap('Save payment');
+  await tap('Call it a tip');
+  await sheetClosed('Amount');
+  await screen.findByText(/\$40\.00 tip/);
+  await screen.findByRole('button', { name: 'Share receipt' });
+
+  await tap('Record payment');
+  await type('Amount', '300');
+  await tap('Save payment');
+  await sheetClosed('Amount');
+  await screen.findByRole('button', { name: /^Held ?\$300\.00/ });
+  await expectTotals({
+    Billed: '$1,260.00',
+    Paid: '$1,260.00',
+    Outstanding: '$0.00',
+  });
+});

@@ -164,6 +164,7 @@ test('case 4: a statement for chosen dates, the history filter and its export', 
   await signIn(page);
   await openCustomer(page, 'Asha Rao');
 
+  await tap(page, 'Search history');
   for (const filter of ['cheque', '$1,000', '1.000,00']) {
     await fill(page, { 'Filter history': filter });
     await expect(button(page, /Balance \$/)).toHaveText([

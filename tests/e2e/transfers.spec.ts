@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
 import type { ApiClient } from '../support/ApiClient';
 import {
@@ -5,8 +6,10 @@ import {
   dialog,
   expectTotals,
   field,
+  figure,
   fill,
   openCustomer,
+  openRecord,
   openTab,
   paper,
   recordPayment,
@@ -107,6 +110,7 @@ test('cases 33 and 35: a typed amount stays, and one transfer is found, moved an
   await tap(page, 'Dismiss');
   await expectTotals(page, '2,100 / 1,500 / 600');
 
+  await tap(page, 'Search history');
   await fill(page, { 'Filter history': '1,500' });
   await expect(button(page, /Balance \$/)).toHaveText([
     /\$1,500\.00Balance \$600\.00/,
@@ -157,4 +161,27 @@ test('cases 32 and 40: a deposit is used on a later invoice, and Overdue shows o
   await page.goto(new URL('/app/customers?filter=overdue', page.url()).href);
   await expect(button(page, /^Asha Rao/)).toContainText('$3,020.00');
   await expect(shown(page, '1 customer · $3,020.00 overdue')).toBeVisible();
+});
+
+test('Revenue lists a transfer once, and the cash on a void invoice looks as live as it counts', async ({
+  page,
+  account,
+  signIn,
+}) => {
+  const { id, customerId } = await sent(account, 600);
+  const cash = { date: '2027-01-05', transferId: randomUUID() };
+  await account.payment(id, 600, cash);
+  await account.payment(id, 25, { ...cash, kind: 'tip' });
+  await account.payment(id, 600, { ...cash, kind: 'refund' });
+  await account.edit('documents', id, { status: 'void' });
+  await page.clock.setSystemTime(new Date('2027-01-06T12:00:00Z'));
+  await signIn(page);
+
+  await tap(page, /^Revenue collected/);
+  await expect(figure(page, 'Revenue collected')).toContainText('$25.00');
+  await expect(button(page, /^Payment/)).toHaveText([/\$25\.00 tip\$625\.00$/]);
+  const refund = () => button(page, /^Refund/).getByText('-$600.00');
+  await expect(refund()).toHaveCSS('text-decoration-line', 'none');
+  await openRecord(page, 'customers', customerId);
+  await expect(refund()).toHaveCSS('text-decoration-line', 'line-through');
 });

@@ -43,14 +43,15 @@ function CustomerHistory({
   const { digits } = useMoney();
   const actions = useCustomerActions(customer);
   const [tab, setTab] = useState<HistoryTab>('all');
-  const [query, setQuery] = useState('');
+  // Null until the filter is asked for, so that the history starts higher up.
+  const [query, setQuery] = useState<string | null>(null);
   const history = joinTransfers(
     customerHistory(studio.recordsOf(customer.id), studio.user),
   );
   const counts = countByTab(history);
   const owes = studio.totalsOf(customer.id, useToday()).leftToPay > 0;
   const items = historyItems(
-    tab === 'all' ? filterHistory(history, query, digits) : history,
+    tab === 'all' ? filterHistory(history, query ?? '', digits) : history,
     tab,
   );
 
@@ -64,10 +65,14 @@ function CustomerHistory({
           count: counts[option.value],
         }))}
         value={tab}
-        onChange={setTab}
+        onChange={(chosen) => {
+          setTab(chosen);
+          setQuery(query || null);
+        }}
       />
-      {tab === 'all' && history.length > 0 && (
+      {tab === 'all' && query !== null && (
         <SearchBox
+          autoFocus={query === ''}
           label="Filter history"
           placeholder="Text, number or amount"
           value={query}
@@ -137,7 +142,16 @@ function CustomerHistory({
           typeof item === 'string' ? 'heading' : item.kind
         }
         renderItem={({ item }) => (
-          <HistoryRow item={item} tab={tab} studio={studio} />
+          <HistoryRow
+            item={item}
+            tab={tab}
+            studio={studio}
+            onFilter={
+              tab === 'all' && query === null && item === items[0]
+                ? () => setQuery('')
+                : undefined
+            }
+          />
         )}
         ListHeaderComponent={header}
         ListEmptyComponent={

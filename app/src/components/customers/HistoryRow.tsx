@@ -7,6 +7,8 @@ import { NoteRow } from '../notes/NoteRow';
 import { OrderBilling } from '../orders/OrderBilling';
 import { OrderRow } from '../orders/OrderRow';
 import { TransferRow } from '../payments/PaymentRow';
+import { IconButton } from '../ui/IconButton';
+import { layout, Row } from '../ui/layout';
 import { ThemedText } from '../ui/ThemedText';
 import type { HistoryItem, HistoryTab } from './historyItems';
 import { TimelineRow } from './TimelineRow';
@@ -15,20 +17,31 @@ interface Props {
   item: HistoryItem;
   tab: HistoryTab;
   studio: Studio;
+  /** Gives a heading the button that opens the filter. */
+  onFilter?: () => void;
 }
 
-export function HistoryRow({ item, tab, studio }: Props): ReactNode {
+export function HistoryRow({ item, tab, studio, onFilter }: Props): ReactNode {
   if (typeof item === 'string') {
     return (
-      <ThemedText
-        role="heading"
-        variant="small"
-        strong
-        color="muted"
-        style={styles.heading}
-      >
-        {item}
-      </ThemedText>
+      <Row style={onFilter ? styles.withButton : styles.heading}>
+        <ThemedText
+          role="heading"
+          variant="small"
+          strong
+          color="muted"
+          style={layout.fill}
+        >
+          {item}
+        </ThemedText>
+        {onFilter && (
+          <IconButton
+            icon="search-outline"
+            label="Search history"
+            onPress={onFilter}
+          />
+        )}
+      </Row>
     );
   }
   if (item.kind === 'note')
@@ -64,4 +77,5 @@ const styles = StyleSheet.create({
     paddingTop: SPACE.md,
     paddingBottom: SPACE.xs,
   },
+  withButton: { paddingLeft: SPACE.md, paddingRight: SPACE.xs },
 });

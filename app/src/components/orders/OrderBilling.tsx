@@ -10,6 +10,7 @@ import { useToday } from '@/hooks/useToday';
 import { View } from '@/platform/primitives';
 import type { Studio } from '@/sync/Studio';
 import { PricingSums } from '../documents/PricingSums';
+import { HeldBanner } from '../payments/HeldBanner';
 import { HeldSheet } from '../payments/HeldSheet';
 import { Banner } from '../ui/Banner';
 import { FigureRow } from '../ui/FigureRow';
@@ -82,19 +83,14 @@ export function OrderBilling({ order, studio }: Props): ReactNode {
 
 /** Held money is the customer's, so it stands apart from the order's figures. */
 export function HeldLine({ order: { customerId }, studio }: Props): ReactNode {
-  const { format } = useMoney();
   const sheet = useSheet();
   const { held } = studio.totalsOf(customerId, useToday());
   if (held === 0) return null;
   return (
-    <Banner
-      tone="success"
-      icon="wallet-outline"
-      message={`${format(held)} is held for this customer.`}
-      action={{
-        label: 'Open',
-        onPress: () => sheet.open(<HeldSheet customerId={customerId} />),
-      }}
+    <HeldBanner
+      held={held}
+      label="Open"
+      onPress={() => sheet.open(<HeldSheet customerId={customerId} />)}
     />
   );
 }

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useMoney } from '@/hooks/useMoney';
 import { useToday } from '@/hooks/useToday';
 import type { Studio } from '@/sync/Studio';
-import { Banner } from '../ui/Banner';
+import { HeldBanner } from './HeldBanner';
 import { usePayFromHeld } from './usePayFromHeld';
 
 interface Props {
@@ -21,14 +21,10 @@ export function HeldOffer({ invoice, outstanding, studio }: Props): ReactNode {
   const amount = Math.min(held, outstanding);
   if (amount <= 0) return null;
   return (
-    <Banner
-      tone="success"
-      icon="wallet-outline"
-      message={`${format(held)} is held for this customer.`}
-      action={{
-        label: amount < held ? `Use ${format(amount)}` : 'Use it',
-        onPress: () => payFromHeld(invoice.id, amount),
-      }}
+    <HeldBanner
+      held={held}
+      label={amount < held ? `Use ${format(amount)}` : 'Use it'}
+      onPress={() => payFromHeld(invoice.id, amount)}
     />
   );
 }

@@ -21,6 +21,12 @@ export function useTransferChanges(rows: Transfer): MenuItem[] {
   const total = format(transferTotal(rows));
 
   async function remove(): Promise<void> {
+    const edits = await Promise.all(
+      rows.map(async (row) => ({
+        ...deleteRow(row),
+        counted: await sync.countDeletion('payments', row.id),
+      })),
+    );
     const agreed = await confirm({
       title: `Delete this ${kind}?`,
       message: fromHeld
@@ -29,7 +35,7 @@ export function useTransferChanges(rows: Transfer): MenuItem[] {
       confirm: 'Delete',
       destructive: true,
     });
-    if (agreed) await sync.save(...rows.map(deleteRow));
+    if (agreed) await sync.save(...edits);
   }
 
   const edit = { label: `Edit ${kind}`, icon: 'create-outline' } as const;

@@ -11,6 +11,7 @@ interface Props {
   label: string;
   placeholder?: string;
   value: string;
+  autoFocus?: boolean;
   onChange: (value: string) => void;
 }
 
@@ -18,6 +19,7 @@ export function SearchBox({
   label,
   placeholder = label,
   value,
+  autoFocus,
   onChange,
 }: Props): ReactNode {
   const { colors } = useTheme();
@@ -30,6 +32,7 @@ export function SearchBox({
         placeholderTextColor={colors.muted}
         value={value}
         onChangeText={onChange}
+        autoFocus={autoFocus}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"

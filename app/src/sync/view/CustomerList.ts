@@ -109,8 +109,9 @@ export class CustomerList {
       (isDirect ? rows : indirect).push(entry.row);
     }
     for (const row of indirect) rows.push(row);
+    const shown = filter === 'overdue' ? 'overdue' : 'outstanding';
     return sort === 'owed'
-      ? rows.sort((a, b) => b.totals.outstanding - a.totals.outstanding)
+      ? rows.sort((a, b) => b.totals[shown] - a.totals[shown])
       : rows;
   }
 
