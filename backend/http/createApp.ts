@@ -9,6 +9,7 @@ import { importRoutes } from '../imports/importRoutes';
 import { accountRoutes } from '../routes/accountRoutes';
 import { batchRoutes } from '../routes/batchRoutes';
 import { billingRoutes } from '../routes/billingRoutes';
+import { booksRoutes } from '../routes/booksRoutes';
 import { deletedAccountRoutes } from '../routes/deletedAccountRoutes';
 import { deviceRoutes } from '../routes/deviceRoutes';
 import { historyRoutes } from '../routes/historyRoutes';
@@ -69,6 +70,7 @@ export function createApp(
     historyRoutes(services),
     mergeRoutes(services),
     billingRoutes(services),
+    booksRoutes(services),
     reminderRoutes(services),
     accountRoutes(services, albums),
   );

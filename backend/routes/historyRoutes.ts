@@ -20,19 +20,10 @@ import { AccountRecords } from '../records/AccountRecords';
 import { notFound } from '../records/applyWrite';
 import type { Services } from '../Services';
 import { present } from './present';
-import { idOf, queryOf } from './requestInput';
+import { idOf, periodQuery, queryOf } from './requestInput';
 
 const historyQuery = z.object({ today: field.day.optional() });
-const statementQuery = z
-  .object({
-    from: field.day.optional(),
-    to: field.day.optional(),
-    orderId: field.id.optional(),
-  })
-  .refine(({ from, to }) => !from || !to || from <= to, {
-    path: ['to'],
-    error: 'The period cannot end before it starts.',
-  });
+const statementQuery = periodQuery.safeExtend({ orderId: field.id.optional() });
 
 function readCustomer(
   { db }: Services,

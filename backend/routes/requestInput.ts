@@ -31,3 +31,16 @@ export const queryOf = <S extends z.ZodType>(
       Object.entries(request.query).filter(([, value]) => value !== ''),
     ),
   );
+
+export const periodQuery = z
+  .object({ from: field.day.optional(), to: field.day.optional() })
+  .refine(({ from, to }) => !from || !to || from <= to, {
+    path: ['to'],
+    error: 'The period cannot end before it starts.',
+  });
+
+export const zoneQuery = z.object({
+  timeZone: z
+    .enum([...Intl.supportedValuesOf('timeZone'), 'UTC'])
+    .default('UTC'),
+});

@@ -2,8 +2,8 @@ import Papa from 'papaparse';
 import { toDecimal, type Milli } from '../money/amount';
 import { currencyDigits } from '../money/currency';
 
-/** Text, an amount, or nothing. */
-export type Cell = string | Milli | null | undefined;
+/** Text, an amount, another number, or nothing. */
+export type Cell = string | Milli | { count: number } | null | undefined;
 
 // Without this mark, Excel reads the file in a legacy code page.
 const BYTE_ORDER_MARK = '\ufeff';
@@ -35,7 +35,11 @@ export function toCsv(
 ): string {
   const digits = currencyDigits(currency);
   const write = (cell: Cell): string =>
-    typeof cell === 'number' ? toDecimal(cell, digits) : asText(cell ?? '');
+    typeof cell === 'number'
+      ? toDecimal(cell, digits)
+      : typeof cell === 'string'
+        ? asText(cell)
+        : String(cell?.count ?? '');
   // Papa's own escapeFormulae would turn negative amounts into text.
   const table = Papa.unparse([headings, ...rows.map((row) => row.map(write))]);
   return `${BYTE_ORDER_MARK}${table}\r\n`;

@@ -66,3 +66,16 @@ export async function shareCsv(fileName: string, csv: string): Promise<void> {
     UTI: 'public.comma-separated-values-text',
   });
 }
+
+export async function shareZip(
+  fileName: string,
+  parts: Uint8Array[],
+): Promise<void> {
+  const file = outboxFile(`${fileName}.zip`);
+  file.create({ overwrite: true });
+  for (const part of parts) file.write(part, { append: true });
+  await shareAsync(file.uri, {
+    mimeType: 'application/zip',
+    UTI: 'public.zip-archive',
+  });
+}

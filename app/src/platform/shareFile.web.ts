@@ -31,14 +31,19 @@ export const sharePaper: typeof Native.sharePaper = async (paper) => {
 /** A browser's print dialog is its preview too. */
 export const previewPaper: typeof Native.previewPaper = sharePaper;
 
-export const shareCsv: typeof Native.shareCsv = (fileName, csv) => {
-  const href = URL.createObjectURL(
-    new Blob([csv], { type: 'text/csv;charset=utf-8' }),
-  );
-  Object.assign(document.createElement('a'), {
-    href,
-    download: `${fileName}.csv`,
-  }).click();
+function download(
+  name: string,
+  parts: BlobPart[],
+  type: string,
+): Promise<void> {
+  const href = URL.createObjectURL(new Blob(parts, { type }));
+  Object.assign(document.createElement('a'), { href, download: name }).click();
   URL.revokeObjectURL(href);
   return Promise.resolve();
-};
+}
+
+export const shareCsv: typeof Native.shareCsv = (fileName, csv) =>
+  download(`${fileName}.csv`, [csv], 'text/csv;charset=utf-8');
+
+export const shareZip: typeof Native.shareZip = (fileName, parts) =>
+  download(`${fileName}.zip`, parts as BlobPart[], 'application/zip');

@@ -1,9 +1,12 @@
 import type { Period } from '@pbm/shared/dashboard/period';
+import { router } from 'expo-router';
 import { useDeferredValue, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useAfterPaint } from '@/hooks/useAfterPaint';
 import { useStudio } from '@/hooks/useStudio';
+import { taxReceived } from '../books/taxReceived';
 import { Stepper } from '../calendar/Stepper';
+import { SettingRow } from '../settings/SettingRow';
 import { layout } from '../ui/layout';
 import { ScrollScreen } from '../ui/ScrollScreen';
 import { optionsOf, Segments } from '../ui/Segments';
@@ -33,6 +36,7 @@ export function DashboardScreen(): ReactNode {
     (studio.all('customers').length === 0 ||
       (painted && studio.all('orders').length === 0));
   const settled = useDeferredValue(studio);
+  const tax = painted ? taxReceived(studio, range) : 0;
   return (
     <ScrollScreen>
       {isNew && <FirstServicePrompt />}
@@ -46,13 +50,19 @@ export function DashboardScreen(): ReactNode {
           />
         </View>
         <Stepper title={name} unit={period} onStep={step} />
-        <MoneyTiles studio={studio} cash={cash} />
+        <MoneyTiles studio={studio} cash={cash} tax={tax} />
       </View>
       {painted && (
         <>
           <PendingSection studio={settled} />
           <CashFlowSection cash={cash} period={period} range={range} />
           <BookingCounts orders={settled.all('orders')} />
+          <SettingRow
+            icon="book-outline"
+            title="Books"
+            subtitle="Invoices, tax, money received and debts, for any dates"
+            onPress={() => router.push('/dashboard/books')}
+          />
         </>
       )}
     </ScrollScreen>

@@ -1,6 +1,7 @@
 import { cashFigures, type CashRecords } from '@pbm/shared/dashboard/cashFlow';
-import { sumBy } from '@pbm/shared/money/amount';
+import { sumBy, type Milli } from '@pbm/shared/money/amount';
 import { countOf } from '@pbm/shared/text/countOf';
+import { joinDetails } from '@pbm/shared/text/joinDetails';
 import type { ReactNode } from 'react';
 import { useMoney } from '@/hooks/useMoney';
 import { useToday } from '@/hooks/useToday';
@@ -13,9 +14,11 @@ import { Tile, TileRow } from './Tile';
 interface Props {
   studio: Studio;
   cash: CashRecords;
+  /** The tax that the period's money carries. */
+  tax: Milli;
 }
 
-export function MoneyTiles({ studio, cash }: Props): ReactNode {
+export function MoneyTiles({ studio, cash, tax }: Props): ReactNode {
   const { format } = useMoney();
   const { revenue, expenses, profit } = cashFigures(cash);
   // Customers' totals are kept between changes, so this adds up no invoices.
@@ -29,7 +32,10 @@ export function MoneyTiles({ studio, cash }: Props): ReactNode {
           leading
           label="Profit"
           figure={format(profit)}
-          hint="Revenue collected minus expenses"
+          hint={joinDetails(
+            'Revenue collected minus expenses',
+            tax !== 0 && `${studio.user.taxName} in it: ${format(tax)}`,
+          )}
           href="/dashboard/profit"
         />
       </TileRow>

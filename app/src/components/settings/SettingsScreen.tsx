@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { useSheet } from '@/hooks/useSheet';
 import { useStudio } from '@/hooks/useStudio';
 import { LOCALE } from '@/platform/locale';
+import { ExportSetting } from '../books/ExportSetting';
 import { ScrollScreen } from '../ui/ScrollScreen';
 import { Section } from '../ui/Section';
 import { AccountSettings } from './AccountSettings';
@@ -42,6 +43,7 @@ export function SettingsScreen(): ReactNode {
           onPress={() => sheet.open(<MoneySheet />)}
         />
         <NumbersSetting />
+        <ExportSetting />
       </Section>
       <Section title="Theme">
         <ThemeSwitch user={user} />

@@ -16,6 +16,8 @@ const KINDS = {
 
 export interface ButtonProps {
   label: string;
+  /** What a screen reader says, where the label leans on what is beside it. */
+  spoken?: string;
   onPress: () => void;
   kind?: keyof typeof KINDS;
   icon?: IconName;
@@ -32,7 +34,7 @@ export function Button(props: ButtonProps): ReactNode {
   const { text, ground } = KINDS[kind];
   return (
     <Tappable
-      aria-label={label}
+      aria-label={props.spoken ?? label}
       aria-busy={busy}
       disabled={disabled}
       onPress={props.onPress}

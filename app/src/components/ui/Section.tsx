@@ -9,7 +9,7 @@ import { ThemedText } from './ThemedText';
 interface Props {
   title: string;
   hint?: string;
-  action?: Pick<ButtonProps, 'label' | 'onPress' | 'icon'>;
+  action?: Pick<ButtonProps, 'label' | 'spoken' | 'onPress' | 'icon'>;
   /** Said in place of the children when there is nothing to list. */
   empty?: string | false;
   children?: ReactNode;

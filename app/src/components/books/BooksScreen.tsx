@@ -1,0 +1,159 @@
+import { AGE_LABELS, AGES } from '@pbm/shared/books/agedDebts';
+import {
+  LIST_TITLES,
+  bookListCsv,
+  type BookList,
+} from '@pbm/shared/books/bookLists';
+import { booksFor, bookTotals } from '@pbm/shared/books/books';
+import type { TaxedSum } from '@pbm/shared/books/salesEntries';
+import type { DayRange } from '@pbm/shared/dashboard/period';
+import { localDay } from '@pbm/shared/dates/day';
+import { formatDay } from '@pbm/shared/dates/formatDate';
+import { sumBy, type Milli } from '@pbm/shared/money/amount';
+import {
+  amountHeld,
+  amountPaid,
+  amountTipped,
+} from '@pbm/shared/payments/rowFigures';
+import type { Payment } from '@pbm/shared/records/types';
+import type { ReactNode } from 'react';
+import { FormProvider, useForm, useWatch } from 'react-hook-form';
+import { useAttempt } from '@/hooks/useAttempt';
+import { useMoney } from '@/hooks/useMoney';
+import { useStudio } from '@/hooks/useStudio';
+import { useToday } from '@/hooks/useToday';
+import { shareCsv } from '@/platform/shareFile';
+import { usePeriod } from '../dashboard/usePeriod';
+import { DateField } from '../forms/DateField';
+import { FieldRow } from '../forms/FieldFrame';
+import { Banner } from '../ui/Banner';
+import { FigureRow } from '../ui/FigureRow';
+import { Column } from '../ui/layout';
+import { ScreenHeader } from '../ui/ScreenHeader';
+import { ScrollScreen } from '../ui/ScrollScreen';
+import { Section } from '../ui/Section';
+import { ThemedText } from '../ui/ThemedText';
+import { listContext } from './listContext';
+
+type Figure = [label: string, value: Milli, strong?: boolean];
+
+function BookSections({ range }: { range: DayRange }): ReactNode {
+  const studio = useStudio();
+  const today = useToday();
+  const { digits } = useMoney();
+  const attempt = useAttempt();
+  const { taxName } = studio.user;
+  const books = booksFor(
+    {
+      documents: studio.all('documents'),
+      payments: studio.all('payments'),
+      expenses: studio.all('expenses'),
+    },
+    range,
+    { digits, dayOf: localDay },
+  );
+  const { invoiced, credited, received, expenses, aged } = bookTotals(books);
+
+  const taxed = ({ net, tax, total }: TaxedSum): Figure[] => [
+    ['Net', net],
+    [taxName, tax],
+    ['Total', total, true],
+  ];
+  const part = (label: string, of: (row: Payment) => Milli): Figure => [
+    label,
+    sumBy(books.receipts, ({ row }) => of(row)),
+  ];
+  const apart = [
+    part('Change in held money', amountHeld),
+    part('Tips', amountTipped),
+  ];
+
+  const section = (
+    list: BookList,
+    figures: Figure[],
+    hint?: string,
+  ): ReactNode => (
+    <Section
+      title={LIST_TITLES[list]}
+      action={{
+        label: 'CSV',
+        spoken: `Share ${LIST_TITLES[list].toLowerCase()} as CSV`,
+        icon: 'share-outline',
+        onPress: () =>
+          attempt(() =>
+            shareCsv(
+              `${LIST_TITLES[list]} ${range.from} to ${range.to}`,
+              bookListCsv(list, books, listContext(studio)),
+            ),
+          ),
+      }}
+    >
+      <Column gap="xs" padded testID={`books-${list}`}>
+        {hint && (
+          <ThemedText variant="small" color="muted">
+            {hint}
+          </ThemedText>
+        )}
+        {figures.map(([label, value, strong], place) => (
+          <FigureRow key={place} label={label} value={value} strong={strong} />
+        ))}
+      </Column>
+    </Section>
+  );
+
+  return (
+    <>
+      {section('invoices', taxed(invoiced))}
+      {books.credits.length > 0 && section('credits', taxed(credited))}
+      {section('receipts', [
+        part('On invoices', amountPaid),
+        ...apart.filter(([, value]) => value !== 0),
+        ['Total', received.total, true],
+        [`${taxName} in what was paid on invoices`, received.tax],
+      ])}
+      {section('expenses', [['Total', expenses, true]])}
+      {section(
+        'debts',
+        [
+          ...AGES.map((age): Figure => [AGE_LABELS[age], aged[age]]),
+          ['Total', sumBy(AGES, (age) => aged[age]), true],
+        ],
+        range.to > today
+          ? `On ${formatDay(range.to)}, if nothing more is paid`
+          : `On ${formatDay(range.to)}`,
+      )}
+    </>
+  );
+}
+
+export function BooksScreen(): ReactNode {
+  const { range } = usePeriod();
+  const today = useToday();
+  // Debts are aged at the last day, so the running period stops at today.
+  const isRunning = range.from <= today && today < range.to;
+  const form = useForm({
+    defaultValues: { from: range.from, to: isRunning ? today : range.to },
+  });
+  const { from, to } = useWatch({ control: form.control });
+  return (
+    <ScrollScreen>
+      <ScreenHeader title="Books" />
+      <Column padded>
+        <FormProvider {...form}>
+          <FieldRow>
+            <DateField name="from" label="From" basis={130} />
+            <DateField name="to" label="To" basis={130} />
+          </FieldRow>
+        </FormProvider>
+        {!(from && to && from <= to) && (
+          <Banner
+            alert
+            tone="danger"
+            message="Choose a first day, and a last day that is not before it."
+          />
+        )}
+      </Column>
+      {from && to && from <= to ? <BookSections range={{ from, to }} /> : null}
+    </ScrollScreen>
+  );
+}

@@ -1,0 +1,10 @@
+import type { ListContext } from '@pbm/shared/books/bookLists';
+import type { Studio } from '@/sync/Studio';
+
+export const listContext = (studio: Studio): ListContext => ({
+  user: studio.user,
+  documents: studio.all('documents'),
+  deletedDrafts: [],
+  customerName: (id) => studio.get('customers', id)?.name,
+  orderTitle: (id) => studio.get('orders', id)?.title,
+});

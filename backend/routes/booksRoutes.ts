@@ -1,0 +1,85 @@
+import { booksFor, bookTotals, type BookTotals } from '@pbm/shared/books/books';
+import { toInstant, utcDay } from '@pbm/shared/dates/day';
+import { zoneClock } from '@pbm/shared/dates/zoneClock';
+import { exportZip } from '@pbm/shared/export/exportZip';
+import { currencyDigits } from '@pbm/shared/money/currency';
+import type { DecimalsIn } from '@pbm/shared/records/decimals';
+import {
+  RESOURCES,
+  type RecordOf,
+  type Resource,
+} from '@pbm/shared/records/resources';
+import type { WholeAccount } from '@pbm/shared/export/exportFiles';
+import { Router, type Request } from 'express';
+import { ownerOf } from '../auth/requireSignIn';
+import { withOwnerSnapshot } from '../records/withOwner';
+import type { Services } from '../Services';
+import { present } from './present';
+import { periodQuery, queryOf, zoneQuery } from './requestInput';
+
+const taxed = { net: 'amount', tax: 'amount', total: 'amount' } as const;
+const BOOK_DECIMALS: DecimalsIn<BookTotals> = {
+  invoiced: taxed,
+  credited: taxed,
+  received: { total: 'amount', tax: 'amount' },
+  expenses: 'amount',
+  aged: {
+    current: 'amount',
+    days30: 'amount',
+    days60: 'amount',
+    days90: 'amount',
+    older: 'amount',
+  },
+};
+
+/** All records of `resources`, as they stand at one moment. */
+const readAccount = (
+  services: Services,
+  request: Request,
+  resources: readonly Resource[],
+): Promise<WholeAccount> =>
+  withOwnerSnapshot(services, ownerOf(request).id, async ({ records }) => {
+    const read = new Map<Resource, unknown>();
+    for (const each of resources) read.set(each, await records.all(each));
+    return {
+      user: records.user,
+      all: <R extends Resource>(each: R) => read.get(each) as RecordOf[R][],
+    };
+  });
+
+export function booksRoutes(services: Services): Router {
+  const router = Router();
+
+  router.get('/reports/books', async (request, response) => {
+    const clock = zoneClock(queryOf(request, zoneQuery).timeZone);
+    const dayOf = (moment: string): string =>
+      utcDay(toInstant(clock.toWall(Date.parse(moment))));
+    const today = dayOf(toInstant(services.clock()));
+    const { from = '', to = today } = queryOf(request, periodQuery);
+    const { user, all } = await readAccount(services, request, [
+      'documents',
+      'payments',
+      'expenses',
+    ]);
+    const books = booksFor(
+      {
+        documents: all('documents'),
+        payments: all('payments'),
+        expenses: all('expenses'),
+      },
+      { from, to },
+      { digits: currencyDigits(user.currency), dayOf },
+    );
+    response.json(present(user, bookTotals(books), BOOK_DECIMALS));
+  });
+
+  router.get('/export', async (request, response) => {
+    const account = await readAccount(services, request, RESOURCES);
+    const today = utcDay(toInstant(services.clock()));
+    response.attachment(`studio-${today}.zip`);
+    await exportZip(account, (bytes) => response.write(bytes));
+    response.end();
+  });
+
+  return router;
+}
