@@ -109,7 +109,7 @@ function BookSections({ range }: { range: DayRange }): ReactNode {
         part('On invoices', amountPaid),
         ...apart.filter(([, value]) => value !== 0),
         ['Total', received.total, true],
-        [`${taxName} in what was paid on invoices`, received.tax],
+        [`${taxName} received`, received.tax],
       ])}
       {section('expenses', [['Total', expenses, true]])}
       {section(
