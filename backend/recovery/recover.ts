@@ -1,3 +1,4 @@
+import { lostValueLine } from '@pbm/shared/activity/lostValueLine';
 import { parseNumber } from '@pbm/shared/documents/documentNumber';
 import { Refusal } from '@pbm/shared/errors/Refusal';
 import { newClash, type ClashFacts } from '@pbm/shared/merge/clashRecords';
@@ -25,6 +26,7 @@ import { followMerges } from './followMerges';
 import { mergeRecord } from './mergeRecord';
 import { readUpload } from './readUpload';
 import { followParents, keepParents } from './repairLinks';
+import { settleChangeLines } from './settleChangeLines';
 import { keepStartingPoints, StartingPoints } from './StartingPoints';
 import { takeUpload } from './takeUpload';
 
@@ -69,13 +71,17 @@ async function mergeSettings(
 }
 
 async function keepClashes(
-  { commit, now }: LockedAccount,
+  { commit, now, records }: LockedAccount,
   facts: ClashFacts[],
 ): Promise<void> {
-  const changes = facts
-    .filter(({ resource }) => resource !== 'clashes')
-    .map((each) => newClash(each, now))
-    .map((record): Change => ({ resource: 'clashes', id: record.id, record }));
+  const changes: Change[] = [];
+  for (const each of facts.filter(({ resource }) => resource !== 'clashes')) {
+    const clash = newClash(each, now);
+    changes.push({ resource: 'clashes', id: clash.id, record: clash });
+    const line = await lostValueLine(records, clash);
+    if (line && !(await records.get('activity', line.id)))
+      changes.push({ resource: 'activity', id: line.id, record: line });
+  }
   if (changes.length > 0) await commit(changes);
 }
 
@@ -114,6 +120,7 @@ export async function recover(
   followMerges(state, uploads);
   followParents(state);
   checkEndState(state, plan);
+  settleChangeLines(state);
 
   const changes = state.changes();
   await account.commit(changes, { owner: user });

@@ -3,12 +3,15 @@ import type { Values } from '@pbm/shared/merge/Spot';
 import { fieldsOf, MODELS } from '@pbm/shared/model/models';
 import {
   dependantsOf,
+  isTrace,
   LINKS,
   RESOURCES,
   type Resource,
 } from '@pbm/shared/records/resources';
 import type { Change } from '@pbm/shared/writes/write';
 import type { EndState } from './EndState';
+
+const WORK = RESOURCES.filter((resource) => !isTrace(resource));
 
 const parentsOf = (
   resource: Resource,
@@ -48,7 +51,7 @@ export function keepParents(state: EndState, uploads: readonly Change[]): void {
       .filter(({ resource }) => resource !== 'albums')
       .map(({ resource, id, record }) => [resource + id, record]),
   );
-  for (const resource of RESOURCES.toReversed()) {
+  for (const resource of WORK.toReversed()) {
     for (const record of state.all(resource)) {
       for (const parent of parentsOf(resource, record)) {
         if (state.get(parent.resource, parent.id)) continue;
@@ -63,7 +66,7 @@ export function keepParents(state: EndState, uploads: readonly Change[]): void {
 
 /** Leaves out an uploaded record that lacks what it belongs to, and gives every record its parent's customer. */
 export function followParents(state: EndState): void {
-  for (const resource of RESOURCES) {
+  for (const resource of WORK) {
     for (const record of state.all(resource)) {
       for (const { resource: to, id } of parentsOf(resource, record)) {
         const parent = state.get(to, id);
@@ -78,7 +81,7 @@ export function followParents(state: EndState): void {
         }
         if (!('customerId' in parent && 'customerId' in record)) continue;
         const { customerId } = parent;
-        if (customerId !== record.customerId)
+        if (customerId && customerId !== record.customerId)
           state.set(resource, record.id, { ...record, customerId });
       }
     }

@@ -10,6 +10,7 @@ import type { Database } from '../db/Database';
 import { recoverLink, withFilesOf, withoutPages } from './albumRecords';
 import type { EndState } from './EndState';
 import { mergeRecord } from './mergeRecord';
+import { takeChangeLine } from './settleChangeLines';
 import type { StartingPoints } from './StartingPoints';
 
 export interface Merge {
@@ -82,6 +83,8 @@ export async function takeUpload(
     if (link !== undefined) state.set(resource, id, link);
   } else if (points.isSettled) {
     return;
+  } else if (resource === 'activity') {
+    takeChangeLine(state, record);
   } else if (resource === 'albums' && record) {
     const stored = state.get(resource, id);
     const album = stored

@@ -1,15 +1,16 @@
 import { fieldsOf } from '../model/models';
 import { derivedId } from '../records/derivedId';
-import type { Resource } from '../records/resources';
+import { isTrace, type Resource } from '../records/resources';
 import type { Change, RecordSource } from '../writes/write';
 import type { Values } from './Spot';
 
-/** A digest of all that a user has entered in a record. One that only the rules write holds nobody's work, and has none. */
+/** A digest of all that a user has entered in a record. A trace holds nobody's work, and has none. */
 export function digestOf(resource: Resource, record: Values): string | null {
+  if (isTrace(resource)) return null;
   const entered = Object.entries(fieldsOf(resource)).flatMap(
     ([name, { setBy }]) => (setBy === 'rules' ? [] : [record[name]]),
   );
-  return entered.length > 0 ? derivedId(entered) : null;
+  return derivedId(entered);
 }
 
 /** By id, the digest of each record that `changes` remove. */

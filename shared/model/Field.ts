@@ -49,6 +49,8 @@ export type Fields = Readonly<Record<string, Field>>;
 /** All that is known of a resource apart from its rules. Types, bodies, tables and the wire format follow from it. */
 export interface Model {
   noun: string;
+  /** Its records only tell of others. They are nobody's work, and never stand in a deletion's way. */
+  isTrace?: true;
   fields: Fields;
 }
 

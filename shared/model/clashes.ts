@@ -15,6 +15,7 @@ const values = field.fieldOf(
 /** What two devices did that could not both stand. Every device shows it until one deletes it. */
 export const clashes = {
   noun: 'clash',
+  isTrace: true,
   fields: {
     ...field.baseFields,
     kind: { ...field.oneOf(CLASH_KINDS), ...byRules },

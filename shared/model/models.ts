@@ -1,4 +1,5 @@
 import { account } from './account';
+import { activity } from './activity';
 import { albums } from './albums';
 import { catalog } from './catalog';
 import { clashes } from './clashes';
@@ -25,6 +26,7 @@ export const RESOURCE_MODELS = {
   albums,
   'share-links': shareLinks,
   clashes,
+  activity,
 };
 
 /** The resources, and the account's settings as `me`. */

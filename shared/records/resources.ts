@@ -10,6 +10,9 @@ export type AnyRecord = RecordOf[Resource];
 /** Parents come before their children. */
 export const RESOURCES = Object.keys(RESOURCE_MODELS) as Resource[];
 
+export const isTrace = (resource: Resource): boolean =>
+  'isTrace' in RESOURCE_MODELS[resource];
+
 type Links = {
   [R in Resource]: NamesWith<FieldsOf<R>, { link: { to: Resource } }>[];
 };

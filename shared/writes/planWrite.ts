@@ -1,4 +1,5 @@
 import type { z } from 'zod';
+import { rememberChanges } from '../activity/rememberChanges';
 import { later } from '../dates/day';
 import { Refusal } from '../errors/Refusal';
 import { clashRules } from '../merge/clashRecords';
@@ -22,6 +23,7 @@ import {
   type PatchInput,
 } from '../schemas/bodies';
 import { parseInput } from '../schemas/parseInput';
+import { activityRules } from './activityRules';
 import { albumRules, shareLinkRules } from './albumRules';
 import { catalogRules, packageRules } from './catalogRules';
 import { checkCurrency } from './checkCurrency';
@@ -49,6 +51,7 @@ const RULES: { [R in Resource]: ResourceRules<R> } = {
   albums: albumRules,
   'share-links': shareLinkRules,
   clashes: clashRules,
+  activity: activityRules,
 };
 
 function parseBody(plan: WritePlan, schema: z.ZodObject, write: Write): Values {
@@ -163,6 +166,7 @@ export async function planWrite(
     if (patch) await updateSettings(plan, patch);
   } else {
     await planRecordWrite(plan, write.resource, write);
+    await rememberChanges(plan, given);
   }
   return plan.outcome;
 }

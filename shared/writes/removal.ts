@@ -1,6 +1,7 @@
 import { later, type Instant } from '../dates/day';
 import {
   dependantsOf,
+  isTrace,
   type AnyRecord,
   type Resource,
 } from '../records/resources';
@@ -68,5 +69,8 @@ export async function lastEditWithin(
   record: AnyRecord,
 ): Promise<Instant> {
   const { removed } = await removalOf(source, resource, record);
-  return removed.map((each) => each.record.updatedAt).reduce(later);
+  return removed
+    .filter((each) => !isTrace(each.resource))
+    .map((each) => each.record.updatedAt)
+    .reduce(later, record.updatedAt);
 }

@@ -90,8 +90,14 @@ export async function seedEveryResource(
     updatedAt: '2001-01-01T00:00:00Z',
   });
   const [clash] = (await api.sync()).changes.clashes.items.slice(-1);
+  const activity = await make('activity', {
+    kind: 'shared',
+    subject: 'invoice',
+    recordId: documents.id,
+  });
 
   return {
+    activity,
     clashes: { id: clash.id, body: {} },
     customers,
     catalog,

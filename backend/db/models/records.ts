@@ -30,6 +30,7 @@ export const notes = tableOf('notes');
 export const expenses = tableOf('expenses');
 export const payments = tableOf('payments');
 export const clashes = tableOf('clashes');
+export const activity = tableOf('activity');
 
 export const documents = pgTable(
   'documents',

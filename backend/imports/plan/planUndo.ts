@@ -1,3 +1,4 @@
+import { withoutCustomer } from '@pbm/shared/activity/ChangeLine';
 import type { Instant } from '@pbm/shared/dates/day';
 import {
   invoiceBalance,
@@ -9,6 +10,7 @@ import { MODELS } from '@pbm/shared/model/models';
 import { heldIn } from '@pbm/shared/payments/rowFigures';
 import {
   dependantsOf,
+  isTrace,
   type AnyRecord,
   type Resource,
 } from '@pbm/shared/records/resources';
@@ -38,8 +40,6 @@ interface UndoState {
   linked: Map<Resource, AnyRecord[]>;
 }
 
-/** Records that only tell of others. They go with those, and are nobody's work. */
-const TRACES: readonly Resource[] = ['clashes'];
 const NAMED_AT_MOST = 5;
 
 /** The later work that stands in an undo's way, in words. */
@@ -70,7 +70,8 @@ class Obstacles {
     if (later && !prefix) return this.addImport(later);
     const on =
       'documentId' in record && this.names.get(record.documentId ?? '');
-    const whose = 'customerId' in record && this.names.get(record.customerId);
+    const whose =
+      'customerId' in record && this.names.get(record.customerId ?? '');
     const label =
       'title' in record
         ? ` “${record.title}”`
@@ -159,9 +160,12 @@ function removeTraces(
           !(isRestored || copies[parent].before.has(id))
         )
           continue;
-        if (TRACES.includes(resource))
-          removals.push({ resource, id: record.id, record: null });
-        else obstacles.add(resource, record);
+        if (!isTrace(resource)) {
+          obstacles.add(resource, record);
+          continue;
+        }
+        const left = 'differences' in record ? withoutCustomer(record) : null;
+        removals.push({ resource, id: record.id, record: left } as Change);
       }
     }
   }

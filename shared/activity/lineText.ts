@@ -1,0 +1,110 @@
+import type { Instant } from '../dates/day';
+import { formatDay } from '../dates/formatDate';
+import { parseDecimal } from '../money/amount';
+import { moneyFormatter } from '../money/formatMoney';
+import { KIND_LABELS } from '../records/labels';
+import type { ChangeLine, Difference } from './ChangeLine';
+
+/** How the reader writes amounts and moments. */
+export interface Reader {
+  locale: string;
+  moment: (instant: Instant, timeZone: string | null) => string;
+}
+
+type Money = (decimal: string) => string;
+
+function valueText(
+  { form, timeZone }: Difference,
+  value: string,
+  money: Money,
+  reader: Reader,
+): string {
+  switch (form) {
+    case 'amount':
+      return money(value);
+    case 'day':
+      return formatDay(value);
+    case 'instant':
+      return reader.moment(value, timeZone);
+    case 'words':
+      return `“${value}”`;
+    case 'text':
+      return value;
+  }
+}
+
+function differenceText(
+  { kind }: ChangeLine,
+  difference: Difference,
+  money: Money,
+  reader: Reader,
+): string {
+  const { label, item } = difference;
+  const [from, to] = [difference.from, difference.to].map(
+    (value) => value && valueText(difference, value, money, reader),
+  );
+  if (kind === 'moved') return to ? `to ${to}` : `here from ${from}`;
+  if (kind === 'lost')
+    return `${label} ${from ?? 'empty'} gave way to ${to ?? 'empty'}`;
+  if (from && to)
+    return `${label}${item ? ` of “${item}”` : ''} from ${from} to ${to}`;
+  return `${label}${item ? ` “${item}”` : ''} ${to ? `added (${to})` : `removed (${from})`}`;
+}
+
+function subjectText(line: ChangeLine, amount: string): string {
+  const { subject, number, name, date } = line;
+  const day = date && formatDay(date);
+  switch (subject) {
+    case 'invoice':
+    case 'quotation':
+      return `${KIND_LABELS[subject]}${number ? ` ${number}` : ''}`;
+    case 'payment':
+    case 'refund':
+    case 'credit':
+    case 'tip':
+      return `${KIND_LABELS[subject]} of ${amount} (${[day, number].filter(Boolean).join(', ')})`;
+    case 'receipt':
+      return `Receipt for ${amount} (${day})`;
+    case 'statement':
+      return name ? `Statement for “${name}”` : 'Statement';
+    case 'order':
+    case 'shoot':
+      return `Order “${name}”`;
+    case 'customer':
+      return `Customer “${name}”`;
+    case 'note':
+      return `Note of ${day}`;
+  }
+}
+
+/** A change line as the history shows it. */
+export function lineText(line: ChangeLine, reader: Reader): string {
+  const money: Money = (decimal) =>
+    moneyFormatter(line.currency, reader.locale)(parseDecimal(decimal) ?? 0);
+  const amount = line.amount ? money(line.amount) : '';
+  const subject = subjectText(line, amount);
+  const isDocument = line.subject === 'invoice' || line.subject === 'quotation';
+  const total = isDocument && amount ? ` for ${amount}` : '';
+  const differences = line.differences
+    .map((each) => differenceText(line, each, money, reader))
+    .join('; ');
+
+  switch (line.kind) {
+    case 'edited':
+      return line.subject === 'order' || line.subject === 'shoot'
+        ? `${subject}: ${differences}`
+        : `${subject} edited: ${differences}`;
+    case 'voided':
+    case 'deleted':
+    case 'shared':
+      return `${subject}${total} ${line.kind}`;
+    case 'reminded':
+      return `Reminder sent${amount && ` for ${amount}`} on ${line.number ?? 'an invoice'}`;
+    case 'moved':
+      return `${subject} moved ${differences}`;
+    case 'merged':
+      return `${subject} merged into this one`;
+    case 'lost':
+      return `${subject} was changed on two devices: ${differences}`;
+  }
+}

@@ -1,0 +1,60 @@
+import { rowName } from '../payments/moneyWords';
+import { METHOD_LABELS } from '../records/labels';
+import type { Payment } from '../records/types';
+import type { RecordSource } from '../writes/write';
+import type { LineFacts, Subject } from './ChangeLine';
+import { differenceOf } from './differences';
+import { rowSubject } from './subjects';
+
+const placeOf = ({ documentId, number, subject }: Subject): string =>
+  documentId
+    ? (number ?? 'a new invoice')
+    : subject === 'tip'
+      ? 'tips'
+      : 'held money';
+
+/** The line that editing or deleting a money row leaves. It names the row as it was. */
+export async function paymentLines(
+  source: RecordSource,
+  before: Payment,
+  after: Payment | null,
+): Promise<LineFacts[]> {
+  const was = await rowSubject(source, before);
+  if (!after) return [{ ...was, kind: 'deleted' }];
+
+  const is = await rowSubject(source, after);
+  const both = (read: (row: Payment) => string | null): (string | null)[] =>
+    [before, after].map(read);
+  const differences = [
+    differenceOf('amount', 'amount', [was.amount, is.amount]),
+    differenceOf('moved', 'text', [was, is].map(placeOf)),
+    differenceOf('kind', 'text', both(rowName)),
+    differenceOf('date', 'day', [was.date, is.date]),
+    differenceOf(
+      'method',
+      'text',
+      both(({ method }) => METHOD_LABELS[method]),
+    ),
+    differenceOf(
+      'reference',
+      'words',
+      both(({ reference }) => reference),
+    ),
+    differenceOf(
+      'payer',
+      'words',
+      both(({ paidBy }) => paidBy),
+    ),
+  ].flat();
+  if (differences.length === 0) return [];
+  const hasMoved = was.documentId !== is.documentId;
+  return [
+    {
+      ...was,
+      kind: 'edited',
+      documentId: is.documentId,
+      formerDocumentId: hasMoved ? was.documentId : null,
+      differences,
+    },
+  ];
+}
