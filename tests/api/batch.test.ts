@@ -135,7 +135,7 @@ test('a script’s edit that loses gets 200, and is kept as one clash however of
   const { id, updatedAt } = await world.api.customer();
   world.now += 60_000;
   await world.api.edit('customers', id, { notes: 'Later' });
-  for (const _ of [1, 2]) {
+  for (let sent = 0; sent < 2; sent++) {
     expect(
       await world.api.edit('customers', id, { notes: 'Earlier', updatedAt }),
     ).toMatchObject({ notes: 'Later' });
