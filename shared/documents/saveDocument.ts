@@ -1,7 +1,12 @@
+import { dequal } from 'dequal';
+import { invalid } from '../errors/Refusal';
+import type { Milli } from '../money/amount';
+import type { Pricing } from '../orders/changePrice';
 import { orderEdits, toolsOf } from '../orders/OrderRecords';
 import { moveToHeld } from '../payments/heldEdits';
 import type { BillingDocument, Payment } from '../records/types';
 import { recordToWire } from '../records/wire';
+import { checkPricing } from '../writes/checkAmounts';
 import { updatesTo, type RecordEdit } from '../writes/RecordEdit';
 import {
   amountOf,
@@ -15,8 +20,10 @@ import {
   type DocumentDraft,
   type DraftRecords,
 } from './documentDraft';
+import { DUE_TOO_EARLY, isDueTooEarly } from './documentDates';
 import { parseNumber } from './documentNumber';
 import { priceOf } from './documentTotal';
+import { checkInstalments } from './instalments';
 import { invoiceBalance } from './invoiceBalance';
 import type { Ask, SaveQuestion } from './SaveQuestion';
 import { settlePrice } from './settlePrice';
@@ -51,6 +58,28 @@ function yearQuestion(
     : null;
 }
 
+/** Refuses what the rules would, so that nobody answers questions about a document that cannot be saved. */
+function checkedContent(
+  { kind, existing }: DocumentDraft,
+  entered: EnteredDocument,
+  pricing: Pricing,
+  digits: number,
+): DocumentContent & { total: Milli } {
+  const { issueDate, dueDate, notes, billTo } = entered;
+  if (isDueTooEarly(entered, existing)) throw invalid('dueDate', DUE_TOO_EARLY);
+  checkPricing(pricing);
+  const { total } = priceOf(pricing, digits);
+  const instalments = entered.instalments.map((each) => ({
+    id: each.id,
+    dueDate: each.dueDate,
+    amount: amountOf(each, total, digits),
+  }));
+  if (!dequal(instalments, existing?.instalments)) {
+    checkInstalments({ kind, dueDate, total, instalments });
+  }
+  return { ...pricing, issueDate, dueDate, notes, billTo, instalments, total };
+}
+
 /**
  * The edits that save the editor as a document, with what they do to its order.
  * Null when the user goes back to the editor. The order comes first, so that a sent paper sees its new price.
@@ -64,7 +93,12 @@ export async function saveDocument(
   const { kind, existing, quotation } = draft;
   const { digits } = toolsOf(records);
   const composed = composePricing(records, draft, entered);
-  const { total } = priceOf(composed.pricing, digits);
+  const { total, ...content } = checkedContent(
+    draft,
+    entered,
+    composed.pricing,
+    digits,
+  );
   const isInvoice = kind === 'invoice';
   if (isInvoice && total === 0 && existing?.total !== 0) {
     if (!(await ask({ about: 'zero' }))) return null;
@@ -94,20 +128,7 @@ export async function saveDocument(
   }
   const ofOrder = found && order ? orderEdits(found, order) : [];
 
-  const { issueDate, dueDate, notes, billTo } = entered;
-  const content: DocumentContent = {
-    ...composed.pricing,
-    issueDate,
-    dueDate,
-    notes,
-    billTo,
-    instalments: entered.instalments.map((each) => ({
-      id: each.id,
-      dueDate: each.dueDate,
-      amount: amountOf(each, total, digits),
-    })),
-  };
-  const question = yearQuestion(existing, issueDate);
+  const question = yearQuestion(existing, content.issueDate);
   const isCopy = question ? await ask(question) : false;
   if (isCopy === null) return null;
   if (existing && !isCopy) {

@@ -182,6 +182,18 @@ test.each([
   },
 );
 
+test('a document that the rules would refuse is refused before any question', async () => {
+  const { editor } = await orderOf(200);
+  for (const slip of [
+    { discount: 201_000 },
+    { discount: 1000, dueDate: '2001-01-01' },
+  ]) {
+    await expect(editor.create('invoice', slip)).rejects.toMatchObject({
+      code: 'invalid',
+    });
+  }
+});
+
 test('an invoice of 0 asks first', async () => {
   const { editor } = await orderOf(200);
   await editor.create('invoice');
