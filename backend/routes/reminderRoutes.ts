@@ -1,11 +1,11 @@
 import { toInstant } from '@pbm/shared/dates/day';
-import { zoneClock } from '@pbm/shared/dates/zoneClock';
 import { isAwaitingPayment } from '@pbm/shared/documents/invoiceBalance';
 import type { Payment } from '@pbm/shared/records/types';
 import {
   deriveReminders,
   type ReminderSources,
 } from '@pbm/shared/reminders/deriveReminders';
+import * as check from '@pbm/shared/schemas/fields';
 import type { RecordSource } from '@pbm/shared/writes/write';
 import { Router } from 'express';
 import { z } from 'zod';
@@ -14,19 +14,7 @@ import { withOwnerSnapshot } from '../records/withOwner';
 import type { Services } from '../Services';
 import { queryOf } from './requestInput';
 
-function isTimeZone(name: string): boolean {
-  try {
-    zoneClock(name);
-    return true;
-  } catch {
-    return false;
-  }
-}
-
-const USE_ZONE = 'Use a time zone such as Europe/London.';
-const query = z.object({
-  timeZone: z.string(USE_ZONE).refine(isTimeZone, USE_ZONE).default('UTC'),
-});
+const query = z.object({ timeZone: check.timeZone.default('UTC') });
 
 async function readSources(
   records: RecordSource,

@@ -1,47 +1,98 @@
-import dayjs from 'dayjs';
 import { daysOf, type DayRange } from '../dashboard/period';
-import { addDays, type Day, type Instant } from '../dates/day';
+import {
+  addDays,
+  DAY_MS,
+  toInstant,
+  type Day,
+  type Instant,
+} from '../dates/day';
 import { byStart } from '../orders/nextEvent';
+import { isClosed } from '../orders/orderBilling';
 import type { Order, OrderEvent } from '../records/types';
+import { dayIn, lastShootDay, shootDay, type ShootSpan } from './shootTimes';
 
 export interface Shoot {
   order: Order;
   event: OrderEvent;
 }
 
-/** The moment at which a day begins in this device's time zone. */
-const startOf = (day: Day): Instant => dayjs(day).toISOString();
-
-/** Tests whether any of an event falls in a range. One that ends at midnight stays in its own day. */
-function fallsIn({ from, to }: DayRange): (event: OrderEvent) => boolean {
-  const start = startOf(from);
-  const end = startOf(addDays(to, 1));
-  return ({ startsAt, endsAt }) =>
-    startsAt < end && (startsAt >= start || (endsAt ?? startsAt) > start);
-}
-
-/** The events in a range of local days, soonest first. */
-export function eventsIn(orders: readonly Order[], range: DayRange): Shoot[] {
-  const inRange = fallsIn(range);
+/** The events that pass a test, soonest first. */
+function shootsWhere(
+  orders: readonly Order[],
+  test: (event: OrderEvent, order: Order) => boolean,
+): Shoot[] {
   const shoots: Shoot[] = [];
   for (const order of orders) {
     for (const event of order.events) {
-      if (inRange(event)) shoots.push({ order, event });
+      if (test(event, order)) shoots.push({ order, event });
     }
   }
   return shoots.sort((a, b) => byStart(a.event, b.event));
 }
 
-/** Each day's events. One that runs past midnight is under every day that it touches. */
+/** Each day's events, by the days of their own zones. One that runs past midnight is under every day that it touches. */
 export function eventsByDay(
   orders: readonly Order[],
   range: DayRange,
 ): Map<Day, Shoot[]> {
-  const shoots = eventsIn(orders, range);
+  // No zone is a day away from UTC, so only these few need their clocks read.
+  const [from, to] = [addDays(range.from, -1), addDays(range.to, 2)];
+  const near = shootsWhere(
+    orders,
+    ({ startsAt, endsAt }) => startsAt < to && (endsAt ?? startsAt) > from,
+  ).map((shoot) => ({
+    shoot,
+    first: shootDay(shoot.event),
+    last: lastShootDay(shoot.event),
+  }));
   return new Map(
-    daysOf(range).map((day) => {
-      const onDay = fallsIn({ from: day, to: day });
-      return [day, shoots.filter(({ event }) => onDay(event))];
-    }),
+    daysOf(range).map((day) => [
+      day,
+      near
+        .filter(({ first, last }) => first <= day && day <= last)
+        .map(({ shoot }) => shoot),
+    ]),
+  );
+}
+
+/** The events that are not over, on orders that are still open. One with no end lasts the rest of its day. */
+export function shootsAhead(orders: readonly Order[], now: Instant): Shoot[] {
+  const longAgo = toInstant(Date.parse(now) - 2 * DAY_MS);
+  const isAhead = ({ startsAt, endsAt, timeZone }: OrderEvent): boolean =>
+    (endsAt ?? startsAt) > now ||
+    (!endsAt &&
+      startsAt > longAgo &&
+      dayIn(startsAt, timeZone) === dayIn(now, timeZone));
+  return shootsWhere(
+    orders,
+    (event, order) => isAhead(event) && !isClosed(order),
+  );
+}
+
+/** Those that begin on `day` or before it. */
+export function shootsUntil(shoots: readonly Shoot[], day: Day): Shoot[] {
+  const tooLate = addDays(day, 2);
+  return shoots.filter(
+    ({ event }) => event.startsAt < tooLate && shootDay(event) <= day,
+  );
+}
+
+const ASSUMED_LENGTH_MS = 60 * 60_000;
+
+const busyUntil = ({ startsAt, endsAt }: ShootSpan): Instant =>
+  endsAt ?? toInstant(Date.parse(startsAt) + ASSUMED_LENGTH_MS);
+
+/** The events that take place during `span`, unless cancelled. One with no end counts as an hour. */
+export function shootsDuring(
+  orders: readonly Order[],
+  span: ShootSpan,
+): Shoot[] {
+  const end = busyUntil(span);
+  return shootsWhere(
+    orders,
+    (event, { status }) =>
+      status !== 'cancelled' &&
+      event.startsAt < end &&
+      busyUntil(event) > span.startsAt,
   );
 }

@@ -1,37 +1,37 @@
-import { eventsIn } from '../calendar/eventsIn';
-import { addDays, type Day } from '../dates/day';
+import { shootsAhead, shootsUntil, type Shoot } from '../calendar/eventsIn';
+import { addDays, localDay, type Instant } from '../dates/day';
 import { isBooking } from '../orders/orderStatus';
 import type { Order } from '../records/types';
 import { datedIn, type DayRange } from './period';
 
 export interface Bookings {
-  /** With an event today or in the next 30 days. */
+  /** With an event still to come in the next 30 days. */
   soon: Order[];
-  /** With an event today or later, soonest first; then those booked with no date yet. */
+  /** With an event still to come, soonest first; then those booked with no date yet. */
   upcoming: Order[];
   /** Taken in the chosen period. */
   taken: Order[];
 }
 
 const SOON_DAYS = 30;
-const LAST_DAY = '2999-12-31';
+
+const ordersOf = (shoots: readonly Shoot[]): Order[] => [
+  ...new Set(shoots.map(({ order }) => order)),
+];
 
 export function bookings(
   orders: readonly Order[],
-  today: Day,
+  now: Instant,
   period: DayRange,
 ): Bookings {
   const booked = orders.filter(({ status }) => isBooking(status));
-  const shotBy = (from: readonly Order[], to: Day): Order[] => [
-    ...new Set(eventsIn(from, { from: today, to }).map(({ order }) => order)),
-  ];
-  const dated = shotBy(booked, LAST_DAY);
+  const ahead = shootsAhead(booked, now);
   const undated = booked.filter(
     ({ status, events }) => status === 'booked' && events.length === 0,
   );
   return {
-    soon: shotBy(dated, addDays(today, SOON_DAYS)),
-    upcoming: dated.concat(undated),
+    soon: ordersOf(shootsUntil(ahead, addDays(localDay(now), SOON_DAYS))),
+    upcoming: ordersOf(ahead).concat(undated),
     taken: datedIn(booked, period),
   };
 }

@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 import { addDays } from '../dates/day';
 import { TestStudio, TODAY } from '../testing/TestStudio';
 import { bookings } from './bookings';
-import { pendingActions } from './pendingActions';
+import { pendingActions, pendingShoots } from './pendingActions';
 import { periodRange } from './period';
 
 const pendingOf = (studio: TestStudio) =>
@@ -19,10 +19,11 @@ const pendingOf = (studio: TestStudio) =>
 const NOTHING = {
   overdue: [],
   notSent: [],
-  shoots: [],
   awaitingReply: [],
   undelivered: [],
 };
+
+const at = (time: string) => new Date(`${TODAY}T${time}`).toISOString();
 
 const due = (days: number) => ({ dueDate: addDays(TODAY, days) });
 
@@ -72,7 +73,9 @@ test('a quotation awaits a reply from when it is sent until it has one', async (
 test('events count from today to seven days on', async () => {
   const studio = new TestStudio();
   await studio.order({ events: events(8, 7, 0, -1) });
-  const starts = pendingOf(studio).shoots.map(({ event }) => event.startsAt);
+  const starts = pendingShoots(studio.rows('orders'), at('15:00')).map(
+    ({ event }) => event.startsAt,
+  );
   expect(starts).toEqual(events(0, 7).map(({ startsAt }) => startsAt));
 });
 
@@ -121,7 +124,7 @@ test('a booking is an order that is booked or later, counted once', async () => 
 
   const { upcoming, soon, taken } = bookings(
     studio.rows('orders'),
-    TODAY,
+    at('09:00'),
     periodRange('month', TODAY),
   );
   expect(
@@ -131,4 +134,79 @@ test('a booking is an order that is booked or later, counted once', async () => 
     ['Half shot', 'Twice'],
     ['Twice', 'Past'],
   ]);
+});
+
+test('a shoot leaves Pending and Upcoming when it ends, or when its order is completed', async () => {
+  const studio = new TestStudio();
+  const { id } = await studio.order({
+    status: 'booked',
+    events: [{ startsAt: at('09:00'), endsAt: at('11:00') }],
+  });
+  const counts = (time: string) => {
+    const orders = studio.rows('orders');
+    const { upcoming, soon } = bookings(
+      orders,
+      at(time),
+      periodRange('month', TODAY),
+    );
+    return [pendingShoots(orders, at(time)), upcoming, soon].map(
+      ({ length }) => length,
+    );
+  };
+  expect(counts('10:59')).toEqual([1, 1, 1]);
+  expect(counts('11:00')).toEqual([0, 0, 0]);
+
+  for (const status of ['shot', 'editing', 'delivered', 'completed']) {
+    expect(counts('08:00')).toEqual([1, 1, 1]);
+    await studio.update('orders', id, { status });
+  }
+  expect(counts('08:00')).toEqual([0, 0, 0]);
+});
+
+test('a typed line waits for delivery from Shot until Completed', async () => {
+  const studio = new TestStudio();
+  const { id } = await studio.order({
+    lines: [
+      { description: 'Wedding album', qty: 1, unitPrice: 1 },
+      { description: 'Coverage', qty: 1, unitPrice: 1, delivered: true },
+    ],
+  });
+  const waiting = [];
+  for (const status of [
+    'booked',
+    'shot',
+    'editing',
+    'delivered',
+    'completed',
+  ]) {
+    await studio.update('orders', id, { status });
+    waiting.push(
+      pendingOf(studio).undelivered[0]?.lines.map(
+        ({ description }) => description,
+      ),
+    );
+  }
+  const album = ['Wedding album'];
+  expect(waiting).toEqual([undefined, album, album, album, undefined]);
+});
+
+test('a cancelled order’s quotation stays away when the order is deleted', async () => {
+  const studio = new TestStudio();
+  const { id } = await studio.order();
+  await studio.sent(100, { kind: 'quotation' });
+  await studio.update('orders', id, { status: 'cancelled' });
+  await studio.remove('orders', id);
+  expect(studio.rows('documents')).toMatchObject([{ status: 'sent' }]);
+  expect(pendingOf(studio)).toEqual(NOTHING);
+});
+
+test('an invoice answers the quotations before it, unless it is voided', async () => {
+  const studio = new TestStudio();
+  const first = await studio.sent(100, { kind: 'quotation' });
+  const invoice = await studio.sent(100);
+  const extra = await studio.sent(40, { kind: 'quotation' });
+  expect(pendingOf(studio).awaitingReply).toEqual([extra]);
+
+  await studio.update('documents', invoice.id, { status: 'void' });
+  expect(pendingOf(studio).awaitingReply).toEqual([first, extra]);
 });

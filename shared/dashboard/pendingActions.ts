@@ -1,7 +1,15 @@
-import { eventsIn, type Shoot } from '../calendar/eventsIn';
-import { addDays, compareText, type Day } from '../dates/day';
+import { shootsAhead, shootsUntil, type Shoot } from '../calendar/eventsIn';
+import {
+  addDays,
+  compareText,
+  localDay,
+  type Day,
+  type Instant,
+} from '../dates/day';
 import { isAwaitingPayment } from '../documents/invoiceBalance';
 import { openDueDates, type RowsOf } from '../documents/invoiceDues';
+import { openQuotations } from '../documents/openQuotations';
+import { isInProduction } from '../orders/orderStatus';
 import type {
   BillingDocument,
   CatalogItem,
@@ -26,7 +34,6 @@ export interface PendingActions {
   overdue: BillingDocument[];
   /** Draft invoices past their first due date. Their clients cannot know that they are late. */
   notSent: BillingDocument[];
-  shoots: Shoot[];
   awaitingReply: BillingDocument[];
   undelivered: Undelivered[];
 }
@@ -58,45 +65,57 @@ function undelivered(
   orders: readonly Order[],
   catalog: readonly CatalogItem[],
 ): Undelivered[] {
-  const deliverables = new Set<string | null>(
+  const deliverables = new Set(
     catalog.filter(({ type }) => type === 'deliverable').map(({ id }) => id),
   );
-  const isWaiting = (line: OrderLine): boolean =>
-    !line.delivered && deliverables.has(line.catalogItemId);
+  // A typed line may be a service or a thing, so it waits only once the shoot is done.
+  const isWaiting = ({ status }: Order, line: OrderLine): boolean =>
+    !line.delivered &&
+    (line.catalogItemId
+      ? deliverables.has(line.catalogItemId)
+      : isInProduction(status));
   const enquiryLast = ({ status }: Order): number =>
     Number(status === 'enquiry');
   return orders
-    .filter(({ lines }) => lines.some(isWaiting))
+    .filter(
+      (order) =>
+        order.status !== 'cancelled' &&
+        order.lines.some((line) => isWaiting(order, line)),
+    )
     .sort(
       (a, b) => enquiryLast(a) - enquiryLast(b) || compareText(a.date, b.date),
     )
-    .map((order) => ({ order, lines: order.lines.filter(isWaiting) }));
+    .map((order) => ({
+      order,
+      lines: order.lines.filter((line) => isWaiting(order, line)),
+    }));
 }
 
-/** A cancelled order needs no shoot, reply or delivery, but its invoices are still owed. */
+/** A cancelled order needs no reply or delivery, but its invoices are still owed. */
 export function pendingActions(
   { orders, documents, catalog, rowsOf }: PendingSources,
   today: Day,
 ): PendingActions {
-  const live = orders.filter(({ status }) => status !== 'cancelled');
-  const cancelled = new Set<string | null>(
-    orders.filter(({ status }) => status === 'cancelled').map(({ id }) => id),
-  );
-  const where = (test: (each: BillingDocument) => boolean): BillingDocument[] =>
-    documents.filter(test).sort(byDueDate);
   return {
     overdue: overdueInvoices(documents, rowsOf, today),
-    notSent: where(
-      ({ kind, status, dueDate, instalments }) =>
-        kind === 'invoice' &&
-        status === 'draft' &&
-        (instalments[0]?.dueDate ?? dueDate) < today,
-    ),
-    shoots: eventsIn(live, { from: today, to: addDays(today, SHOOT_DAYS) }),
-    awaitingReply: where(
-      ({ kind, status, orderId }) =>
-        kind === 'quotation' && status === 'sent' && !cancelled.has(orderId),
-    ),
-    undelivered: undelivered(live, catalog),
+    notSent: documents
+      .filter(
+        ({ kind, status, dueDate, instalments }) =>
+          kind === 'invoice' &&
+          status === 'draft' &&
+          (instalments[0]?.dueDate ?? dueDate) < today,
+      )
+      .sort(byDueDate),
+    awaitingReply: openQuotations(documents, orders)
+      .filter(({ status }) => status === 'sent')
+      .sort(byDueDate),
+    undelivered: undelivered(orders, catalog),
   };
 }
+
+/** Apart from the other actions, since these change by the minute. */
+export const pendingShoots = (
+  orders: readonly Order[],
+  now: Instant,
+): Shoot[] =>
+  shootsUntil(shootsAhead(orders, now), addDays(localDay(now), SHOOT_DAYS));

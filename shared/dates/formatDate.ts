@@ -5,15 +5,23 @@ import type { Day, Instant } from './day';
 export const formatDay = (day: Day | Instant): string =>
   dayjs(day).format('D MMM YYYY');
 
+export const formatWeekday = (day: Day | Instant): string =>
+  dayjs(day).format('ddd D MMM YYYY');
+
 export const formatShortDay = (day: Day): string => dayjs(day).format('D MMM');
 
 export const formatMonth = (day: Day): string => dayjs(day).format('MMMM YYYY');
 
-export const formatTime = (instant: Instant, locale: string): string =>
+export const formatTime = (
+  instant: Instant,
+  locale: string,
+  timeZone?: string,
+): string =>
   new Date(instant).toLocaleTimeString(locale, {
+    timeZone,
     hour: 'numeric',
     minute: '2-digit',
   });
 
 export const formatInstant = (instant: Instant, locale: string): string =>
-  `${dayjs(instant).format('ddd D MMM YYYY')}, ${formatTime(instant, locale)}`;
+  `${formatWeekday(instant)}, ${formatTime(instant, locale)}`;

@@ -5,16 +5,17 @@ import { DAY_MS } from './day';
  * A wall time is the number that the same reading would have in UTC.
  */
 export interface ZoneClock {
+  /** The same for each spelling of one zone. */
+  name: string;
   toWall(moment: number): number;
   /** A reading that occurs twice is the first one; one that is skipped moves on by the gap. */
   toMoment(wall: number): number;
 }
 
-/**
- * Throws a RangeError for an unknown zone. Not dayjs's timezone plugin, which
- * relies on date parsing and `formatToParts` that Hermes gets wrong.
- */
-export function zoneClock(timeZone: string): ZoneClock {
+const REMEMBERED_DAYS = 5000;
+
+// Not dayjs's timezone plugin, which relies on date parsing and `formatToParts` that Hermes gets wrong.
+function newClock(timeZone: string): ZoneClock {
   const format = new Intl.DateTimeFormat('en-US', {
     timeZone,
     hour12: false,
@@ -41,6 +42,7 @@ export function zoneClock(timeZone: string): ZoneClock {
   const dayOffsets = new Map<number, number>();
   function offsetOnDay(day: number): number {
     const offset = dayOffsets.get(day) ?? readOffset(day * DAY_MS);
+    if (dayOffsets.size > REMEMBERED_DAYS) dayOffsets.clear();
     dayOffsets.set(day, offset);
     return offset;
   }
@@ -52,6 +54,7 @@ export function zoneClock(timeZone: string): ZoneClock {
   }
 
   return {
+    name: format.resolvedOptions().timeZone,
     toWall: (moment) => moment + offsetAt(moment),
     toMoment(wall) {
       const before = offsetAt(wall - DAY_MS);
@@ -61,4 +64,23 @@ export function zoneClock(timeZone: string): ZoneClock {
       return wall - (isAfterChange ? after : before);
     },
   };
+}
+
+const clocks = new Map<string, ZoneClock>();
+
+/** Throws a RangeError for an unknown zone. */
+export function zoneClock(timeZone: string): ZoneClock {
+  const key = timeZone.toLowerCase();
+  const clock = clocks.get(key) ?? newClock(timeZone);
+  clocks.set(key, clock);
+  return clock;
+}
+
+/** Whether this is an IANA name that this device knows. Some engines also take an offset, which others cannot read. */
+export function isTimeZone(name: string): boolean {
+  try {
+    return /^[a-z][\w+/-]*$/i.test(name) && Boolean(zoneClock(name));
+  } catch {
+    return false;
+  }
 }

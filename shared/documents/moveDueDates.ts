@@ -1,10 +1,5 @@
-import {
-  addDays,
-  daysBetween,
-  later,
-  localDay,
-  type Instant,
-} from '../dates/day';
+import { shootDay, type ShootStart } from '../calendar/shootTimes';
+import { addDays, daysBetween, later } from '../dates/day';
 import { byStart } from '../orders/nextEvent';
 import type { BillingDocument, OrderEvent, Payment } from '../records/types';
 import { updatesTo, type RecordEdit } from '../writes/RecordEdit';
@@ -37,11 +32,11 @@ export function moveDueDates(
 /** How far the earliest of the shoots that changed their day has moved. Adding or removing one moves nothing. */
 export function daysMoved(
   before: readonly OrderEvent[],
-  after: readonly { id?: string; startsAt: Instant }[],
+  after: readonly (ShootStart & { id: string })[],
 ): number {
-  const moves = [...before].sort(byStart).map(({ id, startsAt }) => {
-    const moved = after.find((each) => each.id === id)?.startsAt ?? startsAt;
-    return daysBetween(localDay(startsAt), localDay(moved));
+  const moves = [...before].sort(byStart).map((event) => {
+    const moved = after.find(({ id }) => id === event.id) ?? event;
+    return daysBetween(shootDay(event), shootDay(moved));
   });
   return moves.find((days) => days !== 0) ?? 0;
 }

@@ -87,7 +87,12 @@ export function paperDetailsOf(
     taxName,
     shoots: [...(order?.events ?? [])]
       .sort(byStart)
-      .map(({ type, startsAt, location }) => ({ type, startsAt, location })),
+      .map(({ type, startsAt, timeZone, location }) => ({
+        type,
+        startsAt,
+        timeZone,
+        location,
+      })),
     part: order ? partOf(document, order, documents, user) : null,
   };
 }

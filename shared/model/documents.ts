@@ -32,7 +32,12 @@ const instalments = field.listOf(
 );
 
 const shoots = field.listOf(
-  { type: field.shortText, startsAt: field.instant, location: field.longText },
+  {
+    type: field.shortText,
+    startsAt: field.instant,
+    timeZone: field.orNull(field.timeZone),
+    location: field.longText,
+  },
   { max: LIMITS.events, noun: 'events' },
 );
 

@@ -22,6 +22,7 @@ export const flag = fieldOf('flag', check.flag);
 export const id = fieldOf('id', check.id);
 export const day = fieldOf('day', check.day);
 export const instant = fieldOf('instant', check.instant);
+export const timeZone = fieldOf('text', check.timeZone);
 export const count = fieldOf('integer', z.int().min(0));
 export const quantity = fieldOf('integer', check.quantity);
 export const amount = fieldOf('amount', check.amount);

@@ -26,6 +26,8 @@ const events = field.listOf(
     type: { ...field.shortText, default: '' },
     startsAt: field.instant,
     endsAt: field.orNull(field.instant),
+    /** Where it happens. While null, it reads in each phone's own zone. */
+    timeZone: field.orNull(field.timeZone),
     location: { ...field.longText, default: '' },
     assignedLineIds: {
       ...field.fieldOf('json', check.listOf(check.id, LIMITS.lines, 'lines')),

@@ -10,6 +10,10 @@ export const nextStatus = (status: OrderStatus): OrderStatus | null =>
 /** Booked or later. A cancelled order is no booking. */
 export const isBooking = (status: OrderStatus): boolean => stepOf(status) > 0;
 
+/** Shot, and not yet completed. */
+export const isInProduction = (status: OrderStatus): boolean =>
+  stepOf(status) >= stepOf('shot') && status !== 'completed';
+
 /** The status after asking for `wanted`. A step already taken changes nothing. */
 export function moveStatus(
   current: OrderStatus,

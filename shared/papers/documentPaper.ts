@@ -1,3 +1,4 @@
+import { shootDay } from '../calendar/shootTimes';
 import { compareText, type Day } from '../dates/day';
 import { formatDay } from '../dates/formatDate';
 import type { DraftRecords } from '../documents/documentDraft';
@@ -108,8 +109,12 @@ export function documentPaper(
         {
           label: shoots.length > 1 ? 'Shoots' : 'Shoot',
           value: shoots
-            .map(({ type, startsAt, location }) =>
-              joinDetails(formatDay(startsAt), type, location),
+            .map((shoot) =>
+              joinDetails(
+                formatDay(shootDay(shoot)),
+                shoot.type,
+                shoot.location,
+              ),
             )
             .join('\n'),
         },

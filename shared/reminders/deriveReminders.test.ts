@@ -102,11 +102,11 @@ test('case 3: paying or voiding an invoice ends its reminder', async () => {
   ]);
 });
 
-test('a quotation reminds until it is answered or its order is cancelled', async () => {
+test('a quotation reminds until it is answered or its order is cancelled or deleted', async () => {
   const studio = new TestStudio();
+  await studio.draft(100);
   const answered = await studio.sent(900, { kind: 'quotation' });
   await studio.sent(900, { kind: 'quotation' });
-  await studio.draft(100);
   await studio.update('documents', answered.id, { status: 'declined' });
   expect(derive(studio)).toMatchObject([
     { targetType: 'invoice_due', body: 'Not sent · Ada Quinn · Wedding' },
@@ -117,4 +117,62 @@ test('a quotation reminds until it is answered or its order is cancelled', async
     status: 'cancelled',
   });
   expect(derive(studio)).toMatchObject([{ targetType: 'invoice_due' }]);
+  await studio.remove('orders', answered.orderId ?? '');
+  expect(derive(studio)).toMatchObject([{ targetType: 'invoice_due' }]);
+});
+
+test('case 39: a wedding at 15:00 in Rome is reminded at 13:00 there, wherever the phone is', async () => {
+  const studio = new TestStudio();
+  await studio.order({
+    events: [
+      { startsAt: '2027-06-12T15:00:00+02:00', timeZone: 'Europe/Rome' },
+    ],
+  });
+  const fireAt = '2027-06-12T11:00:00.000Z';
+  expect(derive(studio, undefined, 'America/New_York')[1]).toMatchObject({
+    fireAt,
+    body: '12 Jun 2027, 15:00 Rome time',
+  });
+  expect(derive(studio, undefined, 'Europe/Rome')[1]).toMatchObject({
+    fireAt,
+    body: '12 Jun 2027, 15:00',
+  });
+});
+
+test('a lead of days follows the clocks where the shoot is', async () => {
+  const studio = new TestStudio();
+  await studio.order({
+    events: [
+      { startsAt: '2027-03-28T15:00:00+02:00', timeZone: 'Europe/Rome' },
+    ],
+  });
+  expect(times(studio, undefined, 'America/New_York')).toEqual([
+    '03-27T14:00',
+    '03-28T11:00',
+  ]);
+});
+
+test('a completed order’s shoot has no reminders', async () => {
+  const { studio, order } = await withShoot('2027-06-01T10:00:00Z');
+  for (const status of [
+    'booked',
+    'shot',
+    'editing',
+    'delivered',
+    'completed',
+  ]) {
+    expect(derive(studio)).toHaveLength(2);
+    await studio.update('orders', order.id, { status });
+  }
+  expect(derive(studio)).toEqual([]);
+});
+
+test('an invoice that is due sooner than the lead is reminded on its day, unless reminders are off', async () => {
+  const studio = new TestStudio();
+  await studio.sent(800, { dueDate: '2027-03-17' });
+  expect(times(studio)).toEqual(['03-17T09:00']);
+  await studio.settings({ dueReminderLeads: [4320, 1440] });
+  expect(times(studio)).toEqual(['03-16T09:00']);
+  await studio.settings({ dueReminderLeads: [] });
+  expect(times(studio)).toEqual([]);
 });

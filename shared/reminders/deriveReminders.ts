@@ -1,14 +1,17 @@
+import { shootsAhead } from '../calendar/eventsIn';
+import { dayIn, formatTimeIn, withZoneNamed } from '../calendar/shootTimes';
 import {
   compareText,
   DAY_MS,
   toInstant,
-  utcDay,
+  type Day,
   type Instant,
 } from '../dates/day';
 import { formatDay } from '../dates/formatDate';
-import { zoneClock, type ZoneClock } from '../dates/zoneClock';
+import { isTimeZone, zoneClock, type ZoneClock } from '../dates/zoneClock';
 import { isAwaitingPayment } from '../documents/invoiceBalance';
 import { openDueDates, type RowsOf } from '../documents/invoiceDues';
+import { openQuotations } from '../documents/openQuotations';
 import { KIND_LABELS } from '../records/labels';
 import type { BillingDocument, Order, User } from '../records/types';
 import { joinDetails } from '../text/joinDetails';
@@ -20,7 +23,7 @@ export interface ReminderSources {
   documents: readonly BillingDocument[];
   rowsOf: RowsOf;
   now: Instant;
-  /** An IANA name. An unknown one throws a RangeError. */
+  /** The reader's zone, as an IANA name. An unknown one throws a RangeError. */
   timeZone: string;
   /** For the time of day in an event's reminder. */
   locale?: string;
@@ -29,84 +32,84 @@ export interface ReminderSources {
 const MINUTE_MS = 60_000;
 const DUE_HOUR_MS = 9 * 60 * MINUTE_MS;
 
-/** The leads that are still to come, each with its moment. */
+interface Firing {
+  lead: number;
+  fireAt: Instant;
+}
+
 function firings(
-  { now }: ReminderSources,
   clock: ZoneClock,
   target: number,
   leads: readonly number[],
-): { lead: number; fireAt: Instant }[] {
-  return leads
-    .map((lead) => {
-      const span = lead * MINUTE_MS;
-      // Whole days keep their local hour when the clocks change in between.
-      const moment =
-        span > 0 && span % DAY_MS === 0
-          ? clock.toMoment(clock.toWall(target) - span)
-          : target - span;
-      return { lead, fireAt: toInstant(moment) };
-    })
-    .filter(({ fireAt }) => fireAt > now);
-}
-
-function eventReminders(
-  sources: ReminderSources,
-  clock: ZoneClock,
-): Reminder[] {
-  const { user, orders, now, timeZone, locale = 'en-GB' } = sources;
-  const time = new Intl.DateTimeFormat(locale, {
-    timeZone,
-    hour: 'numeric',
-    minute: '2-digit',
+): Firing[] {
+  return leads.map((lead) => {
+    const span = lead * MINUTE_MS;
+    // Whole days keep their local hour when the clocks change in between.
+    const moment =
+      span > 0 && span % DAY_MS === 0
+        ? clock.toMoment(clock.toWall(target) - span)
+        : target - span;
+    return { lead, fireAt: toInstant(moment) };
   });
-  const reminders: Reminder[] = [];
-  for (const order of orders) {
-    if (order.status === 'cancelled') continue;
-    for (const event of order.events) {
-      if (event.startsAt <= now) continue;
-      const start = Date.parse(event.startsAt);
-      const day = formatDay(utcDay(toInstant(clock.toWall(start))));
-      const when = `${day}, ${time.format(start)}`;
-      const due = firings(sources, clock, start, user.reminderLeads);
-      for (const { lead, fireAt } of due) {
-        reminders.push({
-          // An event's id is unique only within its order.
-          id: `event:${order.id}:${event.id}:${lead}`,
-          ownerId: user.id,
-          targetType: 'event',
-          targetId: event.id,
-          fireAt,
-          sent: false,
-          title: order.title,
-          body: joinDetails(event.type, when, event.location),
-          orderId: order.id,
-          documentId: null,
-        });
-      }
-    }
-  }
-  return reminders;
 }
 
-/** Drafts too, since their date passes all the same. Money is still owed on a cancelled order, but no reply is. */
-function isOpen(document: BillingDocument, cancelled: Set<unknown>): boolean {
-  const { kind, status, orderId } = document;
-  return kind === 'invoice'
-    ? status === 'draft' || isAwaitingPayment(document)
-    : (status === 'draft' || status === 'sent') && !cancelled.has(orderId);
+function eventReminders(sources: ReminderSources): Reminder[] {
+  const { user, orders, now, timeZone, locale = 'en-GB' } = sources;
+  const reader = { locale, timeZone };
+  return shootsAhead(orders, now).flatMap(({ order, event }) => {
+    const { startsAt } = event;
+    const zone =
+      event.timeZone && isTimeZone(event.timeZone) ? event.timeZone : timeZone;
+    const day = formatDay(dayIn(startsAt, zone));
+    const time = formatTimeIn(startsAt, zone, reader);
+    const when = withZoneNamed(`${day}, ${time}`, zone, reader);
+    return firings(
+      zoneClock(zone),
+      Date.parse(startsAt),
+      user.reminderLeads,
+    ).map(({ lead, fireAt }): Reminder => ({
+      // An event's id is unique only within its order.
+      id: `event:${order.id}:${event.id}:${lead}`,
+      ownerId: user.id,
+      targetType: 'event',
+      targetId: event.id,
+      fireAt,
+      sent: false,
+      title: order.title,
+      body: joinDetails(event.type, when, event.location),
+      orderId: order.id,
+      documentId: null,
+    }));
+  });
 }
 
-function documentReminders(
-  sources: ReminderSources,
+/** A document that was made, sent or edited too late for every lead is reminded on the day itself. */
+function dueFirings(
   clock: ZoneClock,
-): Reminder[] {
-  const { user, orders, documents, rowsOf, now } = sources;
-  const today = utcDay(toInstant(clock.toWall(Date.parse(now))));
-  const cancelled = new Set(
-    orders.filter(({ status }) => status === 'cancelled').map(({ id }) => id),
-  );
+  { updatedAt }: BillingDocument,
+  dueDate: Day,
+  leads: readonly number[],
+): Firing[] {
+  const target = clock.toMoment(Date.parse(dueDate) + DUE_HOUR_MS);
+  const planned = firings(clock, target, leads);
+  const wasTooLate =
+    leads.length > 0 && planned.every(({ fireAt }) => fireAt <= updatedAt);
+  return wasTooLate ? firings(clock, target, [0]) : planned;
+}
+
+/** Drafts too, since their date passes all the same. */
+const isUnpaidInvoice = (document: BillingDocument): boolean =>
+  document.kind === 'invoice' &&
+  (document.status === 'draft' || isAwaitingPayment(document));
+
+function documentReminders(sources: ReminderSources): Reminder[] {
+  const { user, orders, documents, rowsOf, now, timeZone } = sources;
+  const clock = zoneClock(timeZone);
+  const today = dayIn(now, timeZone);
   return documents
-    .filter((each) => each.dueDate >= today && isOpen(each, cancelled))
+    .filter(isUnpaidInvoice)
+    .concat(openQuotations(documents, orders))
+    .filter(({ dueDate }) => dueDate >= today)
     .flatMap((document) =>
       (document.kind === 'invoice'
         ? openDueDates(document, rowsOf)
@@ -124,8 +127,7 @@ function documentReminders(
             ] as const)
           : (['quotation_expiry', 'is valid until'] as const);
       const name = [KIND_LABELS[kind], number].filter(Boolean).join(' ');
-      const target = clock.toMoment(Date.parse(dueDate) + DUE_HOUR_MS);
-      return firings(sources, clock, target, user.dueReminderLeads).map(
+      return dueFirings(clock, document, dueDate, user.dueReminderLeads).map(
         ({ lead, fireAt }): Reminder => ({
           id: `${targetType}:${id}:${lead}${isEarly ? `:${dueDate}` : ''}`,
           ownerId: user.id,
@@ -148,8 +150,8 @@ function documentReminders(
 
 /** Every reminder that is still to come, soonest first. */
 export function deriveReminders(sources: ReminderSources): Reminder[] {
-  const clock = zoneClock(sources.timeZone);
-  return eventReminders(sources, clock)
-    .concat(documentReminders(sources, clock))
+  return eventReminders(sources)
+    .concat(documentReminders(sources))
+    .filter(({ fireAt }) => fireAt > sources.now)
     .sort((a, b) => compareText(a.fireAt, b.fireAt) || compareText(a.id, b.id));
 }

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { isTimeZone } from '../dates/zoneClock';
 import { LIMITS } from '../limits';
 import { AMOUNT_CEILING, HUNDRED_PERCENT, parseDecimal } from '../money/amount';
 
@@ -78,6 +79,9 @@ export const instant = z.iso
   })
   .transform((text) => new Date(text).toISOString())
   .refine(inYearRange, YEAR_RANGE);
+
+const USE_ZONE = 'Use a time zone such as Europe/London.';
+export const timeZone = z.string(USE_ZONE).trim().refine(isTimeZone, USE_ZONE);
 
 const WHOLE_QUANTITY = `Use a whole number from 1 to ${count(LIMITS.quantity)}.`;
 export const quantity = z

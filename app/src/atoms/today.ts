@@ -1,12 +1,14 @@
-import { localDay } from '@pbm/shared/dates/day';
+import { localDay, toInstant, type Instant } from '@pbm/shared/dates/day';
 import { atom } from 'jotai';
 import { AppState } from 'react-native';
 
-export const todayAtom = atom(localDay(Date.now()));
+const thisMinute = (): Instant => toInstant(new Date().setSeconds(0, 0));
 
-// The app can stay open past midnight, or sleep through it.
-todayAtom.onMount = (setToday) => {
-  const refresh = (): void => setToday(localDay(Date.now()));
+export const minuteAtom = atom(thisMinute());
+
+// The app can stay open past midnight or the end of a shoot, or sleep through it.
+minuteAtom.onMount = (setMinute) => {
+  const refresh = (): void => setMinute(thisMinute());
   const timer = setInterval(refresh, 30_000);
   const wake = AppState.addEventListener('change', refresh);
   refresh();
@@ -15,3 +17,5 @@ todayAtom.onMount = (setToday) => {
     wake.remove();
   };
 };
+
+export const todayAtom = atom((get) => localDay(get(minuteAtom)));

@@ -1,12 +1,18 @@
 import type { Shoot } from '@pbm/shared/calendar/eventsIn';
-import { localDay, type Day, type Instant } from '@pbm/shared/dates/day';
-import { formatShortDay, formatTime } from '@pbm/shared/dates/formatDate';
+import {
+  dayIn,
+  formatTimeIn,
+  shootDay,
+  withZoneNamed,
+} from '@pbm/shared/calendar/shootTimes';
+import type { Day, Instant } from '@pbm/shared/dates/day';
+import { formatShortDay } from '@pbm/shared/dates/formatDate';
 import { ORDER_STATUS_LABELS } from '@pbm/shared/records/labels';
 import type { OrderEvent } from '@pbm/shared/records/types';
 import { joinDetails } from '@pbm/shared/text/joinDetails';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { LOCALE } from '@/platform/locale';
+import { thisReader } from '@/platform/calendar';
 import type { Studio } from '@/sync/Studio';
 import { PENDING_BADGE } from '../ui/Badge';
 import { ListRow } from '../ui/ListRow';
@@ -17,15 +23,16 @@ interface Props extends Shoot {
   day?: Day;
 }
 
-function timeOf(instant: Instant, knownDay?: Day): string {
-  const day = localDay(instant);
-  const time = formatTime(instant, LOCALE);
-  return day === knownDay ? time : `${formatShortDay(day)}, ${time}`;
-}
-
-function hoursOf({ startsAt, endsAt }: OrderEvent, day?: Day): string {
-  const start = timeOf(startsAt, day);
-  return endsAt ? `${start} – ${timeOf(endsAt, localDay(startsAt))}` : start;
+function hoursOf(event: OrderEvent, headedBy?: Day): string {
+  const { startsAt, endsAt, timeZone } = event;
+  const reader = thisReader();
+  const timeOf = (instant: Instant, knownDay?: Day): string => {
+    const day = dayIn(instant, timeZone);
+    const time = formatTimeIn(instant, timeZone, reader);
+    return day === knownDay ? time : `${formatShortDay(day)}, ${time}`;
+  };
+  const end = endsAt ? ` – ${timeOf(endsAt, shootDay(event))}` : '';
+  return withZoneNamed(timeOf(startsAt, headedBy) + end, timeZone, reader);
 }
 
 export function ShootRow({ order, event, studio, day }: Props): ReactNode {

@@ -1,13 +1,13 @@
-import { toInstant } from '@pbm/shared/dates/day';
-import { formatInstant } from '@pbm/shared/dates/formatDate';
-import { nextEvent } from '@pbm/shared/orders/nextEvent';
+import { shootsAhead } from '@pbm/shared/calendar/eventsIn';
+import { formatShoot } from '@pbm/shared/calendar/shootTimes';
 import type { Customer } from '@pbm/shared/records/types';
 
 import { router } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useAttempt } from '@/hooks/useAttempt';
+import { useNow } from '@/hooks/useNow';
 import { useSession } from '@/hooks/useSession';
-import { LOCALE } from '@/platform/locale';
+import { thisReader } from '@/platform/calendar';
 import type { Studio } from '@/sync/Studio';
 import { SPACE } from '@/theme/tokens';
 import { ClashBanner } from '../sync/ClashBanner';
@@ -30,8 +30,10 @@ export function CustomerSummary({
   const { id } = customer;
   const { sync } = useSession();
   const attempt = useAttempt();
-  const [openedAt] = useState(() => toInstant(Date.now()));
-  const shoot = nextEvent(studio.list('orders', 'customerId', id), openedAt);
+  const [shoot] = shootsAhead(
+    studio.list('orders', 'customerId', id),
+    useNow(),
+  );
   const restore = (): Promise<void> =>
     sync.save({
       op: 'update',
@@ -63,7 +65,7 @@ export function CustomerSummary({
             <ThemedText variant="small" strong>
               Next shoot{' '}
             </ThemedText>
-            {formatInstant(shoot.event.startsAt, LOCALE)}
+            {formatShoot({ ...shoot.event, endsAt: null }, thisReader())}
           </ThemedText>
           <Icon name="chevron-forward" size={16} />
         </Tappable>

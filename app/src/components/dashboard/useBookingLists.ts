@@ -1,7 +1,7 @@
 import { bookings, type Bookings } from '@pbm/shared/dashboard/bookings';
 import type { Order } from '@pbm/shared/records/types';
 import { useMemo } from 'react';
-import { useToday } from '@/hooks/useToday';
+import { useNow } from '@/hooks/useNow';
 import { usePeriod } from './usePeriod';
 
 export interface BookingList {
@@ -11,12 +11,12 @@ export interface BookingList {
 }
 
 export function useBookingLists(orders: readonly Order[]): BookingList[] {
-  const today = useToday();
+  const now = useNow();
   const { name, range } = usePeriod();
   const { from, to } = range;
   const { upcoming, soon, taken } = useMemo(
-    () => bookings(orders, today, { from, to }),
-    [orders, today, from, to],
+    () => bookings(orders, now, { from, to }),
+    [orders, now, from, to],
   );
   return [
     { key: 'upcoming', label: 'Upcoming', orders: upcoming },

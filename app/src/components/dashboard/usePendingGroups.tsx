@@ -5,6 +5,7 @@ import {
 } from '@pbm/shared/dashboard/ordersToInvoice';
 import {
   pendingActions,
+  pendingShoots,
   type PendingActions,
   type PendingSources,
   type Undelivered,
@@ -14,6 +15,7 @@ import type { BillingDocument } from '@pbm/shared/records/types';
 import { joinDetails } from '@pbm/shared/text/joinDetails';
 import { router } from 'expo-router';
 import { useMemo, type ReactElement } from 'react';
+import { useNow } from '@/hooks/useNow';
 import { useToday } from '@/hooks/useToday';
 import type { Studio } from '@/sync/Studio';
 import { ShootRow } from '../calendar/ShootRow';
@@ -22,7 +24,7 @@ import { Amount } from '../ui/Amount';
 import { ListRow } from '../ui/ListRow';
 
 export interface PendingGroup {
-  key: keyof PendingActions | keyof OrdersToInvoice;
+  key: keyof PendingActions | keyof OrdersToInvoice | 'shoots';
   title: string;
   count: number;
   /** Rows are made on demand, since a group can hold thousands. */
@@ -68,7 +70,10 @@ function pendingIn(
 export function usePendingGroups(studio: Studio): PendingGroup[] {
   const today = useToday();
   const pending = useMemo(() => pendingIn(studio, today), [studio, today]);
-  const { overdue, notSent, shoots, awaitingReply, undelivered } = pending;
+  const now = useNow();
+  const orders = studio.all('orders');
+  const shoots = useMemo(() => pendingShoots(orders, now), [orders, now]);
+  const { overdue, notSent, awaitingReply, undelivered } = pending;
 
   const documentRow = (document: BillingDocument): ReactElement => (
     <DocumentRow document={document} studio={studio} showCustomer />

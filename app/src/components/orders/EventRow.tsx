@@ -1,17 +1,8 @@
-import { localDay } from '@pbm/shared/dates/day';
-import { formatInstant, formatTime } from '@pbm/shared/dates/formatDate';
+import { formatShoot } from '@pbm/shared/calendar/shootTimes';
 import type { OrderEvent, OrderLine } from '@pbm/shared/records/types';
 import type { ReactNode } from 'react';
-import { LOCALE } from '@/platform/locale';
+import { thisReader } from '@/platform/calendar';
 import { ListRow } from '../ui/ListRow';
-
-function when({ startsAt, endsAt }: OrderEvent): string {
-  const start = formatInstant(startsAt, LOCALE);
-  if (!endsAt) return start;
-  const formatEnd =
-    localDay(endsAt) === localDay(startsAt) ? formatTime : formatInstant;
-  return `${start} to ${formatEnd(endsAt, LOCALE)}`;
-}
 
 export function EventRow({
   event,
@@ -24,7 +15,7 @@ export function EventRow({
     <ListRow
       icon="calendar-outline"
       title={event.type || 'Shoot'}
-      subtitle={`${when(event)}\n${event.location}`.trim()}
+      subtitle={`${formatShoot(event, thisReader())}\n${event.location}`.trim()}
       badges={lines
         .filter(({ id }) => event.assignedLineIds.includes(id))
         .map(({ description }) => ({ label: description, tone: 'muted' }))}

@@ -1,4 +1,3 @@
-import { addDays, daysBetween, type Day } from '@pbm/shared/dates/day';
 import type { ReactNode } from 'react';
 import {
   useController,
@@ -7,14 +6,15 @@ import {
   useWatch,
 } from 'react-hook-form';
 import { View } from 'react-native';
+import { currentTimeZone } from '@/platform/calendar';
 import { newId } from '@/platform/newId';
-import { DateField } from '../forms/DateField';
-import { FieldFrame, FieldRow } from '../forms/FieldFrame';
+import { FieldFrame } from '../forms/FieldFrame';
 import { FieldGroup } from '../forms/FieldGroup';
 import { TextField } from '../forms/TextField';
 import { Button } from '../ui/Button';
 import { Checkbox } from '../ui/Checkbox';
 import { FirstRowsFirst } from '../ui/FirstRowsFirst';
+import { EventTimes } from './EventTimes';
 import { blankEvent, type TypedEvent } from './typedEvents';
 import type { TypedOrderLine } from './typedOrderLines';
 
@@ -64,78 +64,25 @@ function AssignedServices({ index }: { index: number }): ReactNode {
   );
 }
 
-function EventFields({
-  index,
-  onRemove,
-}: {
-  index: number;
-  onRemove: () => void;
-}): ReactNode {
-  const path = `events.${index}` as const;
-  const hasEnd = useWatch<Values>({ name: `${path}.endsAt` }) !== '';
-  const { getValues, setValue } = useFormContext<Values>();
-
-  // An event that runs overnight keeps its length when it moves to another day.
-  function moveEnd(from: Day, to: Day): void {
-    const endDay = getValues(`${path}.endDay`);
-    if (from && to && endDay)
-      setValue(`${path}.endDay`, addDays(endDay, daysBetween(from, to)));
-  }
-
-  return (
-    <FieldGroup title={`Event ${index + 1}`} onRemove={onRemove}>
-      <TextField
-        name={`${path}.type`}
-        label="Event type"
-        placeholder="Ceremony, portraits…"
-      />
-      <FieldRow>
-        <DateField
-          name={`${path}.startDay`}
-          label="Date"
-          onMoved={moveEnd}
-          basis={160}
-        />
-        <DateField
-          name={`${path}.startsAt`}
-          label="Start time"
-          mode="time"
-          basis={130}
-        />
-      </FieldRow>
-      <FieldRow>
-        <DateField
-          name={`${path}.endsAt`}
-          label="End time"
-          mode="time"
-          optional
-          basis={180}
-        />
-        {hasEnd && (
-          <DateField
-            name={`${path}.endDay`}
-            label="End date, if a later day"
-            optional
-            basis={200}
-          />
-        )}
-      </FieldRow>
-      <TextField name={`${path}.location`} label="Location" />
-      <AssignedServices index={index} />
-    </FieldGroup>
-  );
-}
-
-export function EventsEditor(): ReactNode {
+export function EventsEditor({ orderId }: { orderId?: string }): ReactNode {
   const events = useFieldArray<Values, 'events'>({ name: 'events' });
   return (
     <>
       {events.fields.map((event, index) => (
-        <EventFields
+        <FieldGroup
           key={event.id}
-          index={index}
+          title={`Event ${index + 1}`}
           onRemove={() => events.remove(index)}
-        />
+        >
+          <TextField
+            name={`events.${index}.type`}
+            label="Event type"
+            placeholder="Ceremony, portraits…"
+          />
+          <EventTimes index={index} orderId={orderId} />
+          <TextField name={`events.${index}.location`} label="Location" />
+          <AssignedServices index={index} />
+        </FieldGroup>
       ))}
       <Button
         small
@@ -143,7 +90,9 @@ export function EventsEditor(): ReactNode {
         icon="add"
         label="Add event"
         onPress={() =>
-          events.append(blankEvent(newId()), { shouldFocus: false })
+          events.append(blankEvent(newId(), currentTimeZone()), {
+            shouldFocus: false,
+          })
         }
       />
     </>

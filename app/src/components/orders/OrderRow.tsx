@@ -1,4 +1,4 @@
-import { localDay } from '@pbm/shared/dates/day';
+import { shootDay } from '@pbm/shared/calendar/shootTimes';
 import { formatDay } from '@pbm/shared/dates/formatDate';
 import { byStart } from '@pbm/shared/orders/nextEvent';
 import { agreedTotal } from '@pbm/shared/orders/orderBilling';
@@ -27,10 +27,8 @@ export function OrderRow({
   children,
 }: Props): ReactNode {
   const today = useToday();
-  const days = [...order.events]
-    .sort(byStart)
-    .map(({ startsAt }) => localDay(startsAt));
-  const shootDay = days.find((day) => day >= today) ?? days.at(-1);
+  const days = [...order.events].sort(byStart).map(shootDay);
+  const shownDay = days.find((day) => day >= today) ?? days.at(-1);
   const documents = studio.list('documents', 'orderId', order.id);
   const agreed = agreedTotal(order, documents, studio.user);
   return (
@@ -38,8 +36,8 @@ export function OrderRow({
       title={order.title}
       subtitle={joinDetails(
         showCustomer && studio.get('customers', order.customerId)?.name,
-        shootDay
-          ? `Shoot ${formatDay(shootDay)}`
+        shownDay
+          ? `Shoot ${formatDay(shownDay)}`
           : `Taken ${formatDay(order.date)}`,
       )}
       badges={[

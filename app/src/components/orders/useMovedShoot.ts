@@ -7,7 +7,7 @@ import { useSession } from '@/hooks/useSession';
 import { useDialog } from '@/platform/dialog';
 import type { Edit } from '@/sync/StudioSync';
 
-type Events = readonly { id?: string; startsAt: string }[];
+type Events = Parameters<typeof daysMoved>[1];
 
 /** Offers to move an order's unpaid dates with a shoot. Resolves to null to keep editing. */
 export function useMovedShoot(

@@ -1,16 +1,24 @@
-import { formatDay, formatInstant } from '@pbm/shared/dates/formatDate';
+import { formatShoot } from '@pbm/shared/calendar/shootTimes';
+import { formatDay } from '@pbm/shared/dates/formatDate';
 import type { Values } from '@pbm/shared/merge/Spot';
 import type { Field, Fields } from '@pbm/shared/model/Field';
 import { parseDecimal } from '@pbm/shared/money/amount';
 import type { MoneyFormatter } from '@pbm/shared/money/formatMoney';
 import { z } from 'zod';
-import { LOCALE } from '@/platform/locale';
+import { thisReader } from '@/platform/calendar';
 
 export interface Wording {
   format: MoneyFormatter;
   /** The name of the record with this id, if it has one. */
   nameOf: (field: Field, id: string) => string | undefined;
+  timeZone?: string;
 }
+
+/** An event's times read in the event's own zone. */
+export const within = (item: Values | undefined, wording: Wording): Wording =>
+  typeof item?.timeZone === 'string'
+    ? { ...wording, timeZone: item.timeZone }
+    : wording;
 
 // Any other field reads well enough by its name.
 const LABELS: Partial<Record<string, string>> = {
@@ -39,7 +47,10 @@ function plainText(field: Field, value: string, wording: Wording): string {
   if (amount !== null) return wording.format(amount);
   if (field.kind === 'rate') return `${Number(value)}%`;
   if (field.kind === 'day') return formatDay(value);
-  if (field.kind === 'instant') return formatInstant(value, LOCALE);
+  if (field.kind === 'instant') {
+    const { timeZone = null } = wording;
+    return formatShoot({ startsAt: value, timeZone }, thisReader());
+  }
   if (field.kind === 'id') return wording.nameOf(field, value) ?? '';
   return field.schema instanceof z.ZodEnum ? asWords(value) : value;
 }
@@ -80,7 +91,7 @@ export function fieldLines(
 ): string[] {
   return Object.entries(fields).flatMap(([name, field]) => {
     if (isBlank(field, values[name])) return [];
-    const text = valueText(field, values[name], wording);
+    const text = valueText(field, values[name], within(values, wording));
     if (!text) return [];
     return `${labelOf(name)}:${field.list ? '\n' : ' '}${text}`;
   });

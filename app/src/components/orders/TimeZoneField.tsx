@@ -1,0 +1,38 @@
+import { placeOfZone } from '@pbm/shared/calendar/shootTimes';
+import { compareText } from '@pbm/shared/dates/day';
+import { joinDetails } from '@pbm/shared/text/joinDetails';
+import zones from '@vvo/tzdb/raw-time-zones.json';
+import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import { PickerField } from '../forms/PickerField';
+import type { PickerOption } from '../ui/Picker';
+
+// Hermes cannot list its zones, and people look for a country or a city.
+const allZones = (): PickerOption[] =>
+  zones
+    .map(({ name, countryName, mainCities, alternativeName }) => ({
+      value: name,
+      label: placeOfZone(name),
+      detail: joinDetails(countryName, mainCities.join(', '), alternativeName),
+    }))
+    .sort((a, b) => compareText(a.label, b.label));
+
+export function TimeZoneField({ name }: { name: string }): ReactNode {
+  const value = useWatch<Record<string, string>>({ name });
+  const options = allZones();
+  const own = {
+    value,
+    label: value ? placeOfZone(value) : 'As on this device',
+  };
+  return (
+    <PickerField
+      name={name}
+      label="Time zone"
+      options={
+        options.some((each) => each.value === value)
+          ? options
+          : [own, ...options]
+      }
+    />
+  );
+}
