@@ -74,7 +74,9 @@ class CustomerCheck {
     const refusal = check('invoice');
     if (!refusal) return;
     const row = this.newestUploaded(isOwn);
-    if (row)
+    if (row && invoice.status === 'void')
+      this.leaveOut(row, new Refusal('document_void'));
+    else if (row)
       this.leaveOut(
         row,
         check(this.state.get('payments', row.id) ?? 'removal') ?? refusal,

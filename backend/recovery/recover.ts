@@ -9,6 +9,7 @@ import type {
   RecoveryReply,
   RecoveryRequest,
 } from '@pbm/shared/records/recovery';
+import { isTrace } from '@pbm/shared/records/resources';
 import type { User } from '@pbm/shared/records/types';
 import { checkCurrency } from '@pbm/shared/writes/checkCurrency';
 import type { Change } from '@pbm/shared/writes/write';
@@ -141,7 +142,8 @@ export async function recover(
   }
   return {
     putBack: changes.filter(
-      ({ resource, id, record }) => record ?? state.stored[resource].has(id),
+      ({ resource, id, record }) =>
+        !isTrace(resource) && (record ?? state.stored[resource].has(id)),
     ).length,
     leftOut: points.isSettled ? [] : state.leftOut,
     changes,

@@ -46,6 +46,20 @@ function leavesOut(writes: Write[], path: string): boolean {
   );
 }
 
+/** The rules trim an instalment when its document's total falls, whoever lowers it. */
+function mayBeTrimmed({ accepted }: Journal, path: string): boolean {
+  const [documentId, field] = path.split('/');
+  return (
+    field === 'instalments' &&
+    accepted.some(({ writes }) =>
+      writes.some(
+        ({ op, id, body }) =>
+          op === 'update' && id === documentId && 'lines' in body,
+      ),
+    )
+  );
+}
+
 /** Every value that a user saved is current, was replaced by someone who had seen it, or is shown as lost or not saved. */
 export function checkValues(
   journal: Journal,
@@ -76,6 +90,7 @@ export function checkValues(
       assert(
         valueAt(current, path) === value ||
           isReplaced ||
+          (valueAt(current, path) === REMOVED && mayBeTrimmed(journal, path)) ||
           shown.has(entry) ||
           (value === REMOVED && leavesOut(notSaved, path)),
         `Gone unseen: ${entry}, from ${JSON.stringify(save.edits)}`,

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { customerTotals } from '@pbm/shared/history/customerTotals';
+import type { Services } from '../../../backend/Services';
 import { newJob } from '../support/edits';
 import { readBackend, readPhone, type Snapshot } from '../support/readBackend';
 import { seededRandom } from '../support/seededRandom';
@@ -7,13 +8,20 @@ import { TestPhone, TODAY, type PhoneAccount } from '../support/TestPhone';
 import { checkOutcome } from './checkOutcome';
 import { FaultyNetwork } from './FaultyNetwork';
 import { Journal } from './Journal';
+import { Restores } from './Restores';
 import { SimulatedUser } from './SimulatedUser';
 
 const DAY_MS = 86_400_000;
 
 /** How much a schedule exercised. */
 export type Tally = Record<
-  'saves' | 'deliveries' | 'refusals' | 'clashes' | 'faults' | 'crashes',
+  | 'saves'
+  | 'deliveries'
+  | 'refusals'
+  | 'clashes'
+  | 'faults'
+  | 'crashes'
+  | 'restores',
   number
 >;
 
@@ -36,11 +44,12 @@ function checkPhone({ studio }: TestPhone, backend: Snapshot): void {
   assert.deepEqual(new Set(rows), new Set(expected));
 }
 
-/** Three phones on a new account take `steps` random turns, settle, and are checked. */
+/** Three phones on a new account take `steps` random turns, settle, and are checked. A `restored` backend is restored now and then. */
 export async function runSchedule(
   account: PhoneAccount,
   seed: number,
   steps: number,
+  restored?: Services,
 ): Promise<Tally> {
   // Neighbouring seeds would otherwise begin with the same draws.
   const random = seededRandom(Math.imul(seed, 0x9e3779b1));
@@ -62,13 +71,16 @@ export async function runSchedule(
     users.push(user);
   }
 
+  const restores = restored && new Restores(restored, random, journal);
   for (let step = 0; step < steps; step++) {
+    await restores?.takeTurn();
     const user = random.pick(users);
     user.phone.clock.advance(random.below(1000));
     // Reading fills the caches that the next change must clear.
     user.phone.studio.customerRows({ today: TODAY });
     await user.act();
   }
+  await restores?.close();
   for (const user of users) await user.settle();
   for (const user of users.slice(0, -1)) await user.phone.connect();
 
@@ -87,5 +99,6 @@ export async function runSchedule(
     refusals: journal.deliveries.length - journal.accepted.length,
     faults: journal.faults,
     crashes: journal.crashes,
+    restores: journal.restores,
   };
 }

@@ -21,6 +21,7 @@ export function useBackend() {
       onTestFinished(remove);
       return restore;
     },
+    services: () => standIn.services,
     newAccount: () => signInPhone(standIn),
     signIn: (email: string) => signInPhone(standIn, email),
     api: (email: string) => signIn(standIn, email),

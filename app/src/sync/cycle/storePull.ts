@@ -6,6 +6,7 @@ import { highestNumbers } from '../cache/highestNumbers';
 import { Layer } from '../cache/Layer';
 import { Replica } from '../cache/Replica';
 import type { LocalStudio } from '../LocalStudio';
+import { standingSaves } from '../recovery/standingSaves';
 import type { Pulled } from './Download';
 
 // Buckets double in number as a studio grows, so a small pull always writes about as much.
@@ -106,8 +107,10 @@ export async function storePull(
   }
   if (!isNews) return;
 
-  if (fresh) await local.show(fresh);
-  else await local.show(old, recordsAfter(local, pulled));
+  const after = fresh ?? recordsAfter(local, pulled);
+  await queue.remove(standingSaves(queue.inOrder(), after));
+  if (after instanceof Layer) await local.show(old, after);
+  else await local.show(after);
   await queue.remove(acknowledged);
   await cache.sweep(local.manifest);
 }

@@ -3,6 +3,7 @@ import type { Values } from '@pbm/shared/merge/Spot';
 import { currencyDigits } from '@pbm/shared/money/currency';
 import { derivedId } from '@pbm/shared/records/derivedId';
 import type { LeftOut } from '@pbm/shared/records/recovery';
+import { isTrace } from '@pbm/shared/records/resources';
 import { recordToWire } from '@pbm/shared/records/wire';
 import { CREATE_BODIES, PATCH_BODIES } from '@pbm/shared/schemas/bodies';
 import type { Write } from '@pbm/shared/writes/write';
@@ -17,13 +18,14 @@ function writeBetween(
   current: Records,
   { resource, id }: LeftOut,
 ): Omit<Write, 'updatedAt'> | undefined {
+  if (isTrace(resource)) return undefined;
   const mine: Values | undefined = before.get(resource, id);
   const theirs: Values | undefined = current.get(resource, id);
   if (!mine) return { op: 'delete', resource, id, body: {} };
 
   const { shape } = (theirs ? PATCH_BODIES : CREATE_BODIES)[resource];
   const fields = Object.entries(mine).filter(
-    ([name, value]) => name in shape && !dequal(value, theirs?.[name] ?? null),
+    ([name, value]) => name in shape && !dequal(value, theirs?.[name]),
   );
   if (fields.length === 0) return undefined;
   const body = recordToWire(
@@ -56,7 +58,14 @@ export async function listLeftOut(
     await queue.put({
       key: derivedId(local.revision, each.resource, each.id),
       place: queue.nextPlace(clock.now()),
-      writes: [{ ...write, updatedAt: at }],
+      // Its user had none of the backend's values in sight, so a Retry keeps whatever it replaces as a clash.
+      writes: [
+        {
+          ...write,
+          updatedAt: at,
+          seen: { currency: view.replica.user.currency },
+        },
+      ],
       about: namesAround([each], view.replica, current),
       refused: {
         reason: each.reason,
