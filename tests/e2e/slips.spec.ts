@@ -1,5 +1,4 @@
 import type { Locator, Page } from '@playwright/test';
-import { linesOf } from '../support/ApiClient';
 import {
   button,
   choose,
@@ -106,7 +105,8 @@ test('a search that only a hidden customer matches says so', async ({
   await signIn(page);
   await openTab(page, 'Customers');
   await fill(page, { 'Search customers': 'asha' });
-  await tap(page, 'Show 1 hidden customer');
+  await expect(shown(page, '1 hidden customer matches')).toBeVisible();
+  await tap(page, 'Show');
   await expect(button(page, /^Asha Rao/)).toBeVisible();
 });
 

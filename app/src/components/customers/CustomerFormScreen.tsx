@@ -27,6 +27,9 @@ function CustomerForm({
   studio: Studio;
 }): ReactNode {
   const id = customer?.id;
+  const [others] = useState(() =>
+    studio.all('customers').filter((each) => each.id !== id),
+  );
   const goBack = useGoBack();
   const form = useRecordForm({
     resource: 'customers',
@@ -45,7 +48,7 @@ function CustomerForm({
   });
   return (
     <FormScreen title={id ? 'Edit customer' : 'New customer'} form={form}>
-      <PersonFields studio={studio} exceptId={id} offer={OPEN} />
+      <PersonFields customers={others} offer={OPEN} />
       <TextField name="address" label="Address" multiline />
       <TextField
         name="notes"

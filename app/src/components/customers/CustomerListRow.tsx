@@ -8,10 +8,13 @@ import { ListRow } from '../ui/ListRow';
 
 export function CustomerListRow({
   row,
+  foundBy,
   pending,
   overdueOnly,
 }: {
   row: CustomerRow;
+  /** What a search matched, where that is not the name. */
+  foundBy?: string;
   pending: boolean;
   /** Shows what is overdue in place of what is outstanding. */
   overdueOnly: boolean;
@@ -22,7 +25,7 @@ export function CustomerListRow({
     <ListRow
       leading={<Avatar name={name} />}
       title={name}
-      subtitle={phone ?? email ?? undefined}
+      subtitle={foundBy ?? phone ?? email ?? undefined}
       badges={[
         overdue > 0 && { label: 'Overdue', tone: 'danger' },
         pending && PENDING_BADGE,

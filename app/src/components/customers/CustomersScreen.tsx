@@ -2,7 +2,7 @@ import { balancesCsv } from '@pbm/shared/export/balancesCsv';
 import { sumBy } from '@pbm/shared/money/amount';
 import { countOf } from '@pbm/shared/text/countOf';
 import { joinDetails } from '@pbm/shared/text/joinDetails';
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useAttempt } from '@/hooks/useAttempt';
 import { useMoney } from '@/hooks/useMoney';
@@ -10,8 +10,8 @@ import { useStudio } from '@/hooks/useStudio';
 import { useToday } from '@/hooks/useToday';
 import { shareCsv } from '@/platform/shareFile';
 import type { CustomerQuery } from '@/sync/Studio';
+import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
-import { EmptyState, type EmptyStateProps } from '../ui/EmptyState';
 import { IconButton } from '../ui/IconButton';
 import { Column, layout, Row } from '../ui/layout';
 import { RecordList } from '../ui/RecordList';
@@ -19,45 +19,18 @@ import { ScreenHeader } from '../ui/ScreenHeader';
 import { SearchBox } from '../ui/SearchBox';
 import { optionsOf, Segments } from '../ui/Segments';
 import { ThemedText } from '../ui/ThemedText';
+import {
+  addCustomer,
+  FILTER_LABELS,
+  importFile,
+  showFilter,
+} from './customerListActions';
 import { CustomerListRow } from './CustomerListRow';
 import { everyCustomer } from './everyCustomer';
+import { hiddenNotice } from './hiddenNotice';
+import { NoCustomerRows } from './NoCustomerRows';
 
-type Filter = NonNullable<CustomerQuery['filter']>;
-
-const FILTERS = optionsOf<Filter>({
-  all: 'All',
-  owing: 'Owing',
-  overdue: 'Overdue',
-  hidden: 'Hidden',
-});
-
-const addCustomer = (): void => router.push('/customers/form');
-
-const importFile = (): void => router.push('/customers/import');
-
-const EMPTY: Record<Filter | 'search', EmptyStateProps> = {
-  all: {
-    icon: 'people-outline',
-    title: 'No customers yet',
-    message:
-      'Add one, and their orders, invoices and payments gather in one place.',
-    action: { label: 'Add your first customer', onPress: addCustomer },
-    otherAction: { label: 'Import from a file', onPress: importFile },
-  },
-  owing: { icon: 'checkmark-done-outline', title: 'Nobody owes you anything' },
-  overdue: { icon: 'checkmark-done-outline', title: 'Nothing is overdue' },
-  hidden: {
-    icon: 'eye-off-outline',
-    title: 'No hidden customers',
-    message:
-      'A deleted customer who has invoices or payments is kept here, and can be restored.',
-  },
-  search: {
-    icon: 'search-outline',
-    title: 'No customer matches',
-    message: 'Try part of a name, phone number or e-mail address.',
-  },
-};
+const FILTERS = optionsOf(FILTER_LABELS);
 
 export function CustomersScreen(): ReactNode {
   const params = useLocalSearchParams<{ filter?: string }>();
@@ -65,15 +38,14 @@ export function CustomersScreen(): ReactNode {
   const today = useToday();
   const attempt = useAttempt();
   const { currency, format } = useMoney();
-  const [search, setSearch] = useState('');
+  const [typed, setTyped] = useState('');
   const [sort, setSort] = useState<CustomerQuery['sort']>('name');
   const filter =
     FILTERS.find(({ value }) => value === params.filter)?.value ?? 'all';
-  const rows = studio.customerRows({ today, search, filter, sort });
-  const hiddenMatches =
-    search && rows.length === 0
-      ? studio.customerRows({ today, search, filter: 'hidden' }).length
-      : 0;
+  const query = { today, search: typed.trim(), filter, sort };
+  const { search } = query;
+  const rows = studio.customerRows(query);
+  const notice = hiddenNotice(studio, query, rows.length === 0, format);
   const overdueOnly = filter === 'overdue';
   const owed = sumBy(rows, ({ totals }) =>
     overdueOnly ? totals.overdue : totals.outstanding,
@@ -104,16 +76,24 @@ export function CustomersScreen(): ReactNode {
       <Column padded gap="sm" style={layout.content}>
         <SearchBox
           label="Search customers"
-          placeholder="Name, phone or e-mail"
-          value={search}
-          onChange={setSearch}
+          placeholder="Name, phone, invoice, reference, venue"
+          value={typed}
+          onChange={setTyped}
         />
         <Segments
           label="Show"
           options={FILTERS}
           value={filter}
-          onChange={(value) => router.setParams({ filter: value })}
+          onChange={showFilter}
         />
+        {notice && (
+          <Banner
+            tone="muted"
+            icon="eye-off-outline"
+            message={notice}
+            action={{ label: 'Show', onPress: () => showFilter('hidden') }}
+          />
+        )}
       </Column>
       <RecordList
         data={rows}
@@ -122,19 +102,18 @@ export function CustomersScreen(): ReactNode {
         renderItem={({ item }) => (
           <CustomerListRow
             row={item}
+            foundBy={
+              search ? studio.foundBy(item.customer.id, search) : undefined
+            }
             overdueOnly={overdueOnly}
             pending={studio.isPending(item.customer.id)}
           />
         )}
         ListEmptyComponent={
-          <EmptyState
-            {...EMPTY[search ? 'search' : filter]}
-            {...(hiddenMatches > 0 && {
-              action: {
-                label: `Show ${countOf(hiddenMatches, 'hidden customer')}`,
-                onPress: () => router.setParams({ filter: 'hidden' }),
-              },
-            })}
+          <NoCustomerRows
+            query={query}
+            studio={studio}
+            leavesOutHidden={notice !== null}
           />
         }
         ListHeaderComponent={

@@ -3,9 +3,9 @@ import {
   type Duplicate,
   type PersonField,
 } from '@pbm/shared/people/findDuplicates';
+import type { Customer } from '@pbm/shared/records/types';
 import { useDeferredValue, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
-import type { Studio } from '@/sync/Studio';
 import { Banner } from '../ui/Banner';
 
 export interface DuplicateOffer {
@@ -15,10 +15,9 @@ export interface DuplicateOffer {
 
 interface Props {
   field: PersonField;
-  studio: Studio;
+  /** Those on file, less the one who is being edited. */
+  customers: readonly Customer[];
   offer: DuplicateOffer;
-  /** The customer being edited, who is no duplicate of themselves. */
-  exceptId?: string;
 }
 
 const FINDINGS: Record<PersonField, string> = {
@@ -37,16 +36,13 @@ function whoIs({ customer, person }: Duplicate): string {
 
 export function DuplicateWarning({
   field,
-  studio,
+  customers,
   offer,
-  exceptId,
 }: Props): ReactNode {
   const typed = useDeferredValue(
     useWatch<Record<string, string>, string>({ name: field }),
   );
-  const other = findDuplicates(studio.all('customers'), field, typed).find(
-    ({ customer }) => customer.id !== exceptId,
-  );
+  const [other] = findDuplicates(customers, field, typed);
   if (!other) return null;
   return (
     <Banner

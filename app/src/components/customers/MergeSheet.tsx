@@ -9,7 +9,7 @@ import { SPACE } from '@/theme/tokens';
 import { Avatar } from '../ui/Avatar';
 import { Button } from '../ui/Button';
 import { ListRow } from '../ui/ListRow';
-import { Picker } from '../ui/Picker';
+import { Picker, type PickerOption } from '../ui/Picker';
 import { Sheet } from '../ui/Sheet';
 import { ThemedText } from '../ui/ThemedText';
 import { customerOptions, detailsOf } from './customerOptions';
@@ -37,6 +37,10 @@ function ChooseDuplicate({
   const today = useToday();
   const [isPicking, setPicking] = useState(false);
   const likely = likelyDuplicates(studio, customer);
+  const others = (search?: string): PickerOption[] =>
+    customerOptions(studio, today, search).filter(
+      ({ value }) => value !== customer.id,
+    );
   return (
     <>
       <ThemedText color="muted">
@@ -65,9 +69,8 @@ function ChooseDuplicate({
       {isPicking && (
         <Picker
           title="Merge with"
-          options={customerOptions(studio, today).filter(
-            ({ value }) => value !== customer.id,
-          )}
+          options={others()}
+          find={others}
           empty="You have no other customer."
           onPick={onChoose}
           onClose={() => setPicking(false)}

@@ -10,8 +10,12 @@ export const detailsOf = ({ phone, email, deletedAt }: Customer): string =>
   joinDetails(deletedAt && 'Hidden', phone ?? email);
 
 /** Hidden customers come last. Leaving them out would have them entered a second time. */
-export const customerOptions = (studio: Studio, today: Day): PickerOption[] =>
-  everyCustomer(studio, today).map(({ customer }) => ({
+export const customerOptions = (
+  studio: Studio,
+  today: Day,
+  search?: string,
+): PickerOption[] =>
+  everyCustomer(studio, today, search).map(({ customer }) => ({
     value: customer.id,
     label: customer.name,
     detail: detailsOf(customer),

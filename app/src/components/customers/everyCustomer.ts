@@ -2,7 +2,11 @@ import type { Day } from '@pbm/shared/dates/day';
 import type { CustomerRow, Studio } from '@/sync/Studio';
 
 /** Hidden customers too, since their money still counts. */
-export const everyCustomer = (studio: Studio, today: Day): CustomerRow[] =>
+export const everyCustomer = (
+  studio: Studio,
+  today: Day,
+  search?: string,
+): CustomerRow[] =>
   studio
-    .customerRows({ today })
-    .concat(studio.customerRows({ today, filter: 'hidden' }));
+    .customerRows({ today, search })
+    .concat(studio.customerRows({ today, search, filter: 'hidden' }));

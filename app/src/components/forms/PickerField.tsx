@@ -12,6 +12,7 @@ import { useTextValue } from './useTextValue';
 interface Props extends FieldProps {
   options: readonly PickerOption[];
   empty?: string;
+  find?: (search: string) => readonly PickerOption[];
   onPicked?: (value: string) => void;
 }
 
@@ -19,6 +20,7 @@ export function PickerField({
   name,
   options,
   empty,
+  find,
   onPicked,
   ...frame
 }: Props): ReactNode {
@@ -48,6 +50,7 @@ export function PickerField({
           options={options}
           value={value}
           empty={empty}
+          find={find}
           onClose={() => setOpen(false)}
           onPick={(picked) => {
             onChange(picked);

@@ -12,6 +12,7 @@ import { useRecordForm } from '@/hooks/useRecordForm';
 import { useStudio } from '@/hooks/useStudio';
 import { useToday } from '@/hooks/useToday';
 import type { Studio } from '@/sync/Studio';
+import { CustomerField } from '../customers/CustomerField';
 import { LiveTotal } from '../documents/LiveTotal';
 import {
   readPricing,
@@ -22,7 +23,6 @@ import { AmountField } from '../forms/AmountField';
 import { DateField } from '../forms/DateField';
 import { FieldRow } from '../forms/FieldFrame';
 import { FormScreen } from '../forms/FormScreen';
-import { PickerField } from '../forms/PickerField';
 import { SegmentField } from '../forms/SegmentField';
 import { TextField } from '../forms/TextField';
 import {
@@ -32,7 +32,6 @@ import {
   typedRate,
 } from '../forms/typedValues';
 import { MissingRecord } from '../ui/MissingRecord';
-import type { PickerOption } from '../ui/Picker';
 import { optionsOf } from '../ui/Segments';
 import { ThemedText } from '../ui/ThemedText';
 import { EventsEditor } from './EventsEditor';
@@ -43,23 +42,6 @@ import { orderLineAsTyped } from './typedOrderLines';
 import { useMovedShoot } from './useMovedShoot';
 
 const FIRST_STATUSES = optionsOf({ enquiry: 'Enquiry', booked: 'Booked' });
-
-function customerOptions(
-  studio: Studio,
-  today: string,
-  currentId: string,
-): PickerOption[] {
-  const customers = studio
-    .customerRows({ today })
-    .map(({ customer }) => customer);
-  const current = studio.get('customers', currentId);
-  if (current?.deletedAt) customers.unshift(current);
-  return customers.map(({ id, name, phone, email }) => ({
-    value: id,
-    label: name,
-    detail: phone ?? email ?? undefined,
-  }));
-}
 
 function OrderTotal({ taxIncluded }: { taxIncluded: boolean }): ReactNode {
   const { digits } = useMoney();
@@ -136,12 +118,7 @@ function OrderForm({
       form={form}
       summary={<OrderTotal taxIncluded={taxIncluded} />}
     >
-      <PickerField
-        name="customerId"
-        label="Customer"
-        options={customerOptions(studio, today, customerId)}
-        empty="Add a customer on the Customers tab first."
-      />
+      <CustomerField studio={studio} />
       <TextField
         name="title"
         label="Title"

@@ -164,7 +164,7 @@ export function RecordPaymentSheet({
           />
         }
       />
-      <PaidByField />
+      <PaidByField customerId={customerId} />
     </FormSheet>
   );
 }

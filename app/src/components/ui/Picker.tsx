@@ -23,6 +23,8 @@ interface Props {
   value?: string;
   /** What to say when there are no options at all. */
   empty?: string;
+  /** The options for a search, where their text is not all that finds them. */
+  find?: (search: string) => readonly PickerOption[];
   onPick: (value: string) => void;
   onClose: () => void;
 }
@@ -35,6 +37,7 @@ export function Picker({
   options,
   value,
   empty,
+  find,
   onPick,
   onClose,
 }: Props): ReactNode {
@@ -42,9 +45,10 @@ export function Picker({
   const [search, setSearch] = useState('');
   const matches = wordMatcher(search);
   const shown = search
-    ? options.filter(({ label, detail = '' }) =>
+    ? (find?.(search) ??
+      options.filter(({ label, detail = '' }) =>
         matches(foldText(`${label} ${detail}`)),
-      )
+      ))
     : options;
 
   return (
