@@ -66,9 +66,8 @@ const noFile = (): Refusal =>
 const receive = promisify(
   multer({
     defParamCharset: 'utf8',
-    // multer refuses a file that reaches its limit.
     limits: {
-      fileSize: LIMITS.importBytes + 1,
+      fileSize: LIMITS.importBytes,
       files: 1,
       fields: 10,
       fieldSize: FIELD_BYTES,

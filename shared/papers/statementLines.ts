@@ -7,6 +7,7 @@ import {
   joinTransfers,
   type TransferEntry,
 } from '../history/joinTransfers';
+import { BROUGHT_FORWARD } from '../imports/broughtForward';
 import { sumBy, type Milli } from '../money/amount';
 import type { MoneyFormatter } from '../money/formatMoney';
 import {
@@ -86,8 +87,12 @@ export function statementLines(
     if (!document) return [];
     return {
       date,
-      text: `Invoice ${numberLabel(document)}`,
-      detail: joinDetails(document.orderTitle, dueWords(document)),
+      ...(document.broughtForward
+        ? { text: BROUGHT_FORWARD, detail: numberLabel(document) }
+        : {
+            text: `Invoice ${numberLabel(document)}`,
+            detail: joinDetails(document.orderTitle, dueWords(document)),
+          }),
       billed: change,
       paid: 0,
       balance,

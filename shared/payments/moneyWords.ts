@@ -35,6 +35,7 @@ export const rowDetail = (row: Payment): string =>
       METHOD_LABELS[row.method],
     row.paidBy && `From ${row.paidBy}`,
     row.reference,
+    row.undated && 'Exact date unknown',
   );
 
 /** What of a transfer belongs to no invoice. */

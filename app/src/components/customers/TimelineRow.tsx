@@ -9,6 +9,7 @@ import type { MoneyFormatter } from '@pbm/shared/money/formatMoney';
 import { signedTotal } from '@pbm/shared/payments/moneyWords';
 import { cashMoved } from '@pbm/shared/payments/rowFigures';
 import { KIND_LABELS, numberLabel } from '@pbm/shared/records/labels';
+import { BROUGHT_FORWARD } from '@pbm/shared/imports/broughtForward';
 import { joinDetails } from '@pbm/shared/text/joinDetails';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
@@ -49,9 +50,13 @@ function describe(
       return {
         icon: kind === 'invoice' ? 'document-text-outline' : 'pricetag-outline',
         tone: kind === 'invoice' ? 'brand' : 'muted',
-        title:
-          record.number ?? joinDetails(KIND_LABELS[kind], numberLabel(record)),
-        subtitle: record.orderTitle,
+        title: record.broughtForward
+          ? BROUGHT_FORWARD
+          : (record.number ??
+            joinDetails(KIND_LABELS[kind], numberLabel(record))),
+        subtitle: record.broughtForward
+          ? numberLabel(record)
+          : record.orderTitle,
         badges: documentBadges(
           record,
           studio.list('payments', 'documentId', record.id),
