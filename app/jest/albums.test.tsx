@@ -1,9 +1,10 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import axios, { type AxiosRequestConfig } from 'axios';
+import axios from 'axios';
 import { setStringAsync } from 'expo-clipboard';
 import { getDocumentAsync } from 'expo-document-picker';
 import { Share } from 'react-native';
 import { goTo, newAccount, signInAs, tap } from './support/actions';
+import { phoneUpload, installNativeFormData } from './support/phoneUpload';
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-clipboard', () => ({
@@ -18,31 +19,7 @@ const ONE_BLANK_PAGE = `%PDF-1.4
 trailer <</Root 1 0 R>>
 %%EOF`;
 
-interface NativeForm {
-  getParts(): { uri?: string; headers: Record<string, string> }[];
-}
-
-/** Does what the phone's networking does with React Native's form: reads the file and adds the boundary. */
-function sendAsThePhoneDoes(
-  url: string,
-  form: unknown,
-  config: AxiosRequestConfig = {},
-) {
-  const parts = (form as NativeForm).getParts().map(({ uri, headers }) => {
-    const lines = Object.entries(headers).map(
-      ([name, value]) => `${name}: ${value}\r\n`,
-    );
-    return `--edge\r\n${lines.join('')}\r\n${uri === URI ? ONE_BLANK_PAGE : ''}\r\n`;
-  });
-  const type = `${String(config.headers?.['Content-Type'])}; boundary=edge`;
-  return axios.request({
-    ...config,
-    url,
-    method: 'POST',
-    headers: { ...config.headers, 'Content-Type': type },
-    data: `${parts.join('')}--edge--\r\n`,
-  });
-}
+const sendAsThePhoneDoes = phoneUpload({ [URI]: ONE_BLANK_PAGE });
 
 async function chooseAlbum() {
   const account = await newAccount();
@@ -66,11 +43,7 @@ async function chooseAlbum() {
   return account;
 }
 
-beforeEach(() => {
-  globalThis.FormData = jest.requireActual(
-    'react-native/Libraries/Network/FormData',
-  ).default;
-});
+beforeEach(installNativeFormData);
 
 test('a picked PDF is uploaded from its address, and its link goes to the clipboard and the share sheet', async () => {
   jest.spyOn(axios, 'post').mockImplementation(sendAsThePhoneDoes);

@@ -1,3 +1,4 @@
+import { groupBy } from '../lists/groupBy';
 import type { Day } from '../dates/day';
 import {
   invoiceBalance,
@@ -25,19 +26,6 @@ export interface CustomerFigures {
   toInvoice: Milli;
   /** What the invoices that the client has still need, and by when: an entry for each instalment. */
   due: [Day, Milli][];
-}
-
-function groupBy<T>(
-  records: readonly T[],
-  parentOf: (record: T) => string | null,
-): Map<string | null, T[]> {
-  const groups = new Map<string | null, T[]>();
-  for (const record of records) {
-    const group = groups.get(parentOf(record));
-    if (group) group.push(record);
-    else groups.set(parentOf(record), [record]);
-  }
-  return groups;
 }
 
 export const rowsByInvoice = (

@@ -1,9 +1,9 @@
 import { compareText, type Day } from '@pbm/shared/dates/day';
 import { isLiveInvoice } from '@pbm/shared/documents/invoiceBalance';
+import { rowsByInvoice } from '@pbm/shared/history/customerFigures';
 import type { Milli } from '@pbm/shared/money/amount';
 import { heldIn } from '@pbm/shared/payments/rowFigures';
 import type { BillingDocument, Payment } from '@pbm/shared/records/types';
-import { groupBy } from '../groupBy';
 import type { MoneyEntry } from '../read/entries';
 import type { ImportPlan } from './ImportPlan';
 import { OpenInvoice } from './OpenInvoice';
@@ -29,7 +29,7 @@ export class CustomerMoney {
     this.plan = plan;
     this.customerId = customerId;
     const rows = plan.payments.ofCustomer(customerId);
-    const byInvoice = groupBy(rows, ({ documentId }) => documentId);
+    const byInvoice = rowsByInvoice(rows);
     this.invoices = plan.documents
       .ofCustomer(customerId)
       .sort(

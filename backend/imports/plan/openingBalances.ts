@@ -4,10 +4,11 @@ import {
   isLiveInvoice,
 } from '@pbm/shared/documents/invoiceBalance';
 import { BROUGHT_FORWARD } from '@pbm/shared/imports/broughtForward';
+import { rowsByInvoice } from '@pbm/shared/history/customerFigures';
+import { groupBy } from '@pbm/shared/lists/groupBy';
 import { AMOUNT_CEILING, sumBy, type Milli } from '@pbm/shared/money/amount';
 import { heldIn } from '@pbm/shared/payments/rowFigures';
 import type { BillingDocument, Payment } from '@pbm/shared/records/types';
-import { groupBy } from '../groupBy';
 import type { BalanceEntry } from '../read/entries';
 import type { CustomerMatcher } from './CustomerMatcher';
 import { fitPrice } from './fitPrice';
@@ -39,7 +40,7 @@ function importedBalance(
   const rows = plan.payments
     .ofCustomer(customerId)
     .filter((row) => row.importId && row.date <= day);
-  const rowsOf = groupBy(rows, ({ documentId }) => documentId);
+  const rowsOf = rowsByInvoice(rows);
   const invoices = plan.documents
     .ofCustomer(customerId)
     .filter((each) => each.importId && isIssuedBy(each, day));
@@ -115,10 +116,7 @@ function reduceBalance(
   added: Set<BillingDocument>,
 ): void {
   const { customerId, issueDate: day } = balance;
-  const rowsOf = groupBy(
-    plan.payments.ofCustomer(customerId),
-    ({ documentId }) => documentId,
-  );
+  const rowsOf = rowsByInvoice(plan.payments.ofCustomer(customerId));
   const own = rowsOf.get(balance.id) ?? [];
   const paymentsThat = (wanted: (row: Payment) => boolean): Replaceable =>
     new Replaceable(

@@ -13,6 +13,8 @@ import { planImport } from './planImport';
 import { planUndo } from './planUndo';
 import { changesIn, replacedIn } from './WorkingCopy';
 
+const USER = newUser('', 'a@example.com', '2027-01-15T00:00:00.000Z');
+
 /** An account in memory, which takes files and undoes them as the backend does. */
 class Account {
   records: ImportedLists = { customers: [], documents: [], payments: [] };
@@ -36,10 +38,9 @@ class Account {
       choices: {},
     });
     if ('refusal' in reading) throw reading.refusal;
-    const user = newUser('', 'a@example.com', now);
     const memories = this.imports.map(({ memory }) => memory);
     const plan = await planImport(
-      { user, records: this.records, memories },
+      { user: USER, records: this.records, memories },
       reading.contents,
       now,
     );
@@ -74,8 +75,8 @@ class Account {
   totals() {
     const { documents, payments } = this.records;
     const { billed, paid, outstanding, held } = customerTotals(
-      documents,
-      payments,
+      { documents, payments, orders: [] },
+      USER,
       '2027-01-15',
     );
     const undated = payments.reduce(

@@ -3,8 +3,8 @@ import {
   invoiceBalance,
   invoiceStatus,
 } from '@pbm/shared/documents/invoiceBalance';
+import { rowsByInvoice } from '@pbm/shared/history/customerFigures';
 import { setImmediate } from 'node:timers/promises';
-import { groupBy } from '../groupBy';
 import type { FileContents } from '../read/entries';
 import { unreadableFile } from '../read/Sheet';
 import { CustomerMatcher } from './CustomerMatcher';
@@ -28,10 +28,7 @@ export const touchedCustomers = ({
 
 function* settleStatuses(plan: ImportPlan): Generator<void> {
   for (const customerId of touchedCustomers(plan)) {
-    const rowsOf = groupBy(
-      plan.payments.ofCustomer(customerId),
-      ({ documentId }) => documentId,
-    );
+    const rowsOf = rowsByInvoice(plan.payments.ofCustomer(customerId));
     for (const invoice of plan.documents.ofCustomer(customerId)) {
       if (invoice.kind !== 'invoice') continue;
       const rows = rowsOf.get(invoice.id) ?? [];

@@ -1,8 +1,9 @@
 import { invoiceBalance } from '@pbm/shared/documents/invoiceBalance';
+import { rowsByInvoice } from '@pbm/shared/history/customerFigures';
+import { groupBy } from '@pbm/shared/lists/groupBy';
 import type { Milli } from '@pbm/shared/money/amount';
 import { heldIn } from '@pbm/shared/payments/rowFigures';
 import type { BillingDocument, Payment } from '@pbm/shared/records/types';
-import { groupBy } from '../groupBy';
 import type { InvoiceEntry } from '../read/entries';
 import { nameKey, type CustomerMatcher } from './CustomerMatcher';
 import type { ImportPlan } from './ImportPlan';
@@ -115,7 +116,7 @@ export function* planInvoices(
     matcher.idOf(person),
   )) {
     const stored = plan.payments.ofCustomer(customerId);
-    const rowsOf = groupBy(stored, ({ documentId }) => documentId);
+    const rowsOf = rowsByInvoice(stored);
     const strays = {
       rows: new Replaceable(
         plan,

@@ -1,7 +1,7 @@
 import { compareText } from '@pbm/shared/dates/day';
+import { groupBy } from '@pbm/shared/lists/groupBy';
 import { sumBy } from '@pbm/shared/money/amount';
 import { amountPaid } from '@pbm/shared/payments/rowFigures';
-import { groupBy } from '../groupBy';
 import type { MoneyEntry } from '../read/entries';
 import { nameKey, type CustomerMatcher } from './CustomerMatcher';
 import { CustomerMoney } from './CustomerMoney';

@@ -5,6 +5,7 @@ import {
   invoiceStatus,
 } from '@pbm/shared/documents/invoiceBalance';
 import { Refusal } from '@pbm/shared/errors/Refusal';
+import { rowsByInvoice } from '@pbm/shared/history/customerFigures';
 import { completeRecord } from '@pbm/shared/model/fillFields';
 import { MODELS } from '@pbm/shared/model/models';
 import { heldIn } from '@pbm/shared/payments/rowFigures';
@@ -15,7 +16,6 @@ import {
   type Resource,
 } from '@pbm/shared/records/resources';
 import type { Change } from '@pbm/shared/writes/write';
-import { groupBy } from '../groupBy';
 import {
   IMPORTED_RESOURCES,
   isImportable,
@@ -181,7 +181,7 @@ function settle({ documents, payments }: Copies, obstacles: Obstacles): void {
   ];
   for (const customerId of new Set(changed.map((each) => each.customerId))) {
     const rows = payments.ofCustomer(customerId);
-    const rowsOf = groupBy(rows, ({ documentId }) => documentId);
+    const rowsOf = rowsByInvoice(rows);
     const blame = (suspects: typeof rows): void => {
       const later = suspects.filter(({ id }) => !payments.before.has(id));
       for (const row of later.length > 0 ? later : suspects)
