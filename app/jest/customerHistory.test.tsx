@@ -133,7 +133,9 @@ test('too much is refused, then kept as a tip, and a deposit is held', async () 
   await type('Amount', '300');
   await tap('Save payment');
   await sheetClosed('Amount');
-  await screen.findByRole('button', { name: /^Held ?\$300\.00/ });
+  expect(await screen.findByTestId('total-Held')).toHaveTextContent(
+    /\$300\.00/,
+  );
   await expectTotals({
     Billed: '$1,260.00',
     Paid: '$1,260.00',

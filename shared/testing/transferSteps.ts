@@ -1,4 +1,4 @@
-import { randomUUID } from 'node:crypto';
+import { v4 } from 'uuid';
 import { moneyFormatter } from '../money/formatMoney';
 import { planTransfer, type SentBody } from '../payments/planTransfer';
 import { EARLIEST_DUE, type SplitChoice } from '../payments/splitTransfer';
@@ -7,7 +7,7 @@ import { TODAY, type TestStudio } from './TestStudio';
 
 export const EDIT_CONTEXT = {
   digits: 2,
-  idOf: (): string => randomUUID(),
+  idOf: (): string => v4(),
   format: moneyFormatter('USD', 'en-US'),
 };
 

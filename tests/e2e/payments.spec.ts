@@ -115,7 +115,7 @@ test('a payment has a receipt, and can be corrected and deleted', async ({
   await expect(shown(page, 'No payments yet')).toBeVisible();
 });
 
-test('case 6: a part-paid invoice can be edited, but not below what is paid', async ({
+test('case 6: a part-paid invoice can be edited, and what is paid beyond its new total is held', async ({
   page,
   account,
   signIn,
@@ -131,12 +131,11 @@ test('case 6: a part-paid invoice can be edited, but not below what is paid', as
   await tap(page, 'Edit');
   await fill(page, { Price: '300' });
   await tap(page, 'Save');
-  await expect(page.getByRole('alert')).toContainText(
-    'cannot go below the $400.00',
-  );
-  await fill(page, { Price: '400' });
-  await tap(page, 'Save');
-  await expectTotals(page, '400 / 400 / 0');
+  await tap(dialog(page, 'Hold $100.00 for the customer?'), 'Hold it');
+  await expectTotals(page, '300 / 300 / 0');
+  await expect
+    .poll(async () => (await account.history(invoice.customerId)).totals.held)
+    .toBe('100.00');
 });
 
 test('case 7: an invoice is voided once its payment is refunded, and its rows stay listed', async ({

@@ -53,7 +53,7 @@ test('case 31: too much is refused, then held, and is one entry with one receipt
   await expectTotals(page, '1,260 / 1,260 / 0');
   await expect(total(page, 'In credit')).toContainText('$40.00');
   await expect(button(page, /^Payment/)).toHaveText([
-    /\$40\.00 held.*\$1,300\.00In credit \$40\.00/,
+    /\$40\.00 held.*\$1,300\.00Paid ahead \$40\.00/,
   ]);
 
   await tap(page, /^Held/);

@@ -122,7 +122,7 @@ export function TimelineRow({
           {onAccount && (
             <Amount
               value={Math.abs(balance)}
-              prefix={balance < 0 ? 'In credit' : 'Balance'}
+              prefix={balance < 0 ? 'Paid ahead' : 'Balance'}
               variant="caption"
               color="muted"
             />

@@ -12,7 +12,6 @@ import type { Studio } from '@/sync/Studio';
 import { PricingSums } from '../documents/PricingSums';
 import { HeldBanner } from '../payments/HeldBanner';
 import { HeldSheet } from '../payments/HeldSheet';
-import { Banner } from '../ui/Banner';
 import { FigureRow } from '../ui/FigureRow';
 import { TotalsPanel } from '../ui/TotalsPanel';
 import { billingOf, orderRecords } from './orderRecords';
