@@ -5,16 +5,12 @@ import {
   deriveReminders,
   type ReminderSources,
 } from '@pbm/shared/reminders/deriveReminders';
-import * as check from '@pbm/shared/schemas/fields';
 import type { RecordSource } from '@pbm/shared/writes/write';
 import { Router } from 'express';
-import { z } from 'zod';
 import { ownerOf } from '../auth/requireSignIn';
 import { withOwnerSnapshot } from '../records/withOwner';
 import type { Services } from '../Services';
-import { queryOf } from './requestInput';
-
-const query = z.object({ timeZone: check.timeZone.default('UTC') });
+import { queryOf, zoneQuery } from './requestInput';
 
 async function readSources(
   records: RecordSource,
@@ -35,7 +31,7 @@ async function readSources(
 
 export function reminderRoutes(services: Services): Router {
   return Router().get('/reminders', async (request, response) => {
-    const { timeZone } = queryOf(request, query);
+    const { timeZone } = queryOf(request, zoneQuery);
     const account = await withOwnerSnapshot(
       services,
       ownerOf(request).id,

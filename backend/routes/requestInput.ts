@@ -39,8 +39,4 @@ export const periodQuery = z
     error: 'The period cannot end before it starts.',
   });
 
-export const zoneQuery = z.object({
-  timeZone: z
-    .enum([...Intl.supportedValuesOf('timeZone'), 'UTC'])
-    .default('UTC'),
-});
+export const zoneQuery = z.object({ timeZone: field.timeZone.default('UTC') });

@@ -3,7 +3,7 @@ import { afterEach, expect, test, vi } from 'vitest';
 import { addDays, localDay } from '../dates/day';
 import { sumBy } from '../money/amount';
 import { TestStudio, TODAY } from '../testing/TestStudio';
-import { cashFigures, cashFlow, cashRecordsIn } from './cashFlow';
+import { bestAndWorst, cashFigures, cashFlow, cashRecordsIn } from './cashFlow';
 import { unpaidInvoices } from '../payments/unpaidInvoices';
 import { periodRange, type DayRange } from './period';
 
@@ -151,4 +151,24 @@ test('the bars always add up to the profit', async () => {
     ),
     { seed: 6, numRuns: 50 },
   );
+});
+
+test('the best and worst week are among those that have begun', async () => {
+  const studio = new TestStudio();
+  await studio.create('expenses', {
+    amount: 80,
+    category: 'Rent',
+    date: '2027-03-02',
+  });
+  await studio.create('expenses', {
+    amount: 30,
+    category: 'Film',
+    date: '2027-03-08',
+  });
+  const bars = cashFlow(cashIn(studio, march), march, 'week', 1);
+  expect(bestAndWorst(bars, '2027-03-08')).toEqual({
+    best: -30_000,
+    worst: -80_000,
+  });
+  expect(bestAndWorst(bars, '2027-02-28')).toBeNull();
 });

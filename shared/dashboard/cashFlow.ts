@@ -69,3 +69,14 @@ export function cashFlow(
   }
   return bars;
 }
+
+/** Among the bars that have begun, since one that is still to come is empty. */
+export function bestAndWorst(
+  bars: readonly CashFlowBar[],
+  today: Day,
+): { best: Milli; worst: Milli } | null {
+  const nets = bars.filter(({ from }) => from <= today).map(({ net }) => net);
+  return nets.length > 0
+    ? { best: Math.max(...nets), worst: Math.min(...nets) }
+    : null;
+}

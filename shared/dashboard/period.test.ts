@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { daysOf, periodName, periodRange } from './period';
+import { daysOf, nearestDayIn, periodName, periodRange } from './period';
 
 test.each([
   ['month', '2028-02-29', 0, '2028-02-01', '2028-02-29', 'February 2028'],
@@ -16,4 +16,12 @@ test.each([
 
 test('a leap year has 366 days', () => {
   expect(daysOf(periodRange('year', '2028-05-05'))).toHaveLength(366);
+});
+
+test.each([
+  ['2026-11-20', '2026-12-01'],
+  ['2026-12-15', '2026-12-15'],
+  ['2027-01-06', '2026-12-31'],
+])('the day in December that is nearest to %s is %s', (day, nearest) => {
+  expect(nearestDayIn(periodRange('month', '2026-12-01'), day)).toBe(nearest);
 });

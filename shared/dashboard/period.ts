@@ -30,6 +30,10 @@ export function periodName(period: Period, { from }: DayRange): string {
     : String(yearOf(from));
 }
 
+/** The day of a range that is nearest to `day`. */
+export const nearestDayIn = ({ from, to }: DayRange, day: Day): Day =>
+  day < from ? from : day > to ? to : day;
+
 export const datedIn = <T extends { date: Day }>(
   records: readonly T[],
   { from, to }: DayRange,

@@ -1,4 +1,7 @@
+import { z } from 'zod';
+import { packages } from '../model/packages';
 import type { CatalogItem, PackageItem } from '../records/types';
+import { parseInput } from '../schemas/parseInput';
 import type { ResourceRules } from './ResourceRules';
 import type { WritePlan } from './WritePlan';
 
@@ -26,23 +29,38 @@ export const catalogRules: ResourceRules<'catalog'> = {
   },
 };
 
-async function requireItems(
+/** A package's items, each once with its quantities added up. */
+async function itemsOnce(
   plan: WritePlan,
-  items: readonly PackageItem[] = [],
-): Promise<void> {
-  for (const id of new Set(items.map((item) => item.catalogItemId))) {
-    await plan.require('catalog', id, 'items');
+  items: readonly PackageItem[],
+): Promise<PackageItem[]> {
+  const quantities = new Map<string, number>();
+  for (const { catalogItemId, qty } of items) {
+    await plan.require('catalog', catalogItemId, 'items');
+    quantities.set(catalogItemId, (quantities.get(catalogItemId) ?? 0) + qty);
   }
+  const merged = Array.from(quantities, ([catalogItemId, qty]) => ({
+    catalogItemId,
+    qty,
+  }));
+  // A sum can pass the limit that each part kept to.
+  return parseInput(z.object({ items: packages.fields.items.schema }), {
+    items: merged,
+  }).items;
 }
 
 export const packageRules: ResourceRules<'packages'> = {
   async create(plan, input) {
-    await requireItems(plan, input.items);
-    plan.put('packages', input);
+    plan.put('packages', {
+      ...input,
+      items: await itemsOnce(plan, input.items),
+    });
   },
 
   async update(plan, current, patch) {
-    await requireItems(plan, patch.items);
-    plan.put('packages', { ...current, ...patch });
+    const items = patch.items
+      ? await itemsOnce(plan, patch.items)
+      : current.items;
+    plan.put('packages', { ...current, ...patch, items });
   },
 };

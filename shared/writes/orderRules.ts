@@ -30,7 +30,7 @@ async function moveToCustomer(plan: WritePlan, order: Order): Promise<void> {
   for (const each of await plan.source.list('documents', 'orderId', id)) {
     if (each.kind === 'invoice') {
       const rows = await plan.source.list('payments', 'documentId', each.id);
-      if (each.sentAt || rows.length > 0) {
+      if (rows.length > 0 || (each.sentAt && each.status !== 'void')) {
         throw new Refusal('order_billed', { field: 'customerId' });
       }
     }

@@ -1,4 +1,5 @@
 import { beforeEach, describe, expect, test } from 'vitest';
+import { LIMITS } from '../limits';
 import { oneLine, TestStudio, TODAY } from '../testing/TestStudio';
 
 let studio: TestStudio;
@@ -148,6 +149,50 @@ describe('an order', () => {
       studio.update('orders', order.id, { customerId: order.customerId }),
     ).rejects.toMatchObject({ code: 'order_billed' });
   });
+
+  test('moves with a void invoice, which keeps its payer, unless money was recorded on it', async () => {
+    const order = await studio.order();
+    const invoice = await studio.sent(100);
+    await studio.pay(invoice, 40);
+    await studio.pay(invoice, 40, { kind: 'refund' });
+    await studio.update('documents', invoice.id, { status: 'void' });
+    const { id: customerId } = await studio.create('customers', { name: 'Bo' });
+    await expect(
+      studio.update('orders', order.id, { customerId }),
+    ).rejects.toMatchObject({ code: 'order_billed' });
+
+    const other = await studio.order();
+    const voided = await studio.sent(100, { orderId: other.id });
+    await studio.update('documents', voided.id, { status: 'void' });
+    await studio.update('orders', other.id, { customerId });
+    expect(studio.read('documents', voided.id)).toMatchObject({
+      customerId,
+      billTo: { name: 'Ada Quinn' },
+    });
+  });
+});
+
+test('an item that a package lists twice becomes one row', async () => {
+  const { id: catalogItemId } = await studio.create('catalog', {
+    type: 'deliverable',
+    name: 'Print',
+    price: 10,
+  });
+  const listing = (...quantities: number[]) => ({
+    items: quantities.map((qty) => ({ catalogItemId, qty })),
+  });
+  const made = await studio.create('packages', {
+    name: 'Wall',
+    price: 25,
+    ...listing(1, 2),
+  });
+  expect(made).toMatchObject(listing(3));
+  expect(await studio.update('packages', made.id, listing(4, 1))).toMatchObject(
+    listing(5),
+  );
+  await expect(
+    studio.update('packages', made.id, listing(LIMITS.quantity, 1)),
+  ).rejects.toMatchObject({ code: 'invalid' });
 });
 
 describe('a patch', () => {

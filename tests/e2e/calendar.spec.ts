@@ -48,4 +48,12 @@ test('a night event is on both of its days, and cancelled orders can be hidden',
   await page.goBack();
   await tap(page, 'Today');
   await expect(button(page, 'Today, 15 Mar 2027, selected')).toBeVisible();
+
+  await page.reload();
+  await expect(page.getByRole('checkbox')).toBeChecked();
+  await tap(page, 'Go to a month');
+  await tap(page, 'Next year');
+  await expectAccessible(page);
+  await tap(page, 'July 2028');
+  await expect(button(page, '1 Jul 2028, selected')).toBeVisible();
 });

@@ -35,6 +35,12 @@ test('services, deliverables and packages are added, edited and archived', async
     await tap(app, 'Add an item');
     await tap(app, item);
   }
+  await tap(app, 'Add an item');
+  await expect(app.getByText(/^Everything on offer is in/)).toBeVisible();
+  await tap(app, 'Close');
+  await tap(app, 'Item 2: Canvas');
+  await expect(button(app, /^Coverage/)).toBeHidden();
+  await tap(app, /^Canvas/);
   await app.getByLabel('Quantity').last().fill('3');
   await expect(app.getByTestId('figure-Sold separately')).toContainText(
     '$800.00',

@@ -187,3 +187,23 @@ test('the largest amounts fit the narrowest phone', async ({
     expect(lines[0]).toBeLessThanOrEqual(320 - 16);
   }
 });
+
+test('a past period stays in view as its length changes, and takes a new expense', async ({
+  app,
+}) => {
+  const expectPeriod = (name: string) =>
+    expect(app.getByRole('heading', { name, exact: true })).toBeVisible();
+  for (let month = 0; month < 4; month++) await tap(app, 'Previous month');
+  await openTab(app, 'Quarter');
+  await expectPeriod('Q4 2026');
+  await openTab(app, 'Year');
+  await expectPeriod('2026');
+  await openTab(app, 'Month');
+  await expectPeriod('November 2026');
+
+  await tile(app, 'Expenses').click();
+  await tap(app, 'Add expense');
+  await fill(app, { Amount: '80', Category: 'Rent' });
+  await saveSheet(app);
+  await expect(button(app, /Rent.*30 Nov 2026/)).toBeVisible();
+});

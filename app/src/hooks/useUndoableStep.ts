@@ -14,8 +14,10 @@ export interface UndoableStep {
 
 const waitingKeyAtom = atom<string | null>(null);
 
+export const useWaitingKey = (): string | null => useAtomValue(waitingKeyAtom);
+
 export const useIsStepWaiting = (key: string): boolean =>
-  useAtomValue(waitingKeyAtom) === key;
+  useWaitingKey() === key;
 
 /**
  * For a step that cannot be taken back: shows a toast with Undo, and takes the step as the toast

@@ -5,6 +5,7 @@ import { formatMonth } from '@pbm/shared/dates/formatDate';
 import dayjs from 'dayjs';
 import { useMemo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { useSheet } from '@/hooks/useSheet';
 import { useStudio } from '@/hooks/useStudio';
 import { useToday } from '@/hooks/useToday';
 import { Button } from '../ui/Button';
@@ -14,14 +15,17 @@ import { RecordList } from '../ui/RecordList';
 import { ScreenHeader } from '../ui/ScreenHeader';
 import { Section } from '../ui/Section';
 import { MonthGrid } from './MonthGrid';
+import { MonthSheet } from './MonthSheet';
 import { ShootRow } from './ShootRow';
 import { Stepper } from './Stepper';
+import { useHideCancelled } from './useHideCancelled';
 
 export function CalendarScreen(): ReactNode {
   const studio = useStudio();
   const today = useToday();
+  const sheet = useSheet();
   const [picked, setPicked] = useState<Day | null>(null);
-  const [hideCancelled, setHideCancelled] = useState(false);
+  const [hideCancelled, setHideCancelled] = useHideCancelled();
   const day = picked ?? today;
 
   const orders = studio.all('orders');
@@ -38,8 +42,8 @@ export function CalendarScreen(): ReactNode {
   );
   const agenda = shoots.get(day) ?? [];
 
-  function stepMonth(steps: number): void {
-    const month = periodRange('month', day, steps);
+  function showMonth(of: Day, steps = 0): void {
+    const month = periodRange('month', of, steps);
     setPicked(today >= month.from && today <= month.to ? null : month.from);
   }
 
@@ -56,7 +60,14 @@ export function CalendarScreen(): ReactNode {
         )}
         ListHeaderComponent={
           <>
-            <Stepper title={formatMonth(day)} unit="month" onStep={stepMonth} />
+            <Stepper
+              title={formatMonth(day)}
+              unit="month"
+              onStep={(steps) => showMonth(day, steps)}
+              onChoose={() =>
+                sheet.open(<MonthSheet shown={day} onPick={showMonth} />)
+              }
+            />
             <MonthGrid selected={day} shoots={shoots} onSelect={setPicked} />
             <View style={layout.padded}>
               <Checkbox

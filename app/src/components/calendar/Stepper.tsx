@@ -10,10 +10,17 @@ interface Props {
   /** What one step is, such as "month". */
   unit: string;
   onStep: (steps: number) => void;
+  /** Opens a way to go straight to any period. */
+  onChoose?: () => void;
 }
 
 /** A period's name, with a way to the one before and after. */
-export const Stepper = ({ title, unit, onStep }: Props): ReactNode => (
+export const Stepper = ({
+  title,
+  unit,
+  onStep,
+  onChoose,
+}: Props): ReactNode => (
   <Row gap="xs" style={styles.row}>
     <ThemedText
       role="heading"
@@ -23,6 +30,13 @@ export const Stepper = ({ title, unit, onStep }: Props): ReactNode => (
     >
       {title}
     </ThemedText>
+    {onChoose && (
+      <IconButton
+        icon="calendar-outline"
+        label={`Go to a ${unit}`}
+        onPress={onChoose}
+      />
+    )}
     <IconButton
       repeatable
       icon="chevron-back"

@@ -9,15 +9,13 @@ import { readQuantity } from '../forms/typedValues';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { FigureRow } from '../ui/FigureRow';
-import { Picker } from '../ui/Picker';
+import { Picker, type PickerOption } from '../ui/Picker';
 import { inCatalogOrder } from './inCatalogOrder';
 import { RemovableRow } from './RemovableRow';
 
 interface Values {
   items: { catalogItemId: string; qty: string }[];
 }
-
-const NOTHING_TO_ADD = 'Add services or deliverables to the catalogue first.';
 
 /** The included items of the surrounding package form. */
 export function PackageItems({
@@ -39,6 +37,8 @@ export function PackageItems({
       label: name,
       detail: format(price),
     }));
+  const optionsFor = (ownId?: string): PickerOption[] =>
+    options.filter(({ value }) => value === ownId || !included.has(value));
   const prices = new Map(catalog.map(({ id, price }) => [id, price]));
   const separately = sumBy(
     items,
@@ -58,7 +58,7 @@ export function PackageItems({
           <PickerField
             name={`items.${index}.catalogItemId`}
             label={`Item ${index + 1}`}
-            options={options}
+            options={optionsFor(items[index]?.catalogItemId)}
             basis={170}
           />
           <TextField
@@ -83,8 +83,12 @@ export function PackageItems({
       {picking && (
         <Picker
           title="Add an item"
-          options={options.filter(({ value }) => !included.has(value))}
-          empty={NOTHING_TO_ADD}
+          options={optionsFor()}
+          empty={
+            options.length > 0
+              ? 'Everything on offer is in this package. For more of one item, raise its quantity.'
+              : 'Add services or deliverables to the catalogue first.'
+          }
           onClose={() => setPicking(false)}
           onPick={(catalogItemId) =>
             append({ catalogItemId, qty: '1' }, { shouldFocus: false })

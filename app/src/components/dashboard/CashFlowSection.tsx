@@ -1,4 +1,5 @@
 import {
+  bestAndWorst,
   cashFlow,
   type CashFlowStep,
   type CashRecords,
@@ -9,6 +10,7 @@ import dayjs from 'dayjs';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useMoney } from '@/hooks/useMoney';
+import { useToday } from '@/hooks/useToday';
 import { FIRST_WEEKDAY } from '@/platform/calendar';
 import { Amount } from '../ui/Amount';
 import { FigureRow } from '../ui/FigureRow';
@@ -41,6 +43,7 @@ function wordsFor(
 
 export function CashFlowSection({ cash, period, range }: Props): ReactNode {
   const { format } = useMoney();
+  const today = useToday();
   const [chosenStep, setStep] = useState<CashFlowStep>('month');
   const [asFigures, setAsFigures] = useState(false);
   if (cash.payments.length + cash.expenses.length === 0) {
@@ -57,7 +60,7 @@ export function CashFlowSection({ cash, period, range }: Props): ReactNode {
     ...bar,
     ...wordsFor(step, bar),
   }));
-  const nets = bars.map(({ net }) => net);
+  const extremes = bestAndWorst(bars, today);
   const spoken = bars.map(({ name, net }) => `${name}: ${format(net)}`);
   return (
     <Section
@@ -89,20 +92,22 @@ export function CashFlowSection({ cash, period, range }: Props): ReactNode {
             <CashFlowBars bars={bars} />
           </View>
         )}
-        <Row wrap style={{ justifyContent: 'space-between' }}>
-          <Amount
-            prefix={`Best ${step}`}
-            value={Math.max(...nets)}
-            variant="caption"
-            color="muted"
-          />
-          <Amount
-            prefix={`Worst ${step}`}
-            value={Math.min(...nets)}
-            variant="caption"
-            color="muted"
-          />
-        </Row>
+        {extremes && (
+          <Row wrap style={{ justifyContent: 'space-between' }}>
+            <Amount
+              prefix={`Best ${step}`}
+              value={extremes.best}
+              variant="caption"
+              color="muted"
+            />
+            <Amount
+              prefix={`Worst ${step}`}
+              value={extremes.worst}
+              variant="caption"
+              color="muted"
+            />
+          </Row>
+        )}
       </Column>
     </Section>
   );

@@ -1,10 +1,12 @@
 import { cashFigures, type CashFigures } from '@pbm/shared/dashboard/cashFlow';
+import { nearestDayIn } from '@pbm/shared/dashboard/period';
 import { compareText } from '@pbm/shared/dates/day';
 import { groupByTransfer, type Transfer } from '@pbm/shared/payments/transfers';
 import type { Expense, Payment } from '@pbm/shared/records/types';
 import type { ReactNode } from 'react';
 import { useSheet } from '@/hooks/useSheet';
 import { useStudio } from '@/hooks/useStudio';
+import { useToday } from '@/hooks/useToday';
 import type { Studio } from '@/sync/Studio';
 import { Stepper } from '../calendar/Stepper';
 import { ExpenseRow } from '../expenses/ExpenseRow';
@@ -123,6 +125,7 @@ export const ProfitScreen = (): ReactNode => <CashList figure="profit" />;
 
 export function ExpensesScreen(): ReactNode {
   const sheet = useSheet();
+  const date = nearestDayIn(usePeriod().range, useToday());
   return (
     <>
       <CashList figure="expenses" />
@@ -130,7 +133,7 @@ export function ExpensesScreen(): ReactNode {
         <Button
           label="Add expense"
           icon="add"
-          onPress={() => sheet.open(<ExpenseSheet />)}
+          onPress={() => sheet.open(<ExpenseSheet date={date} />)}
         />
       </ActionBar>
     </>

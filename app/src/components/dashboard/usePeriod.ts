@@ -1,16 +1,18 @@
 import {
+  nearestDayIn,
   periodName,
   periodRange,
   type DayRange,
   type Period,
 } from '@pbm/shared/dashboard/period';
+import type { Day } from '@pbm/shared/dates/day';
 import { atom, useAtom } from 'jotai';
 import { useToday } from '@/hooks/useToday';
 
-// Counted from today, so that "this month" moves on at midnight.
-const periodAtom = atom<{ period: Period; steps: number }>({
+// The day in view stays as the period changes. Null is today, so that "this month" moves on at midnight.
+const periodAtom = atom<{ period: Period; day: Day | null }>({
   period: 'month',
-  steps: 0,
+  day: null,
 });
 
 interface ChosenPeriod {
@@ -23,13 +25,20 @@ interface ChosenPeriod {
 
 /** The period that the dashboard and the lists behind its tiles share. */
 export function usePeriod(): ChosenPeriod {
-  const [{ period, steps }, setChoice] = useAtom(periodAtom);
-  const range = periodRange(period, useToday(), steps);
+  const [{ period, day }, setChoice] = useAtom(periodAtom);
+  const today = useToday();
+  const range = periodRange(period, day ?? today);
+
+  function step(steps: number): void {
+    const nearest = nearestDayIn(periodRange(period, range.from, steps), today);
+    setChoice({ period, day: nearest === today ? null : nearest });
+  }
+
   return {
     period,
     range,
     name: periodName(period, range),
-    choose: (chosen) => setChoice({ period: chosen, steps: 0 }),
-    step: (by) => setChoice({ period, steps: steps + by }),
+    choose: (chosen) => setChoice({ period: chosen, day }),
+    step,
   };
 }

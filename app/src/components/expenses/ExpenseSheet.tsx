@@ -1,3 +1,5 @@
+import type { Day } from '@pbm/shared/dates/day';
+import { orderLinesCost } from '@pbm/shared/orders/orderFigures';
 import type { Expense } from '@pbm/shared/records/types';
 import * as field from '@pbm/shared/schemas/fields';
 import type { ReactNode } from 'react';
@@ -6,6 +8,7 @@ import { useDelete } from '@/hooks/useDelete';
 import { useMoney } from '@/hooks/useMoney';
 import { useRecordForm } from '@/hooks/useRecordForm';
 import { useSheet } from '@/hooks/useSheet';
+import { useStudio } from '@/hooks/useStudio';
 import { useToday } from '@/hooks/useToday';
 import { AmountField } from '../forms/AmountField';
 import { DateField } from '../forms/DateField';
@@ -13,11 +16,14 @@ import { FieldRow } from '../forms/FieldFrame';
 import { FormSheet } from '../forms/FormSheet';
 import { TextField } from '../forms/TextField';
 import { amountText, typedAmount, typedDay } from '../forms/typedValues';
+import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 
 interface Props {
   /** The order that a new expense belongs to, if any. */
   orderId?: string;
+  /** The day that a new expense starts with, in place of today. */
+  date?: Day;
   expense?: Expense;
 }
 
@@ -42,10 +48,24 @@ function DeleteExpense({ expense }: { expense: Expense }): ReactNode {
   );
 }
 
-export function ExpenseSheet({ orderId, expense }: Props): ReactNode {
+function LineCostsNotice({ orderId }: { orderId: string }): ReactNode {
+  const { format } = useMoney();
+  const order = useStudio().get('orders', orderId);
+  const cost = order ? orderLinesCost(order) : 0;
+  if (cost === 0) return null;
+  return (
+    <Banner
+      tone="muted"
+      message={`This order's lines already cost ${format(cost)}. An expense counts on top of that, so enter each cost once.`}
+    />
+  );
+}
+
+export function ExpenseSheet({ orderId, date, expense }: Props): ReactNode {
   const { digits } = useMoney();
   const today = useToday();
   const { close } = useSheet();
+  const ownOrderId = expense?.orderId ?? orderId;
   const form = useRecordForm({
     resource: 'expenses',
     id: expense?.id,
@@ -58,7 +78,7 @@ export function ExpenseSheet({ orderId, expense }: Props): ReactNode {
     }),
     defaults: {
       amount: expense ? amountText(expense.amount, digits) : '',
-      date: expense?.date ?? today,
+      date: expense?.date ?? date ?? today,
       category: expense?.category ?? '',
       note: expense?.note ?? '',
     },
@@ -70,6 +90,7 @@ export function ExpenseSheet({ orderId, expense }: Props): ReactNode {
       form={form}
       after={expense && <DeleteExpense expense={expense} />}
     >
+      {ownOrderId && <LineCostsNotice orderId={ownOrderId} />}
       <FieldRow>
         <AmountField name="amount" label="Amount" basis={150} />
         <DateField name="date" label="Date" basis={150} />

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { View } from '@/platform/primitives';
 import { SPACE } from '@/theme/tokens';
 import { ThemedText } from '../ui/ThemedText';
@@ -9,7 +9,7 @@ export interface FieldProps {
   name: string;
   label: string;
   hint?: string;
-  /** In a `FieldRow`: the width below which the field takes a line of its own. */
+  /** In a `FieldRow`: the width, at the usual text size, below which the field takes a line of its own. */
   basis?: number;
 }
 
@@ -25,11 +25,13 @@ export function FieldFrame({
   error,
   children,
 }: Props): ReactNode {
+  const { fontScale } = useWindowDimensions();
   return (
     <View
       style={[
         styles.field,
-        basis ? { flexBasis: basis, flexGrow: basis, flexShrink: 1 } : null,
+        basis ? styles.inRow : null,
+        basis ? { flexBasis: basis * fontScale, flexGrow: basis } : null,
       ]}
     >
       <ThemedText aria-hidden variant="small" color="muted">
@@ -56,5 +58,7 @@ export const FieldRow = ({ children }: { children: ReactNode }): ReactNode => (
 
 const styles = StyleSheet.create({
   field: { gap: SPACE.xs },
+  // A browser does not tell its text size, so there a field is kept as wide as its longest word.
+  inRow: { flexShrink: 1, minWidth: 'auto', maxWidth: '100%' },
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
 });

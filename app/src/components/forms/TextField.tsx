@@ -64,7 +64,13 @@ export function TextField({
           if (error) clearErrors(name);
           onChange(typed);
         }}
-        style={[box, text, input.multiline && styles.multiline, style]}
+        style={[
+          box,
+          text,
+          styles.input,
+          input.multiline && styles.multiline,
+          style,
+        ]}
         {...input}
       />
     </FieldFrame>
@@ -72,6 +78,8 @@ export function TextField({
 }
 
 const styles = StyleSheet.create({
+  // Otherwise a browser's input asks for twenty characters' room.
+  input: { width: '100%' },
   multiline: {
     minHeight: 88,
     paddingVertical: SPACE.sm,

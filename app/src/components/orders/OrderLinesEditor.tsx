@@ -16,6 +16,7 @@ import { FieldPages } from '../forms/FieldPages';
 import { Button } from '../ui/Button';
 import { Row } from '../ui/layout';
 import { Picker } from '../ui/Picker';
+import { ThemedText } from '../ui/ThemedText';
 import {
   blankOrderLine,
   orderLineAsTyped,
@@ -85,6 +86,12 @@ export function OrderLinesEditor({ studio }: { studio: Studio }): ReactNode {
           />
         )}
       </FieldPages>
+      {lines.fields.length > 0 && (
+        <ThemedText variant="small" color="muted">
+          Your cost and the order’s expenses both count against its profit, so
+          enter each cost once.
+        </ThemedText>
+      )}
       <Row wrap>
         <Button
           grow

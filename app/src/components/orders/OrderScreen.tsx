@@ -1,7 +1,6 @@
 import { compareText } from '@pbm/shared/dates/day';
 import { byStart } from '@pbm/shared/orders/nextEvent';
 import { orderFigures } from '@pbm/shared/orders/orderFigures';
-import { nextStatus } from '@pbm/shared/orders/orderStatus';
 import { ORDER_STATUS_LABELS } from '@pbm/shared/records/labels';
 import type { Order } from '@pbm/shared/records/types';
 import { useLocalSearchParams } from 'expo-router';
@@ -39,6 +38,7 @@ import { OldPriceQuestion } from './OldPriceQuestion';
 import { orderBadge } from './orderBadge';
 import { HeldLine, OrderBilling, OrderPanel, OrderSums } from './OrderBilling';
 import { StatusSteps } from './StatusSteps';
+import { useAdvance } from './useAdvance';
 import { useOrderActions } from './useOrderActions';
 
 const oldestFirst = <T extends { createdAt: string }>(
@@ -52,7 +52,8 @@ function OrderDetail({
   order: Order;
   studio: Studio;
 }): ReactNode {
-  const { id, status, lines, events } = order;
+  const { id, lines, events } = order;
+  const { status, next, advanceTo } = useAdvance(order, studio);
   const sheet = useSheet();
   const actions = useOrderActions(order, studio);
   const documents = oldestFirst(studio.list('documents', 'orderId', id));
@@ -64,7 +65,6 @@ function OrderDetail({
     documents,
     studio.user,
   );
-  const next = nextStatus(status);
 
   return (
     <>
@@ -239,7 +239,7 @@ function OrderDetail({
         <ActionBar>
           <Button
             label={`Advance to ${ORDER_STATUS_LABELS[next]}`}
-            onPress={() => actions.advanceTo(next)}
+            onPress={() => advanceTo(next)}
           />
         </ActionBar>
       )}

@@ -1,4 +1,6 @@
 import { compareText } from '@pbm/shared/dates/day';
+import { isClosed } from '@pbm/shared/orders/orderBilling';
+import { ORDER_STATUS_LABELS } from '@pbm/shared/records/labels';
 import type { Order } from '@pbm/shared/records/types';
 import { foldText, wordMatcher } from '@pbm/shared/search/foldText';
 import { router } from 'expo-router';
@@ -6,25 +8,22 @@ import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
 import { useStudio } from '@/hooks/useStudio';
 import type { Studio } from '@/sync/Studio';
 import { SPACE } from '@/theme/tokens';
+import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { IconButton } from '../ui/IconButton';
-import { Column, layout } from '../ui/layout';
+import { Column, layout, Row } from '../ui/layout';
+import { Picker } from '../ui/Picker';
 import { RecordList } from '../ui/RecordList';
 import { ScreenHeader } from '../ui/ScreenHeader';
 import { SearchBox } from '../ui/SearchBox';
-import { optionsOf, Segments } from '../ui/Segments';
+import { optionsOf } from '../ui/Segments';
 import { OrderRow } from './OrderRow';
 
-const FILTERS = {
-  all: 'All',
-  open: 'Open',
-  completed: 'Completed',
-  cancelled: 'Cancelled',
-};
+const FILTERS = { all: 'All', open: 'All open', ...ORDER_STATUS_LABELS };
 type Filter = keyof typeof FILTERS;
 
-const filterOf = ({ status }: Order): Filter =>
-  status === 'completed' || status === 'cancelled' ? status : 'open';
+const isShown = (order: Order, filter: Filter): boolean =>
+  filter === 'open' ? !isClosed(order) : order.status === filter;
 
 const newOrder = (): void => router.push('/orders/form');
 
@@ -43,19 +42,20 @@ function findOrders(
   const inFilter =
     filter === 'all'
       ? orders
-      : orders.filter((order) => filterOf(order) === filter);
+      : orders.filter((order) => isShown(order, filter));
   if (search.trim() === '') return inFilter;
   const matches = wordMatcher(search);
-  return inFilter.filter(({ title, customerId }) =>
-    matches(
-      foldText(`${title} ${studio.get('customers', customerId)?.name ?? ''}`),
-    ),
-  );
+  return inFilter.filter(({ title, customerId, events }) => {
+    const customer = studio.get('customers', customerId)?.name ?? '';
+    const shoots = events.map(({ type, location }) => `${type} ${location}`);
+    return matches(foldText([title, customer, ...shoots].join(' ')));
+  });
 }
 
 export function OrdersScreen(): ReactNode {
   const studio = useStudio();
   const [filter, setFilter] = useState<Filter>('all');
+  const [picking, setPicking] = useState(false);
   const [typed, setTyped] = useState('');
   const search = useDeferredValue(typed);
   const unsorted = studio.all('orders');
@@ -73,17 +73,29 @@ export function OrdersScreen(): ReactNode {
       >
         <SearchBox
           label="Search orders"
-          placeholder="Title or customer"
+          placeholder="Title, customer or venue"
           value={typed}
           onChange={setTyped}
         />
-        <Segments
-          label="Show"
+        <Row>
+          <Button
+            small
+            kind="secondary"
+            icon="filter"
+            label={`Status: ${FILTERS[filter]}`}
+            onPress={() => setPicking(true)}
+          />
+        </Row>
+      </Column>
+      {picking && (
+        <Picker
+          title="Status"
           options={optionsOf(FILTERS)}
           value={filter}
-          onChange={setFilter}
+          onPick={(picked) => setFilter(picked as Filter)}
+          onClose={() => setPicking(false)}
         />
-      </Column>
+      )}
       <RecordList
         data={findOrders(studio, orders, filter, search)}
         topKey={`${filter} ${search}`}

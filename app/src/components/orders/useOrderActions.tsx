@@ -1,10 +1,9 @@
 import { cancelEdit } from '@pbm/shared/orders/cancelOrder';
 import { heldIn } from '@pbm/shared/payments/rowFigures';
-import type { DocumentKind, OrderStatus } from '@pbm/shared/records/kinds';
+import type { DocumentKind } from '@pbm/shared/records/kinds';
 import type { Order } from '@pbm/shared/records/types';
 import { recordToWire } from '@pbm/shared/records/wire';
 import type { PatchBody } from '@pbm/shared/schemas/bodies';
-import { countOf } from '@pbm/shared/text/countOf';
 import { router } from 'expo-router';
 import { useAttempt } from '@/hooks/useAttempt';
 import { useConfirm } from '@/hooks/useConfirm';
@@ -20,7 +19,6 @@ import { billingOf } from './orderRecords';
 
 interface OrderActions {
   edit: () => void;
-  advanceTo: (status: OrderStatus) => void;
   setDelivered: (lineId: string, delivered: boolean) => void;
   createDocument: (kind: DocumentKind) => void;
   cancel: () => void;
@@ -30,13 +28,13 @@ interface OrderActions {
 export function useOrderActions(order: Order, studio: Studio): OrderActions {
   const { id, lines } = order;
   const { sync } = useSession();
-  const { digits, format } = useMoney();
+  const { digits } = useMoney();
   const attempt = useAttempt();
   const confirm = useConfirm();
   const remove = useDelete();
   const goBack = useGoBack();
   const sheet = useSheet();
-  const { outstanding, toInvoice } = billingOf(studio, order);
+  const { outstanding } = billingOf(studio, order);
 
   const update = (body: PatchBody<'orders'>): Promise<void> =>
     sync.save({ op: 'update', resource: 'orders', id, body, opened: order });
@@ -46,29 +44,6 @@ export function useOrderActions(order: Order, studio: Studio): OrderActions {
       line.id === lineId ? { ...line, delivered } : line,
     );
     return update(recordToWire('orders', { lines: ticked }, digits));
-  }
-
-  async function mayComplete(): Promise<boolean> {
-    const undelivered = lines.filter(({ delivered }) => !delivered).length;
-    const message = [
-      undelivered > 0
-        ? `${countOf(undelivered, 'line')} not yet delivered.`
-        : '',
-      outstanding > 0 ? `${format(outstanding)} is still outstanding.` : '',
-      toInvoice > 0
-        ? `${format(toInvoice)} is not invoiced, and completing gives it up.`
-        : '',
-    ]
-      .filter(Boolean)
-      .join(' ');
-    return (
-      !message ||
-      confirm({
-        title: 'Complete this order?',
-        message,
-        confirm: 'Complete anyway',
-      })
-    );
   }
 
   async function cancel(): Promise<void> {
@@ -89,11 +64,6 @@ export function useOrderActions(order: Order, studio: Studio): OrderActions {
 
   return {
     edit: () => router.push({ pathname: '/orders/form', params: { id } }),
-    advanceTo: (status) =>
-      attempt(async () => {
-        if (status !== 'completed' || (await mayComplete()))
-          await update({ status });
-      }),
     setDelivered: (lineId, delivered) =>
       attempt(() => setDelivered(lineId, delivered)),
     createDocument: (kind) =>

@@ -15,7 +15,7 @@ import type { Studio } from '@/sync/Studio';
 import { Button } from '../ui/Button';
 import { Row } from '../ui/layout';
 import { itemName } from './describeSave';
-import { labelOf, valueText } from './describeValue';
+import { labelOf, valueText, within } from './describeValue';
 import { CardDetail, ReviewCard } from './ReviewCard';
 import { useWording } from './useWording';
 
@@ -40,7 +40,7 @@ export function LostValueCard({ clash, studio }: ClashProps): ReactNode {
   const item = items.find(({ id }) => id === itemId);
   const now = itemId ? (part ? item?.[part] : item) : stored;
   const text = (value: unknown): string =>
-    (field && valueText(field, value, wording)) ||
+    (field && valueText(field, value, within(item, wording))) ||
     (value === undefined || (itemId && !part) ? 'Removed' : 'Empty');
   const what = joinDetails(
     labelOf(name),

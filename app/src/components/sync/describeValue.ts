@@ -4,6 +4,7 @@ import type { Values } from '@pbm/shared/merge/Spot';
 import type { Field, Fields } from '@pbm/shared/model/Field';
 import { parseDecimal } from '@pbm/shared/money/amount';
 import type { MoneyFormatter } from '@pbm/shared/money/formatMoney';
+import { asWords } from '@pbm/shared/text/asWords';
 import { z } from 'zod';
 import { thisReader } from '@/platform/calendar';
 
@@ -34,11 +35,6 @@ const LABELS: Partial<Record<string, string>> = {
   deletedAt: 'Hidden',
   assignedLineIds: 'Lines covered',
 };
-
-function asWords(name: string): string {
-  const words = name.replace(/_|(?=[A-Z])/g, ' ').toLowerCase();
-  return words.charAt(0).toUpperCase() + words.slice(1);
-}
 
 export const labelOf = (name: string): string => LABELS[name] ?? asWords(name);
 

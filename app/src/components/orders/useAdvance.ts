@@ -1,0 +1,84 @@
+import { nextStatus } from '@pbm/shared/orders/orderStatus';
+import { ORDER_STEPS, type OrderStatus } from '@pbm/shared/records/kinds';
+import { ORDER_STATUS_LABELS } from '@pbm/shared/records/labels';
+import type { Order } from '@pbm/shared/records/types';
+import { countOf } from '@pbm/shared/text/countOf';
+import { useAttempt } from '@/hooks/useAttempt';
+import { useConfirm } from '@/hooks/useConfirm';
+import { useMoney } from '@/hooks/useMoney';
+import { useSession } from '@/hooks/useSession';
+import { useUndoableStep, useWaitingKey } from '@/hooks/useUndoableStep';
+import type { Studio } from '@/sync/Studio';
+import { billingOf } from './orderRecords';
+
+interface Advance {
+  /** The order's status, or the step that can still be undone. */
+  status: OrderStatus;
+  next: OrderStatus | null;
+  advanceTo: (step: OrderStatus) => void;
+}
+
+/** Steps go forward only, so each is taken a few seconds after its tap. */
+export function useAdvance(order: Order, studio: Studio): Advance {
+  const { id, lines } = order;
+  const { sync } = useSession();
+  const { format } = useMoney();
+  const attempt = useAttempt();
+  const confirm = useConfirm();
+  const takeUndoably = useUndoableStep();
+  const waitingKey = useWaitingKey();
+  const keyOf = (step: OrderStatus): string => `order ${id} ${step}`;
+  const waiting = ORDER_STEPS.find((step) => keyOf(step) === waitingKey);
+  const status =
+    order.status === 'cancelled' ? order.status : (waiting ?? order.status);
+
+  async function mayComplete(): Promise<boolean> {
+    const { outstanding, toInvoice } = billingOf(studio, order);
+    const undelivered = lines.filter(({ delivered }) => !delivered).length;
+    const message = [
+      undelivered > 0
+        ? `${countOf(undelivered, 'line')} not yet delivered.`
+        : '',
+      outstanding > 0 ? `${format(outstanding)} is still outstanding.` : '',
+      toInvoice > 0
+        ? `${format(toInvoice)} is not invoiced, and completing gives it up.`
+        : '',
+    ]
+      .filter(Boolean)
+      .join(' ');
+    return (
+      !message ||
+      confirm({
+        title: 'Complete this order?',
+        message,
+        confirm: 'Complete anyway',
+      })
+    );
+  }
+
+  async function take(step: OrderStatus): Promise<void> {
+    // The order may have been cancelled or deleted meanwhile.
+    const latest = sync.studio().get('orders', id);
+    if (!latest || latest.status === 'cancelled') return;
+    await sync.save({
+      op: 'update',
+      resource: 'orders',
+      id,
+      body: { status: step },
+    });
+  }
+
+  return {
+    status,
+    next: nextStatus(status),
+    advanceTo: (step) =>
+      attempt(async () => {
+        if (step === 'completed' && !(await mayComplete())) return;
+        takeUndoably({
+          key: keyOf(step),
+          message: `Advanced to ${ORDER_STATUS_LABELS[step]}.`,
+          take: () => take(step),
+        });
+      }),
+  };
+}
