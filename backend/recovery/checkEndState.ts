@@ -1,7 +1,8 @@
 import { compareText } from '@pbm/shared/dates/day';
+import { paperDetailsOf } from '@pbm/shared/documents/paperDetails';
 import { Refusal } from '@pbm/shared/errors/Refusal';
 import { heldIn } from '@pbm/shared/payments/rowFigures';
-import type { Payment } from '@pbm/shared/records/types';
+import type { BillingDocument, Payment } from '@pbm/shared/records/types';
 import { checkPricing } from '@pbm/shared/writes/checkAmounts';
 import { priced } from '@pbm/shared/writes/documentRules';
 import { settleInvoice } from '@pbm/shared/writes/settleInvoice';
@@ -20,6 +21,19 @@ function refusalOf(check: () => unknown): Refusal | undefined {
   }
 }
 
+/** A document that release 0.1.0 sent keeps the studio's details as they are now, as in the database's upgrade. */
+function withPaper(
+  { source }: WritePlan,
+  document: BillingDocument,
+): BillingDocument {
+  const { sentAt, issued, importId } = document;
+  if (!sentAt || issued || importId) return document;
+  return {
+    ...document,
+    issued: paperDetailsOf(document, undefined, [], source.user),
+  };
+}
+
 function checkPrices(state: EndState, plan: WritePlan): void {
   for (const resource of ['orders', 'documents'] as const) {
     for (const id of state.changed[resource].keys()) {
@@ -27,7 +41,11 @@ function checkPrices(state: EndState, plan: WritePlan): void {
       if (!record) continue;
       const refusal = refusalOf(() =>
         'total' in record
-          ? state.set(resource, id, priced(plan, record, false))
+          ? state.set(
+              resource,
+              id,
+              priced(plan, withPaper(plan, record), false),
+            )
           : checkPricing(record),
       );
       if (refusal) state.leaveOut(resource, id, refusal);
