@@ -42,7 +42,7 @@ test('a backup of format 1 restores', { timeout: 180_000 }, async () => {
     }),
   ).toMatchObject({ name: 'Zoë 山田', phone: '+44 20 7946 0958' });
   expect(changes.orders.items).toMatchObject([
-    { taxRate: null, priceConfirmed: false },
+    { taxRate: null, priceConfirmed: false, events: [{ timeZone: null }] },
   ]);
   expect(changes.documents.items).toMatchObject([
     { total: '1100.00', tax: '100.00' },

@@ -52,6 +52,9 @@ test('case 39: a wedding in Rome is at 3 PM in New York and in Rome', async ({
       }),
     );
 
+  await tap(page, 'Edit');
+  await expect(shown(page, /^This overlaps .*Rome time\)\.$/)).toBeVisible();
+
   const inRome = await newPhone({ timezoneId: 'Europe/Rome' });
   await signIn(inRome);
   await openRecord(inRome, 'orders', id);

@@ -40,6 +40,7 @@ test('a double tap on Advance moves an order one step', async ({
     button(page, 'Advance to Shot'),
   );
   await tap(page, 'Advance to Shot');
+  await tap(page, 'Dismiss');
   await expect
     .poll(async () => (await account.read('orders', id)).status)
     .toBe('shot');
@@ -74,14 +75,14 @@ test("the browser's Back asks before typed text is lost, and closes a sheet or d
   await expect(field(page, 'Search customers')).toBeVisible();
 });
 
-test('an error on a picker shows beside Save, and an overnight event keeps its length when moved', async ({
+test('an error on a picker shows beside Save, and a two-day event keeps its length when moved', async ({
   page,
   account,
   signIn,
 }) => {
   const { id } = await account.order({
     events: [
-      { startsAt: '2099-06-19T14:00:00Z', endsAt: '2099-06-20T01:00:00Z' },
+      { startsAt: '2099-06-19T14:00:00Z', endsAt: '2099-06-20T18:00:00Z' },
     ],
   });
   await signIn(page);

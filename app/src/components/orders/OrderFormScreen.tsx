@@ -154,7 +154,7 @@ function OrderForm({
       <ThemedText role="heading" variant="heading">
         Events
       </ThemedText>
-      <EventsEditor />
+      <EventsEditor orderId={order?.id} />
       <TextField
         name="notes"
         label="Notes"
