@@ -1,3 +1,5 @@
+import { inOrder } from '@pbm/shared/activity/inOrder';
+import { lineText } from '@pbm/shared/activity/lineText';
 import { toInstant, utcDay } from '@pbm/shared/dates/day';
 import {
   customerHistory,
@@ -20,29 +22,36 @@ import { AccountRecords } from '../records/AccountRecords';
 import { notFound } from '../records/applyWrite';
 import type { Services } from '../Services';
 import { present } from './present';
-import { idOf, periodQuery, queryOf } from './requestInput';
+import { idOf, periodQuery, queryOf, zoneQuery } from './requestInput';
 
 const historyQuery = z.object({ today: field.day.optional() });
 const statementQuery = periodQuery.safeExtend({ orderId: field.id.optional() });
 
-function readCustomer(
+/** Reads the records of the customer that a request names, or of whoever they were merged into. */
+function withCustomer<T>(
   { db }: Services,
   request: Request,
-): Promise<CustomerRecords> {
+  read: (records: AccountRecords, customerId: string) => Promise<T>,
+): Promise<T> {
   const given = idOf(request, 'customers');
   return inSnapshot(db, async (tx) => {
     const records = new AccountRecords(tx, ownerOf(request));
     const customer = await records.get('customers', given);
     if (!customer) throw notFound('customers');
-    const id = survivorIdOf(customer);
-    return {
-      orders: await records.list('orders', 'customerId', id),
-      documents: await records.list('documents', 'customerId', id),
-      payments: await records.list('payments', 'customerId', id),
-      notes: await records.list('notes', 'customerId', id),
-    };
+    return read(records, survivorIdOf(customer));
   });
 }
+
+const readCustomer = (
+  services: Services,
+  request: Request,
+): Promise<CustomerRecords> =>
+  withCustomer(services, request, async (records, id) => ({
+    orders: await records.list('orders', 'customerId', id),
+    documents: await records.list('documents', 'customerId', id),
+    payments: await records.list('payments', 'customerId', id),
+    notes: await records.list('notes', 'customerId', id),
+  }));
 
 export function historyRoutes(services: Services): Router {
   const router = Router();
@@ -79,6 +88,20 @@ export function historyRoutes(services: Services): Router {
         STATEMENT_DECIMALS,
       ),
     );
+  });
+
+  router.get('/customers/:id/activity', async (request, response) => {
+    const reader = { ...queryOf(request, zoneQuery), locale: 'en-US' };
+    const lines = await withCustomer(services, request, (records, id) =>
+      records.list('activity', 'customerId', id),
+    );
+    const items = inOrder(lines).map((line) => ({
+      at: line.createdAt,
+      kind: line.kind,
+      recordId: line.recordId,
+      text: lineText(line, reader),
+    }));
+    response.json({ items });
   });
 
   return router;

@@ -9,7 +9,7 @@ beforeEach(() => {
   studio = new TestStudio();
 });
 
-const reader = { locale: 'en-US', moment: (at: string) => at.slice(0, 16) };
+const reader = { locale: 'en-US', timeZone: 'America/New_York' };
 const texts = (customerId?: string | null) =>
   inOrder(studio.rows('activity'))
     .filter(
@@ -80,7 +80,11 @@ test('a money row is named as it was, and both invoices know of a move', async (
 });
 
 describe('an order', () => {
-  const ceremony = { type: 'Ceremony', startsAt: '2027-06-12T14:00:00Z' };
+  const ceremony = {
+    type: 'Ceremony',
+    startsAt: '2027-06-12T14:00:00Z',
+    timeZone: 'Europe/Rome',
+  };
 
   test('tells of its status, its price with tax and its shoots, and not of a tick', async () => {
     const { id, lines } = await studio.order({
@@ -100,8 +104,8 @@ describe('an order', () => {
     await studio.remove('orders', id);
     expect(texts()).toEqual([
       'Order “Wedding”: status from Enquiry to Booked; price from $1,200.00 to $1,080.00',
-      'Order “Wedding”: Ceremony moved from 2027-06-12T14:00 to 2027-09-04T14:00',
-      'Order “Wedding”: Ceremony removed (2027-09-04T14:00)',
+      'Order “Wedding”: Ceremony moved from Sat 12 Jun 2027, 4:00 PM Rome time to Sat 4 Sep 2027, 4:00 PM Rome time',
+      'Order “Wedding”: Ceremony removed (Sat 4 Sep 2027, 4:00 PM Rome time)',
       'Order “Wedding” deleted',
     ]);
   });

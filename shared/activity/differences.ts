@@ -7,7 +7,7 @@ export const differenceOf = (
   label: string,
   form: Difference['form'],
   [from, to]: readonly Value[],
-  more: Partial<Pick<Difference, 'item' | 'timeZone'>> = {},
+  more: Partial<Pick<Difference, 'item' | 'fromZone' | 'toZone'>> = {},
 ): Difference[] =>
   (from || null) === (to || null)
     ? []
@@ -18,7 +18,8 @@ export const differenceOf = (
           from: from || null,
           to: to || null,
           item: more.item || null,
-          timeZone: more.timeZone ?? null,
+          fromZone: more.fromZone ?? null,
+          toZone: more.toZone ?? null,
         },
       ];
 

@@ -11,39 +11,19 @@ type Money = (amount: Milli) => string;
 type Versions = [before: BillingDocument, after: BillingDocument];
 
 function lineDifferences(pair: Pair<DocumentLine>, money: Money): Difference[] {
-  const [before, after] = pair;
-  const item = { item: (after ?? before)?.description };
-  if (!before || !after) {
+  const [was, is] = pair;
+  const item = { item: (is ?? was)?.description };
+  if (!was || !is) {
     const sums = pair.map((line) => line && money(line.qty * line.unitPrice));
     return differenceOf('line', 'amount', sums, item);
   }
-  const both = (read: (line: DocumentLine) => string): string[] =>
-    [before, after].map(read);
+  const prices = [was.unitPrice, is.unitPrice].map(money);
   return [
-    differenceOf(
-      'wording',
-      'words',
-      both((line) => line.description),
-    ),
-    differenceOf(
-      'contents',
-      'words',
-      both((line) => line.contents),
-      item,
-    ),
-    differenceOf(
-      'quantity',
-      'text',
-      both((line) => `${line.qty}`),
-      item,
-    ),
-    differenceOf(
-      'price',
-      'amount',
-      both((line) => money(line.unitPrice)),
-      item,
-    ),
-  ].flat();
+    ...differenceOf('wording', 'words', [was.description, is.description]),
+    ...differenceOf('contents', 'words', [was.contents, is.contents], item),
+    ...differenceOf('quantity', 'text', [was.qty, is.qty].map(String), item),
+    ...differenceOf('price', 'amount', prices, item),
+  ];
 }
 
 function instalmentDifferences(
@@ -76,74 +56,41 @@ const issuedDetails = ({ issued, orderTitle }: BillingDocument): string =>
     .filter(Boolean)
     .join(', ');
 
+function issuedDifferences(versions: Versions): Difference[] {
+  const [was, is] = versions.map(({ issued }) => issued?.shoots[0]);
+  const zones = { fromZone: was?.timeZone, toZone: is?.timeZone };
+  return [
+    ...differenceOf('heading', 'words', versions.map(issuedDetails)),
+    ...differenceOf('shoot', 'instant', [was?.startsAt, is?.startsAt], zones),
+    ...differenceOf('place', 'words', [was?.location, is?.location]),
+  ];
+}
+
 /** What a client who holds the first would see changed in the second. */
 function paperDifferences(versions: Versions, money: Money): Difference[] {
-  const [before, after] = versions;
-  const both = (
-    read: (each: BillingDocument) => string | null,
-  ): (string | null)[] => versions.map(read);
-  const due = after.kind === 'invoice' ? 'due date' : 'valid-until date';
-  const shoots = (
-    read: (shoot: { startsAt: string; location: string }) => string,
-  ): (string | null)[] =>
-    both(({ issued }) => (issued?.shoots[0] ? read(issued.shoots[0]) : null));
+  const [was, is] = versions;
+  const due = is.kind === 'invoice' ? 'due date' : 'valid-until date';
+  const lines = pairItems(was.lines, is.lines, (line) => line.description);
   return [
-    differenceOf(
-      'total',
-      'amount',
-      both(({ total }) => money(total)),
-    ),
-    ...pairItems(before.lines, after.lines, (line) => line.description).map(
-      (pair) => lineDifferences(pair, money),
-    ),
-    differenceOf(
+    ...differenceOf('total', 'amount', [was.total, is.total].map(money)),
+    ...lines.flatMap((pair) => lineDifferences(pair, money)),
+    ...differenceOf(
       'discount',
       'amount',
-      both(({ discount }) => money(discount)),
+      [was.discount, is.discount].map(money),
     ),
-    differenceOf('tax', 'text', both(taxTerms)),
-    differenceOf(
-      'issue date',
-      'day',
-      both(({ issueDate }) => issueDate),
-    ),
-    differenceOf(
-      due,
-      'day',
-      both(({ dueDate }) => dueDate),
-    ),
-    instalmentDifferences(versions, money),
-    differenceOf(
-      'payer',
-      'words',
-      both(({ billTo }) => billTo.name),
-    ),
-    differenceOf(
-      'address',
-      'words',
-      both(({ billTo }) => billTo.address),
-    ),
-    differenceOf(
-      'notes',
-      'words',
-      both(({ notes }) => notes),
-    ),
-    ...(before.issued
-      ? [
-          differenceOf('heading', 'words', both(issuedDetails)),
-          differenceOf(
-            'shoot',
-            'instant',
-            shoots(({ startsAt }) => startsAt),
-          ),
-          differenceOf(
-            'place',
-            'words',
-            shoots(({ location }) => location),
-          ),
-        ]
-      : []),
-  ].flat();
+    ...differenceOf('tax', 'text', versions.map(taxTerms)),
+    ...differenceOf('issue date', 'day', [was.issueDate, is.issueDate]),
+    ...differenceOf(due, 'day', [was.dueDate, is.dueDate]),
+    ...instalmentDifferences(versions, money),
+    ...differenceOf('payer', 'words', [was.billTo.name, is.billTo.name]),
+    ...differenceOf('address', 'words', [
+      was.billTo.address,
+      is.billTo.address,
+    ]),
+    ...differenceOf('notes', 'words', [was.notes, is.notes]),
+    ...(was.issued ? issuedDifferences(versions) : []),
+  ];
 }
 
 const isAnswered = ({ status }: BillingDocument): boolean =>

@@ -1,21 +1,16 @@
-import type { Instant } from '../dates/day';
+import { formatShoot, type Reader } from '../calendar/shootTimes';
 import { formatDay } from '../dates/formatDate';
 import { parseDecimal } from '../money/amount';
 import { moneyFormatter } from '../money/formatMoney';
 import { KIND_LABELS } from '../records/labels';
 import type { ChangeLine, Difference } from './ChangeLine';
 
-/** How the reader writes amounts and moments. */
-export interface Reader {
-  locale: string;
-  moment: (instant: Instant, timeZone: string | null) => string;
-}
-
 type Money = (decimal: string) => string;
 
 function valueText(
-  { form, timeZone }: Difference,
+  { form }: Difference,
   value: string,
+  timeZone: string | null,
   money: Money,
   reader: Reader,
 ): string {
@@ -25,7 +20,7 @@ function valueText(
     case 'day':
       return formatDay(value);
     case 'instant':
-      return reader.moment(value, timeZone);
+      return formatShoot({ startsAt: value, timeZone }, reader);
     case 'words':
       return `“${value}”`;
     case 'text':
@@ -40,9 +35,10 @@ function differenceText(
   reader: Reader,
 ): string {
   const { label, item } = difference;
-  const [from, to] = [difference.from, difference.to].map(
-    (value) => value && valueText(difference, value, money, reader),
-  );
+  const textOf = (value: string | null, zone: string | null): string | null =>
+    value && valueText(difference, value, zone, money, reader);
+  const from = textOf(difference.from, difference.fromZone);
+  const to = textOf(difference.to, difference.toZone);
   if (kind === 'moved') return to ? `to ${to}` : `here from ${from}`;
   if (kind === 'lost')
     return `${label} ${from ?? 'empty'} gave way to ${to ?? 'empty'}`;

@@ -103,7 +103,15 @@ export async function lostValueLine(
         : flatText(field, value),
     );
   const label = fieldLabel(part ?? name).toLowerCase();
-  const differences = differenceOf(label, formOf(field), texts);
+  const order =
+    name === 'events' ? await source.get('orders', clash.recordId) : undefined;
+  const zone = order?.events.find(
+    (event) => event.id === clash.itemId,
+  )?.timeZone;
+  const differences = differenceOf(label, formOf(field), texts, {
+    fromZone: zone,
+    toZone: zone,
+  });
   if (differences.length === 0) return null;
   const facts = { ...subject, kind: 'lost' as const, differences };
   return newLine(facts, derivedId('lost', id), createdAt, source.user.currency);

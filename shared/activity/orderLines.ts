@@ -29,16 +29,15 @@ async function priceDifference(
 function shootDifferences([before, after]: Pair<OrderEvent>): Difference[] {
   if (!before) return [];
   const label = before.type || 'Shoot';
-  if (!after) return differenceOf(label, 'instant', [before.startsAt, null]);
-  const moved = differenceOf(`${label} moved`, 'instant', [
-    before.startsAt,
-    after.startsAt,
-  ]);
+  const zones = { fromZone: before.timeZone, toZone: after?.timeZone };
+  const starts = [before.startsAt, after?.startsAt];
+  if (!after) return differenceOf(label, 'instant', starts, zones);
+  const moved = differenceOf(`${label} moved`, 'instant', starts, zones);
   const ends = [before.endsAt, after.endsAt];
   return [
     ...(moved.length > 0
       ? moved
-      : differenceOf(`${label} end`, 'instant', ends)),
+      : differenceOf(`${label} end`, 'instant', ends, zones)),
     ...differenceOf(`${label} place`, 'words', [
       before.location,
       after.location,

@@ -23,29 +23,16 @@ export async function paymentLines(
   if (!after) return [{ ...was, kind: 'deleted' }];
 
   const is = await rowSubject(source, after);
-  const both = (read: (row: Payment) => string | null): (string | null)[] =>
-    [before, after].map(read);
+  const methods = [before, after].map(({ method }) => METHOD_LABELS[method]);
   const differences = [
-    differenceOf('amount', 'amount', [was.amount, is.amount]),
-    differenceOf('moved', 'text', [was, is].map(placeOf)),
-    differenceOf('kind', 'text', both(rowName)),
-    differenceOf('date', 'day', [was.date, is.date]),
-    differenceOf(
-      'method',
-      'text',
-      both(({ method }) => METHOD_LABELS[method]),
-    ),
-    differenceOf(
-      'reference',
-      'words',
-      both(({ reference }) => reference),
-    ),
-    differenceOf(
-      'payer',
-      'words',
-      both(({ paidBy }) => paidBy),
-    ),
-  ].flat();
+    ...differenceOf('amount', 'amount', [was.amount, is.amount]),
+    ...differenceOf('moved', 'text', [was, is].map(placeOf)),
+    ...differenceOf('kind', 'text', [before, after].map(rowName)),
+    ...differenceOf('date', 'day', [was.date, is.date]),
+    ...differenceOf('method', 'text', methods),
+    ...differenceOf('reference', 'words', [before.reference, after.reference]),
+    ...differenceOf('payer', 'words', [before.paidBy, after.paidBy]),
+  ];
   if (differences.length === 0) return [];
   const hasMoved = was.documentId !== is.documentId;
   return [

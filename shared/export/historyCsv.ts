@@ -57,13 +57,23 @@ function historyRow(entry: HistoryEntry, currency: string): Cell[] {
   ];
 }
 
+/** A pinned note has no date, so it comes first. */
+const pinnedRow = (text: string): Cell[] =>
+  HEADINGS.map(
+    (heading) => ({ Type: 'Pinned note', Description: text })[heading],
+  );
+
 /** One customer's history. The Billed, Paid and Held columns add up to that customer's totals. */
 export const historyCsv = (
   entries: readonly HistoryEntry[],
   currency: string,
+  pinnedNote = '',
 ): string =>
   toCsv(
     HEADINGS,
-    entries.map((entry) => historyRow(entry, currency)),
+    [
+      ...(pinnedNote ? [pinnedRow(pinnedNote)] : []),
+      ...entries.map((entry) => historyRow(entry, currency)),
+    ],
     currency,
   );

@@ -47,8 +47,9 @@ const differences = field.listOf(
     form: field.oneOf(['text', 'words', 'amount', 'day', 'instant']),
     from: anyText,
     to: anyText,
-    /** The zone in which an instant reads, where it has one. */
-    timeZone: anyText,
+    /** The zones in which two instants read, where they have any. */
+    fromZone: anyText,
+    toZone: anyText,
   },
   { max: 10_000, noun: 'differences' },
 );

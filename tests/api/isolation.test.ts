@@ -36,7 +36,7 @@ test("a second account can see and change nothing of the first's", async () => {
       removed: [],
     });
   }
-  for (const view of ['history', 'statement']) {
+  for (const view of ['history', 'statement', 'activity']) {
     expect(
       await outcome(other.get(`/customers/${theirs.customers.id}/${view}`)),
     ).toBe('404 not_found');
@@ -102,7 +102,7 @@ test('without a token, every private route answers 401', async () => {
       'POST /numbering',
       'POST /auth/sign-out',
     ],
-    ...['history', 'statement'].map(
+    ...['history', 'statement', 'activity'].map(
       (view) => `GET /customers/${theirs.customers.id}/${view}`,
     ),
     ...RESOURCES.flatMap((resource) => [

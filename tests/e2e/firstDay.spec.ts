@@ -64,7 +64,7 @@ test('a first customer is billed and pays, and it is all there after a restart',
     await expectTotals(page, '1,100 / 400 / 700');
 
     await tap(page, /^Asha Rao/);
-    await choose(page, 'Add note');
+    await tap(page, 'Add note');
     await fill(page, { Text: 'Wants the album by June' });
     await tap(page, 'Save note');
     await expectTotals(page, '1,100 / 400 / 700');

@@ -1,9 +1,10 @@
 import { localDay } from '@pbm/shared/dates/day';
 import type { Paper, PaperContext } from '@pbm/shared/papers/Paper';
+import { reportEdit, type Report } from '@/components/activity/reportEdit';
 import { LOCALE } from '@/platform/locale';
 import { sharePaper } from '@/platform/shareFile';
 import type { Studio } from '@/sync/Studio';
-import { OFFLINE_MESSAGE } from './useAttempt';
+import { OFFLINE_MESSAGE, useAttempt } from './useAttempt';
 import { useSession } from './useSession';
 import { useToast } from './useToast';
 
@@ -13,14 +14,17 @@ type MakePaper = (context: PaperContext, studio: Studio) => Paper;
 type SharePaper = (
   documentIds: readonly string[],
   make: MakePaper,
+  /** What the history says was shared. Left out, the caller sees to that. */
+  logged?: Pick<Report, 'subject' | 'recordId'>,
 ) => Promise<boolean>;
 
 /** Shares a paper made on the phone, once the documents that it names have their numbers. */
 export function useSharePaper(): SharePaper {
   const { sync } = useSession();
   const toast = useToast();
+  const attempt = useAttempt();
 
-  return async (documentIds, make) => {
+  return async (documentIds, make, logged) => {
     const unnumbered = (): boolean =>
       documentIds.some((id) => !sync.studio().get('documents', id)?.number);
     if (unnumbered()) await sync.syncNow();
@@ -37,6 +41,11 @@ export function useSharePaper(): SharePaper {
         studio,
       ),
     );
+    if (logged) {
+      const line = reportEdit({ kind: 'shared', ...logged });
+      // A Retry of its own, which does not share the paper again.
+      attempt(() => sync.save(line));
+    }
     return true;
   };
 }

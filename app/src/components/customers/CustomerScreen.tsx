@@ -4,13 +4,11 @@ import { survivorOf } from '@pbm/shared/people/survivorOf';
 import type { Customer } from '@pbm/shared/records/types';
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { useMoney } from '@/hooks/useMoney';
 import { useStudio } from '@/hooks/useStudio';
 import { useToday } from '@/hooks/useToday';
 import type { Studio } from '@/sync/Studio';
 import { SPACE } from '@/theme/tokens';
 import { ActionBar } from '../ui/ActionBar';
-import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { IconButton } from '../ui/IconButton';
@@ -23,15 +21,16 @@ import { SearchBox } from '../ui/SearchBox';
 import { optionsOf, Segments } from '../ui/Segments';
 import { CustomerSummary } from './CustomerSummary';
 import { EmptyTab } from './EmptyTab';
-import { filterHistory } from './filterHistory';
 import {
   countByTab,
-  historyItems,
+  pinnedOf,
   TAB_LABELS,
+  tabItems,
   type HistoryTab,
 } from './historyItems';
 import { HistoryRow } from './HistoryRow';
 import { useCustomerActions } from './useCustomerActions';
+import { useTimeline } from './useTimeline';
 
 function CustomerHistory({
   customer,
@@ -40,20 +39,17 @@ function CustomerHistory({
   customer: Customer;
   studio: Studio;
 }): ReactNode {
-  const { digits } = useMoney();
   const actions = useCustomerActions(customer);
   const [tab, setTab] = useState<HistoryTab>('all');
-  // Null until the filter is asked for, so that the history starts higher up.
-  const [query, setQuery] = useState<string | null>(null);
   const history = joinTransfers(
     customerHistory(studio.recordsOf(customer.id), studio.user),
   );
-  const counts = countByTab(history);
+  const pinned = pinnedOf(customer);
+  const counts = countByTab(history, pinned);
+  const timeline = useTimeline(customer, history, studio);
+  const { query, setQuery } = timeline;
   const owes = studio.totalsOf(customer.id, useToday()).leftToPay > 0;
-  const items = historyItems(
-    tab === 'all' ? filterHistory(history, query ?? '', digits) : history,
-    tab,
-  );
+  const items = tab === 'all' ? timeline.items : tabItems(history, pinned, tab);
 
   const header = (
     <Column padded gap="sm" style={{ paddingBottom: SPACE.xs }}>
@@ -79,9 +75,6 @@ function CustomerHistory({
           onChange={setQuery}
         />
       )}
-      {tab === 'notes' && customer.notes !== '' && (
-        <Banner tone="brand" icon="pin-outline" message={customer.notes} />
-      )}
     </Column>
   );
 
@@ -102,11 +95,6 @@ function CustomerHistory({
               label: 'New order',
               icon: 'camera-outline',
               onPress: actions.newOrder,
-            },
-            {
-              label: 'Add note',
-              icon: 'chatbox-outline',
-              onPress: actions.addNote,
             },
             {
               label: 'Record a deposit or tip',
@@ -136,26 +124,24 @@ function CustomerHistory({
       <RecordList
         data={items}
         keyExtractor={(item) =>
-          typeof item === 'string' ? item : `${item.kind} ${item.record.id}`
+          typeof item !== 'object'
+            ? String(item)
+            : `${item.kind} ${item.record.id}`
         }
         getItemType={(item) =>
-          typeof item === 'string' ? 'heading' : item.kind
+          typeof item === 'object' ? item.kind : typeof item
         }
         renderItem={({ item }) => (
           <HistoryRow
             item={item}
             tab={tab}
             studio={studio}
-            onFilter={
-              tab === 'all' && query === null && item === items[0]
-                ? () => setQuery('')
-                : undefined
-            }
+            timeline={timeline}
           />
         )}
         ListHeaderComponent={header}
         ListEmptyComponent={
-          counts[tab] > 0 ? (
+          tab === 'all' && query ? (
             <EmptyState icon="search-outline" title="Nothing matches" />
           ) : (
             <EmptyTab
@@ -169,6 +155,13 @@ function CustomerHistory({
       />
       <ActionBar>
         <Row wrap>
+          {tab !== 'notes' && (
+            <IconButton
+              icon="chatbox-ellipses-outline"
+              label="Add note"
+              onPress={actions.addNote}
+            />
+          )}
           {tab === 'notes' ? (
             <Button
               grow

@@ -1,30 +1,37 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Studio } from '@/sync/Studio';
-import { SPACE } from '@/theme/tokens';
+import { SPACE, TOUCH_TARGET } from '@/theme/tokens';
+import { ChangeRow } from '../activity/ChangeRow';
 import { DocumentRow } from '../documents/DocumentRow';
 import { NoteRow } from '../notes/NoteRow';
+import { PinnedNoteRow } from '../notes/PinnedNoteRow';
 import { OrderBilling } from '../orders/OrderBilling';
 import { OrderRow } from '../orders/OrderRow';
 import { TransferRow } from '../payments/PaymentRow';
-import { IconButton } from '../ui/IconButton';
+import { Button } from '../ui/Button';
 import { layout, Row } from '../ui/layout';
 import { ThemedText } from '../ui/ThemedText';
 import type { HistoryItem, HistoryTab } from './historyItems';
 import { TimelineRow } from './TimelineRow';
+import { TimelineShootRow } from './TimelineShootRow';
+import { TimelineTools } from './TimelineTools';
+import type { Timeline } from './useTimeline';
 
 interface Props {
   item: HistoryItem;
   tab: HistoryTab;
   studio: Studio;
-  /** Gives a heading the button that opens the filter. */
-  onFilter?: () => void;
+  timeline: Timeline;
 }
 
-export function HistoryRow({ item, tab, studio, onFilter }: Props): ReactNode {
+export function HistoryRow({ item, tab, studio, timeline }: Props): ReactNode {
   if (typeof item === 'string') {
+    const hasTools =
+      tab === 'all' &&
+      item === timeline.items.find((each) => typeof each === 'string');
     return (
-      <Row style={onFilter ? styles.withButton : styles.heading}>
+      <Row wrap style={hasTools ? styles.withButton : styles.heading}>
         <ThemedText
           role="heading"
           variant="small"
@@ -34,16 +41,29 @@ export function HistoryRow({ item, tab, studio, onFilter }: Props): ReactNode {
         >
           {item}
         </ThemedText>
-        {onFilter && (
-          <IconButton
-            icon="search-outline"
-            label="Search history"
-            onPress={onFilter}
-          />
-        )}
+        {hasTools && <TimelineTools timeline={timeline} />}
       </Row>
     );
   }
+  if (typeof item === 'number') {
+    return (
+      <Button
+        small
+        kind="plain"
+        label={`Show ${item} later shoots`}
+        onPress={timeline.showAllShoots}
+      />
+    );
+  }
+  if (item.kind === 'change') return <ChangeRow line={item.record} />;
+  if (item.kind === 'shoot') return <TimelineShootRow {...item} />;
+  if (item.kind === 'pinned')
+    return (
+      <PinnedNoteRow
+        customer={item.record}
+        lines={tab === 'all' ? 2 : undefined}
+      />
+    );
   if (item.kind === 'note')
     return (
       <NoteRow
@@ -77,5 +97,9 @@ const styles = StyleSheet.create({
     paddingTop: SPACE.md,
     paddingBottom: SPACE.xs,
   },
-  withButton: { paddingLeft: SPACE.md, paddingRight: SPACE.xs },
+  withButton: {
+    minHeight: TOUCH_TARGET,
+    paddingLeft: SPACE.md,
+    paddingRight: SPACE.xs,
+  },
 });

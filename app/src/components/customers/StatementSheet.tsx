@@ -86,8 +86,11 @@ export function StatementSheet({
   async function share(): Promise<void> {
     if (!customer) return;
     // It waits for no number: a client who asks what they owe gets an answer with no signal.
-    await sharePaper([], (context, latest) =>
-      statementPaper(context, customer, latest.recordsOf(customerId), scope),
+    await sharePaper(
+      [],
+      (context, latest) =>
+        statementPaper(context, customer, latest.recordsOf(customerId), scope),
+      { subject: 'statement', recordId: scope.orderId ?? customerId },
     );
     sheet.close();
   }

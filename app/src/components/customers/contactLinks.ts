@@ -5,5 +5,16 @@ export function callLink(phone: string): string {
   return `tel:${dialled.replace(/[^\d+]/g, '')}`;
 }
 
-export const mailLink = (email: string): string =>
-  `mailto:${email.split('@').map(encodeURIComponent).join('@')}`;
+/** Opens a new mail, with a subject and a body where they are given. */
+export function mailLink(
+  email: string,
+  draft: { subject?: string; body?: string } = {},
+): string {
+  // RFC 6068 wants CRLF between a body's lines.
+  const query = Object.entries(draft).map(
+    ([name, text]) =>
+      `${name}=${encodeURIComponent(text.replace(/\r?\n/g, '\r\n'))}`,
+  );
+  const address = email.split('@').map(encodeURIComponent).join('@');
+  return `mailto:${address}${query.length > 0 ? '?' : ''}${query.join('&')}`;
+}

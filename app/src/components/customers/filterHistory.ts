@@ -1,52 +1,60 @@
-import type { HistoryEntry } from '@pbm/shared/history/customerHistory';
-import { flattenEntry } from '@pbm/shared/history/flattenEntry';
-import {
-  isTransferEntry,
-  type TimelineEntry,
-} from '@pbm/shared/history/joinTransfers';
-import { toDecimal } from '@pbm/shared/money/amount';
-import { HELD_MONEY_USED } from '@pbm/shared/payments/moneyWords';
-import { KIND_LABELS, METHOD_LABELS } from '@pbm/shared/records/labels';
-import { foldText, wordMatcher } from '@pbm/shared/search/foldText';
-import { joinDetails } from '@pbm/shared/text/joinDetails';
+import type { Milli } from '@pbm/shared/money/amount';
+import { foldText, searchWords } from '@pbm/shared/search/foldText';
 import { amountOrZero } from '../forms/typedValues';
 
-function searchableText(entry: HistoryEntry, digits: number): string {
-  const { kind, text, number, reference, method, paidBy, fromHeld } =
-    flattenEntry(entry);
-  const lines = 'lines' in entry.record ? entry.record.lines : [];
-  return foldText(
-    joinDetails(
-      fromHeld ? HELD_MONEY_USED : KIND_LABELS[kind],
-      text,
-      number,
-      reference,
-      paidBy,
-      method && kind !== 'credit' && !fromHeld && METHOD_LABELS[method],
-      kind !== 'note' && toDecimal(entry.amount, digits),
-      ...lines.map(({ description }) => description),
-    ),
-  );
+/** All that one row can be found by. */
+export interface Findable {
+  /** Folded. */
+  text: string;
+  /** Its number and reference, folded. A bank line may quote only a part of them. */
+  codes: string;
+  /** Without their signs. */
+  amounts: readonly Milli[];
 }
 
-/** The entries that hold the typed words or number, or whose amount was typed in any usual way. */
-export function filterHistory(
-  entries: readonly TimelineEntry[],
-  query: string,
-  digits: number,
-): readonly TimelineEntry[] {
-  if (query.trim() === '') return entries;
-  const amount = amountOrZero(query, digits);
-  // An amount is one word, whatever separates its thousands.
-  const matches =
-    amount > 0
-      ? (text: string) => text.includes(foldText(query.trim()))
-      : wordMatcher(query);
-  const isHit = (entry: HistoryEntry): boolean =>
-    (amount > 0 && entry.amount === amount) ||
-    matches(searchableText(entry, digits));
-  return entries.filter(
-    (entry) =>
-      isHit(entry) || (isTransferEntry(entry) && entry.parts.some(isHit)),
-  );
+type Test = (row: Findable) => boolean;
+
+const NUMBERS = /\d+(?:[.,]\d+)*/g;
+const SHORTEST_PART_OF_A_CODE = 4;
+
+/** An amount as a row prints it or as it is typed, whatever its sign. A leading zero makes it a serial instead. */
+function readFigure(text: string, digits: number): Milli {
+  const unsigned = text.replace(/^(\D*?)[-−+(]/, '$1').replace(/\)$/, '');
+  return /^0\d/.test(unsigned) ? 0 : amountOrZero(unsigned, digits);
+}
+
+/** 100 is not found in 1,100 or in 1000. */
+function figureTest(typed: string, figure: Milli, digits: number): Test {
+  const isCodePart = typed.length >= SHORTEST_PART_OF_A_CODE;
+  const isBare = /^[\d.,]+$/.test(typed);
+  const isFigure = (number: string): boolean =>
+    number === typed ||
+    readFigure(number.replace(/^0+(?=\d)/, ''), digits) === figure;
+  return ({ text, codes, amounts }) =>
+    amounts.includes(figure) ||
+    (isCodePart && codes.includes(typed)) ||
+    (isBare
+      ? (text.match(NUMBERS) ?? []).some(isFigure)
+      : text.includes(typed));
+}
+
+function wordTest(word: string, digits: number): Test {
+  const figure = readFigure(word, digits);
+  if (figure > 0) return figureTest(word, figure, digits);
+  if (!/^[a-z]+$/.test(word)) return ({ text }) => text.includes(word);
+  // "void" is not found in "avoid".
+  const start = new RegExp(`(?:^|[^a-z])${word}`);
+  return ({ text, codes }) => start.test(text) || codes.includes(word);
+}
+
+/** Tests whether a row holds every typed word, number and amount. */
+export function historyFilter(query: string, digits: number): Test {
+  const words = searchWords(query).map((word) => wordTest(word, digits));
+  const hasWords: Test = (row) => words.every((test) => test(row));
+  // An amount can have spaces in it, as in 1 250,00 €.
+  const figure = readFigure(query.trim(), digits);
+  if (figure === 0 || words.length === 1) return hasWords;
+  const typed = foldText(query.trim());
+  return ({ amounts, text }) =>
+    amounts.includes(figure) || text.includes(typed);
 }

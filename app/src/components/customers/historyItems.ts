@@ -1,5 +1,8 @@
+import type { Day } from '@pbm/shared/dates/day';
 import { formatMonth } from '@pbm/shared/dates/formatDate';
 import type { TimelineEntry } from '@pbm/shared/history/joinTransfers';
+import type { Happening } from '@pbm/shared/history/timeline';
+import type { Customer } from '@pbm/shared/records/types';
 
 export const TAB_LABELS = {
   all: 'All',
@@ -11,8 +14,15 @@ export const TAB_LABELS = {
 
 export type HistoryTab = keyof typeof TAB_LABELS;
 
-/** A row of the list: an entry, or a heading over those that follow. */
-export type HistoryItem = TimelineEntry | string;
+export interface PinnedEntry {
+  kind: 'pinned';
+  record: Customer;
+}
+
+export type Listed = Happening | PinnedEntry;
+
+/** A row of the list: an entry, a heading over those that follow, or how many later shoots are folded away. */
+export type HistoryItem = Listed | string | number;
 
 const TAB_OF_KIND: Record<TimelineEntry['kind'], HistoryTab> = {
   order: 'orders',
@@ -25,40 +35,69 @@ const TAB_OF_KIND: Record<TimelineEntry['kind'], HistoryTab> = {
   note: 'notes',
 };
 
+const SHOOTS_AHEAD_SHOWN = 1;
+
+export const pinnedOf = (record: Customer): PinnedEntry[] =>
+  record.notes === '' ? [] : [{ kind: 'pinned', record }];
+
+/** Quotations are listed beside invoices, and are not counted as any. Nor are shoots and changes records. */
 export function countByTab(
   history: readonly TimelineEntry[],
+  pinned: readonly PinnedEntry[],
 ): Record<HistoryTab, number> {
   const counts = {
-    all: history.length,
+    all: history.length + pinned.length,
     orders: 0,
     invoices: 0,
     payments: 0,
-    notes: 0,
+    notes: pinned.length,
   };
-  for (const { kind } of history) counts[TAB_OF_KIND[kind]] += 1;
+  for (const { kind } of history) {
+    if (kind !== 'quotation') counts[TAB_OF_KIND[kind]] += 1;
+  }
   return counts;
 }
 
-function underMonths(entries: readonly TimelineEntry[]): HistoryItem[] {
-  const items: HistoryItem[] = [];
+/**
+ * The All tab's rows, newest first under their months. `entries` are oldest first. Given `foldAfter`,
+ * the shoots past that day stand together, and only the nearest is listed, so that the money stays in sight.
+ */
+export function timelineItems(
+  entries: readonly Listed[],
+  foldAfter?: Day,
+): HistoryItem[] {
+  const [pinned, ahead, dated]: [Listed[], Listed[], HistoryItem[]] = [
+    [],
+    [],
+    [],
+  ];
   let month = '';
-  for (const entry of entries) {
-    if (entry.date.slice(0, 7) !== month) items.push(formatMonth(entry.date));
-    month = entry.date.slice(0, 7);
-    items.push(entry);
+  for (const entry of [...entries].reverse()) {
+    if (entry.kind === 'pinned') {
+      pinned.push(entry);
+    } else if (entry.kind === 'shoot' && foldAfter && entry.date > foldAfter) {
+      ahead.push(entry);
+    } else {
+      if (entry.date.slice(0, 7) !== month) dated.push(formatMonth(entry.date));
+      month = entry.date.slice(0, 7);
+      dated.push(entry);
+    }
   }
-  return items;
+  const folded = ahead.length - SHOOTS_AHEAD_SHOWN;
+  const shoots = folded > 1 ? [folded, ...ahead.slice(folded)] : ahead;
+  return [...pinned, ...shoots, ...dated];
 }
 
-/** One tab's rows, newest first. `history` is oldest first. */
-export function historyItems(
+/** Another tab's rows, newest first. `history` is oldest first. */
+export function tabItems(
   history: readonly TimelineEntry[],
+  pinned: readonly PinnedEntry[],
   tab: HistoryTab,
 ): HistoryItem[] {
   const entries = history
-    .filter(({ kind }) => tab === 'all' || TAB_OF_KIND[kind] === tab)
+    .filter(({ kind }) => TAB_OF_KIND[kind] === tab)
     .reverse();
-  if (tab === 'all') return underMonths(entries);
+  if (tab === 'notes') return [...pinned, ...entries];
   const quotations = entries.filter(({ kind }) => kind === 'quotation');
   if (quotations.length === 0) return entries;
   return [

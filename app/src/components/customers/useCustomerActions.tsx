@@ -52,7 +52,11 @@ function whatGoes(studio: Studio, customerId: string): string {
 // Going back could land on an order that goes with the customer.
 const showCustomers = (): void => router.dismissTo('/customers');
 
-export function useCustomerActions({ id, name }: Customer): CustomerActions {
+export function useCustomerActions({
+  id,
+  name,
+  notes,
+}: Customer): CustomerActions {
   const { sync } = useSession();
   const { currency, format } = useMoney();
   const today = useToday();
@@ -96,6 +100,7 @@ export function useCustomerActions({ id, name }: Customer): CustomerActions {
           historyCsv(
             customerHistory(sync.studio().recordsOf(id), sync.studio().user),
             currency,
+            notes,
           ),
         ),
       ),

@@ -22,6 +22,7 @@ import { ShootRow } from '../calendar/ShootRow';
 import { DocumentRow } from '../documents/DocumentRow';
 import { Amount } from '../ui/Amount';
 import { ListRow } from '../ui/ListRow';
+import { OverdueRow } from './OverdueRow';
 
 export interface PendingGroup {
   key: keyof PendingActions | keyof OrdersToInvoice | 'shoots';
@@ -101,7 +102,9 @@ export function usePendingGroups(studio: Studio): PendingGroup[] {
   );
 
   return [
-    group('overdue', 'Overdue invoices', overdue, documentRow),
+    group('overdue', 'Overdue invoices', overdue, (invoice) => (
+      <OverdueRow invoice={invoice} studio={studio} />
+    )),
     group('notSent', 'Not sent, and past due', notSent, documentRow),
     group('shoots', 'Events in the next 7 days', shoots, (shoot) => (
       <ShootRow {...shoot} studio={studio} />

@@ -19,6 +19,7 @@ import { documentBadges } from './documentBadges';
 interface Props {
   document: BillingDocument;
   studio: Studio;
+  /** Among many customers' documents, the name and what is left to pay come first. */
   showCustomer?: boolean;
 }
 
@@ -35,11 +36,13 @@ export function DocumentRow({
     ? invoiceDues(document, rows).find(({ left }) => left > 0)
     : undefined;
   const struck = status === 'void';
+  const name = showCustomer && studio.get('customers', customerId)?.name;
+  const leadsWithLeft = showCustomer && balance.outstanding > 0;
   return (
     <ListRow
-      title={numberLabel(document)}
+      title={name || numberLabel(document)}
       subtitle={joinDetails(
-        showCustomer ? studio.get('customers', customerId)?.name : orderTitle,
+        name ? numberLabel(document) : orderTitle,
         `${kind === 'invoice' ? 'Due' : 'Valid until'} ${formatDay(next?.dueDate ?? dueDate)}`,
       )}
       struck={struck}
@@ -50,7 +53,7 @@ export function DocumentRow({
       trailing={
         <>
           <Amount
-            value={total}
+            value={leadsWithLeft ? balance.outstanding : total}
             strong
             struck={struck}
             color={struck ? 'muted' : 'text'}
@@ -63,14 +66,15 @@ export function DocumentRow({
               color="muted"
             />
           )}
-          {balance.outstanding > 0 && (
-            <Amount
-              value={balance.outstanding}
-              prefix="Left"
-              variant="small"
-              color="muted"
-            />
-          )}
+          {balance.outstanding > 0 &&
+            !(leadsWithLeft && balance.outstanding === total) && (
+              <Amount
+                value={leadsWithLeft ? total : balance.outstanding}
+                prefix={leadsWithLeft ? 'Left of' : 'Left'}
+                variant="small"
+                color="muted"
+              />
+            )}
         </>
       }
       onPress={() => router.push(`/documents/${id}`)}

@@ -15,6 +15,8 @@ import { useMoney } from '@/hooks/useMoney';
 import { useStudio } from '@/hooks/useStudio';
 import { useToday } from '@/hooks/useToday';
 import type { Studio } from '@/sync/Studio';
+import { OwnChanges } from '../activity/OwnChanges';
+import { RemindLine } from '../activity/RemindLine';
 import { CustomerLink } from '../customers/CustomerLink';
 import { HeldOffer } from '../payments/HeldOffer';
 import { PaymentRow } from '../payments/PaymentRow';
@@ -131,6 +133,7 @@ function DocumentDetail({
           ) : (
             status !== 'void' && <TotalsPanel label="Quoted" value={total} />
           )}
+          {overdue && <RemindLine invoice={document} studio={studio} />}
           <ClashBanner id={id} studio={studio} />
           <HeldOffer
             invoice={document}
@@ -190,6 +193,8 @@ function DocumentDetail({
             <ThemedText style={layout.padded}>{document.notes}</ThemedText>
           </Section>
         )}
+
+        <OwnChanges of={document} studio={studio} />
       </ScrollScreen>
       <DocumentActionBar
         document={document}

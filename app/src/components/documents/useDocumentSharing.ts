@@ -9,6 +9,7 @@ import { useIsStepWaiting, useUndoableStep } from '@/hooks/useUndoableStep';
 import { LOCALE } from '@/platform/locale';
 import { previewPaper } from '@/platform/shareFile';
 import type { Studio } from '@/sync/Studio';
+import { reportEdit } from '../activity/reportEdit';
 import { recordsAround } from './openDraft';
 
 interface DocumentSharing {
@@ -34,19 +35,29 @@ export function useDocumentSharing(document: BillingDocument): DocumentSharing {
   }
 
   async function share(): Promise<void> {
-    const shared = await sharePaper([id], makePaper);
-    if (!shared || document.sentAt || document.status === 'void') return;
+    const paper = { subject: document.kind, recordId: id };
+    const sendsIt = !document.sentAt && document.status !== 'void';
+    const shared = await sharePaper(
+      [id],
+      makePaper,
+      sendsIt ? undefined : paper,
+    );
+    if (!shared || !sendsIt) return;
+    const line = reportEdit({ kind: 'shared', ...paper });
     // The share sheet reports the same whether the paper was sent or the sheet was dismissed.
     takeUndoably({
       key,
       message: 'Marked as sent.',
       take: () =>
-        sync.save({
-          op: 'update',
-          resource: 'documents',
-          id,
-          body: { status: 'sent' },
-        }),
+        sync.save(
+          {
+            op: 'update',
+            resource: 'documents',
+            id,
+            body: { status: 'sent' },
+          },
+          line,
+        ),
     });
   }
 

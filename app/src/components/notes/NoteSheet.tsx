@@ -24,9 +24,12 @@ const schema = z.object({
 
 export function NoteSheet({
   customerId,
+  orderId = '',
   note,
 }: {
   customerId: string;
+  /** The order that a new note is about. */
+  orderId?: string;
   note?: Note;
 }): ReactNode {
   const orders = useStudio().list('orders', 'customerId', customerId);
@@ -41,7 +44,7 @@ export function NoteSheet({
     defaults: {
       text: note?.text ?? '',
       date: note?.date ?? today,
-      orderId: note?.orderId ?? '',
+      orderId: note?.orderId ?? orderId,
     },
     onSaved: sheet.close,
   });

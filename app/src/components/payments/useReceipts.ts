@@ -33,6 +33,7 @@ export function useReceipts(): Receipts {
         rows.flatMap(({ documentId }) => documentId ?? []),
         (context, latest) =>
           receiptPaper(context, customer, rows, latest.recordsOf(customer.id)),
+        { subject: 'receipt', recordId: rowId },
       ),
     );
   }

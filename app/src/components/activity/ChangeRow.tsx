@@ -1,0 +1,84 @@
+import type { ChangeLine } from '@pbm/shared/activity/ChangeLine';
+import { lineText } from '@pbm/shared/activity/lineText';
+import { localDay } from '@pbm/shared/dates/day';
+import {
+  formatDay,
+  formatShortDay,
+  formatTime,
+} from '@pbm/shared/dates/formatDate';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useSheet } from '@/hooks/useSheet';
+import { thisReader } from '@/platform/calendar';
+import { View } from '@/platform/primitives';
+import { SPACE } from '@/theme/tokens';
+import { Icon, type IconName } from '../ui/Icon';
+import { layout } from '../ui/layout';
+import { Sheet } from '../ui/Sheet';
+import { Tappable } from '../ui/Tappable';
+import { ThemedText } from '../ui/ThemedText';
+
+const LONGEST_IN_A_ROW = 220;
+
+const ICONS: Record<ChangeLine['kind'], IconName> = {
+  edited: 'create-outline',
+  voided: 'ban-outline',
+  deleted: 'trash-outline',
+  shared: 'share-outline',
+  reminded: 'notifications-outline',
+  moved: 'swap-horizontal-outline',
+  merged: 'git-merge-outline',
+  lost: 'swap-horizontal-outline',
+};
+
+interface Props {
+  line: ChangeLine;
+  /** Under a month's heading the year is known. */
+  withYear?: boolean;
+}
+
+/** A change line. It is small and grey, so that money and notes lead, and a long one opens whole. */
+export function ChangeRow({ line, withYear }: Props): ReactNode {
+  const sheet = useSheet();
+  const reader = thisReader();
+  const text = lineText(line, reader);
+  const day = (withYear ? formatDay : formatShortDay)(localDay(line.createdAt));
+  const when = `${day}, ${formatTime(line.createdAt, reader.locale)}`;
+  const isCut = text.length > LONGEST_IN_A_ROW;
+  const showWhole = (): void =>
+    sheet.open(
+      <Sheet title={when}>
+        <ThemedText selectable>{text}</ThemedText>
+      </Sheet>,
+    );
+  const Frame = isCut ? Tappable : View;
+
+  return (
+    <Frame style={styles.row} onPress={isCut ? showWhole : undefined}>
+      <View style={styles.icon}>
+        <Icon name={ICONS[line.kind]} size={16} />
+      </View>
+      <View style={layout.fill}>
+        <ThemedText variant="small" color="muted">
+          {isCut
+            ? `${text.slice(0, text.lastIndexOf(' ', LONGEST_IN_A_ROW))}…`
+            : text}
+        </ThemedText>
+        <ThemedText variant="caption" color={isCut ? 'brand' : 'muted'}>
+          {isCut ? `${when} · Read all` : when}
+        </ThemedText>
+      </View>
+    </Frame>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    gap: SPACE.sm + SPACE.xs,
+    paddingHorizontal: SPACE.md,
+    paddingVertical: SPACE.sm - 2,
+  },
+  // As wide as a row's disc, so that the texts line up.
+  icon: { width: 36, alignItems: 'center', paddingTop: 2 },
+});

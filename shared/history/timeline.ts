@@ -1,0 +1,48 @@
+import type { ChangeLine } from '../activity/ChangeLine';
+import { inOrder } from '../activity/inOrder';
+import { shootDay } from '../calendar/shootTimes';
+import { compareText, localDay, type Day } from '../dates/day';
+import { byStart } from '../orders/nextEvent';
+import type { Order, OrderEvent } from '../records/types';
+import type { TimelineEntry } from './joinTransfers';
+
+export interface ShootEntry {
+  kind: 'shoot';
+  date: Day;
+  record: OrderEvent;
+  order: Order;
+}
+
+export interface ChangeEntry {
+  kind: 'change';
+  date: Day;
+  record: ChangeLine;
+}
+
+/** Anything that has a place in a customer's timeline. Shoots and changes move no balance. */
+export type Happening = TimelineEntry | ShootEntry | ChangeEntry;
+
+/**
+ * A history, oldest first, with its orders' shoots and its change lines at their days.
+ * They come first within a day, so that money and notes lead it when the newest is on top.
+ */
+export function timelineOf(
+  history: readonly TimelineEntry[],
+  lines: readonly ChangeLine[],
+): Happening[] {
+  const changes = inOrder(lines).map((record): Happening => ({
+    kind: 'change',
+    date: localDay(record.createdAt),
+    record,
+  }));
+  const shoots: ShootEntry[] = [];
+  for (const { kind, record: order } of history) {
+    if (kind !== 'order') continue;
+    for (const record of order.events)
+      shoots.push({ kind: 'shoot', date: shootDay(record), record, order });
+  }
+  shoots.sort((a, b) => byStart(a.record, b.record));
+  return changes
+    .concat(shoots, history)
+    .sort((a, b) => compareText(a.date, b.date));
+}
