@@ -16,6 +16,7 @@ beforeAll(async () => {
   const { id } = await studio.create('customers', {
     name: COUPLE,
     phone: '07911 123456',
+    notes: 'Prefers mornings. Golden retriever as ring bearer',
     contacts: [
       {
         name: 'Ravi Mehta',
@@ -144,4 +145,13 @@ test('a name, a number and the first two letters are found without reading any r
   const key = new SearchKey(keys[0]!.customer, () => expect.unreachable());
   expect(new CustomerSearch('priya').findsDirectly(key)).toBe(true);
   expect(new CustomerSearch('zo').findsIndirectly(key)).toBe(false);
+});
+
+test('a pinned note finds its customer, and the row quotes the sentence', () => {
+  const search = new CustomerSearch('retriever');
+  expect(
+    keys
+      .filter((key) => search.findsIndirectly(key))
+      .map((key) => search.reasonFor(key)),
+  ).toEqual(['Pinned note: Golden retriever as ring bearer']);
 });

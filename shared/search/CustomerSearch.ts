@@ -2,7 +2,6 @@ import type { Person } from '../people/findDuplicates';
 import { numberMatcher, type PhoneNumber } from '../people/phoneNumbers';
 import { joinDetails } from '../text/joinDetails';
 import { foldText, searchWords } from './foldText';
-import { recordClues } from './recordClues';
 import { CLUE_BREAK, type PersonKey, type SearchKey } from './SearchKey';
 
 /** A shorter text is in nearly everyone's records, and is not worth reading them for. */
@@ -88,7 +87,8 @@ export class CustomerSearch {
         this.detailBeyondName(contactKey, contact, words),
       );
     }
-    return recordClues(key.records())
+    return key
+      .allClues()
       .find(([, text]) => areInText(words, foldText(text)))
       ?.join(': ')
       .replace(/\s*\n\s*/g, ', ');

@@ -3,7 +3,7 @@ import type { Person } from '../people/findDuplicates';
 import { numbersIn, type PhoneNumber } from '../people/phoneNumbers';
 import type { Customer } from '../records/types';
 import { foldText } from './foldText';
-import { recordClues } from './recordClues';
+import { recordClues, type Clue } from './recordClues';
 
 /** Between two clues. It is a plain character, which `foldText` passes over quickly. */
 export const CLUE_BREAK = '|';
@@ -29,7 +29,7 @@ export class SearchKey {
   readonly customer: Customer;
   readonly own: PersonKey;
   readonly contacts: PersonKey[];
-  readonly records: () => MoneyRecords;
+  private readonly records: () => MoneyRecords;
   private clues: string | undefined;
 
   constructor(customer: Customer, records: () => MoneyRecords) {
@@ -41,10 +41,18 @@ export class SearchKey {
     this.records = records;
   }
 
+  /** The pinned note comes last, a sentence at a time, so that a row can quote the one that matched. */
+  allClues(): Clue[] {
+    const sentences = this.customer.notes.split(/\n|\.\s/).filter(Boolean);
+    return recordClues(this.records()).concat(
+      sentences.map((text): Clue => ['Pinned note', text]),
+    );
+  }
+
   /** Every clue in one folded text, which is much quicker to look through than a list. */
   clueText(): string {
     return (this.clues ??= foldText(
-      recordClues(this.records())
+      this.allClues()
         .map(([, text]) => text.replaceAll(CLUE_BREAK, ' '))
         .join(CLUE_BREAK),
     ));

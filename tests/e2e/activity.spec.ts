@@ -118,7 +118,14 @@ test('case 40: the overdue list leads with who and how much, and a reminder take
     instalments: [{ dueDate: daysAgo(1), amount: 3000 }],
   });
   await page.addInitScript(() => {
-    window.open = (url) => Object.assign(window, { mailed: String(url) });
+    // Catches the mail link on its way out of the browser.
+    const navigation = Reflect.get(window, 'navigation') as EventTarget;
+    navigation.addEventListener('navigate', (event) => {
+      const { url } = Reflect.get(event, 'destination') as { url: string };
+      if (!url.startsWith('mailto:')) return;
+      event.preventDefault();
+      Object.assign(window, { mailed: url });
+    });
   });
   await signIn(page);
   await expect(overdueRows(page)).toHaveText([

@@ -91,7 +91,7 @@ test('cases 8 and 15: the figures follow the period, and each tile opens what ad
     await expect(page.getByTestId(`figure-${label}`)).toContainText('$500.00');
   }
   await expectAccessible(page);
-  await tap(page, /^INV-/);
+  await tap(page, /INV-/);
   await expect(page).toHaveURL(new RegExp(`/documents/${hidden.id}`));
 });
 
@@ -156,7 +156,7 @@ test('each kind of pending action, and a booking, opens its record', async ({
   }
 
   await tap(page, 'See all 4');
-  await expect(button(page, /^INV-/)).toHaveCount(4);
+  await expect(button(page, /^Asha Rao.*INV-/)).toHaveCount(4);
   await page.goBack();
   await expectTiles(page, { Upcoming: '1', 'Next 30 days': '1' });
   await tile(page, 'Upcoming').click();

@@ -85,7 +85,10 @@ test('case 38: the lines that a phone shows offline are the backend’s, and exp
       () => true,
     ),
   ).toMatchObject([
-    { number: offline[2]?.number, remark: expect.stringMatching(/deleted/i) },
+    {
+      number: offline[2]?.number,
+      reason: expect.stringMatching(/^A draft that was deleted on/),
+    },
   ]);
 });
 

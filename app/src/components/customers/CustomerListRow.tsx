@@ -9,12 +9,15 @@ import { ListRow } from '../ui/ListRow';
 export function CustomerListRow({
   row,
   foundBy,
+  reminded,
   pending,
   overdueOnly,
 }: {
   row: CustomerRow;
   /** What a search matched, where that is not the name. */
   foundBy?: string;
+  /** When they were last reminded, in the Overdue list. */
+  reminded?: string;
   pending: boolean;
   /** Shows what is overdue in place of what is outstanding. */
   overdueOnly: boolean;
@@ -25,7 +28,7 @@ export function CustomerListRow({
     <ListRow
       leading={<Avatar name={name} />}
       title={name}
-      subtitle={foundBy ?? phone ?? email ?? undefined}
+      subtitle={foundBy ?? reminded ?? phone ?? email ?? undefined}
       badges={[
         overdue > 0 && { label: 'Overdue', tone: 'danger' },
         pending && PENDING_BADGE,

@@ -10,6 +10,7 @@ import { useStudio } from '@/hooks/useStudio';
 import { useToday } from '@/hooks/useToday';
 import { shareCsv } from '@/platform/shareFile';
 import type { CustomerQuery } from '@/sync/Studio';
+import { remindedWords } from '../activity/remindedWords';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { IconButton } from '../ui/IconButton';
@@ -104,6 +105,11 @@ export function CustomersScreen(): ReactNode {
             row={item}
             foundBy={
               search ? studio.foundBy(item.customer.id, search) : undefined
+            }
+            reminded={
+              overdueOnly
+                ? remindedWords(studio, today, item.customer.id)
+                : undefined
             }
             overdueOnly={overdueOnly}
             pending={studio.isPending(item.customer.id)}

@@ -9,6 +9,7 @@ import { View } from 'react-native';
 import { useSheet } from '@/hooks/useSheet';
 import { useStudio } from '@/hooks/useStudio';
 import type { Studio } from '@/sync/Studio';
+import { OwnChanges } from '../activity/OwnChanges';
 import { OrderAlbums } from '../albums/OrderAlbums';
 import { CustomerLink } from '../customers/CustomerLink';
 import { StatementSheet } from '../customers/StatementSheet';
@@ -17,6 +18,7 @@ import { LineRow } from '../documents/LineRow';
 import { ExpenseRow } from '../expenses/ExpenseRow';
 import { ExpenseSheet } from '../expenses/ExpenseSheet';
 import { NoteRow } from '../notes/NoteRow';
+import { NoteSheet } from '../notes/NoteSheet';
 import { RecordPaymentSheet } from '../payments/RecordPaymentSheet';
 import { ClashBanner } from '../sync/ClashBanner';
 import { ActionBar } from '../ui/ActionBar';
@@ -69,6 +71,13 @@ function OrderDetail({
   return (
     <>
       <ScreenHeader title="Order">
+        <IconButton
+          icon="chatbox-ellipses-outline"
+          label="Add note"
+          onPress={() =>
+            sheet.open(<NoteSheet customerId={order.customerId} orderId={id} />)
+          }
+        />
         <IconButton icon="create-outline" label="Edit" onPress={actions.edit} />
         <MenuButton
           title={order.title}
@@ -234,6 +243,8 @@ function OrderDetail({
             ))}
           </Section>
         )}
+
+        <OwnChanges of={order} studio={studio} />
       </ScrollScreen>
       {next && (
         <ActionBar>

@@ -1,6 +1,7 @@
 import type { Clash } from '@pbm/shared/merge/clashRecords';
 import type { Item } from '@pbm/shared/merge/Spot';
 import { fieldsOf, type ModelName } from '@pbm/shared/model/models';
+import { fieldLabel } from '@pbm/shared/records/fieldLabel';
 import { joinDetails } from '@pbm/shared/text/joinDetails';
 import type { ReactNode } from 'react';
 import { useAttempt } from '@/hooks/useAttempt';
@@ -15,7 +16,7 @@ import type { Studio } from '@/sync/Studio';
 import { Button } from '../ui/Button';
 import { Row } from '../ui/layout';
 import { itemName } from './describeSave';
-import { labelOf, valueText, within } from './describeValue';
+import { valueText, within } from './describeValue';
 import { CardDetail, ReviewCard } from './ReviewCard';
 import { useWording } from './useWording';
 
@@ -43,9 +44,9 @@ export function LostValueCard({ clash, studio }: ClashProps): ReactNode {
     (field && valueText(field, value, within(item, wording))) ||
     (value === undefined || (itemId && !part) ? 'Removed' : 'Empty');
   const what = joinDetails(
-    labelOf(name),
+    fieldLabel(name),
     itemId && itemName(item ?? values?.lost),
-    part && labelOf(part),
+    part && fieldLabel(part),
   );
   const taking = takingLostValue(studio, clash);
 

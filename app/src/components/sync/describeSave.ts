@@ -6,10 +6,11 @@ import {
 } from '@pbm/shared/merge/Spot';
 import { fieldsOf, MODELS } from '@pbm/shared/model/models';
 import { parseDecimal, sumBy, toDecimal } from '@pbm/shared/money/amount';
+import { fieldLabel } from '@pbm/shared/records/fieldLabel';
 import type { Write } from '@pbm/shared/writes/write';
 import { getOrAdd } from '@/sync/getOrAdd';
 import type { NotSaved } from '@/sync/StudioSync';
-import { fieldLines, labelOf, valueText, type Wording } from './describeValue';
+import { fieldLines, valueText, type Wording } from './describeValue';
 
 const VERBS: Record<Write['op'], string> = {
   create: 'New',
@@ -67,7 +68,7 @@ export function itemName(item: unknown): string {
 function updateLines(write: Write, wording: Wording): string[] {
   return Object.entries(fieldsOf(write.resource)).flatMap(([name, field]) => {
     if (!(name in write.body)) return [];
-    const label = labelOf(name);
+    const label = fieldLabel(name);
     if (!hasItems(field)) {
       return `${label}: ${valueText(field, write.body[name], wording) || 'None'}`;
     }

@@ -4,6 +4,7 @@ import type { Values } from '@pbm/shared/merge/Spot';
 import type { Field, Fields } from '@pbm/shared/model/Field';
 import { parseDecimal } from '@pbm/shared/money/amount';
 import type { MoneyFormatter } from '@pbm/shared/money/formatMoney';
+import { fieldLabel } from '@pbm/shared/records/fieldLabel';
 import { asWords } from '@pbm/shared/text/asWords';
 import { z } from 'zod';
 import { thisReader } from '@/platform/calendar';
@@ -20,23 +21,6 @@ export const within = (item: Values | undefined, wording: Wording): Wording =>
   typeof item?.timeZone === 'string'
     ? { ...wording, timeZone: item.timeZone }
     : wording;
-
-// Any other field reads well enough by its name.
-const LABELS: Partial<Record<string, string>> = {
-  customerId: 'Customer',
-  orderId: 'Order',
-  documentId: 'Invoice',
-  qty: 'Quantity',
-  unitPrice: 'Price',
-  unitCost: 'Cost',
-  startsAt: 'Starts',
-  endsAt: 'Ends',
-  email: 'E-mail',
-  deletedAt: 'Hidden',
-  assignedLineIds: 'Lines covered',
-};
-
-export const labelOf = (name: string): string => LABELS[name] ?? asWords(name);
 
 function plainText(field: Field, value: string, wording: Wording): string {
   const amount = field.kind === 'amount' ? parseDecimal(value) : null;
@@ -89,6 +73,6 @@ export function fieldLines(
     if (isBlank(field, values[name])) return [];
     const text = valueText(field, values[name], within(values, wording));
     if (!text) return [];
-    return `${labelOf(name)}:${field.list ? '\n' : ' '}${text}`;
+    return `${fieldLabel(name)}:${field.list ? '\n' : ' '}${text}`;
   });
 }
