@@ -59,10 +59,20 @@ export class CustomerMatcher {
     const match = earlier ?? known ?? this.match(person);
     // A merged customer is still known by their own details, and leads to the survivor.
     const survivor = match && plan.customers.get(survivorIdOf(match));
-    // A detail that the user has cleared since is not filled in again.
-    const customer = (earlier && survivor) ?? this.complete(survivor, person);
+    // Details come in once, so one that the user has cleared since is not filled in again.
+    const details = fingerprint(
+      key,
+      email,
+      phone,
+      person.address,
+      person.notes,
+    );
+    const customer =
+      survivor && this.earlier.has(details)
+        ? survivor
+        : this.complete(survivor, person);
     const { id } = match ?? customer;
-    plan.memory.people[key] = id;
+    plan.memory.people[key] = plan.memory.people[details] = id;
     if (sourceId) this.sourceIds.set(id, sourceId);
     this.index(customer);
     if (customer.deletedAt)

@@ -94,7 +94,12 @@ export function placeUnnamed(
       );
     }
     if (entry.counted) {
-      if (left === entry.amount)
+      if (left > 0 && (left < entry.amount || !isCredit))
+        plan.notices.add(
+          'what went to invoices that are not here is left out.',
+          entry.row,
+        );
+      else if (left > 0)
         plan.skip(entry, 'It was used on an invoice that is not here.');
       continue;
     }

@@ -122,6 +122,29 @@ const BALANCE = ['Client,Balance,As of', 'Ada,500,2025-06-30'];
 
 describe('nothing doubles', () => {
   test.each<[string, string[][], string]>([
+    [
+      'open items, with a payment that is partly applied',
+      [
+        [
+          'Date,Type,Num,Customer,Amount,Open balance',
+          '2025-01-10,Invoice,1,Ada,1000,700',
+          '2025-01-20,Payment,,Ada,-500,-200',
+        ],
+      ],
+      '1000 300 700 200 0',
+    ],
+    [
+      'a statement with a running balance',
+      [
+        [
+          'Date,Type,Num,Customer,Amount,Balance',
+          '2025-01-10,Invoice,1,Ada,1000,1000',
+          '2025-01-20,Payment,,Ada,-400,600',
+          '2025-02-10,Invoice,2,Ada,500,1100',
+        ],
+      ],
+      '1500 400 1100 0 0',
+    ],
     ['invoices alone', [INVOICES], '1800 1300 500 0 1300'],
     ['invoices, then their payments', [INVOICES, NAMED], '1800 1300 500 0 0'],
     [
@@ -246,6 +269,19 @@ test.each([
   );
   await account.take('Name,Email,Phone', row);
   expect(account.records.customers).toHaveLength(count);
+});
+
+test('a later file completes a customer, and notes on an invoice stay off its paper', async () => {
+  const account = new Account();
+  await account.take(
+    'Invoice,Client,Date,Total,Notes',
+    '1,Ada,2025-01-10,100,Haggles',
+  );
+  await account.take('Name,Address', 'Ada,12 Elm Road');
+  expect(account.records).toMatchObject({
+    customers: [{ address: '12 Elm Road', notes: 'Haggles' }],
+    documents: [{ notes: '' }],
+  });
 });
 
 test('any files keep the rules of money, add nothing a second time, and are undone exactly', async () => {

@@ -48,7 +48,7 @@ function meaningByValues({
     return 'taxRate';
   if (meaning === 'tax' && !mostly(values, readNumber)) return undefined;
   if (meaning === 'type' && !values.some(readRowType)) return undefined;
-  if (meaning === 'dueDate' && /^(payment )?due$/i.test(heading))
+  if (meaning === 'dueDate' && /^(payment |invoice )?due$/i.test(heading))
     return values.some(isDate) ? meaning : 'balance';
   const isEmail = mostly(values, (text) => /^\S+@\S+\.\S+$/.test(text));
   if (isEmail && (!meaning || /^contact$/i.test(heading))) return 'email';

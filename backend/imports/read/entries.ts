@@ -70,7 +70,7 @@ export interface MoneyEntry {
   fromHeld: boolean;
   /** On a refund, whether the amount is no longer owed either. Null where the file does not say. */
   credited: boolean | null;
-  /** On a credit, that its invoice's balance already counts it. */
+  /** The balance of some invoice already counts it. */
   counted: boolean;
   /** These two describe an invoice that is known only from its payments. */
   tax: Milli;

@@ -59,8 +59,8 @@ export function guessKind(
   if (hints('invoices')) return 'invoices';
   if (isTitled(/payment|receipt/i)) return 'payments';
   const statuses = valuesOf('status').map(readStatus);
-  if (statuses.includes('unpaid') && !statuses.includes('failed'))
-    return 'invoices';
+  if (statuses.includes('failed')) return 'payments';
+  if (statuses.includes('unpaid')) return 'invoices';
   if (isTitled(/invoice|sales/i)) return 'invoices';
   if (has('method')) return 'payments';
   return has('invoiceNumber', 'number', 'status') ? 'invoices' : undefined;

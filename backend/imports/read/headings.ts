@@ -19,7 +19,8 @@ const NO_TAX = `(?:(?:ex|exc|excl|excluding|before|without)${TAX})`;
  */
 // prettier-ignore
 const SYNONYMS: [Meaning, string, Hint?][] = [
-  ['customer', '(?:customer|client)s?(?:full|display)?names?|(?:customer|client)s?(?:info)?|nameof(?:customer|client)'],
+  ['customer', '(?:customer|client)s?(?:full|display)?names?|nameof(?:customer|client)'],
+  ['customer', '(?:customer|client)s?(?:info)?'],
   ['customer', 'displayname|(?:customer|client)(?:job|project|company|contact)|bill(?:ed)?to(?:name)?|(?:invoiced?|sold|issued)to'],
   ['customer', 'contact(?:full)?name|billingname|organi[sz]ation|couples?(?:names?)?|bride(?:and)?groom|kunden?(?:name)?|clientes?|klant(?:naam)?|nomduclient|nombredelcliente'],
   ['customer', '(?:full)?names?|leadname|party(?:name)?|nomcomplet|nombrecompleto|nomecompleto'],
@@ -37,7 +38,8 @@ const SYNONYMS: [Meaning, string, Hint?][] = [
   ['address', `${OF}(?:address\\d?)?(?:state|province|region|county|stateprovince|provincestate)`],
   ['address', `${OF}(?:address\\d?)?(?:zip|postal|post|zippostal|postalzip|postalcodezip)(?:code)?|billingcode|plz|codepostal|codigopostal`],
   ['address', `${OF}(?:address\\d?)?country(?:region)?|land|pays|pais`],
-  ['notes', `(?:${WHO}|${INV})?(?:public)?(?:notes?|comments?|remarks?)|notizen|bemerkung(?:en)?|notas`],
+  ['notes', `(?:${WHO}|${INV})?(?:private|internal)?(?:notes?|comments?|remarks?)|notizen|bemerkung(?:en)?|notas`],
+  ['printedNotes', `${INV}?publicnotes?|messageoninvoice`],
   ['customerId', '(?:customer|client|contact)id'],
 
   ['invoiceNumber', `${INV}+${NO}|rechnungs?(?:nummer|nr)|(?:numero|no?|num)?(?:de)?(?:facture|factura|fattura|fatura)|factuur(?:nummer|nr)`],
@@ -53,7 +55,7 @@ const SYNONYMS: [Meaning, string, Hint?][] = [
   ['date', `${INV}?(?:created|creation)(?:date|on|at|time)?(?:utc)?|date(?:created|added)`, 'recordDate'],
   ['date', '(?:shoot|session|event|wedding|project|job|service|booking)date', 'lastResort'],
   ['dueDate', `(?:${INV}|payment|balance)?due(?:date|on|by)(?:utc)?|datedue|payby|fallig(?:keit|keitsdatum|am)?|(?:date)?d?echeance|(?:fechade)?vencimi?ento|scadenza|vervaldatum`],
-  ['dueDate', 'due|paymentdue'],
+  ['dueDate', '(?:payment|invoice)?due'],
   ['paidDate', '(?:last)?(?:payment|paid|received|charge|receipt)(?:date|on|at)(?:utc)?|date(?:paid|received|ofpayment)|(?:fullypaid|paidon)date|zahlungsdatum|bezahltam|datedepaiement|fechadepago'],
   ['paidDate', 'transactiondate'],
   ['status', `(?:${INV}|payment|paid)?status|statut|estado|stato|ispaid|paidyn|paidinfull`],

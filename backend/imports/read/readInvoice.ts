@@ -70,7 +70,7 @@ export function readInvoice(
     person,
     number,
     title: cutTo(cells.line(row, 'title'), LIMITS.nameLength),
-    notes: cutTo(cells.texts(row, 'notes').join('\n'), LIMITS.textLength),
+    notes: cutTo(cells.text(row, 'printedNotes'), LIMITS.textLength),
     broughtForward: cells.flag(row, 'broughtForward') ?? false,
     method: readMethod(cells.text(row, 'method')),
     ...price,

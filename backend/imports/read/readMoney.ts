@@ -47,9 +47,8 @@ export function readMoney(
   row: EntryRow,
   sign: 1 | -1,
 ): MoneyEntry[] {
-  const line = (
-    meaning: 'reference' | 'number' | 'title' | 'item' | 'notes',
-  ): string => cutTo(cells.line(row, meaning), LIMITS.nameLength);
+  const line = (meaning: 'reference' | 'number' | 'title' | 'item'): string =>
+    cutTo(cells.line(row, meaning), LIMITS.nameLength);
   const invoiceNumber = cells.line(row, 'invoiceNumber');
   if (!row.person && !invoiceNumber) throw new LeftOut('It names no customer.');
   if (invoiceNumber.length > LIMITS.nameLength)
@@ -67,7 +66,7 @@ export function readMoney(
     date,
     undated: !date || (cells.flag(row, 'undated') ?? false),
     method: readMethod(cells.text(row, 'method')),
-    reference: line('reference') || line('number') || line('notes'),
+    reference: line('reference') || line('number'),
     // Only our own export says where money is held, and it names every invoice that was paid.
     held: cells.has('fromHeld') && !invoiceNumber,
     fromHeld: cells.flag(row, 'fromHeld') ?? false,
@@ -102,6 +101,16 @@ export function readMoney(
       { kind: 'tip', amount: tip, ...together },
       { kind: 'refund', amount: stated || (isRefunded ? paid : 0), ...entry },
     ];
+    // A list of open items shows how much of a payment its invoices' balances do not count yet.
+    const open = -(cells.amount(row, 'balance') ?? 0);
+    if (open > 0 && open < paid) {
+      entries.splice(
+        0,
+        1,
+        { ...together, kind: 'payment', amount: paid - open, counted: true },
+        { ...together, kind: 'payment', amount: open, held: true },
+      );
+    }
     // What is left of a payment stands in each of its rows. The caller keeps one.
     const unapplied =
       paid > 0 && cells.amount(row, 'paid')

@@ -36,7 +36,7 @@ const readPhones = (texts: string[]): string[] =>
 
 /**
  * The customer whom a row names, or null. A detail that has no field of its own, such as a second
- * phone, goes to the notes. `isContactList` says that the row's notes are about the customer too.
+ * phone, goes to the notes. In a contact list, even a phone alone is somebody.
  */
 export function readPerson(
   cells: CellReader,
@@ -70,7 +70,7 @@ export function readPerson(
       .filter((text) => text && foldText(text) !== foldText(kept))
       .map((text) => `${label}: ${text}`);
   const notes = [
-    ...(isContactList ? cells.texts(row, 'notes') : []),
+    ...cells.texts(row, 'notes'),
     ...others('Name', [fullName], name),
     ...others(
       'With',

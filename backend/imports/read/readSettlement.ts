@@ -46,7 +46,11 @@ function settleRow(
   const { cells, notices } = list;
   const status = readStatus(cells.text(row, 'status'));
   const statedPaid = cells.amount(row, 'paid');
-  const balance = cells.amount(row, 'balance');
+  // Some products never lower the amount due, even once all of it is paid.
+  const balance =
+    status === 'paid' && statedPaid === statedTotal && statedTotal > 0
+      ? 0
+      : cells.amount(row, 'balance');
   const tip = Math.abs(cells.amount(row, 'tip') ?? 0);
   // A row with one amount lists what the client was charged, tip and all.
   const hasTip = !cells.has('paid', 'balance') && tip <= statedTotal;

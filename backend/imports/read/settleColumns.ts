@@ -1,6 +1,7 @@
 import type { Meaning } from '@pbm/shared/imports/columnMeanings';
 import type { FileKind } from '@pbm/shared/imports/ImportReport';
 import type { Column } from './describeColumns';
+import { readRowType } from './words';
 
 /** Columns of these meanings are joined or added up, where the others take only the surest. */
 const SEVERAL: readonly Meaning[] = [
@@ -36,11 +37,17 @@ function fitsKind({ meaning, hint }: Column, kind: FileKind): boolean {
 
 /** Settles what each column means in a file of this kind. */
 export function settleColumns(described: Column[], kind: FileKind): Column[] {
-  const columns = described.map((each) =>
-    each.chosen || fitsKind(each, kind)
-      ? { ...each }
-      : { ...each, meaning: undefined },
-  );
+  const isMemo = ({ heading, chosen }: Column): boolean =>
+    !chosen && /^memo$/i.test(heading) && kind === 'customers';
+  const columns = described
+    .map((each): Column =>
+      isMemo(each) ? { ...each, meaning: 'notes' } : each,
+    )
+    .map((each) =>
+      each.chosen || fitsKind(each, kind)
+        ? { ...each }
+        : { ...each, meaning: undefined },
+    );
   const all = (meaning: Meaning): Column[] =>
     columns.filter((each) => each.meaning === meaning);
   const has = (...meanings: Meaning[]): boolean =>
@@ -68,6 +75,20 @@ export function settleColumns(described: Column[], kind: FileKind): Column[] {
     change('total', 'lineTotal', ({ heading }) => /^amount\b/i.test(heading));
   if (kind === 'invoices' && !has('invoiceNumber', 'number'))
     change('reference', 'number');
+  if (
+    kind === 'payments' &&
+    columns.some(({ heading }) => /^payment for$/i.test(heading))
+  )
+    change('number', 'invoiceNumber');
+  // Among invoices and payments, a bare "Balance" is the running one.
+  if (
+    all('type').some(({ values }) =>
+      values.map(readRowType).includes('payment'),
+    )
+  )
+    change('balance', undefined, ({ heading }) => /^balance$/i.test(heading));
+  // Notes are kept from clients, unless they come from our own export's invoices.
+  if (has('broughtForward')) change('notes', 'printedNotes');
   // Some exports name the studio itself in every row.
   if (kind !== 'customers' && has('customer'))
     change('company', undefined, ({ values }) => values.length === 1);
