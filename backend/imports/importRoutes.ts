@@ -24,7 +24,7 @@ export function importRoutes(services: Services): Router {
   router.post('/imports', async (request, response) => {
     const owner = ownerOf(request);
     const { currency } = owner;
-    const { dryRun, ...file } = await receiveFile(request, response);
+    const { dryRun, today, ...file } = await receiveFile(request, response);
     const reading = await reader.read({ ...file, currency });
     if ('refusal' in reading) {
       // With the columns as far as they were understood, the caller can answer a question about them.
@@ -37,6 +37,7 @@ export function importRoutes(services: Services): Router {
       fileName: file.name,
       currency,
       dryRun,
+      today,
     });
     response.json(
       present(owner, report, {

@@ -1,3 +1,4 @@
+import type { Day } from '@pbm/shared/dates/day';
 import { invalid, Refusal } from '@pbm/shared/errors/Refusal';
 import { MEANINGS } from '@pbm/shared/imports/columnMeanings';
 import {
@@ -20,6 +21,7 @@ export interface Upload {
   bytes: Buffer;
   name: string;
   dryRun: boolean;
+  today: Day | undefined;
   choices: ImportChoices;
 }
 
@@ -47,6 +49,7 @@ const options = z
   .object({
     dryRun: z.stringbool('Use 1 or 0.'),
     fileName: z.string(),
+    today: field.day,
     kind: field.oneOf(FILE_KINDS),
     dateOrder: field.oneOf(DATE_ORDERS),
     decimalMark: field.oneOf(DECIMAL_MARKS),
@@ -96,6 +99,7 @@ export async function receiveFile(
   );
   const {
     dryRun = false,
+    today,
     fileName = file.originalname,
     ...choices
   } = parseInput(options, Object.fromEntries(given));
@@ -103,6 +107,7 @@ export async function receiveFile(
     bytes: file.buffer,
     name: cutTo(cleanText(fileName), LIMITS.nameLength),
     dryRun,
+    today,
     choices,
   };
 }

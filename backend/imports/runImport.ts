@@ -1,4 +1,4 @@
-import { toInstant } from '@pbm/shared/dates/day';
+import { toInstant, type Day } from '@pbm/shared/dates/day';
 import { parseNumber } from '@pbm/shared/documents/documentNumber';
 import { Refusal } from '@pbm/shared/errors/Refusal';
 import type { MoneyRecords } from '@pbm/shared/history/customerFigures';
@@ -75,16 +75,21 @@ function reportOf(
   };
 }
 
+interface ImportOptions {
+  fileName: string;
+  /** The one in which the file was read. */
+  currency: string;
+  dryRun: boolean;
+  /** The user's own day. Left out, it is the day in UTC. */
+  today: Day | undefined;
+}
+
 /** Takes what a file says into an account, or with `dryRun` only reports what that would do. */
 export const runImport = (
   services: Services,
   ownerId: string,
   file: FileContents,
-  {
-    fileName,
-    currency,
-    dryRun,
-  }: { fileName: string; currency: string; dryRun: boolean },
+  { fileName, currency, dryRun, today }: ImportOptions,
 ): Promise<ImportReport> =>
   changeAccount(services, ownerId, async (owner) => {
     if (owner.currency !== currency)
@@ -99,7 +104,12 @@ export const runImport = (
       records,
       memories: earlier.map(({ memory }) => memory),
     };
-    const plan = await planImport(account, file, toInstant(services.clock()));
+    const plan = await planImport(
+      account,
+      file,
+      toInstant(services.clock()),
+      today,
+    );
     await setImmediate();
     const summary = summarise(plan, file, records);
     await setImmediate();

@@ -48,10 +48,14 @@ export class ImportPlan {
   private readonly occurrences = new Map<string, number>();
   private idCount = 0;
 
-  constructor({ user, records, memories }: AccountState, now: Instant) {
+  constructor(
+    { user, records, memories }: AccountState,
+    now: Instant,
+    today = utcDay(now),
+  ) {
     this.user = user;
     this.now = now;
-    this.today = utcDay(now);
+    this.today = today;
     this.digits = currencyDigits(user.currency);
     this.customers = new WorkingCopy(records.customers);
     this.documents = new WorkingCopy(records.documents);

@@ -1,4 +1,4 @@
-import type { Instant } from '@pbm/shared/dates/day';
+import type { Day, Instant } from '@pbm/shared/dates/day';
 import {
   invoiceBalance,
   invoiceStatus,
@@ -74,8 +74,9 @@ export async function planImport(
   account: AccountState,
   file: FileContents,
   now: Instant,
+  today?: Day,
 ): Promise<ImportPlan> {
-  const plan = new ImportPlan(account, now);
+  const plan = new ImportPlan(account, now, today);
   const work = steps(plan, account, file);
   for (let since = performance.now(); !work.next().done;) {
     if (performance.now() - since < TURN_MS) continue;

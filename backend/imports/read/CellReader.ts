@@ -95,7 +95,7 @@ export class CellReader {
     const values = this.placesOf(meaning).flatMap((place) => {
       const cell = row.cells[place];
       if (!cell || (typeof cell === 'string' && NOTHING.test(cell))) return [];
-      const read = this.spelling.number(cell, row.number);
+      const read = this.spelling.number(cell, row.number, meaning);
       if (!read || !(Math.abs(read.value) < LIMITS.amount)) {
         const heading = this.headings[place] ?? '';
         throw new LeftOut(

@@ -1,4 +1,5 @@
 import type { Day } from '@pbm/shared/dates/day';
+import type { Meaning } from '@pbm/shared/imports/columnMeanings';
 import type {
   DateOrder,
   DecimalMark,
@@ -13,6 +14,7 @@ import type { Cell } from './Sheet';
 
 const AMOUNT_MEANING =
   /total|tax$|discount|^paid$|credited|balance|refunded|tip|unapplied|price/i;
+const FINER_THAN_CENTS: readonly Meaning[] = ['unitPrice', 'tax', 'lineTax'];
 const DATE_IN_DIGITS = /^\d{1,2}[-/. ]+\d{1,2}[-/. ]+\d{2,4}\b/;
 
 interface SignedValue {
@@ -93,7 +95,7 @@ export class Spelling {
     return day;
   }
 
-  number(cell: Cell, row: number): SignedValue | null {
+  number(cell: Cell, row: number, meaning: Meaning): SignedValue | null {
     if (typeof cell === 'object') {
       return { value: cell.value, sign: readNumber(cell.text)?.sign ?? '' };
     }
@@ -102,14 +104,20 @@ export class Spelling {
     const { values, sign } = written;
     const [point, comma] = [values['.'], values[',']];
     const isOpen = point !== null && comma !== null && point !== comma;
-    const value = isOpen ? values[this.markOf(cell, row)] : (point ?? comma);
+    const value = isOpen
+      ? values[this.markOf(cell, row, meaning)]
+      : (point ?? comma);
     return value === null ? null : { value, sign };
   }
 
   /** For a number such as 1.250 or 1,250, whose one mark may start decimals or group thousands. */
-  private markOf(text: string, row: number): DecimalMark {
+  private markOf(text: string, row: number, meaning: Meaning): DecimalMark {
     const grouping = text.includes(',') ? '.' : ',';
-    const thirdDecimalIsOdd = this.digits < 3 && !this.hasLongFractions;
+    const isFraction =
+      meaning === 'quantity' ||
+      (this.decimalMark && FINER_THAN_CENTS.includes(meaning));
+    const thirdDecimalIsOdd =
+      this.digits < 3 && !this.hasLongFractions && !isFraction;
     if (this.decimalMark) {
       if (
         this.isMarkChosen ||

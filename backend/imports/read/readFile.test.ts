@@ -219,6 +219,16 @@ describe('what the whole file leaves open is asked', () => {
     );
   });
 
+  test('a quantity of 1.000 is one where the prices have a decimal point, and is never taken for a thousand', async () => {
+    const file = 'Invoice,Client,Date,Qty,Rate\n1,Ada,2025-04-03,1.000,';
+    expect(await invoicesOf(`${file}99.50`)).toEqual([
+      '1|Ada|2025-04-03|99.5|0',
+    ]);
+    await expect(read(`${file}99`)).rejects.toMatchObject({
+      field: 'decimalMark',
+    });
+  });
+
   test('a third decimal is real in dinars', async () => {
     const file = `${HEADINGS}\n1,Ada,2025-04-03,1.250,0.500`;
     expect(await invoicesOf(file, {}, 'KWD')).toEqual([

@@ -148,16 +148,25 @@ function DocumentDetail({
             studio={studio}
             billedAs={document.billTo.name}
           />
-          <ListRow
-            icon="camera-outline"
-            title={
-              studio.get('orders', orderId ?? '')?.title ?? document.orderTitle
-            }
-            subtitle={orderId ? 'Order' : 'This order was deleted'}
-            onPress={
-              orderId ? () => router.push(`/orders/${orderId}`) : undefined
-            }
-          />
+          {document.importId ? (
+            <ListRow
+              icon="cloud-upload-outline"
+              title={document.orderTitle || 'Imported'}
+              subtitle={document.orderTitle && 'Imported'}
+            />
+          ) : (
+            <ListRow
+              icon="camera-outline"
+              title={
+                studio.get('orders', orderId ?? '')?.title ??
+                document.orderTitle
+              }
+              subtitle={orderId ? 'Order' : 'This order was deleted'}
+              onPress={
+                orderId ? () => router.push(`/orders/${orderId}`) : undefined
+              }
+            />
+          )}
         </View>
         <Section title="Lines">
           <FirstRowsFirst rows={document.lines}>

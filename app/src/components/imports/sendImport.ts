@@ -1,3 +1,4 @@
+import { localDay } from '@pbm/shared/dates/day';
 import { Refusal } from '@pbm/shared/errors/Refusal';
 import type {
   FileLayout,
@@ -46,6 +47,7 @@ export async function sendImport(
     ...others,
     columns: JSON.stringify(columns ?? {}),
     fileName: file.name,
+    today: localDay(Date.now()),
     dryRun: dryRun ? '1' : '0',
   };
   for (const [name, value] of Object.entries(fields))
