@@ -5,6 +5,7 @@ import {
 } from '../documents/invoiceBalance';
 import { rowsByInvoice } from '../history/customerFigures';
 import { fieldsOf, MODELS } from '../model/models';
+import { isUnmerged } from '../people/survivorOf';
 import { RESOURCES, type RecordOf, type Resource } from '../records/resources';
 import type { BillingDocument, User } from '../records/types';
 import { asWords } from '../text/asWords';
@@ -58,7 +59,23 @@ function* ledgerTables(account: WholeAccount): Generator<Table> {
     cell: (each) => invoiceBalance(each, rows.get(each.id) ?? [])[name],
   });
 
-  yield* tablesOf(account, 'customers', { headings: { email: 'E-mail' } });
+  yield* tablesOf(
+    account,
+    'customers',
+    { headings: { email: 'E-mail', mergedInto: null } },
+    isUnmerged,
+  );
+  // Among the others, an import would take these for customers of their own.
+  yield* tablesOf(
+    account,
+    'customers',
+    {
+      name: 'merged-customers',
+      noun: 'Merged customer',
+      headings: { email: 'E-mail' },
+    },
+    (each) => !isUnmerged(each),
+  );
   yield* tablesOf(
     account,
     'documents',

@@ -158,7 +158,12 @@ test('an export imports into a new account with the same totals, books and text'
     'Customer,Invoice number,Invoice date,Total,Paid\nCleo Marsh,0000012,2027-01-02,500,200\n',
   );
 
+  const twin = await api.customer({ name: 'Twin' });
+  await api.ok('POST', `/customers/${twin.id}/merge`, { into: customerId });
+
   const files = await exported(api);
+  expect(files['customers.csv']).not.toContain('Twin');
+  expect(files['merged-customers.csv']).toContain('Twin');
   const row = rowsOf(files['customers.csv']).find(
     (each) => each['Customer ID'] === customerId,
   );

@@ -9,9 +9,11 @@ import { randomEdits } from '../support/randomEdits';
 import { readPhone } from '../support/readBackend';
 import type { Random } from '../support/seededRandom';
 import type { TestPhone } from '../support/TestPhone';
+import { grandTotals, mergeIn } from './checkMerges';
 import type { FaultyNetwork } from './FaultyNetwork';
 import type { Journal } from './Journal';
 import { randomItemEdit } from './randomItemEdit';
+import { randomMergeEdit } from './randomMergeEdit';
 import { randomMoneyEdit } from './randomMoneyEdit';
 import { valuesIn } from './valuesOf';
 import { whatChanged } from './whatChanged';
@@ -45,11 +47,13 @@ export class SimulatedUser {
     } else if (random.chance(0.1)) {
       phone.clock.advance(60_000);
     } else {
-      const make = random.chance(0.4)
-        ? randomItemEdit
-        : random.chance(0.3)
-          ? randomMoneyEdit
-          : randomEdits;
+      const make = random.chance(0.15)
+        ? randomMergeEdit
+        : random.chance(0.4)
+          ? randomItemEdit
+          : random.chance(0.3)
+            ? randomMoneyEdit
+            : randomEdits;
       await this.save(make(studio, random), random.chance(0.2));
     }
     await this.rest();
@@ -69,6 +73,8 @@ export class SimulatedUser {
       await this.rest();
     }
     const [keys, ids] = [new Set(this.queueKeys()), this.recordIds()];
+    const totals = grandTotals(phone.studio);
+    const isQuiet = !phone.status.syncing;
     try {
       await phone.sync.save(...edits);
     } catch (error) {
@@ -78,6 +84,12 @@ export class SimulatedUser {
       journal.failed.push(...edits);
       return;
     }
+    if (isQuiet && edits.some(mergeIn))
+      assert.deepEqual(
+        grandTotals(phone.studio),
+        totals,
+        'A merge changed a total',
+      );
     const left = new Set(this.recordIds());
     const vanished = ids.filter((id) => !left.has(id));
     journal.saved.push({

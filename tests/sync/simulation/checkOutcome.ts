@@ -4,6 +4,7 @@ import type { AnyRecord } from '@pbm/shared/records/resources';
 import type { Write } from '@pbm/shared/writes/write';
 import type { Snapshot } from '../support/readBackend';
 import { checkNumbers } from './checkNumbers';
+import { checkMerges } from './checkMerges';
 import { checkValues } from './checkValues';
 import type { Journal } from './Journal';
 import type { SimulatedUser } from './SimulatedUser';
@@ -121,6 +122,7 @@ export function checkOutcome(
 ): void {
   const listed = users.flatMap((user) => user.listed);
   checkValues(journal, listed, backend);
+  checkMerges(journal, listed, backend);
   checkRefused(journal, listed, backend);
   for (const user of users) checkOrder(journal, user);
   checkSteps(journal, listed, backend);

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import type { Clash } from '@pbm/shared/merge/clashRecords';
 import type { Write } from '@pbm/shared/writes/write';
 import type { Snapshot } from '../support/readBackend';
+import { mergedGroups } from './checkMerges';
 import type { Journal } from './Journal';
 import {
   asText,
@@ -60,18 +61,32 @@ function mayBeTrimmed({ accepted }: Journal, path: string): boolean {
   );
 }
 
+/** An order brings back its hidden customer. */
+const mayBeRestored = ({ accepted }: Journal, id: string): boolean =>
+  accepted.some(({ writes }) =>
+    writes.some(
+      ({ resource, body }) => resource === 'orders' && body.customerId === id,
+    ),
+  );
+
 /** Every value that a user saved is current, was replaced by someone who had seen it, or is shown as lost or not saved. */
 export function checkValues(
   journal: Journal,
   listed: Write[],
   backend: Snapshot,
 ): void {
+  const groups = mergedGroups(journal);
+  // After a merge, either customer's id names the same person.
+  const merged = (text = ''): string =>
+    text.replace(/[\w-]{36}/, (id) => groups.get(id) ?? id);
   const current = valuesIn(backend);
   const notSaved = [...listed, ...journal.discarded];
-  const shown = setOf([
-    ...[...backend.clashes, ...journal.dismissed].flatMap(lostIn),
-    ...notSaved.flatMap(heldIn),
-  ]);
+  const shown = setOf(
+    [
+      ...[...backend.clashes, ...journal.dismissed].flatMap(lostIn),
+      ...notSaved.flatMap(heldIn),
+    ].map(([path, value]) => [path, merged(value)]),
+  );
   const { accepted, saved } = journal;
   const arrived = setOf(
     accepted.flatMap((save) => save.writes.flatMap(heldIn)),
@@ -80,18 +95,21 @@ export function checkValues(
 
   for (const save of saved) {
     for (const [path, value] of save.entered) {
+      // `checkMerges` follows these customers' own details.
+      if (groups.has(path.split('/')[0])) continue;
       const entry = `${path} ${value}`;
       // A refused save replaces nothing on the backend, only what has not got there either.
       const isReplaced = saved.some(
         ({ key = '', replaced }) =>
-          replaced.get(path) === value &&
+          merged(replaced.get(path)) === merged(value) &&
           (acceptedKeys.has(key) || !arrived.has(entry)),
       );
       assert(
-        valueAt(current, path) === value ||
+        merged(valueAt(current, path)) === merged(value) ||
+          (value === REMOVED && mayBeRestored(journal, path)) ||
           isReplaced ||
           (valueAt(current, path) === REMOVED && mayBeTrimmed(journal, path)) ||
-          shown.has(entry) ||
+          shown.has(`${path} ${merged(value)}`) ||
           (value === REMOVED && leavesOut(notSaved, path)),
         `Gone unseen: ${entry}, from ${JSON.stringify(save.edits)}`,
       );

@@ -2,6 +2,7 @@ import { addDays, compareText } from '@pbm/shared/dates/day';
 import { recordToWire } from '@pbm/shared/records/wire';
 import type { Studio } from '../../../app/src/sync/Studio';
 import type { Edit } from '../../../app/src/sync/StudioSync';
+import { isOnScreens } from '../support/randomEdits';
 import type { Random } from '../support/seededRandom';
 
 type Item = Record<string, unknown>;
@@ -22,6 +23,7 @@ export function randomItemEdit(studio: Studio, random: Random): Edit[] {
   // Few records, so that devices often meet in one.
   const records = studio
     .all(resource)
+    .filter(isOnScreens)
     .toSorted((a, b) => compareText(a.createdAt + a.id, b.createdAt + b.id))
     .slice(0, 2);
   if (records.length === 0) return [];

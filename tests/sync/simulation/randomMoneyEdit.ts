@@ -16,6 +16,7 @@ import {
 } from '@pbm/shared/payments/splitTransfer';
 import { groupByTransfer, type Transfer } from '@pbm/shared/payments/transfers';
 import { unpaidInvoices } from '@pbm/shared/payments/unpaidInvoices';
+import { isUnmerged } from '@pbm/shared/people/survivorOf';
 import type { Studio } from '../../../app/src/sync/Studio';
 import type { Edit } from '../../../app/src/sync/StudioSync';
 import { update } from '../support/edits';
@@ -28,7 +29,10 @@ const byId = <T extends { id: string }>(records: readonly T[]): T[] =>
 export function randomMoneyEdit(studio: Studio, random: Random): Edit[] {
   const { below, chance, pick, uuid } = random;
   // Few customers, so that devices often reach for the same held money.
-  const customers = byId(studio.all('customers')).slice(0, 2);
+  const customers = byId(studio.all('customers').filter(isUnmerged)).slice(
+    0,
+    2,
+  );
   if (customers.length === 0) return [];
   const customerId = pick(customers).id;
   const documents = byId(studio.recordsOf(customerId).documents);

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { customerTotals } from '@pbm/shared/history/customerTotals';
+import { isUnmerged } from '@pbm/shared/people/survivorOf';
 import type { Services } from '../../../backend/Services';
 import { newJob } from '../support/edits';
 import { readBackend, readPhone, type Snapshot } from '../support/readBackend';
@@ -19,6 +20,7 @@ export type Tally = Record<
   | 'deliveries'
   | 'refusals'
   | 'clashes'
+  | 'merges'
   | 'faults'
   | 'crashes'
   | 'restores',
@@ -31,7 +33,7 @@ function checkPhone({ studio }: TestPhone, backend: Snapshot): void {
     ...studio.customerRows({ today: TODAY }),
     ...studio.customerRows({ today: TODAY, filter: 'hidden' }),
   ];
-  const expected = backend.customers.map((customer) => {
+  const expected = backend.customers.filter(isUnmerged).map((customer) => {
     const isOwn = ({ customerId }: { customerId: string }): boolean =>
       customerId === customer.id;
     const records = {
@@ -97,6 +99,7 @@ export async function runSchedule(
     deliveries: journal.deliveries.length,
     clashes: backend.clashes.length + journal.dismissed.length,
     refusals: journal.deliveries.length - journal.accepted.length,
+    merges: backend.customers.filter(({ mergedInto }) => mergedInto).length,
     faults: journal.faults,
     crashes: journal.crashes,
     restores: journal.restores,

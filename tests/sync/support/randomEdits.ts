@@ -16,13 +16,22 @@ import type { Random } from './seededRandom';
 
 type Action = [weight: number, edits: () => Edit | Edit[]];
 
+/** No screen offers a customer who has been merged into another. */
+export const isOnScreens = (record: object): boolean =>
+  !Reflect.get(record, 'mergedInto');
+
 /** One save that a user might make, looking at `studio`. The rules may well refuse it. */
 export function randomEdits(studio: Studio, random: Random): Edit[] {
   const { below, chance, pick, uuid } = random;
   const any = <R extends Resource>(
     resource: R,
   ): RecordOf[R] & { resource: R } => ({
-    ...pick(studio.all(resource).toSorted((a, b) => compareText(a.id, b.id))),
+    ...pick(
+      studio
+        .all(resource)
+        .filter(isOnScreens)
+        .toSorted((a, b) => compareText(a.id, b.id)),
+    ),
     resource,
   });
   const text = (): string => `Text ${uuid().slice(0, 8)}`;
