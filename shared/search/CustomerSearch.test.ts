@@ -62,7 +62,7 @@ beforeAll(async () => {
 function find(query: string) {
   const search = new CustomerSearch(query);
   return keys
-    .filter((key) => search.findsDirectly(key) || search.findsIndirectly(key))
+    .filter((key) => search.finds(key))
     .map((key) => ({ name: key.customer.name, why: search.reasonFor(key) }));
 }
 
@@ -141,10 +141,10 @@ test('words from two different contacts or records find nobody', () => {
   expect(names('lotus barn')).toEqual([]);
 });
 
-test('a name, a number and the first two letters are found without reading any records', () => {
+test('no records are read for a customer’s own name, or for the first two letters', () => {
   const key = new SearchKey(keys[0]!.customer, () => expect.unreachable());
-  expect(new CustomerSearch('priya').findsDirectly(key)).toBe(true);
-  expect(new CustomerSearch('zo').findsIndirectly(key)).toBe(false);
+  expect(new CustomerSearch('priya').finds(key)).toBe('directly');
+  expect(new CustomerSearch('zo').finds(key)).toBeNull();
 });
 
 test('a pinned note finds its customer, and the row quotes the sentence', () => {

@@ -28,10 +28,22 @@ const isInPerson = ({ text, asNumber }: Word, person: PersonKey): boolean =>
   person.text.includes(text) ||
   (asNumber !== null && person.numbers.some(asNumber));
 
-const areInText = (words: Word[], folded: string): boolean =>
-  words.every(({ text, asCode }) =>
-    asCode ? asCode.test(folded) : folded.includes(text),
-  );
+// These run for every customer at each keystroke, so they are plain loops that make no closures.
+
+function areInText(words: Word[], folded: string): boolean {
+  for (const { text, asCode } of words) {
+    if (!(asCode ? asCode.test(folded) : folded.includes(text))) return false;
+  }
+  return true;
+}
+
+function areInPerson(words: Word[], person: PersonKey): boolean {
+  for (const word of words) if (!isInPerson(word, person)) return false;
+  return true;
+}
+
+const areInOneClue = (words: Word[], clues: string): boolean =>
+  clues.split(CLUE_BREAK).some((clue) => areInText(words, clue));
 
 /**
  * One text typed into the Customers box. Its words may come in any order. Those that are not in
@@ -41,6 +53,8 @@ export class CustomerSearch {
   private readonly words: Word[];
   private readonly asNumber: Word['asNumber'];
   private readonly readsRecords: boolean;
+  /** A word that any match must have just as it was typed. */
+  private readonly plainWord: string | undefined;
 
   constructor(query: string) {
     const folded = foldText(query).trim();
@@ -52,30 +66,35 @@ export class CustomerSearch {
       asNumber: this.asNumber ? null : numberMatcher(text),
       asCode: codePattern(text),
     }));
+    this.plainWord = this.asNumber
+      ? undefined
+      : this.words.find(({ asNumber, asCode }) => !asNumber && !asCode)?.text;
   }
 
-  /** By their own name, phone or e-mail. */
-  findsDirectly({ own }: SearchKey): boolean {
-    return this.fits(own, this.words);
+  /** `directly` is by the customer's own name, phone or e-mail. */
+  finds(key: SearchKey): 'directly' | 'indirectly' | null {
+    if (this.plainWord !== undefined && key.lacks(this.plainWord)) return null;
+    if (this.fits(key.own, this.words)) return 'directly';
+    return this.findsIndirectly(key) ? 'indirectly' : null;
   }
 
   /** By a contact, or by something in their records. */
-  findsIndirectly(key: SearchKey): boolean {
+  private findsIndirectly(key: SearchKey): boolean {
     const words = this.wordsBeyond(key.own);
-    if (key.contacts.some((contact) => this.fits(contact, words))) return true;
+    for (const contact of key.contacts)
+      if (this.fits(contact, words)) return true;
     if (!this.readsRecords) return false;
-    const text = key.clueText();
+    const clues = key.clueText();
     return (
-      areInText(words, text) &&
-      (words.length === 1 ||
-        text.split(CLUE_BREAK).some((clue) => areInText(words, clue)))
+      areInText(words, clues) &&
+      (words.length === 1 || areInOneClue(words, clues))
     );
   }
 
   /** What a customer was found by. Nothing, where their name says it. */
   reasonFor(key: SearchKey): string | undefined {
     const { customer, own, contacts } = key;
-    if (this.findsDirectly(key)) {
+    if (this.fits(own, this.words)) {
       return this.detailBeyondName(own, customer, this.words);
     }
     const words = this.wordsBeyond(own);
@@ -97,7 +116,7 @@ export class CustomerSearch {
   private fits(person: PersonKey, words: Word[]): boolean {
     return (
       (this.asNumber !== null && person.numbers.some(this.asNumber)) ||
-      words.every((word) => isInPerson(word, person))
+      areInPerson(words, person)
     );
   }
 

@@ -30,7 +30,9 @@ export class SearchKey {
   readonly own: PersonKey;
   readonly contacts: PersonKey[];
   private readonly records: () => MoneyRecords;
-  private clues: string | undefined;
+  /** The people's texts and then the clues. It is unset until the records have been read. */
+  private whole: string | undefined;
+  private cluesAt = 0;
 
   constructor(customer: Customer, records: () => MoneyRecords) {
     this.customer = customer;
@@ -51,14 +53,25 @@ export class SearchKey {
 
   /** Every clue in one folded text, which is much quicker to look through than a list. */
   clueText(): string {
-    return (this.clues ??= foldText(
-      this.allClues()
-        .map(([, text]) => text.replaceAll(CLUE_BREAK, ' '))
-        .join(CLUE_BREAK),
-    ));
+    if (this.whole === undefined) {
+      const people = [this.own, ...this.contacts].map(({ text }) => text);
+      const clues = foldText(
+        recordClues(this.records())
+          .map(([, text]) => text.replaceAll(CLUE_BREAK, ' '))
+          .join(CLUE_BREAK),
+      );
+      this.whole = [...people, clues].join(CLUE_BREAK);
+      this.cluesAt = this.whole.length - clues.length;
+    }
+    return this.whole.slice(this.cluesAt);
+  }
+
+  /** True where it is known that nothing here has `word`. One look rules out most customers. */
+  lacks(word: string): boolean {
+    return this.whole !== undefined && !this.whole.includes(word);
   }
 
   recordsChanged(): void {
-    this.clues = undefined;
+    this.whole = undefined;
   }
 }

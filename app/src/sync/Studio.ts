@@ -38,6 +38,8 @@ export interface Studio {
   totalsOf(customerId: string, today: Day): CustomerTotals;
   /** With a search, those who are found by their own details come first. */
   customerRows(query: CustomerQuery): readonly CustomerRow[];
+  /** Reads the records that a search looks through, a customer at each step, so that no keystroke need read them all. */
+  prepareSearch(): Iterator<unknown>;
   /** What `search` finds a customer by, where it is not their name. */
   foundBy(customerId: string, search: string): string | undefined;
 }

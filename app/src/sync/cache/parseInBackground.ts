@@ -1,20 +1,13 @@
 import type { LocalStudio } from '../LocalStudio';
-
-const SLICE_MS = 8;
+import { runInSlices } from '../runInSlices';
 
 /** Parses the stored replica in short slices, so that a later screen need not. Returns a way to stop. */
 export function parseInBackground(
   { clock, view: { replica } }: LocalStudio,
   onDamage: () => void,
 ): () => void {
-  const steps = replica.parseInSteps();
-  const slice = (): void => {
-    const until = clock.now() + SLICE_MS;
-    let isDone = false;
-    while (!isDone && clock.now() < until) isDone = steps.next().done === true;
+  return runInSlices(clock, replica.parseInSteps(), () => {
     if (replica.damaged) onDamage();
-    else if (!isDone) stop = clock.after(SLICE_MS, slice);
-  };
-  let stop = clock.after(SLICE_MS, slice);
-  return () => stop();
+    return !replica.damaged;
+  });
 }

@@ -19,6 +19,7 @@ import type { CustomerQuery, CustomerRow, Studio } from '../Studio';
 
 interface Entry {
   customer: Customer;
+  isHidden: boolean;
   sortName: string;
   key: SearchKey | null;
   row: CustomerRow | null;
@@ -28,6 +29,7 @@ type Source = FigureSource & Pick<Studio, 'all'>;
 
 const entryOf = (customer: Customer): Entry => ({
   customer,
+  isHidden: customer.deletedAt !== null,
   sortName: foldText(customer.name),
   key: null,
   row: null,
@@ -99,14 +101,14 @@ export class CustomerList {
     const rows: CustomerRow[] = [];
     const indirect: CustomerRow[] = [];
     for (const entry of (this.sorted ??= this.sort())) {
+      if (entry.isHidden !== wantsHidden) continue;
+      const found = sought ? sought.finds(this.keyOf(entry)) : 'directly';
+      if (!found) continue;
       const { customer } = entry;
-      if ((customer.deletedAt !== null) !== wantsHidden) continue;
-      const isDirect = !sought || sought.findsDirectly(this.keyOf(entry));
-      if (!isDirect && !sought.findsIndirectly(this.keyOf(entry))) continue;
       entry.row ??= { customer, totals: this.totalsOf(customer.id, today) };
       if (filter === 'owing' && entry.row.totals.outstanding <= 0) continue;
       if (filter === 'overdue' && entry.row.totals.overdue <= 0) continue;
-      (isDirect ? rows : indirect).push(entry.row);
+      (found === 'directly' ? rows : indirect).push(entry.row);
     }
     for (const row of indirect) rows.push(row);
     const shown = filter === 'overdue' ? 'overdue' : 'outstanding';
@@ -120,10 +122,19 @@ export class CustomerList {
     return entry && new CustomerSearch(search).reasonFor(this.keyOf(entry));
   }
 
+  *prepareSearch(): Generator<unknown> {
+    for (const entry of this.entries.values())
+      yield this.keyOf(entry).clueText();
+  }
+
   private keyOf(entry: Entry): SearchKey {
-    return (entry.key ??= new SearchKey(entry.customer, () =>
-      moneyRecordsOf(this.source, entry.customer.id),
-    ));
+    return (entry.key ??= this.newKey(entry.customer));
+  }
+
+  private newKey(customer: Customer): SearchKey {
+    return new SearchKey(customer, () =>
+      moneyRecordsOf(this.source, customer.id),
+    );
   }
 
   private figuresOf(id: string): CustomerFigures {

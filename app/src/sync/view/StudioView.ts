@@ -90,6 +90,7 @@ export class StudioView {
         })),
       totalsOf: (id, today) => this.customers.totalsOf(id, today),
       customerRows: (query) => this.customers.rows(query),
+      prepareSearch: () => this.customers.prepareSearch(),
       foundBy: (id, search) => this.customers.foundBy(id, search),
     };
   }
