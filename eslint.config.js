@@ -25,6 +25,27 @@ const node = {
   message: 'This code also runs on a phone.',
 };
 
+const aboveThePlatform = {
+  regex: '^(@/|(\\.\\./)+)(app|atoms|components|hooks|reminders)/',
+  message: 'The rest of the app builds on platform/, and not the reverse.',
+};
+
+// The compiler's `lib` keeps out what is newer than ES2023. These are older, and still missing.
+const notInHermes = [
+  { property: 'toSorted' },
+  { property: 'formatToParts' },
+  { property: 'formatRange' },
+  ...[
+    'DisplayNames',
+    'ListFormat',
+    'Locale',
+    'PluralRules',
+    'RelativeTimeFormat',
+    'Segmenter',
+    'supportedValuesOf',
+  ].map((property) => ({ object: 'Intl', property })),
+].map((each) => ({ ...each, message: 'Hermes lacks it on some phones.' }));
+
 const forbidImports = (files, ...patterns) => ({
   files: [files],
   ignores: tests,
@@ -103,8 +124,20 @@ export default defineConfig(
       ],
     },
   },
+  {
+    files: ['app/src/**', 'shared/**'],
+    ignores: [...tests, '**/*.web.{ts,tsx}'],
+    rules: { 'no-restricted-properties': ['error', ...notInHermes] },
+  },
   forbidImports('app/src/**', backend, sharedByPath, node),
   forbidImports('app/src/sync/**', backend, sharedByPath, node, reactOrExpo),
+  forbidImports(
+    'app/src/platform/**',
+    backend,
+    sharedByPath,
+    node,
+    aboveThePlatform,
+  ),
   forbidImports('backend/**', app, sharedByPath),
   forbidImports('shared/**', app, backend, node, reactOrExpo),
 );

@@ -40,13 +40,18 @@ const config: ExpoConfig = {
     'expo-router',
     'expo-font',
     './plugins/withStorageSize.js',
+    './plugins/withoutHangReports.js',
     'expo-image',
     'expo-localization',
     '@react-native-community/datetimepicker',
-    // Android's release builds block plain http unless they are made for such a server.
     [
       'expo-build-properties',
-      { android: { usesCleartextTraffic: serverIsPlainHttp } },
+      {
+        // Release builds block plain http unless they are made for such a server.
+        android: { usesCleartextTraffic: serverIsPlainHttp },
+        // Without it, an app built with the iOS 27 SDK ends at launch.
+        ios: { enableSceneSupport: true },
+      },
     ],
     ['expo-secure-store', { faceIDPermission: false }],
     [

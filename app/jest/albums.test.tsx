@@ -6,7 +6,6 @@ import { Share } from 'react-native';
 import { goTo, newAccount, signInAs, tap } from './support/actions';
 import { phoneUpload, installNativeFormData } from './support/phoneUpload';
 
-jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-clipboard', () => ({
   setStringAsync: jest.fn(async () => true),
 }));

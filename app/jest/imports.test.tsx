@@ -11,8 +11,6 @@ import {
 } from './support/actions';
 import { installNativeFormData, phoneUpload } from './support/phoneUpload';
 
-jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
-
 const uri = 'file:///cache/DocumentPicker/1.csv';
 const INVOICES =
   'Invoice,Client,Date,Total,Paid\nHR-0412,Zoë Müller,2025-03-14,1200,400';

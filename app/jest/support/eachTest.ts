@@ -42,6 +42,8 @@ beforeEach(async () => {
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   jest.clearAllMocks();
   phone.online = true;
+  phone.isExpoGo = false;
+  phone.lostKeys.clear();
   phone.keychain.clear();
   phone.notifications.clear();
   await AsyncStorage.clear();

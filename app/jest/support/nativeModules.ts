@@ -38,11 +38,23 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   };
 });
 
+jest.mock('expo/src/environment/ExpoGo', () => ({
+  isRunningInExpoGo: () => require('./phone').phone.isExpoGo,
+  getExpoGoProjectConfig: () => null,
+}));
+
 jest.mock('expo-secure-store', () => {
-  const { keychain } = require('./phone').phone;
+  const { keychain, lostKeys } = require('./phone').phone;
   return {
-    getItemAsync: async (key) => keychain.get(key) ?? null,
-    setItemAsync: async (key, value) => void keychain.set(key, value),
+    async getItemAsync(key) {
+      if (lostKeys.has(key)) throw new Error('Could not decrypt the value');
+      return keychain.get(key) ?? null;
+    },
+    async setItemAsync(key, value) {
+      if (!/^[\w.-]+$/.test(key)) throw new Error('Invalid key');
+      lostKeys.delete(key);
+      keychain.set(key, value);
+    },
   };
 });
 
@@ -80,7 +92,9 @@ jest.mock('expo-notifications', () => {
     cancelAllScheduledNotificationsAsync: async () => notifications.clear(),
     getAllScheduledNotificationsAsync: async () => [...notifications.values()],
     setNotificationHandler: jest.fn(),
-    setNotificationChannelAsync: jest.fn(),
+    setNotificationChannelAsync: jest.fn(async () => {
+      if (require('./phone').phone.isExpoGo) throw new Error('Call rejected');
+    }),
     dismissAllNotificationsAsync: jest.fn(),
     getLastNotificationResponse: () => null,
     clearLastNotificationResponse: jest.fn(),
@@ -88,21 +102,33 @@ jest.mock('expo-notifications', () => {
   };
 });
 
-jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
-jest.mock('expo-print', () => ({
-  printAsync: jest.fn(),
-  // The "PDF" holds the page that it was made from, so that a test can read what was shared.
-  printToFileAsync: jest.fn(async ({ html }) => {
-    const { File, Paths } = require('expo-file-system');
-    const file = new File(
-      Paths.cache,
-      `${require('node:crypto').randomUUID()}.pdf`,
-    );
-    file.create();
-    file.write(html);
-    return { uri: file.uri, numberOfPages: 1 };
+jest.mock('expo-sharing', () => ({
+  shareAsync: jest.fn(async (uri) => {
+    const { File } = require('expo-file-system');
+    if (!uri.startsWith('file:') || !new File(uri).exists)
+      throw new Error('Not allowed to read file under given URL.');
   }),
 }));
+jest.mock('expo-print', () => ({
+  printAsync: jest.fn(async () => undefined),
+  // The "PDF" holds the page that it was made from, so that a test can read what was shared.
+  printToFileAsync: jest.fn(async ({ html, base64 }) => {
+    const { File, Paths } = require('expo-file-system');
+    const name = `${require('node:crypto').randomUUID()}.pdf`;
+    const printed = {
+      numberOfPages: 1,
+      base64: base64 ? Buffer.from(html).toString('base64') : undefined,
+    };
+    // Expo Go prints into its own cache, which the file system keeps from the app.
+    if (require('./phone').phone.isExpoGo)
+      return { ...printed, uri: `file:///host.exp.exponent/Print/${name}` };
+    const file = new File(Paths.cache, 'Print', name);
+    file.create({ intermediates: true });
+    file.write(html);
+    return { ...printed, uri: file.uri };
+  }),
+}));
+jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 
 // Android's dialogs. `pickDate` answers for them.
 for (const dialog of ['Date', 'Time', 'MaterialDate', 'MaterialTime']) {

@@ -10,7 +10,7 @@ import { reportCrash } from '@/platform/crashReports';
 import { newId } from '@/platform/newId';
 import { secrets } from '@/platform/secrets';
 import { clearSharedFiles } from '@/platform/shareFile';
-import { storage } from '@/platform/storage';
+import { keepStorage, storage } from '@/platform/storage';
 import { reminderKeeperAtom } from '@/reminders/reminderAtoms';
 import { createTransport } from '@/sync/createTransport';
 import { openStudioSync } from '@/sync/openStudioSync';
@@ -33,6 +33,9 @@ export async function readSignIn(): Promise<StoredSignIn | null> {
 
 const storeSignIn = (signIn: StoredSignIn): Promise<void> =>
   secrets.set(SIGN_IN_KEY, JSON.stringify(signIn));
+
+const forgetSignIn = (serverUrl: string): Promise<void> =>
+  storeSignIn({ serverUrl, token: null, userId: '', email: '' });
 
 export interface SessionControls {
   /** Opens the stored sign-in, if there is one. */
@@ -57,6 +60,8 @@ function sessionControls(store: ReturnType<typeof useStore>): SessionControls {
     user: User,
   ): Promise<void> {
     await store.get(sessionAtom)?.sync.close();
+    // Unsent changes exist nowhere else.
+    keepStorage().catch(reportCrash);
     const transport = createTransport(serverUrl, token);
     const online = await isConnected();
     const options = { storage, transport, newId, serverUrl, user, online };
@@ -67,8 +72,14 @@ function sessionControls(store: ReturnType<typeof useStore>): SessionControls {
     async resume() {
       const stored = await readSignIn();
       if (!stored?.token) return show(null);
+      const { serverUrl, token } = stored;
+      if (await secrets.areLeftOver()) {
+        await forgetSignIn(serverUrl);
+        await queueSignOut({ serverUrl, token });
+        return show(null);
+      }
       const user = newUser(stored.userId, stored.email, toInstant(0));
-      await open(stored.serverUrl, stored.token, user);
+      await open(serverUrl, token, user);
     },
 
     async start(serverUrl, token, user) {
@@ -93,8 +104,7 @@ function sessionControls(store: ReturnType<typeof useStore>): SessionControls {
       const session = store.get(sessionAtom);
       if (!session) return;
       await session.sync.wipe();
-      const { serverUrl } = session;
-      await storeSignIn({ serverUrl, token: null, userId: '', email: '' });
+      await forgetSignIn(session.serverUrl);
       show(null);
       clearSharedFiles();
     },

@@ -1,12 +1,15 @@
+import { isRunningInExpoGo } from 'expo';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 import { z } from 'zod';
 import type {
   ReminderPermission,
   ReminderScheduler,
-} from '@/reminders/ReminderScheduler';
+} from './ReminderScheduler';
 
-const CHANNEL = 'reminders';
+/** Expo Go refuses to make a channel, and shows reminders on one of its own. */
+const ownChannel = (): string | undefined =>
+  Platform.OS === 'android' && !isRunningInExpoGo() ? 'reminders' : undefined;
 
 // iOS rounds a date down to the second, and refuses one that is then not ahead.
 const MIN_NOTICE_MS = 2000;
@@ -20,8 +23,9 @@ export type ReminderTarget = z.infer<typeof targetSchema>;
 
 /** Android shows its permission prompt only once a channel exists. */
 async function openChannel(): Promise<void> {
-  if (Platform.OS !== 'android') return;
-  await Notifications.setNotificationChannelAsync(CHANNEL, {
+  const channel = ownChannel();
+  if (!channel) return;
+  await Notifications.setNotificationChannelAsync(channel, {
     name: 'Reminders',
     importance: Notifications.AndroidImportance.HIGH,
   });
@@ -67,7 +71,7 @@ export function createScheduler(): ReminderScheduler {
         trigger: {
           type: Notifications.SchedulableTriggerInputTypes.DATE,
           date,
-          channelId: CHANNEL,
+          channelId: ownChannel(),
         },
       });
     },

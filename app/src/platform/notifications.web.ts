@@ -1,4 +1,4 @@
-import { ArrayScheduler } from '@/reminders/ArrayScheduler';
+import { ArrayScheduler } from './ArrayScheduler';
 import type * as Native from './notifications';
 
 // A closed browser tab cannot wake at a set time.

@@ -9,20 +9,26 @@ const outbox = (): Directory => new Directory(Paths.cache, 'outbox');
 
 /** Removes the copies of papers and exports that were made for sharing. */
 export function clearSharedFiles(): void {
-  const folder = outbox();
-  if (folder.exists) folder.delete();
+  // expo-print keeps a copy of its own of each paper.
+  for (const folder of [outbox(), new Directory(Paths.cache, 'Print')]) {
+    if (folder.exists) folder.delete();
+  }
 }
 
 // The receiving app may read a file long after the share sheet has closed, so it stays.
 function outboxFile(name: string): File {
   const folder = outbox();
   folder.create({ idempotent: true });
-  return new File(folder, name);
+  const file = new File(folder, name);
+  file.create({ overwrite: true });
+  return file;
 }
 
 async function paperFile({ html, fileName }: Paper): Promise<File> {
-  const { uri } = await printToFileAsync({
+  // In Expo Go on Android, the printed file lies where the app may not read or move it.
+  const { base64 } = await printToFileAsync({
     html,
+    base64: true,
     ...pageSize(REGION),
     margins: {
       top: PAGE_MARGIN,
@@ -33,8 +39,9 @@ async function paperFile({ html, fileName }: Paper): Promise<File> {
     // Otherwise Android prints at the phone's font scale.
     textZoom: 100,
   });
+  if (!base64) throw new Error('The phone made no PDF.');
   const file = outboxFile(`${fileName}.pdf`);
-  await new File(uri).move(file, { overwrite: true });
+  file.write(base64, { encoding: 'base64' });
   return file;
 }
 
@@ -59,7 +66,6 @@ export async function sharePaper(paper: Paper): Promise<void> {
 
 export async function shareCsv(fileName: string, csv: string): Promise<void> {
   const file = outboxFile(`${fileName}.csv`);
-  file.create({ overwrite: true });
   file.write(csv);
   await shareAsync(file.uri, {
     mimeType: 'text/csv',
@@ -72,7 +78,6 @@ export async function shareZip(
   parts: Uint8Array[],
 ): Promise<void> {
   const file = outboxFile(`${fileName}.zip`);
-  file.create({ overwrite: true });
   for (const part of parts) file.write(part, { append: true });
   await shareAsync(file.uri, {
     mimeType: 'application/zip',

@@ -16,3 +16,6 @@ export const storage: KeyValueStorage = {
     if (keys.length > 0) await AsyncStorage.multiRemove(keys);
   },
 };
+
+/** Asks that the storage is not cleared to make room. A phone never clears an app's. */
+export const keepStorage = (): Promise<void> => Promise.resolve();

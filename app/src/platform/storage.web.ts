@@ -1,5 +1,6 @@
 import { openDB, type DBSchema, type IDBPDatabase } from 'idb';
 import type { KeyValueStorage, Tabs } from '../sync/KeyValueStorage';
+import type * as Native from './storage';
 
 const NAME = 'photographer-business-manager';
 
@@ -63,4 +64,8 @@ export const storage: KeyValueStorage = {
     );
     await Promise.all([...keys.map((key) => store.delete(key)), done]);
   },
+};
+
+export const keepStorage: typeof Native.keepStorage = async () => {
+  if (isSecureContext) await navigator.storage.persist();
 };

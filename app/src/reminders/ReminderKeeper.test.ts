@@ -1,6 +1,6 @@
 import type { Reminder } from '@pbm/shared/reminders/Reminder';
 import { expect, test, vi } from 'vitest';
-import { ArrayScheduler } from './ArrayScheduler';
+import { ArrayScheduler } from '../platform/ArrayScheduler';
 import { ReminderKeeper } from './ReminderKeeper';
 
 const reminder = (id: string, changes = {}): Reminder => ({

@@ -2,7 +2,7 @@ import type { Reminder } from '@pbm/shared/reminders/Reminder';
 import type {
   ReminderPermission,
   ReminderScheduler,
-} from './ReminderScheduler';
+} from '@/platform/ReminderScheduler';
 
 /** iOS keeps only 64 waiting notifications. */
 const MAX_SCHEDULED = 60;

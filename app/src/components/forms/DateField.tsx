@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { DateInput } from '@/platform/DateInput';
 import { View } from '@/platform/primitives';
 import { IconButton } from '../ui/IconButton';
 import { layout } from '../ui/layout';
+import { DateInput } from './DateInput';
 import { FieldFrame, type FieldProps } from './FieldFrame';
 import { useTextValue } from './useTextValue';
 

@@ -5,12 +5,12 @@ import DateTimePicker, {
 import dayjs from 'dayjs';
 import type { ReactNode } from 'react';
 import { Platform, View } from 'react-native';
-import { useInputStyle } from '@/components/forms/useInputStyle';
-import { Tappable } from '@/components/ui/Tappable';
-import { ThemedText } from '@/components/ui/ThemedText';
+import { useInputStyle } from './useInputStyle';
+import { Tappable } from '../ui/Tappable';
+import { ThemedText } from '../ui/ThemedText';
 import { useTheme } from '@/hooks/useTheme';
 import { TOUCH_TARGET } from '@/theme/tokens';
-import { LOCALE } from './locale';
+import { LOCALE } from '@/platform/locale';
 
 export interface DateInputProps {
   mode: 'date' | 'time';

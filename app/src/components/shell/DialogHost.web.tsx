@@ -1,21 +1,12 @@
-import { atom, useAtom, useSetAtom } from 'jotai';
+import { useAtom } from 'jotai';
 import { Modal, StyleSheet, View } from 'react-native';
-import { Button } from '@/components/ui/Button';
-import { ThemedText } from '@/components/ui/ThemedText';
 import { useTheme } from '@/hooks/useTheme';
+import { dialogAtom } from '@/platform/openDialog';
+import { useBackGuard } from '@/platform/useBackGuard';
 import { RADIUS, SPACE } from '@/theme/tokens';
-import type * as Native from './dialog';
-import { useBackGuard } from './useBackGuard';
-
-type OpenDialog = Native.Dialog & { resolve: (choice: number | null) => void };
-
-const dialogAtom = atom<OpenDialog | null>(null);
-
-export const useDialog: typeof Native.useDialog = () => {
-  const setDialog = useSetAtom(dialogAtom);
-  return (dialog) =>
-    new Promise((resolve) => setDialog({ ...dialog, resolve }));
-};
+import { Button } from '../ui/Button';
+import { ThemedText } from '../ui/ThemedText';
+import type * as Native from './DialogHost';
 
 export const DialogHost: typeof Native.DialogHost = () => {
   const [dialog, setDialog] = useAtom(dialogAtom);

@@ -1,4 +1,3 @@
-import type { ReactNode } from 'react';
 import { Alert } from 'react-native';
 
 export interface Dialog {
@@ -31,6 +30,3 @@ const ask: Ask = ({ title, message, choices, cancel = 'Cancel' }) =>
   });
 
 export const useDialog = (): Ask => ask;
-
-/** The system draws a phone's alerts. */
-export const DialogHost = (): ReactNode => null;

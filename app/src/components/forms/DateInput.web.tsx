@@ -1,4 +1,4 @@
-import { useInputStyle } from '@/components/forms/useInputStyle';
+import { useInputStyle } from './useInputStyle';
 import type * as Native from './DateInput';
 
 export const DateInput: typeof Native.DateInput = (props) => {
