@@ -1,7 +1,7 @@
 import { build } from 'esbuild';
-import { readFile, writeFile } from 'node:fs/promises';
 import { join, relative, sep } from 'node:path';
 import { rootDir } from '../paths';
+import { addToPage } from './addToPage';
 import { hashFiles } from './hashFiles';
 import { listFiles } from './listFiles';
 
@@ -20,12 +20,9 @@ export async function addOfflineShell(webDir: string): Promise<void> {
     });
 
   await bundle('registerServiceWorker');
-  const page = join(webDir, 'index.html');
-  const script = '<script src="/app/registerServiceWorker.js" defer></script>';
-  await writeFile(
-    page,
-    (await readFile(page, 'utf8')).replace('</body>', `${script}</body>`),
-  );
+  await addToPage(webDir, [
+    '<script src="/app/registerServiceWorker.js" defer></script>',
+  ]);
 
   const shellFiles = listFiles(webDir).map((file) => ({
     url: relative(webDir, file).replaceAll(sep, '/'),

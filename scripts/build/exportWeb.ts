@@ -2,6 +2,7 @@ import { cp, mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { runExpo } from '../runExpo';
+import { addManifest } from './addManifest';
 import { addOfflineShell } from './addOfflineShell';
 
 /** Replaces `outputDir` with the app's web build, and leaves it alone if the build fails. */
@@ -15,6 +16,7 @@ export async function exportWeb(
       ['export', '--platform', 'web', '--output-dir', draftDir, ...expoArgs],
       { WEB_BASE_URL: '/app' },
     );
+    await addManifest(draftDir);
     await addOfflineShell(draftDir);
     await rm(outputDir, { recursive: true, force: true });
     await cp(draftDir, outputDir, { recursive: true });

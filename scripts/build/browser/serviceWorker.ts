@@ -1,34 +1,18 @@
 import { clientsClaim } from 'workbox-core';
 import {
-  PrecacheFallbackPlugin,
+  createHandlerBoundToURL,
   precacheAndRoute,
   type PrecacheEntry,
 } from 'workbox-precaching';
 import { NavigationRoute, registerRoute } from 'workbox-routing';
-import { NetworkOnly } from 'workbox-strategies';
 
 declare const SHELL_FILES: PrecacheEntry[];
 declare function skipWaiting(): Promise<void>;
 
-// The server's page comes first, so that a new build shows at once.
-registerRoute(
-  new NavigationRoute(
-    new NetworkOnly({
-      networkTimeoutSeconds: 3,
-      plugins: [
-        {
-          // A reverse proxy answers 502 while the backend is down.
-          fetchDidSucceed: async ({ response }) => {
-            if (response.status >= 500) throw new Error('The server is down.');
-            return response;
-          },
-        },
-        new PrecacheFallbackPlugin({ fallbackURL: 'index.html' }),
-      ],
-    }),
-  ),
-);
+// Every screen opens from the cache, so the page and its scripts are always of one build.
 precacheAndRoute(SHELL_FILES);
+registerRoute(new NavigationRoute(createHandlerBoundToURL('index.html')));
 
+// A new build's worker gets this far only once all its files have arrived. The app then offers to restart.
 void skipWaiting();
 clientsClaim();

@@ -1,0 +1,2 @@
+/** The colour behind the mark. */
+export const BRAND = '#14555A';
