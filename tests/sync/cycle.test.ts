@@ -12,16 +12,21 @@ const apiError = (code: string) => ({ error: { code, message: code } });
 
 describe('a failure', () => {
   test.each([
-    [500, apiError('server_error')],
-    [429, apiError('too_often')],
-    [408, apiError('invalid')],
-    [404, '<html>Not found</html>'],
-    [403, { message: 'Blocked by the proxy' }],
-    [200, '<html>Welcome to the hotel</html>'],
-    [200, { portal: true }],
+    [500, apiError('server_error'), apiError('server_error').error.message],
+    [429, apiError('too_often'), apiError('too_often').error.message],
+    [408, apiError('invalid'), apiError('invalid').error.message],
+    [500, '<html>Error</html>', 'The server had a problem (500)'],
+    [502, '<html>Bad gateway</html>', 'down or restarting (502)'],
+    [504, '<html>Time-out</html>', 'took too long'],
+    [413, '<html>Too large</html>', 'too large (413)'],
+    [404, '<html>Not found</html>', 'Check the server address'],
+    [403, { message: 'Blocked by the proxy' }, 'proxy or firewall'],
+    [200, '<html>Welcome to the hotel</html>', 'wants you to log in'],
+    [200, { portal: true }, 'wants you to log in'],
   ])(
-    'with %i %j keeps the change, says so once, and backs off',
-    async (status, body) => {
+    'with %i %j keeps the change, says why once, and backs off',
+    async (status, body, cause) => {
+      const reason = expect.stringContaining(cause);
       const account = await backend.newAccount();
       const phone = await TestPhone.open(account);
       let attempts = 0;
@@ -39,17 +44,37 @@ describe('a failure', () => {
       expect(phone.status).toMatchObject({
         pendingCount: 1,
         failing: true,
+        problem: reason,
         notSaved: [],
       });
-      expect(phone.notices).toEqual([{ type: 'unreachable' }]);
+      expect(phone.notices).toEqual([{ type: 'unsent', reason }]);
 
       phone.network = goodNetwork;
       phone.clock.advance(15_000);
       await phone.idle();
-      expect(phone.status).toMatchObject({ pendingCount: 0, failing: false });
+      expect(phone.status).toMatchObject({
+        pendingCount: 0,
+        failing: false,
+        problem: null,
+      });
       expect((await readBackend(account.transport)).customers).toHaveLength(1);
     },
   );
+
+  test('at a proxy’s size limit is got round with smaller requests', async () => {
+    const account = await backend.newAccount();
+    const phone = await TestPhone.open(account, { online: false });
+    for (let count = 0; count < 8; count++) await phone.save(newCustomer());
+    phone.network = async (request, ...rest) =>
+      request.body?.saves?.length > 2
+        ? { status: 413, body: '<html>Too large</html>' }
+        : goodNetwork(request, ...rest);
+
+    await phone.connect();
+
+    expect(phone.status).toMatchObject({ pendingCount: 0, problem: null });
+    expect((await readBackend(account.transport)).customers).toHaveLength(8);
+  });
 
   test('of the sign-in keeps the queue for the next one', async () => {
     const account = await backend.newAccount();
@@ -58,6 +83,7 @@ describe('a failure', () => {
     await phone.save(newCustomer());
     expect(phone.status).toMatchObject({
       signInEnded: true,
+      problem: 'Your sign-in has ended. Sign in again.',
       pendingCount: 1,
       notSaved: [],
     });

@@ -1,9 +1,12 @@
 import { atom } from 'jotai';
 import type { ReactElement } from 'react';
+import type { SyncStatus } from '@/sync/StudioSync';
 
 export interface Toast {
   message: string;
   action?: { label: string; onPress: () => void };
+  /** The toast goes as soon as this is false. */
+  holds?: (status: SyncStatus) => boolean;
 }
 
 export const toastAtom = atom<Toast | null>(null);

@@ -2,6 +2,7 @@ import type { User } from '@pbm/shared/records/types';
 import { atom } from 'jotai';
 import type { createTransport } from '@/sync/createTransport';
 import type { StudioSync, SyncStatus } from '@/sync/StudioSync';
+import { toastAtom } from './overlays';
 
 export interface Session {
   serverUrl: string;
@@ -24,9 +25,12 @@ export const syncStatusAtom = atom<SyncStatus | null>(null);
 /** Takes the sync object's current user and status, which most of the app follows. */
 export const publishSyncAtom = atom(
   null,
-  (_get, set, sync: StudioSync | null) => {
+  (get, set, sync: StudioSync | null) => {
     set(userAtom, sync?.studio().user ?? null);
-    set(syncStatusAtom, sync?.status() ?? null);
+    const status = sync?.status() ?? null;
+    set(syncStatusAtom, status);
+    const holds = get(toastAtom)?.holds;
+    if (holds && !(status && holds(status))) set(toastAtom, null);
   },
 );
 

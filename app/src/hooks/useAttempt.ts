@@ -1,11 +1,9 @@
 import { Refusal } from '@pbm/shared/errors/Refusal';
-import { useSetAtom } from 'jotai';
-import { useEffect, useRef } from 'react';
+import { useStore } from 'jotai';
+import { useEffect, useRef, useState } from 'react';
 import { toastAtom, type Toast } from '@/atoms/overlays';
 import { Unreachable } from '@/sync/callApi';
-import { useToast } from './useToast';
-
-export const OFFLINE_MESSAGE = "You're offline";
+import { NotSynced } from '@/sync/NotSynced';
 
 export type Attempt = (action: () => Promise<unknown>) => void;
 
@@ -20,6 +18,8 @@ function attempt(
   toast: (toast: Toast) => void,
 ): void {
   action().catch((error: unknown) => {
+    if (error instanceof NotSynced)
+      return toast({ message: error.message, holds: error.holds });
     if (error instanceof Refusal) return toast({ message: error.message });
     toast({
       message: describeFailure(error),
@@ -28,31 +28,55 @@ function attempt(
   });
 }
 
-/** Runs what a tap asks for. A refusal shows its reason in a toast; any other failure also offers Retry. */
-export function useAttempt(): Attempt {
-  const toast = useToast();
-  return (action) => attempt(action, toast);
+interface FailureToast {
+  show: (toast: Toast) => void;
+  /** Takes it away, unless another toast has taken its place. */
+  withdraw: () => void;
 }
 
-/** The same for a form's save. Its Retry goes when the form is closed or saved again. */
+function failureToast(store: ReturnType<typeof useStore>): FailureToast {
+  let last: Toast | undefined;
+  return {
+    show: (toast) => store.set(toastAtom, (last = toast)),
+    withdraw() {
+      if (store.get(toastAtom) === last) store.set(toastAtom, null);
+    },
+  };
+}
+
+function useFailureToast(): FailureToast {
+  const store = useStore();
+  return useState(() => failureToast(store))[0];
+}
+
+/**
+ * Runs what a tap asks for. A refusal shows its reason in a toast; any other failure also offers Retry.
+ * The toast goes with the next try.
+ */
+export function useAttempt(): Attempt {
+  const { show, withdraw } = useFailureToast();
+  return (action) => {
+    withdraw();
+    attempt(action, show);
+  };
+}
+
+/** The same for a form's save. Its Retry also goes when the form is closed. */
 export function useFormAttempt(): Attempt {
-  const setToast = useSetAtom(toastAtom);
+  const { show, withdraw } = useFailureToast();
   const isOpen = useRef(true);
-  const withdraw = useRef((): void => {});
   useEffect(() => {
     isOpen.current = true;
     return () => {
       isOpen.current = false;
-      withdraw.current();
+      withdraw();
     };
-  }, []);
+  }, [withdraw]);
 
   return (action) => {
-    withdraw.current();
-    attempt(action, (toast) => {
-      setToast(isOpen.current ? toast : { message: toast.message });
-      withdraw.current = () =>
-        setToast((shown) => (shown === toast ? null : shown));
-    });
+    withdraw();
+    attempt(action, (toast) =>
+      show(isOpen.current ? toast : { ...toast, action: undefined }),
+    );
   };
 }

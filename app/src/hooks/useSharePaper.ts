@@ -3,8 +3,9 @@ import type { Paper, PaperContext } from '@pbm/shared/papers/Paper';
 import { reportEdit, type Report } from '@/components/activity/reportEdit';
 import { LOCALE } from '@/platform/locale';
 import { sharePaper } from '@/platform/shareFile';
+import { NotSynced } from '@/sync/NotSynced';
 import type { Studio } from '@/sync/Studio';
-import { OFFLINE_MESSAGE, useAttempt } from './useAttempt';
+import { useAttempt } from './useAttempt';
 import { useSession } from './useSession';
 import { useToast } from './useToast';
 
@@ -29,9 +30,11 @@ export function useSharePaper(): SharePaper {
       documentIds.some((id) => !sync.studio().get('documents', id)?.number);
     if (unnumbered()) await sync.syncNow();
     if (unnumbered()) {
-      toast({
-        message: `${OFFLINE_MESSAGE}. This can be shared once the server has given its number.`,
-      });
+      const { message, holds } = new NotSynced(
+        sync.status(),
+        'This can be shared once the server has given its number.',
+      );
+      toast({ message, holds });
       return false;
     }
     const studio = sync.studio();

@@ -2,6 +2,7 @@ import { countOf } from '@pbm/shared/text/countOf';
 import { router } from 'expo-router';
 import { useEffect } from 'react';
 import type { Toast } from '@/atoms/overlays';
+import { STORAGE_FAILED } from '@/sync/failureWords';
 import type { StudioSync, SyncNotice } from '@/sync/StudioSync';
 import { useToast } from './useToast';
 
@@ -16,6 +17,7 @@ function toastFor(notice: SyncNotice, sync: StudioSync): Toast {
             ? `${countOf(notice.count, 'change')} were not saved.`
             : `Not saved. ${notice.notSaved.reason.message}`,
         action: review,
+        holds: ({ notSaved }) => notSaved.length > 0,
       };
     case 'clash':
       // It comes with the pull, and so takes the place of a refusal's toast.
@@ -25,12 +27,13 @@ function toastFor(notice: SyncNotice, sync: StudioSync): Toast {
             ? 'A change was not saved, and two devices changed the same thing.'
             : 'Two devices changed the same thing.',
         action: review,
+        holds: ({ clashCount, notSaved }) => clashCount + notSaved.length > 0,
       };
-    case 'unreachable':
+    case 'unsent':
       return {
-        message:
-          'Could not reach the server. Your changes are kept on this device.',
+        message: `${notice.reason} Your changes are kept on this device.`,
         action: retry,
+        holds: ({ failing, pendingCount }) => failing && pendingCount > 0,
       };
     case 'restored':
       return {
@@ -40,9 +43,9 @@ function toastFor(notice: SyncNotice, sync: StudioSync): Toast {
       };
     case 'storage_failed':
       return {
-        message:
-          'This device could not store the latest records. Free some space.',
+        message: STORAGE_FAILED,
         action: retry,
+        holds: ({ failing }) => failing,
       };
   }
 }

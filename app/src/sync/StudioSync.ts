@@ -39,6 +39,8 @@ export interface SyncStatus {
   syncing: boolean;
   /** True from a failed cycle until the next one that succeeds. */
   failing: boolean;
+  /** Why this device is not in step with the server, in words for the user. */
+  problem: string | null;
   /** The backend answered 401. The queue is kept until the user signs in again. */
   signInEnded: boolean;
   /** The backend's records need newer rules than this app has. The queue is kept until it is updated. */
@@ -59,7 +61,7 @@ export type SyncNotice =
   /** A pull has brought a clash to review. */
   | { type: 'clash' }
   /** A waiting change could not be sent although there is a connection. */
-  | { type: 'unreachable' }
+  | { type: 'unsent'; reason: string }
   | { type: 'restored'; putBack: number }
   | { type: 'storage_failed' };
 

@@ -1,5 +1,6 @@
 import { Refusal } from '@pbm/shared/errors/Refusal';
 import { z } from 'zod';
+import { wordsForStatus } from './failureWords';
 import type { ApiReply, ApiRequest, Method, Transport } from './Transport';
 
 /** No answer, a failure of the server's own, or an answer from something that is not this API. */
@@ -7,10 +8,7 @@ export class Unreachable extends Error {
   /** The HTTP status, if anything answered. */
   readonly status: number | undefined;
 
-  constructor(
-    status?: number,
-    message = 'The server could not be reached. Try again in a moment.',
-  ) {
+  constructor(status?: number, message = wordsForStatus(status)) {
     super(message);
     this.name = 'Unreachable';
     this.status = status;

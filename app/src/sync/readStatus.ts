@@ -16,6 +16,7 @@ export function readStatus(
     online: runner.connection.online,
     syncing: runner.syncing,
     failing: runner.failures > 0,
+    problem: runner.problem,
     signInEnded: runner.signInEnded,
     needsUpdate: runner.needsUpdate,
     pendingCount: local.summary.pendingCount,

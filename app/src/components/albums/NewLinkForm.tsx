@@ -75,7 +75,8 @@ export function NewLinkForm({ albumId, onCreated }: Props): ReactNode {
         albumId,
       });
       await sync.syncNow();
-      if (!sync.studio().get('share-links', id)) throw new Unreachable();
+      if (!sync.studio().get('share-links', id))
+        throw new Unreachable(undefined, sync.status().problem ?? undefined);
     },
     onSaved: onCreated,
   });

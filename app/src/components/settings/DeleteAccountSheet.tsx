@@ -1,10 +1,11 @@
 import { isUnmerged } from '@pbm/shared/people/survivorOf';
 import { countOf } from '@pbm/shared/text/countOf';
 import { useState, type ReactNode } from 'react';
-import { OFFLINE_MESSAGE, useAttempt } from '@/hooks/useAttempt';
+import { useAttempt } from '@/hooks/useAttempt';
 import { useSession } from '@/hooks/useSession';
 import { useStudio } from '@/hooks/useStudio';
 import { useSyncStatus } from '@/hooks/useSyncStatus';
+import { OFFLINE } from '@/sync/failureWords';
 import { requestCode, type CodeRequest } from '../signIn/codeRequest';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
@@ -38,7 +39,7 @@ export function DeleteAccountSheet(): ReactNode {
         album from the server, and ends all preview links. It cannot be undone,
         so it needs a new sign-in code.
       </ThemedText>
-      {!online && <Banner alert tone="danger" message={OFFLINE_MESSAGE} />}
+      {!online && <Banner alert tone="danger" message={OFFLINE} />}
       {request && <DeleteWithCode request={request} />}
       <Button
         label={request ? 'Ask for a new one' : 'Send code'}

@@ -1,7 +1,6 @@
 import { CODE_MINUTES } from '@pbm/shared/schemas/signIn';
 import { storage } from '@/platform/storage';
-import { callApi } from '@/sync/callApi';
-import { createTransport } from '@/sync/createTransport';
+import { callSignIn } from './callSignIn';
 
 export interface CodeRequest {
   serverUrl: string;
@@ -14,12 +13,9 @@ export async function requestCode(
   serverUrl: string,
   email: string,
 ): Promise<CodeRequest> {
-  const { delivery } = await callApi<CodeRequest>(
-    createTransport(serverUrl),
-    'POST',
-    '/auth/code',
-    { email },
-  );
+  const { delivery } = await callSignIn<CodeRequest>(serverUrl, '/auth/code', {
+    email,
+  });
   return { serverUrl, email, delivery };
 }
 

@@ -1,13 +1,12 @@
 import type { WireRecord } from '@pbm/shared/records/wire';
 import { deviceName } from '@/platform/deviceName';
-import { callApi } from '@/sync/callApi';
-import { createTransport } from '@/sync/createTransport';
+import { callSignIn } from './callSignIn';
 
 export const verifyCode = (
   serverUrl: string,
   body: { email: string; code: string },
 ): Promise<{ token: string; user: WireRecord<'me'> }> =>
-  callApi(createTransport(serverUrl), 'POST', '/auth/verify', {
+  callSignIn(serverUrl, '/auth/verify', {
     ...body,
     deviceName: deviceName(),
   });

@@ -1,6 +1,4 @@
-import { ERRORS } from '@pbm/shared/errors/registry';
 import type { ReactNode } from 'react';
-import { OFFLINE_MESSAGE } from '@/hooks/useAttempt';
 import { useSession } from '@/hooks/useSession';
 import { useSignOut } from '@/hooks/useSignOut';
 import { useSyncStatus } from '@/hooks/useSyncStatus';
@@ -14,11 +12,9 @@ import { ThemedText } from '../ui/ThemedText';
 /** Until every record is here, a total could be wrong, so the studio stays closed. */
 export function FirstSync(): ReactNode {
   const { sync } = useSession();
-  const { firstSync, online, failing, signInEnded, needsUpdate } =
-    useSyncStatus();
+  const { firstSync, problem, signInEnded } = useSyncStatus();
   const signOut = useSignOut();
   const { done = 0, total } = firstSync ?? {};
-  const unreachable = online ? 'Could not reach the server.' : OFFLINE_MESSAGE;
 
   if (signInEnded) {
     return (
@@ -37,13 +33,13 @@ export function FirstSync(): ReactNode {
         {total ? `${done} of ${total}. ` : ''}After this, the app works without
         a connection.
       </ThemedText>
-      {(failing || !online) && (
+      {problem && (
         <>
           <Banner
             alert
             tone="warning"
             icon="cloud-offline-outline"
-            message={needsUpdate ? ERRORS.app_too_old.words : unreachable}
+            message={problem}
             action={{ label: 'Retry', onPress: () => void sync.syncNow() }}
           />
           <Button label="Sign out" kind="plain" onPress={signOut} />

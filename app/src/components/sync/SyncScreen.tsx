@@ -1,15 +1,14 @@
 import { formatInstant } from '@pbm/shared/dates/formatDate';
-import { ERRORS } from '@pbm/shared/errors/registry';
 import type { Clash } from '@pbm/shared/merge/clashRecords';
-import { countOf } from '@pbm/shared/text/countOf';
 import type { ReactNode } from 'react';
-import { OFFLINE_MESSAGE } from '@/hooks/useAttempt';
+import { useNow } from '@/hooks/useNow';
 import { useSession } from '@/hooks/useSession';
 import { useSheet } from '@/hooks/useSheet';
 import { useStudio } from '@/hooks/useStudio';
 import { useSyncStatus } from '@/hooks/useSyncStatus';
 import { LOCALE } from '@/platform/locale';
 import { openClashes } from '@/sync/openClashes';
+import { leftByRestore } from '@/sync/recovery/leftByRestore';
 import type { Studio } from '@/sync/Studio';
 import type { NotSaved } from '@/sync/StudioSync';
 import { SignInAgainSheet } from '../signIn/SignInAgainSheet';
@@ -26,6 +25,7 @@ import { LostDeletionCard } from './LostDeletionCard';
 import { LostValueCard } from './LostValueCard';
 import { NotSavedCard } from './NotSavedCard';
 import { SharedNumberCard } from './SharedNumberCard';
+import { headline } from './syncSummary';
 
 const CLASH_CARDS = {
   value: LostValueCard,
@@ -48,19 +48,12 @@ function Card({ entry, studio }: { entry: Entry; studio: Studio }): ReactNode {
 }
 
 export function SyncScreen(): ReactNode {
-  const { sync, serverUrl } = useSession();
+  const { sync } = useSession();
   const studio = useStudio();
   const sheet = useSheet();
-  const {
-    online,
-    failing,
-    syncing,
-    signInEnded,
-    needsUpdate,
-    pendingCount,
-    lastSyncedAt,
-    notSaved,
-  } = useSyncStatus();
+  const now = useNow();
+  const status = useSyncStatus();
+  const { problem, syncing, signInEnded, lastSyncedAt, notSaved } = status;
 
   const clashes = openClashes(studio);
   const entries: readonly Entry[] =
@@ -69,13 +62,7 @@ export function SyncScreen(): ReactNode {
   const header = (
     <Column>
       <ListRow
-        icon={pendingCount ? 'cloud-upload-outline' : 'cloud-done-outline'}
-        tone={pendingCount ? 'warning' : 'success'}
-        title={
-          pendingCount
-            ? `Pending sync: ${countOf(pendingCount, 'change')}`
-            : 'No change is waiting'
-        }
+        {...headline(status, leftByRestore(studio, Date.parse(now)))}
         subtitle={
           lastSyncedAt
             ? `Last synced ${formatInstant(lastSyncedAt, LOCALE)}`
@@ -83,14 +70,11 @@ export function SyncScreen(): ReactNode {
         }
       />
       <Column padded gap="sm">
-        {needsUpdate && (
-          <Banner tone="danger" message={ERRORS.app_too_old.words} />
-        )}
-        {!signInEnded && !needsUpdate && (failing || !online) && (
+        {problem && (
           <Banner
             tone="warning"
             icon="cloud-offline-outline"
-            message={`${online ? `Could not reach ${serverUrl}` : OFFLINE_MESSAGE}. Changes wait on this device, and are sent by themselves.`}
+            message={`${problem} Changes wait on this device until they can be sent.`}
           />
         )}
         {signInEnded ? (

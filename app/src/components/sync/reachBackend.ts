@@ -1,6 +1,4 @@
-import { Refusal } from '@pbm/shared/errors/Refusal';
-import { OFFLINE_MESSAGE } from '@/hooks/useAttempt';
-import { Unreachable } from '@/sync/callApi';
+import { NotSynced } from '@/sync/NotSynced';
 import type { StudioSync } from '@/sync/StudioSync';
 
 /** For what cannot wait in the queue: it needs a connection, and the backend must have this record, or with no id all of them. */
@@ -10,9 +8,7 @@ export async function reachBackend(
 ): Promise<void> {
   const isWaiting = (): boolean =>
     id ? sync.studio().isPending(id) : sync.status().pendingCount > 0;
-  if (!sync.status().online || isWaiting()) await sync.syncNow();
-  if (!sync.status().online) {
-    throw new Refusal('invalid', { detail: OFFLINE_MESSAGE });
-  }
-  if (isWaiting()) throw new Unreachable();
+  const isBehind = (): boolean => !sync.status().online || isWaiting();
+  if (isBehind()) await sync.syncNow();
+  if (isBehind()) throw new NotSynced(sync.status());
 }

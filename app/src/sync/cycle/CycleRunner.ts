@@ -1,5 +1,6 @@
 import { Refusal } from '@pbm/shared/errors/Refusal';
 import { Unreachable } from '../callApi';
+import { OFFLINE, SIGN_IN_ENDED, STORAGE_FAILED } from '../failureWords';
 import { isWaiting } from '../queue/QueuedSave';
 import type { SyncNotice } from '../StudioSync';
 import type { Connection } from './Connection';
@@ -14,6 +15,7 @@ export class CycleRunner {
   signInEnded = false;
   needsUpdate = false;
   failures = 0;
+  private lastFailure: string | null = null;
   private readonly parts: CycleParts;
   private readonly cycle: () => Promise<void>;
   private running: Promise<void> | null = null;
@@ -34,6 +36,11 @@ export class CycleRunner {
 
   get syncing(): boolean {
     return this.running !== null;
+  }
+
+  get problem(): string | null {
+    if (this.signInEnded) return SIGN_IN_ENDED;
+    return this.connection.online ? this.lastFailure : OFFLINE;
   }
 
   get canRun(): boolean {
@@ -76,6 +83,7 @@ export class CycleRunner {
       try {
         await this.connection.watch(this.cycle);
         this.failures = 0;
+        this.lastFailure = null;
         this.needsUpdate = false;
         this.told = null;
       } catch (error) {
@@ -89,6 +97,8 @@ export class CycleRunner {
   private fail(error: unknown): void {
     const { local } = this.parts;
     const delay = FIRST_DELAY_MS * 2 ** this.failures++;
+    const isRemote = error instanceof Unreachable || error instanceof Refusal;
+    this.lastFailure = isRemote ? error.message : STORAGE_FAILED;
     if (error instanceof Refusal && error.status === 401) {
       this.signInEnded = true;
     }
@@ -101,15 +111,15 @@ export class CycleRunner {
       Math.min(delay, LONGEST_DELAY_MS),
       () => void this.run(),
     );
-    if (!(error instanceof Unreachable || error instanceof Refusal)) {
-      this.tell('storage_failed');
+    if (!isRemote) {
+      this.tell({ type: 'storage_failed' });
     } else if (this.connection.online && local.pending().some(isWaiting)) {
-      this.tell('unreachable');
+      this.tell({ type: 'unsent', reason: error.message });
     }
   }
 
-  private tell(type: 'unreachable' | 'storage_failed'): void {
-    if (this.told !== type) this.parts.notify({ type });
-    this.told = type;
+  private tell(notice: SyncNotice): void {
+    if (this.told !== notice.type) this.parts.notify(notice);
+    this.told = notice.type;
   }
 }

@@ -15,9 +15,9 @@ const BYTES_PER_REQUEST = LIMITS.bodyBytes / 4;
 // A server that fails on every write is not asked about each of thousands.
 const NEW_FAILURES_PER_CYCLE = 5;
 
-/** The backend read the request, and could not deal with something in it. */
+/** Something in the request was too much for the backend, or too large for a proxy. */
 const isFault = (error: unknown): error is Unreachable | Refusal =>
-  (error instanceof Unreachable && error.status === 500) ||
+  (error instanceof Unreachable && [413, 500].includes(error.status ?? 0)) ||
   (error instanceof Refusal && [400, 413].includes(error.status));
 
 /** The backend may still be read, as when its disk is full. */
