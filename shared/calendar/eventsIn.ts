@@ -6,7 +6,7 @@ import {
   type Day,
   type Instant,
 } from '../dates/day';
-import { byStart } from '../orders/nextEvent';
+import { byStart } from './firstShoot';
 import { isClosed } from '../orders/orderBilling';
 import type { Order, OrderEvent } from '../records/types';
 import { dayIn, lastShootDay, shootDay, type ShootSpan } from './shootTimes';

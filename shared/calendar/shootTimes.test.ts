@@ -1,6 +1,6 @@
 import { afterEach, expect, test, vi } from 'vitest';
 import { daysMoved } from '../documents/moveDueDates';
-import { firstShootDay } from '../orders/nextEvent';
+import { firstShootDay } from './firstShoot';
 import { documentPaper } from '../papers/documentPaper';
 import { TestStudio, TODAY } from '../testing/TestStudio';
 import { formatShoot } from './shootTimes';

@@ -1,6 +1,6 @@
 import { addDays, compareText, type Day } from '../dates/day';
 import type { Milli } from '../money/amount';
-import { firstShootDay } from '../orders/nextEvent';
+import { firstShootDay } from '../calendar/firstShoot';
 import {
   amountInDoubt,
   isClosed,

@@ -1,7 +1,7 @@
 import { addDays, type Day } from '../dates/day';
 import { sumBy, type Milli } from '../money/amount';
 import type { Pricing, RatedOrder } from '../orders/changePrice';
-import { firstShootDay } from '../orders/nextEvent';
+import { firstShootDay } from '../calendar/firstShoot';
 import { invoicesOf, roundingAllowed, unbilled } from '../orders/orderBilling';
 import { ratedOrder, type OrderRecords } from '../orders/OrderRecords';
 import type { DocumentKind } from '../records/kinds';

@@ -1,6 +1,6 @@
 import { shootDay, type ShootStart } from '../calendar/shootTimes';
 import { addDays, daysBetween, later } from '../dates/day';
-import { byStart } from '../orders/nextEvent';
+import { byStart } from '../calendar/firstShoot';
 import type { BillingDocument, OrderEvent, Payment } from '../records/types';
 import { updatesTo, type RecordEdit } from '../writes/RecordEdit';
 import { invoiceDues } from './invoiceDues';

@@ -1,6 +1,6 @@
 import { LIMITS } from '../limits';
 import { sumBy } from '../money/amount';
-import { byStart } from '../orders/nextEvent';
+import { byStart } from '../calendar/firstShoot';
 import {
   agreedTotal,
   amountInDoubt,

@@ -2,7 +2,7 @@ import type { ChangeLine } from '../activity/ChangeLine';
 import { inOrder } from '../activity/inOrder';
 import { shootDay } from '../calendar/shootTimes';
 import { compareText, localDay, type Day } from '../dates/day';
-import { byStart } from '../orders/nextEvent';
+import { byStart } from '../calendar/firstShoot';
 import type { Order, OrderEvent } from '../records/types';
 import type { TimelineEntry } from './joinTransfers';
 

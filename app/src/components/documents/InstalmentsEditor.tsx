@@ -8,7 +8,7 @@ import {
   type InstalmentPlan,
 } from '@pbm/shared/documents/instalmentPlan';
 import { sumBy, type Milli } from '@pbm/shared/money/amount';
-import { firstShootDay } from '@pbm/shared/orders/nextEvent';
+import { firstShootDay } from '@pbm/shared/calendar/firstShoot';
 import { useState, type ReactNode } from 'react';
 import { useFieldArray, useFormContext, useWatch } from 'react-hook-form';
 import { useMoney } from '@/hooks/useMoney';

@@ -1,6 +1,6 @@
 import { shootDay } from '@pbm/shared/calendar/shootTimes';
 import { formatDay } from '@pbm/shared/dates/formatDate';
-import { byStart } from '@pbm/shared/orders/nextEvent';
+import { byStart } from '@pbm/shared/calendar/firstShoot';
 import { agreedTotal } from '@pbm/shared/orders/orderBilling';
 import type { Order } from '@pbm/shared/records/types';
 import { joinDetails } from '@pbm/shared/text/joinDetails';

@@ -1,5 +1,5 @@
 import { compareText } from '@pbm/shared/dates/day';
-import { byStart } from '@pbm/shared/orders/nextEvent';
+import { byStart } from '@pbm/shared/calendar/firstShoot';
 import { orderFigures } from '@pbm/shared/orders/orderFigures';
 import { ORDER_STATUS_LABELS } from '@pbm/shared/records/labels';
 import type { Order } from '@pbm/shared/records/types';

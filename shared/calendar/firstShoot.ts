@@ -1,4 +1,4 @@
-import { shootDay, type ShootStart } from '../calendar/shootTimes';
+import { shootDay, type ShootStart } from './shootTimes';
 import { compareText, type Day } from '../dates/day';
 
 export const byStart = (a: ShootStart, b: ShootStart): number =>
