@@ -150,8 +150,6 @@ test('no records are read for a customer’s own name, or for the first two lett
 test('a pinned note finds its customer, and the row quotes the sentence', () => {
   const search = new CustomerSearch('retriever');
   expect(
-    keys
-      .filter((key) => search.findsIndirectly(key))
-      .map((key) => search.reasonFor(key)),
+    keys.filter((key) => search.finds(key)).map((key) => search.reasonFor(key)),
   ).toEqual(['Pinned note: Golden retriever as ring bearer']);
 });

@@ -56,7 +56,7 @@ export class SearchKey {
     if (this.whole === undefined) {
       const people = [this.own, ...this.contacts].map(({ text }) => text);
       const clues = foldText(
-        recordClues(this.records())
+        this.allClues()
           .map(([, text]) => text.replaceAll(CLUE_BREAK, ' '))
           .join(CLUE_BREAK),
       );

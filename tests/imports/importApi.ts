@@ -43,7 +43,8 @@ export async function listAll<R extends Resource>(api: ApiClient, resource: R) {
 /** Each customer as `billed / paid / outstanding`, and what is held where anything is. */
 export async function balances(api: ApiClient) {
   const result: Record<string, string> = {};
-  for (const { id, name } of await listAll(api, 'customers')) {
+  for (const { id, name, mergedInto } of await listAll(api, 'customers')) {
+    if (mergedInto) continue;
     const { billed, paid, outstanding, held } = (await api.history(id)).totals;
     result[name] =
       `${billed} / ${paid} / ${outstanding}${Number(held) ? `, ${held} held` : ''}`;
