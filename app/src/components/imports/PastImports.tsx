@@ -26,15 +26,18 @@ export function PastImports({ onUndone }: { onUndone: () => void }): ReactNode {
   const confirm = useConfirm();
   const toast = useToast();
   const [items, setItems] = useState<Item[]>([]);
+  const [problem, setProblem] = useState('');
   const [undoing, setUndoing] = useState('');
   const [obstacle, setObstacle] = useState({ id: '', message: '' });
 
   useEffect(() => {
     if (!online) return;
     callApi<ImportList<string>>(transport, 'GET', '/imports').then(
-      (list) => setItems(list.items),
-      // The strip above the tabs already says when the server cannot be reached.
-      () => undefined,
+      (list) => {
+        setItems(list.items);
+        setProblem('');
+      },
+      (error: Error) => setProblem(error.message),
     );
   }, [transport, online]);
 
@@ -67,6 +70,8 @@ export function PastImports({ onUndone }: { onUndone: () => void }): ReactNode {
       .finally(() => setUndoing(''));
   }
 
+  if (problem && items.length === 0)
+    return <Section title="Imported files" empty={problem} />;
   if (items.length === 0) return null;
   return (
     <Section title="Imported files">

@@ -3,6 +3,7 @@ import { countOf } from '@pbm/shared/text/countOf';
 import type { Album } from '@pbm/shared/records/types';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { useNow } from '@/hooks/useNow';
 import { useResumeLinks } from '@/hooks/useResumeLinks';
 import { useStudio } from '@/hooks/useStudio';
 import { namesAround } from '@/sync/queue/namesAround';
@@ -16,7 +17,7 @@ import { Section } from '../ui/Section';
 export function AfterRestore(): ReactNode {
   const studio = useStudio();
   const resume = useResumeLinks();
-  const { pausedLinks, lostAlbums } = leftByRestore(studio, Date.now());
+  const { pausedLinks, lostAlbums } = leftByRestore(studio, useNow());
   const pausedOn = ({ id }: Album): number =>
     pausedLinks.filter(({ albumId }) => albumId === id).length;
   const albums = studio

@@ -62,7 +62,7 @@ export function SyncScreen(): ReactNode {
   const header = (
     <Column>
       <ListRow
-        {...headline(status, leftByRestore(studio, Date.parse(now)))}
+        {...headline(status, leftByRestore(studio, now))}
         subtitle={
           lastSyncedAt
             ? `Last synced ${formatInstant(lastSyncedAt, LOCALE)}`

@@ -55,7 +55,7 @@ export function SyncStrip(): ReactNode {
   const isUpdateReady = useIsUpdateReady();
   const summary = summarise(
     status,
-    leftByRestore(studio, Date.parse(now)),
+    leftByRestore(studio, now),
     now,
   );
   return (

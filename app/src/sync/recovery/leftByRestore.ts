@@ -1,4 +1,4 @@
-import { toInstant } from '@pbm/shared/dates/day';
+import type { Instant } from '@pbm/shared/dates/day';
 import { ALBUM_LOST } from '@pbm/shared/errors/registry';
 import type { Album, ShareLink } from '@pbm/shared/records/types';
 import type { Studio } from '../Studio';
@@ -10,12 +10,12 @@ export interface LeftByRestore {
 }
 
 /** What only the owner can put right after a restore. It follows from the records, so every device shows it. */
-export const leftByRestore = (studio: Studio, now: number): LeftByRestore => ({
+export const leftByRestore = (studio: Studio, now: Instant): LeftByRestore => ({
   pausedLinks: studio
     .all('share-links')
     .filter(
       ({ paused, revokedAt, expiresAt }) =>
-        paused && !revokedAt && expiresAt > toInstant(now),
+        paused && !revokedAt && expiresAt > now,
     ),
   lostAlbums: studio.all('albums').filter(({ error }) => error === ALBUM_LOST),
 });
