@@ -29,7 +29,7 @@ test('a picked file needs a connection, is previewed, and then is on the phone',
 
   await setOnline(false);
   await tap('Choose a file');
-  await screen.findByText("You're offline");
+  await screen.findByText("You're offline.");
   await setOnline(true);
   await tap('Choose a file');
   await screen.findByText('This adds 1 customer, 1 invoice, 1 payment');

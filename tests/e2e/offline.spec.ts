@@ -137,6 +137,7 @@ test('a refused customer takes its order and invoice along, and one Retry brings
   await expect(app.getByRole('status')).toContainText('Not saved. Not today.');
   await tap(app, 'Review');
   await expect(shown(app, /^New (customer|order|invoice)$/)).toHaveCount(3);
+  await expect(shown(app, 'No change is waiting')).toBeHidden();
   await tap(app, 'Retry');
   await expect(shown(app, 'No change is waiting')).toBeVisible();
   await expect

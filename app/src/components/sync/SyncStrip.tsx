@@ -34,7 +34,11 @@ function Strip({
       style={[
         layout.row,
         layout.padded,
-        { gap: SPACE.sm, backgroundColor: colors[`${tone}Soft`] },
+        {
+          gap: SPACE.sm,
+          paddingVertical: SPACE.xs,
+          backgroundColor: colors[`${tone}Soft`],
+        },
       ]}
     >
       <Icon name={icon} color={tone} size={18} />
@@ -53,11 +57,7 @@ export function SyncStrip(): ReactNode {
   const sheet = useSheet();
   const now = useNow();
   const isUpdateReady = useIsUpdateReady();
-  const summary = summarise(
-    status,
-    leftByRestore(studio, now),
-    now,
-  );
+  const summary = summarise(status, leftByRestore(studio, now), now);
   return (
     <>
       {isUpdateReady && <Strip {...UPDATE_READY} onPress={restartApp} />}
