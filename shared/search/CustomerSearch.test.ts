@@ -142,7 +142,7 @@ test('words from two different contacts or records find nobody', () => {
 });
 
 test('no records are read for a customer’s own name, or for the first two letters', () => {
-  const key = new SearchKey(keys[0]!.customer, () => expect.unreachable());
+  const key = new SearchKey(keys[0].customer, () => expect.unreachable());
   expect(new CustomerSearch('priya').finds(key)).toBe('directly');
   expect(new CustomerSearch('zo').finds(key)).toBeNull();
 });
