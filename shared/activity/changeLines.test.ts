@@ -155,7 +155,7 @@ test('a value that lost stays in the history once its clash is dismissed', async
       { notes: '2099-01-01T00:00:00.000Z' },
     );
   await lose();
-  await studio.remove('clashes', studio.rows('clashes')[0]!.id);
+  await studio.remove('clashes', studio.rows('clashes')[0].id);
   await lose();
   expect(texts()).toEqual([
     'Customer “Ada” was changed on two devices: notes “Nuts” gave way to “Vegan”',
@@ -167,7 +167,7 @@ describe('deleting a customer', () => {
     const draft = numbered(await studio.draft(900), 'INV-2027-0001');
     numbered(await studio.sent(500, { kind: 'quotation' }), 'QUO-2027-0001');
     await studio.remove('documents', draft.id);
-    await studio.update('orders', draft.orderId!, { status: 'booked' });
+    await studio.update('orders', String(draft.orderId), { status: 'booked' });
     await studio.remove('customers', draft.customerId);
     expect(texts(null)).toEqual([
       'Invoice INV-2027-0001 deleted',

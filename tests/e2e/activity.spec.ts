@@ -87,7 +87,7 @@ test('case 38: an edit and two deletions made offline show at once, once, and mo
   await expect(button(page, 'Show changes')).toBeVisible();
   await tap(page, 'Search history');
   await fill(page, { 'Filter history': '200' });
-  await expect(shown(page, CHANGE)).toHaveText([lines[1]!]);
+  await expect(shown(page, CHANGE)).toHaveText([lines[1]]);
 });
 
 const overdueRows = (page: Page) =>

@@ -5,7 +5,6 @@ import { readSettings } from '../../backend/config/readSettings';
 import { createBackend } from '../../backend/createBackend';
 import { webDir } from '../../scripts/paths';
 import {
-  choose,
   expectTotals,
   field,
   figure,

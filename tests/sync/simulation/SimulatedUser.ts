@@ -15,6 +15,7 @@ import type { Journal } from './Journal';
 import { randomItemEdit } from './randomItemEdit';
 import { randomMergeEdit } from './randomMergeEdit';
 import { randomMoneyEdit } from './randomMoneyEdit';
+import { randomReport } from './randomReport';
 import { valuesIn } from './valuesOf';
 import { whatChanged } from './whatChanged';
 
@@ -46,6 +47,8 @@ export class SimulatedUser {
       await this.actOnClash();
     } else if (random.chance(0.1)) {
       phone.clock.advance(60_000);
+    } else if (random.chance(0.05)) {
+      await this.save(randomReport(studio, random));
     } else {
       const make = random.chance(0.15)
         ? randomMergeEdit

@@ -3,6 +3,7 @@ import { ORDER_STATUSES } from '@pbm/shared/records/kinds';
 import type { AnyRecord } from '@pbm/shared/records/resources';
 import type { Write } from '@pbm/shared/writes/write';
 import type { Snapshot } from '../support/readBackend';
+import { checkChangeLines } from './checkChangeLines';
 import { checkNumbers } from './checkNumbers';
 import { checkMerges } from './checkMerges';
 import { checkValues } from './checkValues';
@@ -128,4 +129,5 @@ export function checkOutcome(
   checkSteps(journal, listed, backend);
   checkNumbers(journal, backend);
   checkMoney(backend);
+  checkChangeLines(journal, backend);
 }

@@ -35,8 +35,6 @@ const TAB_OF_KIND: Record<TimelineEntry['kind'], HistoryTab> = {
   note: 'notes',
 };
 
-const SHOOTS_AHEAD_SHOWN = 1;
-
 export const pinnedOf = (record: Customer): PinnedEntry[] =>
   record.notes === '' ? [] : [{ kind: 'pinned', record }];
 
@@ -60,7 +58,7 @@ export function countByTab(
 
 /**
  * The All tab's rows, newest first under their months. `entries` are oldest first. Given `foldAfter`,
- * the shoots past that day stand together, and only the nearest is listed, so that the money stays in sight.
+ * several shoots past that day fold into one row, so that the money stays in sight.
  */
 export function timelineItems(
   entries: readonly Listed[],
@@ -83,8 +81,7 @@ export function timelineItems(
       dated.push(entry);
     }
   }
-  const folded = ahead.length - SHOOTS_AHEAD_SHOWN;
-  const shoots = folded > 1 ? [folded, ...ahead.slice(folded)] : ahead;
+  const shoots = ahead.length > 1 ? [ahead.length] : ahead;
   return [...pinned, ...shoots, ...dated];
 }
 
