@@ -32,15 +32,33 @@ const replacingLists =
     return transport({ ...request, body });
   };
 
-test('the check notices when lists are replaced whole', async () => {
+/** Keeps the lines of edits from whoever reads the backend. */
+const losingLines =
+  (transport: Transport): Transport =>
+  async (request) => {
+    const reply = await transport(request);
+    const page = reply.body as
+      { changes?: { activity: { items: { kind: string }[] } } } | undefined;
+    const lines = page?.changes?.activity;
+    if (lines)
+      lines.items = lines.items.filter(({ kind }) => kind !== 'edited');
+    return reply;
+  };
+
+test.each([
+  [
+    'lists are replaced whole',
+    replacingLists,
+    /^Gone unseen: \S+\/(lines|events|contacts)\//,
+  ],
+  ['change lines are lost', losingLines, /^A line is doubled or lost/],
+])('the check notices when %s', async (_fault, damage, complaint) => {
   async function runUntilOneFails() {
     for (let seed = 1; seed <= 12; seed++) {
       const account = await backend.newAccount();
-      const transport = replacingLists(account.transport);
+      const transport = damage(account.transport);
       await runSchedule({ ...account, transport }, seed, 50);
     }
   }
-  await expect(runUntilOneFails()).rejects.toThrow(
-    /^Gone unseen: \S+\/(lines|events|contacts)\//,
-  );
+  await expect(runUntilOneFails()).rejects.toThrow(complaint);
 });
