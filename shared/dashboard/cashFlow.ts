@@ -1,4 +1,5 @@
 import type { Day } from '../dates/day';
+import { groupBy } from '../lists/groupBy';
 import { sumBy, type Milli } from '../money/amount';
 import { cashMoved } from '../payments/rowFigures';
 import type { Expense, Payment } from '../records/types';
@@ -22,16 +23,31 @@ export interface CashFlowBar extends DayRange {
   net: Milli;
 }
 
+const movedCash = (row: Payment): boolean =>
+  !row.undated && cashMoved(row) !== 0;
+
 /** The money that moved in a range. A void invoice's payments moved too, and undated money is in no range. */
 export const cashRecordsIn = (
   { payments, expenses }: CashRecords,
   range: DayRange,
 ): CashRecords => ({
-  payments: datedIn(payments, range).filter(
-    (row) => !row.undated && cashMoved(row) !== 0,
-  ),
+  payments: datedIn(payments, range).filter(movedCash),
   expenses: datedIn(expenses, range),
 });
+
+export const revenueIn = (
+  payments: readonly Payment[],
+  range: DayRange,
+): Milli => sumBy(datedIn(payments, range).filter(movedCash), cashMoved);
+
+/** Each month's revenue, under its first day. */
+export function revenueByMonth(payments: readonly Payment[]): [Day, Milli][] {
+  const months = groupBy(
+    payments.filter(movedCash),
+    ({ date }) => `${date.slice(0, 7)}-01`,
+  );
+  return Array.from(months, ([month, rows]) => [month, sumBy(rows, cashMoved)]);
+}
 
 export function cashFigures(records: CashRecords): CashFigures {
   const revenue = sumBy(records.payments, cashMoved);

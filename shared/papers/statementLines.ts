@@ -1,14 +1,14 @@
 import type { Day } from '../dates/day';
 import { formatDay } from '../dates/formatDate';
-import { billedAndPaid } from '../history/billedAndPaid';
 import { isVoidEntry, type HistoryEntry } from '../history/customerHistory';
 import {
   isTransferEntry,
   joinTransfers,
   type TransferEntry,
 } from '../history/joinTransfers';
+import { ledgerColumns } from '../history/ledgerColumns';
 import { BROUGHT_FORWARD } from '../imports/broughtForward';
-import { sumBy, type Milli } from '../money/amount';
+import type { Milli } from '../money/amount';
 import type { MoneyFormatter } from '../money/formatMoney';
 import {
   besideInvoices,
@@ -42,9 +42,8 @@ function transferLine(
   sent: Milli,
   money: MoneyFormatter,
 ): StatementLine {
-  const { record, parts, rows, date, change, balance } = entry;
-  const billed = sumBy(parts, (part) => billedAndPaid(part).billed);
-  const paid = billed - change;
+  const { record, parts, rows, date, balance } = entry;
+  const { billed, paid } = ledgerColumns(entry);
   const invoices = parts.map(
     (part) =>
       part.document &&

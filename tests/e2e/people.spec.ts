@@ -56,7 +56,7 @@ test('the bride’s father pays: his name is on the receipt, and finds the coupl
   await expectAccessible(page);
   await tap(page, 'Save');
 
-  await tap(page, 'Contacts: Ravi Mehta (Bride’s father)');
+  await tap(page, /^Contact details: .*Ravi Mehta \(Bride’s father\)/);
   await expect(button(page, 'Call Ravi Mehta')).toBeVisible();
   await expectAccessible(page);
   await tap(page, 'Close');
@@ -117,7 +117,7 @@ test('a duplicate is merged offline, after a look at the totals together', async
 
   await expect(page.getByRole('heading', { name: 'Priya Shah' })).toBeVisible();
   await expectTotals(page, '1,900 / 200 / 1,700');
-  await expect(button(page, 'Contacts: Pria Shah')).toBeVisible();
+  await expect(button(page, /^Contact details: .*Pria Shah/)).toBeVisible();
   await expectAccessible(page);
   await goBack(page);
   await expect(shown(page, '1 customer · $1,700.00 owed')).toBeVisible();

@@ -1,5 +1,6 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
 
 export interface LongListProps<T> {
   data: readonly T[];
@@ -12,6 +13,8 @@ export interface LongListProps<T> {
   ListFooterComponent?: ReactElement | null;
   /** When this changes, as with a new search, the list goes back to its top. */
   topKey?: string;
+  /** On a wider screen, the rows keep to its middle. */
+  maxWidth?: number;
   paddingBottom?: number;
   refreshing?: boolean;
   onRefresh?: () => void;
@@ -21,22 +24,25 @@ export interface LongListProps<T> {
 /** A scrolling list that draws only the rows near the screen. */
 export function LongList<T>({
   topKey,
+  maxWidth,
   paddingBottom,
   ...props
 }: LongListProps<T>): ReactNode {
   const list = useRef<FlashListRef<T>>(null);
   useEffect(() => list.current?.scrollToTop({ animated: false }), [topKey]);
   return (
-    <FlashList
-      ref={list}
-      // The first screenful in one pass. Two rows at a time would lay the screen out for each pair.
-      overrideProps={{ initialDrawBatchSize: 12 }}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-      // Otherwise a row added at the top would arrive out of sight.
-      maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={{ paddingBottom }}
-      {...props}
-    />
+    <View style={{ flex: 1, width: '100%', maxWidth, alignSelf: 'center' }}>
+      <FlashList
+        ref={list}
+        // The first screenful in one pass. Two rows at a time would lay the screen out for each pair.
+        overrideProps={{ initialDrawBatchSize: 12 }}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        // Otherwise a row added at the top would arrive out of sight.
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={{ paddingBottom }}
+        {...props}
+      />
+    </View>
   );
 }

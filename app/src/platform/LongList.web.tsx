@@ -106,7 +106,8 @@ const Item = memo(function Item<T>({
 
 // FlashList places each row by measuring it, which in a browser lays the page out again and again.
 export function LongList<T>(props: LongListProps<T>): ReactNode {
-  const { data, renderItem, keyExtractor, topKey, paddingBottom } = props;
+  const { data, renderItem, keyExtractor, topKey, paddingBottom, maxWidth } =
+    props;
   const scroller = useRef<HTMLDivElement>(null);
   const rows = useRef<HTMLDivElement>(null);
   const end = useRef<HTMLDivElement>(null);
@@ -140,7 +141,11 @@ export function LongList<T>(props: LongListProps<T>): ReactNode {
     <div
       ref={scroller}
       className="view long-list"
-      style={{ paddingBottom }}
+      // Padding, so that the wheel also scrolls the list from beside its rows.
+      style={{
+        paddingBottom,
+        paddingInline: maxWidth && `max(0px, (100% - ${maxWidth}px) / 2)`,
+      }}
       onScroll={({ currentTarget }) => {
         scrolled.current = currentTarget.scrollTop > 0;
       }}

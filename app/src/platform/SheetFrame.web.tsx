@@ -1,11 +1,21 @@
 import { useEffect, useRef, useState, type KeyboardEvent } from 'react';
+import { DIALOG_WIDTH, RADIUS } from '@/theme/tokens';
 import { View } from './primitives';
 import type * as Native from './SheetFrame';
 import './sheetFrame.css';
+import { useIsWide } from './useIsWide';
+
+const DIALOG = {
+  width: DIALOG_WIDTH,
+  margin: 'auto',
+  borderWidth: 1,
+  borderRadius: RADIUS.panel,
+} as const;
 
 export const SheetFrame: typeof Native.SheetFrame = (props) => {
   const { title, scrim, style, topInset, onRequestClose, children } = props;
   const dialog = useRef<HTMLDivElement>(null);
+  const isWide = useIsWide();
   const [opener] = useState(() => document.activeElement);
 
   useEffect(() => {
@@ -33,7 +43,7 @@ export const SheetFrame: typeof Native.SheetFrame = (props) => {
       aria-label={title}
       tabIndex={-1}
       className="view sheet"
-      style={{ paddingTop: topInset }}
+      style={{ paddingTop: topInset, paddingBottom: isWide ? topInset : 0 }}
       onKeyUp={closeOnEscape}
     >
       <div
@@ -41,7 +51,9 @@ export const SheetFrame: typeof Native.SheetFrame = (props) => {
         style={{ background: scrim }}
         onClick={onRequestClose}
       />
-      <View style={[style, { flexShrink: 1, overflow: 'hidden' }]}>
+      <View
+        style={[style, { flexShrink: 1, overflow: 'hidden' }, isWide && DIALOG]}
+      >
         <div className="view sheet-content">{children}</div>
       </View>
     </div>

@@ -74,12 +74,17 @@ export function useReminders(sync: StudioSync): void {
         });
     }
 
+    function updateIfChanged(): void {
+      if (!seen || !sameRecords(seen, recordsOf(sync.studio()))) update();
+    }
+
     // Even the comparison waits, since it lists every order and document.
     function updateSoon(): void {
       clearTimeout(timer);
-      timer = setTimeout(() => {
-        if (!seen || !sameRecords(seen, recordsOf(sync.studio()))) update();
-      }, SETTLE_MS);
+      timer = setTimeout(
+        () => void sync.allRead.then(updateIfChanged),
+        SETTLE_MS,
+      );
     }
 
     updateSoon();

@@ -1,3 +1,5 @@
+import type { DayRange } from '@pbm/shared/dashboard/period';
+import type { Milli } from '@pbm/shared/money/amount';
 import type { Day } from '@pbm/shared/dates/day';
 import type { CustomerRecords } from '@pbm/shared/history/customerHistory';
 import type { CustomerTotals } from '@pbm/shared/history/customerTotals';
@@ -32,6 +34,8 @@ export interface Studio {
     id: string,
   ): readonly RecordOf[R][];
   all<R extends Resource>(resource: R): readonly RecordOf[R][];
+  /** Revenue collected in whole months. It is quick before the payments have been parsed. */
+  revenueIn(months: DayRange): Milli;
   /** True while a write to this record waits in the queue. */
   isPending(id: string): boolean;
   recordsOf(customerId: string): CustomerRecords;

@@ -67,6 +67,8 @@ export type SyncNotice =
 
 /** One sign-in's records, queue and sync cycle. */
 export interface StudioSync {
+  /** Resolves once the stored records are parsed, after which `all` makes nobody wait. */
+  allRead: Promise<void>;
   studio(): Studio;
   status(): SyncStatus;
   /** Calls back after `studio()` or `status()` has changed. Returns a way to stop. */

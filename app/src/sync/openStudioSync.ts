@@ -90,7 +90,13 @@ export async function openStudioSync(
       local.load().catch(storageFailed);
     });
   });
-  const stopParsing = parseInBackground(local, () => void runner.run());
+  let stopParsing: () => void;
+  const allRead = new Promise<void>((resolve) => {
+    stopParsing = parseInBackground(local, (isDamaged) => {
+      if (isDamaged) void runner.run();
+      resolve();
+    });
+  });
 
   async function changeAndSend(job: () => Promise<void>): Promise<void> {
     await local.change(job);
@@ -107,6 +113,7 @@ export async function openStudioSync(
 
   void runner.run();
   return {
+    allRead,
     studio: () => local.studio,
     status: () => status,
     subscribe: (listener) => listen(listeners, listener),

@@ -15,5 +15,13 @@ export const HEADING_FONT = 'Signika_600SemiBold';
 
 export const TOUCH_TARGET = 44;
 
+export const HEADER_HEIGHT = 56;
+
 /** On a desk or a tablet, content stays this wide. */
 export const CONTENT_WIDTH = 720;
+
+/** For a table, or two columns. */
+export const WIDE_CONTENT_WIDTH = 1120;
+
+/** A sheet or a picker on a desk. */
+export const DIALOG_WIDTH = 520;

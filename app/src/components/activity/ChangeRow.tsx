@@ -6,7 +6,7 @@ import {
   formatShortDay,
   formatTime,
 } from '@pbm/shared/dates/formatDate';
-import type { ReactNode } from 'react';
+import { use, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSheet } from '@/hooks/useSheet';
 import { thisReader } from '@/platform/calendar';
@@ -14,7 +14,9 @@ import { View } from '@/platform/primitives';
 import { SPACE } from '@/theme/tokens';
 import { Icon, type IconName } from '../ui/Icon';
 import { layout } from '../ui/layout';
+import { ListRow } from '../ui/ListRow';
 import { Sheet } from '../ui/Sheet';
+import { TableContext } from '../ui/Table';
 import { Tappable } from '../ui/Tappable';
 import { ThemedText } from '../ui/ThemedText';
 
@@ -43,7 +45,8 @@ export function ChangeRow({ line, withYear }: Props): ReactNode {
   const reader = thisReader();
   const text = lineText(line, reader);
   const day = (withYear ? formatDay : formatShortDay)(localDay(line.createdAt));
-  const when = `${day}, ${formatTime(line.createdAt, reader.locale)}`;
+  const time = formatTime(line.createdAt, reader.locale);
+  const when = `${day}, ${time}`;
   const isCut = text.length > LONGEST_IN_A_ROW;
   const showWhole = (): void =>
     sheet.open(
@@ -51,6 +54,20 @@ export function ChangeRow({ line, withYear }: Props): ReactNode {
         <ThemedText selectable>{text}</ThemedText>
       </Sheet>,
     );
+  if (use(TableContext)) {
+    return (
+      <ListRow
+        quiet
+        icon={ICONS[line.kind]}
+        tone="muted"
+        date={day}
+        title={text}
+        titleLines={isCut ? 2 : undefined}
+        subtitle={time}
+        onPress={isCut ? showWhole : undefined}
+      />
+    );
+  }
   const Frame = isCut ? Tappable : View;
 
   return (

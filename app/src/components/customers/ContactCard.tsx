@@ -1,38 +1,48 @@
 import type { Customer } from '@pbm/shared/records/types';
 import { joinDetails } from '@pbm/shared/text/joinDetails';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { useSheet } from '@/hooks/useSheet';
 import { View } from '@/platform/primitives';
 import { SPACE } from '@/theme/tokens';
-import { Avatar } from '../ui/Avatar';
 import { BadgeRow, PENDING_BADGE } from '../ui/Badge';
 import { Icon } from '../ui/Icon';
-import { Column, layout, Row } from '../ui/layout';
+import { layout, Row } from '../ui/layout';
 import { Tappable } from '../ui/Tappable';
 import { ThemedText } from '../ui/ThemedText';
-import { ContactsSheet } from './ContactsSheet';
+import { ContactsSheet, detailsOf } from './ContactsSheet';
 import { ReachButtons } from './ReachButtons';
 
-// A longer name needs the whole width, so the buttons move down beside the details.
-const LONG_NAME = 24;
+// A longer name takes the smaller type.
+const LONG_NAME = 20;
 
-/** One line however many there are, so that the totals stay in sight. */
-function ContactsLine({ customer }: { customer: Customer }): ReactNode {
+/** One line however much there is, so that the history starts high. A tap shows all of it. */
+function DetailsLine({ customer }: { customer: Customer }): ReactNode {
   const sheet = useSheet();
-  const names = customer.contacts
+  const { contacts } = customer;
+  const names = contacts
     .map(({ name, role }) => (role ? `${name} (${role})` : name))
     .join(', ');
+  const text = joinDetails(detailsOf(customer), names);
+  if (text === '') return null;
   return (
     <Tappable
-      aria-label={`Contacts: ${names}`}
+      aria-label={`Contact details: ${text}`}
       onPress={() => sheet.open(<ContactsSheet customer={customer} />)}
-      style={[layout.row, { gap: SPACE.sm, marginVertical: -SPACE.xs }]}
+      style={[layout.row, styles.details]}
     >
-      <Icon name="people-outline" color="brand" size={18} />
-      <ThemedText variant="small" numberOfLines={1} style={layout.fill}>
-        {names}
+      <ThemedText
+        variant="caption"
+        color="muted"
+        numberOfLines={1}
+        style={styles.text}
+      >
+        {text}
       </ThemedText>
-      <Icon name="chevron-forward" size={16} />
+      {contacts.length > 0 && (
+        <Icon name="people-outline" color="brand" size={16} />
+      )}
+      <Icon name="chevron-forward" size={14} />
     </Tappable>
   );
 }
@@ -44,40 +54,31 @@ export function ContactCard({
   customer: Customer;
   pending: boolean;
 }): ReactNode {
-  const { name, phone, email, address, contacts } = customer;
-  const details = joinDetails(
-    phone,
-    email,
-    address?.replace(/\s*\n\s*/g, ', '),
-  );
-  const long = name.length > LONG_NAME;
-  const actions = <ReachButtons person={customer} />;
+  const { name } = customer;
   return (
-    <Column gap="xs">
-      <Row>
-        <Avatar name={name} size={44} />
-        <View style={layout.fill}>
-          <ThemedText role="heading" variant={long ? 'heading' : 'title'}>
-            {name}
-          </ThemedText>
-          <BadgeRow badges={[pending && PENDING_BADGE]} />
-        </View>
-        {!long && actions}
-      </Row>
-      {details !== '' && (
-        <Row>
-          <ThemedText
-            selectable
-            variant="caption"
-            color="muted"
-            style={layout.fill}
-          >
-            {details}
-          </ThemedText>
-          {long && actions}
-        </Row>
-      )}
-      {contacts.length > 0 && <ContactsLine customer={customer} />}
-    </Column>
+    <Row gap="xs">
+      <View style={layout.fill}>
+        <ThemedText
+          role="heading"
+          variant={name.length > LONG_NAME ? 'heading' : 'title'}
+        >
+          {name}
+        </ThemedText>
+        <BadgeRow badges={[pending && PENDING_BADGE]} />
+        <DetailsLine customer={customer} />
+      </View>
+      <ReachButtons person={customer} />
+    </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  // The target keeps its full height, and takes a line's room.
+  details: {
+    alignSelf: 'flex-start',
+    maxWidth: '100%',
+    gap: SPACE.xs,
+    marginVertical: -SPACE.sm - SPACE.xs,
+  },
+  text: { flexShrink: 1 },
+});

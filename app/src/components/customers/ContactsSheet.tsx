@@ -11,8 +11,19 @@ import { Sheet } from '../ui/Sheet';
 import { ThemedText } from '../ui/ThemedText';
 import { ReachButtons } from './ReachButtons';
 
+export const detailsOf = ({ phone, email, address }: Customer): string =>
+  joinDetails(phone, email, address?.replace(/\s*\n\s*/g, ', '));
+
+/** How to reach the customer, and each of their contacts. */
 export function ContactsSheet({ customer }: { customer: Customer }): ReactNode {
   const { id, contacts } = customer;
+  const people = [
+    { person: customer, details: detailsOf(customer) },
+    ...contacts.map((person) => ({
+      person,
+      details: joinDetails(person.role, person.phone, person.email),
+    })),
+  ];
   const sheet = useSheet();
 
   function edit(): void {
@@ -21,20 +32,20 @@ export function ContactsSheet({ customer }: { customer: Customer }): ReactNode {
   }
 
   return (
-    <Sheet title="Contacts">
-      {contacts.map((contact) => (
-        <Row key={contact.id}>
-          <Avatar name={contact.name} />
+    <Sheet title="Contact details">
+      {people.map(({ person, details }) => (
+        <Row key={person.id}>
+          <Avatar name={person.name} />
           <View style={layout.fill}>
-            <ThemedText>{contact.name}</ThemedText>
+            <ThemedText>{person.name}</ThemedText>
             <ThemedText selectable variant="small" color="muted">
-              {joinDetails(contact.role, contact.phone, contact.email)}
+              {details}
             </ThemedText>
           </View>
-          <ReachButtons named person={contact} />
+          <ReachButtons named person={person} />
         </Row>
       ))}
-      <Button kind="secondary" label="Edit contacts" onPress={edit} />
+      <Button kind="secondary" label="Edit details" onPress={edit} />
     </Sheet>
   );
 }

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { use, type ReactNode } from 'react';
 import type { CustomerRow } from '@/sync/Studio';
+import { DeskContext } from '../shell/deskContext';
 import { Amount } from '../ui/Amount';
 import { Avatar } from '../ui/Avatar';
 import { PENDING_BADGE } from '../ui/Badge';
@@ -24,10 +25,12 @@ export function CustomerListRow({
 }): ReactNode {
   const { id, name, phone, email } = row.customer;
   const { outstanding, overdue } = row.totals;
+  const desk = use(DeskContext);
   return (
     <ListRow
-      leading={<Avatar name={name} />}
+      leading={<Avatar name={name} size={desk ? 32 : 40} />}
       title={name}
+      current={desk?.customerId === id}
       subtitle={foundBy ?? reminded ?? phone ?? email ?? undefined}
       badges={[
         overdue > 0 && { label: 'Overdue', tone: 'danger' },
@@ -40,7 +43,9 @@ export function CustomerListRow({
           color={overdue > 0 ? 'danger' : outstanding > 0 ? 'text' : 'muted'}
         />
       }
-      onPress={() => router.push(`/customers/${id}`)}
+      onPress={() =>
+        desk ? desk.showCustomer(id) : router.push(`/customers/${id}`)
+      }
     />
   );
 }

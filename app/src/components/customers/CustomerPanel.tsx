@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useMoney } from '@/hooks/useMoney';
 import { useSheet } from '@/hooks/useSheet';
 import { useToday } from '@/hooks/useToday';
+import { useIsWide } from '@/platform/useIsWide';
 import type { Studio } from '@/sync/Studio';
 import { daysLate } from '../documents/documentBadges';
 import { HeldSheet } from '../payments/HeldSheet';
@@ -17,13 +18,14 @@ export function CustomerPanel({ customerId, studio }: Props): ReactNode {
   const today = useToday();
   const sheet = useSheet();
   const { format } = useMoney();
+  const isWide = useIsWide();
   const totals = studio.totalsOf(customerId, today);
   const { unsent, overdue, overdueSince } = totals;
   const showHeld = (): void =>
     sheet.open(<HeldSheet customerId={customerId} />);
 
   return (
-    <TotalsPanel {...customerPanelProps(totals, showHeld)}>
+    <TotalsPanel across={isWide} {...customerPanelProps(totals, showHeld)}>
       {overdueSince && (
         <PanelNote
           urgent

@@ -4,23 +4,28 @@ import { survivorOf } from '@pbm/shared/people/survivorOf';
 import type { Customer } from '@pbm/shared/records/types';
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
+import { useMoney } from '@/hooks/useMoney';
 import { useStudio } from '@/hooks/useStudio';
 import { useToday } from '@/hooks/useToday';
+import { useIsWide } from '@/platform/useIsWide';
 import type { Studio } from '@/sync/Studio';
-import { SPACE } from '@/theme/tokens';
+import { SPACE, WIDE_CONTENT_WIDTH } from '@/theme/tokens';
 import { ActionBar } from '../ui/ActionBar';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { IconButton } from '../ui/IconButton';
-import { Column, Row } from '../ui/layout';
+import { Column } from '../ui/layout';
 import { MenuButton } from '../ui/MenuButton';
 import { MissingRecord } from '../ui/MissingRecord';
 import { RecordList } from '../ui/RecordList';
 import { ScreenHeader } from '../ui/ScreenHeader';
 import { SearchBox } from '../ui/SearchBox';
 import { optionsOf, Segments } from '../ui/Segments';
+import { TableContext, TableHead } from '../ui/Table';
+import { CustomerButtons } from './CustomerButtons';
 import { CustomerSummary } from './CustomerSummary';
 import { EmptyTab } from './EmptyTab';
+import { historyColumns } from './historyColumns';
 import {
   countByTab,
   pinnedOf,
@@ -50,9 +55,16 @@ function CustomerHistory({
   const { query, setQuery } = timeline;
   const owes = studio.totalsOf(customer.id, useToday()).leftToPay > 0;
   const items = tab === 'all' ? timeline.items : tabItems(history, pinned, tab);
+  const isWide = useIsWide();
+  const { format } = useMoney();
+  const columns =
+    isWide && tab === 'all' ? historyColumns(history, format) : null;
 
+  const buttons = (
+    <CustomerButtons actions={actions} owes={owes} onNotes={tab === 'notes'} />
+  );
   const header = (
-    <Column padded gap="sm" style={{ paddingBottom: SPACE.xs }}>
+    <Column padded gap="sm" style={isWide && { paddingVertical: SPACE.xs }}>
       <CustomerSummary customer={customer} studio={studio} />
       <Segments
         label="History"
@@ -120,71 +132,50 @@ function CustomerHistory({
             },
           ]}
         />
+        {isWide && buttons}
       </ScreenHeader>
-      <RecordList
-        data={items}
-        keyExtractor={(item) =>
-          typeof item !== 'object'
-            ? String(item)
-            : `${item.kind} ${item.record.id}`
-        }
-        getItemType={(item) =>
-          typeof item === 'object' ? item.kind : typeof item
-        }
-        renderItem={({ item }) => (
-          <HistoryRow
-            item={item}
-            tab={tab}
-            studio={studio}
-            timeline={timeline}
-          />
-        )}
-        ListHeaderComponent={header}
-        ListEmptyComponent={
-          tab === 'all' && query ? (
-            <EmptyState icon="search-outline" title="Nothing matches" />
-          ) : (
-            <EmptyTab
+      <TableContext value={columns}>
+        {' '}
+        <RecordList
+          maxWidth={WIDE_CONTENT_WIDTH}
+          data={items}
+          keyExtractor={(item) =>
+            typeof item !== 'object'
+              ? String(item)
+              : `${item.kind} ${item.record.id}`
+          }
+          getItemType={(item) =>
+            typeof item === 'object' ? item.kind : typeof item
+          }
+          renderItem={({ item }) => (
+            <HistoryRow
+              item={item}
               tab={tab}
-              hasOrders={counts.orders > 0}
-              actions={actions}
-              onShowOrders={() => setTab('orders')}
-            />
-          )
-        }
-      />
-      <ActionBar>
-        <Row wrap>
-          {tab !== 'notes' && (
-            <IconButton
-              icon="chatbox-ellipses-outline"
-              label="Add note"
-              onPress={actions.addNote}
+              studio={studio}
+              timeline={timeline}
             />
           )}
-          {tab === 'notes' ? (
-            <Button
-              grow
-              kind="secondary"
-              label="Add note"
-              onPress={actions.addNote}
-            />
-          ) : (
-            <Button
-              grow
-              kind={owes ? 'secondary' : 'primary'}
-              label="New order"
-              onPress={actions.newOrder}
-            />
-          )}
-          <Button
-            grow
-            kind={owes ? 'primary' : 'secondary'}
-            label="Record payment"
-            onPress={actions.recordPayment}
-          />
-        </Row>
-      </ActionBar>
+          ListHeaderComponent={
+            <>
+              {header}
+              {columns && items.length > 0 && <TableHead columns={columns} />}
+            </>
+          }
+          ListEmptyComponent={
+            tab === 'all' && query ? (
+              <EmptyState icon="search-outline" title="Nothing matches" />
+            ) : (
+              <EmptyTab
+                tab={tab}
+                hasOrders={counts.orders > 0}
+                actions={actions}
+                onShowOrders={() => setTab('orders')}
+              />
+            )
+          }
+        />
+      </TableContext>
+      {!isWide && <ActionBar>{buttons}</ActionBar>}
     </>
   );
 }

@@ -1,25 +1,14 @@
-import { shootsAhead } from '@pbm/shared/calendar/eventsIn';
-import { formatShoot } from '@pbm/shared/calendar/shootTimes';
 import type { Customer } from '@pbm/shared/records/types';
-
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useAttempt } from '@/hooks/useAttempt';
-import { useNow } from '@/hooks/useNow';
 import { useSession } from '@/hooks/useSession';
-import { thisReader } from '@/platform/calendar';
 import type { Studio } from '@/sync/Studio';
-import { SPACE } from '@/theme/tokens';
 import { ClashBanner } from '../sync/ClashBanner';
 import { Banner } from '../ui/Banner';
-import { Icon } from '../ui/Icon';
-import { layout } from '../ui/layout';
-import { Tappable } from '../ui/Tappable';
-import { ThemedText } from '../ui/ThemedText';
 import { ContactCard } from './ContactCard';
 import { CustomerPanel } from './CustomerPanel';
 
-/** Who this is, what they owe, and when you see them next. */
+/** Who this is, and what they owe. */
 export function CustomerSummary({
   customer,
   studio,
@@ -30,10 +19,6 @@ export function CustomerSummary({
   const { id } = customer;
   const { sync } = useSession();
   const attempt = useAttempt();
-  const [shoot] = shootsAhead(
-    studio.list('orders', 'customerId', id),
-    useNow(),
-  );
   const restore = (): Promise<void> =>
     sync.save({
       op: 'update',
@@ -55,21 +40,6 @@ export function CustomerSummary({
       <ClashBanner id={id} studio={studio} />
       <ContactCard customer={customer} pending={studio.isPending(id)} />
       <CustomerPanel customerId={id} studio={studio} />
-      {shoot && (
-        <Tappable
-          onPress={() => router.push(`/orders/${shoot.order.id}`)}
-          style={[layout.row, { gap: SPACE.sm, marginVertical: -SPACE.xs }]}
-        >
-          <Icon name="camera-outline" color="brand" size={18} />
-          <ThemedText variant="small" style={layout.fill}>
-            <ThemedText variant="small" strong>
-              Next shoot{' '}
-            </ThemedText>
-            {formatShoot({ ...shoot.event, endsAt: null }, thisReader())}
-          </ThemedText>
-          <Icon name="chevron-forward" size={16} />
-        </Tappable>
-      )}
     </>
   );
 }

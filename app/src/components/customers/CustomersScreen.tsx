@@ -24,7 +24,7 @@ import {
   addCustomer,
   FILTER_LABELS,
   importFile,
-  showFilter,
+  useShowFilter,
 } from './customerListActions';
 import { CustomerListRow } from './CustomerListRow';
 import { everyCustomer } from './everyCustomer';
@@ -37,6 +37,7 @@ export function CustomersScreen(): ReactNode {
   const params = useLocalSearchParams<{ filter?: string }>();
   const studio = useStudio();
   const today = useToday();
+  const showFilter = useShowFilter();
   const attempt = useAttempt();
   const { currency, format } = useMoney();
   const [typed, setTyped] = useState('');

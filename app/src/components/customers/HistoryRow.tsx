@@ -94,7 +94,7 @@ export function HistoryRow({ item, tab, studio, timeline }: Props): ReactNode {
 const styles = StyleSheet.create({
   heading: {
     paddingHorizontal: SPACE.md,
-    paddingTop: SPACE.md,
+    paddingTop: SPACE.sm + SPACE.xs,
     paddingBottom: SPACE.xs,
   },
   withButton: {

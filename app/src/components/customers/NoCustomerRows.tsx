@@ -6,7 +6,7 @@ import {
   addCustomer,
   FILTER_LABELS,
   importFile,
-  showFilter,
+  useShowFilter,
   type Filter,
 } from './customerListActions';
 
@@ -43,6 +43,7 @@ export function NoCustomerRows({
   leavesOutHidden,
 }: Props): ReactNode {
   const { filter, search } = query;
+  const showFilter = useShowFilter();
   const inAll =
     search && filter !== 'all'
       ? studio.customerRows({ ...query, filter: 'all' }).length

@@ -5,6 +5,7 @@ import {
   isTransferEntry,
   type TimelineEntry,
 } from '@pbm/shared/history/joinTransfers';
+import { ledgerColumns } from '@pbm/shared/history/ledgerColumns';
 import type { MoneyFormatter } from '@pbm/shared/money/formatMoney';
 import { signedTotal } from '@pbm/shared/payments/moneyWords';
 import { cashMoved } from '@pbm/shared/payments/rowFigures';
@@ -12,7 +13,7 @@ import { KIND_LABELS, numberLabel } from '@pbm/shared/records/labels';
 import { BROUGHT_FORWARD } from '@pbm/shared/imports/broughtForward';
 import { joinDetails } from '@pbm/shared/text/joinDetails';
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { use, type ReactNode } from 'react';
 import { useMoney } from '@/hooks/useMoney';
 import { useSheet, type SheetControls } from '@/hooks/useSheet';
 import { useToday } from '@/hooks/useToday';
@@ -24,6 +25,8 @@ import { PaymentSheet } from '../payments/PaymentSheet';
 import { Amount } from '../ui/Amount';
 import { PENDING_BADGE } from '../ui/Badge';
 import { ListRow, type ListRowProps } from '../ui/ListRow';
+import { TableContext } from '../ui/Table';
+import { historyCells } from './historyColumns';
 
 type PricedEntry = Exclude<TimelineEntry, { kind: 'note' }>;
 
@@ -84,27 +87,36 @@ export function TimelineRow({
   studio: Studio;
 }): ReactNode {
   const { kind, record, date, amount, balance } = entry;
-  const row = describe(
-    entry,
-    studio,
-    useToday(),
-    useSheet(),
-    useMoney().format,
-  );
+  const { format } = useMoney();
+  const inTable = use(TableContext) !== null;
+  const row = describe(entry, studio, useToday(), useSheet(), format);
   const struck = row.struck ?? isVoidEntry(entry);
   const onAccount = kind !== 'order' && kind !== 'quotation';
   const rows = isTransferEntry(entry) ? entry.rows : null;
   const isQuiet = struck || !onAccount || rows?.[0].fromHeld;
+  const isPending = (rows ?? [record]).some(({ id }) => studio.isPending(id));
+  const common = {
+    ...row,
+    date: formatShortDay(date),
+    struck,
+    badges: [...(row.badges ?? []), isPending && PENDING_BADGE],
+  };
+
+  if (inTable) {
+    const { billed, paid } = ledgerColumns(entry);
+    // An amount that the columns do not show, such as an order's or a tip's, is said in the details.
+    const isInColumns = amount === Math.abs(paid || billed);
+    return (
+      <ListRow
+        {...common}
+        subtitle={joinDetails(row.subtitle, !isInColumns && format(amount))}
+        cells={onAccount ? historyCells(entry, format) : []}
+      />
+    );
+  }
   return (
     <ListRow
-      {...row}
-      subtitle={joinDetails(formatShortDay(date), row.subtitle)}
-      struck={struck}
-      badges={[
-        ...(row.badges ?? []),
-        (rows ?? [record]).some(({ id }) => studio.isPending(id)) &&
-          PENDING_BADGE,
-      ]}
+      {...common}
       trailing={
         <>
           <Amount

@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, useNavigation } from 'expo-router';
 import type { CustomerQuery } from '@/sync/Studio';
 
 export type Filter = NonNullable<CustomerQuery['filter']>;
@@ -10,8 +10,11 @@ export const FILTER_LABELS: Record<Filter, string> = {
   hidden: 'Hidden',
 };
 
-export const showFilter = (filter: Filter): void =>
-  router.setParams({ filter });
+/** Sets the list's own parameters. The router would set those of a customer who is open beside it. */
+export function useShowFilter(): (filter: Filter) => void {
+  const navigation = useNavigation<{ setParams(params: object): void }>();
+  return (filter) => navigation.setParams({ filter });
+}
 
 export const addCustomer = (): void => router.push('/customers/form');
 

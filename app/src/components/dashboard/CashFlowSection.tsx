@@ -2,7 +2,6 @@ import {
   bestAndWorst,
   cashFlow,
   type CashFlowStep,
-  type CashRecords,
 } from '@pbm/shared/dashboard/cashFlow';
 import type { DayRange, Period } from '@pbm/shared/dashboard/period';
 import { formatMonth, formatShortDay } from '@pbm/shared/dates/formatDate';
@@ -12,15 +11,17 @@ import { View } from 'react-native';
 import { useMoney } from '@/hooks/useMoney';
 import { useToday } from '@/hooks/useToday';
 import { FIRST_WEEKDAY } from '@/platform/calendar';
+import type { Studio } from '@/sync/Studio';
 import { Amount } from '../ui/Amount';
 import { FigureRow } from '../ui/FigureRow';
 import { Column, Row } from '../ui/layout';
 import { Section } from '../ui/Section';
 import { optionsOf, Segments } from '../ui/Segments';
 import { CashFlowBars } from './CashFlowBars';
+import { useCashRecords } from './useCashRecords';
 
 interface Props {
-  cash: CashRecords;
+  studio: Studio;
   period: Period;
   range: DayRange;
 }
@@ -41,7 +42,8 @@ function wordsFor(
   };
 }
 
-export function CashFlowSection({ cash, period, range }: Props): ReactNode {
+export function CashFlowSection({ studio, period, range }: Props): ReactNode {
+  const cash = useCashRecords(studio, range);
   const { format } = useMoney();
   const today = useToday();
   const [chosenStep, setStep] = useState<CashFlowStep>('month');

@@ -1,4 +1,5 @@
-import { cashFigures, type CashRecords } from '@pbm/shared/dashboard/cashFlow';
+import { cashFigures } from '@pbm/shared/dashboard/cashFlow';
+import { datedIn, type DayRange } from '@pbm/shared/dashboard/period';
 import { sumBy, type Milli } from '@pbm/shared/money/amount';
 import { countOf } from '@pbm/shared/text/countOf';
 import { joinDetails } from '@pbm/shared/text/joinDetails';
@@ -13,14 +14,18 @@ import { Tile, TileRow } from './Tile';
 
 interface Props {
   studio: Studio;
-  cash: CashRecords;
+  range: DayRange;
   /** The tax that the period's money carries. */
   tax: Milli;
 }
 
-export function MoneyTiles({ studio, cash, tax }: Props): ReactNode {
+export function MoneyTiles({ studio, range, tax }: Props): ReactNode {
   const { format } = useMoney();
-  const { revenue, expenses, profit } = cashFigures(cash);
+  const revenue = studio.revenueIn(range);
+  const { expenses } = cashFigures({
+    payments: [],
+    expenses: datedIn(studio.all('expenses'), range),
+  });
   // Customers' totals are kept between changes, so this adds up no invoices.
   const owing = everyCustomer(studio, useToday()).filter(
     ({ totals }) => totals.outstanding > 0,
@@ -31,7 +36,7 @@ export function MoneyTiles({ studio, cash, tax }: Props): ReactNode {
         <Tile
           leading
           label="Profit"
-          figure={format(profit)}
+          figure={format(revenue - expenses)}
           hint={joinDetails(
             'Revenue collected minus expenses',
             tax !== 0 && `${studio.user.taxName} in it: ${format(tax)}`,

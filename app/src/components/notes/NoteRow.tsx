@@ -1,11 +1,11 @@
-import { formatDay } from '@pbm/shared/dates/formatDate';
+import { formatDay, formatShortDay } from '@pbm/shared/dates/formatDate';
 import type { Note } from '@pbm/shared/records/types';
-import { joinDetails } from '@pbm/shared/text/joinDetails';
-import type { ReactNode } from 'react';
+import { use, type ReactNode } from 'react';
 import { useSheet } from '@/hooks/useSheet';
 import type { Studio } from '@/sync/Studio';
 import { PENDING_BADGE } from '../ui/Badge';
 import { ListRow } from '../ui/ListRow';
+import { TableContext } from '../ui/Table';
 import { NoteSheet } from './NoteSheet';
 
 interface Props {
@@ -17,13 +17,15 @@ interface Props {
 export function NoteRow({ note, studio, lines }: Props): ReactNode {
   const sheet = useSheet();
   const order = note.orderId ? studio.get('orders', note.orderId) : undefined;
+  const inTable = use(TableContext) !== null;
   return (
     <ListRow
       icon="chatbox-outline"
       tone="muted"
       title={note.text}
       titleLines={lines}
-      subtitle={joinDetails(formatDay(note.date), order?.title)}
+      date={(inTable ? formatShortDay : formatDay)(note.date)}
+      subtitle={order?.title}
       badges={[studio.isPending(note.id) && PENDING_BADGE]}
       onPress={() =>
         sheet.open(<NoteSheet customerId={note.customerId} note={note} />)

@@ -1,34 +1,70 @@
 import { Navigator, router } from 'expo-router';
+import { CommonActions } from 'expo-router/react-navigation';
 import type { ReactNode } from 'react';
 import { View } from '@/platform/primitives';
+import { useIsWide } from '@/platform/useIsWide';
 import { layout } from '../ui/layout';
+import { DeskContext, type Desk } from './deskContext';
 import type * as Native from './ScreenStack';
 import { HeaderFrame } from './web/HeaderFrame';
+import { NavigatorContent } from './web/NavigatorContent';
 import { Pane } from './web/Pane';
 
 const goBack = (): void => router.back();
 
+function useDesk(): Desk | null {
+  const { state, navigation } = Navigator.useContext();
+  if (!useIsWide()) return null;
+  const first = state.routes[1];
+  const keepsList = first?.name.startsWith('customers/') ?? false;
+  const { id } = (first?.params ?? {}) as { id?: string };
+  return {
+    hasScreen: first !== undefined,
+    keepsList,
+    customerId: keepsList ? id : undefined,
+    showCustomer(customerId) {
+      const customer =
+        first?.name === 'customers/[id]' && id === customerId
+          ? first
+          : { name: 'customers/[id]', params: { id: customerId } };
+      navigation.dispatch(
+        CommonActions.reset({
+          ...state,
+          index: 1,
+          routes: [...state.routes.slice(0, 1), customer],
+        }),
+      );
+    },
+  };
+}
+
 function Panes(): ReactNode {
-  const { state, descriptors, NavigationContent } = Navigator.useContext();
+  const { state, descriptors } = Navigator.useContext();
+  const desk = useDesk();
+  const place = desk?.keepsList ? 'beside-list' : 'beside-tabs';
   return (
-    <NavigationContent>
-      <View style={layout.fill}>
-        {state.routes.map(({ key, name }, index) => {
-          const screen = descriptors[key]?.render();
-          return (
-            <Pane key={key} covered={index !== state.index}>
-              {name === '(tabs)' ? (
-                screen
-              ) : (
-                <HeaderFrame onBack={index > 0 ? goBack : undefined}>
-                  {screen}
-                </HeaderFrame>
-              )}
-            </Pane>
-          );
-        })}
-      </View>
-    </NavigationContent>
+    <View style={layout.fill}>
+      {state.routes.map(({ key, name }, index) => {
+        const screen = descriptors[key]?.render();
+        const covered = index !== state.index;
+        return name === '(tabs)' ? (
+          <Pane key={key} covered={covered && !desk}>
+            <DeskContext value={desk}>{screen}</DeskContext>
+          </Pane>
+        ) : (
+          <Pane
+            key={key}
+            covered={covered}
+            place={desk ? place : undefined}
+            takesFocus={desk !== null}
+          >
+            <HeaderFrame onBack={index > 0 ? goBack : undefined}>
+              {screen}
+            </HeaderFrame>
+          </Pane>
+        );
+      })}
+    </View>
   );
 }
 
@@ -36,6 +72,8 @@ function Panes(): ReactNode {
 export const ScreenStack: typeof Native.ScreenStack = () => (
   <Navigator>
     <Navigator.Screen name="(tabs)" />
-    <Panes />
+    <NavigatorContent>
+      <Panes />
+    </NavigatorContent>
   </Navigator>
 );

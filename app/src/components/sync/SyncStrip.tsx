@@ -21,19 +21,26 @@ const UPDATE_READY: Summary = {
   icon: 'download-outline',
 };
 
+interface Props {
+  /** For the side bar, where a line has no room. */
+  stacked?: boolean;
+}
+
 function Strip({
+  stacked,
   title,
   tone,
   icon,
   onPress,
-}: Summary & { onPress: () => void }): ReactNode {
+}: Summary & Props & { onPress: () => void }): ReactNode {
   const { colors } = useTheme();
   return (
     <Tappable
       onPress={onPress}
       style={[
-        layout.row,
-        layout.padded,
+        stacked
+          ? { alignItems: 'center', padding: SPACE.sm }
+          : [layout.row, layout.padded],
         {
           gap: SPACE.sm,
           paddingVertical: SPACE.xs,
@@ -42,16 +49,23 @@ function Strip({
       ]}
     >
       <Icon name={icon} color={tone} size={18} />
-      <ThemedText variant="small" strong color={tone} style={layout.fill}>
+      <ThemedText
+        variant={stacked ? 'caption' : 'small'}
+        strong
+        color={tone}
+        style={
+          stacked ? { textAlign: 'center', maxWidth: '100%' } : layout.fill
+        }
+      >
         {title}
       </ThemedText>
-      <Icon name="chevron-forward" color={tone} size={16} />
+      {!stacked && <Icon name="chevron-forward" color={tone} size={16} />}
     </Tappable>
   );
 }
 
 /** The app's word on sync and on a new version, above the tabs. It is absent while all is well. */
-export function SyncStrip(): ReactNode {
+export function SyncStrip({ stacked }: Props): ReactNode {
   const status = useSyncStatus();
   const studio = useStudio();
   const sheet = useSheet();
@@ -60,14 +74,17 @@ export function SyncStrip(): ReactNode {
   const summary = summarise(status, leftByRestore(studio, now), now);
   return (
     <>
-      {isUpdateReady && <Strip {...UPDATE_READY} onPress={restartApp} />}
+      {isUpdateReady && (
+        <Strip stacked={stacked} {...UPDATE_READY} onPress={restartApp} />
+      )}
       {summary && (
         <Strip
+          stacked={stacked}
           {...summary}
           onPress={() =>
             status.signInEnded
               ? sheet.open(<SignInAgainSheet />)
-              : router.push('/sync')
+              : router.navigate('/sync')
           }
         />
       )}

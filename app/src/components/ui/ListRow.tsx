@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import { joinDetails } from '@pbm/shared/text/joinDetails';
+import { use, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useTheme } from '@/hooks/useTheme';
 import { View } from '@/platform/primitives';
@@ -8,18 +9,27 @@ import { BadgeRow, type Badges } from './Badge';
 import { Disc } from './Disc';
 import { Icon, type IconName } from './Icon';
 import { layout } from './layout';
+import { TableContext, TableRow } from './Table';
 import { Tappable } from './Tappable';
 import { ThemedText } from './ThemedText';
 
 export interface ListRowProps {
   title: string;
   subtitle?: string;
+  /** Leads the subtitle, and in a table has its own column. */
+  date?: string;
   icon?: IconName;
   tone?: Tone;
   /** In place of the icon. */
   leading?: ReactNode;
   /** At the right, such as an `Amount`. It moves under the text when both do not fit. */
   trailing?: ReactNode;
+  /** In a table, in place of `trailing`: one for each column of amounts. */
+  cells?: readonly ReactNode[];
+  /** In a table, greys the title. */
+  quiet?: boolean;
+  /** Its record is open beside the list. */
+  current?: boolean;
   badges?: Badges;
   struck?: boolean;
   /** Cuts a long title short, where the row opens the whole text. */
@@ -32,7 +42,7 @@ export interface ListRowProps {
 export function ListRow(props: ListRowProps): ReactNode {
   const {
     title,
-    subtitle,
+    current,
     icon,
     tone = 'brand',
     trailing,
@@ -40,6 +50,10 @@ export function ListRow(props: ListRowProps): ReactNode {
     onPress,
   } = props;
   const { colors } = useTheme();
+  const columns = use(TableContext);
+  if (columns) return <TableRow {...props} columns={columns} />;
+
+  const subtitle = joinDetails(props.date, props.subtitle);
   const leading = icon ? (
     <Disc tone={tone} size={36}>
       <Icon name={icon} color={tone} size={18} />
@@ -49,7 +63,11 @@ export function ListRow(props: ListRowProps): ReactNode {
   );
   const Frame = onPress ? Tappable : View;
   return (
-    <Frame style={styles.row} onPress={onPress}>
+    <Frame
+      aria-current={current || undefined}
+      style={[styles.row, current && { backgroundColor: colors.brandSoft }]}
+      onPress={onPress}
+    >
       {leading ? <View style={styles.leading}>{leading}</View> : null}
       <View style={[styles.body, { borderColor: colors.hairline }]}>
         <View style={styles.main}>
@@ -77,7 +95,7 @@ export function ListRow(props: ListRowProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', paddingHorizontal: SPACE.md },
+  row: { flexDirection: 'row', paddingHorizontal: SPACE.md, borderRadius: 0 },
   leading: { paddingVertical: SPACE.sm + 2, marginRight: SPACE.sm + SPACE.xs },
   body: {
     flex: 1,

@@ -1,10 +1,11 @@
 import { foldText, wordMatcher } from '@pbm/shared/search/foldText';
 import { useState, type ReactNode } from 'react';
-import { Modal, View } from 'react-native';
+import { Modal, StyleSheet, View } from 'react-native';
 import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 import { useTheme } from '@/hooks/useTheme';
 import { LongList } from '@/platform/LongList';
-import { SPACE } from '@/theme/tokens';
+import { useIsWide } from '@/platform/useIsWide';
+import { DIALOG_WIDTH, RADIUS, SPACE } from '@/theme/tokens';
 import { EmptyState } from './EmptyState';
 import { Icon } from './Icon';
 import { ClosableHeading } from './ClosableHeading';
@@ -31,7 +32,7 @@ interface Props {
 
 const SEARCH_FROM = 8;
 
-/** A full-screen list to choose one option from. Render it while it is open. */
+/** A list to choose one option from. Render it while it is open. */
 export function Picker({
   title,
   options,
@@ -43,6 +44,7 @@ export function Picker({
 }: Props): ReactNode {
   const { colors } = useTheme();
   const [search, setSearch] = useState('');
+  const isWide = useIsWide();
   const matches = wordMatcher(search);
   const shown = search
     ? (find?.(search) ??
@@ -54,12 +56,30 @@ export function Picker({
   return (
     <Modal
       aria-label={title}
+      transparent={isWide}
       presentationStyle="pageSheet"
       onRequestClose={onClose}
     >
       <SafeAreaProvider>
-        <SafeAreaView style={[layout.fill, { backgroundColor: colors.ground }]}>
-          <View style={[layout.fill, layout.content]}>
+        <SafeAreaView
+          style={[
+            layout.fill,
+            { backgroundColor: isWide ? colors.scrim : colors.ground },
+          ]}
+        >
+          <View
+            style={[
+              layout.fill,
+              layout.content,
+              isWide && [
+                styles.dialog,
+                {
+                  backgroundColor: colors.ground,
+                  borderColor: colors.hairline,
+                },
+              ],
+            ]}
+          >
             <Column padded gap="sm" style={{ paddingVertical: SPACE.sm }}>
               <ClosableHeading title={title} onClose={onClose} />
               {options.length >= SEARCH_FROM && (
@@ -100,3 +120,13 @@ export function Picker({
     </Modal>
   );
 }
+
+const styles = StyleSheet.create({
+  dialog: {
+    maxWidth: DIALOG_WIDTH,
+    marginVertical: 2 * SPACE.xl,
+    borderWidth: 1,
+    borderRadius: RADIUS.panel,
+    overflow: 'hidden',
+  },
+});

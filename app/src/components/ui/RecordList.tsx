@@ -1,9 +1,7 @@
 import type { ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { LongList, type LongListProps } from '@/platform/LongList';
-import { View } from '@/platform/primitives';
-import { SPACE } from '@/theme/tokens';
-import { layout } from './layout';
+import { CONTENT_WIDTH, SPACE } from '@/theme/tokens';
 import { useRefresh } from './useRefresh';
 
 /** A list of any length that fills its screen, with pull-to-refresh. */
@@ -11,8 +9,11 @@ export function RecordList<T>(props: LongListProps<T>): ReactNode {
   const refresh = useRefresh();
   const { bottom } = useSafeAreaInsets();
   return (
-    <View style={[layout.fill, layout.content]}>
-      <LongList paddingBottom={bottom + SPACE.md} {...refresh} {...props} />
-    </View>
+    <LongList
+      maxWidth={CONTENT_WIDTH}
+      paddingBottom={bottom + SPACE.md}
+      {...refresh}
+      {...props}
+    />
   );
 }

@@ -1,12 +1,18 @@
 import type { ReactNode } from 'react';
 import { RefreshControl, ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { SPACE } from '@/theme/tokens';
+import { CONTENT_WIDTH, SPACE } from '@/theme/tokens';
 import { Column, layout } from './layout';
 import { useRefresh } from './useRefresh';
 
 /** A screen of sections. Rows run its full width; put other content in a padded `Column`. */
-export function ScrollScreen({ children }: { children: ReactNode }): ReactNode {
+export function ScrollScreen({
+  maxWidth = CONTENT_WIDTH,
+  children,
+}: {
+  maxWidth?: number;
+  children: ReactNode;
+}): ReactNode {
   const refresh = useRefresh();
   const { bottom } = useSafeAreaInsets();
   return (
@@ -17,7 +23,7 @@ export function ScrollScreen({ children }: { children: ReactNode }): ReactNode {
       <Column
         style={[
           layout.content,
-          { paddingTop: SPACE.sm, paddingBottom: bottom + SPACE.lg },
+          { maxWidth, paddingTop: SPACE.sm, paddingBottom: bottom + SPACE.lg },
         ]}
       >
         {children}

@@ -25,6 +25,8 @@ interface Props {
   progress?: { billed: Milli; paid: Milli; toInvoice?: Milli };
   /** Further figures, after Paid and Billed. */
   figures?: readonly PanelFigure[];
+  /** On a desk, the figures stand in one line, each under its label. */
+  across?: boolean;
   /** `PanelNote`s. */
   children?: ReactNode;
 }
@@ -32,24 +34,28 @@ interface Props {
 // Longer figures would not fit the narrowest phone at full size.
 const LONG_FIGURE = 14;
 
-function SmallTotal({ label, value, onPress }: PanelFigure): ReactNode {
+function SmallTotal(
+  props: PanelFigure & { size: 'body' | 'small' | 'caption' },
+): ReactNode {
+  const { label, value, onPress, size } = props;
+  const isStacked = size === 'body';
   const Frame = onPress ? Tappable : View;
   return (
     <Frame
       style={[
-        layout.row,
-        layout.wrap,
-        styles.small,
-        onPress && styles.tappable,
+        !isStacked && [layout.row, layout.wrap, styles.small],
+        !isStacked && onPress && styles.tappable,
       ]}
       testID={`total-${label}`}
       onPress={onPress}
     >
-      <ThemedText variant="small" color="onPanelMuted">
+      <ThemedText variant={isStacked ? 'caption' : size} color="onPanelMuted">
         {label}
       </ThemedText>
-      <Amount value={value} variant="small" color="onPanel" strong />
-      {onPress && <Icon name="chevron-forward" color="onPanel" size={14} />}
+      <View style={layout.row}>
+        <Amount value={value} variant={size} color="onPanel" strong />
+        {onPress && <Icon name="chevron-forward" color="onPanel" size={14} />}
+      </View>
     </Frame>
   );
 }
@@ -64,17 +70,17 @@ export function PanelNote({
 }): ReactNode {
   const color = urgent ? 'panelAlert' : 'onPanelMuted';
   return (
-    <Row gap="xs">
+    <Row gap="xs" style={styles.note}>
       <Icon
         name={urgent ? 'alert-circle' : 'create-outline'}
         color={color}
-        size={16}
+        size={14}
       />
       <ThemedText
-        variant="small"
+        variant="caption"
         strong={urgent}
         color={color}
-        style={layout.fill}
+        style={styles.noteText}
       >
         {text}
       </ThemedText>
@@ -88,56 +94,84 @@ export function TotalsPanel({
   value,
   progress,
   figures = [],
+  across,
   children,
 }: Props): ReactNode {
   const { colors } = useTheme();
   const whole = progress ? progress.billed + (progress.toInvoice ?? 0) : 0;
   const long = useMoney().format(value).length > LONG_FIGURE;
+  const size = across ? 'body' : figures.length > 0 ? 'caption' : 'small';
+
+  const lead = (
+    <View
+      style={across ? styles.lead : [layout.row, layout.wrap]}
+      testID={`total-${label}`}
+    >
+      <ThemedText variant={across ? 'caption' : 'body'} color="onPanelMuted">
+        {label}
+      </ThemedText>
+      <Amount
+        value={value}
+        variant={long ? 'title' : 'figure'}
+        color="onPanel"
+        style={!across && layout.trailing}
+      />
+    </View>
+  );
+  const bar = progress && (
+    <ProgressBar
+      onPanel
+      label="Share that is paid"
+      fraction={whole ? progress.paid / whole : 0}
+    />
+  );
+  const others = progress && (
+    <View
+      style={[layout.row, layout.wrap, across ? styles.columns : styles.spread]}
+    >
+      <SmallTotal size={size} label="Paid" value={progress.paid} />
+      <SmallTotal size={size} label="Billed" value={progress.billed} />
+      {figures.map((figure) => (
+        <SmallTotal key={figure.label} size={size} {...figure} />
+      ))}
+    </View>
+  );
   return (
     <View style={[styles.panel, { backgroundColor: colors.panel }]}>
-      <View style={[layout.row, layout.wrap]} testID={`total-${label}`}>
-        <ThemedText color="onPanelMuted">{label}</ThemedText>
-        <Amount
-          value={value}
-          variant={long ? 'title' : 'figure'}
-          color="onPanel"
-          style={layout.trailing}
-        />
-      </View>
-      {progress && (
-        <>
-          <ProgressBar
-            onPanel
-            label="Share that is paid"
-            fraction={whole ? progress.paid / whole : 0}
-          />
-          <View style={[layout.row, layout.wrap, styles.spread]}>
-            <SmallTotal label="Paid" value={progress.paid} />
-            <SmallTotal label="Billed" value={progress.billed} />
-            {figures.map((figure) => (
-              <SmallTotal key={figure.label} {...figure} />
-            ))}
-          </View>
-        </>
+      {across ? (
+        <View style={[layout.row, layout.wrap, styles.spread]}>
+          {lead}
+          {others}
+        </View>
+      ) : (
+        lead
       )}
-      {children}
+      {bar}
+      {!across && others}
+      <View style={[layout.row, layout.wrap, styles.notes]}>{children}</View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   panel: {
-    gap: SPACE.sm,
+    gap: SPACE.xs + 2,
     paddingHorizontal: SPACE.md,
-    paddingVertical: SPACE.sm + SPACE.xs,
+    paddingTop: SPACE.sm,
+    paddingBottom: SPACE.sm,
     borderRadius: RADIUS.panel,
   },
   spread: {
     justifyContent: 'space-between',
     columnGap: SPACE.md,
-    rowGap: SPACE.xs,
+    rowGap: 2,
   },
+  lead: { alignItems: 'flex-start' },
+  columns: { flexShrink: 1, alignItems: 'flex-start', columnGap: SPACE.lg },
+  notes: { columnGap: SPACE.md, rowGap: 2 },
+  note: { maxWidth: '100%' },
+  noteText: { flexShrink: 1 },
   small: { columnGap: SPACE.xs, maxWidth: '100%' },
   // The target keeps its full height, and takes a line's room.
-  tappable: { marginVertical: -SPACE.sm - SPACE.xs, alignContent: 'center' },
+  tappable: { marginVertical: 2 - SPACE.md, alignContent: 'center' },
 });

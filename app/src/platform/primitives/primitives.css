@@ -39,6 +39,18 @@
   touch-action: manipulation;
 }
 
+/* A row's edge is also its list's, where an outline outside it would be cut off. */
+.press-target:focus-visible {
+  outline-offset: -2px;
+}
+
+@media (hover: hover) {
+  :where(.press-target:enabled:hover) {
+    border-radius: 10px;
+    box-shadow: inset 0 0 0 100vmax rgb(124 143 144 / 12%);
+  }
+}
+
 .press-target:active,
 .press-target:disabled {
   opacity: 0.55;

@@ -1,3 +1,6 @@
+import { revenueIn } from '@pbm/shared/dashboard/cashFlow';
+import type { DayRange } from '@pbm/shared/dashboard/period';
+import type { Milli } from '@pbm/shared/money/amount';
 import type { LinkOf, RecordOf, Resource } from '@pbm/shared/records/resources';
 import type { User } from '@pbm/shared/records/types';
 import type { Change } from '@pbm/shared/writes/write';
@@ -44,6 +47,17 @@ export class Layer implements Records {
       resource,
       this.base.all(resource),
       this.index.all(resource),
+    );
+  }
+
+  revenueIn(months: DayRange): Milli {
+    const replaced = Array.from(this.changedIds.get('payments') ?? []).flatMap(
+      (id) => this.base.get('payments', id) ?? [],
+    );
+    return (
+      this.base.revenueIn(months) -
+      revenueIn(replaced, months) +
+      revenueIn(this.index.all('payments'), months)
     );
   }
 

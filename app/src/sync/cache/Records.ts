@@ -4,6 +4,8 @@ import type {
   RecordOf,
   Resource,
 } from '@pbm/shared/records/resources';
+import type { DayRange } from '@pbm/shared/dashboard/period';
+import type { Milli } from '@pbm/shared/money/amount';
 import type { User } from '@pbm/shared/records/types';
 import type { Change } from '@pbm/shared/writes/write';
 
@@ -17,6 +19,7 @@ export interface Records {
     id: string,
   ): RecordOf[R][];
   all<R extends Resource>(resource: R): RecordOf[R][];
+  revenueIn(months: DayRange): Milli;
   wasRemoved(resource: Resource, id: string): boolean;
 }
 

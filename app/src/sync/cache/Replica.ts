@@ -1,3 +1,6 @@
+import { revenueIn } from '@pbm/shared/dashboard/cashFlow';
+import type { DayRange } from '@pbm/shared/dashboard/period';
+import type { Milli } from '@pbm/shared/money/amount';
 import type { CustomerFigures } from '@pbm/shared/history/customerFigures';
 import {
   LINKS,
@@ -32,6 +35,7 @@ export class Replica implements Records {
   damaged = false;
   /** Each customer's figures as they were stored. */
   readonly storedFigures = new Map<string, CustomerFigures>();
+  private readonly storedRevenue: StoredBucket['revenue'][];
   private readonly index = new RecordIndex();
   private readonly contents = new Map<number, BucketContents>();
   private readonly unparsed = new Map<Resource, Map<number, string>>();
@@ -50,6 +54,7 @@ export class Replica implements Records {
     this.reading = reading;
     this.user = user;
     this.bucketCount = bucketCount;
+    this.storedRevenue = reading ? [] : stored.map(({ revenue }) => revenue);
     stored.forEach(({ shelves, lines, figures, removed }, bucket) => {
       shelves.forEach((resource, line) =>
         this.shelves(resource).set(bucket, lines[line] ?? ''),
@@ -82,6 +87,19 @@ export class Replica implements Records {
       this.parse(resource, bucket);
     }
     return this.index.all(resource);
+  }
+
+  /** A shelf that is still text has not changed, so its stored sums hold. `months` are whole. */
+  revenueIn(months: DayRange): Milli {
+    let sum = 0;
+    for (const bucket of this.shelves('payments').keys()) {
+      const stored = this.storedRevenue[bucket];
+      if (!stored) this.parse('payments', bucket);
+      for (const [month, amount] of stored ?? []) {
+        if (month >= months.from && month <= months.to) sum += amount;
+      }
+    }
+    return sum + revenueIn(this.index.all('payments'), months);
   }
 
   wasRemoved(resource: Resource, id: string): boolean {

@@ -1,4 +1,6 @@
-import { compareText } from '@pbm/shared/dates/day';
+import { revenueByMonth } from '@pbm/shared/dashboard/cashFlow';
+import type { Milli } from '@pbm/shared/money/amount';
+import { compareText, type Day } from '@pbm/shared/dates/day';
 import type { CustomerFigures } from '@pbm/shared/history/customerFigures';
 import {
   RESOURCES,
@@ -19,6 +21,8 @@ interface BucketHead {
   shelves: Resource[];
   /** Derived from this bucket's own records, whenever it is written. */
   figures: [customerId: string, figures: CustomerFigures][];
+  /** Likewise, so that the dashboard's tiles need no payment parsed. Release 0.1.0 had none. */
+  revenue?: [month: Day, amount: Milli][];
   removed: [Resource, string][];
 }
 
@@ -46,6 +50,7 @@ export function encodeBucket(contents: BucketContents, user: User): string {
     figures: index
       .all('customers')
       .map(({ id }) => [id, figuresOf(source, id)]),
+    revenue: revenueByMonth(index.all('payments')),
     removed,
   };
   const lines = head.shelves.map((each) => encodeShelf(index.all(each)));

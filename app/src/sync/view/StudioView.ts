@@ -81,6 +81,7 @@ export class StudioView {
       get: (resource, id) => this.overlay.get(resource, id),
       list: (resource, link, id) => this.list(resource, link, id),
       all: (resource) => this.all(resource),
+      revenueIn: (months) => this.overlay.revenueIn(months),
       recordsOf: (id) =>
         getOrAdd(this.histories, id, () => ({
           orders: this.list('orders', 'customerId', id),

@@ -1,14 +1,14 @@
 import { HeaderHeightContext } from 'expo-router/react-navigation';
 import { createContext, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { useTheme } from '@/hooks/useTheme';
 import { View } from '@/platform/primitives';
-import { SPACE } from '@/theme/tokens';
+import { useIsWide } from '@/platform/useIsWide';
+import { HEADER_HEIGHT, SPACE } from '@/theme/tokens';
 import { Icon } from '../../ui/Icon';
 import { layout } from '../../ui/layout';
 import { Tappable } from '../../ui/Tappable';
 import { ThemedText } from '../../ui/ThemedText';
-
-const HEIGHT = 56;
 
 interface HeaderSlot {
   element: HTMLElement;
@@ -34,9 +34,11 @@ interface Props {
 /** A screen under its header. */
 export function HeaderFrame({ title, onBack, children }: Props): ReactNode {
   const [slot] = useState(() => createSlot(title !== undefined));
+  const { colors } = useTheme();
+  const ruled = useIsWide() && [styles.ruled, { borderColor: colors.hairline }];
   return (
     <>
-      <View style={[layout.row, styles.header, !onBack && styles.inset]}>
+      <View style={[layout.row, styles.header, !onBack && styles.inset, ruled]}>
         {onBack && (
           <Tappable
             role="link"
@@ -60,7 +62,9 @@ export function HeaderFrame({ title, onBack, children }: Props): ReactNode {
       </View>
       <View style={layout.fill}>
         <HeaderSlotContext value={slot}>
-          <HeaderHeightContext value={HEIGHT}>{children}</HeaderHeightContext>
+          <HeaderHeightContext value={HEADER_HEIGHT}>
+            {children}
+          </HeaderHeightContext>
         </HeaderSlotContext>
       </View>
     </>
@@ -68,7 +72,12 @@ export function HeaderFrame({ title, onBack, children }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  header: { height: HEIGHT, paddingHorizontal: SPACE.xs },
+  header: { height: HEADER_HEIGHT, paddingHorizontal: SPACE.xs },
+  ruled: {
+    borderBottomWidth: 1,
+    marginBottom: SPACE.sm,
+    paddingRight: SPACE.sm,
+  },
   inset: { paddingLeft: SPACE.md },
   back: { alignItems: 'center', justifyContent: 'center' },
 });

@@ -8,12 +8,12 @@ import { Tappable } from '../../ui/Tappable';
 import { ThemedText } from '../../ui/ThemedText';
 import { TAB_BAR_HEIGHT, TABS } from '../tabs';
 
-interface Props {
+export interface TabBarProps {
   current?: string;
   onOpen: (name: string) => void;
 }
 
-export function TabBar({ current, onOpen }: Props): ReactNode {
+export function TabBar({ current, onOpen }: TabBarProps): ReactNode {
   const { colors } = useTheme();
   const { bottom } = useSafeAreaInsets();
   return (

@@ -1,6 +1,20 @@
+:root {
+  --side-bar: 92px;
+  --list: 320px;
+}
+
+/* SideBar's FULL_FROM. */
+@media (min-width: 1280px) {
+  :root {
+    --side-bar: 208px;
+    --list: 350px;
+  }
+}
+
 .pane {
   position: absolute;
   inset: 0;
+  outline: none;
   contain: strict;
 }
 
@@ -8,4 +22,26 @@
 .pane[aria-hidden] {
   content-visibility: hidden;
   z-index: -1;
+}
+
+.side-bar {
+  position: absolute;
+  inset: 0 auto 0 0;
+  width: var(--side-bar);
+  border-right-width: 1px;
+  overflow: hidden auto;
+}
+
+.pane[data-place='beside-tabs'] {
+  left: var(--side-bar);
+}
+
+.pane[data-place='list'] {
+  left: var(--side-bar);
+  width: var(--list);
+  border-right-width: 1px;
+}
+
+.pane[data-place='beside-list'] {
+  left: calc(var(--side-bar) + var(--list));
 }
