@@ -1,4 +1,5 @@
 import type { Change } from '@pbm/shared/writes/write';
+import { dequal } from 'dequal';
 import {
   IMPORTED_RESOURCES,
   type Imported,
@@ -79,12 +80,19 @@ export const changesIn = (copies: Copies): Change[] =>
     ),
   );
 
+/** What an undo must put back. An invoice's status follows from its rows, so a change of that alone is not kept. */
 export const replacedIn = ({
   customers,
   documents,
   payments,
 }: Copies): ImportedLists => ({
   customers: customers.replaced(),
-  documents: documents.replaced(),
+  documents: documents.replaced().filter((before) => {
+    const after = documents.get(before.id);
+    return (
+      after?.status === 'void' ||
+      !dequal(after, { ...before, status: after?.status })
+    );
+  }),
   payments: payments.replaced(),
 });
