@@ -1,13 +1,11 @@
 import { Refusal } from '@pbm/shared/errors/Refusal';
-import type { RecordOf, Resource } from '@pbm/shared/records/resources';
 import type { Change } from '@pbm/shared/writes/write';
-import { setImmediate } from 'node:timers/promises';
 import type { Owner } from '../db/models/users';
 import { AccountRecords } from '../records/AccountRecords';
 import { commitPieces, cutIntoPieces } from '../records/pieces';
 import {
+  settledOwner,
   withOwnerLock,
-  withOwnerSnapshot,
   type LockedAccount,
 } from '../records/withOwner';
 import type { Services } from '../Services';
@@ -20,33 +18,19 @@ export interface AccountChange<T> {
   result: T;
 }
 
-const PAGE_RECORDS = 1000;
 const TRIES = 3;
 
-/** All of a resource's records, read in pages with room for other requests between them. */
-export async function readInPages<R extends Resource>(
+export async function readImportable(
   { db }: Services,
   owner: Owner,
-  resource: R,
-): Promise<RecordOf[R][]> {
+): Promise<ImportedLists> {
   const records = new AccountRecords(db, owner);
-  const all: RecordOf[R][] = [];
-  for (;;) {
-    const page = await records.page(resource, all.at(-1)?.id, PAGE_RECORDS);
-    all.push(...page);
-    if (page.length < PAGE_RECORDS) return all;
-    await setImmediate();
-  }
+  return {
+    customers: await records.all('customers'),
+    documents: await records.all('documents'),
+    payments: await records.all('payments'),
+  };
 }
-
-export const readImportable = async (
-  services: Services,
-  owner: Owner,
-): Promise<ImportedLists> => ({
-  customers: await readInPages(services, owner, 'customers'),
-  documents: await readInPages(services, owner, 'documents'),
-  payments: await readInPages(services, owner, 'payments'),
-});
 
 /**
  * Makes a large change, whole or not at all. It is worked out without the owner's lock, and is
@@ -58,9 +42,7 @@ export async function changeAccount<T>(
   workOut: (owner: Owner) => Promise<AccountChange<T>>,
 ): Promise<T> {
   for (let tries = 0; tries < TRIES; tries++) {
-    const seen = await withOwnerSnapshot(services, ownerId, ({ owner }) =>
-      Promise.resolve(owner),
-    );
+    const seen = await settledOwner(services, ownerId);
     const { changes, alongside, result } = await workOut(seen);
     if (changes.length === 0 && !alongside) return result;
     const pieces = await cutIntoPieces(changes);
@@ -76,7 +58,8 @@ export async function changeAccount<T>(
     );
     if (!isDecided) continue;
     // Opening the account stores the remaining pieces.
-    return withOwnerSnapshot(services, ownerId, () => Promise.resolve(result));
+    await settledOwner(services, ownerId);
+    return result;
   }
   throw new Refusal('too_often');
 }

@@ -122,7 +122,10 @@ export const runImport = (
       result: { ...report, id: plan.id },
       async alongside(locked) {
         const { tx } = locked;
-        await requireAccountRoom(locked, { records: changes.length, bytes: 0 });
+        await requireAccountRoom(
+          { db: tx, id: ownerId },
+          { records: changes.length, bytes: 0 },
+        );
         await tx.insert(imports).values({
           ownerId,
           id: plan.id,

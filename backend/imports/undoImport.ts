@@ -6,8 +6,9 @@ import {
 } from '@pbm/shared/records/resources';
 import { and, eq, ne } from 'drizzle-orm';
 import { imports } from '../db/models/imports';
+import { AccountRecords } from '../records/AccountRecords';
 import type { Services } from '../Services';
-import { changeAccount, readImportable, readInPages } from './changeAccount';
+import { changeAccount, readImportable } from './changeAccount';
 import { IMPORTED_RESOURCES, isImportable } from './Imported';
 import { planUndo } from './plan/planUndo';
 
@@ -37,7 +38,7 @@ export const undoImport = (
     const linked = new Map<Resource, AnyRecord[]>();
     for (const resource of LINKED_RESOURCES) {
       if (!isImportable(resource))
-        linked.set(resource, await readInPages(services, owner, resource));
+        linked.set(resource, await new AccountRecords(db, owner).all(resource));
     }
     return {
       changes: planUndo({ undone, others, records, linked }),

@@ -5,6 +5,7 @@ import { and, eq, gt, sql, type SQL } from 'drizzle-orm';
 import type { PgSelect, PgTable } from 'drizzle-orm/pg-core';
 import type { Database } from '../db/Database';
 import type { Owner } from '../db/models/users';
+import { readInPages } from '../db/readInPages';
 import { fieldColumns, RECORD_TABLES } from './recordTables';
 import { userOf } from './userOf';
 
@@ -39,11 +40,7 @@ export class AccountRecords implements RecordSource {
     resource: R,
     ids: string[],
   ): Promise<RecordOf[R][]> {
-    if (ids.length === 0) return [];
-    const found = await this.select(
-      resource,
-      sql`${RECORD_TABLES[resource].id} = any(${sql.param(ids)}::uuid[])`,
-    );
+    const found = await this.where(resource, 'id', ids);
     const byId = new Map<string, RecordOf[R]>(
       found.map((record) => [record.id, record]),
     );
@@ -58,37 +55,44 @@ export class AccountRecords implements RecordSource {
     return this.select(resource, sql`${sql.identifier(link)} = ${id}`);
   }
 
-  all<R extends Resource>(resource: R): Promise<RecordOf[R][]> {
-    return this.select(resource);
+  /** The records whose `key` is one of `ids`. */
+  async where<R extends Resource>(
+    resource: R,
+    key: LinkOf<R> | 'id',
+    ids: string[],
+  ): Promise<RecordOf[R][]> {
+    if (ids.length === 0) return [];
+    return this.select(
+      resource,
+      sql`${sql.identifier(key)} = any(${sql.param(ids)}::uuid[])`,
+    );
   }
 
-  /** Up to `count` records in the order of their ids, starting after the id `after`. */
-  async page<R extends Resource>(
-    resource: R,
-    after: string | undefined,
-    count: number,
-  ): Promise<RecordOf[R][]> {
+  all<R extends Resource>(resource: R): Promise<RecordOf[R][]> {
     const { id } = RECORD_TABLES[resource];
-    const rows: object[] = await this.query(
-      resource,
-      after ? gt(id, after) : undefined,
-    )
-      .orderBy(id)
-      .limit(count);
-    return rows as RecordOf[R][];
+    return readInPages<RecordOf[R]>(this.db, async (tx, count, last) => {
+      const rows: object[] = await this.query(
+        tx,
+        resource,
+        last && gt(id, last.id),
+      )
+        .orderBy(id)
+        .limit(count);
+      return rows as RecordOf[R][];
+    });
   }
 
   private async select<R extends Resource>(
     resource: R,
     filter?: SQL,
   ): Promise<RecordOf[R][]> {
-    const rows: object[] = await this.query(resource, filter);
+    const rows: object[] = await this.query(this.db, resource, filter);
     return rows as RecordOf[R][];
   }
 
-  private query(resource: Resource, filter?: SQL): PgSelect {
+  private query(db: Database, resource: Resource, filter?: SQL): PgSelect {
     const table: PgTable = RECORD_TABLES[resource];
-    return this.db
+    return db
       .select(fieldColumns(resource))
       .from(table)
       .where(and(eq(RECORD_TABLES[resource].ownerId, this.owner.id), filter))

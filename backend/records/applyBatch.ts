@@ -1,6 +1,6 @@
 import { Refusal } from '@pbm/shared/errors/Refusal';
-import { writeLocked, type WriteRequest, type WriteResult } from './applyWrite';
-import type { LockedAccount } from './withOwner';
+import { draftWrite, type WriteRequest, type WriteResult } from './applyWrite';
+import type { Draft } from './draft/Draft';
 
 /** Runs `job` on each write in turn. A refusal says which write it was. */
 export async function forEachWrite<Given, Result>(
@@ -17,20 +17,14 @@ export async function forEachWrite<Given, Result>(
   return results;
 }
 
-/** Stores all of `writes`, or none. After a refusal the account's transaction can go on. */
-export async function applyBatch(
-  account: LockedAccount,
+/** Drafts all of `writes`, or none. After a refusal the draft can go on. */
+export const applyBatch = (
+  draft: Draft,
   writes: readonly WriteRequest[],
-): Promise<WriteResult[]> {
-  const applyAll = (): Promise<WriteResult[]> =>
-    forEachWrite(writes, (write) => writeLocked(account, write));
-  // A lone write is refused before it has stored anything, and needs no savepoint.
-  if (writes.length === 1) return applyAll();
-  const before = { ...account.owner };
-  try {
-    return await account.tx.transaction(applyAll);
-  } catch (error) {
-    Object.assign(account.owner, before);
-    throw error;
-  }
-}
+): Promise<WriteResult[]> =>
+  draft.allOrNothing(() =>
+    forEachWrite(writes, async (write) => {
+      await draft.pace();
+      return draftWrite(draft, write);
+    }),
+  );

@@ -3,30 +3,29 @@ import { derivedId } from '@pbm/shared/records/derivedId';
 import { earlierAnswers, rememberAnswers } from '../sync/answers';
 import { applyBatch, forEachWrite } from './applyBatch';
 import type { WriteRequest, WriteResult } from './applyWrite';
-import type { LockedAccount } from './withOwner';
+import type { Draft } from './draft/Draft';
 
 /**
  * A script's batch, which has no key but its contents. Sent again, one that creates a record is a repeat.
  * Any other may be meant again, and is a repeat only where its own first run makes the rules refuse it.
  */
 export async function applyBatchOnce(
-  account: LockedAccount,
+  draft: Draft,
   writes: readonly WriteRequest[],
 ): Promise<WriteResult[]> {
-  const { owner, records } = account;
+  const { records } = draft;
   const key = derivedId(writes);
-  const isKnown = (await earlierAnswers(account, [key])).size > 0;
+  const isKnown = (await earlierAnswers(draft, [key])).size > 0;
   const asTheyStand = (): Promise<WriteResult[]> =>
     forEachWrite(writes, async ({ resource, id }) => ({
-      owner,
       record: resource === 'me' ? undefined : await records.get(resource, id),
       changes: [],
     }));
 
   if (isKnown && writes.some(({ op }) => op === 'create')) return asTheyStand();
   try {
-    const results = await applyBatch(account, writes);
-    await rememberAnswers(account, new Map([[key, null]]));
+    const results = await applyBatch(draft, writes);
+    rememberAnswers(draft, new Map([[key, null]]));
     return results;
   } catch (error) {
     if (isKnown && error instanceof Refusal) return asTheyStand();

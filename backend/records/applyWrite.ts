@@ -5,27 +5,21 @@ import type { AnyRecord, Resource } from '@pbm/shared/records/resources';
 import { lastEditWithin } from '@pbm/shared/writes/removal';
 import { planWrite } from '@pbm/shared/writes/planWrite';
 import type { Change, EditTimes, Write } from '@pbm/shared/writes/write';
-import { and, eq } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
 import { randomToken } from '../auth/session';
-import { changeLog } from '../db/models/changeLog';
-import type { Owner } from '../db/models/users';
 import type { Services } from '../Services';
 import { requireKnownCursor } from '../sync/cursor';
 import { requireAccountRoom } from './accountRoom';
-import { takeNumber, takeNumberAgain } from './numbering';
-import { withOwnerLock, type LockedAccount } from './withOwner';
+import type { Draft } from './draft/Draft';
+import { withDraft, withLongDraft, type Stored } from './draft/withDraft';
+import { keyOf } from './storeChanges';
 
 export interface WriteRequest extends Omit<Write, 'updatedAt'> {
   /** Left out, the write is later than any before it. */
   updatedAt?: Instant;
-  /** The writer's sync cursor, if it keeps one. */
-  cursor?: string;
 }
 
 export interface WriteResult {
-  /** The account after the write. */
-  owner: Owner;
   /** The written record as it now stands. Missing once removed, and for `me`. */
   record?: AnyRecord;
   changes: Change[];
@@ -44,33 +38,22 @@ export const justAfter = (instant: Instant): Instant =>
   toInstant(Date.parse(instant) + 1);
 
 async function findTarget(
-  { tx, owner, records }: LockedAccount,
+  draft: Draft,
   { resource, id }: WriteRequest,
 ): Promise<Target | undefined> {
-  if (resource === 'me') return { editTimes: owner.editTimes };
-  const [entry] = await tx
-    .select({ editTimes: changeLog.editTimes })
-    .from(changeLog)
-    .where(
-      and(
-        eq(changeLog.id, id),
-        eq(changeLog.resource, resource),
-        eq(changeLog.ownerId, owner.id),
-      ),
-    );
-  return entry && { ...entry, record: await records.get(resource, id) };
+  const editTimes = draft.editTimesOf({ resource, id });
+  if (!editTimes || resource === 'me') return editTimes && { editTimes };
+  return { editTimes, record: await draft.records.get(resource, id) };
 }
 
 /** Fills in what only the backend can give a new record. */
 async function completeRecord(
-  { tx, owner }: LockedAccount,
+  { numbers }: Draft,
   change: Change,
   { seen }: WriteRequest,
 ): Promise<void> {
   if (change.resource === 'documents' && change.record) {
-    change.record.number ??=
-      (await takeNumberAgain(tx, owner.id, seen?.number)) ??
-      (await takeNumber(tx, owner.id, change.record));
+    change.record.number ??= await numbers.take(change.record, seen?.number);
   } else if (change.resource === 'share-links' && change.record) {
     change.record.token ||= randomToken();
   }
@@ -78,7 +61,7 @@ async function completeRecord(
 
 /** The time of a write that brings none: late enough to win. */
 async function timeAfterEdits(
-  { owner, records }: LockedAccount,
+  { owner, records }: Draft,
   { resource, op }: WriteRequest,
   record: AnyRecord | undefined,
   earliest: Instant,
@@ -93,16 +76,16 @@ async function timeAfterEdits(
 }
 
 async function writeTarget(
-  account: LockedAccount,
+  draft: Draft,
   request: WriteRequest,
   { record, editTimes }: Target,
 ): Promise<Change[]> {
-  const { owner, records: source, now } = account;
+  const { owner, records: source, now } = draft;
   const { resource, id } = request;
   const lastWriteAt = later(now, justAfter(owner.lastWriteAt));
   const updatedAt =
     request.updatedAt ??
-    (await timeAfterEdits(account, request, record, lastWriteAt));
+    (await timeAfterEdits(draft, request, record, lastWriteAt));
 
   const { changes, user, editedPaths } = await planWrite(
     { source, now, newId: randomUUID, editTimes },
@@ -113,36 +96,41 @@ async function writeTarget(
   // A full account can still delete, and end a link.
   if (request.op !== 'delete' && !(resource === 'share-links' && record)) {
     const bytes = Buffer.byteLength(JSON.stringify(changes));
+    const account = {
+      db: draft.db,
+      id: owner.id,
+      unstored: () => source.changes(),
+    };
     await requireAccountRoom(account, { records: changes.length, bytes });
   }
-  for (const change of changes) await completeRecord(account, change, request);
+  for (const change of changes) await completeRecord(draft, change, request);
   const times = { ...editTimes };
   for (const path of editedPaths) {
     times[path] = later(times[path] ?? record?.createdAt ?? '', updatedAt);
   }
-  await account.commit(
-    changes,
+  draft.apply(
+    changes.map((each) =>
+      keyOf(each) === keyOf(request) ? { ...each, editTimes: times } : each,
+    ),
     resource === 'me'
-      ? { owner: { ...user, editTimes: times, lastWriteAt } }
-      : { owner: { lastWriteAt }, edited: { resource, id, editTimes: times } },
+      ? { ...user, editTimes: times, lastWriteAt }
+      : { lastWriteAt },
   );
   return changes;
 }
 
-/** The one path of every create, update and delete: repeat check, merge, rules, store. */
-export async function writeLocked(
-  account: LockedAccount,
+/** The one path of every create, update and delete: repeat check, merge, rules, draft. */
+export async function draftWrite(
+  draft: Draft,
   request: WriteRequest,
 ): Promise<WriteResult> {
   const { resource, id, op } = request;
-  const { owner } = account;
-  const target = await findTarget(account, request);
-  if (target && op === 'create')
-    return { owner, record: target.record, changes: [] };
+  const target = await findTarget(draft, request);
+  if (target && op === 'create') return { record: target.record, changes: [] };
   if (!target && op !== 'create' && resource !== 'me') throw notFound(resource);
 
   const changes = await writeTarget(
-    account,
+    draft,
     request,
     target ?? { editTimes: {} },
   );
@@ -150,20 +138,49 @@ export async function writeLocked(
     (each) => each.resource === resource && each.id === id,
   );
   return {
-    owner,
     record: own ? (own.record ?? undefined) : target?.record,
     changes,
   };
 }
 
+const FEW_WRITES = 20;
+
+// A change of currency reads the whole account.
+const isLong = (writes: readonly WriteRequest[]): boolean =>
+  writes.length > FEW_WRITES ||
+  writes.some(({ resource, body }) => resource === 'me' && 'currency' in body);
+
+export interface Writing {
+  ownerId: string;
+  /** Every write that the job may put into the draft. */
+  writes: readonly WriteRequest[];
+  /** The writer's sync cursor, if it keeps one. */
+  cursor?: string;
+}
+
+/** Runs a job that drafts writes, and stores what it drafted. */
+export const applyWrites = <T>(
+  services: Pick<Services, 'db' | 'clock'>,
+  { ownerId, writes, cursor }: Writing,
+  job: (draft: Draft) => Promise<T>,
+): Promise<Stored<T>> =>
+  (isLong(writes) ? withLongDraft : withDraft)(
+    services,
+    ownerId,
+    async (draft) => {
+      if (cursor) await requireKnownCursor(draft.db, draft.owner, cursor);
+      await draft.prepare(writes);
+      return job(draft);
+    },
+  );
+
 /** One write, in a transaction of its own. */
 export const applyWrite = (
   services: Pick<Services, 'db' | 'clock'>,
   ownerId: string,
-  request: WriteRequest,
-): Promise<WriteResult> =>
-  withOwnerLock(services, ownerId, async (account) => {
-    const { tx, owner } = account;
-    if (request.cursor) await requireKnownCursor(tx, owner, request.cursor);
-    return writeLocked(account, request);
-  });
+  write: WriteRequest,
+  cursor?: string,
+): Promise<Stored<WriteResult>> =>
+  applyWrites(services, { ownerId, writes: [write], cursor }, (draft) =>
+    draftWrite(draft, write),
+  );

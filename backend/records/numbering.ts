@@ -1,10 +1,8 @@
 import {
   formatNumber,
-  parseNumber,
   type DocumentNumber,
   type NextNumbers,
 } from '@pbm/shared/documents/documentNumber';
-import type { BillingDocument } from '@pbm/shared/records/types';
 import { and, eq, sql } from 'drizzle-orm';
 import type { Database } from '../db/Database';
 import { numberCounters } from '../db/models/numberCounters';
@@ -16,55 +14,37 @@ const target = [
   numberCounters.year,
 ];
 
-export async function takeNumber(
-  tx: Database,
-  ownerId: string,
-  { kind, issueDate }: BillingDocument,
-): Promise<string> {
-  const first = {
-    ownerId,
-    kind,
-    year: Number(issueDate.slice(0, 4)),
-    serial: 1,
-  };
-  const [taken = first] = await tx
-    .insert(numberCounters)
-    .values(first)
-    .onConflictDoUpdate({
-      target,
-      set: { serial: sql`${numberCounters.serial} + 1` },
-    })
-    .returning();
-  return formatNumber(taken);
-}
+/** Names the counter that a number comes from. */
+export const counterOf = ({ kind, year }: DocumentNumber): string =>
+  kind + year;
 
-/** A number from before a restore, unless another document has it by now. */
-export async function takeNumberAgain(
-  tx: Database,
+export const readCounters = (
+  db: Database,
   ownerId: string,
-  text = '',
-): Promise<string | undefined> {
-  const number = parseNumber(text);
-  if (!number) return undefined;
-  const holders = await tx.$count(
-    documents,
-    and(eq(documents.ownerId, ownerId), eq(documents.number, text)),
-  );
-  await raiseCounters(tx, ownerId, [number]);
-  return holders === 0 ? text : undefined;
+): Promise<DocumentNumber[]> =>
+  db.select().from(numberCounters).where(eq(numberCounters.ownerId, ownerId));
+
+/** The ids of the documents that have a number. */
+export async function holdersOf(
+  db: Database,
+  ownerId: string,
+  number: string,
+): Promise<string[]> {
+  const rows = await db
+    .select({ id: documents.id })
+    .from(documents)
+    .where(and(eq(documents.ownerId, ownerId), eq(documents.number, number)));
+  return rows.map(({ id }) => id);
 }
 
 export async function nextNumbers(
-  tx: Database,
+  db: Database,
   ownerId: string,
   year: number,
 ): Promise<NextNumbers> {
-  const counters = await tx
-    .select()
-    .from(numberCounters)
-    .where(
-      and(eq(numberCounters.ownerId, ownerId), eq(numberCounters.year, year)),
-    );
+  const counters = (await readCounters(db, ownerId)).filter(
+    (each) => each.year === year,
+  );
   const next = (kind: DocumentNumber['kind']): string =>
     formatNumber({
       kind,
@@ -83,7 +63,7 @@ export async function raiseCounters(
   const highest = new Map(
     numbers
       .toSorted((a, b) => a.serial - b.serial)
-      .map((number) => [number.kind + number.year, { ...number, ownerId }]),
+      .map((number) => [counterOf(number), { ...number, ownerId }]),
   );
   if (highest.size === 0) return;
   await tx

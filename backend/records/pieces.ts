@@ -1,10 +1,11 @@
 import { completeRecord } from '@pbm/shared/model/fillFields';
-import type { Change } from '@pbm/shared/writes/write';
 import { and, eq } from 'drizzle-orm';
 import { promisify } from 'node:util';
 import { deflateRaw, inflateRawSync } from 'node:zlib';
 import type { Database } from '../db/Database';
 import { pendingPieces } from '../db/models/pendingPieces';
+import type { Owner } from '../db/models/users';
+import type { LoggedChange } from './storeChanges';
 import type { LockedAccount } from './withOwner';
 
 // The embedded database has one connection, so one long transaction would stop every account.
@@ -16,11 +17,11 @@ const PIECE_RECORDS = 500;
 
 /** A write, ready to be decided. The first piece is stored with the decision. */
 export interface Pieces {
-  first: Change[];
+  first: LoggedChange[];
   packed: string[];
 }
 
-export async function cutIntoPieces(changes: Change[]): Promise<Pieces> {
+export async function cutIntoPieces(changes: LoggedChange[]): Promise<Pieces> {
   const packed: string[] = [];
   for (let at = PIECE_RECORDS; at < changes.length; at += PIECE_RECORDS) {
     const json = JSON.stringify(changes.slice(at, at + PIECE_RECORDS));
@@ -35,6 +36,7 @@ export async function cutIntoPieces(changes: Change[]): Promise<Pieces> {
 export async function commitPieces(
   { tx, owner, commit }: LockedAccount,
   { first, packed }: Pieces,
+  ownerColumns: Partial<Owner> = {},
 ): Promise<void> {
   const pieceCount = packed.length;
   if (pieceCount > 0) {
@@ -47,7 +49,7 @@ export async function commitPieces(
       })),
     );
   }
-  await commit(first, { owner: { piecesLeft: pieceCount } });
+  await commit(first, { owner: { ...ownerColumns, piecesLeft: pieceCount } });
 }
 
 export async function storeNextPiece({
@@ -67,14 +69,13 @@ export async function storeNextPiece({
   if (!piece) throw new Error('A piece of a large write is missing.');
   const changes = JSON.parse(
     inflateRawSync(Buffer.from(piece.changes, 'base64')).toString(),
-  ) as Change[];
+  ) as LoggedChange[];
   // An upgrade may have come between a crash and this request.
-  const completed = changes.map(({ resource, id, record }) => ({
-    resource,
-    id,
-    record: record && completeRecord(resource, record),
+  const completed = changes.map((change) => ({
+    ...change,
+    record: change.record && completeRecord(change.resource, change.record),
   }));
-  await commit(completed as Change[], {
+  await commit(completed as LoggedChange[], {
     owner: { piecesLeft: piece.place - 1 },
   });
 }

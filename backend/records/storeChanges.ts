@@ -1,5 +1,5 @@
 import { RESOURCES, type Resource } from '@pbm/shared/records/resources';
-import type { Change, EditTimes } from '@pbm/shared/writes/write';
+import type { Change, EditTimes, Write } from '@pbm/shared/writes/write';
 import { sql, type SQL } from 'drizzle-orm';
 import type { Database } from '../db/Database';
 import { sequenceRuns } from '../db/models/sequenceRuns';
@@ -9,16 +9,22 @@ import { insertJson, upsertRows } from '../db/upsertRows';
 import { sequenceAt, type Head } from '../sync/cursor';
 import { fieldColumns, RECORD_TABLES } from './recordTables';
 
-/** What a user's write stores besides its records. */
+/** A change, with the edit times that it adds to its record's. */
+export type LoggedChange = Change & { editTimes?: EditTimes };
+
+/** What a write stores besides its records. */
 export interface Bookkeeping {
   /** Columns of the owner's row. */
   owner?: Partial<Owner>;
-  /** Edit times to add to one of the changed records. */
-  edited?: { resource: Resource; id: string; editTimes: EditTimes };
 }
 
-type Keyed = Pick<Change, 'resource' | 'id'>;
-const keyOf = ({ resource, id }: Keyed): string => `${resource}/${id}`;
+export const keyOf = ({
+  resource,
+  id,
+}: Pick<Write, 'resource' | 'id'>): string => `${resource}/${id}`;
+
+export const bytesOf = ({ record }: Change): number =>
+  Buffer.byteLength(JSON.stringify(record));
 
 function recordStatements(
   ownerId: string,
@@ -53,7 +59,7 @@ const changeLogStatement = (entries: (typeof changeLog.$inferInsert)[]): SQL =>
       "editTimes" = ${changeLog}."editTimes" || excluded."editTimes"`;
 
 /**
- * Stores one write, however many records it touches, in one round trip. Each record takes a sequence
+ * Stores changes, however many, in one round trip. Each record takes a sequence
  * number of its own, so that a page of a sync can end anywhere. Returns what changed in the owner's row.
  */
 export async function storeChanges(
@@ -61,8 +67,8 @@ export async function storeChanges(
   owner: Owner,
   now: number,
   run: Head,
-  allChanges: Change[],
-  { owner: ownerColumns, edited }: Bookkeeping,
+  allChanges: LoggedChange[],
+  { owner: ownerColumns }: Bookkeeping,
 ): Promise<Partial<Owner>> {
   const ownerId = owner.id;
   const changes = [
@@ -75,9 +81,8 @@ export async function storeChanges(
     id: change.id,
     sequence: firstSequence + index,
     removed: !change.record,
-    bytes: Buffer.byteLength(JSON.stringify(change.record)),
-    editTimes:
-      edited && keyOf(edited) === keyOf(change) ? edited.editTimes : {},
+    bytes: bytesOf(change),
+    editTimes: change.editTimes ?? {},
   }));
   const head = {
     sequence: entries.at(-1)?.sequence ?? firstSequence,

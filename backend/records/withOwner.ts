@@ -1,16 +1,19 @@
 import { toInstant, type Instant } from '@pbm/shared/dates/day';
 import { Refusal } from '@pbm/shared/errors/Refusal';
-import type { Change } from '@pbm/shared/writes/write';
 import { eq } from 'drizzle-orm';
-import { setTimeout } from 'node:timers/promises';
 import { inSnapshot, type Database } from '../db/Database';
+import { letOthersIn } from '../db/letOthersIn';
 import { users, type Owner } from '../db/models/users';
 import type { Services } from '../Services';
 import type { Head } from '../sync/cursor';
 import { currentRun, rememberRun } from '../sync/runs';
 import { AccountRecords } from './AccountRecords';
 import { storeNextPiece } from './pieces';
-import { storeChanges, type Bookkeeping } from './storeChanges';
+import {
+  storeChanges,
+  type Bookkeeping,
+  type LoggedChange,
+} from './storeChanges';
 
 export interface OpenAccount {
   tx: Database;
@@ -22,10 +25,8 @@ export interface LockedAccount extends OpenAccount {
   /** When the lock was taken. */
   now: Instant;
   /** Stores changes under the owner's next sequence numbers, so that phones pull them. Updates `owner`. */
-  commit: (changes: Change[], bookkeeping?: Bookkeeping) => Promise<void>;
+  commit: (changes: LoggedChange[], bookkeeping?: Bookkeeping) => Promise<void>;
 }
-
-const PAUSE_MS = 3;
 
 function openAccount(tx: Database, [owner]: Owner[]): OpenAccount {
   // The account was deleted while this request was on its way.
@@ -77,8 +78,7 @@ export async function withOwnerLock<T>(
         : { result: await write(account) },
     );
     if (done) return done.result;
-    // The embedded database runs on this thread, so other requests are read only in a pause.
-    await setTimeout(PAUSE_MS);
+    await letOthersIn();
   }
 }
 
@@ -102,3 +102,10 @@ export async function withOwnerSnapshot<T>(
     await withOwnerLock(services, ownerId, () => Promise.resolve());
   }
 }
+
+/** The account's row, once no large write is under way. */
+export const settledOwner = (
+  services: Pick<Services, 'db' | 'clock'>,
+  ownerId: string,
+): Promise<Owner> =>
+  withOwnerSnapshot(services, ownerId, ({ owner }) => Promise.resolve(owner));

@@ -3,10 +3,13 @@ import type { ModelName } from '@pbm/shared/model/models';
 import type { User } from '@pbm/shared/records/types';
 import type { Values } from '@pbm/shared/merge/Spot';
 import { UNSEEN } from '@pbm/shared/merge/mergeItems';
-import { and, eq, inArray } from 'drizzle-orm';
+import { and, eq, gt, sql } from 'drizzle-orm';
+import type { Database } from '../db/Database';
 import { changeLog } from '../db/models/changeLog';
 import { startingPoints } from '../db/models/startingPoints';
+import { readInPages } from '../db/readInPages';
 import { upsertRows } from '../db/upsertRows';
+import type { Draft } from '../records/draft/Draft';
 import type { OpenAccount } from '../records/withOwner';
 import type { Sequence } from '../sync/cursor';
 import { findFork } from './findFork';
@@ -48,6 +51,52 @@ export async function keepStartingPoints(
   }
 }
 
+type Row = typeof startingPoints.$inferSelect;
+
+function readSource(
+  db: Database,
+  ownerId: string,
+  source: string,
+): Promise<Row[]> {
+  const { resource, id } = startingPoints;
+  return readInPages<Row>(db, (tx, count, last) =>
+    tx
+      .select()
+      .from(startingPoints)
+      .where(
+        and(
+          eq(startingPoints.ownerId, ownerId),
+          eq(startingPoints.source, source),
+          last && sql`(${resource}, ${id}) > (${last.resource}, ${last.id})`,
+        ),
+      )
+      .orderBy(resource, id)
+      .limit(count),
+  );
+}
+
+type LogEntry = Pick<
+  typeof changeLog.$inferSelect,
+  'resource' | 'id' | 'sequence' | 'removed'
+>;
+
+function readLog(db: Database, ownerId: string): Promise<LogEntry[]> {
+  const { resource, id, sequence, removed } = changeLog;
+  return readInPages<LogEntry>(db, (tx, count, last) =>
+    tx
+      .select({ resource, id, sequence, removed })
+      .from(changeLog)
+      .where(
+        and(
+          eq(changeLog.ownerId, ownerId),
+          last && gt(sequence, last.sequence),
+        ),
+      )
+      .orderBy(sequence)
+      .limit(count),
+  );
+}
+
 /** For each record, the last state that one device's history and the backend's had in common. */
 export class StartingPoints {
   /** Shared by the devices whose lost history this is. */
@@ -66,7 +115,7 @@ export class StartingPoints {
   }
 
   static async read(
-    { tx, owner }: OpenAccount,
+    { db, owner }: Draft,
     device: User,
     lastSeen: Sequence,
   ): Promise<StartingPoints> {
@@ -74,16 +123,10 @@ export class StartingPoints {
     const fork = findFork(device.restores, owner.restores, lastSeen);
     points.isSettled = fork.rollsBack;
 
-    const sources = [fork.restoreId ?? [], points.history].flat();
-    const rows = await tx
-      .select()
-      .from(startingPoints)
-      .where(
-        and(
-          eq(startingPoints.ownerId, owner.id),
-          inArray(startingPoints.source, sources),
-        ),
-      );
+    const rows = [
+      ...(fork.restoreId ? await readSource(db, owner.id, fork.restoreId) : []),
+      ...(await readSource(db, owner.id, points.history)),
+    ];
     for (const { source, resource, id, sequence, record } of rows) {
       const key = keyOf(resource, id);
       const isUpload = source === points.history;
@@ -92,12 +135,7 @@ export class StartingPoints {
       else if (sequence > lastSeen) points.isSettled = true;
     }
 
-    const { resource, id, sequence, removed } = changeLog;
-    const entries = await tx
-      .select({ resource, id, sequence, removed })
-      .from(changeLog)
-      .where(eq(changeLog.ownerId, owner.id));
-    for (const entry of entries) {
+    for (const entry of await readLog(db, owner.id)) {
       points.log.set(keyOf(entry.resource, entry.id), {
         isChanged: entry.sequence > fork.sequence,
         removed: entry.removed,

@@ -16,9 +16,8 @@ import type { Change } from '@pbm/shared/writes/write';
 import { WritePlan } from '@pbm/shared/writes/WritePlan';
 import { randomUUID } from 'node:crypto';
 import { ownerFolder } from '../media/albumFiles';
-import { AccountRecords } from '../records/AccountRecords';
+import type { Draft } from '../records/draft/Draft';
 import { raiseCounters } from '../records/numbering';
-import type { LockedAccount } from '../records/withOwner';
 import { isKnownHead, type Head } from '../sync/cursor';
 import { checkEndState } from './checkEndState';
 import { EndState } from './EndState';
@@ -32,25 +31,28 @@ import { keepStartingPoints, StartingPoints } from './StartingPoints';
 import { takeUpload } from './takeUpload';
 
 /** The uploaded records that can be read. The rest are left out. */
-function readRecords(
+async function readRecords(
+  { pace }: Draft,
   state: EndState,
   { records }: RecoveryRequest,
   device: User,
   user: User,
-): Change[] {
-  return records.flatMap(({ resource, id, record }) => {
+): Promise<Change[]> {
+  const changes: Change[] = [];
+  for (const { resource, id, record } of records) {
+    await pace();
     try {
       if (record && Object.keys(RECORD_DECIMALS[resource]).length > 0)
         checkCurrency({ currency: device.currency }, user);
       const read =
         record && readUpload(resource, id, record, state.get(resource, id));
-      return { resource, id, record: read } as Change;
+      changes.push({ resource, id, record: read } as Change);
     } catch (error) {
       if (!(error instanceof Refusal)) throw error;
       state.leaveOut(resource, id, error);
-      return [];
     }
-  });
+  }
+  return changes;
 }
 
 async function mergeSettings(
@@ -71,10 +73,8 @@ async function mergeSettings(
   return { ...(record as User), email, createdAt, restores };
 }
 
-async function keepClashes(
-  { commit, now, records }: LockedAccount,
-  facts: ClashFacts[],
-): Promise<void> {
+async function keepClashes(draft: Draft, facts: ClashFacts[]): Promise<void> {
+  const { now, records } = draft;
   const changes: Change[] = [];
   for (const each of facts.filter(({ resource }) => resource !== 'clashes')) {
     const clash = newClash(each, now);
@@ -83,7 +83,7 @@ async function keepClashes(
     if (line && !(await records.get('activity', line.id)))
       changes.push({ resource: 'activity', id: line.id, record: line });
   }
-  if (changes.length > 0) await commit(changes);
+  draft.apply(changes);
 }
 
 /**
@@ -91,32 +91,35 @@ async function keepClashes(
  * numbers included, and merged with whatever has been done since. It is safe to repeat.
  */
 export async function recover(
-  account: LockedAccount,
+  draft: Draft,
   lastSeen: Head,
   request: RecoveryRequest,
   dataDir: string,
 ): Promise<RecoveryReply & { changes: Change[] }> {
-  const { tx, owner, records, now } = account;
+  const { db, owner, records, now, pace } = draft;
   // The device is merely behind: the backup holds all that it saw.
-  if (await isKnownHead(tx, owner, lastSeen))
+  if (await isKnownHead(db, owner, lastSeen))
     return { putBack: 0, leftOut: [], changes: [] };
 
   const device = readUpload('me', owner.id, request.user) as User;
-  const points = await StartingPoints.read(account, device, lastSeen.sequence);
+  const points = await StartingPoints.read(draft, device, lastSeen.sequence);
   const state = await EndState.read(records);
   const user = await mergeSettings(state, points, device, records.user);
-  const source = new AccountRecords(tx, { ...owner, ...user });
-  const plan = new WritePlan({ source, now, newId: randomUUID }, now);
+  draft.apply([], user);
+  const plan = new WritePlan({ source: records, now, newId: randomUUID }, now);
 
-  const uploads = readRecords(state, request, device, user);
+  const uploads = await readRecords(draft, state, request, device, user);
   const merge = {
-    tx,
+    db,
     state,
     points,
     digits: plan.digits,
     albums: ownerFolder(dataDir, owner.id),
   };
-  for (const upload of uploads) await takeUpload(merge, upload);
+  for (const upload of uploads) {
+    await pace();
+    await takeUpload(merge, upload);
+  }
   keepParents(state, uploads);
   followMerges(state, uploads);
   followParents(state);
@@ -124,21 +127,23 @@ export async function recover(
   settleChangeLines(state);
 
   const changes = state.changes();
-  await account.commit(changes, { owner: user });
+  draft.apply(changes);
   const numbers = state
     .added('documents')
     .flatMap(({ number }) => parseNumber(number ?? '') ?? []);
-  await raiseCounters(tx, owner.id, numbers);
-  await keepClashes(account, [
+  draft.alsoStore(({ tx }) => raiseCounters(tx, owner.id, numbers));
+  await keepClashes(draft, [
     ...state.clashes.filter(({ recordId }) => !state.isLeftOut(recordId)),
     ...numbersGivenTwice(state),
-    ...(await enteredTwice(state, points, source)),
+    ...(await enteredTwice(state, points, records)),
   ]);
   if (!points.isSettled) {
-    await keepStartingPoints(account, points.history, lastSeen.sequence, [
-      { resource: 'me', id: owner.id, record: device },
-      ...uploads.filter(({ id }) => !state.isLeftOut(id)),
-    ]);
+    draft.alsoStore((account) =>
+      keepStartingPoints(account, points.history, lastSeen.sequence, [
+        { resource: 'me', id: owner.id, record: device },
+        ...uploads.filter(({ id }) => !state.isLeftOut(id)),
+      ]),
+    );
   }
   return {
     putBack: changes.filter(

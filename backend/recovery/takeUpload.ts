@@ -14,7 +14,7 @@ import { takeChangeLine } from './settleChangeLines';
 import type { StartingPoints } from './StartingPoints';
 
 export interface Merge {
-  tx: Database;
+  db: Database;
   state: EndState;
   points: StartingPoints;
   digits: number;
@@ -67,7 +67,7 @@ export async function takeUpload(
   merge: Merge,
   { resource, id, record }: Change,
 ): Promise<void> {
-  const { tx, state, points } = merge;
+  const { db, state, points } = merge;
   // Neither comes back once it has been deleted: the link was ended on purpose, and the album's files have gone.
   if (
     (resource === 'share-links' || resource === 'albums') &&
@@ -79,7 +79,7 @@ export async function takeUpload(
     const stored = state.get(resource, id);
     // Even a history that is not wanted back may end a link.
     if (!stored && points.isSettled) return;
-    const link = await recoverLink(tx, record, stored);
+    const link = await recoverLink(db, record, stored);
     if (link !== undefined) state.set(resource, id, link);
   } else if (points.isSettled) {
     return;

@@ -6,14 +6,20 @@ import { parseInput } from '@pbm/shared/schemas/parseInput';
 import { Router, type Request, type Response } from 'express';
 import { z } from 'zod';
 import { ownerOf } from '../auth/requireSignIn';
+import type { Owner } from '../db/models/users';
 import { forEachWrite } from '../records/applyBatch';
 import { applyBatchOnce } from '../records/applyBatchOnce';
-import type { WriteRequest, WriteResult } from '../records/applyWrite';
+import {
+  applyWrites,
+  type WriteRequest,
+  type WriteResult,
+} from '../records/applyWrite';
+import type { Draft } from '../records/draft/Draft';
+import type { Stored } from '../records/draft/withDraft';
 import { userOf } from '../records/userOf';
-import { withOwnerLock, type LockedAccount } from '../records/withOwner';
 import type { Services } from '../Services';
 import { applySaves } from '../sync/applySaves';
-import { formatCursor, requireKnownCursor } from '../sync/cursor';
+import { formatCursor } from '../sync/cursor';
 import { presentRecord, withReplyFields } from './present';
 import { removeAlbumFiles, type RemovalHooks } from './RemovalHooks';
 import { bodyOf } from './requestInput';
@@ -80,28 +86,27 @@ function readScriptWrite(given: unknown): WriteRequest {
 export function batchRoutes(services: Services, hooks: RemovalHooks): Router {
   const router = Router();
 
-  async function underLock<T>(
+  async function store<T>(
     request: Request,
     response: Response,
-    job: (account: LockedAccount) => Promise<T>,
-  ): Promise<T> {
+    writes: WriteRequest[],
+    job: (draft: Draft) => Promise<T>,
+  ): Promise<Stored<T>> {
+    const ownerId = ownerOf(request).id;
     const cursor = request.get(CURSOR_HEADER);
-    const { owner, result } = await withOwnerLock(
+    const stored = await applyWrites(
       services,
-      ownerOf(request).id,
-      async (account) => {
-        const { tx, owner } = account;
-        if (cursor) await requireKnownCursor(tx, owner, cursor);
-        return { owner, result: await job(account) };
-      },
+      { ownerId, writes, cursor },
+      job,
     );
-    response.set(CURSOR_HEADER, formatCursor(owner));
-    return result;
+    response.set(CURSOR_HEADER, formatCursor(stored.owner));
+    return stored;
   }
 
   function presentResult(
+    owner: Owner,
     { resource }: WriteRequest,
-    { owner, record }: WriteResult,
+    { record }: WriteResult,
   ): object | null {
     if (resource === 'me') return presentRecord(owner, 'me', userOf(owner));
     if (!record) return null;
@@ -112,24 +117,29 @@ export function batchRoutes(services: Services, hooks: RemovalHooks): Router {
   router.post('/batch', async (request, response) => {
     const given = parseInput(batchBody, bodyOf(request)).writes;
     const writes = await forEachWrite(given, readScriptWrite);
-    const results = await underLock(request, response, (account) =>
-      applyBatchOnce(account, writes),
+    const { owner, result: results } = await store(
+      request,
+      response,
+      writes,
+      (draft) => applyBatchOnce(draft, writes),
     );
     const changes = results.flatMap((each) => each.changes);
     await removeAlbumFiles(hooks, ownerOf(request).id, changes);
     response.json({
       results: writes.map((each, at) => {
         const result = results[at];
-        return result && presentResult(each, result);
+        return result && presentResult(owner, each, result);
       }),
     });
   });
 
   router.post('/sync', async (request, response) => {
     const { saves } = parseInput(savesBody, bodyOf(request));
-    const { results, changes } = await underLock(request, response, (account) =>
-      applySaves(account, saves),
+    const writes = saves.flatMap((each) => each.writes);
+    const { result } = await store(request, response, writes, (draft) =>
+      applySaves(draft, saves),
     );
+    const { results, changes } = result;
     await removeAlbumFiles(hooks, ownerOf(request).id, changes);
     response.json({ results });
   });

@@ -4,15 +4,10 @@ import { zoneClock } from '@pbm/shared/dates/zoneClock';
 import { exportZip } from '@pbm/shared/export/exportZip';
 import { currencyDigits } from '@pbm/shared/money/currency';
 import type { DecimalsIn } from '@pbm/shared/records/decimals';
-import {
-  RESOURCES,
-  type RecordOf,
-  type Resource,
-} from '@pbm/shared/records/resources';
-import type { WholeAccount } from '@pbm/shared/export/exportFiles';
-import { Router, type Request } from 'express';
+import { RESOURCES } from '@pbm/shared/records/resources';
+import { Router } from 'express';
 import { ownerOf } from '../auth/requireSignIn';
-import { withOwnerSnapshot } from '../records/withOwner';
+import { readAccount } from '../records/readAccount';
 import type { Services } from '../Services';
 import { present } from './present';
 import { periodQuery, queryOf, zoneQuery } from './requestInput';
@@ -32,21 +27,6 @@ const BOOK_DECIMALS: DecimalsIn<BookTotals> = {
   },
 };
 
-/** All records of `resources`, as they stand at one moment. */
-const readAccount = (
-  services: Services,
-  request: Request,
-  resources: readonly Resource[],
-): Promise<WholeAccount> =>
-  withOwnerSnapshot(services, ownerOf(request).id, async ({ records }) => {
-    const read = new Map<Resource, unknown>();
-    for (const each of resources) read.set(each, await records.all(each));
-    return {
-      user: records.user,
-      all: <R extends Resource>(each: R) => read.get(each) as RecordOf[R][],
-    };
-  });
-
 export function booksRoutes(services: Services): Router {
   const router = Router();
 
@@ -56,7 +36,7 @@ export function booksRoutes(services: Services): Router {
       utcDay(toInstant(clock.toWall(Date.parse(moment))));
     const today = dayOf(toInstant(services.clock()));
     const { from = '', to = today } = queryOf(request, periodQuery);
-    const { user, all } = await readAccount(services, request, [
+    const { user, all } = await readAccount(services, ownerOf(request).id, [
       'documents',
       'payments',
       'expenses',
@@ -74,7 +54,7 @@ export function booksRoutes(services: Services): Router {
   });
 
   router.get('/export', async (request, response) => {
-    const account = await readAccount(services, request, RESOURCES);
+    const account = await readAccount(services, ownerOf(request).id, RESOURCES);
     const today = utcDay(toInstant(services.clock()));
     response.attachment(`studio-${today}.zip`);
     await exportZip(account, (bytes) => response.write(bytes));

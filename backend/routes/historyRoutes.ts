@@ -17,9 +17,9 @@ import * as field from '@pbm/shared/schemas/fields';
 import { Router, type Request } from 'express';
 import { z } from 'zod';
 import { ownerOf } from '../auth/requireSignIn';
-import { inSnapshot } from '../db/Database';
-import { AccountRecords } from '../records/AccountRecords';
+import type { AccountRecords } from '../records/AccountRecords';
 import { notFound } from '../records/applyWrite';
+import { withOwnerSnapshot } from '../records/withOwner';
 import type { Services } from '../Services';
 import { present } from './present';
 import { idOf, periodQuery, queryOf, zoneQuery } from './requestInput';
@@ -29,17 +29,20 @@ const statementQuery = periodQuery.safeExtend({ orderId: field.id.optional() });
 
 /** Reads the records of the customer that a request names, or of whoever they were merged into. */
 function withCustomer<T>(
-  { db }: Services,
+  services: Services,
   request: Request,
   read: (records: AccountRecords, customerId: string) => Promise<T>,
 ): Promise<T> {
   const given = idOf(request, 'customers');
-  return inSnapshot(db, async (tx) => {
-    const records = new AccountRecords(tx, ownerOf(request));
-    const customer = await records.get('customers', given);
-    if (!customer) throw notFound('customers');
-    return read(records, survivorIdOf(customer));
-  });
+  return withOwnerSnapshot(
+    services,
+    ownerOf(request).id,
+    async ({ records }) => {
+      const customer = await records.get('customers', given);
+      if (!customer) throw notFound('customers');
+      return read(records, survivorIdOf(customer));
+    },
+  );
 }
 
 const readCustomer = (

@@ -6,8 +6,12 @@ import { parseInput } from '@pbm/shared/schemas/parseInput';
 import { Router } from 'express';
 import { z } from 'zod';
 import { ownerOf } from '../auth/requireSignIn';
-import { notFound, writeLocked } from '../records/applyWrite';
-import { withOwnerLock } from '../records/withOwner';
+import {
+  applyWrites,
+  draftWrite,
+  notFound,
+  type WriteRequest,
+} from '../records/applyWrite';
 import type { Services } from '../Services';
 import { presentRecord } from './present';
 import { bodyOf, idOf } from './requestInput';
@@ -21,19 +25,23 @@ export function mergeRoutes(services: Services): Router {
     const id = idOf(request, 'customers');
     const { into } = parseInput(mergeBody, bodyOf(request));
     if (into === id) throw invalid('into', 'Choose another customer.');
-    const user = ownerOf(request);
-    const survivor = await withOwnerLock(services, user.id, async (account) => {
-      const { record } = await writeLocked(account, {
-        resource: 'customers',
-        op: 'update',
-        id,
-        body: { mergedInto: into },
-        seen: {},
-      });
-      return account.records.get('customers', survivorIdOf(record as Customer));
-    });
+    const merge: WriteRequest = {
+      resource: 'customers',
+      op: 'update',
+      id,
+      body: { mergedInto: into },
+      seen: {},
+    };
+    const { owner, result: survivor } = await applyWrites(
+      services,
+      { ownerId: ownerOf(request).id, writes: [merge] },
+      async (draft) => {
+        const { record } = await draftWrite(draft, merge);
+        return draft.records.get('customers', survivorIdOf(record as Customer));
+      },
+    );
     if (!survivor) throw notFound('customers');
-    response.json(presentRecord(user, 'customers', survivor));
+    response.json(presentRecord(owner, 'customers', survivor));
   });
 
   return router;

@@ -7,7 +7,7 @@ import { Router } from 'express';
 import { z } from 'zod';
 import { ownerOf } from '../auth/requireSignIn';
 import { jsonBodyUpTo } from '../http/jsonBody';
-import { withOwnerLock } from '../records/withOwner';
+import { withLongDraft } from '../records/draft/withDraft';
 import { recover } from '../recovery/recover';
 import type { Services } from '../Services';
 import { parseCursor } from '../sync/cursor';
@@ -40,12 +40,10 @@ export const recoveryRoutes = (
       const cursor = parseCursor(upload.cursor);
       if (!cursor) throw invalid('cursor', 'Give the cursor of the last sync.');
       const { id } = ownerOf(request);
-      const { changes, ...reply } = await withOwnerLock(
-        services,
-        id,
-        (account) =>
-          recover(account, cursor.head, upload, services.settings.dataDir),
+      const { result } = await withLongDraft(services, id, (draft) =>
+        recover(draft, cursor.head, upload, services.settings.dataDir),
       );
+      const { changes, ...reply } = result;
       await removeAlbumFiles(hooks, id, changes);
       response.json(reply);
     },

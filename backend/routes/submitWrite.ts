@@ -6,6 +6,7 @@ import type { Write } from '@pbm/shared/writes/write';
 import type { Request, Response } from 'express';
 import { z } from 'zod';
 import { ownerOf } from '../auth/requireSignIn';
+import type { Owner } from '../db/models/users';
 import { applyWrite, justAfter, type WriteResult } from '../records/applyWrite';
 import type { Services } from '../Services';
 import { formatCursor } from '../sync/cursor';
@@ -26,20 +27,19 @@ export async function submitWrite(
   request: Request,
   response: Response,
   write: Pick<Write, 'resource' | 'id' | 'op'>,
-): Promise<WriteResult> {
+): Promise<WriteResult & { owner: Owner }> {
   const body = bodyOf(request);
   const updatedAt =
     write.op === 'delete'
       ? queryOf(request, timed).updatedAt
       : editTimeOf(write.op, body);
-  const cursor = request.get(CURSOR_HEADER);
-  const result = await applyWrite(services, ownerOf(request).id, {
-    ...write,
-    body,
-    updatedAt,
-    cursor,
-  });
+  const { owner, result } = await applyWrite(
+    services,
+    ownerOf(request).id,
+    { ...write, body, updatedAt },
+    request.get(CURSOR_HEADER),
+  );
   // With this, a phone can tell later that a restore has undone a write it has not yet pulled.
-  response.set(CURSOR_HEADER, formatCursor(result.owner));
-  return result;
+  response.set(CURSOR_HEADER, formatCursor(owner));
+  return { ...result, owner };
 }

@@ -2,6 +2,7 @@ import { toInstant } from '@pbm/shared/dates/day';
 import type { ErrorBody } from '@pbm/shared/errors/Refusal';
 import { and, eq, inArray, lt } from 'drizzle-orm';
 import { answeredSaves } from '../db/models/answeredSaves';
+import type { Draft } from '../records/draft/Draft';
 import type { LockedAccount } from '../records/withOwner';
 
 // A repeat after this still doubles no record, but may be shown as a clash with itself.
@@ -11,22 +12,21 @@ const KEPT_MS = 90 * 24 * 3_600_000;
 export type Answers = Map<string, ErrorBody | null>;
 
 export async function earlierAnswers(
-  { tx, owner }: LockedAccount,
+  { db, owner }: Draft,
   keys: string[],
 ): Promise<Answers> {
   const { ownerId, key, error } = answeredSaves;
-  const rows = await tx
+  const rows = await db
     .select({ key, error })
     .from(answeredSaves)
     .where(and(eq(ownerId, owner.id), inArray(key, keys)));
   return new Map(rows.map((row) => [row.key, row.error]));
 }
 
-export async function rememberAnswers(
+async function storeAnswers(
   { tx, owner, now }: LockedAccount,
   answers: Answers,
 ): Promise<void> {
-  if (answers.size === 0) return;
   const { ownerId, answeredAt } = answeredSaves;
   const oldest = toInstant(Date.parse(now) - KEPT_MS);
   await tx
@@ -39,4 +39,9 @@ export async function rememberAnswers(
     answeredAt: now,
   }));
   await tx.insert(answeredSaves).values(rows).onConflictDoNothing();
+}
+
+export function rememberAnswers(draft: Draft, answers: Answers): void {
+  if (answers.size > 0)
+    draft.alsoStore((account) => storeAnswers(account, answers));
 }

@@ -5,7 +5,7 @@ import type { Save, SaveResult } from '@pbm/shared/records/saves';
 import type { Change } from '@pbm/shared/writes/write';
 import { applyBatch } from '../records/applyBatch';
 import type { WriteRequest } from '../records/applyWrite';
-import type { LockedAccount } from '../records/withOwner';
+import type { Draft } from '../records/draft/Draft';
 import { earlierAnswers, rememberAnswers } from './answers';
 
 export interface SaveRequest extends Omit<Save, 'writes'> {
@@ -13,41 +13,39 @@ export interface SaveRequest extends Omit<Save, 'writes'> {
 }
 
 async function flagDuplicates(
-  { records, now, commit }: LockedAccount,
+  draft: Draft,
   created: WriteRequest[],
   inSight: string[],
 ): Promise<void> {
   const seen = new Set(inSight);
-  const changes = (await lookAlikes(records, created))
+  const changes = (await lookAlikes(draft.records, created))
     .filter(({ otherId }) => !seen.has(otherId))
-    .map((pair) => newClash({ kind: 'duplicate', ...pair }, now))
+    .map((pair) => newClash({ kind: 'duplicate', ...pair }, draft.now))
     .map((record): Change => ({ resource: 'clashes', id: record.id, record }));
-  if (changes.length > 0) await commit(changes);
+  draft.apply(changes);
 }
 
 async function applySave(
-  account: LockedAccount,
+  draft: Draft,
   { writes, alike }: SaveRequest,
 ): Promise<Change[]> {
-  const results = await applyBatch(account, writes);
+  const results = await applyBatch(draft, writes);
   const effective = writes.filter((_, at) => results[at]?.changes.length);
-  if (alike) await flagDuplicates(account, effective, alike);
+  if (alike) await flagDuplicates(draft, effective, alike);
   return results.flatMap(({ changes }) => changes);
 }
 
 async function numbersOf(
-  { records }: LockedAccount,
+  { records }: Draft,
   { writes }: SaveRequest,
 ): Promise<SaveResult> {
-  const ids = writes
-    .filter(({ op, resource }) => op === 'create' && resource === 'documents')
-    .map(({ id }) => id);
-  const documents = await records.getMany('documents', ids);
-  if (documents.length === 0) return {};
-  const numbers = documents.map(
-    ({ id, number }) => [id, number ?? ''] as const,
-  );
-  return { numbers: Object.fromEntries(numbers) };
+  const numbers: Record<string, string> = {};
+  for (const { op, resource, id } of writes) {
+    if (op !== 'create' || resource !== 'documents') continue;
+    const document = await records.get(resource, id);
+    if (document) numbers[id] = document.number ?? '';
+  }
+  return Object.keys(numbers).length > 0 ? { numbers } : {};
 }
 
 /**
@@ -55,17 +53,17 @@ async function numbersOf(
  * that it got before, even a refusal: accepted now, it would come after the saves that followed it.
  */
 export async function applySaves(
-  account: LockedAccount,
+  draft: Draft,
   saves: readonly SaveRequest[],
 ): Promise<{ results: SaveResult[]; changes: Change[] }> {
   const keys = saves.map(({ key }) => key);
-  const answers = await earlierAnswers(account, keys);
+  const answers = await earlierAnswers(draft, keys);
   const results: SaveResult[] = [];
   const changes: Change[][] = [];
   for (const save of saves) {
     if (!answers.has(save.key)) {
       try {
-        changes.push(await applySave(account, save));
+        changes.push(await applySave(draft, save));
         answers.set(save.key, null);
       } catch (error) {
         if (!(error instanceof Refusal)) throw error;
@@ -73,8 +71,8 @@ export async function applySaves(
       }
     }
     const error = answers.get(save.key);
-    results.push(error ? { error } : await numbersOf(account, save));
+    results.push(error ? { error } : await numbersOf(draft, save));
   }
-  await rememberAnswers(account, answers);
+  rememberAnswers(draft, answers);
   return { results, changes: changes.flat() };
 }

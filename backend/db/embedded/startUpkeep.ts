@@ -3,9 +3,24 @@ import { takeDailyBackup } from '../../backup/takeDailyBackup';
 import { reasonOf } from '../../config/CommandError';
 import { lackOfRoom, LOG_RESERVE_BYTES } from '../../files/freeSpace';
 import type { Services } from '../../Services';
+import type { Database } from '../Database';
+import { letOthersIn } from '../letOthersIn';
 import { selectRows } from '../selectRows';
 
 const INTERVAL_MS = 60 * 60_000;
+
+/** A table at a time, with room for requests between them. */
+export async function tidyDatabase(db: Database): Promise<void> {
+  const tables = await selectRows<{ name: string }>(
+    db,
+    sql`select oid::regclass::text as name from pg_class where relkind = 'r' and relpersistence = 'p'`,
+  );
+  for (const { name } of tables) {
+    await db.execute(sql`vacuum (analyze) ${sql.raw(name)}`);
+    await letOthersIn();
+  }
+  await db.execute(sql`checkpoint`);
+}
 
 /**
  * What a PostgreSQL server's background processes and its administrator would do. The embedded
@@ -16,10 +31,6 @@ export function startUpkeep(services: Services): { close(): Promise<void> } {
   const report = (job: string) => (error: unknown) => {
     logger.error(`${job} failed: ${reasonOf(error)}`);
   };
-  const tidy = async (): Promise<void> => {
-    await db.execute(sql`vacuum (analyze)`);
-    await db.execute(sql`checkpoint`);
-  };
   const backUpIfRoom = async (): Promise<void> => {
     const [size] = await selectRows<{ bytes: number }>(
       db,
@@ -27,14 +38,15 @@ export function startUpkeep(services: Services): { close(): Promise<void> } {
     );
     const lack = lackOfRoom(
       settings.dataDir,
-      LOG_RESERVE_BYTES + (size?.bytes ?? 0),
+      // A copy of the tables, and then their text.
+      LOG_RESERVE_BYTES + 2 * (size?.bytes ?? 0),
     );
     if (lack) throw new Error(lack);
     await takeDailyBackup(services);
   };
   const round = async (): Promise<void> => {
     await backUpIfRoom().catch(report('The daily backup'));
-    await tidy().catch(report('Tidying the database'));
+    await tidyDatabase(db).catch(report('Tidying the database'));
   };
 
   let running = round();

@@ -1,0 +1,95 @@
+import type { Values } from '@pbm/shared/merge/Spot';
+import {
+  LINKS,
+  type AnyRecord,
+  type LinkOf,
+  type RecordOf,
+  type Resource,
+} from '@pbm/shared/records/resources';
+import type { User } from '@pbm/shared/records/types';
+import type { Change, RecordSource } from '@pbm/shared/writes/write';
+import type { Owner } from '../../db/models/users';
+import { keyOf } from '../storeChanges';
+import { userOf } from '../userOf';
+import { entryOf } from './entryOf';
+import type { ReadCache } from './ReadCache';
+import type { UndoLog } from './UndoLog';
+
+/** An account's records as they will stand: the stored ones, with changes laid over them. */
+export class DraftRecords implements RecordSource {
+  private readonly owner: Owner;
+  private readonly stored: ReadCache;
+  private readonly undo: UndoLog;
+  private readonly changed = new Map<string, Change & { place: number }>();
+  /** The changed records that have had a link's value at any time. Reads check that they still do. */
+  private readonly linking = new Map<string, Set<string>>();
+  private places = 0;
+
+  constructor(owner: Owner, stored: ReadCache, undo: UndoLog) {
+    this.owner = owner;
+    this.stored = stored;
+    this.undo = undo;
+  }
+
+  get user(): User {
+    return userOf(this.owner);
+  }
+
+  async get<R extends Resource>(
+    resource: R,
+    given: string,
+  ): Promise<RecordOf[R] | undefined> {
+    const id = given.toLowerCase();
+    const change = this.changed.get(keyOf({ resource, id }));
+    const record = change ? change.record : await this.stored.get(resource, id);
+    return (record ?? undefined) as RecordOf[R] | undefined;
+  }
+
+  async list<R extends Resource>(
+    resource: R,
+    link: LinkOf<R>,
+    id: string,
+  ): Promise<RecordOf[R][]> {
+    const stored = await this.stored.where(resource, link, id);
+    const keys = this.linking.get(`${resource}/${link}/${id}`) ?? [];
+    const changed = Array.from(keys)
+      .flatMap((key) => this.changed.get(key)?.record ?? [])
+      .filter((record) => (record as Values)[link] === id);
+    return this.overlay(resource, stored, changed);
+  }
+
+  async all<R extends Resource>(resource: R): Promise<RecordOf[R][]> {
+    const changed = this.changes().flatMap((change) =>
+      change.resource === resource ? (change.record ?? []) : [],
+    );
+    return this.overlay(resource, await this.stored.all(resource), changed);
+  }
+
+  apply(change: Change): void {
+    const { resource, record } = change;
+    const key = keyOf(change);
+    this.undo.set(this.changed, key, { ...change, place: this.places++ });
+    if (!record) return;
+    for (const link of LINKS[resource]) {
+      const value = `${resource}/${link}/${String((record as Values)[link])}`;
+      entryOf(this.linking, value, () => new Set()).add(key);
+    }
+  }
+
+  /** Each changed record once, in the order of its last change. */
+  changes(): Change[] {
+    return [...this.changed.values()]
+      .sort((a, b) => a.place - b.place)
+      .map(({ place, ...change }) => change);
+  }
+
+  private overlay<R extends Resource>(
+    resource: R,
+    stored: AnyRecord[],
+    changed: AnyRecord[],
+  ): RecordOf[R][] {
+    return stored
+      .filter(({ id }) => !this.changed.has(keyOf({ resource, id })))
+      .concat(changed) as RecordOf[R][];
+  }
+}
