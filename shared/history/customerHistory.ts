@@ -1,5 +1,6 @@
 import { compareText, type Day } from '../dates/day';
 import { isLiveInvoice } from '../documents/invoiceBalance';
+import { sortByRank } from '../lists/sortByRank';
 import type { Milli } from '../money/amount';
 import { agreedTotal, type PricingDefaults } from '../orders/orderBilling';
 import { amountCredited, amountHeld, amountPaid } from '../payments/rowFigures';
@@ -54,8 +55,20 @@ const MONEY_KINDS = new Set<string>(PAYMENT_KINDS);
 export const isMoneyEntry = (entry: HistoryEntry): entry is MoneyEntry =>
   MONEY_KINDS.has(entry.kind);
 
+const ZERO = '0'.charCodeAt(0);
+
+/** The day's digits and then the kind's place, as one number. */
+function rankOf({ date, kind }: HistoryEntry): number {
+  let digits = 0;
+  for (let at = 0; at < date.length; at++) {
+    const digit = date.charCodeAt(at) - ZERO;
+    if (digit >= 0) digits = digits * 10 + digit;
+  }
+  return digits * 10 + PLACE_IN_DAY[kind];
+}
+
 /** Within a day and a kind, by creation. The rows of one transfer stay together, at the place of the first. */
-function entryOrder(
+function byCreation(
   payments: readonly Payment[],
 ): (a: HistoryEntry, b: HistoryEntry) => number {
   const leaders = new Map<object, Payment>();
@@ -64,18 +77,14 @@ function entryOrder(
   )) {
     for (const row of rows) leaders.set(row, rows[0]);
   }
-  function byCreation(a: HistoryEntry, b: HistoryEntry): number {
+  return (a, b) => {
     const first = leaders.get(a.record) ?? a.record;
     const second = leaders.get(b.record) ?? b.record;
     return first === second && isMoneyEntry(a) && isMoneyEntry(b)
       ? compareParts(a.record, b.record)
       : compareText(first.createdAt, second.createdAt) ||
           compareText(first.id, second.id);
-  }
-  return (a, b) =>
-    compareText(a.date, b.date) ||
-    PLACE_IN_DAY[a.kind] - PLACE_IN_DAY[b.kind] ||
-    byCreation(a, b);
+  };
 }
 
 const entry = <Kind, Source, Parent>(
@@ -133,8 +142,8 @@ export function customerHistory(
     entries.push(entry('note', note, null, note.date, 0, 0));
   }
 
-  entries.sort(entryOrder(records.payments));
+  const history = sortByRank(entries, rankOf, byCreation(records.payments));
   let balance = 0;
-  for (const each of entries) each.balance = balance += each.change;
-  return entries;
+  for (const each of history) each.balance = balance += each.change;
+  return history;
 }

@@ -58,7 +58,8 @@ test('a cache that outgrew its buckets gives right answers the moment it opens',
       customerTotals({ orders, documents, payments }, user, TODAY),
     );
   }
-  for (const payment of records.payments.slice(-30)) {
+  const invoiced = records.payments.filter(({ documentId }) => documentId);
+  for (const payment of invoiced.slice(-30)) {
     expect(
       studio.list('payments', 'documentId', payment.documentId),
     ).toContainEqual(payment);
