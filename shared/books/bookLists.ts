@@ -12,6 +12,7 @@ import type { BillingDocument, User } from '../records/types';
 import { AGE_LABELS, AGES } from './agedDebts';
 import type { Books } from './books';
 import { numberGaps, type DeletedDraft } from './numberGaps';
+import { isHandedBack } from './rowsBeforeVoid';
 import type { SalesEntry } from './salesEntries';
 
 /** What the lists take from outside their period. */
@@ -93,7 +94,7 @@ const receipts: MakeTable = (books, { user, customerName }) => [
   books.receipts.map(({ row, invoice, tax }) => [
     row.date,
     customerName(row.customerId),
-    rowName(row),
+    isHandedBack(row) ? 'Held again: the invoice was voided' : rowName(row),
     invoice && numberLabel(invoice),
     row.fromHeld ? '' : METHOD_LABELS[row.method],
     row.reference,

@@ -1,7 +1,9 @@
 import Papa from 'papaparse';
 import { expect, test } from 'vitest';
 import { utcDay } from '../dates/day';
-import { TestStudio } from '../testing/TestStudio';
+import { payFromHeld, voidIntoHeld } from '../payments/heldEdits';
+import { TestStudio, TODAY } from '../testing/TestStudio';
+import { EDIT_CONTEXT, receive } from '../testing/transferSteps';
 import { bookListCsv, type BookList } from './bookLists';
 import { booksFor, bookTotals } from './books';
 
@@ -123,6 +125,39 @@ test('an invoice voided later stays in its period, and is reversed with its cred
     aged: { days90: 0 },
   });
 });
+
+test.each(['sent', 'draft'] as const)(
+  'voiding a paid invoice into held money changes no earlier period, and its tax is received once (%s)',
+  async (stage) => {
+    const studio = new TestStudio();
+    await receive(studio, 300, { to: 'held' }, { date: '2027-01-02' });
+    const invoice = await studio[stage](1000, inJanuary);
+    await studio.pay(invoice, 300, { fromHeld: true, date: '2027-01-11' });
+    await studio.pay(invoice, 800, { date: '2027-01-20' });
+    await studio.pay(invoice, 200, { kind: 'refund', date: '2027-02-02' });
+    const earlier = () => [
+      totals(studio, ...JANUARY),
+      totals(studio, ...FEBRUARY),
+    ];
+    const before = earlier();
+
+    const rows = await studio.list('payments', 'documentId', invoice.id);
+    await studio.save(voidIntoHeld(invoice.id, rows, EDIT_CONTEXT));
+
+    expect(earlier()).toEqual(before);
+    expect(totals(studio, ...MARCH)).toMatchObject({
+      invoiced: { total: -1200 },
+      received: { total: 0, tax: -150 },
+    });
+    expect(list(studio, 'receipts', ...MARCH)[0].Kind).toBe(
+      'Held again: the invoice was voided',
+    );
+
+    const again = await studio.sent(1000, { taxRate: 20 });
+    await studio.save([payFromHeld(again.id, 900_000, TODAY, EDIT_CONTEXT)]);
+    expect(totals(studio, ...MARCH).received).toEqual({ total: 0, tax: 0 });
+  },
+);
 
 test('debts are aged instalment by instalment, as they stood on the last day', async () => {
   const studio = new TestStudio();

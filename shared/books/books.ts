@@ -6,6 +6,7 @@ import type { BillingDocument, Expense, Payment } from '../records/types';
 import { debtsOn, sumByAge, type Age, type Debt } from './agedDebts';
 import { wasIssued, type BookRecords, type BookTerms } from './BookRecords';
 import { receiptsIn, type Receipt } from './receipts';
+import { rowsBeforeVoid } from './rowsBeforeVoid';
 import {
   creditEntries,
   invoiceEntries,
@@ -37,10 +38,13 @@ export interface BookTotals {
 }
 
 export function booksFor(
-  { documents, payments, expenses }: BookRecords,
+  { documents, payments: stored, expenses }: BookRecords,
   range: DayRange,
   terms: BookTerms,
 ): Books {
+  const payments = stored.concat(
+    documents.flatMap((each) => rowsBeforeVoid(each, terms)),
+  );
   const groups = rowsByInvoice(payments);
   const rowsOf = (id: string): Payment[] => groups.get(id) ?? [];
   const byId = new Map(documents.map((each) => [each.id, each]));

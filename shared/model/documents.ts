@@ -65,6 +65,15 @@ const paperDetails = field.objectOf({
   part: field.orNull(part),
 });
 
+const paidBeforeVoid = field.listOf(
+  {
+    date: field.day,
+    amount: field.amount,
+    undated: { ...field.flag, default: false },
+  },
+  { max: LIMITS.batchWrites, noun: 'payments' },
+);
+
 /** Quotations and invoices. */
 export const documents = {
   noun: 'invoice or quotation',
@@ -107,6 +116,8 @@ export const documents = {
     issued: { ...field.orNull(paperDetails), setBy: 'rules' },
     /** Setting this takes `issued` and `orderTitle` afresh. */
     refreshedAt: { ...field.orNull(field.instant), setBy: 'update' },
+    /** What voiding moved from this invoice to held money, so that earlier books still have it as paid. */
+    paidBeforeVoid: { ...paidBeforeVoid, default: [], setBy: 'update' },
     /** An opening balance. It counts as billed, and never as sales. */
     broughtForward: { ...field.flag, default: false, setBy: 'rules' },
     importId: field.importId,

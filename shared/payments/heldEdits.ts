@@ -1,10 +1,10 @@
 import { compareText, type Day } from '../dates/day';
-import { toDecimal, type Milli } from '../money/amount';
+import { sumBy, toDecimal, type Milli } from '../money/amount';
 import { derivedId } from '../records/derivedId';
 import type { Payment } from '../records/types';
 import type { RecordEdit } from '../writes/RecordEdit';
 import { createRow, deleteRow, updateRow, type EditContext } from './rowEdits';
-import { amountHeld, heldIn } from './rowFigures';
+import { amountHeld, amountPaid, heldIn } from './rowFigures';
 
 // Held money goes back first, since that leaves every receipt as it was.
 const inReleasingOrder = (a: Payment, b: Payment): number =>
@@ -80,22 +80,54 @@ function release(
   ];
 }
 
-/**
- * Takes `amount` of what was paid on an invoice off it, latest first, and holds it with its dates.
- * `rows` are the invoice's own. Save these before the edit that voids or lowers the invoice.
- */
-export function moveToHeld(
+/** Which payments give up how much of `amount`, latest first. */
+function releasedParts(
   rows: readonly Payment[],
   amount: Milli,
-  context: EditContext,
-): RecordEdit[] {
-  const edits: RecordEdit[] = [];
+): [Payment, Milli][] {
+  const parts: [Payment, Milli][] = [];
   let left = amount;
   const payments = rows.filter(({ kind }) => kind === 'payment');
   for (const row of payments.sort(inReleasingOrder)) {
     if (left <= 0) break;
-    edits.push(...release(row, Math.min(left, row.amount), context));
+    parts.push([row, Math.min(left, row.amount)]);
     left -= row.amount;
   }
-  return edits;
+  return parts;
+}
+
+/**
+ * Takes `amount` of what was paid on an invoice off it, and holds it with its dates.
+ * `rows` are the invoice's own. Save these before the edit that lowers the invoice.
+ */
+export const moveToHeld = (
+  rows: readonly Payment[],
+  amount: Milli,
+  context: EditContext,
+): RecordEdit[] =>
+  releasedParts(rows, amount).flatMap((part) => release(...part, context));
+
+/** Voids a document, and holds what was paid on it. `rows` are its own. */
+export function voidIntoHeld(
+  id: string,
+  rows: readonly Payment[],
+  context: EditContext,
+): RecordEdit[] {
+  const paid = sumBy(rows, amountPaid);
+  const paidBeforeVoid = releasedParts(rows, paid).map(
+    ([{ date, undated }, amount]) => ({
+      date,
+      amount: toDecimal(amount, context.digits),
+      undated,
+    }),
+  );
+  return [
+    ...moveToHeld(rows, paid, context),
+    {
+      op: 'update',
+      resource: 'documents',
+      id,
+      body: { status: 'void', ...(paid > 0 && { paidBeforeVoid }) },
+    },
+  ];
 }

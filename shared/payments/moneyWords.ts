@@ -33,7 +33,7 @@ export const rowDetail = (row: Payment): string =>
       !row.fromHeld &&
       row.method !== 'other' &&
       METHOD_LABELS[row.method],
-    row.paidBy && `From ${row.paidBy}`,
+    row.paidBy && `${row.kind === 'refund' ? 'To' : 'From'} ${row.paidBy}`,
     row.reference,
     row.undated && 'Exact date unknown',
   );

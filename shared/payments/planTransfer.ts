@@ -1,4 +1,5 @@
 import { invalid, Refusal } from '../errors/Refusal';
+import { sumBy } from '../money/amount';
 import type { MoneyFormatter } from '../money/formatMoney';
 import type { PaymentMethod } from '../records/kinds';
 import { CREATE_BODIES } from '../schemas/bodies';
@@ -8,6 +9,7 @@ import type { EditContext } from './rowEdits';
 import {
   AS_RECORDED,
   EARLIEST_DUE,
+  sharesOnVoid,
   splitTransfer,
   type SplitChoice,
 } from './splitTransfer';
@@ -39,8 +41,17 @@ export function planTransfer(
   const { to, unpaid, stored = [], excessTo } = choice;
   const { shares, excess } = splitTransfer(amount, choice);
 
+  const onVoid = sumBy(sharesOnVoid(choice), (share) => share.amount);
+  if (amount < onVoid) {
+    throw invalid(
+      'amount',
+      `This cannot go below the ${context.format(onVoid)} that is on a void invoice.`,
+    );
+  }
   const isSpread = to === EARLIEST_DUE || to === AS_RECORDED;
-  const isMissed = isSpread ? shares.length === 0 : shares[0]?.to !== to;
+  const isMissed = isSpread
+    ? shares.length === 0
+    : !shares.some((share) => share.to === to);
   if (isMissed && !excessTo) {
     throw invalid('amount', 'This invoice was settled on another device.');
   }

@@ -1,4 +1,5 @@
-import type { Milli } from '../money/amount';
+import { rowsByInvoice } from '../history/customerFigures';
+import { sumBy, type Milli } from '../money/amount';
 import type { Payment } from '../records/types';
 import { inPayingOrder, type OpenInvoice } from './unpaidInvoices';
 
@@ -37,6 +38,14 @@ export interface Split {
 
 const allOf = (to: string): Share => ({ to, amount: Infinity });
 
+/** The parts of a stored transfer that stay as they are. Only a void invoice has no room for its own. */
+export const sharesOnVoid = ({ stored = [], unpaid }: SplitChoice): Share[] =>
+  Array.from(rowsByInvoice(stored)).flatMap(([to, rows]) =>
+    to && !unpaid.some(({ invoice }) => invoice.id === to)
+      ? { to, amount: sumBy(rows, ({ amount }) => amount) }
+      : [],
+  );
+
 /** The most that each place takes, in turn. */
 function turns({ to, unpaid, stored = [], excessTo }: SplitChoice): Share[] {
   const instalments = unpaid
@@ -58,7 +67,9 @@ function turns({ to, unpaid, stored = [], excessTo }: SplitChoice): Share[] {
 
 /** Spreads what a client sent. No invoice takes more than is outstanding on it. */
 export function splitTransfer(sent: Milli, choice: SplitChoice): Split {
+  const onVoid = sharesOnVoid(choice);
   const room = new Map<string, Milli>([
+    ...onVoid.map(({ to, amount }) => [to, amount] as const),
     [HELD, Infinity],
     [TIP, Infinity],
     ...choice.unpaid.map(
@@ -67,7 +78,7 @@ export function splitTransfer(sent: Milli, choice: SplitChoice): Split {
   ]);
   const taken = new Map<string, Milli>();
   let excess = sent;
-  for (const { to, amount: most } of turns(choice)) {
+  for (const { to, amount: most } of [...onVoid, ...turns(choice)]) {
     const before = taken.get(to) ?? 0;
     const amount = Math.min(excess, most, (room.get(to) ?? 0) - before);
     if (amount > 0) taken.set(to, before + amount);

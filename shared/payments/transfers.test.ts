@@ -8,7 +8,7 @@ import { historyCsv } from '../export/historyCsv';
 import { joinTransfers } from '../history/joinTransfers';
 import { oneLine, TestStudio, TODAY } from '../testing/TestStudio';
 import { EDIT_CONTEXT, receive } from '../testing/transferSteps';
-import { moveToHeld, payFromHeld, refundHeld } from './heldEdits';
+import { moveToHeld, payFromHeld, refundHeld, voidIntoHeld } from './heldEdits';
 import { AS_RECORDED, HELD, TIP } from './splitTransfer';
 import { groupByTransfer } from './transfers';
 import { likelyAmount, unpaidInvoices } from './unpaidInvoices';
@@ -174,6 +174,29 @@ test('lowering and voiding move payments to held with their dates, and no cash m
 
   await studio.save(refundHeld(rows(), '2027-04-01', EDIT_CONTEXT));
   expect([studio.totals().held, cashIn('04')]).toEqual([0, -1000]);
+});
+
+test('a transfer with a part on a void invoice is corrected around that part', async () => {
+  const invoice = await studio.sent(1000);
+  await receive(studio, 1000);
+  const refund = await studio.pay(invoice, 200, { kind: 'refund' });
+  await studio.save(voidIntoHeld(invoice.id, rows(), EDIT_CONTEXT));
+  const stored = () => rows().filter(({ id }) => id !== refund.id);
+  const correct = (amount: number, to = AS_RECORDED, details = {}) =>
+    receive(studio, amount, { to, stored: stored() }, details);
+
+  await correct(1100, AS_RECORDED, { date: '2027-03-02', reference: 'RAO' });
+  expect(transfers()).toEqual([[200, 900], [200]]);
+  expect(stored().map(({ reference }) => reference)).toEqual(['RAO', 'RAO']);
+
+  const next = await studio.sent(900);
+  await correct(1100, next.id);
+  expect(studio.header()).toEqual([900, 900, 0]);
+
+  await expect(correct(150)).rejects.toThrow('$200.00 that is on a void');
+  await expect(
+    studio.update('payments', stored()[0].id, { amount: 250 }),
+  ).rejects.toMatchObject({ code: 'document_void' });
 });
 
 test('an invoice that was partly credited does not read as paid', async () => {

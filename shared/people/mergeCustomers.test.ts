@@ -52,6 +52,11 @@ test('everything moves, no total changes, and only papers that were issued keep 
   expect(owners).toEqual(Array(6).fill(kept.id));
   expect(studio.read('documents', sent.id).billTo.name).toBe('Pria Shah');
   expect(studio.read('documents', draft.id).billTo.name).toBe('Priya Shah');
+  // The invoice names the first payer. The receipt for held money has only its row.
+  expect(studio.rows('payments').map(({ paidBy }) => paidBy)).toEqual([
+    null,
+    'Pria Shah',
+  ]);
 });
 
 test('no contact detail or pinned note is dropped', async () => {

@@ -1,7 +1,9 @@
 import { Refusal } from '../errors/Refusal';
 import { customers } from '../model/customers';
+import { groupByTransfer } from '../payments/transfers';
 import { dependantsOf } from '../records/resources';
-import type { Customer } from '../records/types';
+import type { Customer, Payment } from '../records/types';
+import { foldText } from '../search/foldText';
 import type { WritePlan } from '../writes/WritePlan';
 import { carryDetails } from './carryDetails';
 import { withPayerFollowing } from './payers';
@@ -15,6 +17,12 @@ export function checkRoom(survivor: Customer): Customer {
   }
   return survivor;
 }
+
+/** The rows whose receipts name the customer, because no invoice or `paidBy` names anyone. */
+const namedAfterCustomer = (rows: readonly Payment[]): Payment[] =>
+  groupByTransfer(rows)
+    .filter(([{ documentId, paidBy }]) => !documentId && !paidBy)
+    .flat();
 
 /** Moves every record that names `merged`, who stays behind to lead to the survivor. Returns the survivor, yet to be stored. */
 export async function mergeCustomers(
@@ -34,9 +42,17 @@ export async function mergeCustomers(
     deletedAt: merged.deletedAt ?? plan.at,
   });
 
+  const rows = await plan.source.list('payments', 'customerId', merged.id);
+  const keepsName = new Set(
+    foldText(merged.name) === foldText(survivor.name)
+      ? []
+      : namedAfterCustomer(rows).map(({ id }) => id),
+  );
   for (const { resource, link } of dependantsOf('customers')) {
     for (const record of await plan.source.list(resource, link, merged.id)) {
-      const moved = { ...record, [link]: survivor.id };
+      const payer = resource === 'payments' &&
+        keepsName.has(record.id) && { paidBy: merged.name };
+      const moved = { ...record, ...payer, [link]: survivor.id };
       plan.put(
         resource,
         'billTo' in moved ? withPayerFollowing(moved, survivor) : moved,

@@ -116,7 +116,7 @@ export const documentRules: ResourceRules<'documents'> = {
     await confirmSettledPrice(plan, document.orderId);
   },
 
-  async update(plan, current, { status, ...patch }) {
+  async update(plan, current, { status, paidBeforeVoid, ...patch }) {
     if (current.status === 'void') {
       const isTaken =
         status === 'void' || (status === 'sent' && current.sentAt !== null);
@@ -124,6 +124,8 @@ export const documentRules: ResourceRules<'documents'> = {
       throw new Refusal('document_void');
     }
     const edited = { ...current, ...patch };
+    if (status === 'void' && paidBeforeVoid)
+      edited.paidBeforeVoid = paidBeforeVoid;
     checkDates(edited, current);
     edited.billToFixed ||= differs(patch.billTo, current.billTo);
     const document = await withIssuedDetails(

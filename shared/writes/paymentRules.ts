@@ -1,3 +1,4 @@
+import { dequal } from 'dequal';
 import { invalid, Refusal } from '../errors/Refusal';
 import { amountHeld, heldIn } from '../payments/rowFigures';
 import { transferOf } from '../payments/transfers';
@@ -102,6 +103,20 @@ async function joinsUndated(plan: WritePlan, row: Payment): Promise<boolean> {
   return transferOf(row, rows).some(({ undated }) => undated);
 }
 
+/** A void invoice's money is final, but its part of a transfer keeps the details of the other parts. */
+async function followsTransfer(
+  plan: WritePlan,
+  old: Payment,
+  row: Payment,
+): Promise<boolean> {
+  if (!old.transferId || !old.documentId) return false;
+  const { date, method, reference, paidBy, undated } = row;
+  const details = { date, method, reference, paidBy, undated };
+  if (!dequal(row, { ...old, ...details })) return false;
+  const invoice = await plan.source.get('documents', old.documentId);
+  return invoice?.status === 'void';
+}
+
 export const paymentRules: ResourceRules<'payments'> = {
   async create(plan, input) {
     // A credit and the use of held money move none, so they need no method.
@@ -114,13 +129,14 @@ export const paymentRules: ResourceRules<'payments'> = {
     await changeRow(plan, { id: row.id, customerId, old: null, row });
   },
 
-  update(plan, old, patch) {
+  async update(plan, old, patch) {
     const { id, customerId } = old;
     const edited = { ...old, ...patch };
     // Giving undated money a date puts it into that day's figures.
     edited.undated &&= edited.date === old.date;
     const row = checkedRow(edited);
-    return changeRow(plan, { id, customerId, old, row });
+    if (await followsTransfer(plan, old, row)) plan.put('payments', row);
+    else await changeRow(plan, { id, customerId, old, row });
   },
 
   remove(plan, old) {

@@ -339,6 +339,30 @@ describe('a possible duplicate', () => {
     expect(a.status.clashCount).toBe(0);
   });
 
+  test('is a tip that both added to one transfer', async () => {
+    const { a, b, invoice, customer } = await setUp();
+    const transferId = randomUUID();
+    await a.save(paymentOn(invoice, 300, { transferId, date: TODAY }));
+    await b.connect();
+    goOffline(a, b);
+    const tips = [a, b].map(() =>
+      create('payments', {
+        customerId: customer.id,
+        kind: 'tip',
+        amount: 40,
+        date: TODAY,
+        method: 'card',
+        transferId,
+      }),
+    );
+    await a.save(tips[0]);
+    await b.save(tips[1]);
+    await syncInTurn(a, b);
+    expect(openClashes(a.studio)).toMatchObject([
+      { kind: 'duplicate', otherId: tips[0].id, recordId: tips[1].id },
+    ]);
+  });
+
   test('is an order that both billed', async () => {
     const { a, b, order } = await setUp();
     goOffline(a, b);

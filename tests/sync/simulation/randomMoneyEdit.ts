@@ -1,10 +1,9 @@
 import { addDays, compareText } from '@pbm/shared/dates/day';
-import { invoiceBalance } from '@pbm/shared/documents/invoiceBalance';
 import { toDecimal } from '@pbm/shared/money/amount';
 import {
-  moveToHeld,
   payFromHeld,
   refundHeld,
+  voidIntoHeld,
 } from '@pbm/shared/payments/heldEdits';
 import { planTransfer } from '@pbm/shared/payments/planTransfer';
 import { cashMoved } from '@pbm/shared/payments/rowFigures';
@@ -19,7 +18,6 @@ import { unpaidInvoices } from '@pbm/shared/payments/unpaidInvoices';
 import { isUnmerged } from '@pbm/shared/people/survivorOf';
 import type { Studio } from '../../../app/src/sync/Studio';
 import type { Edit } from '../../../app/src/sync/StudioSync';
-import { update } from '../support/edits';
 import type { Random } from '../support/seededRandom';
 
 const byId = <T extends { id: string }>(records: readonly T[]): T[] =>
@@ -68,13 +66,10 @@ export function randomMoneyEdit(studio: Studio, random: Random): Edit[] {
       : transfer();
   }
 
-  function voidIntoHeld(): Edit[] {
+  function voiding(): Edit[] {
     const invoice = pick(documents);
     const rows = payments.filter(({ documentId }) => documentId === invoice.id);
-    return [
-      ...moveToHeld(rows, invoiceBalance(invoice, rows).paid, context),
-      update({ resource: 'documents', id: invoice.id }, { status: 'void' }),
-    ];
+    return voidIntoHeld(invoice.id, rows, context);
   }
 
   const received = groupByTransfer(payments).filter(
@@ -87,7 +82,7 @@ export function randomMoneyEdit(studio: Studio, random: Random): Edit[] {
       () => transfer(pick(received)),
       spendHeld,
       spendHeld,
-      voidIntoHeld,
+      voiding,
       () => refundHeld(payments, date, context),
     ])();
   } catch (error) {

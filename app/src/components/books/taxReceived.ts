@@ -1,20 +1,30 @@
 import { receiptsIn } from '@pbm/shared/books/receipts';
+import { rowsBeforeVoid } from '@pbm/shared/books/rowsBeforeVoid';
 import type { DayRange } from '@pbm/shared/dashboard/period';
+import { localDay } from '@pbm/shared/dates/day';
+import { rowsByInvoice } from '@pbm/shared/history/customerFigures';
 import { sumBy, type Milli } from '@pbm/shared/money/amount';
 import { currencyDigits } from '@pbm/shared/money/currency';
 import type { Studio } from '@/sync/Studio';
 
-/** The tax in a period's money, as the books have it. It reads only the invoices that were paid on. */
-export const taxReceived = (studio: Studio, range: DayRange): Milli =>
-  sumBy(
-    receiptsIn(
-      studio.all('payments'),
-      range,
-      {
-        invoiceOf: (id) => studio.get('documents', id),
-        rowsOf: (id) => studio.list('payments', 'documentId', id),
-      },
-      currencyDigits(studio.user.currency),
-    ),
-    ({ tax }) => tax,
+/** The tax in a period's money, as the books have it, without working out their other lists. */
+export function taxReceived(studio: Studio, range: DayRange): Milli {
+  const digits = currencyDigits(studio.user.currency);
+  const beforeVoid = studio
+    .all('documents')
+    .flatMap((each) => rowsBeforeVoid(each, { digits, dayOf: localDay }));
+  const byInvoice = rowsByInvoice(beforeVoid);
+  const receipts = receiptsIn(
+    studio.all('payments').concat(beforeVoid),
+    range,
+    {
+      invoiceOf: (id) => studio.get('documents', id),
+      rowsOf: (id) =>
+        studio
+          .list('payments', 'documentId', id)
+          .concat(byInvoice.get(id) ?? []),
+    },
+    digits,
   );
+  return sumBy(receipts, ({ tax }) => tax);
+}

@@ -2,7 +2,7 @@ import {
   invoiceBalance,
   isLiveInvoice,
 } from '@pbm/shared/documents/invoiceBalance';
-import { moveToHeld } from '@pbm/shared/payments/heldEdits';
+import { voidIntoHeld } from '@pbm/shared/payments/heldEdits';
 import type { DocumentStatus } from '@pbm/shared/records/kinds';
 import { numberLabel } from '@pbm/shared/records/labels';
 import type { BillingDocument } from '@pbm/shared/records/types';
@@ -68,8 +68,7 @@ export function useDocumentActions(
       destructive: true,
     });
     if (!agreed) return;
-    const held = moveToHeld(rows, paid, { digits, idOf: newId });
-    await sync.save(...held, update({ status: 'void' }));
+    await sync.save(...voidIntoHeld(id, rows, { digits, idOf: newId }));
   }
 
   async function refresh(): Promise<void> {

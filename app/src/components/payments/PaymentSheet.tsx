@@ -32,7 +32,7 @@ function TransferMenu({
   const { format } = useMoney();
   const receipts = useReceipts();
   const pathname = usePathname();
-  const changeItems = useTransferChanges(rows);
+  const changeItems = useTransferChanges(rows, studio);
   const [first] = rows;
   const invoices = invoicesOf(rows, studio);
   return (
@@ -53,9 +53,7 @@ function TransferMenu({
               onPress: () => router.push(`/documents/${invoice.id}`),
             },
         ),
-        ...(invoices.some(({ status }) => status === 'void')
-          ? []
-          : changeItems),
+        ...changeItems,
       ]}
     >
       <View>

@@ -30,6 +30,9 @@ export const invoicesOf = (
     (id) => (id && studio.get('documents', id)) || [],
   );
 
+export const isOnVoid = ({ documentId }: Payment, studio: Studio): boolean =>
+  documentId !== null && studio.get('documents', documentId)?.status === 'void';
+
 /** A transfer in a list: what it is, how it came and where it went. `struck` when all of it is on void invoices. */
 export function describeTransfer(
   rows: Transfer,
@@ -45,9 +48,6 @@ export function describeTransfer(
       ...invoicesOf(rows, studio).map(numberLabel),
       besideInvoices(rows, format),
     ),
-    struck: rows.every(
-      ({ documentId }) =>
-        documentId && studio.get('documents', documentId)?.status === 'void',
-    ),
+    struck: rows.every((row) => isOnVoid(row, studio)),
   };
 }

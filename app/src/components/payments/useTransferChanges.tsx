@@ -6,23 +6,30 @@ import { useConfirm } from '@/hooks/useConfirm';
 import { useMoney } from '@/hooks/useMoney';
 import { useSession } from '@/hooks/useSession';
 import { useSheet } from '@/hooks/useSheet';
+import type { Studio } from '@/sync/Studio';
 import type { MenuItem } from '../ui/MenuSheet';
+import { isOnVoid } from './describePayment';
 import { PaymentFormSheet } from './PaymentFormSheet';
 import { RecordPaymentSheet } from './RecordPaymentSheet';
 
-/** Edit and Delete, for a transfer's menu. */
-export function useTransferChanges(rows: Transfer): MenuItem[] {
+/** Edit and Delete, for a transfer's menu. Its money on a void invoice is final. */
+export function useTransferChanges(rows: Transfer, studio: Studio): MenuItem[] {
   const { sync } = useSession();
   const { format } = useMoney();
   const sheet = useSheet();
   const attempt = useAttempt();
   const confirm = useConfirm();
   const [{ kind, fromHeld, customerId }] = rows;
-  const total = format(transferTotal(rows));
+  const open = rows.filter((row) => !isOnVoid(row, studio));
+  if (open.length === 0) return [];
+  const total = format(transferTotal(open));
+  const staying = transferTotal(rows) - transferTotal(open);
+  const stays =
+    staying > 0 ? ` The ${format(staying)} on a void invoice stays.` : '';
 
   async function remove(): Promise<void> {
     const edits = await Promise.all(
-      rows.map(async (row) => ({
+      open.map(async (row) => ({
         ...deleteRow(row),
         counted: await sync.countDeletion('payments', row.id),
       })),
@@ -31,7 +38,7 @@ export function useTransferChanges(rows: Transfer): MenuItem[] {
       title: `Delete this ${kind}?`,
       message: fromHeld
         ? `The ${total} is held again, and owed again on the invoice.`
-        : `The customer's totals are worked out again without this ${total}.`,
+        : `The customer's totals are worked out again without this ${total}.${stays}`,
       confirm: 'Delete',
       destructive: true,
     });
@@ -50,9 +57,9 @@ export function useTransferChanges(rows: Transfer): MenuItem[] {
             ),
         },
       ]
-    : rows.map((row, index) => ({
+    : open.map((row, index) => ({
         ...edit,
-        ...(rows.length > 1 && { label: `Edit part ${index + 1}` }),
+        ...(open.length > 1 && { label: `Edit part ${index + 1}` }),
         onPress: () =>
           sheet.open(
             <PaymentFormSheet

@@ -1,7 +1,7 @@
 import { formatDay } from '@pbm/shared/dates/formatDate';
 import { sumBy } from '@pbm/shared/money/amount';
 import type { MoneyFormatter } from '@pbm/shared/money/formatMoney';
-import { transferOf } from '@pbm/shared/payments/transfers';
+import { transferKey, transferOf } from '@pbm/shared/payments/transfers';
 import { joinDetails } from '@pbm/shared/text/joinDetails';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
@@ -15,12 +15,24 @@ import { Row } from '../ui/layout';
 import type { ClashProps } from './LostValueCard';
 import { CardDetail, ReviewCard } from './ReviewCard';
 
-function describe(studio: Studio, id: string, format: MoneyFormatter): string {
+function areOneTransfer(studio: Studio, ids: string[]): boolean {
+  const [a, b] = ids.map((id) => studio.get('payments', id));
+  return !!a && !!b && transferKey(a) === transferKey(b);
+}
+
+function describe(
+  studio: Studio,
+  id: string,
+  isPart: boolean,
+  format: MoneyFormatter,
+): string {
   const invoice = studio.get('documents', id);
   if (invoice) return joinDetails(invoice.number, format(invoice.total));
   const row = studio.get('payments', id);
   if (!row) return '';
-  const rows = transferOf(row, studio.recordsOf(row.customerId).payments);
+  const rows = isPart
+    ? [row]
+    : transferOf(row, studio.recordsOf(row.customerId).payments);
   const total = format(sumBy(rows, ({ amount }) => amount));
   return joinDetails(total, formatDay(row.date), row.reference);
 }
@@ -34,8 +46,10 @@ export function DuplicateCard({ clash, studio }: ClashProps): ReactNode {
     ({ resource }) => resource !== 'documents',
   );
   const customerId = about.find(({ resource }) => resource === 'customers')?.id;
-  const contents = [clash.otherId ?? '', clash.recordId]
-    .map((id) => describe(studio, id, format))
+  const ids = [clash.otherId ?? '', clash.recordId];
+  const areParts = areOneTransfer(studio, ids);
+  const contents = ids
+    .map((id) => describe(studio, id, areParts, format))
     .join('\n');
 
   return (
@@ -43,9 +57,11 @@ export function DuplicateCard({ clash, studio }: ClashProps): ReactNode {
       tone="warning"
       about={about}
       message={
-        clash.resource === 'payments'
-          ? 'Possible duplicate: two devices recorded the same amount for the same day.'
-          : 'Possible duplicate: two devices each billed this order.'
+        areParts
+          ? 'Possible duplicate: two devices each added to one payment. Edit it to the amount that was sent.'
+          : clash.resource === 'payments'
+            ? 'Possible duplicate: two devices recorded the same amount for the same day.'
+            : 'Possible duplicate: two devices each billed this order.'
       }
     >
       <CardDetail title="Both count until you remove one" contents={contents} />
