@@ -1,6 +1,7 @@
 import { compareText } from '@pbm/shared/dates/day';
 import { paperDetailsOf } from '@pbm/shared/documents/paperDetails';
 import { Refusal } from '@pbm/shared/errors/Refusal';
+import { trimmedUnseen } from '@pbm/shared/merge/trimmedUnseen';
 import { heldIn } from '@pbm/shared/payments/rowFigures';
 import type { BillingDocument, Payment } from '@pbm/shared/records/types';
 import { checkPricing } from '@pbm/shared/writes/checkAmounts';
@@ -34,19 +35,25 @@ function withPaper(
   };
 }
 
+function reprice(
+  state: EndState,
+  plan: WritePlan,
+  merged: BillingDocument,
+): void {
+  const document = priced(plan, withPaper(plan, merged), false);
+  state.set('documents', document.id, document);
+  state.clashes.push(
+    ...trimmedUnseen(merged.instalments, document, [], plan.digits),
+  );
+}
+
 function checkPrices(state: EndState, plan: WritePlan): void {
   for (const resource of ['orders', 'documents'] as const) {
     for (const id of state.changed[resource].keys()) {
       const record = state.get(resource, id);
       if (!record) continue;
       const refusal = refusalOf(() =>
-        'total' in record
-          ? state.set(
-              resource,
-              id,
-              priced(plan, withPaper(plan, record), false),
-            )
-          : checkPricing(record),
+        'total' in record ? reprice(state, plan, record) : checkPricing(record),
       );
       if (refusal) state.leaveOut(resource, id, refusal);
     }

@@ -3,6 +3,7 @@ import { RESOURCES } from '@pbm/shared/records/resources';
 import { CURSOR_HEADER } from '@pbm/shared/records/syncPage';
 import * as field from '@pbm/shared/schemas/fields';
 import { parseInput } from '@pbm/shared/schemas/parseInput';
+import { seenSchema } from '@pbm/shared/writes/Seen';
 import { Router, type Request, type Response } from 'express';
 import { z } from 'zod';
 import { ownerOf } from '../auth/requireSignIn';
@@ -38,21 +39,13 @@ const write = z.object(
   'A write must be an object.',
 );
 
-const seen = z.object({
-  values: values.optional(),
-  removes: z.record(z.string(), z.string()).optional(),
-  isPart: field.flag.optional(),
-  currency: field.shortText.optional(),
-  number: field.shortText.optional(),
-});
-
 const isAllowed = ({ resource, op }: z.output<typeof write>): boolean =>
   resource !== 'me' || op === 'update';
 const ONLY_UPDATED = { path: ['op'], error: 'Settings can only be updated.' };
 
 const scriptWrite = write.refine(isAllowed, ONLY_UPDATED);
 const deviceWrite = write
-  .extend({ seen: seen.optional() })
+  .extend({ seen: seenSchema.optional() })
   .refine(isAllowed, ONLY_UPDATED);
 
 const batchBody = z.object({

@@ -1,3 +1,4 @@
+import { sentAsPrinted } from '../merge/paperInSight';
 import { derivedId } from '../records/derivedId';
 import type { Customer } from '../records/types';
 import type { Change, RecordSource, Write } from '../writes/write';
@@ -22,11 +23,14 @@ const mergeLines = (before: Customer, after: Customer | null): LineFacts[] =>
 
 async function linesOf(
   source: RecordSource,
+  write: Write,
   { resource, id, record }: Change,
 ): Promise<LineFacts[]> {
   if (resource === 'documents') {
     const before = await source.get(resource, id);
-    return before ? documentLines(source, before, record) : [];
+    if (!before) return [];
+    const [was] = record ? sentAsPrinted(write, [before, record]) : [before];
+    return documentLines(source, was, record);
   }
   if (resource === 'payments') {
     const before = await source.get(resource, id);
@@ -108,7 +112,7 @@ export async function rememberChanges(
   if (own?.resource === 'customers' && !own.record)
     return keepNumbers(plan, write);
 
-  const facts = own ? await linesOf(source, own) : [];
+  const facts = own ? await linesOf(source, write, own) : [];
   const lines = facts.map((each) => lineOf(plan, write, each));
   for (const { resource, record } of outcome.changes) {
     const lost =

@@ -2,6 +2,7 @@ import { dequal } from 'dequal';
 import { withWholeItems } from '../model/fillFields';
 import { fieldsOf } from '../model/models';
 import { mapDecimals, RECORD_DECIMALS } from '../records/decimals';
+import type { BillingDocument } from '../records/types';
 import { CREATE_BODIES, PATCH_BODIES } from '../schemas/bodies';
 import { parseInput } from '../schemas/parseInput';
 import { planWrite } from '../writes/planWrite';
@@ -10,6 +11,7 @@ import { countRemovals } from './countRemovals';
 import { itemIds } from './itemIds';
 import { seenValues } from './seenValues';
 import { hasItems, withoutId, type Item, type Values } from './Spot';
+import { digestsOf } from './trimmedUnseen';
 
 const AFTER_EVERY_EDIT = '9999-12-31T00:00:00.000Z';
 
@@ -75,8 +77,10 @@ export function withWhatWasSeen(
     amountsIn(write, { ...opened, ...parsed }),
     amountsIn(write, opened ?? {}),
   );
+  const { instalments = [] } = (opened ?? {}) as Partial<BillingDocument>;
   const seen = {
     ...(opened && { values: seenValues(fields, opened, parsed) }),
+    ...(instalments.length > 0 && { instalments: digestsOf(instalments) }),
     ...(setsAmounts && { currency }),
   };
   return { ...write, body, seen };

@@ -1,6 +1,6 @@
 import { Refusal } from '../errors/Refusal';
 import type { User } from '../records/types';
-import type { Seen } from './write';
+import type { Seen } from './Seen';
 
 /** Refuses amounts that were entered before another device changed the account's currency. */
 export function checkCurrency({ currency }: Seen, user: User): void {

@@ -9,7 +9,9 @@ import {
   takesUnseen,
 } from '../merge/deletionLoses';
 import { PatchMerge } from '../merge/PatchMerge';
+import { settleDocument } from '../merge/settleDocument';
 import type { Values } from '../merge/Spot';
+import { checkTransfer } from '../merge/transferInSight';
 import { withoutGoneLinks } from '../merge/withoutGoneLinks';
 import { DEFAULTS, withWholeItems } from '../model/fillFields';
 import { fieldsOf } from '../model/models';
@@ -159,6 +161,7 @@ export async function planWrite(
   });
   if (write.seen) {
     checkCurrency(write.seen, source.user);
+    if (write.seen.transfer) await checkTransfer(source, write.seen.transfer);
     write = await withoutGoneLinks(source, write);
   }
   if (write.resource === 'me') {
@@ -166,6 +169,8 @@ export async function planWrite(
     if (patch) await updateSettings(plan, patch);
   } else {
     await planRecordWrite(plan, write.resource, write);
+    if (write.resource === 'documents' && write.op === 'update')
+      await settleDocument(plan, write);
     await rememberChanges(plan, given);
   }
   return plan.outcome;

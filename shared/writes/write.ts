@@ -1,20 +1,7 @@
 import type { Instant } from '../dates/day';
 import type { LinkOf, RecordOf, Resource } from '../records/resources';
 import type { User } from '../records/types';
-
-/** What a device's user had in sight when they made a write. Values are as records store them. */
-export interface Seen {
-  /** For an update, what it replaces: see `seenValues`. A field that is left out was not in sight. */
-  values?: Record<string, unknown>;
-  /** For a deletion, what its question counted: see `countRemovals`. */
-  removes?: Record<string, string>;
-  /** The deletion is one of several writes that stand or fall together. */
-  isPart?: boolean;
-  /** Set where the write holds an amount. */
-  currency?: string;
-  /** The number that a document got from this very write, before a restore undid it. */
-  number?: string;
-}
+import type { Seen } from './Seen';
 
 /** One POST, PATCH or DELETE. It is also what waits in a phone's queue. */
 export interface Write {

@@ -1,6 +1,7 @@
 import type { User } from '@pbm/shared/records/types';
 import { fileURLToPath } from 'node:url';
 import { expect, onTestFinished, test } from 'vitest';
+import { callApi } from '../../app/src/sync/callApi';
 import { restore } from '../../backend/backup/restore';
 import { createLogger } from '../../backend/config/createLogger';
 import { createSite } from '../support/createSite';
@@ -14,6 +15,8 @@ import { TestPhone } from './support/TestPhone';
 const BACKUP = fileURLToPath(
   new URL('fixtures/studio-0.1.0.tar.gz', import.meta.url),
 );
+// That release gave this cursor just before the backup's last write, which was a payment.
+const CURSOR_BEFORE_PAYMENT = '2027-01-06T11:32:06.625000788320566Z';
 
 test(
   'a phone and an older backup from 0.1.0 make one whole studio',
@@ -33,6 +36,18 @@ test(
     const backend = await site.start();
     onTestFinished(() => backend.close().then(site.remove));
     phone.account = await signInPhone(backend, stored.user.email);
+    const since = (cursor: string) =>
+      callApi(phone.account.transport, 'GET', `/sync?updatedSince=${cursor}`);
+    expect(await since(CURSOR_BEFORE_PAYMENT)).toMatchObject({
+      changes: {
+        customers: { items: [] },
+        orders: { items: [] },
+        payments: { items: [{}] },
+      },
+    });
+    await expect(
+      since(CURSOR_BEFORE_PAYMENT.replace('566Z', '567Z')),
+    ).rejects.toMatchObject({ code: 'cursor_unknown' });
     await phone.connect();
 
     expect(phone.status).toMatchObject({

@@ -16,6 +16,8 @@ export interface Saved {
   /** What the user changed, and what they had in sight there. */
   entered: Values;
   replaced: Values;
+  /** The instalments in sight on each document whose price or due date they changed. The rules may trim these. */
+  trimmable: Values;
 }
 
 export interface Delivery extends Save, SaveResult {

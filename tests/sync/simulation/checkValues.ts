@@ -47,20 +47,6 @@ function leavesOut(writes: Write[], path: string): boolean {
   );
 }
 
-/** The rules trim an instalment when its document's total falls, whoever lowers it. */
-function mayBeTrimmed({ accepted }: Journal, path: string): boolean {
-  const [documentId, field] = path.split('/');
-  return (
-    field === 'instalments' &&
-    accepted.some(({ writes }) =>
-      writes.some(
-        ({ op, id, body }) =>
-          op === 'update' && id === documentId && 'lines' in body,
-      ),
-    )
-  );
-}
-
 /** An order brings back its hidden customer. */
 const mayBeRestored = ({ accepted }: Journal, id: string): boolean =>
   accepted.some(({ writes }) =>
@@ -104,11 +90,17 @@ export function checkValues(
           merged(replaced.get(path)) === merged(value) &&
           (acceptedKeys.has(key) || !arrived.has(entry)),
       );
+      const isTrimmedInSight =
+        valueAt(current, path) === REMOVED &&
+        saved.some(
+          ({ key = '', trimmable }) =>
+            acceptedKeys.has(key) && trimmable.get(path) === value,
+        );
       assert(
         merged(valueAt(current, path)) === merged(value) ||
           (value === REMOVED && mayBeRestored(journal, path)) ||
           isReplaced ||
-          (valueAt(current, path) === REMOVED && mayBeTrimmed(journal, path)) ||
+          isTrimmedInSight ||
           shown.has(`${path} ${merged(value)}`) ||
           (value === REMOVED && leavesOut(notSaved, path)),
         `Gone unseen: ${entry}, from ${JSON.stringify(save.edits)}`,

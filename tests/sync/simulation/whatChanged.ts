@@ -5,12 +5,16 @@ import { PRESENT, REMOVED, valueAt, valuesOf, type Values } from './valuesOf';
 const within = (values: Values, path: string): [string, string][] =>
   [...values].filter(([other]) => `${other}/`.startsWith(`${path}/`));
 
+const mayTrim = (edit: Edit): boolean =>
+  edit.op === 'update' &&
+  ['lines', 'discount', 'taxRate', 'dueDate'].some((name) => name in edit.body);
+
 /** What a user changed with `edits`, looking at `inSight`. The records in `vanished` left the screen with the save. */
 export function whatChanged(
   edits: Edit[],
   inSight: Values,
   vanished: string[],
-): Pick<Saved, 'entered' | 'replaced'> {
+): Pick<Saved, 'entered' | 'replaced' | 'trimmable'> {
   const entered: Values = new Map();
   const removed = [...vanished];
   for (const edit of edits) {
@@ -35,5 +39,10 @@ export function whatChanged(
     if (valueAt(inSight, path) === value) entered.delete(path);
     else replaced.set(path, valueAt(inSight, path));
   }
-  return { entered, replaced };
+  const trimmable: Values = new Map(
+    edits
+      .filter(mayTrim)
+      .flatMap(({ id }) => within(inSight, `${id}/instalments`)),
+  );
+  return { entered, replaced, trimmable };
 }

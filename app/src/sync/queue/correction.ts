@@ -38,8 +38,10 @@ export function refusedRecord(
   source: Source,
   notSaved: NotSaved,
 ): AnyRecord | undefined {
-  const { atFault, record } = notSaved;
+  const { atFault, record, reason } = notSaved;
   if (!atFault || atFault.op === 'delete') return undefined;
+  // The rest of the save was worked out from records that no longer stand.
+  if (reason.code === 'changed_elsewhere') return undefined;
   const known =
     targetOf(source, atFault) ?? record ?? unshownPayment(atFault, notSaved);
   if (!known) return undefined;

@@ -1,10 +1,13 @@
 import { Refusal } from '@pbm/shared/errors/Refusal';
 import { LIMITS } from '@pbm/shared/limits';
 import { lookAlikes } from '@pbm/shared/merge/lookAlikes';
+import { withPaperInSight } from '@pbm/shared/merge/paperInSight';
+import { withTransfersInSight } from '@pbm/shared/merge/transferInSight';
 import {
   countDeletion,
   withWhatWasSeen,
 } from '@pbm/shared/merge/withWhatWasSeen';
+import { currencyDigits } from '@pbm/shared/money/currency';
 import type { Write } from '@pbm/shared/writes/write';
 import { Layer } from '../cache/Layer';
 import type { LocalStudio } from '../LocalStudio';
@@ -54,6 +57,21 @@ async function toWrite(
   );
 }
 
+/** Lays `write` on `layer`. Where it sends a document, it comes back with what the paper said. */
+async function layWithPaper(
+  local: LocalStudio,
+  layer: Layer,
+  write: Write,
+): Promise<Write> {
+  const before = layer.get('documents', write.id);
+  await layWrite(layer, write, local);
+  const after = layer.get('documents', write.id);
+  const digits = currencyDigits(layer.user.currency);
+  return before && after
+    ? withPaperInSight(write, [before, after], digits)
+    : write;
+}
+
 /** Checks one save against the rules, stores it under `key`, and shows it. A create whose id is known is left out. */
 export async function queueEdits(
   local: LocalStudio,
@@ -72,15 +90,18 @@ export async function queueEdits(
     if (write.op === 'delete' && edits.length > 1) {
       write.seen = { ...write.seen, isPart: true };
     }
-    await layWrite(layer, write, local);
-    writes.push(write);
+    writes.push(await layWithPaper(local, layer, write));
   }
   if (writes.length === 0) return;
 
   const alike = await lookAlikes(sourceOf(layer), writes);
   const save: QueuedSave = {
     key,
-    writes,
+    writes: await withTransfersInSight(
+      writes,
+      sourceOf(overlay),
+      sourceOf(layer),
+    ),
     alike: alike.map(({ otherId }) => otherId),
     place: local.queue.nextPlace(local.clock.now()),
     about: namesAround(writes, layer, overlay),

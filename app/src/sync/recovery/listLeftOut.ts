@@ -1,4 +1,5 @@
 import { toInstant } from '@pbm/shared/dates/day';
+import { groupBy } from '@pbm/shared/lists/groupBy';
 import type { Values } from '@pbm/shared/merge/Spot';
 import { currencyDigits } from '@pbm/shared/money/currency';
 import { derivedId } from '@pbm/shared/records/derivedId';
@@ -43,34 +44,45 @@ function writeBetween(
   };
 }
 
+/** The rows of one transfer stand or fall together, so they are listed as one save. */
+function saveOf(
+  { resource, id }: LeftOut,
+  before: Records,
+  current: Records,
+): string {
+  const row = before.get('payments', id) ?? current.get('payments', id);
+  return row ? (row.transferId ?? id) : resource + id;
+}
+
 /** Lists under Not saved what the backend could not take back. Doing so twice lists nothing twice. */
 export async function listLeftOut(
   local: LocalStudio,
   leftOut: readonly LeftOut[],
   current: Records,
 ): Promise<void> {
-  const { queue, clock, view } = local;
+  const { queue, clock } = local;
+  const { replica } = local.view;
   const at = toInstant(clock.now());
-  for (const each of leftOut) {
-    const write = writeBetween(view.replica, current, each);
-    if (!write) continue;
-    const record = view.replica.get(each.resource, each.id);
+  // Its user had none of the backend's values in sight, so a Retry keeps whatever it replaces as a clash.
+  const seen = { currency: replica.user.currency };
+  const lost = leftOut.flatMap((each) => {
+    const write = writeBetween(replica, current, each);
+    return write ? { ...each, write: { ...write, updatedAt: at, seen } } : [];
+  });
+  const saves = groupBy(lost, (each) => saveOf(each, replica, current));
+  for (const [name, parts] of saves) {
+    const [first] = parts;
+    if (!first) continue;
+    const record = replica.get(first.resource, first.id);
     await queue.put({
-      key: derivedId(local.revision, each.resource, each.id),
+      key: derivedId(local.revision, name),
       place: queue.nextPlace(clock.now()),
-      // Its user had none of the backend's values in sight, so a Retry keeps whatever it replaces as a clash.
-      writes: [
-        {
-          ...write,
-          updatedAt: at,
-          seen: { currency: view.replica.user.currency },
-        },
-      ],
-      about: namesAround([each], view.replica, current),
+      writes: parts.map(({ write }) => write),
+      about: namesAround(parts, replica, current),
       refused: {
-        reason: each.reason,
+        reason: first.reason,
         at,
-        record: record && { ...record, id: write.id },
+        record: record && { ...record, id: first.write.id },
       },
     });
   }
