@@ -210,3 +210,23 @@ test('an invoice answers the quotations before it, unless it is voided', async (
   await studio.update('documents', invoice.id, { status: 'void' });
   expect(pendingOf(studio).awaitingReply).toEqual([first, extra]);
 });
+
+test('a quotation for an addition awaits its reply until it is itself invoiced', async () => {
+  const studio = new TestStudio();
+  const lines = (description: string, unitPrice: number) => ({
+    lines: [{ description, qty: 1, unitPrice }],
+  });
+  const quote = (description: string, price: number) =>
+    studio.sent(0, { kind: 'quotation', ...lines(description, price) });
+  await studio.order(lines('Coverage', 3000));
+  await quote('Coverage', 3200);
+  const album = await quote('Album', 500);
+  const prints = await quote('Prints', 80);
+
+  await studio.sent(0, lines('Balance', 3000));
+  expect(pendingOf(studio).awaitingReply).toEqual([album, prints]);
+  await studio.sent(0, lines('Album', 450));
+  expect(pendingOf(studio).awaitingReply).toEqual([prints]);
+  await studio.sent(0, lines('As quoted', 80));
+  expect(pendingOf(studio).awaitingReply).toEqual([]);
+});

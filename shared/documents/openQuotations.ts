@@ -1,32 +1,64 @@
-import { later, type Instant } from '../dates/day';
+import type { Instant } from '../dates/day';
 import { isClosed } from '../orders/orderBilling';
 import type { BillingDocument, Order } from '../records/types';
 import { isLiveInvoice } from './invoiceBalance';
+import { orderAsLines } from './orderAsLines';
+
+const wentOutAt = ({ sentAt, createdAt }: BillingDocument): Instant =>
+  sentAt ?? createdAt;
+
+/** Whether it offers only things that the order does not have, such as an album after the wedding. */
+function isAddition(
+  quotation: BillingDocument,
+  order: Order,
+  invoice: BillingDocument,
+): boolean {
+  if (order.lines.length === 0 || invoice.total === quotation.total)
+    return false;
+  const bought = new Set(
+    [...order.lines, ...orderAsLines(order.lines), ...invoice.lines].map(
+      ({ description }) => description,
+    ),
+  );
+  return !quotation.lines.some(({ description }) => bought.has(description));
+}
 
 /**
- * The draft and sent quotations that a reply could still matter to. That ends when their order
- * is closed or deleted, or is invoiced after they went out.
+ * The draft and sent quotations that a reply could still matter to. That ends when their order is
+ * closed or deleted, or is invoiced after they went out. An addition outlasts the order's own invoices.
  */
 export function openQuotations(
   documents: readonly BillingDocument[],
   orders: readonly Order[],
 ): BillingDocument[] {
-  const unanswered: BillingDocument[] = [];
-  const lastInvoiced = new Map<string | null, Instant>();
+  const openOrders = new Map<string | null, Order>();
+  for (const order of orders)
+    if (!isClosed(order)) openOrders.set(order.id, order);
+
+  const unanswered: [BillingDocument, Order][] = [];
+  const invoices = new Map<Order, BillingDocument[]>();
   for (const document of documents) {
-    const { kind, status, orderId, sentAt, createdAt } = document;
-    if (kind === 'quotation') {
-      if (status === 'draft' || status === 'sent') unanswered.push(document);
-    } else if (isLiveInvoice(document)) {
-      const before = lastInvoiced.get(orderId) ?? '';
-      lastInvoiced.set(orderId, later(before, sentAt ?? createdAt));
+    const { kind, status, orderId } = document;
+    const order = openOrders.get(orderId);
+    if (!order) continue;
+    if (isLiveInvoice(document)) {
+      const ofOrder = invoices.get(order) ?? [];
+      ofOrder.push(document);
+      invoices.set(order, ofOrder);
+    } else if (kind === 'quotation' && ['draft', 'sent'].includes(status)) {
+      unanswered.push([document, order]);
     }
   }
-  const open = new Set<string | null>();
-  for (const order of orders) if (!isClosed(order)) open.add(order.id);
-  return unanswered.filter(
-    ({ orderId, sentAt, createdAt }) =>
-      open.has(orderId) &&
-      (lastInvoiced.get(orderId) ?? '') <= (sentAt ?? createdAt),
-  );
+  return unanswered
+    .filter(
+      ([quotation, order]) =>
+        !invoices
+          .get(order)
+          ?.some(
+            (invoice) =>
+              wentOutAt(invoice) > wentOutAt(quotation) &&
+              !isAddition(quotation, order, invoice),
+          ),
+    )
+    .map(([quotation]) => quotation);
 }
