@@ -146,6 +146,45 @@ test('its owner alone can page through an album, which counts no view', async ()
   expect((await api.read('share-links', link.id)).views).toBe(0);
 });
 
+test('the owner sees a damaged photo exactly as the client will', async () => {
+  const noise = { type: 'gaussian', mean: 60, sigma: 30 } as const;
+  const photo = await sharp({
+    create: {
+      width: 600,
+      height: 600,
+      channels: 3,
+      background: 'black',
+      noise,
+    },
+  })
+    .jpeg()
+    .toBuffer();
+  const cutOff = photo.subarray(0, photo.length / 4);
+  const album = await readyAlbum(api, [{ photo }, { photo: cutOff }]);
+  const bytesAt = async (url: string, headers = {}) =>
+    Buffer.from(await (await fetch(url, { headers })).arrayBuffer());
+  const [whole, damaged] = await Promise.all(
+    [1, 2].map((page) =>
+      bytesAt(`${backend.url}/albums/${album.id}/pages/${page}`, {
+        Authorization: `Bearer ${api.token}`,
+      }),
+    ),
+  );
+  const brightness = async (image: Buffer) =>
+    (await sharp(image).stats()).channels[0].mean;
+  expect(await brightness(damaged)).toBeGreaterThan(
+    (await brightness(whole)) + 20,
+  );
+
+  const { token } = await dayLink(api, album.id);
+  const { pages } = await api.ok<{ pages: { url: string }[] }>(
+    'GET',
+    `/view/${token}`,
+  );
+  const clients = await bytesAt(new URL(pages[1].url, backend.url).href);
+  expect(clients.equals(damaged)).toBe(true);
+});
+
 test('a request without the file gets 400 and changes nothing', async () => {
   const { id } = await newAlbum(api);
   const unfinished = beginUpload(id);

@@ -267,12 +267,15 @@ test('the owner pages through an album, retries a page and renames it, and a ref
   backend,
   expectError,
 }) => {
-  expectError(/ERR_FAILED|404|409/);
+  expectError(/404|409|503/);
   const album = await readyAlbum(account, plainPages(3));
   const link = await dayLink(account, album.id);
-  await app.route('**/pages/1', (route) => route.abort(), { times: 1 });
+  await app.route('**/pages/1', (route) => route.fulfill({ status: 503 }));
   await app.goto(`/app/albums/${album.id}`);
-  await expect(shown(app, 'This page did not load.')).toBeVisible();
+  await expect(
+    shown(app, /^This page did not load\. The server is down/),
+  ).toBeVisible();
+  await app.unroute('**/pages/1');
   await tap(app, 'Retry');
   await expect(app.getByAltText('Page 1')).toHaveJSProperty(
     'naturalHeight',

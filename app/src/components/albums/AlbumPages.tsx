@@ -5,7 +5,9 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSession } from '@/hooks/useSession';
 import { useTheme } from '@/hooks/useTheme';
-import { callApi } from '@/sync/callApi';
+import { callApi, Unreachable } from '@/sync/callApi';
+import { OFFLINE } from '@/sync/failureWords';
+
 import { RADIUS } from '@/theme/tokens';
 import { Banner } from '../ui/Banner';
 import { IconButton } from '../ui/IconButton';
@@ -13,10 +15,18 @@ import { Column, Row } from '../ui/layout';
 import { ThemedText } from '../ui/ThemedText';
 import { openUpload } from './openUpload';
 
+/** Empty where the server now sends the image, which `callApi` takes for a stranger's reply. */
+function describeCause(error: unknown, online: boolean): string {
+  if (error instanceof Refusal) return error.message;
+  if (!(error instanceof Unreachable) || error.status === 200) return '';
+  return error.status || online ? error.message : OFFLINE;
+}
+
 function PageImage({ album, page }: { album: Album; page: number }): ReactNode {
-  const { serverUrl, token, transport } = useSession();
+  const { serverUrl, token, transport, sync } = useSession();
   const { colors } = useTheme();
   const [trouble, setTrouble] = useState<'failed' | 'lost' | null>(null);
+  const [cause, setCause] = useState('');
   const path = `/albums/${album.id}/pages/${page}`;
   // Held, since the web build loads the image again for each new object.
   const [source] = useState({
@@ -26,10 +36,12 @@ function PageImage({ album, page }: { album: Album; page: number }): ReactNode {
 
   function findCause(): void {
     setTrouble('failed');
+    setCause('');
     // An image's error does not carry the backend's answer.
     callApi(transport, 'GET', path).catch((error: unknown) => {
       if (error instanceof Refusal && error.code === 'not_found')
         setTrouble('lost');
+      else setCause(describeCause(error, sync.status().online));
     });
   }
 
@@ -49,7 +61,7 @@ function PageImage({ album, page }: { album: Album; page: number }): ReactNode {
       {trouble === 'failed' && (
         <Banner
           tone="warning"
-          message="This page did not load."
+          message={`This page did not load. ${cause}`.trim()}
           action={{ label: 'Retry', onPress: () => setTrouble(null) }}
         />
       )}
