@@ -1,5 +1,6 @@
 import { existsSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
+import { mayUse } from '../auth/admission';
 import type { Settings } from '../config/readSettings';
 import { createBackend } from '../createBackend';
 import { users } from '../db/models/users';
@@ -28,14 +29,15 @@ export async function serve(settings: Settings): Promise<void> {
     db,
     settings: { publicUrl },
   } = backend.services;
-  const isEmpty = (await db.$count(users)) === 0;
+  const accounts = await db.select({ email: users.email }).from(users);
+  const shutOut = accounts.filter(({ email }) => !mayUse(settings, email));
 
   console.log(
     `Photographer Business Manager is at ${publicUrl}${webDir ? '/app/' : ''}`,
   );
   if (publicUrl !== backend.url) console.log(`Listening on ${backend.url}`);
   console.log(`Data folder: ${settings.dataDir}`);
-  if (isEmpty)
+  if (accounts.length === 0)
     console.log(
       `This studio is new and empty. If you expected your records, check ${settings.databaseUrl ? 'DATABASE_URL' : 'DATA_DIR'}.`,
     );
@@ -43,6 +45,11 @@ export async function serve(settings: Settings): Promise<void> {
     console.log('SMTP_URL is not set, so sign-in codes appear here.');
   else if (!settings.allowedEmails)
     console.log('ALLOWED_EMAILS is not set, so no new account can be opened.');
+
+  for (const { email } of shutOut)
+    console.log(
+      `ALLOWED_EMAILS does not list ${email}, so that account cannot be used.`,
+    );
 
   await stopped;
   if (settings.databaseUrl) exitAfterGrace();

@@ -60,6 +60,12 @@ test(
       code: 0,
       stderr: '',
     });
+    server = await serveCli({
+      ...site.environment,
+      ALLOWED_EMAILS: 'other@example.com',
+    });
+    expect((await server.stop()).stdout).toContain(`does not list ${email}`);
+
     server = await serveCli(site.environment);
     expect(await (await signIn(server, email)).totals(customerId)).toBe(
       '1000.00 / 400.00 / 600.00',
