@@ -1,3 +1,4 @@
+import * as xlsx from '@e965/xlsx';
 import type { Page } from '@playwright/test';
 import { expectAccessible } from './support/expectAccessible';
 import {
@@ -25,7 +26,7 @@ HR-0414;Kofi Osei;07/08/2025;07/09/2025;ask;;
 HR-0415;Kofi Osei;07/08/2025;01/08/2025;90,00;;
 Total;;;;1.590,00;250,00;700,00`;
 
-async function pick(page: Page, name: string, text: string) {
+async function pick(page: Page, name: string, text: string | Buffer) {
   const chooser = page.waitForEvent('filechooser');
   await tap(page, /^Choose (a|another) file$/);
   await (
@@ -119,6 +120,33 @@ test('an empty account moves in, takes a payment and prints a statement, and a s
     await goBack(other);
     await expect(button(other, /^Lena Voss/)).toHaveCount(0);
   });
+});
+
+test('a workbook’s other sheets are named, and offered in turn', async ({
+  app: page,
+}) => {
+  const book = xlsx.utils.book_new();
+  for (const year of ['2024', '2025']) {
+    const rows = [
+      ['Invoice', 'Client', 'Date', 'Total', 'Paid'],
+      [`${year}-1`, 'Kofi Osei', `${year}-03-14`, 100, 0],
+    ];
+    xlsx.utils.book_append_sheet(book, xlsx.utils.aoa_to_sheet(rows), year);
+  }
+  await openTab(page, 'Customers');
+  await tap(page, 'Import from a file');
+  await pick(
+    page,
+    'Books.xlsx',
+    xlsx.write(book, { type: 'buffer' }) as Buffer,
+  );
+  await expect(shown(page, 'Import the others in turn: “2025”.')).toBeVisible();
+  await tap(page, 'Import');
+  await tap(page, 'Go on to the sheet “2025”');
+  await expect(shown(page, 'This adds 1 invoice')).toBeVisible();
+  await tap(page, 'Import');
+  await expect(shown(page, 'Added 1 invoice')).toBeVisible();
+  await expect(button(page, /^Go on to the sheet/)).toHaveCount(0);
 });
 
 test('the next invoice number is raised in Settings, and never lowered', async ({

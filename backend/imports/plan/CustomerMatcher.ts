@@ -1,4 +1,5 @@
 import { LIMITS } from '@pbm/shared/limits';
+import { groupBy } from '@pbm/shared/lists/groupBy';
 import { DEFAULTS } from '@pbm/shared/model/fillFields';
 import { survivorIdOf } from '@pbm/shared/people/survivorOf';
 import type { Customer } from '@pbm/shared/records/types';
@@ -12,6 +13,9 @@ import type { ImportPlan } from './ImportPlan';
 /** A name that more customers have is a placeholder, such as "Guest", and tells nothing. */
 const MOST_NAMESAKES = 50;
 
+/** An e-mail that a file gives to more names is a stand-in, or the studio's own. A couple may share one. */
+const MOST_NAMES_FOR_EMAIL = 3;
+
 export const nameKey = (name: string): string =>
   foldText(name).replace(/\s+/g, ' ').trim();
 
@@ -24,6 +28,19 @@ const phoneKey = (phone: string | null): string =>
 const differ = (a: string, b: string): boolean =>
   a !== '' && b !== '' && a !== b;
 
+const standInEmails = (people: Person[]): Set<string> =>
+  new Set(
+    [...groupBy(people, ({ email }) => emailKey(email))].flatMap(
+      ([email, all]) =>
+        email &&
+        all.length > MOST_NAMES_FOR_EMAIL &&
+        new Set(all.map(({ name }) => nameKey(name))).size >
+          MOST_NAMES_FOR_EMAIL
+          ? email
+          : [],
+    ),
+  );
+
 /** Finds or adds the customer for each person: by e-mail, else by a name that only one can have. */
 export class CustomerMatcher {
   private readonly plan: ImportPlan;
@@ -34,8 +51,11 @@ export class CustomerMatcher {
   /** The id that this file gives each customer. Two ids are two customers. */
   private readonly sourceIds = new Map<string, string>();
 
-  constructor(plan: ImportPlan, memories: ImportMemory[]) {
+  private readonly standIns: Set<string>;
+
+  constructor(plan: ImportPlan, memories: ImportMemory[], people: Person[]) {
     this.plan = plan;
+    this.standIns = standInEmails(people);
     this.earlier = new Map(
       memories.flatMap(({ people }) => Object.entries(people)),
     );
@@ -96,11 +116,21 @@ export class CustomerMatcher {
           ? []
           : (this.plan.customers.get(id) ?? []),
       );
-    const withEmail = among(this.byEmail.get(emailKey(email)));
-    const byEmail =
-      withEmail.find((each) => nameKey(each.name) === nameKey(name)) ??
-      withEmail[0];
-    if (byEmail) return byEmail;
+    const withEmail = this.standIns.has(emailKey(email))
+      ? []
+      : among(this.byEmail.get(emailKey(email)));
+    const sameName = withEmail.find(
+      (each) => nameKey(each.name) === nameKey(name),
+    );
+    if (sameName) return sameName;
+    if (withEmail[0]) {
+      if (name !== email)
+        this.plan.notices.add(
+          'a customer with another name has this e-mail, so the row is theirs.',
+          row,
+        );
+      return withEmail[0];
+    }
 
     const namesakes = this.byName.get(nameKey(name));
     const fitting = among(

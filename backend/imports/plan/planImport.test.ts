@@ -123,6 +123,51 @@ const BALANCE = ['Client,Balance,As of', 'Ada,500,2025-06-30'];
 describe('nothing doubles', () => {
   test.each<[string, string[][], string]>([
     [
+      'a list again, after a spreadsheet dropped its numbers’ zeros',
+      [
+        ['Invoice,Client,Date,Total', '#0005,Ada,2025-01-10,100'],
+        [
+          'Invoice,Client,Date,Total',
+          '5,Ada,2025-01-10,100',
+          '05,Ada,2025-03-10,7',
+        ],
+      ],
+      '107 0 107 0 0',
+    ],
+    [
+      'payments, then their invoice with its number spelled another way',
+      [
+        ['Payment date,Client,Invoice,Amount', '2025-01-20,Ada,5,60'],
+        ['Invoice,Client,Date,Total,Paid', '#0005,Ada,2025-01-10,100,60'],
+      ],
+      '100 60 40 0 0',
+    ],
+    [
+      'a list without numbers, then with them',
+      [
+        ['Client,Date,Total,Paid', 'Ada,2025-01-10,100,0'],
+        [
+          'Invoice,Client,Date,Total',
+          '1,Ada,2025-01-10,100',
+          '2,Ada,2025-01-10,100',
+        ],
+      ],
+      '200 0 200 0 0',
+    ],
+    [
+      'a list with numbers, then without',
+      [INVOICES, ['Client,Date,Total,Paid', 'Ada,2025-01-10,1000,1000']],
+      '1800 1300 500 0 1300',
+    ],
+    [
+      'one payment for several invoices',
+      [
+        INVOICES,
+        ['Payment date,Client,Invoice,Amount', '2025-03-01,Ada,"A1, A2",1800'],
+      ],
+      '1800 1800 0 0 0',
+    ],
+    [
       'open items, with a payment that is partly applied',
       [
         [
@@ -354,3 +399,24 @@ test('any files keep the rules of money, add nothing a second time, and are undo
     { seed: 12, numRuns: 300 },
   );
 }, 600_000);
+
+test('an e-mail that stands in for many customers joins none of them, and a couple’s joins the two', async () => {
+  const file = [
+    'Name,Email',
+    ...['Ada', 'Bo', 'Cy', 'Di', 'Ada'].map(
+      (name) => `${name},none@example.com`,
+    ),
+    'Ed,home@example.com',
+    'Flo,home@example.com',
+  ];
+  const account = new Account();
+  await account.take(...file);
+  expect(account.records.customers.map(({ name }) => name)).toEqual([
+    'Ada',
+    'Bo',
+    'Cy',
+    'Di',
+    'Ed',
+  ]);
+  expect((await account.take(...file)).changes).toEqual([]);
+});

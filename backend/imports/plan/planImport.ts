@@ -51,7 +51,7 @@ function* steps(
   account: AccountState,
   file: FileContents,
 ): Generator<void> {
-  const matcher = new CustomerMatcher(plan, account.memories);
+  const matcher = new CustomerMatcher(plan, account.memories, file.people);
   for (const person of file.people) {
     const { before } = plan.customers;
     const count = before.size;

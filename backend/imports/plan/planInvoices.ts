@@ -13,6 +13,7 @@ import {
   type InvoiceBook,
 } from './InvoiceBook';
 import { Replaceable } from './Replaceable';
+import { lastUnlistedDay, sameInvoice, unnumberedTwins } from './sameInvoice';
 
 /** Payments that an earlier file brought before their invoices, and that are still held. */
 interface Strays {
@@ -126,6 +127,8 @@ export function* planInvoices(
       ),
       held: heldIn(stored),
     };
+    const takeTwin = unnumberedTwins(plan, book, customerId, own);
+    const lastUnlisted = lastUnlistedDay(plan, book, customerId, own);
     for (const entry of own) {
       const { number, person, issueDate, total, title } = entry;
       const key = plan.identify(
@@ -134,16 +137,24 @@ export function* planInvoices(
         nameKey(person.name),
         ...(number ? [] : [issueDate, total, title]),
       );
-      const current = number ? book.find(number) : undefined;
+      const current = sameInvoice(plan, book, customerId, entry);
+      const twin = current ? undefined : takeTwin(entry);
       const rows = (current && rowsOf.get(current.id)) ?? [];
       const reason = !current
-        ? plan.wasImported(key) && 'It was imported before.'
+        ? (plan.wasImported(key) && 'It was imported before.') ||
+          (twin && `It is here already, as invoice ${twin.number}.`)
         : current.customerId === customerId
           ? clashWith(plan, book, current, entry, rows)
           : book.describeClash(current);
       if (reason) {
         plan.skip(entry, reason);
         continue;
+      }
+      if (!current && entry.paid > 0 && issueDate <= lastUnlisted) {
+        plan.notices.add(
+          'payments imported earlier made invoices with other numbers for this customer. If they paid this one, undo that import and take this file first.',
+          entry.row,
+        );
       }
       settleAsListed(
         plan,

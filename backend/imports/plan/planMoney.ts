@@ -152,6 +152,26 @@ function ownerOf(
   return null;
 }
 
+/** A payment that names several invoices does not say how much each got, so it goes to the oldest. */
+function withOneInvoice(
+  plan: ImportPlan,
+  book: InvoiceBook,
+  entry: MoneyEntry,
+): MoneyEntry {
+  const { person, invoiceNumber } = entry;
+  if (
+    !person ||
+    !/\d\s*(?:[,;&+]|and)\s*\S*\d/.test(invoiceNumber) ||
+    book.find(invoiceNumber)
+  )
+    return entry;
+  plan.notices.add(
+    'it names several invoices, so it goes to the customer’s oldest first.',
+    entry.row,
+  );
+  return { ...entry, invoiceNumber: '' };
+}
+
 /** Adds a file's payments, refunds, credits and tips, one customer at a time. */
 export function* planMoney(
   plan: ImportPlan,
@@ -159,9 +179,9 @@ export function* planMoney(
   matcher: CustomerMatcher,
   entries: MoneyEntry[],
 ): Generator<void> {
-  const byDate = entries.toSorted((a, b) =>
-    compareText(a.date ?? '', b.date ?? ''),
-  );
+  const byDate = entries
+    .map((each) => withOneInvoice(plan, book, each))
+    .sort((a, b) => compareText(a.date ?? '', b.date ?? ''));
   for (const [customerId, all] of groupBy(byDate, (entry) =>
     ownerOf(plan, book, matcher, entry),
   )) {

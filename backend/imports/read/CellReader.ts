@@ -15,6 +15,10 @@ import { readYesOrNo } from './words';
 // Accounting formats write nothing as a dash, also after a currency sign.
 const NOTHING = /^\p{Sc}?\s*[-–—]*\s*\p{Sc}?$/u;
 
+// What people and products write where there is no number.
+const NO_IDENTIFIER =
+  /^(?:#?n[/.]?a\.?|none|null|tb[acd]|pending|yes|no|\?+)$/i;
+
 /** Reads a table's cells by what their columns mean. */
 export class CellReader {
   private readonly places = new Map<Meaning, number[]>();
@@ -67,6 +71,18 @@ export class CellReader {
     return this.text(row, meaning).replace(/\s+/g, (gap) =>
       /[^ ]/.test(gap) ? ' ' : gap,
     );
+  }
+
+  /** An invoice's number or a customer's ID, or empty text where the cell says that there is none. */
+  identifier(row: Row, meaning: Meaning): string {
+    const text = this.line(row, meaning);
+    return NO_IDENTIFIER.test(text) ? '' : text;
+  }
+
+  /** Null where the cell holds no rate from 0 to 100. */
+  percent(row: Row, meaning: Meaning): number | null {
+    const rate = parseFloat(this.text(row, meaning).replace(',', '.'));
+    return rate >= 0 && rate <= 100 ? rate : null;
   }
 
   flag(row: Row, meaning: Meaning): boolean | null {

@@ -13,7 +13,7 @@ import { needsChoice, quoted } from './problems';
 import type { Cell } from './Sheet';
 
 const AMOUNT_MEANING =
-  /total|tax$|discount|^paid$|credited|balance|refunded|tip|unapplied|price/i;
+  /total|tax$|discount$|^paid$|credited|balance|refunded|tip|unapplied|price/i;
 const FINER_THAN_CENTS: readonly Meaning[] = ['unitPrice', 'tax', 'lineTax'];
 const DATE_IN_DIGITS = /^\d{1,2}[-/. ]+\d{1,2}[-/. ]+\d{2,4}\b/;
 
@@ -58,7 +58,7 @@ export class Spelling {
   ) {
     const dates = textsUnder(table, columns, ({ meaning, heading, values }) =>
       meaning
-        ? /date$/i.test(meaning)
+        ? /date$|^depositPaid$/i.test(meaning)
         : /date|created/i.test(heading) &&
           values.some((each) => DATE_IN_DIGITS.test(each)),
     );

@@ -1,4 +1,5 @@
 import type { Columns, Meaning } from '@pbm/shared/imports/columnMeanings';
+import { withAmountsCompared } from './compareAmounts';
 import { readDay } from './dates';
 import type { Table } from './findTable';
 import { matchHeading, type HeadingMatch } from './headings';
@@ -10,6 +11,8 @@ export interface Column extends Partial<HeadingMatch> {
   heading: string;
   /** Its first few different values. */
   values: string[];
+  /** True where it is empty in a row that lists something. */
+  hasGaps: boolean;
   /** True once the user has said what it means. */
   chosen?: boolean;
 }
@@ -27,19 +30,36 @@ function sample({ rows }: Table, index: number): string[] {
   return [...values];
 }
 
+const hasGaps = ({ rows }: Table, index: number): boolean =>
+  rows
+    .slice(0, SAMPLED_VALUES)
+    .some((row) => !row.cells[index] && filledTexts(row).length > 2);
+
 const mostly = (values: string[], fits: (text: string) => unknown): boolean =>
   values.filter(fits).length > values.length / 2;
 
 const isDate = (text: string): boolean =>
   !readNumber(text) && Object.values(readDay(text)).some(Boolean);
 
+// Rows are matched by e-mail, so one that is not the customer's would join strangers.
+const SOMEONE_ELSE =
+  /supplier|vendor|seller|merchant|studio|owner|staff|employee|sales|photographer|planner|venue|user|member|assign|creat|modif|sender|refer|^(to|b?cc)\b/i;
+
 /** Some headings mean one thing or another by what stands under them. */
 function meaningByValues({
   heading,
   meaning,
+  hint,
   values,
 }: Column): Meaning | undefined {
   const isFlag = mostly(values, readYesOrNo);
+  if (
+    hint === 'deposit' &&
+    (mostly(values, isDate) || mostly(values, readStatus))
+  )
+    return 'depositPaid';
+  if (meaning === 'discount' && mostly(values, (text) => text.includes('%')))
+    return 'discountRate';
   if (meaning === 'paid' && mostly(values, isDate)) return 'paidDate';
   if (meaning === 'paid' && mostly(values, readStatus)) return 'status';
   if (meaning === 'openingBalance' && isFlag) return 'broughtForward';
@@ -51,7 +71,11 @@ function meaningByValues({
   if (meaning === 'dueDate' && /^(payment |invoice )?due$/i.test(heading))
     return values.some(isDate) ? meaning : 'balance';
   const isEmail = mostly(values, (text) => /^\S+@\S+\.\S+$/.test(text));
-  if (isEmail && (!meaning || /^contact$/i.test(heading))) return 'email';
+  if (
+    isEmail &&
+    (meaning ? /^contact$/i.test(heading) : !SOMEONE_ELSE.test(heading))
+  )
+    return 'email';
   return meaning;
 }
 
@@ -77,19 +101,19 @@ function withNameColumn(columns: Column[], { rows }: Table): Column[] {
 export function describeColumns(table: Table, chosen: Columns = {}): Column[] {
   const columns = table.headings.map((heading, index): Column => {
     const match = matchHeading(heading);
-    const column = { heading, values: sample(table, index), ...match };
+    const seen = {
+      heading,
+      values: sample(table, index),
+      hasGaps: hasGaps(table, index),
+    };
+    const column = { ...seen, ...match };
     const choice = Object.hasOwn(chosen, heading) ? chosen[heading] : undefined;
     const meaning = meaningByValues(column);
     if (choice === undefined) return { ...column, meaning };
     // A guess that is sent back keeps what its heading hints at.
     return choice === meaning
       ? { ...column, meaning, chosen: true }
-      : {
-          heading,
-          values: column.values,
-          meaning: choice ?? undefined,
-          chosen: true,
-        };
+      : { ...seen, meaning: choice ?? undefined, chosen: true };
   });
-  return withNameColumn(columns, table);
+  return withAmountsCompared(withNameColumn(columns, table), table);
 }

@@ -15,7 +15,7 @@ const FOOTER =
   /^(?:```|(?:accrual|cash) basis\b|(?:report )?(?:generated|exported|printed)(?: on| at| by|:)|page \d+|\d+ (?:rows|records|customers|contacts|clients)$)|\b\d{4},? (?:at )?\d{1,2}:\d\d/;
 
 export const numberOf = (cells: CellReader, row: Row): string =>
-  cells.line(row, 'invoiceNumber') || cells.line(row, 'number');
+  cells.identifier(row, 'invoiceNumber') || cells.identifier(row, 'number');
 
 /** The rows of a table without its totals, footers and the headings of its groups. */
 export function entryRows(

@@ -16,6 +16,8 @@ export interface Table {
   /** One for each column, and no two alike. */
   headings: string[];
   rows: Row[];
+  /** The rows of other tables on the same sheet, which these headings do not describe. */
+  strayRows: Row[];
 }
 
 const MOST_COLUMNS = 500;
@@ -49,6 +51,18 @@ function nameColumns({ cells }: Row, count: number): string[] {
   });
 }
 
+/** Further headings stand after a gap or a title, and have no amount or date among them. */
+function startsTable(row: Row, place: number, rows: Row[]): boolean {
+  const before = rows[place - 1];
+  if (before?.number === row.number - 1 && filledTexts(before).length > 1)
+    return false;
+  const texts = filledTexts(row);
+  return (
+    !texts.some((text) => /^[\d\p{Sc}(-]|@/u.test(text)) &&
+    rateRow(row, {}) >= Math.max(3, texts.length / 2)
+  );
+}
+
 export function findTable({ rows }: Sheet, chosen: Columns = {}): Table {
   const ratings = rateTop(rows, chosen);
   const at = ratings.indexOf(Math.max(...ratings));
@@ -56,17 +70,20 @@ export function findTable({ rows }: Sheet, chosen: Columns = {}): Table {
   const topTexts = filledTexts(top).join();
   const [firstHeading] = filledTexts(top);
   // A printed report repeats its headings on every page.
-  const body = rows
-    .slice(at + 1)
-    .filter(
-      (row) =>
-        !row.cells.includes(firstHeading) ||
-        filledTexts(row).join() !== topTexts,
-    );
+  const isTop = (row: Row): boolean =>
+    row.cells.includes(firstHeading) && filledTexts(row).join() === topTexts;
+  const [titles, body, strayRows]: [Row[], Row[], Row[]] = [[], [], []];
+  let part = titles;
+  rows.forEach((row, place) => {
+    if (place === at || isTop(row)) part = body;
+    else if (startsTable(row, place, rows)) part = strayRows;
+    else part.push(row);
+  });
   if (body.length > LIMITS.importRows) throw tooManyRows();
   return {
-    titles: rows.slice(0, at).flatMap(filledTexts),
+    titles: titles.flatMap(filledTexts),
     headings: nameColumns(top, Math.min(top.cells.length, MOST_COLUMNS)),
     rows: body,
+    strayRows: strayRows.filter((row) => filledTexts(row).length > 1),
   };
 }

@@ -4,6 +4,28 @@ import type { Column } from './describeColumns';
 import type { Hint } from './headings';
 import { readRowType, readStatus } from './words';
 
+/** Quotations and expenses have names, dates and amounts too, and would pass for invoices or payments. */
+export function otherRecordsIn(columns: Column[]): string | undefined {
+  const filled = columns.filter(({ values }) => values.length > 0);
+  const isHeaded = (words: RegExp): boolean =>
+    filled.some(({ heading }) => words.test(heading));
+  if (
+    filled.some(
+      ({ meaning }) => meaning === 'invoiceNumber' || meaning === 'type',
+    )
+  )
+    return undefined;
+  if (isHeaded(/^(quot(e|ation)|estimate)[ _]?(number|no\b|#)/i))
+    return 'quotations';
+  const isPaidOut =
+    (isHeaded(/^(expense|bill)[ _](date|amount)/i) &&
+      isHeaded(/vendor|supplier|merchant|expense/i)) ||
+    (isHeaded(/^(payee|vendor|supplier|merchant)([ _]?name)?$/i) &&
+      isHeaded(/category/i) &&
+      !isHeaded(/customer|client/i));
+  return isPaidOut ? 'expenses' : undefined;
+}
+
 /** Tells from its columns what a file lists. `titles` are its name and what stands above its table. */
 export function guessKind(
   columns: Column[],
@@ -17,10 +39,13 @@ export function guessKind(
     columns.flatMap((each) => (each.meaning === meaning ? each.values : []));
   const isTitled = (words: RegExp): boolean => words.test(titles.join(' '));
 
+  const types = valuesOf('type').map(readRowType);
   const hasBalance = has('balance', 'openingBalance', 'agedBalance');
   const hasPrice = has('total', 'lineTotal', 'lineSubtotal', 'unitPrice');
   if (!hasBalance && !hasPrice && !has('subtotal', 'paid')) {
-    return has('invoiceNumber') ? 'invoices' : 'customers';
+    return has('invoiceNumber') || types.includes('invoice')
+      ? 'invoices'
+      : 'customers';
   }
   if (valuesOf('accountType').some((type) => /receivable/i.test(type)))
     return 'invoices';
@@ -38,7 +63,6 @@ export function guessKind(
     return hasPrice ? undefined : 'customers';
   }
 
-  const types = valuesOf('type').map(readRowType);
   if (types.includes('payment') && !types.includes('invoice'))
     return 'payments';
   if (has('paid') && !hasPrice && !hasBalance) {
@@ -54,7 +78,14 @@ export function guessKind(
       ({ meaning, hint }) =>
         meaning === 'date' && (!hint || hint === 'invoices'),
     );
-    return isIssued && !isTitled(/payment/i) ? 'invoices' : 'payments';
+    // Every payment has its day. Among shoots, one without is not paid yet.
+    const isAwaited =
+      has('date') &&
+      !has('method') &&
+      columns.some(({ meaning, hasGaps }) => meaning === 'paidDate' && hasGaps);
+    return (isIssued || isAwaited) && !isTitled(/payment/i)
+      ? 'invoices'
+      : 'payments';
   }
   if (hints('invoices')) return 'invoices';
   if (isTitled(/payment|receipt/i)) return 'payments';

@@ -3,11 +3,18 @@ import { isCurrency } from '@pbm/shared/money/currency';
 import { foldText } from '@pbm/shared/search/foldText';
 
 /** What a heading also tells about its file, or about how far it can be trusted. */
-export type Hint = 'invoices' | 'payments' | 'lastResort' | 'recordDate';
+export type Hint =
+  | 'invoices'
+  | 'payments'
+  | 'lastResort'
+  | 'recordDate'
+  | 'deposit'
+  | 'instalment';
 
 const WHO = '(?:customer|client|contact|buyer|billto|billing)';
 const OF = `(?:${WHO}|primary|main|home|work|business|other|mailing|postal|po)*`;
 const NO = '(?:number|num|no|nr|nbr)';
+const PART = '(?:payment|install?ment)';
 const INV = '(?:invoice|inv)';
 const TAX = '(?:(?:sales)?tax(?:es)?|vat|[ghpq]st|mwst|ust|tva|iva|btw|moms)';
 const WITH_TAX = `(?:(?:inc|incl|including|with)${TAX})`;
@@ -25,6 +32,8 @@ const SYNONYMS: [Meaning, string, Hint?][] = [
   ['customer', 'contact(?:full)?name|billingname|organi[sz]ation|couples?(?:names?)?|bride(?:and)?groom|kunden?(?:name)?|clientes?|klant(?:naam)?|nomduclient|nombredelcliente'],
   ['customer', '(?:full)?names?|leadname|party(?:name)?|nomcomplet|nombrecompleto|nomecompleto'],
   ['customer', 'contact|payer(?:name)?|payee|paidby|receivedfrom|recipient(?:name)?|buyer(?:name)?|debtor|family|who|nom|nombre|nome|naam'],
+  ['customer', '(?:brides?|(?:partner|client)1)(?:full)?(?:name)?|customerdescription'],
+  ['partner', '(?:grooms?|(?:partner|client)2)(?:full)?(?:name)?'],
   ['firstName', `${OF}(?:first(?:name)?|givenname|forename|fname)|vorname|prenom|voornaam`],
   ['middleName', `${OF}(?:middle|additional)name`],
   ['lastName', `${OF}(?:last(?:name)?|familyname|surname|lname)|nachname|nomdefamille|apellidos?|cognome|sobrenome|achternaam`],
@@ -56,26 +65,32 @@ const SYNONYMS: [Meaning, string, Hint?][] = [
   ['date', '(?:shoot|session|event|wedding|project|job|service|booking)date', 'lastResort'],
   ['dueDate', `(?:${INV}|payment|balance)?due(?:date|on|by)(?:utc)?|datedue|payby|fallig(?:keit|keitsdatum|am)?|(?:date)?d?echeance|(?:fechade)?vencimi?ento|scadenza|vervaldatum`],
   ['dueDate', '(?:payment|invoice)?due'],
-  ['paidDate', '(?:last)?(?:payment|paid|received|charge|receipt)(?:date|on|at)(?:utc)?|date(?:paid|received|ofpayment)|(?:fullypaid|paidon)date|zahlungsdatum|bezahltam|datedepaiement|fechadepago'],
+  ['paidDate', '(?:last)?(?:payment|paid|received|charge|receipt)(?:date|on|at)(?:utc)?|date(?:paid|received|ofpayment)|(?:fullypaid|paidon|balancepaid)date|zahlungsdatum|bezahltam|datedepaiement|fechadepago'],
   ['paidDate', 'transactiondate'],
-  ['status', `(?:${INV}|payment|paid)?status|statut|estado|stato|ispaid|paidyn|paidinfull`],
+  ['status', '(?:payment|paid|financial)status|ispaid|paidyn|paidinfull|fullypaid'],
+  ['status', `(?:${INV}|document)status`],
+  ['status', 'status|statut|estado|stato'],
   ['type', '(?:transaction|txn|doc|document|entry|record)?(?:type|kind)|transaction|typ'],
 
-  ['total', `${INV}?(?:grandtotal|gross(?:amount|total)?|total${WITH_TAX}|amount${WITH_TAX})|(?:total)?(?:brutto|ttc)|bruttobetrag|montantttc`],
+  ['total', `${INV}?(?:grandtotal|gross(?:amount|total)?|totalcharged?|total${WITH_TAX}|amount${WITH_TAX})|(?:total)?(?:brutto|ttc)|bruttobetrag|montantttc`],
   ['total', `${INV}?total(?:amount|price|cost|fee|billed|invoiced|invoice|value)?|${INV}(?:amount|value)|(?:requested|original|billed|invoiced)amount|amount(?:billed|invoiced|requested)|gesamt(?:betrag)?|rechnungsbetrag|totale|totaal`],
   ['total', 'paymentamount|zahlungsbetrag', 'payments'],
   ['total', '(?:amount|amt)(?:onecolumn)?|billed|invoiced|betrag|summe|montant|importe|importo|monto|valor|bedrag'],
-  ['total', '(?:package|session|contract|agreed)?(?:price|fee|total|value)|sum|charged?|cost|preis|prix|precio'],
-  ['subtotal', `${INV}?(?:subtotal|net(?:amount|total)?|(?:total|amount|price)${NO_TAX})|netto(?:betrag)?|(?:total|montant)?ht|baseimponible`],
+  ['total', '(?:package|session|contract|agreed)(?:price|fee|total|value)|price|value|sum|charged?|cost|grosssales|preis|prix|precio'],
+  ['total', 'fee', 'lastResort'],
+  ['subtotal', `${INV}?(?:subtotal(?:amount)?|net(?:amount|total)?|(?:total|amount|price)${NO_TAX})|netto(?:betrag)?|(?:total|montant)?ht|baseimponible`],
   ['tax', `${INV}?(?:${TAX}total|total${TAX}(?:amount)?)`],
   ['tax', `${INV}?${TAX}\\d?(?:amount)?\\d?`],
   ['taxRate', `(?:${INV}|item)?${TAX}\\d?(?:rate|percent(?:age)?)+1?`],
   ['discount', `(?:${INV}|entity)?discount(?:amount|total)?|rabatt`],
+  ['discountRate', 'discount(?:percent(?:age)?|rate)'],
   ['paid', 'amountapplied(?:toinvoice)?|appliedamount', 'payments'],
   ['paid', `${INV}?(?:total)?(?:(?:amount|amt)?(?:paid|received|collected)(?:amount|todate|sofar)?|payments?(?:received|made)?)|bezahlt|gezahlt|paye|pagado|pagato|pago|betaald`],
-  ['paid', '(?:deposit|retainer|advance)(?:paid|received|amount)?|anzahlung|acompte', 'lastResort'],
+  ['paid', '(?:deposit|retainer|advance|bookingfee)(?:paid|received|amount)?(?:yn)?|anzahlung|acompte', 'deposit'],
+  ['paid', `(?:(?:balance|final|remainder|rest)(?:paid|received)|(?:final|balance|first|second|third|\\d(?:st|nd|rd|th))${PART}(?:amount|paid|received)?|${PART}${NO}?\\d(?:amount|paid|received)?)(?:yn)?|restzahlung`, 'instalment'],
   ['credited', '(?:amount)?credited|credits(?:applied)?|writtenoff'],
-  ['balance', `${INV}?(?:(?:open|outstanding|remaining|unpaid)(?:balance|amount)?|(?:amount|amt|balance|total)(?:due|owed|owing|outstanding|remaining)|dueamount|(?:still)?(?:owed|owing|owes)|(?:left)?topay)|offen(?:erbetrag)?|restbetrag|resteapayer|pendiente|openstaand`],
+  ['balance', 'amountremaining'],
+  ['balance', `${INV}?(?:(?:open|outstanding|remaining|unpaid)(?:balance|amount)?|(?:amount|amt|balance|total)(?:due|owed|owing|outstanding|remaining)|(?:balance)?dueamount|(?:still)?(?:owed|owing|owes)|(?:left)?topay)|offen(?:erbetrag)?|restbetrag|resteapayer|pendiente|openstaand`],
   ['balance', `${INV}?balance|saldo|solde`],
   ['openingBalance', '(?:opening|starting|customer|client|account|current|closing)balance|(?:balance)?(?:broughtforward|forward|bf)|(?:outstanding)?receivables?|anfangssaldo'],
   ['agedBalance', 'current|notyetdue|older|\\d{1,2}(?:to)?[369]0(?:days)?(?:overdue|pastdue)?|91120(?:days)?|(?:over)?(?:9[01]|12[01])(?:days)?(?:andover|ormore|plus)?(?:days)?(?:overdue|pastdue)?|[123]months?'],
@@ -84,7 +99,7 @@ const SYNONYMS: [Meaning, string, Hint?][] = [
   ['unapplied', '(?:unused|unapplied)(?:amount)?'],
   ['currency', `(?:${INV}|payment|client)?currency(?:code)?|ccy|wahrung|devise|moneda|valuta`],
 
-  ['item', '(?:line)?item(?:name)?|lineitems?|(?:product|service|package)s?(?:name)?|productservice|leistung'],
+  ['item', '(?:line)?item(?:name)?|lineitems?|(?:product|service|package)s?(?:name)?|productservice(?:fullname)?|leistung'],
   ['item', '(?:line|item|lineitem)?desc(?:ription)?|details|particulars|paymentname|beschreibung|descripcion|concepto|descrizione|omschrijving'],
   ['quantity', '(?:line|item|lineitem)?(?:quantity|qty)|hours|menge|anzahl|quantite|cantidad'],
   ['unitPrice', '(?:line|item)?unit(?:price|amount|cost)|(?:item|lineitem|sales)(?:price|cost)|(?:item)?rate|priceeach|einzelpreis|prixunitaire'],
@@ -136,9 +151,15 @@ export function matchHeading(heading: string): HeadingMatch | undefined {
   );
 }
 
+// Among capitals, any word of three letters looks like a code: the SVC of PAYMENT_SVC is a service.
+const UNMISTAKABLE_CODE =
+  /USD|EUR|GBP|CAD|AUD|NZD|CHF|INR|ZAR|JPY|SGD|SEK|NOK|DKK/;
+
 /** What a heading holds in brackets, or the currency code that ends it. */
 export function unitOf(heading: string): string | undefined {
   const unit = UNIT.exec(heading)?.[0].trim() ?? '';
   if (/^[([]/.test(unit)) return unit.slice(1, -1).trim();
-  return isCurrency(unit.slice(-3)) ? unit.slice(-3) : undefined;
+  const code = unit.slice(-3);
+  const standsOut = /\p{Ll}/u.test(heading) || UNMISTAKABLE_CODE.test(code);
+  return standsOut && isCurrency(code) ? code : undefined;
 }

@@ -6,7 +6,7 @@ import type {
 import type { FileContents } from './entries';
 import { findTable, rateRows } from './findTable';
 import { describeColumns } from './describeColumns';
-import { guessKind } from './guessKind';
+import { guessKind, otherRecordsIn } from './guessKind';
 import { needsChoice, quoted } from './problems';
 import { readCsv } from './readCsv';
 import { readTable } from './readTable';
@@ -84,6 +84,14 @@ export async function readFile(file: FileToRead): Promise<FileReading> {
     };
     if (table.rows.length === 0)
       throw unreadableFile('This file has headings, and no rows under them.');
+    const others =
+      !choices.kind && kind !== 'customers' && otherRecordsIn(described);
+    if (others) {
+      throw needsChoice(
+        'kind',
+        `This looks like a list of ${others}, which are not imported. If it is something else, or you want only its customers, say what it lists.`,
+      );
+    }
     if (!kind) {
       throw needsChoice(
         'kind',
@@ -98,9 +106,10 @@ export async function readFile(file: FileToRead): Promise<FileReading> {
         isCsv: sheet.name === null,
       }),
     };
-    if (sheets.length > 1) {
+    const unread = layout.sheets.filter((name) => name !== sheet.name);
+    if (unread.length > 0) {
       contents.notices.unshift(
-        `Only the sheet ${quoted(sheet.name ?? '')} is read. Import each of the others in turn.`,
+        `Only the sheet ${quoted(sheet.name ?? '')} is read. Import the others in turn: ${unread.map(quoted).join(', ')}.`,
       );
     }
     return { contents };

@@ -4,6 +4,7 @@ import type { CellReader } from './CellReader';
 import type { BalanceEntry, InvoiceEntry, MoneyEntry } from './entries';
 import type { EntryRow } from './entryRows';
 import { LeftOut, quoted } from './problems';
+import { statusText } from './rowStatus';
 import { cutTo } from './Sheet';
 import { readMethod, readRowType, readStatus } from './words';
 
@@ -20,7 +21,7 @@ const PLAIN_ENTRY = {
 };
 
 function requireReceived(cells: CellReader, row: EntryRow): void {
-  const text = cells.text(row, 'status');
+  const text = statusText(cells, row);
   const status = readStatus(text);
   const isCancelled =
     status === 'failed' || status === 'void' || status === 'draft';
@@ -49,11 +50,15 @@ export function readMoney(
 ): MoneyEntry[] {
   const line = (meaning: 'reference' | 'number' | 'title' | 'item'): string =>
     cutTo(cells.line(row, meaning), LIMITS.nameLength);
-  const invoiceNumber = cells.line(row, 'invoiceNumber');
+  const invoiceNumber = cells.identifier(row, 'invoiceNumber');
   if (!row.person && !invoiceNumber) throw new LeftOut('It names no customer.');
   if (invoiceNumber.length > LIMITS.nameLength)
     throw new LeftOut('Its invoice number is too long.');
-  requireReceived(cells, row);
+  // Among invoices, these await being used, and their balance is what no invoice counts yet.
+  const isAdvance =
+    cells.has('balance') && /(over|pre)payment/i.test(cells.text(row, 'type'));
+  if (!isAdvance || readStatus(statusText(cells, row)) === 'void')
+    requireReceived(cells, row);
 
   const date = cells.strictDay(row, 'paidDate') ?? cells.strictDay(row, 'date');
   const amount = sign * (paymentAmount(cells, row) ?? 0);
@@ -77,7 +82,20 @@ export function readMoney(
 
   const type = readRowType(cells.text(row, 'type'));
   let entries: MoneyEntry[];
-  if (type === 'credit' || type === 'tip' || type === 'refund') {
+  if (isAdvance) {
+    const left = Math.abs(cells.amount(row, 'balance') ?? 0);
+    if (left === 0)
+      throw new LeftOut('The invoices that it paid count it already.');
+    entries = [
+      {
+        ...entry,
+        kind: 'payment',
+        amount: left,
+        invoiceNumber: '',
+        held: true,
+      },
+    ];
+  } else if (type === 'credit' || type === 'tip' || type === 'refund') {
     entries = [
       { ...entry, transfer, kind: type, amount: Math.abs(amount) || stated },
     ];
@@ -86,7 +104,7 @@ export function readMoney(
   } else {
     const tip = Math.abs(cells.amount(row, 'tip') ?? 0);
     const paid = tip > amount ? amount : amount - tip;
-    const isRefunded = readStatus(cells.text(row, 'status')) === 'refunded';
+    const isRefunded = readStatus(statusText(cells, row)) === 'refunded';
     const together = {
       ...entry,
       transfer: transfer || (tip ? `row ${row.number}` : ''),

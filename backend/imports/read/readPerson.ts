@@ -57,8 +57,9 @@ export function readPerson(
   const phone = phones.find((each) => each.length <= LIMITS.nameLength) ?? '';
 
   const fullName =
-    (pairedName ?? written) ||
-    inParts ||
+    [(pairedName ?? written) || inParts, cells.line(row, 'partner')]
+      .filter(Boolean)
+      .join(' & ') ||
     company ||
     email ||
     (isContactList ? phone : '');
@@ -77,7 +78,7 @@ export function readPerson(
       [pair && written.slice(pair.length).replace(/^[\s,;&]+/, '')],
       name,
     ),
-    ...others('Contact', [inParts], name),
+    ...others('Contact', [written && inParts], name),
     ...others('Company', [company], name),
     ...others('E-mail', emails, email),
     ...others('Phone', phones, phone),
@@ -93,6 +94,6 @@ export function readPerson(
     phone,
     address: cutTo(address, LIMITS.textLength),
     notes: cutTo(notes.join('\n'), LIMITS.textLength),
-    sourceId: cells.text(row, 'customerId'),
+    sourceId: cells.identifier(row, 'customerId'),
   };
 }

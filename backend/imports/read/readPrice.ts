@@ -42,6 +42,9 @@ function sumOf(
   return amounts.length > 0 ? sumBy(amounts, (each) => each) : null;
 }
 
+const discountShare = (cells: CellReader, row: EntryRow): number =>
+  (cells.percent(row, 'discountRate') ?? 0) / 100;
+
 function readLine(
   { cells, rowsAddUp }: InvoiceList,
   row: EntryRow,
@@ -52,7 +55,9 @@ function readLine(
   const amount =
     cells.amount(row, 'lineSubtotal') ??
     cells.amount(row, 'lineTotal') ??
-    (price === null ? null : cells.round(price * qty)) ??
+    (price === null
+      ? null
+      : cells.round(price * qty * (1 - discountShare(cells, row)))) ??
     (rowsAddUp
       ? (cells.amount(row, 'subtotal') ?? cells.amount(row, 'total'))
       : null);
@@ -75,9 +80,8 @@ function readLine(
 }
 
 function readTaxRate(cells: CellReader, rows: EntryRow[]): number | null {
-  const text = firstOf(rows, (row) => cells.text(row, 'taxRate'));
-  const rate = Math.round(parseFloat(text?.replace(',', '.') ?? '') * 1000);
-  return rate >= 0 && rate <= 100_000 ? rate : null;
+  const rate = firstOf(rows, (row) => cells.percent(row, 'taxRate'));
+  return rate === null ? null : Math.round(rate * 1000);
 }
 
 /** The sum of the line amounts, where the rows show that these have their tax and discount in them. */
@@ -127,6 +131,12 @@ export function readPrice(
   const [stated, subtotal] = [amount('total'), amount('subtotal')];
   const ofLines =
     hasPrices(cells) && lines.length > 0 ? linesTotal(lines) : null;
+  // A line's own percentage is in its amount already.
+  const discount =
+    Math.abs(amount('discount') ?? 0) ||
+    (hasPrices(cells)
+      ? 0
+      : cells.round(((subtotal ?? 0) / 1000) * discountShare(cells, rows[0])));
   // Without a total to repeat, a row's tax is its own line's.
   const isTaxOfLines = stated === null && subtotal === null;
   let tax =
@@ -134,8 +144,7 @@ export function readPrice(
     sumOf(cells, rows, 'lineTax');
 
   if (stated !== null) {
-    const added =
-      stated - (subtotal ?? stated) + Math.abs(amount('discount') ?? 0);
+    const added = stated - (subtotal ?? stated) + discount;
     if (
       tax === null &&
       taxRate === null &&
@@ -158,7 +167,7 @@ export function readPrice(
   if (gross !== null) return { lines, total: gross, tax: tax ?? 0, taxRate };
   const net = subtotal ?? ofLines;
   if (net !== null) {
-    const taxed = net - Math.abs(amount('discount') ?? 0);
+    const taxed = net - discount;
     tax ??= cells.round(((taxed / 1000) * (taxRate ?? 0)) / 100_000);
     return { lines, total: taxed + tax, tax, taxRate };
   }

@@ -3,6 +3,7 @@ import type { InvoiceEntry } from './entries';
 import type { EntryRow } from './entryRows';
 import { LeftOut, quoted } from './problems';
 import type { InvoiceList, InvoiceRows } from './readPrice';
+import { isDepositPaid, statusText } from './rowStatus';
 import { readRowType, readStatus, type Status } from './words';
 
 type Settlement = Pick<
@@ -19,9 +20,14 @@ function paidByStatus(
   row: EntryRow,
   total: Milli,
 ): Milli {
-  const text = cells.text(row, 'status');
+  const text = statusText(cells, row);
   const status = readStatus(text);
-  if (status === 'partlyPaid') {
+  const isDatedPaid = !text && cells.day(row, 'paidDate');
+  const isCashSale = readRowType(cells.text(row, 'type')) === 'sale';
+  const isFinished = status === 'finished' && !cells.has('paid', 'balance');
+  if (isPaidInFull(status) || isDatedPaid || isCashSale || isFinished)
+    return total;
+  if (status === 'partlyPaid' || isDepositPaid(cells, row)) {
     throw new LeftOut(
       'It is partly paid, and the file does not say by how much.',
     );
@@ -31,10 +37,39 @@ function paidByStatus(
       `The status ${quoted(text)} does not tell whether it was paid.`,
     );
   }
-  const isDatedPaid =
-    !text && !cells.has('accountType') && cells.day(row, 'paidDate');
-  const isCashSale = readRowType(cells.text(row, 'type')) === 'sale';
-  return isPaidInFull(status) || isDatedPaid || isCashSale ? total : 0;
+  return 0;
+}
+
+/** A row's amount paid and balance, without those that its other cells overrule. */
+function statedAmounts(
+  { cells, notices }: InvoiceList,
+  row: EntryRow,
+  status: Status | undefined,
+  total: Milli,
+): [paid: Milli | null, balance: Milli | null] {
+  const paid = cells.amount(row, 'paid');
+  const balance = cells.amount(row, 'balance');
+  if (
+    isDepositPaid(cells, row) === false &&
+    /deposit|retainer|^$/i.test(cells.heading('paid'))
+  )
+    return balance === 0 ? [null, 0] : [null, null];
+  if (
+    status !== 'paid' ||
+    !balance ||
+    balance < 0 ||
+    total <= 0 ||
+    readRowType(cells.text(row, 'type')) === 'credit'
+  )
+    return [paid, balance];
+  // Some products, and many people, never lower the amount due once it is paid.
+  if (paid !== total && balance !== total) {
+    notices.add(
+      'the invoice is marked paid, so it counts as paid in full, though it shows a balance.',
+      row.number,
+    );
+  }
+  return [null, 0];
 }
 
 /** How an invoice stands, from whichever of its status, amount paid and balance the row has. */
@@ -44,13 +79,8 @@ function settleRow(
   statedTotal: Milli,
 ): Settlement {
   const { cells, notices } = list;
-  const status = readStatus(cells.text(row, 'status'));
-  const statedPaid = cells.amount(row, 'paid');
-  // Some products never lower the amount due, even once all of it is paid.
-  const balance =
-    status === 'paid' && statedPaid === statedTotal && statedTotal > 0
-      ? 0
-      : cells.amount(row, 'balance');
+  const status = readStatus(statusText(cells, row));
+  const [statedPaid, balance] = statedAmounts(list, row, status, statedTotal);
   const tip = Math.abs(cells.amount(row, 'tip') ?? 0);
   // A row with one amount lists what the client was charged, tip and all.
   const hasTip = !cells.has('paid', 'balance') && tip <= statedTotal;

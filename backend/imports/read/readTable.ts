@@ -95,7 +95,18 @@ function remarksOnColumns(
 ): string[] {
   if (
     kind === 'invoices' &&
-    !cells.has('paid', 'balance', 'status', 'paidDate', 'type', 'agedBalance')
+    !cells.has(
+      'paid',
+      'balance',
+      'status',
+      'paidDate',
+      'accountType',
+      'agedBalance',
+    ) &&
+    !columns.some(
+      ({ meaning, values }) =>
+        meaning === 'type' && values.map(readRowType).includes('payment'),
+    )
   ) {
     return ['No column says what was paid, so every invoice counts as unpaid.'];
   }
@@ -136,6 +147,11 @@ export function readTable(
   );
   const cells = new CellReader(columns, spelling, currency);
   const reading = { cells, leftOut: new LeftOutRows(), notices: new Notices() };
+  for (const row of table.strayRows)
+    reading.leftOut.add(
+      row,
+      'It stands under other headings. Put its table on a sheet or in a file of its own.',
+    );
   const width = isCsv ? usualWidth(table) : Infinity;
   const isContactList = kind === 'customers' || kind === 'balances';
   const rows = reading.leftOut.readEach(

@@ -16,9 +16,23 @@ const SEVERAL: readonly Meaning[] = [
 ];
 
 const CONTACT: readonly Meaning[] = [
-  ...(['customer', 'firstName', 'middleName', 'lastName', 'company'] as const),
+  ...([
+    'customer',
+    'firstName',
+    'middleName',
+    'lastName',
+    'partner',
+    'company',
+  ] as const),
   ...(['email', 'phone', 'address', 'notes', 'customerId'] as const),
 ];
+
+const isPart = ({ hint }: Column): boolean =>
+  hint === 'deposit' || hint === 'instalment';
+
+/** "Paid?" and "Payment status" say more about the money than "Status", which may be the job's. */
+const isAboutPaying = ({ meaning, heading }: Column): boolean =>
+  meaning === 'status' && /pa(id|yment)/i.test(heading);
 
 function fitsKind({ meaning, hint }: Column, kind: FileKind): boolean {
   if (!meaning) return false;
@@ -64,8 +78,25 @@ export function settleColumns(described: Column[], kind: FileKind): Column[] {
   };
   const isLastResort = ({ hint }: Column): boolean => hint === 'lastResort';
 
-  if (has('dueDate', 'paidDate')) change('date', undefined, isLastResort);
-  if (has('balance')) change('paid', undefined, isLastResort);
+  if (has('dueDate')) change('date', undefined, isLastResort);
+  if (has('subtotal')) change('total', undefined, isLastResort);
+  if (has('balance')) change('paid', undefined, isPart);
+  // Beside a status, "Final payment" is what was agreed, unless its heading says that it came.
+  if (has('status', 'paidDate'))
+    change(
+      'paid',
+      undefined,
+      ({ hint, heading }) =>
+        hint === 'instalment' && !/paid|received/i.test(heading),
+    );
+  // Only a list of what was collected, which says how, dates its rows by their payment.
+  if (kind === 'invoices' && !has('method', 'tip', 'date'))
+    change('paidDate', 'date', ({ heading }) => /^transaction/i.test(heading));
+  // Beside a "Unit amount", as Xero has it, a line's discount is in percent.
+  if (all('unitPrice').some(({ heading }) => /unit ?amount/i.test(heading)))
+    change('discount', 'discountRate', ({ heading }) =>
+      /^discount$/i.test(heading),
+    );
   if (has('invoiceNumber')) change('number', undefined, isLastResort);
   if (has('quantity') && !has('unitPrice'))
     change('total', 'unitPrice', ({ heading }) =>
@@ -80,8 +111,9 @@ export function settleColumns(described: Column[], kind: FileKind): Column[] {
     columns.some(({ heading }) => /^payment for$/i.test(heading))
   )
     change('number', 'invoiceNumber');
-  // Among invoices and payments, a bare "Balance" is the running one.
+  // Among invoices and payments that have no status, a bare "Balance" is the running one.
   if (
+    !has('status') &&
     all('type').some(({ values }) =>
       values.map(readRowType).includes('payment'),
     )
@@ -109,12 +141,22 @@ export function settleColumns(described: Column[], kind: FileKind): Column[] {
       (a, b) =>
         Number(b.chosen ?? false) - Number(a.chosen ?? false) ||
         Number(b.values.length > 0) - Number(a.values.length > 0) ||
-        (a.rank ?? 0) - (b.rank ?? 0),
+        Number(isAboutPaying(b)) - Number(isAboutPaying(a)) ||
+        (a.rank ?? 0) - (b.rank ?? 0) ||
+        // Of several instalments, the last one says whether all is paid.
+        (a.hint === 'instalment' ? columns.indexOf(b) - columns.indexOf(a) : 0),
     );
+    if (meaning === 'status')
+      change(
+        meaning,
+        'secondStatus',
+        (each) => each !== best && each.hint !== 'instalment',
+      );
+    const addsUp =
+      SEVERAL.includes(meaning) || (meaning === 'paid' && best && isPart(best));
     // A total of the tax, or an address in one piece, makes its parts needless.
     const isWhole = /total|formatted|full ?address/i.test(best?.heading ?? '');
-    if (!SEVERAL.includes(meaning) || isWhole)
-      change(meaning, undefined, (each) => each !== best);
+    if (!addsUp || isWhole) change(meaning, undefined, (each) => each !== best);
   }
   return columns;
 }

@@ -30,10 +30,13 @@ export const readStatus = vocabulary({
   writtenOff: /writ+(en|e) ?off|bad debt|uncollect|^credited/,
   partlyRefunded: /^part.*refund/,
   refunded: /^(fully )?refund|erstattet/,
-  partlyPaid: /^part|^(deposit|retainer)|teil(weise|bezahlt)|parcial/,
+  partlyPaid:
+    /\bpart(ly|ial|ially)?\b|^part|\b(half|not fully|underpaid)\b|^(?!100\b|.*\b(due|unpaid|not)\b)(\d+ paid|paid \d+( of \d+)?$|(paid )?(deposit|retainer)\b)|teil(weise|bezahlt)|parcial/,
   unpaid:
-    /unpaid|not paid|due|^(sent|open|viewed|outstanding|pending|awaiting|upcoming|scheduled|issued|invoiced|approved|authori[sz]ed|submitted|late|unsettled|owing|processing|disputed|offen|unbezahlt|uberfallig|impaye|en attente|en retard|envoye|pendiente|vencid|enviad|no$|n$|false$|nein$)/,
-  paid: /paid|^(closed|settled|complete|succe|received|cleared|deposited|captured|done|bezahlt|payee?$|regle|pagad|pagat|pago$|betaald|yes$|y$|true$|x$|✓|✔|ja$)/,
+    /un ?paid|\b(not|never|to be|nicht|non)\b.*(paid|received|bezahlt|paye)|due|^(sent|open|viewed|outstanding|pending|awaiting|upcoming|scheduled|issued|invoiced|approved|authori[sz]ed|submitted|late|undelivered|unsettled|owing|processing|disputed|offen|unbezahlt|uberfallig|impaye|en attente|en retard|envoye|pendiente|vencid|enviad|no$|n$|false$|nein$)/,
+  // Said of a job as often as of its money.
+  finished: /^(complete|done)(?!.*paid)/,
+  paid: /paid|^(closed|settled|succe|received|cleared|deposited|captured|bezahlt|payee?$|regle|pagad|pagat|pago$|betaald|yes$|y$|true$|x$|✓|✔|ja$)/,
 });
 export type Status = NonNullable<ReturnType<typeof readStatus>>;
 

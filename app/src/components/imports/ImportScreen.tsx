@@ -70,8 +70,16 @@ function FilePreview({ preview, onChoose }: PreviewProps): ReactNode {
 }
 
 export function ImportScreen(): ReactNode {
-  const { preview, done, progress, chooseFile, choose, confirm, reset } =
-    useImport();
+  const {
+    preview,
+    done,
+    nextSheet,
+    progress,
+    chooseFile,
+    choose,
+    confirm,
+    reset,
+  } = useImport();
   return (
     <>
       <ScreenHeader title="Import" />
@@ -86,6 +94,15 @@ export function ImportScreen(): ReactNode {
           />
         )}
         {done && <ImportSummary report={done} />}
+        {nextSheet && !progress && (
+          <Column padded>
+            <Button
+              kind="secondary"
+              label={`Go on to the sheet “${nextSheet.name}”`}
+              onPress={nextSheet.open}
+            />
+          </Column>
+        )}
         {!preview && !done && (
           <EmptyState
             icon="cloud-upload-outline"

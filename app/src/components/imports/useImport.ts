@@ -28,11 +28,18 @@ interface Import {
   preview: Preview | null;
   /** The import that was just made. */
   done: Report | null;
+  /** After one sheet of a workbook, another that has not been imported yet. */
+  nextSheet: { name: string; open: () => void } | null;
   progress: Progress | null;
   chooseFile: () => void;
   choose: (choices: ImportChoices) => void;
   confirm: () => void;
   reset: () => void;
+}
+
+interface Workbook {
+  file: DocumentPickerAsset;
+  sheetsLeft: string[];
 }
 
 const POLL_MS = 700;
@@ -43,6 +50,7 @@ export function useImport(): Import {
   const attempt = useFormAttempt();
   const [preview, setPreview] = useState<Preview | null>(null);
   const [done, setDone] = useState<Report | null>(null);
+  const [workbook, setWorkbook] = useState<Workbook | null>(null);
   const [progress, setProgress] = useState<Progress | null>(null);
   useEffect(() => clearPickedFiles, []);
 
@@ -90,6 +98,9 @@ export function useImport(): Import {
     }
     advance('Bringing it to this device', 0.9);
     await session.sync.syncNow();
+    const { sheets, sheet } = outcome.report;
+    const before = workbook?.file === file ? workbook.sheetsLeft : sheets;
+    setWorkbook({ file, sheetsLeft: before.filter((name) => name !== sheet) });
     setDone(outcome.report);
     setPreview(null);
   }
@@ -105,9 +116,14 @@ export function useImport(): Import {
     });
   }
 
+  const sheet = workbook?.sheetsLeft[0];
   return {
     preview,
     done,
+    nextSheet:
+      done && workbook && sheet
+        ? { name: sheet, open: () => start(workbook.file, { sheet }, true) }
+        : null,
     progress,
     chooseFile: () =>
       attempt(async () => {
