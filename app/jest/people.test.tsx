@@ -22,7 +22,7 @@ test('a customer is added from the order form, merged, and deleted from their or
   await tap(/Priya Shah/);
   await tap(/Priya Shah/, 'radio');
   await tap('Merge');
-  await screen.findByLabelText('Contacts: Pria Shah');
+  await screen.findByLabelText(/^Contact details: .*Pria Shah/);
   await waitFor(async () =>
     expect(await account.read('customers', kept.id)).toMatchObject({
       contacts: [{ name: 'Pria Shah' }],

@@ -12,7 +12,9 @@ export interface ZoneClock {
   toMoment(wall: number): number;
 }
 
-const REMEMBERED_DAYS = 5000;
+// No zone has changed its clocks and changed them back within this time.
+const SPAN_MS = 6 * DAY_MS;
+const REMEMBERED_SPANS = 5000;
 
 // Not dayjs's timezone plugin, which relies on date parsing and `formatToParts` that Hermes gets wrong.
 function newClock(timeZone: string): ZoneClock {
@@ -38,19 +40,19 @@ function newClock(timeZone: string): ZoneClock {
     return wall - Math.floor(moment / 60_000) * 60_000;
   }
 
-  // Intl is slow on a phone, so it is asked once a day, except where the clocks change.
-  const dayOffsets = new Map<number, number>();
-  function offsetOnDay(day: number): number {
-    const offset = dayOffsets.get(day) ?? readOffset(day * DAY_MS);
-    if (dayOffsets.size > REMEMBERED_DAYS) dayOffsets.clear();
-    dayOffsets.set(day, offset);
+  // Intl is slow on a phone, so it is asked once a span, except where the clocks change.
+  const spanOffsets = new Map<number, number>();
+  function offsetFrom(span: number): number {
+    const offset = spanOffsets.get(span) ?? readOffset(span * SPAN_MS);
+    if (spanOffsets.size > REMEMBERED_SPANS) spanOffsets.clear();
+    spanOffsets.set(span, offset);
     return offset;
   }
 
   function offsetAt(moment: number): number {
-    const day = Math.floor(moment / DAY_MS);
-    const offset = offsetOnDay(day);
-    return offset === offsetOnDay(day + 1) ? offset : readOffset(moment);
+    const span = Math.floor(moment / SPAN_MS);
+    const offset = offsetFrom(span);
+    return offset === offsetFrom(span + 1) ? offset : readOffset(moment);
   }
 
   return {

@@ -42,7 +42,7 @@ async function seedExtremes(account: ApiClient) {
   });
 }
 
-/** Text that runs off the screen or out of its own box. */
+/** Text that runs off the screen or out of its own box. The line of contact details is cut by design, and opens whole. */
 const clippedText = (page: Page) =>
   page.evaluate(() =>
     [
@@ -53,7 +53,9 @@ const clippedText = (page: Page) =>
       .filter(
         (text) =>
           text.checkVisibility() &&
-          !text.closest('[inert], [aria-hidden="true"]'),
+          !text.closest(
+            '[inert], [aria-hidden="true"], button[aria-label^="Contact details"]',
+          ),
       )
       .filter((text) => {
         const { left, right } = text.getBoundingClientRect();
@@ -92,6 +94,9 @@ for (const colorScheme of ['light', 'dark'] as const) {
       await check('customers');
       await tap(page, /^Maximiliana/);
       await check('customer');
+      await tap(page, /^Contact details/);
+      await check('contact details');
+      await tap(page, 'Close');
       for (const sheet of ['Record payment', 'Statement']) {
         await tap(page, sheet);
         await check(sheet);

@@ -213,8 +213,8 @@ test('long details leave the buttons in view, and deleting a customer from their
     if (isByAddress) {
       await expect(button(page, 'Send e-mail')).toBeInViewport({ ratio: 1 });
       await expectAccessible(page);
-      await tap(page, /^Contacts/);
-      await expect(button(page, /^Send e-mail to/)).toBeInViewport({
+      await tap(page, /^Contact details/);
+      await expect(button(page, /^Send e-mail to/).last()).toBeInViewport({
         ratio: 1,
       });
       await expectAccessible(page);

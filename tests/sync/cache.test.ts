@@ -1,3 +1,5 @@
+import { cashFigures, cashRecordsIn } from '@pbm/shared/dashboard/cashFlow';
+import { periodRange } from '@pbm/shared/dashboard/period';
 import { customerTotals } from '@pbm/shared/history/customerTotals';
 import { newUser } from '@pbm/shared/records/newUser';
 import { expect, test } from 'vitest';
@@ -180,4 +182,29 @@ test('the customer list filters, searches and sorts, and follows changes and the
   await phone.save(remove(large.customer), remove(emile));
   expect(names()).toEqual(['Ada Quinn']);
   expect(names({ filter: 'hidden' })).toEqual(['Zoë Hart']);
+});
+
+test('revenue from stored sums agrees with the payments, also under unsent edits', async () => {
+  const phone = await reopenedWith(pageOf(user, records));
+  const [moved, deleted] = records.payments;
+  const ranges = [moved.date, deleted.date, TODAY].flatMap((day) => [
+    periodRange('month', day),
+    periodRange('year', day),
+  ]);
+  function expectAgreement() {
+    const { studio } = phone;
+    const quick = ranges.map((range) => studio.revenueIn(range));
+    const cash = { payments: studio.all('payments'), expenses: [] };
+    expect(quick).toEqual(
+      ranges.map((range) => cashFigures(cashRecordsIn(cash, range)).revenue),
+    );
+    return quick;
+  }
+  const before = expectAgreement();
+  await phone.sync.save(
+    update({ resource: 'payments', id: moved.id }, { date: TODAY }),
+    remove({ resource: 'payments', id: deleted.id }),
+  );
+  await phone.restart();
+  expect(expectAgreement()).not.toEqual(before);
 });

@@ -11,7 +11,8 @@ import {
 import type { LongListProps } from './LongList';
 import './longList.css';
 
-const FIRST_ROWS = 3;
+// Nearly a phone's screenful, since each further guess lays the list out again.
+const FIRST_ROWS = 9;
 const ROWS_PER_BLOCK = 12;
 
 type Scroller = RefObject<HTMLDivElement | null>;

@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import { FormProvider, useFormState, type FieldValues } from 'react-hook-form';
+import { useIsWide } from '@/platform/useIsWide';
 import { Sheet } from '../ui/Sheet';
+import { EnterContext } from './enterContext';
 import type { FormProps } from './FormScreen';
 import { SubmitButton } from './SubmitButton';
 
@@ -10,10 +12,11 @@ export function FormSheet<Typed extends FieldValues, Body>(
 ): ReactNode {
   const { title, form, submitLabel = 'Save', summary, after, children } = props;
   const { isDirty } = useFormState({ control: form.methods.control });
+  const onEnter = useIsWide() ? () => form.submit() : undefined;
   return (
     <FormProvider {...form.methods}>
       <Sheet title={title} dirty={isDirty}>
-        {children}
+        <EnterContext value={onEnter}>{children}</EnterContext>
         {summary}
         <SubmitButton label={submitLabel} onPress={form.submit} />
         {after}

@@ -39,6 +39,9 @@
 .pane[data-place='list'] {
   left: var(--side-bar);
   width: var(--list);
+}
+
+.pane[data-place='list']:not([aria-hidden]) {
   border-right-width: 1px;
 }
 
