@@ -11,7 +11,7 @@ import type {
   ImportSummary,
 } from '@pbm/shared/imports/ImportReport';
 import { eq } from 'drizzle-orm';
-import { setImmediate } from 'node:timers/promises';
+import { letOthersIn } from '../db/letOthersIn';
 import { imports } from '../db/models/imports';
 import { requireAccountRoom } from '../records/accountRoom';
 import { raiseCounters } from '../records/numbering';
@@ -110,9 +110,9 @@ export const runImport = (
       toInstant(services.clock()),
       today,
     );
-    await setImmediate();
+    await letOthersIn();
     const summary = summarise(plan, file, records);
-    await setImmediate();
+    await letOthersIn();
     const report = reportOf(plan, file, summary);
     const changes = dryRun ? [] : changesIn(plan);
     if (changes.length === 0) return { changes, result: report };

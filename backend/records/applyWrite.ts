@@ -81,7 +81,7 @@ async function writeTarget(
   { record, editTimes }: Target,
 ): Promise<Change[]> {
   const { owner, records: source, now } = draft;
-  const { resource, id } = request;
+  const { resource } = request;
   const lastWriteAt = later(now, justAfter(owner.lastWriteAt));
   const updatedAt =
     request.updatedAt ??

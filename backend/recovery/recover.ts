@@ -120,11 +120,17 @@ export async function recover(
     await pace();
     await takeUpload(merge, upload);
   }
-  keepParents(state, uploads);
-  followMerges(state, uploads);
-  followParents(state);
-  checkEndState(state, plan);
-  settleChangeLines(state);
+  // Each of these goes through the whole account.
+  for (const step of [
+    () => keepParents(state, uploads),
+    () => followMerges(state, uploads),
+    () => followParents(state),
+    () => checkEndState(state, plan),
+    () => settleChangeLines(state),
+  ]) {
+    step();
+    await pace();
+  }
 
   const changes = state.changes();
   draft.apply(changes);

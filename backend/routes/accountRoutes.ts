@@ -1,10 +1,8 @@
 import { toInstant } from '@pbm/shared/dates/day';
 import { Refusal } from '@pbm/shared/errors/Refusal';
-import { eq } from 'drizzle-orm';
 import { Router } from 'express';
 import { ownerOf, signInOf } from '../auth/requireSignIn';
-import { removedAccounts } from '../db/models/removedAccounts';
-import { users } from '../db/models/users';
+import { closeAccount, removeClosedAccount } from '../records/removeAccount';
 import { userOf } from '../records/userOf';
 import type { Services } from '../Services';
 import { presentRecord } from './present';
@@ -36,11 +34,8 @@ export function accountRoutes(services: Services, hooks: RemovalHooks): Router {
     // Whoever finds a phone has its token, but not a fresh code.
     if (!provedAt || provedAt <= toInstant(services.clock() - RECENT_MS))
       throw new Refusal('fresh_code_needed');
-    await services.db.transaction(async (tx) => {
-      await tx.delete(users).where(eq(users.id, id));
-      // After a crash, the next start finds this and removes the files.
-      await tx.insert(removedAccounts).values({ id }).onConflictDoNothing();
-    });
+    await closeAccount(services.db, id);
+    await removeClosedAccount(services.db, id);
     await hooks.onAccountRemoved(id);
     response.status(204).end();
   });

@@ -15,7 +15,7 @@ import {
   type Layout,
   type Table,
 } from './modelTables';
-import { toCsv } from './toCsv';
+import { csvParts } from './toCsv';
 
 export interface WholeAccount {
   user: User;
@@ -130,8 +130,8 @@ function* allTables(account: WholeAccount): Generator<Table> {
 /** Every record of an account as CSV files, made one at a time. */
 export function* exportFiles(
   account: WholeAccount,
-): Generator<[name: string, csv: string]> {
+): Generator<[name: string, parts: Iterable<string>]> {
   for (const { name, headings, rows } of allTables(account)) {
-    yield [`${name}.csv`, toCsv(headings, rows, account.user.currency)];
+    yield [`${name}.csv`, csvParts(headings, rows, account.user.currency)];
   }
 }

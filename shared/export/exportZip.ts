@@ -1,8 +1,6 @@
 import { strToU8, Zip, ZipDeflate } from 'fflate';
 import { exportFiles, type WholeAccount } from './exportFiles';
 
-const SLICE_BYTES = 1 << 20;
-
 const letOthersRun = (): Promise<void> =>
   new Promise((resolve) => setTimeout(resolve));
 
@@ -15,15 +13,14 @@ export async function exportZip(
     if (error) throw error;
     write(bytes);
   });
-  for (const [name, csv] of exportFiles(account)) {
+  for (const [name, parts] of exportFiles(account)) {
     const file = new ZipDeflate(name, { level: 1 });
     zip.add(file);
-    const bytes = strToU8(csv);
-    for (let start = 0; start < bytes.length; start += SLICE_BYTES) {
+    for (const part of parts) {
+      file.push(strToU8(part));
       await letOthersRun();
-      const end = start + SLICE_BYTES;
-      file.push(bytes.subarray(start, end), end >= bytes.length);
     }
+    file.push(new Uint8Array(), true);
   }
   zip.end();
 }

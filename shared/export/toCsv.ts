@@ -8,6 +8,8 @@ export type Cell = string | Milli | { count: number } | null | undefined;
 // Without this mark, Excel reads the file in a legacy code page.
 const BYTE_ORDER_MARK = '\ufeff';
 
+const ROWS_A_PART = 1000;
+
 // A spreadsheet may trim a cell, and one set to semicolons or tabs starts a
 // cell after each of those, and a row after each line break, quoted or not.
 const BEFORE_FORMULA = `(?='*[ "\u00a0\u3000]*[=+\\-@＝＋－＠])`;
@@ -27,12 +29,7 @@ const asText = (text: string): string => text.replace(UNMARKED, "'");
 export const fromCell = (text: string): string =>
   text.includes("'") ? text.replace(MARKED, '') : text;
 
-/** A file for spreadsheets, in which amounts are numbers and no cell is a formula. */
-export function toCsv(
-  headings: readonly string[],
-  rows: readonly Cell[][],
-  currency: string,
-): string {
+function csvLines(rows: readonly Cell[][], currency: string): string {
   const digits = currencyDigits(currency);
   const write = (cell: Cell): string =>
     typeof cell === 'number'
@@ -41,6 +38,20 @@ export function toCsv(
         ? asText(cell)
         : String(cell?.count ?? '');
   // Papa's own escapeFormulae would turn negative amounts into text.
-  const table = Papa.unparse([headings, ...rows.map((row) => row.map(write))]);
-  return `${BYTE_ORDER_MARK}${table}\r\n`;
+  return `${Papa.unparse(rows.map((row) => row.map(write)))}\r\n`;
 }
+
+/** The text of `toCsv`, made a few rows at a time. */
+export function* csvParts(
+  headings: readonly string[],
+  rows: readonly Cell[][],
+  currency: string,
+): Generator<string> {
+  yield `${BYTE_ORDER_MARK}${Papa.unparse([headings])}\r\n`;
+  for (let at = 0; at < rows.length; at += ROWS_A_PART)
+    yield csvLines(rows.slice(at, at + ROWS_A_PART), currency);
+}
+
+/** A file for spreadsheets, in which amounts are numbers and no cell is a formula. */
+export const toCsv = (...table: Parameters<typeof csvParts>): string =>
+  [...csvParts(...table)].join('');

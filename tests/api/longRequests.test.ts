@@ -23,7 +23,7 @@ const push = async (...saves: object[][]) => {
   };
   return (await world.api.ok('POST', '/sync', body)).results;
 };
-const invoiceOn = (orderId: string) =>
+const invoiceOn = (orderId: string | null) =>
   create('documents', {
     kind: 'invoice',
     orderId,
@@ -57,7 +57,7 @@ test('a refused save leaves no record, number or setting for the saves after it'
   const { id, orderId, customerId } = await api.invoice(100);
   const me = await api.me();
   const pay = (amount: number) => create('payments', paymentBody(id, amount));
-  const kept = invoiceOn(orderId!);
+  const kept = invoiceOn(orderId);
   const taxed = {
     resource: 'me',
     op: 'update',
@@ -67,7 +67,7 @@ test('a refused save leaves no record, number or setting for the saves after it'
   expect(
     await push(
       [pay(10)],
-      [taxed, invoiceOn(orderId!), pay(80), pay(80)],
+      [taxed, invoiceOn(orderId), pay(80), pay(80)],
       [pay(90), kept],
     ),
   ).toMatchObject([

@@ -15,6 +15,8 @@ export async function tidyDatabase(db: Database): Promise<void> {
     db,
     sql`select oid::regclass::text as name from pg_class where relkind = 'r' and relpersistence = 'p'`,
   );
+  // The default samples ten times as many rows, which takes a large table a second.
+  await db.execute(sql`set default_statistics_target = 10`);
   for (const { name } of tables) {
     await db.execute(sql`vacuum (analyze) ${sql.raw(name)}`);
     await letOthersIn();
