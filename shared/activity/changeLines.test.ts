@@ -1,6 +1,8 @@
 import { beforeEach, describe, expect, test } from 'vitest';
 import { countDeletion } from '../merge/withWhatWasSeen';
+import { moveToHeld } from '../payments/heldEdits';
 import { oneLine, TestStudio } from '../testing/TestStudio';
+import { EDIT_CONTEXT } from '../testing/transferSteps';
 import { inOrder } from './inOrder';
 import { lineText } from './lineText';
 
@@ -248,4 +250,21 @@ describe('a client', () => {
       line,
     );
   });
+});
+
+test('a payment that is partly moved to held does not read as a smaller payment', async () => {
+  const invoice = numbered(await studio.sent(900), 'INV-2027-0001');
+  const row = await studio.pay(invoice, 900);
+  await studio.save(moveToHeld([row], 200_000, EDIT_CONTEXT));
+  expect(texts()).toEqual([
+    expect.stringContaining('amount on that invoice from $900.00 to $700.00'),
+  ]);
+});
+
+test('refreshing a part invoice tells of its new agreed total', async () => {
+  const order = await studio.order({ lines: oneLine(3000) });
+  const { id } = numbered(await studio.sent(900), 'INV-2027-0001');
+  await studio.update('orders', order.id, { discount: 300 });
+  await studio.update('documents', id, { refreshedAt: '2027-03-16T00:00:00Z' });
+  expect(texts().at(-1)).toContain('agreed total from $3,000.00 to $2,700.00');
 });

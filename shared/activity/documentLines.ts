@@ -56,10 +56,16 @@ const issuedDetails = ({ issued, orderTitle }: BillingDocument): string =>
     .filter(Boolean)
     .join(', ');
 
-function issuedDifferences(versions: Versions): Difference[] {
+function issuedDifferences(versions: Versions, money: Money): Difference[] {
   const [was, is] = versions.map(({ issued }) => issued?.shoots[0]);
   const zones = { fromZone: was?.timeZone, toZone: is?.timeZone };
+  const agreed = versions.flatMap(({ issued }) =>
+    issued?.part ? money(issued.part.agreed) : [],
+  );
   return [
+    ...(agreed.length === 2
+      ? differenceOf('agreed total', 'amount', agreed)
+      : []),
     ...differenceOf('heading', 'words', versions.map(issuedDetails)),
     ...differenceOf('shoot', 'instant', [was?.startsAt, is?.startsAt], zones),
     ...differenceOf('place', 'words', [was?.location, is?.location]),
@@ -89,7 +95,7 @@ function paperDifferences(versions: Versions, money: Money): Difference[] {
       is.billTo.address,
     ]),
     ...differenceOf('notes', 'words', [was.notes, is.notes]),
-    ...(was.issued ? issuedDifferences(versions) : []),
+    ...(was.issued ? issuedDifferences(versions, money) : []),
   ];
 }
 

@@ -13,6 +13,10 @@ const placeOf = ({ documentId, number, subject }: Subject): string =>
       ? 'tips'
       : 'held money';
 
+/** A part of a transfer can change while the amount that was sent does not. */
+const amountLabel = ({ transferId, documentId }: Payment): string =>
+  transferId && documentId ? 'amount on that invoice' : 'amount';
+
 /** The line that editing or deleting a money row leaves. It names the row as it was. */
 export async function paymentLines(
   source: RecordSource,
@@ -25,7 +29,7 @@ export async function paymentLines(
   const is = await rowSubject(source, after);
   const methods = [before, after].map(({ method }) => METHOD_LABELS[method]);
   const differences = [
-    ...differenceOf('amount', 'amount', [was.amount, is.amount]),
+    ...differenceOf(amountLabel(after), 'amount', [was.amount, is.amount]),
     ...differenceOf('moved', 'text', [was, is].map(placeOf)),
     ...differenceOf('kind', 'text', [before, after].map(rowName)),
     ...differenceOf('date', 'day', [was.date, is.date]),

@@ -65,3 +65,14 @@ test('it goes to the contact who is the payer', async () => {
     message: expect.stringMatching(/^Hello Tom Quinn,/),
   });
 });
+
+test('it greets the customer when it goes to them in place of a payer without an address', async () => {
+  const { remind } = await setUp({
+    dueDate: '2027-03-02',
+    billTo: { name: 'Uncle Joe' },
+  });
+  expect(remind()).toMatchObject({
+    to: 'ada@example.com',
+    message: expect.stringMatching(/^Hello Ada Quinn,/),
+  });
+});

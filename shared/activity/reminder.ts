@@ -10,7 +10,7 @@ import { foldText } from '../search/foldText';
 import type { ChangeLine } from './ChangeLine';
 
 export interface PaymentReminder {
-  /** The payer's e-mail address, where one is known. */
+  /** The payer's e-mail address, or else the customer's, where one is known. */
   to: string | null;
   subject: string;
   message: string;
@@ -19,14 +19,15 @@ export interface PaymentReminder {
 }
 
 /** A contact who is the payer is written to. No other contact is told what the customer owes. */
-function payerAddress(
+function recipientOf(
   { billTo }: BillingDocument,
   customer: Customer,
-): string | null {
+): Pick<Customer, 'name' | 'email'> {
   const payer = customer.contacts.find(
     ({ name, email }) => email && foldText(name) === foldText(billTo.name),
   );
-  return (payer ?? customer).email;
+  // With no address at all, the user hands the message to the payer.
+  return payer ?? (customer.email ? customer : { ...billTo, email: null });
 }
 
 /** The message that chases an invoice, or null when nothing on it is due. `rows` are the invoice's own. */
@@ -55,15 +56,16 @@ export function paymentReminder(
     outstanding > dueNow &&
       `A further ${money(outstanding - dueNow)} falls due later.`,
   ];
+  const recipient = recipientOf(invoice, customer);
   const paragraphs = [
-    `Hello ${invoice.billTo.name},`,
+    `Hello ${recipient.name},`,
     facts.filter(Boolean).join(' '),
     user.paymentInstructions && `How to pay:\n${user.paymentInstructions}`,
     'If you have already paid, please ignore this message.',
     ['Thank you', user.businessName].filter(Boolean).join(',\n'),
   ];
   return {
-    to: payerAddress(invoice, customer),
+    to: recipient.email,
     subject: `Reminder: ${money(dueNow)} due on ${name}`,
     message: paragraphs.filter(Boolean).join('\n\n'),
     dueNow,

@@ -2,6 +2,7 @@ import { currencyDigits } from '../money/currency';
 import type { BillingDocument, Order, User } from '../records/types';
 import { updatesTo, type RecordEdit } from '../writes/RecordEdit';
 import type { RatedOrder, Tools } from './changePrice';
+import { findPackages, type Catalogue } from './findPackages';
 import { taxTermsOf } from './orderBilling';
 
 /** What a save that touches an order's price starts from. */
@@ -10,6 +11,7 @@ export interface OrderRecords {
   order: Order;
   /** The order's quotations and invoices. */
   documents: readonly BillingDocument[];
+  catalogue: Catalogue;
   newId: () => string;
 }
 
@@ -21,12 +23,15 @@ export const toolsOf = ({
   newId,
 });
 
+/** The order with what it leaves unsaid worked out: its tax rate, and which of its lines are a package. */
 export const ratedOrder = ({
   order,
   documents,
   user,
+  catalogue,
 }: OrderRecords): RatedOrder => ({
   ...order,
+  lines: findPackages(order.lines, catalogue),
   ...taxTermsOf(order, documents, user),
 });
 

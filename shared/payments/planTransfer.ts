@@ -60,7 +60,7 @@ export function planTransfer(
     throw unpaid.length > 1
       ? invalid(
           'amount',
-          `That is more than the ${detail} that this customer owes.`,
+          `That is more than the ${detail} outstanding on these invoices.`,
         )
       : new Refusal('payment_too_large', { field: 'amount', detail });
   }

@@ -61,6 +61,10 @@ export class DocumentEditor {
       documents: studio
         .rows('documents')
         .filter((each) => each.orderId === orderId),
+      catalogue: {
+        packages: studio.rows('packages'),
+        itemOf: (id) => studio.read('catalog', id),
+      },
       newId,
     };
   }

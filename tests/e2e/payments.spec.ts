@@ -61,7 +61,7 @@ test('two taps pay the oldest invoice, and a larger transfer is split oldest fir
   await fill(page, { Amount: '1,500' });
   await tap(page, 'Save payment');
   await expect(page.getByRole('alert')).toContainText(
-    '$1,400.00 that this customer owes',
+    '$1,400.00 outstanding on these invoices',
   );
   await fill(page, { Amount: '700' });
   await expect(dialog(page, 'Record payment')).toContainText(

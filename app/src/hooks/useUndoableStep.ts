@@ -1,7 +1,9 @@
 import { atom, useAtomValue, useStore } from 'jotai';
 import { AppState } from 'react-native';
 import { toastAtom, type Toast } from '@/atoms/overlays';
+import type { Edit } from '@/sync/StudioSync';
 import { useAttempt } from './useAttempt';
+import { useSession } from './useSession';
 
 const UNDO_MS = 4000;
 
@@ -9,7 +11,9 @@ export interface UndoableStep {
   /** What a screen passes to `useIsStepWaiting`, to show the step as taken meanwhile. */
   key: string;
   message: string;
-  take: () => Promise<unknown>;
+  edits: Edit[];
+  /** Whether something has happened meanwhile that leaves no step to take. */
+  isOvertaken?: () => boolean;
 }
 
 const waitingKeyAtom = atom<string | null>(null);
@@ -25,9 +29,11 @@ export const useIsStepWaiting = (key: string): boolean =>
  */
 export function useUndoableStep(): (step: UndoableStep) => void {
   const store = useStore();
+  const { sync } = useSession();
   const attempt = useAttempt();
 
-  return ({ key, message, take }) => {
+  return ({ key, message, edits, isOvertaken }) => {
+    const { take, drop } = sync.postpone(...edits);
     let isUndone = false;
     const toast: Toast = {
       message,
@@ -51,7 +57,9 @@ export function useUndoableStep(): (step: UndoableStep) => void {
       clearTimeout(timer);
       // The toast goes just before its action is called.
       queueMicrotask(() =>
-        isUndone ? stopWaiting() : attempt(() => take().finally(stopWaiting)),
+        attempt(() =>
+          (isUndone || isOvertaken?.() ? drop() : take()).finally(stopWaiting),
+        ),
       );
     });
   };

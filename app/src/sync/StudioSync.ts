@@ -65,6 +65,11 @@ export type SyncNotice =
   | { type: 'restored'; putBack: number }
   | { type: 'storage_failed' };
 
+export interface PostponedSave {
+  take(): Promise<void>;
+  drop(): Promise<void>;
+}
+
 /** One sign-in's records, queue and sync cycle. */
 export interface StudioSync {
   /** Resolves once the stored records are parsed, after which `all` makes nobody wait. */
@@ -80,6 +85,8 @@ export interface StudioSync {
    * It rejects with a Refusal or the storage's error, and then no edit stands.
    */
   save(...edits: Edit[]): Promise<void>;
+  /** A save that waits to be taken or dropped. If the app ends first, its next start takes it, so it must be safe to repeat. */
+  postpone(...edits: Edit[]): PostponedSave;
   /** What deleting a record would take now. The deletion then takes nothing more. */
   countDeletion(resource: Resource, id: string): Promise<Counted>;
   /** Runs a cycle now, even if the device reports no network. It never rejects: the outcome is in `status()`. */

@@ -14,6 +14,7 @@ import {
   discardGroup,
   retryGroup,
 } from './queue/notSavedActions';
+import { PostponedSaves } from './queue/PostponedSaves';
 import { queueEdits } from './queue/queueEdits';
 import { readStatus } from './readStatus';
 import { prefixKey, storagePrefix } from './storagePrefix';
@@ -103,6 +104,11 @@ export async function openStudioSync(
     runner.runForUser();
   }
 
+  const save: StudioSync['save'] = (...edits) =>
+    changeAndSend(() => queueEdits(local, edits));
+  const postponed = new PostponedSaves(storage, prefix, save);
+  postponed.takeLeftOver().catch(storageFailed);
+
   async function close(): Promise<void> {
     const closing = local.turns.close();
     stopWatching?.();
@@ -119,7 +125,9 @@ export async function openStudioSync(
     subscribe: (listener) => listen(listeners, listener),
     onNotice: (listener) => listen(noticeListeners, listener),
 
-    save: (...edits) => changeAndSend(() => queueEdits(local, edits)),
+    save,
+
+    postpone: (...edits) => postponed.add(newId(), edits),
 
     countDeletion: (resource, id) =>
       countDeletion(contextOf(local.view.overlay, local), { resource, id }),

@@ -10,6 +10,7 @@ import { use, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSheet } from '@/hooks/useSheet';
 import { thisReader } from '@/platform/calendar';
+import { keepNumbersWhole } from '@/platform/keepNumbersWhole';
 import { View } from '@/platform/primitives';
 import { SPACE } from '@/theme/tokens';
 import { Icon, type IconName } from '../ui/Icon';
@@ -77,9 +78,11 @@ export function ChangeRow({ line, withYear }: Props): ReactNode {
       </View>
       <View style={layout.fill}>
         <ThemedText variant="small" color="muted">
-          {isCut
-            ? `${text.slice(0, text.lastIndexOf(' ', LONGEST_IN_A_ROW))}…`
-            : text}
+          {keepNumbersWhole(
+            isCut
+              ? `${text.slice(0, text.lastIndexOf(' ', LONGEST_IN_A_ROW))}…`
+              : text,
+          )}
         </ThemedText>
         <ThemedText variant="caption" color={isCut ? 'brand' : 'muted'}>
           {isCut ? `${when} · Read all` : when}

@@ -10,7 +10,7 @@ import type { BillingDocument } from '@pbm/shared/records/types';
 import { billToOf } from '@pbm/shared/people/payers';
 import { newId } from '@/platform/newId';
 import type { Studio } from '@/sync/Studio';
-import { orderRecords } from '../orders/orderRecords';
+import { catalogueOf, orderRecords } from '../orders/orderRecords';
 
 /** The editor's address: a document to edit, a quotation and its effect on the price, or an order and a kind. */
 export type DocumentParams = Partial<
@@ -33,7 +33,12 @@ export function recordsAround(
   const documents = studio
     .list('documents', 'customerId', customerId)
     .filter((each) => !each.orderId && each.orderTitle === orderTitle);
-  return { user: studio.user, documents, newId };
+  return {
+    user: studio.user,
+    documents,
+    catalogue: catalogueOf(studio),
+    newId,
+  };
 }
 
 export function openDraft(

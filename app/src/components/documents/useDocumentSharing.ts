@@ -48,16 +48,10 @@ export function useDocumentSharing(document: BillingDocument): DocumentSharing {
     takeUndoably({
       key,
       message: 'Marked as sent.',
-      take: () =>
-        sync.save(
-          {
-            op: 'update',
-            resource: 'documents',
-            id,
-            body: { status: 'sent' },
-          },
-          line,
-        ),
+      edits: [
+        { op: 'update', resource: 'documents', id, body: { status: 'sent' } },
+        line,
+      ],
     });
   }
 

@@ -1,3 +1,4 @@
+import type { Catalogue } from '@pbm/shared/orders/findPackages';
 import {
   orderBilling,
   type OrderBilling,
@@ -7,10 +8,16 @@ import type { Order } from '@pbm/shared/records/types';
 import { newId } from '@/platform/newId';
 import type { Studio } from '@/sync/Studio';
 
+export const catalogueOf = (studio: Studio): Catalogue => ({
+  packages: studio.all('packages'),
+  itemOf: (id) => studio.get('catalog', id),
+});
+
 export const orderRecords = (studio: Studio, order: Order): OrderRecords => ({
   user: studio.user,
   order,
   documents: studio.list('documents', 'orderId', order.id),
+  catalogue: catalogueOf(studio),
   newId,
 });
 

@@ -56,16 +56,9 @@ export function useAdvance(order: Order, studio: Studio): Advance {
     );
   }
 
-  async function take(step: OrderStatus): Promise<void> {
-    // The order may have been cancelled or deleted meanwhile.
+  function isOvertaken(): boolean {
     const latest = sync.studio().get('orders', id);
-    if (!latest || latest.status === 'cancelled') return;
-    await sync.save({
-      op: 'update',
-      resource: 'orders',
-      id,
-      body: { status: step },
-    });
+    return !latest || latest.status === 'cancelled';
   }
 
   return {
@@ -77,7 +70,10 @@ export function useAdvance(order: Order, studio: Studio): Advance {
         takeUndoably({
           key: keyOf(step),
           message: `Advanced to ${ORDER_STATUS_LABELS[step]}.`,
-          take: () => take(step),
+          edits: [
+            { op: 'update', resource: 'orders', id, body: { status: step } },
+          ],
+          isOvertaken,
         });
       }),
   };

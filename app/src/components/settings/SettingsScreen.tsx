@@ -39,6 +39,7 @@ export function SettingsScreen(): ReactNode {
           subtitle={joinDetails(
             user.currency,
             `${formatRate(user.defaultTaxRate, LOCALE)} tax`,
+            user.pricesIncludeTax && 'Included in prices',
           )}
           onPress={() => sheet.open(<MoneySheet />)}
         />

@@ -2,6 +2,7 @@ import { joinDetails } from '@pbm/shared/text/joinDetails';
 import { use, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useTheme } from '@/hooks/useTheme';
+import { keepNumbersWhole } from '@/platform/keepNumbersWhole';
 import { View } from '@/platform/primitives';
 import type { Tone } from '@/theme/palettes';
 import { SPACE } from '@/theme/tokens';
@@ -81,7 +82,7 @@ export function ListRow(props: ListRowProps): ReactNode {
             </ThemedText>
             {subtitle ? (
               <ThemedText variant="small" color="muted">
-                {subtitle}
+                {keepNumbersWhole(subtitle)}
               </ThemedText>
             ) : null}
             {props.badges && <BadgeRow badges={props.badges} />}
