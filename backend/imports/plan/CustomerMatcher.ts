@@ -13,7 +13,7 @@ import type { ImportPlan } from './ImportPlan';
 /** A name that more customers have is a placeholder, such as "Guest", and tells nothing. */
 const MOST_NAMESAKES = 50;
 
-/** An e-mail that a file gives to more names is a stand-in, or the studio's own. A couple may share one. */
+/** An e-mail that more names have is a stand-in, or the studio's own. A couple may share one. */
 const MOST_NAMES_FOR_EMAIL = 3;
 
 export const nameKey = (name: string): string =>
@@ -116,9 +116,11 @@ export class CustomerMatcher {
           ? []
           : (this.plan.customers.get(id) ?? []),
       );
-    const withEmail = this.standIns.has(emailKey(email))
-      ? []
-      : among(this.byEmail.get(emailKey(email)));
+    const sharing = this.byEmail.get(emailKey(email));
+    const isStandIn =
+      this.standIns.has(emailKey(email)) ||
+      (sharing?.size ?? 0) > MOST_NAMES_FOR_EMAIL;
+    const withEmail = isStandIn ? [] : among(sharing);
     const sameName = withEmail.find(
       (each) => nameKey(each.name) === nameKey(name),
     );

@@ -39,6 +39,8 @@ export class ImportPlan {
     balanceDays: {},
     provisional: [],
   };
+  /** The rows in which this import's invoices took over money that was held. */
+  readonly claimed = new Set<string>();
   readonly skipped: SkippedRow[] = [];
   readonly notices = new Notices();
 

@@ -1,4 +1,4 @@
-import { compareText, type Day } from '@pbm/shared/dates/day';
+import type { Day } from '@pbm/shared/dates/day';
 import {
   invoiceBalance,
   isLiveInvoice,
@@ -8,20 +8,18 @@ import { rowsByInvoice } from '@pbm/shared/history/customerFigures';
 import { groupBy } from '@pbm/shared/lists/groupBy';
 import { AMOUNT_CEILING, sumBy, type Milli } from '@pbm/shared/money/amount';
 import { heldIn } from '@pbm/shared/payments/rowFigures';
-import type { BillingDocument, Payment } from '@pbm/shared/records/types';
+import type { BillingDocument } from '@pbm/shared/records/types';
 import type { BalanceEntry } from '../read/entries';
 import type { CustomerMatcher } from './CustomerMatcher';
-import { fitPrice } from './fitPrice';
 import type { ImportPlan } from './ImportPlan';
-import { bareInvoice, completedKey, type InvoiceBook } from './InvoiceBook';
-import { Replaceable } from './Replaceable';
+import { bareInvoice, type InvoiceBook } from './InvoiceBook';
 
-const isIssuedBy = (invoice: BillingDocument, day: Day): boolean =>
+export const isIssuedBy = (invoice: BillingDocument, day: Day): boolean =>
   isLiveInvoice(invoice) &&
   invoice.status !== 'draft' &&
   invoice.issueDate <= day;
 
-const balanceFacts = (
+export const balanceFacts = (
   row: number,
   total: Milli,
   day: Day,
@@ -104,85 +102,6 @@ export function* planBalances(
         plan.addPayment({ ...row, documentId: invoice?.id, amount: settled });
       if (amount < 0) plan.addPayment({ ...row, amount: -amount });
       plan.remember(key);
-    }
-    yield;
-  }
-}
-
-/** Takes out of an opening balance what the invoices of this import now explain. */
-function reduceBalance(
-  plan: ImportPlan,
-  balance: BillingDocument,
-  added: Set<BillingDocument>,
-): void {
-  const { customerId, issueDate: day } = balance;
-  const rowsOf = rowsByInvoice(plan.payments.ofCustomer(customerId));
-  const own = rowsOf.get(balance.id) ?? [];
-  const paymentsThat = (wanted: (row: Payment) => boolean): Replaceable =>
-    new Replaceable(
-      plan,
-      own.filter((row) => row.kind === 'payment' && wanted(row)),
-    );
-  const [paidBefore, paidSince] = [
-    paymentsThat((row) => row.undated),
-    paymentsThat((row) => !row.undated),
-  ];
-  let { total } = balance;
-  let { outstanding, paid } = invoiceBalance(balance, own);
-
-  for (const invoice of added) {
-    if (!isIssuedBy(invoice, day) || total === 0) continue;
-    added.delete(invoice);
-    const rows = rowsOf.get(invoice.id) ?? [];
-    const then = invoiceBalance(
-      invoice,
-      rows.filter((row) => row.date <= day),
-    );
-    const explained = Math.min(Math.max(0, then.outstanding), outstanding);
-    // What was paid on the balance since belongs to the invoice that it stood for.
-    const room = invoiceBalance(invoice, rows).outstanding - explained;
-    const moved = paidSince.takeParts(Math.min(room, paid));
-    for (const part of moved)
-      plan.addPayment({ ...part, documentId: invoice.id });
-    const gone = sumBy(moved, ({ amount }) => amount);
-    const settled = gone + paidBefore.take(Math.min(then.paid, paid - gone));
-    outstanding -= explained;
-    paid -= settled;
-    total -= explained + settled;
-  }
-  if (total === balance.total) return;
-  if (total === 0 && !own.some(({ id }) => plan.payments.get(id)))
-    plan.documents.remove(balance);
-  else
-    plan.documents.put({
-      ...balance,
-      ...fitPrice(plan, balanceFacts(0, total, day)),
-    });
-}
-
-export function* reduceBalances(plan: ImportPlan): Generator<void> {
-  const remembered = new Set(plan.memory.entries);
-  const invoices = plan.documents
-    .written()
-    .filter(
-      (each) =>
-        !each.broughtForward &&
-        (each.importId === plan.id || remembered.has(completedKey(each))),
-    );
-  for (const [customerId, own] of groupBy(
-    invoices,
-    (each) => each.customerId,
-  )) {
-    const added = new Set(
-      own.sort((a, b) => compareText(a.issueDate, b.issueDate)),
-    );
-    for (const each of plan.documents.ofCustomer(customerId)) {
-      if (
-        each.broughtForward &&
-        each.importId !== plan.id &&
-        isLiveInvoice(each)
-      )
-        reduceBalance(plan, each, added);
     }
     yield;
   }

@@ -67,6 +67,8 @@ export function placeOnInvoice(
     const offset = Math.min(cancelled, entry.amount);
     cancelled -= offset;
     target.replacePayments(entry.amount - offset, entry.date ?? undefined);
+    // Two files may date one payment differently. That is likelier than paying a settled invoice again.
+    target.replacePayments(Math.max(0, entry.amount - target.outstanding));
     const fits = Math.min(entry.amount, target.outstanding);
     // Held money that this account never had counts as money with no date.
     const lacksHeld = entry.fromHeld && fits > money.held;

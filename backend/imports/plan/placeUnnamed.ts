@@ -1,7 +1,11 @@
+import { addDays } from '@pbm/shared/dates/day';
 import type { Milli } from '@pbm/shared/money/amount';
 import type { MoneyEntry } from '../read/entries';
 import type { CustomerMoney } from './CustomerMoney';
 import type { OpenInvoice } from './OpenInvoice';
+
+/** A list of payments may date money this much later than the list of invoices does. */
+const CLEARING_DAYS = 7;
 
 /** Invoices, oldest first. One that has no room for an entry has none for those after it. */
 class Queue {
@@ -72,6 +76,7 @@ export function placeUnnamed(
       invoices.filter(({ invoice }) => wanted(invoice)),
     );
   const [withCredits, withPayments] = [queueOf(Boolean), queueOf(Boolean)];
+  const justSettled = queueOf(Boolean);
   const balances = queueOf((each) => each.broughtForward);
   const imported = queueOf((each) => each.importId && !each.broughtForward);
   const own = queueOf((each) => !each.importId);
@@ -111,6 +116,11 @@ export function placeUnnamed(
     left = own.spread(entry, left, ({ invoice, outstanding }) =>
       invoice.issueDate <= day ? outstanding : 'notYet',
     );
+    if (!isCredit) {
+      left = justSettled.spread(entry, left, (target, wanted) =>
+        target.replacePayments(wanted, addDays(day, -CLEARING_DAYS)),
+      );
+    }
     if (left === 0) continue;
 
     const isInBalance = day <= money.balanceDay;

@@ -160,6 +160,23 @@ describe('nothing doubles', () => {
       '1800 1300 500 0 1300',
     ],
     [
+      'payments that two files date a little differently',
+      [
+        [
+          'Invoice,Client,Date,Total,Date paid',
+          '1,Ada,2025-01-10,100,2025-01-20',
+          '2,Bo,2025-01-10,50,2025-01-20',
+        ],
+        [
+          'Payment date,Client,Invoice,Amount',
+          '2025-01-22,Ada,1,100',
+          '2025-01-22,Bo,,50',
+          '2025-06-01,Bo,,7',
+        ],
+      ],
+      '150 150 0 7 0',
+    ],
+    [
       'one payment for several invoices',
       [
         INVOICES,
@@ -419,4 +436,40 @@ test('an e-mail that stands in for many customers joins none of them, and a coup
     'Ed',
   ]);
   expect((await account.take(...file)).changes).toEqual([]);
+  await account.take('Name,Email', 'Gil,none@example.com');
+  expect(account.records.customers).toHaveLength(6);
+});
+
+describe('one ledger in three files comes to the same in every order', () => {
+  const DATED = [
+    'Invoice,Client,Date,Total,Balance,Last payment date',
+    'A1,Ada,2025-01-10,1000,0,2025-02-20',
+    'A2,Ada,2025-02-10,800,500,2025-02-20',
+  ];
+  const BARE = [
+    'Invoice,Client,Date,Total',
+    'A2,Ada,2025-02-10,800',
+    'A1,Ada,2025-01-10,1000',
+  ];
+  const PAID_TO_DATE = ['Client,Balance,Paid to date', 'Ada,500,1300'];
+
+  test.each([
+    ['amounts paid', INVOICES, NAMED, BALANCE],
+    ['payments that name no invoice', INVOICES, UNNAMED, BALANCE],
+    ['a balance with what was paid to date', INVOICES, NAMED, PAID_TO_DATE],
+    ['days of last payment', DATED, UNNAMED, PAID_TO_DATE],
+    ['invoices that are silent on payment', BARE, NAMED, PAID_TO_DATE],
+    [
+      'silent invoices, and payments that name none',
+      BARE,
+      UNNAMED,
+      PAID_TO_DATE,
+    ],
+  ])('%s', async (_name, ...files) => {
+    for (const order of ['012', '021', '102', '120', '201', '210']) {
+      const account = new Account();
+      for (const place of order) await account.take(...files[Number(place)]);
+      expect(`${order}: ${account.totals()}`).toMatch(/: 1800 1300 500 0 /);
+    }
+  });
 });

@@ -10,9 +10,10 @@ import { unreadableFile } from '../read/Sheet';
 import { CustomerMatcher } from './CustomerMatcher';
 import { ImportPlan, type AccountState } from './ImportPlan';
 import { InvoiceBook } from './InvoiceBook';
-import { planBalances, reduceBalances } from './openingBalances';
+import { planBalances } from './openingBalances';
 import { planInvoices } from './planInvoices';
 import { planMoney } from './planMoney';
+import { reduceBalances } from './reduceBalances';
 
 const TURN_MS = 20;
 

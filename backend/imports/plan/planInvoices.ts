@@ -1,3 +1,4 @@
+import { compareText } from '@pbm/shared/dates/day';
 import { invoiceBalance } from '@pbm/shared/documents/invoiceBalance';
 import { rowsByInvoice } from '@pbm/shared/history/customerFigures';
 import { groupBy } from '@pbm/shared/lists/groupBy';
@@ -50,9 +51,11 @@ function settleAsListed(
     0,
     Math.min(kept - (entry.refunded - refunded) - has.paid, has.outstanding),
   );
+  const wanted =
+    entry.isPaidStated || entry.stage !== 'sent' ? lacking : has.outstanding;
   let amount = lacking;
-  for (const part of strays.rows.takeParts(Math.min(lacking, strays.held))) {
-    plan.addPayment({ ...part, documentId: invoice.id });
+  for (const part of strays.rows.takeParts(Math.min(wanted, strays.held))) {
+    plan.claimed.add(plan.addPayment({ ...part, documentId: invoice.id }).id);
     strays.held -= part.amount;
     amount -= part.amount;
   }
@@ -129,6 +132,8 @@ export function* planInvoices(
     };
     const takeTwin = unnumberedTwins(plan, book, customerId, own);
     const lastUnlisted = lastUnlistedDay(plan, book, customerId, own);
+    if (strays.rows.amount > 0)
+      own.sort((a, b) => compareText(a.issueDate, b.issueDate));
     for (const entry of own) {
       const { number, person, issueDate, total, title } = entry;
       const key = plan.identify(

@@ -5,6 +5,9 @@ import type { InvoiceEntry } from '../read/entries';
 import type { ImportPlan } from './ImportPlan';
 import { isKnownByPayments, type InvoiceBook } from './InvoiceBook';
 
+/** Only this many invoices of one day and total are compared, so that time grows with the rows alone. */
+const MOST_ALIKE = 50;
+
 /** The document with an entry's number. 5 is 000005 too, but only where nothing else tells them apart. */
 export function sameInvoice(
   plan: ImportPlan,
@@ -57,12 +60,14 @@ export function unnumberedTwins(
   );
   return ({ number, issueDate, total, title, stage }) => {
     const candidates = alike.get(`${issueDate} ${total}`) ?? [];
-    const at = candidates.findLastIndex(
-      (each) =>
-        stage !== 'void' &&
-        (!number || each.number?.startsWith('IMP-')) &&
-        (!title || !each.orderTitle || title === each.orderTitle),
-    );
+    const at = candidates
+      .slice(0, MOST_ALIKE)
+      .findIndex(
+        (each) =>
+          stage !== 'void' &&
+          (!number || each.number?.startsWith('IMP-')) &&
+          (!title || !each.orderTitle || title === each.orderTitle),
+      );
     return at < 0 ? undefined : candidates.splice(at, 1)[0];
   };
 }

@@ -43,6 +43,8 @@ export interface InvoiceEntry {
   taxRate: MilliPercent | null;
   /** Before any refund. It may be above the total. */
   paid: Milli;
+  /** False where the list has no column that could say what was paid. */
+  isPaidStated: boolean;
   refunded: Milli;
   credited: Milli;
   tip: Milli;

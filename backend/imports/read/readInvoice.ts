@@ -13,7 +13,7 @@ import {
   type InvoiceList,
   type InvoiceRows,
 } from './readPrice';
-import { readSettlement } from './readSettlement';
+import { readSettlement, statesWhatIsPaid } from './readSettlement';
 import { readMethod } from './words';
 
 function readDates(
@@ -73,6 +73,7 @@ export function readInvoice(
     notes: cutTo(cells.text(row, 'printedNotes'), LIMITS.textLength),
     broughtForward: cells.flag(row, 'broughtForward') ?? false,
     method: readMethod(cells.text(row, 'method')),
+    isPaidStated: statesWhatIsPaid(cells),
     ...price,
     ...readDates(list, rows),
     ...readSettlement(list, rows, price.total),

@@ -1,4 +1,5 @@
 import { sumBy, type Milli } from '@pbm/shared/money/amount';
+import type { CellReader } from './CellReader';
 import type { InvoiceEntry } from './entries';
 import type { EntryRow } from './entryRows';
 import { LeftOut, quoted } from './problems';
@@ -10,6 +11,16 @@ type Settlement = Pick<
   InvoiceEntry,
   'stage' | 'total' | 'paid' | 'refunded' | 'credited' | 'tip'
 >;
+
+export const statesWhatIsPaid = (cells: CellReader): boolean =>
+  cells.has(
+    'paid',
+    'balance',
+    'status',
+    'paidDate',
+    'accountType',
+    'agedBalance',
+  );
 
 const isPaidInFull = (status: Status | undefined): boolean =>
   status === 'paid' || status === 'refunded' || status === 'partlyRefunded';

@@ -22,6 +22,7 @@ import {
   type Reading,
 } from './readBilling';
 import { readBalance } from './readMoney';
+import { statesWhatIsPaid } from './readSettlement';
 import { Spelling } from './Spelling';
 import { readRowType } from './words';
 
@@ -95,14 +96,7 @@ function remarksOnColumns(
 ): string[] {
   if (
     kind === 'invoices' &&
-    !cells.has(
-      'paid',
-      'balance',
-      'status',
-      'paidDate',
-      'accountType',
-      'agedBalance',
-    ) &&
+    !statesWhatIsPaid(cells) &&
     !columns.some(
       ({ meaning, values }) =>
         meaning === 'type' && values.map(readRowType).includes('payment'),
