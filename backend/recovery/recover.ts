@@ -3,6 +3,7 @@ import { parseNumber } from '@pbm/shared/documents/documentNumber';
 import { Refusal } from '@pbm/shared/errors/Refusal';
 import { newClash, type ClashFacts } from '@pbm/shared/merge/clashRecords';
 import { UNSEEN } from '@pbm/shared/merge/mergeItems';
+import { sumBy } from '@pbm/shared/money/amount';
 import { currencyDigits } from '@pbm/shared/money/currency';
 import { RECORD_DECIMALS } from '@pbm/shared/records/decimals';
 import type {
@@ -12,12 +13,15 @@ import type {
 import { isTrace } from '@pbm/shared/records/resources';
 import type { User } from '@pbm/shared/records/types';
 import { checkCurrency } from '@pbm/shared/writes/checkCurrency';
+import { isCurrencyLocked } from '@pbm/shared/writes/settingsRules';
 import type { Change } from '@pbm/shared/writes/write';
 import { WritePlan } from '@pbm/shared/writes/WritePlan';
 import { randomUUID } from 'node:crypto';
 import { ownerFolder } from '../media/albumFiles';
 import type { Draft } from '../records/draft/Draft';
+import { requireAccountRoom } from '../records/accountRoom';
 import { raiseCounters } from '../records/numbering';
+import { bytesOf } from '../records/storeChanges';
 import { isKnownHead, type Head } from '../sync/cursor';
 import { checkEndState } from './checkEndState';
 import { EndState } from './EndState';
@@ -70,7 +74,13 @@ async function mergeSettings(
   );
   state.clashes.push(...clashes);
   const { email, createdAt, restores } = theirs;
-  return { ...(record as User), email, createdAt, restores };
+  // Money that was entered since the restore must not turn into another currency.
+  const isLocked = isCurrencyLocked(
+    state.all('documents').filter(({ id }) => points.isNew('documents', id)),
+    state.all('payments').filter(({ id }) => points.isNew('payments', id)),
+  );
+  const { currency } = isLocked ? theirs : (record as User);
+  return { ...(record as User), email, createdAt, restores, currency };
 }
 
 async function keepClashes(draft: Draft, facts: ClashFacts[]): Promise<void> {
@@ -84,6 +94,22 @@ async function keepClashes(draft: Draft, facts: ClashFacts[]): Promise<void> {
       changes.push({ resource: 'activity', id: line.id, record: line });
   }
   draft.apply(changes);
+}
+
+/** What `changes` add to the account, less what they replace or remove. */
+function growthOf(
+  { stored }: EndState,
+  changes: Change[],
+): { records: number; bytes: number } {
+  const replaced = changes.flatMap((each) => {
+    const record = stored[each.resource].get(each.id);
+    return record ? ({ ...each, record } as Change) : [];
+  });
+  const live = changes.filter(({ record }) => record);
+  return {
+    records: Math.max(0, live.length - replaced.length),
+    bytes: Math.max(0, sumBy(live, bytesOf) - sumBy(replaced, bytesOf)),
+  };
 }
 
 /**
@@ -133,6 +159,7 @@ export async function recover(
   }
 
   const changes = state.changes();
+  await requireAccountRoom({ db, id: owner.id }, growthOf(state, changes));
   draft.apply(changes);
   const numbers = state
     .added('documents')

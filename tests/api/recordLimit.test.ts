@@ -50,3 +50,22 @@ test('an import that would pass the limit is refused whole', async () => {
   expect(await importOf(6)).toMatch(/^20/);
   expect(await stored()).toBe(10);
 });
+
+test('a recovery is no way past the limit', async () => {
+  await batch(customers(1));
+  const [customer] = await listAll(world.api, 'customers');
+  const user = await world.api.ok('GET', '/me');
+  const recoveryOf = (length: number) => {
+    const records = customers(length).map(({ resource, id }) => ({
+      resource,
+      id,
+      record: customer,
+    }));
+    const cursor = '2020-01-01T00:00:00.000000000000001Z';
+    return outcome(world.api.post('/recovery', { cursor, user, records }));
+  };
+  expect(await recoveryOf(10)).toBe(FULL);
+  expect(await stored()).toBe(1);
+  expect(await recoveryOf(9)).toBe('200');
+  expect(await stored()).toBe(10);
+});

@@ -125,6 +125,41 @@ describe('a refused save', () => {
     expect(a.status).toMatchObject({ pendingCount: 0, notSaved: [] });
   });
 
+  test.each([
+    ['its order, which the save also edits', true, false],
+    ['its order', false, false],
+    ['its order and its customer', false, true],
+  ])(
+    'of an invoice that lost %s is saved with them made again',
+    async (_, editsOrder, losesCustomer) => {
+      const { a, b, customer, order, invoice } = await setUp();
+      goOffline(a);
+      const second = invoiceFor(order, 300);
+      await a.save(
+        ...(editsOrder ? [update(order, { taxRate: 0 })] : []),
+        second,
+      );
+      await a.save(paymentOn(second, 100));
+      for (const gone of [invoice, losesCustomer ? customer : order])
+        await b.save(remove(gone));
+      await a.connect();
+
+      const [{ key }] = a.status.notSaved;
+      await a.sync.correctNotSaved(
+        key,
+        update(editsOrder ? order : second, {}),
+      );
+      await a.idle();
+      await b.connect();
+      expect(a.status.notSaved).toEqual([]);
+      const [{ id, customerId, title }, ...more] = b.studio.all('orders');
+      expect([title, more]).toEqual(['Wedding', []]);
+      expect(b.studio.all('customers')).toMatchObject([{ name: 'Ada Quinn' }]);
+      expect(b.studio.get('documents', second.id)?.orderId).toBe(id);
+      expect(b.header(customerId)).toEqual([300, 100, 200]);
+    },
+  );
+
   test('of a record that was deleted can be saved as a new one', async () => {
     const { a, b, customer } = await setUp();
     const note = create('notes', {

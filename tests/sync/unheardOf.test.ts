@@ -191,3 +191,24 @@ describe('an instalment that a lower total trims', () => {
     expect(a.studio.all('clashes')).toEqual([]);
   });
 });
+
+test('money entered after a restore keeps its currency, and the lost history’s is listed in its own', async () => {
+  const { account, a, invoice } = await apart();
+  const restore = await backend.backUp();
+  await a.connect();
+  const { id } = account.user;
+  await a.save({ op: 'update', resource: 'me', id, body: { currency: 'EUR' } });
+  await a.save(paymentOn(invoice, 300));
+  await restore();
+  await (await TestPhone.open(account)).save(paymentOn(invoice, 200));
+  await a.connect();
+
+  expect(a.studio.user.currency).toBe('USD');
+  expect(a.studio.all('payments')).toMatchObject([{ amount: 200_000 }]);
+  expect(a.status.notSaved.flatMap(({ writes }) => writes)).toContainEqual(
+    expect.objectContaining({
+      body: expect.objectContaining({ amount: '300.00' }),
+      seen: { currency: 'EUR' },
+    }),
+  );
+});

@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useAttempt } from '@/hooks/useAttempt';
 import { useConfirm } from '@/hooks/useConfirm';
 import { useSession } from '@/hooks/useSession';
+import { targetOf } from '@/sync/queue/editTime';
 import type { Studio } from '@/sync/Studio';
 import type { NotSaved } from '@/sync/StudioSync';
 import { Button } from '../ui/Button';
@@ -16,7 +17,7 @@ const FIRST_SHOWN = 10;
 
 /** False where sending the same writes again is sure to be refused again. */
 function mayRetry(
-  { reason, about, writes }: NotSaved,
+  { reason, about, writes, atFault }: NotSaved,
   studio: Studio,
 ): boolean {
   const isOtherCurrency = writes.some(
@@ -25,7 +26,8 @@ function mayRetry(
   const isGone = ({ resource, id }: NotSaved['about'][number]): boolean =>
     !studio.get(resource, id) &&
     !writes.some((write) => write.op === 'create' && write.id === id);
-  if (reason.code === 'not_found') return !about.some(isGone);
+  const editsGone = atFault?.op === 'update' && !targetOf(studio, atFault);
+  if (reason.code === 'not_found') return !editsGone && !about.some(isGone);
   if (reason.code === 'currency_changed') return !isOtherCurrency;
   return reason.code !== 'changed_elsewhere';
 }

@@ -7,6 +7,7 @@ import {
 import { fieldsOf, MODELS } from '@pbm/shared/model/models';
 import { parseDecimal, sumBy, toDecimal } from '@pbm/shared/money/amount';
 import { fieldLabel } from '@pbm/shared/records/fieldLabel';
+import { joinDetails } from '@pbm/shared/text/joinDetails';
 import type { Write } from '@pbm/shared/writes/write';
 import { getOrAdd } from '@/sync/getOrAdd';
 import type { NotSaved } from '@/sync/StudioSync';
@@ -90,6 +91,12 @@ function nounOf(write: Write, { record }: NotSaved): string {
   return typeof kind === 'string' ? kind : MODELS[resource].noun;
 }
 
+/** An expense has no name for the card's heading, and an edit may not hold its category. */
+const categoryOf = ({ op, id }: Write, { record }: NotSaved): string =>
+  op === 'update' && record?.id === id && 'category' in record
+    ? record.category
+    : '';
+
 /** Each write of a refused save in words, so that it can be checked or typed in again. */
 export const describeSave = (
   notSaved: NotSaved,
@@ -103,7 +110,10 @@ export const describeSave = (
         ? fieldLines(fieldsOf(write.resource), entered, wording)
         : updateLines(write, wording);
     return {
-      title: `${VERBS[write.op]} ${nounOf(write, notSaved)}`,
+      title: joinDetails(
+        `${VERBS[write.op]} ${nounOf(write, notSaved)}`,
+        categoryOf(write, notSaved),
+      ),
       contents: lines.join('\n'),
     };
   });

@@ -11,6 +11,7 @@ import type { Write } from '@pbm/shared/writes/write';
 import type { Records } from '../cache/Records';
 import type { NotSaved } from '../StudioSync';
 import { targetOf } from './editTime';
+import { relinked, withOrderAgain } from './madeAgain';
 import type { QueuedSave } from './QueuedSave';
 import type { AnyEdit } from './queueEdits';
 
@@ -113,17 +114,29 @@ export function correctedEdits(
   if (!atFault) return [...save.writes, ...edits];
   const isCorrection = ({ op, id }: AnyEdit): boolean =>
     op === 'update' && id === atFault.id;
-  const own = edits.map((edit) =>
+  const own = edits.flatMap((edit) =>
     isCorrection(edit)
-      ? withCorrection(source, save, atFault, edit, newId)
+      ? withOrderAgain(
+          source,
+          save,
+          withCorrection(source, save, atFault, edit, newId),
+          newId,
+        )
       : // The form saw other records without this save's writes to them.
         { opened: targetOf(source, edit), ...edit },
   );
+  const again =
+    atFault.op === 'update' &&
+    own.find(
+      ({ op, resource }) => op === 'create' && resource === atFault.resource,
+    );
+  const isMadeAgain = again && !targetOf(source, atFault);
   const isAfresh = atFault.op === 'create' && !edits.some(isCorrection);
   return save.writes.flatMap((write): AnyEdit[] => {
     if (write === atFault) return own;
     const isSibling =
       write.op === 'create' && write.resource === atFault.resource;
-    return isAfresh && isSibling ? [] : [write];
+    if (isAfresh && isSibling) return [];
+    return [isMadeAgain ? relinked(write, atFault.id, again.id) : write];
   });
 }
