@@ -22,7 +22,7 @@ export class EndState {
   readonly stored = newTables<AnyRecord>();
   /** Null removes a record. */
   readonly changed = newTables<AnyRecord | null>();
-  readonly leftOut: LeftOut[] = [];
+  leftOut: LeftOut[] = [];
   readonly clashes: ClashFacts[] = [];
   private readonly leftOutIds = new Set<string>();
 
@@ -78,6 +78,16 @@ export class EndState {
     this.changed[resource].delete(id);
     this.leftOut.push({ resource, id, reason: reason.toBody() });
     this.leftOutIds.add(id);
+  }
+
+  /** Brings back a deleted record that another needs. Its deletion has lost, and is shown as that. */
+  bringBack(resource: Resource, record: AnyRecord): void {
+    const { id } = record;
+    this.set(resource, id, record);
+    this.clashes.push({ kind: 'deletion', resource, recordId: id });
+    if (this.leftOutIds.delete(id)) {
+      this.leftOut = this.leftOut.filter((each) => each.id !== id);
+    }
   }
 
   isLeftOut(id: string): boolean {

@@ -58,7 +58,7 @@ export function keepParents(state: EndState, uploads: readonly Change[]): void {
         const copy = copies.get(parent.resource + parent.id);
         if (state.stored[parent.resource].has(parent.id))
           spare(state, parent.resource, parent.id);
-        else if (copy) state.set(parent.resource, parent.id, copy);
+        else if (copy) state.bringBack(parent.resource, copy);
       }
     }
   }

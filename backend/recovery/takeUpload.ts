@@ -51,8 +51,7 @@ async function takeRecord(
     state.set(resource, id, mine);
   } else if (was && was !== UNSEEN) {
     // Whoever deleted it since the restore had not seen this edit.
-    state.set(resource, id, mine);
-    state.clashes.push({ kind: 'deletion', resource, recordId: id });
+    state.bringBack(resource, mine);
   } else {
     state.leaveOut(
       resource,

@@ -426,3 +426,20 @@ test('an unreadable record is left out, and the rest is taken', async () => {
     },
   ]);
 });
+
+test('an order that was deleted since the restore comes back for a lost invoice, and says so', async () => {
+  const { account, phone, order, restore, other } = await backedUpJob();
+  const invoice = invoiceFor(order, 500);
+  await phone.save(invoice);
+  await restore();
+  await (await other()).save(remove(order));
+
+  await phone.connect();
+  const { orders, documents, clashes } = await readBackend(account.transport);
+  expect(orders.map(({ id }) => id)).toContain(order.id);
+  expect(documents).toContainEqual(
+    expect.objectContaining({ id: invoice.id, orderId: order.id }),
+  );
+  expect(clashes).toMatchObject([{ kind: 'deletion', recordId: order.id }]);
+  expect(phone.status).toMatchObject(SETTLED);
+});

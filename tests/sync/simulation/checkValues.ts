@@ -96,10 +96,19 @@ export function checkValues(
           ({ key = '', trimmable }) =>
             acceptedKeys.has(key) && trimmable.get(path) === value,
         );
+      // A merge fills in who paid, so that a receipt keeps the name that it had.
+      const isPayerKept =
+        path.endsWith('/paidBy') &&
+        value === asText(null) &&
+        backend.customers.some(
+          ({ mergedInto, name }) =>
+            mergedInto && asText(name) === valueAt(current, path),
+        );
       assert(
         merged(valueAt(current, path)) === merged(value) ||
           (value === REMOVED && mayBeRestored(journal, path)) ||
           isReplaced ||
+          isPayerKept ||
           isTrimmedInSight ||
           shown.has(`${path} ${merged(value)}`) ||
           (value === REMOVED && leavesOut(notSaved, path)),
