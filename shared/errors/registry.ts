@@ -129,7 +129,8 @@ export const ERRORS = {
   },
   changed_elsewhere: {
     status: 409,
-    words: 'This would delete something that another device has changed.',
+    words:
+      'Another device has changed this since. Look at it, and make your change again.',
   },
   import_in_use: {
     status: 409,
