@@ -136,9 +136,11 @@ export const runImport = (
           replaced: replacedIn(plan),
         });
         const numbers = plan.documents
-          .added()
+          .written()
           .flatMap(
-            ({ number }) => parseNumber(number?.toUpperCase() ?? '') ?? [],
+            ({ number }) =>
+              parseNumber(number?.toUpperCase().replace(/^#\s*/, '') ?? '') ??
+              [],
           );
         await raiseCounters(tx, ownerId, numbers);
       },

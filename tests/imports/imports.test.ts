@@ -101,6 +101,15 @@ test('an imported number is never given out, even after an undo, and one that wa
   expect((await api.invoice(50)).number).toBe('INV-2027-0043');
 });
 
+test('a number written with # is not given out either', async () => {
+  const { api } = world;
+  await importFile(
+    api,
+    'Invoice,Client,Date,Total\n#INV-2027-0007,Cy,2027-01-04,70',
+  );
+  expect((await api.invoice(50)).number).toBe('INV-2027-0008');
+});
+
 test('a payment that was typed in is not imported again', async () => {
   const { api } = world;
   await importFile(api, INVOICES);
