@@ -177,6 +177,11 @@ describe('nothing doubles', () => {
       '150 150 0 7 0',
     ],
     [
+      'a balance with older money, then invoices that say what is paid on them',
+      [['Client,Balance,Paid to date', 'Ada,400,2000'], INVOICES],
+      '2500 2000 500 0 2000',
+    ],
+    [
       'one payment for several invoices',
       [
         INVOICES,

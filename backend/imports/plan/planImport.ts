@@ -66,7 +66,10 @@ function* steps(
   yield* planBalances(plan, book, matcher, file.balances);
   yield* planInvoices(plan, book, matcher, file.invoices);
   yield* planMoney(plan, book, matcher, file.money);
-  yield* reduceBalances(plan);
+  yield* reduceBalances(
+    plan,
+    file.invoices.some((each) => each.isPaidStated),
+  );
   yield* settleStatuses(plan);
 }
 

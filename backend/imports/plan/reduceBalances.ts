@@ -20,6 +20,7 @@ function reduceBalance(
   plan: ImportPlan,
   balance: BillingDocument,
   added: Set<BillingDocument>,
+  isPaidStated: boolean,
 ): void {
   const { customerId, issueDate: day } = balance;
   const rowsOf = rowsByInvoice(plan.payments.ofCustomer(customerId));
@@ -86,7 +87,8 @@ function reduceBalance(
     paid -= paidUndated.take(Math.min(paidThen - dated, paid));
     // What else was paid on the balance belongs to the invoice that it stood for.
     let left = room;
-    for (const from of [paidBefore, paidUndated, paidSince])
+    const unlisted = isPaidStated ? [] : [paidUndated];
+    for (const from of [paidBefore, ...unlisted, paidSince])
       left -= move(from, left);
     total -= before - paid;
     if (explained > 0 || paid < before) added.delete(invoice);
@@ -101,7 +103,11 @@ function reduceBalance(
     });
 }
 
-export function* reduceBalances(plan: ImportPlan): Generator<void> {
+/** `isPaidStated` is true where the file says what was paid on its invoices, which a balance then does not overrule. */
+export function* reduceBalances(
+  plan: ImportPlan,
+  isPaidStated: boolean,
+): Generator<void> {
   const remembered = new Set(plan.memory.entries);
   const invoices = plan.documents
     .written()
@@ -123,7 +129,7 @@ export function* reduceBalances(plan: ImportPlan): Generator<void> {
         each.importId !== plan.id &&
         isLiveInvoice(each)
       )
-        reduceBalance(plan, each, added);
+        reduceBalance(plan, each, added, isPaidStated);
     }
     yield;
   }
