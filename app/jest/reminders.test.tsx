@@ -105,7 +105,10 @@ test.each([
       await expectTimes(...times);
       expect(scheduled()[0]).toMatchObject({
         content: { title: 'Wedding', body: expect.stringMatching(/10:00\sAM/) },
-        trigger: { type: 'date', channelId: 'reminders' },
+        trigger: {
+          type: 'date',
+          channelId: Platform.select({ android: 'reminders' }),
+        },
       });
 
       await goTo('/calendar');

@@ -19,6 +19,10 @@ const NOTHING = /^\p{Sc}?\s*[-–—]*\s*\p{Sc}?$/u;
 const NO_IDENTIFIER =
   /^(?:#?n[/.]?a\.?|none|null|tb[acd]|pending|yes|no|\?+)$/i;
 
+// Payment services and databases often give whole numbers of the smallest unit.
+const IN_SMALLEST_UNIT =
+  /^(?:in )?(?:cents?|pence|pennies|paise|minor units?)$/i;
+
 /** Reads a table's cells by what their columns mean. */
 export class CellReader {
   private readonly places = new Map<Meaning, number[]>();
@@ -120,8 +124,11 @@ export class CellReader {
       }
       // A code is surer than a sign, which may be just the spreadsheet's format.
       const code = this.text(row, 'currency');
-      this.requireCurrency(code || read.sign || (this.units[place] ?? ''));
-      return read.value;
+      const unit = this.units[place] ?? '';
+      this.requireCurrency(code || read.sign || unit);
+      return IN_SMALLEST_UNIT.test(unit)
+        ? read.value / 10 ** currencyDigits(this.currency)
+        : read.value;
     });
     return values.length > 0 ? sumBy(values, (value) => value) : null;
   }

@@ -358,3 +358,11 @@ test.each<[string, () => string | Uint8Array, string]>([
     await expect(read(make())).rejects.toThrow(words);
   },
 );
+
+test('a column that is headed as cents is read as cents', async () => {
+  expect(
+    await invoicesOf(
+      'Customer,Invoice number,Date,Amount (cents),Paid (in cents)\nAda,7,2026-03-14,125050,5000\n',
+    ),
+  ).toEqual(['7|Ada|2026-03-14|1250.5|50']);
+});
