@@ -1,4 +1,4 @@
-import { sumBy, type Milli } from '../money/amount';
+import type { Milli } from '../money/amount';
 import { amountCredited, amountPaid } from '../payments/rowFigures';
 import type { DocumentStatus } from '../records/kinds';
 import { DOCUMENT_STATUS_LABELS } from '../records/labels';
@@ -28,8 +28,12 @@ export function invoiceBalance(
   invoice: BillingDocument,
   rows: readonly Payment[],
 ): InvoiceBalance {
-  const paid = sumBy(rows, amountPaid);
-  const credited = sumBy(rows, amountCredited);
+  let paid = 0;
+  let credited = 0;
+  for (const row of rows) {
+    paid += amountPaid(row);
+    credited += amountCredited(row);
+  }
   const outstanding = isLiveInvoice(invoice)
     ? invoice.total - credited - paid
     : 0;

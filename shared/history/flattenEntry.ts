@@ -34,7 +34,7 @@ export interface FlatEntry {
 
 export function flattenEntry(entry: HistoryEntry): FlatEntry {
   const { kind, record, date, amount, change, balance, document } = entry;
-  const common = {
+  const flat: FlatEntry = {
     kind,
     id: record.id,
     date,
@@ -45,35 +45,33 @@ export function flattenEntry(entry: HistoryEntry): FlatEntry {
     text: document?.orderTitle ?? '',
     number: document?.number,
   };
+  // Spreading the common fields into each kind's own would take several times as long.
   switch (kind) {
     case 'order':
-      return {
-        ...common,
-        text: record.title,
-        status: record.status,
-        amount: netAmount(record),
-      };
+      flat.text = record.title;
+      flat.status = record.status;
+      flat.amount = netAmount(record);
+      return flat;
     case 'note':
-      return { ...common, text: record.text, amount: null };
+      flat.text = record.text;
+      flat.amount = null;
+      return flat;
     case 'quotation':
     case 'invoice':
-      return { ...common, status: record.status, dueDate: record.dueDate };
+      flat.status = record.status;
+      flat.dueDate = record.dueDate;
+      return flat;
     case 'payment':
     case 'refund':
     case 'credit':
-    case 'tip': {
-      const { documentId, method, reference, credited } = record;
-      const { fromHeld, transferId, paidBy } = record;
-      return {
-        ...common,
-        documentId,
-        method,
-        reference,
-        credited,
-        fromHeld,
-        transferId,
-        paidBy,
-      };
-    }
+    case 'tip':
+      flat.documentId = record.documentId;
+      flat.method = record.method;
+      flat.reference = record.reference;
+      flat.credited = record.credited;
+      flat.fromHeld = record.fromHeld;
+      flat.transferId = record.transferId;
+      flat.paidBy = record.paidBy;
+      return flat;
   }
 }

@@ -23,13 +23,14 @@ export function joinTransfers(
 ): TimelineEntry[] {
   const entries: TimelineEntry[] = [];
   for (const entry of history) {
-    const last = entries.at(-1);
+    const last = entries[entries.length - 1];
     if (!isMoneyEntry(entry)) {
       entries.push(entry);
     } else if (
       entry.record.transferId &&
       last &&
       isTransferEntry(last) &&
+      last.record.transferId === entry.record.transferId &&
       transferKey(last.record) === transferKey(entry.record)
     ) {
       last.parts.push(entry);

@@ -25,14 +25,28 @@ export const byIssue = (a: BillingDocument, b: BillingDocument): number =>
   compareText(a.createdAt, b.createdAt) ||
   compareText(a.id, b.id);
 
+const bills = (document: BillingDocument, order: Order): boolean =>
+  document.orderId === order.id && isLiveInvoice(document);
+
 /** An order's invoices that are not void, oldest first. */
 export const invoicesOf = (
   order: Order,
   documents: readonly BillingDocument[],
 ): BillingDocument[] =>
-  documents
-    .filter((each) => each.orderId === order.id && isLiveInvoice(each))
-    .sort(byIssue);
+  documents.filter((each) => bills(each, order)).sort(byIssue);
+
+/** Like `unbilled`, this runs for every order of a history, so it makes no list. */
+function firstInvoiceOf(
+  order: Order,
+  documents: readonly BillingDocument[],
+): BillingDocument | undefined {
+  let first: BillingDocument | undefined;
+  for (const each of documents) {
+    if (bills(each, order) && (!first || byIssue(each, first) < 0))
+      first = each;
+  }
+  return first;
+}
 
 /** An order's quotations that are open or accepted, oldest first. */
 export const standingQuotations = (
@@ -52,7 +66,7 @@ export const taxTermsOf = (
   taxIncluded: order.taxIncluded,
   taxRate:
     order.taxRate ??
-    invoicesOf(order, documents)[0]?.taxRate ??
+    firstInvoiceOf(order, documents)?.taxRate ??
     standingQuotations(order, documents).at(-1)?.taxRate ??
     user.defaultTaxRate,
 });
@@ -85,10 +99,14 @@ export function unbilled(
 ): Milli {
   const agreed = agreedTotal(order, documents, user);
   if (agreed === null) return 0;
-  const invoices = invoicesOf(order, documents);
-  const gap = agreed - sumBy(invoices, ({ total }) => total) - (planned ?? 0);
-  const count = invoices.length + (planned === undefined ? 0 : 1);
-  return Math.abs(gap) <= roundingAllowed(count, user) ? 0 : gap;
+  let gap = agreed - (planned ?? 0);
+  let count = planned === undefined ? 0 : 1;
+  for (const each of documents) {
+    if (!bills(each, order)) continue;
+    gap -= each.total;
+    count++;
+  }
+  return gap === 0 || Math.abs(gap) <= roundingAllowed(count, user) ? 0 : gap;
 }
 
 export const isClosed = ({ status }: Order): boolean =>
@@ -100,9 +118,7 @@ export const amountInDoubt = (
   documents: readonly BillingDocument[],
   user: PricingDefaults,
 ): Milli =>
-  order.priceConfirmed ||
-  isClosed(order) ||
-  invoicesOf(order, documents).length === 0
+  order.priceConfirmed || isClosed(order) || !firstInvoiceOf(order, documents)
     ? 0
     : Math.max(0, unbilled(order, documents, user));
 

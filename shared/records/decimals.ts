@@ -50,6 +50,9 @@ export const RECORD_DECIMALS = forEachModel(decimalsOf) as {
   [M in ModelName]: ModelDecimals<FieldsOf<M>>;
 };
 
+const within = (path: string, key: string | number): string =>
+  path ? `${path}.${key}` : String(key);
+
 /** A copy of `value` with every amount and tax rate passed through `convert`. `path` reads like `lines.0.unitPrice`. */
 export function mapDecimals(
   value: unknown,
@@ -58,18 +61,21 @@ export function mapDecimals(
   path = '',
 ): unknown {
   if (value == null || !decimals || decimals === 'count') return value;
-  const within = (key: string | number): string =>
-    path ? `${path}.${key}` : String(key);
   if (Array.isArray(value)) {
     return value.map((item, index) =>
-      mapDecimals(item, decimals, convert, within(index)),
+      mapDecimals(item, decimals, convert, within(path, index)),
     );
   }
   if (typeof decimals === 'string') return convert(value, decimals, path);
   const copy: Record<string, unknown> = { ...value };
   for (const name in decimals) {
     if (!(name in copy)) continue;
-    copy[name] = mapDecimals(copy[name], decimals[name], convert, within(name));
+    copy[name] = mapDecimals(
+      copy[name],
+      decimals[name],
+      convert,
+      within(path, name),
+    );
   }
   return copy;
 }

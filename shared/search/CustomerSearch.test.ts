@@ -153,3 +153,25 @@ test('a pinned note finds its customer, and the row quotes the sentence', () => 
     keys.filter((key) => search.finds(key)).map((key) => search.reasonFor(key)),
   ).toEqual(['Pinned note: Golden retriever as ring bearer']);
 });
+
+test('an edited customer is found by the new details, and their records are read again only when they change', () => {
+  const [{ customer }] = keys.filter((key) => key.customer.name === COUPLE);
+  let [reads, location] = [0, 'Tithe Barn'];
+  const before = new SearchKey(customer, () => {
+    reads++;
+    const orders = [{ events: [{ location }] }];
+    return { orders, documents: [], payments: [] } as never;
+  });
+  before.clueText();
+  const key = before.editedTo({ ...customer, name: 'Mira', notes: 'Vegan' });
+  const found = () =>
+    ['priya', 'retriever', 'mira', 'vegan', 'barn', 'manor'].filter((query) =>
+      new CustomerSearch(query).finds(key),
+    );
+  expect(found()).toEqual(['mira', 'vegan', 'barn']);
+  expect(reads).toBe(1);
+
+  location = 'The Manor';
+  key.recordsChanged();
+  expect(found()).toEqual(['mira', 'vegan', 'manor']);
+});

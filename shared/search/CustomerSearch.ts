@@ -17,10 +17,10 @@ interface Word {
 }
 
 function codePattern(word: string): RegExp | null {
+  if (!/\d/.test(word)) return null;
   const code = word.replace(/^#/, '').replace(new RegExp(SEPARATOR, 'g'), '');
   // A few digits by themselves would fit across the parts of unrelated numbers.
-  const isCode =
-    /^(?=.*\d)[a-z\d]{1,40}$/.test(code) && !/^\d{1,6}$/.test(word);
+  const isCode = /^[a-z\d]{1,40}$/.test(code) && !/^\d{1,6}$/.test(word);
   return isCode ? new RegExp([...code].join(`${SEPARATOR}?`)) : null;
 }
 

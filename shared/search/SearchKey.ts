@@ -8,6 +8,18 @@ import { recordClues, type Clue } from './recordClues';
 /** Between two clues. It is a plain character, which `foldText` passes over quickly. */
 export const CLUE_BREAK = '|';
 
+const foldClues = (clues: Clue[]): string =>
+  foldText(
+    clues.map(([, text]) => text.replaceAll(CLUE_BREAK, ' ')).join(CLUE_BREAK),
+  );
+
+/** A sentence at a time, so that a row can quote the one that matched. */
+const pinnedClues = ({ notes }: Customer): Clue[] =>
+  notes
+    .split(/\n|\.\s/)
+    .filter(Boolean)
+    .map((text) => ['Pinned note', text]);
+
 /** A customer or a contact, prepared for searching. */
 export class PersonKey {
   readonly text: string;
@@ -30,6 +42,7 @@ export class SearchKey {
   readonly own: PersonKey;
   readonly contacts: PersonKey[];
   private readonly records: () => MoneyRecords;
+  private recordText: string | undefined;
   /** The people's texts and then the clues. It is unset until the records have been read. */
   private whole: string | undefined;
   private cluesAt = 0;
@@ -43,23 +56,24 @@ export class SearchKey {
     this.records = records;
   }
 
-  /** The pinned note comes last, a sentence at a time, so that a row can quote the one that matched. */
+  /** The key of the same customer with other details. Their records need not be read again. */
+  editedTo(customer: Customer): SearchKey {
+    const key = new SearchKey(customer, this.records);
+    key.recordText = this.recordText;
+    return key;
+  }
+
   allClues(): Clue[] {
-    const sentences = this.customer.notes.split(/\n|\.\s/).filter(Boolean);
-    return recordClues(this.records()).concat(
-      sentences.map((text): Clue => ['Pinned note', text]),
-    );
+    return recordClues(this.records()).concat(pinnedClues(this.customer));
   }
 
   /** Every clue in one folded text, which is much quicker to look through than a list. */
   clueText(): string {
     if (this.whole === undefined) {
       const people = [this.own, ...this.contacts].map(({ text }) => text);
-      const clues = foldText(
-        this.allClues()
-          .map(([, text]) => text.replaceAll(CLUE_BREAK, ' '))
-          .join(CLUE_BREAK),
-      );
+      this.recordText ??= foldClues(recordClues(this.records()));
+      const clues =
+        this.recordText + CLUE_BREAK + foldClues(pinnedClues(this.customer));
       this.whole = [...people, clues].join(CLUE_BREAK);
       this.cluesAt = this.whole.length - clues.length;
     }
@@ -72,6 +86,7 @@ export class SearchKey {
   }
 
   recordsChanged(): void {
+    this.recordText = undefined;
     this.whole = undefined;
   }
 }

@@ -85,6 +85,7 @@ export class CustomerList {
     entries.delete(id);
     if (!customer || !isUnmerged(customer)) return;
     const entry = entryOf(customer);
+    entry.key = old?.key?.editedTo(customer) ?? null;
     entries.set(id, entry);
     sorted.splice(placeOf(entry, sorted), 0, entry);
   }
@@ -100,8 +101,11 @@ export class CustomerList {
     const wantsHidden = filter === 'hidden';
     const rows: CustomerRow[] = [];
     const indirect: CustomerRow[] = [];
-    for (const entry of (this.sorted ??= this.sort())) {
-      if (entry.isHidden !== wantsHidden) continue;
+    const sorted = (this.sorted ??= this.sort());
+    // This runs at each keystroke, often before it is compiled, when an iterator costs as much as the search.
+    for (let at = 0; at < sorted.length; at++) {
+      const entry = sorted[at];
+      if (entry?.isHidden !== wantsHidden) continue;
       const found = sought ? sought.finds(this.keyOf(entry)) : 'directly';
       if (!found) continue;
       const { customer } = entry;
