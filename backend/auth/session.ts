@@ -59,16 +59,14 @@ export function openSession(
       .delete(sessions)
       .where(and(eq(sessions.ownerId, ownerId), not(isLive(ms))));
     const token = randomToken();
-    await tx
-      .insert(sessions)
-      .values({
-        ownerId,
-        tokenHash: hashToken(token),
-        name,
-        createdAt: now,
-        lastSeenAt: now,
-        provedAt: isProved ? now : null,
-      });
+    await tx.insert(sessions).values({
+      ownerId,
+      tokenHash: hashToken(token),
+      name,
+      createdAt: now,
+      lastSeenAt: now,
+      provedAt: isProved ? now : null,
+    });
     return { token, owner };
   });
 }
