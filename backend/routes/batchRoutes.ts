@@ -1,4 +1,5 @@
 import { LIMITS } from '@pbm/shared/limits';
+import { lostEditSchema } from '@pbm/shared/merge/LostEdit';
 import { RESOURCES } from '@pbm/shared/records/resources';
 import { CURSOR_HEADER } from '@pbm/shared/records/syncPage';
 import * as field from '@pbm/shared/schemas/fields';
@@ -21,6 +22,7 @@ import { userOf } from '../records/userOf';
 import type { Services } from '../Services';
 import { applySaves } from '../sync/applySaves';
 import { formatCursor } from '../sync/cursor';
+import { keepLostEdit } from '../sync/keepLostEdit';
 import { presentRecord, withReplyFields } from './present';
 import { removeAlbumFiles, type RemovalHooks } from './RemovalHooks';
 import { bodyOf } from './requestInput';
@@ -67,6 +69,8 @@ const savesBody = z.object({
       'Use at most 1,000 writes.',
     ),
 });
+
+const lostEditBody = z.object({ id: field.id, lost: lostEditSchema });
 
 function readScriptWrite(given: unknown): WriteRequest {
   const { updatedAt, ...request } = parseInput(scriptWrite, given);
@@ -135,6 +139,14 @@ export function batchRoutes(services: Services, hooks: RemovalHooks): Router {
     const { results, changes } = result;
     await removeAlbumFiles(hooks, ownerOf(request).id, changes);
     response.json({ results });
+  });
+
+  router.post('/sync/lost-edits', async (request, response) => {
+    const { id, lost } = parseInput(lostEditBody, bodyOf(request));
+    await store(request, response, [], (draft) =>
+      keepLostEdit(draft, id, lost),
+    );
+    response.json({ id });
   });
 
   return router;

@@ -2,8 +2,8 @@ import { z } from 'zod';
 import type { Model } from './Field';
 import * as field from './fieldTypes';
 
-/** `value`: an edit lost. `deletion`: a deletion lost. `duplicate`: two devices may have entered one thing. */
-const CLASH_KINDS = ['value', 'deletion', 'duplicate'] as const;
+/** `value`: a value lost. `edit`: an edit lost to a deletion. `deletion`: a deletion lost. `duplicate`: two devices may have entered one thing. */
+const CLASH_KINDS = ['value', 'edit', 'deletion', 'duplicate'] as const;
 
 const byRules = { setBy: 'rules' } as const;
 
@@ -27,7 +27,7 @@ export const clashes = {
     itemId: { ...field.orNull(field.id), ...byRules },
     /** Set where it is over one field of that item. */
     part: { ...field.orNull(field.shortText), ...byRules },
-    /** Both as a request body would give them. An item that was removed is null. */
+    /** Both as a request body would give them. An item that was removed is null. For an `edit`, what lost is a `LostEdit`. */
     values: { ...field.orNull(values), ...byRules },
     /** The earlier record, of which this one may be a duplicate. */
     otherId: { ...field.orNull(field.id), ...byRules },

@@ -158,3 +158,37 @@ test('an order whose customer was deleted opens in its form, and goes to another
     .poll(async () => (await account.sync()).changes.orders.items)
     .toMatchObject([{ title: 'Family', customerId: id }]);
 });
+
+test('an edit of a deleted order shows on the other device, where one tap brings it back', async ({
+  page,
+  account,
+  signIn,
+  newPhone,
+}) => {
+  const { id } = await account.order();
+  await signIn(page);
+  await openRecord(page, 'orders', id);
+  await page.context().setOffline(true);
+  await tap(page, 'Edit');
+  await fill(page, { Title: 'Elopement' });
+  await tap(page, 'Save');
+  await expect(button(page, 'Edit')).toBeVisible();
+  await account.remove('orders', id);
+  const shared = page.waitForResponse(/\/sync\/lost-edits/);
+  await reconnect(page);
+  await shared;
+
+  const other = await newPhone();
+  await signIn(other);
+  await tap(other, /^Two devices/);
+  await expect(shown(other, 'Asha Rao · Elopement')).toBeVisible();
+  await expect(other.getByText('Title: Elopement')).toBeVisible();
+  await tap(other, 'Bring it back');
+  await expect(button(other, 'Bring it back')).toHaveCount(0);
+  await expect
+    .poll(async () => (await account.sync()).changes)
+    .toMatchObject({
+      orders: { items: [{ title: 'Elopement' }] },
+      clashes: { items: [] },
+    });
+});

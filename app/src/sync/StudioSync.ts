@@ -1,5 +1,6 @@
 import type { Instant } from '@pbm/shared/dates/day';
 import type { ErrorBody } from '@pbm/shared/errors/Refusal';
+import type { Clash } from '@pbm/shared/merge/clashRecords';
 import type { AnyRecord, Resource } from '@pbm/shared/records/resources';
 import type { User } from '@pbm/shared/records/types';
 import type { PatchBody } from '@pbm/shared/schemas/bodies';
@@ -96,6 +97,8 @@ export interface StudioSync {
   /** Like `save`, for a form that was opened on a refused save. Its edits are made on top of that save. */
   correctNotSaved(key: string, ...edits: Edit[]): Promise<void>;
   discardNotSaved(key: string): Promise<void>;
+  /** Like `save`: makes a deleted record again, with the edit that `clash` holds. */
+  takeLostEdit(clash: Clash): Promise<void>;
   /** Stops all work. Storage stays as it is. */
   close(): Promise<void>;
   /** Stops all work, and removes this account's cache and queue. */

@@ -5,6 +5,7 @@ import { currencyDigits } from '@pbm/shared/money/currency';
 import { recordToWire } from '@pbm/shared/records/wire';
 import { PATCH_BODIES } from '@pbm/shared/schemas/bodies';
 import { targetOf } from './queue/editTime';
+import { lostEditIn } from './queue/lostEdits';
 import { namesAround } from './queue/namesAround';
 import type { Named } from './queue/QueuedSave';
 import type { Studio } from './Studio';
@@ -17,10 +18,12 @@ export const dismissal = ({ id }: Clash): Edit => ({
 });
 
 export const namesOfClash = (studio: Studio, clash: Clash): Named[] =>
-  namesAround(
-    [{ resource: clash.resource as ModelName, id: clash.recordId }],
-    studio,
-  );
+  clash.kind === 'edit'
+    ? lostEditIn(clash).about
+    : namesAround(
+        [{ resource: clash.resource as ModelName, id: clash.recordId }],
+        studio,
+      );
 
 /** The record that a clash is over, as a request body would give it. Undefined once it has gone. */
 export function recordOfClash(

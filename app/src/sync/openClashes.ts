@@ -1,25 +1,37 @@
 import { compareText } from '@pbm/shared/dates/day';
 import type { Clash } from '@pbm/shared/merge/clashRecords';
 import type { Resource } from '@pbm/shared/records/resources';
+import { clashIdOfSave } from './queue/lostEdits';
 import type { Studio } from './Studio';
+import type { NotSaved } from './StudioSync';
 
 function stands(studio: Studio, { resource }: Clash, id: string): boolean {
   const record = studio.get(resource as Resource, id);
   return Boolean(record && !('status' in record && record.status === 'void'));
 }
 
-/** A value that lost is shown until it is dismissed. The others also end once their records have been dealt with. */
+/** A value or an edit that lost is shown until it is dismissed. The others also end once their records have been dealt with. */
 const isOpen = (studio: Studio, clash: Clash): boolean =>
   clash.kind === 'value' ||
+  clash.kind === 'edit' ||
   [clash.recordId, clash.otherId ?? clash.recordId].every((id) =>
     stands(studio, clash, id),
   );
 
-/** The clashes to show, newest first. */
-export const openClashes = (studio: Studio): Clash[] =>
+const isListed = (clash: Clash, notSaved: readonly NotSaved[]): boolean =>
+  notSaved.some(
+    (each) =>
+      each.atFault?.id === clash.recordId && clashIdOfSave(each) === clash.id,
+  );
+
+/** The clashes to show, newest first. A lost edit that is among `notSaved` has its card there. */
+export const openClashes = (
+  studio: Studio,
+  notSaved: readonly NotSaved[] = [],
+): Clash[] =>
   studio
     .all('clashes')
-    .filter((clash) => isOpen(studio, clash))
+    .filter((clash) => isOpen(studio, clash) && !isListed(clash, notSaved))
     .sort(
       (a, b) =>
         compareText(b.createdAt, a.createdAt) || compareText(a.id, b.id),

@@ -13,6 +13,7 @@ import {
   correctGroup,
   discardGroup,
   retryGroup,
+  takeLostEdit,
 } from './queue/notSavedActions';
 import { PostponedSaves } from './queue/PostponedSaves';
 import { queueEdits } from './queue/queueEdits';
@@ -148,6 +149,8 @@ export async function openStudioSync(
 
     // Other saves may have been waiting for it.
     discardNotSaved: (key) => changeAndSend(() => discardGroup(local, key)),
+
+    takeLostEdit: (clash) => changeAndSend(() => takeLostEdit(local, clash)),
 
     close,
 

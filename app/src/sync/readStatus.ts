@@ -25,7 +25,7 @@ export function readStatus(
       ? null
       : { done: download?.changes.size ?? 0, total: download?.total ?? null },
     notSaved: local.summary.notSaved,
-    clashCount: openClashes(local.studio).length,
+    clashCount: openClashes(local.studio, local.summary.notSaved).length,
   };
   const isSame =
     last?.notSaved === status.notSaved &&

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import type { Clash } from '@pbm/shared/merge/clashRecords';
 import type { Write } from '@pbm/shared/writes/write';
+import { lostEditIn } from '../../../app/src/sync/queue/lostEdits';
 import type { Snapshot } from '../support/readBackend';
 import { mergedGroups } from './checkMerges';
 import type { Journal } from './Journal';
@@ -26,6 +27,7 @@ function lostIn({
   part,
   values,
 }: Clash): Entry[] {
+  if (kind === 'edit') return [];
   if (kind === 'deletion') return [[recordId, REMOVED]];
   const path = [recordId, field, itemId, part].filter(Boolean).join('/');
   const lost = values?.lost;
@@ -66,7 +68,11 @@ export function checkValues(
   const merged = (text = ''): string =>
     text.replace(/[\w-]{36}/, (id) => groups.get(id) ?? id);
   const current = valuesIn(backend);
-  const notSaved = [...listed, ...journal.discarded];
+  // Dismissing a lost edit on any device also takes it off its own device's list.
+  const dismissedEdits = journal.dismissed
+    .filter(({ kind }) => kind === 'edit')
+    .map((clash) => lostEditIn(clash).write);
+  const notSaved = [...listed, ...journal.discarded, ...dismissedEdits];
   const shown = setOf(
     [
       ...[...backend.clashes, ...journal.dismissed].flatMap(lostIn),

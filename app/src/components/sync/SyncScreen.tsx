@@ -22,6 +22,7 @@ import { Section } from '../ui/Section';
 import { AfterRestore } from './AfterRestore';
 import { DuplicateCard } from './DuplicateCard';
 import { LostDeletionCard } from './LostDeletionCard';
+import { LostEditCard } from './LostEditCard';
 import { LostValueCard } from './LostValueCard';
 import { NotSavedCard } from './NotSavedCard';
 import { SharedNumberCard } from './SharedNumberCard';
@@ -29,6 +30,7 @@ import { headline } from './syncSummary';
 
 const CLASH_CARDS = {
   value: LostValueCard,
+  edit: LostEditCard,
   deletion: LostDeletionCard,
   duplicate: DuplicateCard,
 };
@@ -55,7 +57,7 @@ export function SyncScreen(): ReactNode {
   const status = useSyncStatus();
   const { problem, syncing, signInEnded, lastSyncedAt, notSaved } = status;
 
-  const clashes = openClashes(studio);
+  const clashes = openClashes(studio, notSaved);
   const entries: readonly Entry[] =
     clashes.length > 0 ? [...notSaved, 'clashes', ...clashes] : notSaved;
 

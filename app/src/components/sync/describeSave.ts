@@ -13,6 +13,8 @@ import { getOrAdd } from '@/sync/getOrAdd';
 import type { NotSaved } from '@/sync/StudioSync';
 import { fieldLines, valueText, type Wording } from './describeValue';
 
+type Described = Pick<NotSaved, 'writes'> & { record?: Values };
+
 const VERBS: Record<Write['op'], string> = {
   create: 'New',
   update: 'Change to',
@@ -81,7 +83,7 @@ function updateLines(write: Write, wording: Wording): string[] {
   });
 }
 
-function nounOf(write: Write, { record }: NotSaved): string {
+function nounOf(write: Write, { record }: Described): string {
   const { resource, id, body } = write;
   if (resource !== 'documents' && resource !== 'payments') {
     return MODELS[resource].noun;
@@ -92,14 +94,14 @@ function nounOf(write: Write, { record }: NotSaved): string {
 }
 
 /** An expense has no name for the card's heading, and an edit may not hold its category. */
-const categoryOf = ({ op, id }: Write, { record }: NotSaved): string =>
+const categoryOf = ({ op, id }: Write, { record }: Described): string =>
   op === 'update' && record?.id === id && 'category' in record
-    ? record.category
+    ? String(record.category)
     : '';
 
 /** Each write of a refused save in words, so that it can be checked or typed in again. */
 export const describeSave = (
-  notSaved: NotSaved,
+  notSaved: Described,
   wording: Wording,
 ): { title: string; contents: string }[] =>
   withWholeTransfers(notSaved.writes).map((write) => {

@@ -7,6 +7,7 @@ import { uploadRecords } from '../recovery/uploadRecords';
 import { waitingAgain } from '../recovery/waitingAgain';
 import { Download, type Pulled } from './Download';
 import type { CycleParts } from './CycleParts';
+import { shareLostEdits } from './shareLostEdits';
 import { numbersSeen, recordsAfter, storePull } from './storePull';
 import { Upload } from './Upload';
 
@@ -36,6 +37,7 @@ export class Cycle {
     await upload.run(() => this.pull());
     await this.pull();
     if (upload.fault) throw upload.fault;
+    if (await shareLostEdits(this.parts)) await this.pull();
   }
 
   private async pull(): Promise<void> {

@@ -5,17 +5,18 @@ import { parsedBody } from '@pbm/shared/merge/withWhatWasSeen';
 import { DEFAULTS } from '@pbm/shared/model/fillFields';
 import { fieldsOf } from '@pbm/shared/model/models';
 import { currencyDigits } from '@pbm/shared/money/currency';
-import type { AnyRecord } from '@pbm/shared/records/resources';
+import type { AnyRecord, Resource } from '@pbm/shared/records/resources';
 import { recordToWire } from '@pbm/shared/records/wire';
 import type { Write } from '@pbm/shared/writes/write';
+import { dequal } from 'dequal';
 import type { Records } from '../cache/Records';
 import type { NotSaved } from '../StudioSync';
 import { targetOf } from './editTime';
-import { relinked, withOrderAgain } from './madeAgain';
+import { idAgain, relinked, withParentsAgain } from './madeAgain';
 import type { QueuedSave } from './QueuedSave';
 import type { AnyEdit } from './queueEdits';
 
-type Source = Pick<Records, 'user' | 'get'>;
+type Source = Pick<Records, 'user' | 'get' | 'wasRemoved'>;
 
 /** Nothing, for a write of an earlier release that today's rules cannot read. */
 function enteredIn(write: Write): Values {
@@ -36,7 +37,7 @@ function unshownPayment(write: Write, { about }: NotSaved): Values | undefined {
 
 /** The record of the write at fault as that write would leave it, for its form to open on. */
 export function refusedRecord(
-  source: Source,
+  source: Pick<Records, 'user' | 'get'>,
   notSaved: NotSaved,
 ): AnyRecord | undefined {
   const { atFault, record, reason } = notSaved;
@@ -68,36 +69,57 @@ function beforeWrite(record: Values, write: Write): Values {
   return before;
 }
 
-/** An edit of a record that another device has deleted can only stand as a new record. */
-function asNewRecord(
-  { user }: Source,
-  { resource }: Write,
+/**
+ * An edit of a record that another device has deleted can only stand as a new record. A device that makes it
+ * second has its create passed over, so an update repeats what was entered. A change of status follows.
+ */
+export function recordAgain(
+  source: Source,
+  write: Write,
   record: Values,
-): Values {
+  body = write.body,
+): AnyEdit[] {
+  const resource = write.resource as Resource;
   const fields = fieldsOf(resource);
-  const wire = recordToWire(resource, record, currencyDigits(user.currency));
-  return Object.fromEntries(
-    Object.entries(wire).filter(([name]) => !fields[name]?.steps),
-  );
+  const pick = (values: Values, steps: boolean): Values =>
+    Object.fromEntries(
+      Object.entries(values).filter(
+        ([name]) => Boolean(fields[name]?.steps) === steps,
+      ),
+    );
+  const digits = currencyDigits(source.user.currency);
+  const whole = { ...recordToWire(resource, record, digits), ...body };
+  const id = idAgain(source, resource, write.id);
+  const opened = beforeWrite(record, write);
+  const edits: AnyEdit[] = [
+    { op: 'create', resource, id, body: pick(whole, false) },
+    { op: 'update', resource, id, body: pick(body, false), opened },
+    { op: 'update', resource, id, body: pick(body, true) },
+  ];
+  return edits.filter((edit) => Object.keys({ ...edit.body }).length > 0);
 }
+
+/** Whether `write` only repeats what `create` holds. */
+const repeats = (write: Write, create: Write): boolean =>
+  create.op === 'create' &&
+  write.op === 'update' &&
+  write.id === create.id &&
+  dequal({ ...create.body, ...write.body }, create.body);
 
 function withCorrection(
   source: Source,
   save: QueuedSave,
   write: Write,
   correction: AnyEdit,
-  newId: () => string,
-): AnyEdit {
+): AnyEdit[] {
   const { op, resource, id } = write;
   const body = { ...write.body, ...correction.body };
-  if (op === 'create') return { op, resource, id, body };
+  if (op === 'create') return [{ op, resource, id, body }];
   const live = targetOf(source, write);
-  if (live) {
-    const opened = beforeWrite({ ...live, ...correction.opened }, write);
-    return { op, resource, id, body, opened };
-  }
-  const whole = asNewRecord(source, write, { ...save.refused?.record });
-  return { op: 'create', resource, id: newId(), body: { ...whole, ...body } };
+  if (!live)
+    return recordAgain(source, write, { ...save.refused?.record }, body);
+  const opened = beforeWrite({ ...live, ...correction.opened }, write);
+  return [{ op, resource, id, body, opened }];
 }
 
 /**
@@ -108,7 +130,6 @@ export function correctedEdits(
   source: Source,
   save: QueuedSave,
   edits: readonly AnyEdit[],
-  newId: () => string,
 ): AnyEdit[] {
   const atFault = save.writes[save.refused?.reason.index ?? 0];
   if (!atFault) return [...save.writes, ...edits];
@@ -116,11 +137,10 @@ export function correctedEdits(
     op === 'update' && id === atFault.id;
   const own = edits.flatMap((edit) =>
     isCorrection(edit)
-      ? withOrderAgain(
+      ? withParentsAgain(
           source,
           save,
-          withCorrection(source, save, atFault, edit, newId),
-          newId,
+          withCorrection(source, save, atFault, edit),
         )
       : // The form saw other records without this save's writes to them.
         { opened: targetOf(source, edit), ...edit },
@@ -136,7 +156,7 @@ export function correctedEdits(
     if (write === atFault) return own;
     const isSibling =
       write.op === 'create' && write.resource === atFault.resource;
-    if (isAfresh && isSibling) return [];
+    if ((isAfresh && isSibling) || repeats(write, atFault)) return [];
     return [isMadeAgain ? relinked(write, atFault.id, again.id) : write];
   });
 }

@@ -1,9 +1,23 @@
 import { fieldsOf } from '@pbm/shared/model/models';
+import { derivedId } from '@pbm/shared/records/derivedId';
+import type { Resource } from '@pbm/shared/records/resources';
 import type { Records } from '../cache/Records';
 import type { QueuedSave } from './QueuedSave';
 import type { AnyEdit } from './queueEdits';
 
-// The id of a deleted record cannot be used again, so a correction that needs the record makes a new one.
+type Source = Pick<Records, 'get' | 'wasRemoved'>;
+
+/** A deleted record's id cannot be used again. Every device works out the same new one, so the record comes back once. */
+export function idAgain(
+  source: Source,
+  resource: Resource,
+  id: string,
+): string {
+  const next = derivedId('again', id);
+  return source.wasRemoved(resource, next)
+    ? idAgain(source, resource, next)
+    : next;
+}
 
 /** `edit`, with its links to the record `was` leading to `is`. */
 export function relinked(edit: AnyEdit, was: string, is: string): AnyEdit {
@@ -15,31 +29,32 @@ export function relinked(edit: AnyEdit, was: string, is: string): AnyEdit {
   return { ...edit, body: Object.fromEntries(body) };
 }
 
-/** A document's form cannot choose another order. So an order that has gone is made again by its name, and its customer too. */
-export function withOrderAgain(
-  source: Pick<Records, 'get'>,
-  { about, writes }: QueuedSave,
-  edit: AnyEdit,
-  newId: () => string,
+/** The edits of one new record, after those that make its customer, or a document's order, again by name where it has gone. */
+export function withParentsAgain(
+  source: Source,
+  { about, writes }: Pick<QueuedSave, 'about' | 'writes'>,
+  edits: AnyEdit[],
 ): AnyEdit[] {
-  const [customer, order] = ['customers', 'orders'].map((wanted) =>
-    about.find(({ resource }) => resource === wanted),
+  const [first] = edits;
+  if (first?.op !== 'create') return edits;
+  const isDocument = first.resource === 'documents';
+  const { customerId } = { ...first.body } as { customerId?: string };
+  const customer = about.find(({ resource, id }) =>
+    isDocument ? resource === 'customers' : id === customerId,
   );
-  const isNewDocument = edit.op === 'create' && edit.resource === 'documents';
-  if (!isNewDocument || !customer || !order || source.get('orders', order.id))
-    return [edit];
-  if (writes.some(({ op, id }) => op === 'create' && id === order.id))
-    return [edit];
+  const order = about.find(({ resource }) => resource === 'orders');
+  const parent = isDocument ? order : customer;
+  if (!customer || !parent || source.get(parent.resource, parent.id))
+    return edits;
+  if (writes.some(({ op, id }) => op === 'create' && id === parent.id))
+    return edits;
 
-  const edits: AnyEdit[] = [];
-  let customerId = customer.id;
-  if (!source.get('customers', customerId)) {
-    customerId = newId();
-    const body = { name: customer.name };
-    edits.push({ op: 'create', resource: 'customers', id: customerId, body });
-  }
-  const id = newId();
-  const body = { customerId, title: order.name };
-  edits.push({ op: 'create', resource: 'orders', id, body });
-  return [...edits, relinked(edit, order.id, id)];
+  const { resource, name } = parent;
+  const id = idAgain(source, resource, parent.id);
+  const body = isDocument ? { customerId: customer.id, title: name } : { name };
+  const again: AnyEdit = { op: 'create', resource, id, body };
+  return [
+    ...withParentsAgain(source, { about, writes }, [again]),
+    ...edits.map((edit) => relinked(edit, parent.id, id)),
+  ];
 }

@@ -1,8 +1,12 @@
+import type { Clash } from '@pbm/shared/merge/clashRecords';
+import { dismissal } from '../clashEdits';
 import type { LocalStudio } from '../LocalStudio';
-import { correctedEdits } from './correction';
+import { correctedEdits, recordAgain } from './correction';
 import { editTime } from './editTime';
 import { foldEdits } from './foldEdits';
-import { groupSaves } from './groupNotSaved';
+import { groupNotSaved, groupSaves } from './groupNotSaved';
+import { dismissalElsewhere, lostEditIn } from './lostEdits';
+import { withParentsAgain } from './madeAgain';
 import type { QueuedSave } from './QueuedSave';
 import { queueEdits, type AnyEdit } from './queueEdits';
 
@@ -54,8 +58,30 @@ export const retryGroup = (local: LocalStudio, key: string): Promise<void> =>
     return sendAgain(local, saves, foldEdits(saves));
   });
 
-export const discardGroup = (local: LocalStudio, key: string): Promise<void> =>
+export const removeGroup = (local: LocalStudio, key: string): Promise<void> =>
   changeGroup(local, key, (saves) => local.queue.remove(saves));
+
+const settling = (local: LocalStudio, saves: QueuedSave[]): AnyEdit[] =>
+  dismissalElsewhere(local.view.overlay, groupNotSaved(saves)[0]);
+
+export const discardGroup = (local: LocalStudio, key: string): Promise<void> =>
+  changeGroup(local, key, async (saves) => {
+    await queueEdits(local, settling(local, saves));
+    await local.queue.remove(saves);
+  });
+
+export async function takeLostEdit(
+  local: LocalStudio,
+  clash: Clash,
+): Promise<void> {
+  const { overlay } = local.view;
+  // A second tap finds it settled.
+  if (!overlay.get('clashes', clash.id)) return;
+  const { write, record, about } = lostEditIn(clash);
+  const again = recordAgain(overlay, write, { ...record });
+  const edits = withParentsAgain(overlay, { about, writes: [] }, again);
+  await queueEdits(local, [...edits, dismissal(clash)]);
+}
 
 /** Saves a group's first save as `edits` correct it, and sends the rest again behind them. */
 export const correctGroup = (
@@ -66,9 +92,12 @@ export const correctGroup = (
   changeGroup(local, key, async (saves) => {
     const [first, ...rest] = foldEdits(saves);
     if (!first) return queueEdits(local, edits);
-    const { view, newId } = local;
-    const corrected = correctedEdits(view.overlay, first, edits, newId);
-    await queueEdits(local, corrected, first.key);
+    const corrected = correctedEdits(local.view.overlay, first, edits);
+    await queueEdits(
+      local,
+      [...corrected, ...settling(local, saves)],
+      first.key,
+    );
     const isReplaced = !local.queue.get(first.key)?.refused;
     const others = saves.filter(
       (each) => !isReplaced || each.key !== first.key,
