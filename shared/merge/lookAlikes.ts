@@ -2,7 +2,6 @@ import { isLiveInvoice } from '../documents/invoiceBalance';
 import { sumBy } from '../money/amount';
 import { cashMoved } from '../payments/rowFigures';
 import { groupByTransfer, type Transfer } from '../payments/transfers';
-import type { Payment } from '../records/types';
 import type { RecordSource, Write } from '../writes/write';
 
 export interface LookAlike {
@@ -25,23 +24,18 @@ async function likePayments(
   const transfers = groupByTransfer(
     await source.list('payments', 'customerId', row.customerId),
   );
-  const isAdded = ({ id }: Payment): boolean => ids.includes(id);
-  const isNew = (rows: Transfer): boolean => rows.some(isAdded);
+  const isNew = (rows: Transfer): boolean =>
+    rows.some(({ id }) => ids.includes(id));
   const others = transfers.filter((each) => !isNew(each));
-  const pair = (record: Payment, other: Payment): LookAlike => ({
-    resource: 'payments',
-    recordId: record.id,
-    otherId: other.id,
-  });
-  return transfers.filter(isNew).flatMap((own) => {
-    const added = own.find(isAdded) ?? own[0];
-    return [
-      ...others
-        .filter((other) => isSameMoney(own, other))
-        .map(([other]) => pair(own[0], other)),
-      ...own.filter((part) => !isAdded(part)).map((part) => pair(added, part)),
-    ];
-  });
+  return transfers.filter(isNew).flatMap((own) =>
+    others
+      .filter((other) => isSameMoney(own, other))
+      .map(([other]) => ({
+        resource: 'payments' as const,
+        recordId: own[0].id,
+        otherId: other.id,
+      })),
+  );
 }
 
 async function likeInvoices(
@@ -63,8 +57,7 @@ async function likeInvoices(
 
 /**
  * The records that a save, which `source` already holds, may have entered a second time: money of
- * the same amount, customer and day, other parts of a transfer that it adds to, and other invoices
- * of the order that it bills.
+ * the same amount, customer and day, and other invoices of the order that it bills.
  */
 export async function lookAlikes(
   source: RecordSource,

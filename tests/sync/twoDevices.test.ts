@@ -339,7 +339,7 @@ describe('a possible duplicate', () => {
     expect(a.status.clashCount).toBe(0);
   });
 
-  test('is a tip that both added to one transfer', async () => {
+  test('is not a tip that both added to one transfer, which stands once', async () => {
     const { a, b, invoice, customer } = await setUp();
     const transferId = randomUUID();
     await a.save(paymentOn(invoice, 300, { transferId, date: TODAY }));
@@ -358,8 +358,11 @@ describe('a possible duplicate', () => {
     await a.save(tips[0]);
     await b.save(tips[1]);
     await syncInTurn(a, b);
-    expect(openClashes(a.studio)).toMatchObject([
-      { kind: 'duplicate', otherId: tips[0].id, recordId: tips[1].id },
+    expect(
+      b.studio.all('payments').filter(({ kind }) => kind === 'tip'),
+    ).toMatchObject([{ id: tips[0].id }]);
+    expect(b.status.notSaved).toMatchObject([
+      { reason: { code: 'changed_elsewhere' } },
     ]);
   });
 

@@ -94,7 +94,9 @@ export class SimulatedUser {
         'A merge changed a total',
       );
     const left = new Set(this.recordIds());
-    const vanished = ids.filter((id) => !left.has(id));
+    // A record can leave the screen while the question about deleting it is open.
+    const deleted = edits.flatMap(({ op, id }) => (op === 'delete' ? id : []));
+    const vanished = [...ids, ...deleted].filter((id) => !left.has(id));
     journal.saved.push({
       phone,
       key: this.queueKeys().find((key) => !keys.has(key)),

@@ -1,7 +1,7 @@
 import { formatDay } from '@pbm/shared/dates/formatDate';
 import { sumBy } from '@pbm/shared/money/amount';
 import type { MoneyFormatter } from '@pbm/shared/money/formatMoney';
-import { transferKey, transferOf } from '@pbm/shared/payments/transfers';
+import { transferOf } from '@pbm/shared/payments/transfers';
 import { joinDetails } from '@pbm/shared/text/joinDetails';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
@@ -15,24 +15,12 @@ import { Row } from '../ui/layout';
 import type { ClashProps } from './LostValueCard';
 import { CardDetail, ReviewCard } from './ReviewCard';
 
-function areOneTransfer(studio: Studio, ids: string[]): boolean {
-  const [a, b] = ids.map((id) => studio.get('payments', id));
-  return !!a && !!b && transferKey(a) === transferKey(b);
-}
-
-function describe(
-  studio: Studio,
-  id: string,
-  isPart: boolean,
-  format: MoneyFormatter,
-): string {
+function describe(studio: Studio, id: string, format: MoneyFormatter): string {
   const invoice = studio.get('documents', id);
   if (invoice) return joinDetails(invoice.number, format(invoice.total));
   const row = studio.get('payments', id);
   if (!row) return '';
-  const rows = isPart
-    ? [row]
-    : transferOf(row, studio.recordsOf(row.customerId).payments);
+  const rows = transferOf(row, studio.recordsOf(row.customerId).payments);
   const total = format(sumBy(rows, ({ amount }) => amount));
   return joinDetails(total, formatDay(row.date), row.reference);
 }
@@ -46,10 +34,8 @@ export function DuplicateCard({ clash, studio }: ClashProps): ReactNode {
     ({ resource }) => resource !== 'documents',
   );
   const customerId = about.find(({ resource }) => resource === 'customers')?.id;
-  const ids = [clash.otherId ?? '', clash.recordId];
-  const areParts = areOneTransfer(studio, ids);
-  const contents = ids
-    .map((id) => describe(studio, id, areParts, format))
+  const contents = [clash.otherId ?? '', clash.recordId]
+    .map((id) => describe(studio, id, format))
     .join('\n');
 
   return (
@@ -57,11 +43,9 @@ export function DuplicateCard({ clash, studio }: ClashProps): ReactNode {
       tone="warning"
       about={about}
       message={
-        areParts
-          ? 'Possible duplicate: two devices each added to one payment. Edit it to the amount that was sent.'
-          : clash.resource === 'payments'
-            ? 'Possible duplicate: two devices recorded the same amount for the same day.'
-            : 'Possible duplicate: two devices each billed this order.'
+        clash.resource === 'payments'
+          ? 'Possible duplicate: two devices recorded the same amount for the same day.'
+          : 'Possible duplicate: two devices each billed this order.'
       }
     >
       <CardDetail title="Both count until you remove one" contents={contents} />
