@@ -175,7 +175,12 @@ export function checkEndState(state: EndState, plan: WritePlan): void {
   }
   for (const id of state.idsOf('payments')) {
     const versions = state.versionsOf('payments', id);
-    for (const { customerId } of versions)
+    // A merge or a move gives an invoice two customers, and under either it needs all its rows.
+    const invoices = versions.flatMap(({ documentId }) =>
+      documentId ? state.versionsOf('documents', documentId) : [],
+    );
+    const concerned = [...versions, ...invoices].map((each) => each.customerId);
+    for (const customerId of new Set(concerned))
       customers.get(customerId)?.rows.push(...versions);
   }
   for (const [id, { rows, invoiceIds }] of customers) {

@@ -443,3 +443,20 @@ test('an order that was deleted since the restore comes back for a lost invoice,
   expect(clashes).toMatchObject([{ kind: 'deletion', recordId: order.id }]);
   expect(phone.status).toMatchObject(SETTLED);
 });
+
+test('an invoice that a lost merge moved keeps the status that its lost payment gave it', async () => {
+  const { account, phone, customer, order, restore } = await backedUpJob();
+  const [invoice] = phone.studio.list('documents', 'orderId', order.id);
+  const survivor = create('customers', { name: 'Asha and Ravi' });
+  await phone.save(survivor, invoiceFor(order, 1));
+  await phone.save(update(customer, { mergedInto: survivor.id }));
+  await phone.save(paymentOn(invoice, 200));
+  const before = await readBackend(account.transport);
+  await restore();
+
+  await phone.connect();
+  expect(await readBackend(account.transport)).toEqual(before);
+  expect(phone.studio.get('documents', invoice.id)?.status).toBe(
+    'partially_paid',
+  );
+});
