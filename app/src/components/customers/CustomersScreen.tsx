@@ -78,7 +78,7 @@ export function CustomersScreen(): ReactNode {
       <Column padded gap="sm" style={layout.content}>
         <SearchBox
           label="Search customers"
-          placeholder="Name, phone, invoice, reference, venue"
+          placeholder="Name, phone, invoice, venue"
           value={typed}
           onChange={setTyped}
         />
