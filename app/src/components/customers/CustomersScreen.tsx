@@ -30,6 +30,7 @@ import { CustomerListRow } from './CustomerListRow';
 import { everyCustomer } from './everyCustomer';
 import { hiddenNotice } from './hiddenNotice';
 import { NoCustomerRows } from './NoCustomerRows';
+import { usePreparedSearch } from './usePreparedSearch';
 
 const FILTERS = optionsOf(FILTER_LABELS);
 
@@ -46,6 +47,7 @@ export function CustomersScreen(): ReactNode {
     FILTERS.find(({ value }) => value === params.filter)?.value ?? 'all';
   const query = { today, search: typed.trim(), filter, sort };
   const { search } = query;
+  usePreparedSearch(studio, search !== '');
   const rows = studio.customerRows(query);
   const notice = hiddenNotice(studio, query, rows.length === 0, format);
   const overdueOnly = filter === 'overdue';
