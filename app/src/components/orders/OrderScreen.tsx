@@ -12,14 +12,11 @@ import type { Studio } from '@/sync/Studio';
 import { OwnChanges } from '../activity/OwnChanges';
 import { OrderAlbums } from '../albums/OrderAlbums';
 import { CustomerLink } from '../customers/CustomerLink';
-import { StatementSheet } from '../customers/StatementSheet';
 import { DocumentRow } from '../documents/DocumentRow';
 import { LineRow } from '../documents/LineRow';
 import { ExpenseRow } from '../expenses/ExpenseRow';
 import { ExpenseSheet } from '../expenses/ExpenseSheet';
 import { NoteRow } from '../notes/NoteRow';
-import { NoteSheet } from '../notes/NoteSheet';
-import { RecordPaymentSheet } from '../payments/RecordPaymentSheet';
 import { ClashBanner } from '../sync/ClashBanner';
 import { ActionBar } from '../ui/ActionBar';
 import { BadgeRow, PENDING_BADGE } from '../ui/Badge';
@@ -27,11 +24,8 @@ import { Button } from '../ui/Button';
 import { Checkbox } from '../ui/Checkbox';
 import { FigureRow } from '../ui/FigureRow';
 import { FirstRowsFirst } from '../ui/FirstRowsFirst';
-import { IconButton } from '../ui/IconButton';
 import { Column, layout, Row } from '../ui/layout';
-import { MenuButton } from '../ui/MenuButton';
 import { MissingRecord } from '../ui/MissingRecord';
-import { ScreenHeader } from '../ui/ScreenHeader';
 import { ScrollScreen } from '../ui/ScrollScreen';
 import { Section } from '../ui/Section';
 import { ThemedText } from '../ui/ThemedText';
@@ -39,6 +33,7 @@ import { EventRow } from './EventRow';
 import { OldPriceQuestion } from './OldPriceQuestion';
 import { orderBadge } from './orderBadge';
 import { HeldLine, OrderBilling, OrderPanel, OrderSums } from './OrderBilling';
+import { OrderHeader } from './OrderHeader';
 import { StatusSteps } from './StatusSteps';
 import { useAdvance } from './useAdvance';
 import { useOrderActions } from './useOrderActions';
@@ -70,53 +65,7 @@ function OrderDetail({
 
   return (
     <>
-      <ScreenHeader title="Order">
-        <IconButton
-          icon="chatbox-ellipses-outline"
-          label="Add note"
-          onPress={() =>
-            sheet.open(<NoteSheet customerId={order.customerId} orderId={id} />)
-          }
-        />
-        <IconButton icon="create-outline" label="Edit" onPress={actions.edit} />
-        <MenuButton
-          title={order.title}
-          items={[
-            {
-              label: 'Record payment',
-              icon: 'cash-outline',
-              onPress: () =>
-                sheet.open(
-                  <RecordPaymentSheet
-                    customerId={order.customerId}
-                    orderId={id}
-                  />,
-                ),
-            },
-            {
-              label: 'Statement',
-              hint: 'For this order alone',
-              icon: 'reader-outline',
-              onPress: () =>
-                sheet.open(
-                  <StatementSheet customerId={order.customerId} orderId={id} />,
-                ),
-            },
-            status !== 'cancelled' && {
-              label: 'Cancel order',
-              icon: 'ban-outline',
-              destructive: true,
-              onPress: actions.cancel,
-            },
-            {
-              label: 'Delete order',
-              icon: 'trash-outline',
-              destructive: true,
-              onPress: actions.remove,
-            },
-          ]}
-        />
-      </ScreenHeader>
+      <OrderHeader order={order} status={status} actions={actions} />
       <ScrollScreen>
         <Column padded>
           <View>

@@ -17,7 +17,7 @@ import { describeLinksEnd } from '../albums/describeLinksEnd';
 import { CANCEL_IS_FINAL, CancelOrderSheet } from './CancelOrderSheet';
 import { billingOf } from './orderRecords';
 
-interface OrderActions {
+export interface OrderActions {
   edit: () => void;
   setDelivered: (lineId: string, delivered: boolean) => void;
   createDocument: (kind: DocumentKind) => void;
