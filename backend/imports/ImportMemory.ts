@@ -14,6 +14,8 @@ export interface ImportMemory {
    * known only from a list of invoices, and money that is held because its invoice was missing.
    */
   provisional: string[];
+  /** The numbers by which payments name an invoice that has another. Release 0.2.0 kept none. */
+  otherNumbers?: [number: string, invoiceId: string][];
 }
 
 export const fingerprint = (...parts: (string | number | null)[]): string =>

@@ -2,7 +2,7 @@ import { priceOf } from '@pbm/shared/documents/documentTotal';
 import { recordFromWire } from '@pbm/shared/records/wire';
 import { expect, test } from 'vitest';
 import { useBackend } from '../api/useBackend';
-import { importFile, layout, listAll } from './importApi';
+import { balances, importFile, layout, listAll } from './importApi';
 
 const world = useBackend();
 
@@ -22,6 +22,7 @@ test.each([
   ['zoho-payments',       '1 2 3', '1150.00 1150.00 0.00 50.00',    0,    []],
   ['zoho-contacts',       '3 1 0', '250.00 0.00 250.00 0.00',       0,    [3]],
   ['freshbooks-invoices', '2 2 1', '1134.00 1050.00 84.00 0.00',    54,   []],
+  ['freshbooks-payments', '2 1 2', '850.00 850.00 0.00 300.00',     0,    [3, 5]],
   ['freshbooks-clients',  '2 0 0', '0.00 0.00 0.00 0.00',           0,    []],
   ['wave-transactions',   '2 2 1', '1350.00 400.00 950.00 0.00',    100,  []],
   ['wave-customers',      '2 0 0', '0.00 0.00 0.00 0.00',           0,    []],
@@ -79,4 +80,31 @@ test.each([
   expect(customers.find((each) => each.name === 'Mara Quill')).toMatchObject(
     details,
   );
+});
+
+test.each([
+  ['invoices', 'payments'],
+  ['payments', 'invoices'],
+])(
+  'a FreshBooks credit counts once, and is no invoice: %s, then %s',
+  async (...names) => {
+    for (const name of names)
+      await importFile(world.api, layout(`freshbooks-${name}`));
+    expect(await balances(world.api)).toEqual({
+      'Harbour Hotel': '1050.00 / 1050.00 / 0.00, 100.00 held',
+      'Mara Quill': '84.00 / 0.00 / 84.00',
+    });
+  },
+);
+
+test('a list of balances hides the new customers that it marks so, and nobody who is here', async () => {
+  const { api } = world;
+  await api.customer({ name: 'Cy' });
+  await importFile(
+    api,
+    'Customer,Outstanding,Hidden\nAda,10,Yes\nBo,20,\nCy,30,Yes',
+  );
+  expect(
+    (await listAll(api, 'customers')).filter(({ deletedAt }) => deletedAt),
+  ).toMatchObject([{ name: 'Ada' }]);
 });

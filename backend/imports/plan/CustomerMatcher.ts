@@ -4,6 +4,7 @@ import { DEFAULTS } from '@pbm/shared/model/fillFields';
 import { survivorIdOf } from '@pbm/shared/people/survivorOf';
 import type { Customer } from '@pbm/shared/records/types';
 import { foldText } from '@pbm/shared/search/foldText';
+import { joinDetails } from '@pbm/shared/text/joinDetails';
 import { dequal } from 'dequal';
 import { fingerprint, type ImportMemory } from '../ImportMemory';
 import type { Person } from '../read/entries';
@@ -24,6 +25,11 @@ const emailKey = (email: string | null): string => email?.toLowerCase() ?? '';
 // The last digits, since a country's code or a leading zero comes and goes.
 const phoneKey = (phone: string | null): string =>
   phone?.replace(/\D/g, '').slice(-9) ?? '';
+
+const personKey = ({ name, email, phone, sourceId }: Person): string =>
+  sourceId
+    ? fingerprint(nameKey(name), sourceId)
+    : fingerprint(nameKey(name), emailKey(email), phoneKey(phone));
 
 const differ = (a: string, b: string): boolean =>
   a !== '' && b !== '' && a !== b;
@@ -46,6 +52,7 @@ export class CustomerMatcher {
   private readonly plan: ImportPlan;
   private readonly earlier: Map<string, string>;
   private readonly found = new Map<Person, string>();
+  private readonly jobs = new Map<Person, string>();
   private readonly byEmail = new Map<string, Set<string>>();
   private readonly byName = new Map<string, Set<string>>();
   /** The id that this file gives each customer. Two ids are two customers. */
@@ -64,16 +71,49 @@ export class CustomerMatcher {
 
   idOf(person: Person): string {
     let id = this.found.get(person);
-    if (!id) this.found.set(person, (id = this.settle(person).id));
+    id ??= this.settle(this.parentOf(person) ?? person).id;
+    this.found.set(person, id);
     return id;
+  }
+
+  /** The job's title, where `idOf` took a person for a customer's job. */
+  jobOf(person: Person): string {
+    return this.jobs.get(person) ?? '';
+  }
+
+  /** Whose job a row is. One that is here as a customer stays one, so that its money does not come twice. */
+  private parentOf(person: Person): Person | undefined {
+    const { job, name, email, phone, address, notes } = person;
+    if (
+      !job ||
+      this.byName.has(nameKey(name)) ||
+      this.earlier.has(personKey(person))
+    )
+      return undefined;
+    if (!job.isSure && !this.byName.has(nameKey(job.parent))) return undefined;
+    this.jobs.set(person, job.title);
+    // A job's contact may be a planner or a venue, so its details neither match nor fill the customer's.
+    const parent = {
+      ...person,
+      name: cutTo(job.parent, LIMITS.nameLength),
+      email: '',
+      phone: '',
+      address: '',
+      notes: '',
+      isHidden: false,
+    };
+    const customer = this.settle(parent);
+    const own = [customer.email, customer.phone, customer.address];
+    const details = [email, phone, address, notes].filter(
+      (text) => !own.includes(text),
+    );
+    return { ...parent, notes: `Job: ${joinDetails(job.title, ...details)}` };
   }
 
   private settle(person: Person): Customer {
     const { plan } = this;
-    const { name, email, phone, sourceId } = person;
-    const key = sourceId
-      ? fingerprint(nameKey(name), sourceId)
-      : fingerprint(nameKey(name), emailKey(email), phoneKey(phone));
+    const { email, phone, sourceId } = person;
+    const key = personKey(person);
     const known = plan.customers.get(plan.memory.people[key] ?? '');
     const earlier = plan.customers.get(this.earlier.get(key) ?? '');
     const match = earlier ?? known ?? this.match(person);
@@ -95,7 +135,7 @@ export class CustomerMatcher {
     plan.memory.people[key] = plan.memory.people[details] = id;
     if (sourceId) this.sourceIds.set(id, sourceId);
     this.index(customer);
-    if (customer.deletedAt)
+    if (customer.deletedAt && !person.isHidden)
       plan.notices.add(
         'the customer is hidden here, and stays so.',
         person.row,
@@ -161,6 +201,7 @@ export class CustomerMatcher {
       ...DEFAULTS.customers,
       ...plan.newRecord(),
       name: person.name,
+      deletedAt: person.isHidden ? plan.now : null,
     };
     const kept = (label: string, value: string, same: boolean): string[] =>
       value && !same ? [`${label}: ${value}`] : [];

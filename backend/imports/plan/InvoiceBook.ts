@@ -2,7 +2,7 @@ import { DEFAULTS } from '@pbm/shared/model/fillFields';
 import { toDecimal } from '@pbm/shared/money/amount';
 import type { BillingDocument } from '@pbm/shared/records/types';
 import { billToOf } from '@pbm/shared/people/payers';
-import { fingerprint } from '../ImportMemory';
+import { fingerprint, type ImportMemory } from '../ImportMemory';
 import type { InvoiceEntry } from '../read/entries';
 import { fitPrice } from './fitPrice';
 import type { ImportPlan } from './ImportPlan';
@@ -47,17 +47,22 @@ export const bareInvoice = (
 export const completedKey = ({ id }: BillingDocument): string =>
   fingerprint('completed', id);
 
-/** True for an invoice that was made for its payments, and that nobody has completed or edited since. */
+/** True for an invoice that was made for its payments, and that no list has completed since. */
+export const isMadeForPayments = (
+  plan: ImportPlan,
+  invoice: BillingDocument,
+): boolean =>
+  plan.isProvisional(invoice) && !plan.wasImported(completedKey(invoice));
+
+/** The same, where nobody has edited it either. */
 export const isKnownByPayments = (
   plan: ImportPlan,
   invoice: BillingDocument,
 ): boolean =>
-  plan.isProvisional(invoice) &&
-  invoice.updatedAt === invoice.createdAt &&
-  !plan.wasImported(completedKey(invoice));
+  isMadeForPayments(plan, invoice) && invoice.updatedAt === invoice.createdAt;
 
 // A spreadsheet drops the zeros of 000005, and a payment may name it as #5.
-const looseKey = (number: string): string =>
+export const looseKey = (number: string): string =>
   number.toLowerCase().replace(/^[#\s0]+/, '');
 
 /** Writes invoices into a plan, and finds them by number. */
@@ -67,8 +72,15 @@ export class InvoiceBook {
   private readonly byLooseNumber = new Map<string, string>();
   private readonly serials = { BF: 0, IMP: 0 };
 
-  constructor(plan: ImportPlan) {
+  constructor(plan: ImportPlan, memories: ImportMemory[]) {
     this.plan = plan;
+    for (const [number, id] of memories.flatMap(
+      (each) => each.otherNumbers ?? [],
+    )) {
+      const invoice = plan.documents.get(id);
+      if (invoice)
+        this.byLooseNumber.set(invoice.customerId + looseKey(number), id);
+    }
     for (const document of plan.documents.all()) this.index(document);
   }
 
@@ -110,6 +122,13 @@ export class InvoiceBook {
     });
     this.index(invoice);
     return invoice;
+  }
+
+  /** From now on, this number names `invoice` in its customer's payments, and is no document's own. */
+  addOtherNumber(number: string, { id, customerId }: BillingDocument): void {
+    this.byNumber.delete(number.toLowerCase());
+    this.byLooseNumber.set(customerId + looseKey(number), id);
+    (this.plan.memory.otherNumbers ??= []).push([number, id]);
   }
 
   describeClash({ number, customerId, total }: BillingDocument): string {

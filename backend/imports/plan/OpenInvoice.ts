@@ -5,6 +5,10 @@ import type { BillingDocument, Payment } from '@pbm/shared/records/types';
 import type { ImportPlan } from './ImportPlan';
 import { Replaceable } from './Replaceable';
 
+/** True for a row that only sums up what a list of invoices says, until its own entries come. */
+export const isStandIn = (plan: ImportPlan, row: Payment): boolean =>
+  !row.fromHeld && (row.undated || plan.isProvisional(row));
+
 /** An invoice that is taking a file's money. It keeps count, so that no row needs the others read again. */
 export class OpenInvoice {
   readonly invoice: BillingDocument;
@@ -23,12 +27,7 @@ export class OpenInvoice {
     const standIns = (kind: Payment['kind']): Replaceable =>
       new Replaceable(
         plan,
-        rows.filter(
-          (row) =>
-            row.kind === kind &&
-            !row.fromHeld &&
-            (row.undated || plan.isProvisional(row)),
-        ),
+        rows.filter((row) => row.kind === kind && isStandIn(plan, row)),
       );
     this.payments = standIns('payment');
     this.credits = standIns('credit');

@@ -53,7 +53,11 @@ function* steps(
   file: FileContents,
 ): Generator<void> {
   const matcher = new CustomerMatcher(plan, account.memories, file.people);
-  for (const person of file.people) {
+  // A job needs its customer's own row taken first.
+  const people = file.people.toSorted(
+    (a, b) => Number(Boolean(a.job)) - Number(Boolean(b.job)),
+  );
+  for (const person of people) {
     const { before } = plan.customers;
     const count = before.size;
     const customer = plan.customers.get(matcher.idOf(person));
@@ -62,7 +66,7 @@ function* steps(
       plan.skip(person, `${customer?.name} is here already.`);
     yield;
   }
-  const book = new InvoiceBook(plan);
+  const book = new InvoiceBook(plan, account.memories);
   yield* planBalances(plan, book, matcher, file.balances);
   yield* planInvoices(plan, book, matcher, file.invoices);
   yield* planMoney(plan, book, matcher, file.money);

@@ -6,7 +6,7 @@ import type { Milli } from '@pbm/shared/money/amount';
 import { heldIn } from '@pbm/shared/payments/rowFigures';
 import type { BillingDocument, Payment } from '@pbm/shared/records/types';
 import type { InvoiceEntry } from '../read/entries';
-import { nameKey, type CustomerMatcher } from './CustomerMatcher';
+import type { CustomerMatcher } from './CustomerMatcher';
 import type { ImportPlan } from './ImportPlan';
 import {
   isKnownByPayments,
@@ -14,7 +14,7 @@ import {
   type InvoiceBook,
 } from './InvoiceBook';
 import { Replaceable } from './Replaceable';
-import { lastUnlistedDay, sameInvoice, unnumberedTwins } from './sameInvoice';
+import { compareWithStored, sameInvoice } from './sameInvoice';
 
 /** Payments that an earlier file brought before their invoices, and that are still held. */
 interface Strays {
@@ -120,34 +120,24 @@ export function* planInvoices(
     matcher.idOf(person),
   )) {
     const stored = plan.payments.ofCustomer(customerId);
-    const rowsOf = rowsByInvoice(stored);
     const strays = {
       rows: new Replaceable(
         plan,
-        (rowsOf.get(null) ?? []).filter(
-          (row) => plan.isProvisional(row) && !row.undated,
+        stored.filter(
+          (row) => !row.documentId && plan.isProvisional(row) && !row.undated,
         ),
       ),
       held: heldIn(stored),
     };
-    const takeTwin = unnumberedTwins(plan, book, customerId, own);
-    const lastUnlisted = lastUnlistedDay(plan, book, customerId, own);
     if (strays.rows.amount > 0)
       own.sort((a, b) => compareText(a.issueDate, b.issueDate));
-    for (const entry of own) {
-      const { number, person, issueDate, total, title } = entry;
-      const key = plan.identify(
-        'invoice',
-        number.toLowerCase(),
-        nameKey(person.name),
-        ...(number ? [] : [issueDate, total, title]),
-      );
-      const current = sameInvoice(plan, book, customerId, entry);
-      const twin = current ? undefined : takeTwin(entry);
+    const compared = compareWithStored(plan, book, customerId, own);
+    const rowsOf = rowsByInvoice(plan.payments.ofCustomer(customerId));
+    for (const { entry, key, paidEarlier, whyNotNew } of compared) {
+      const current = paidEarlier ?? sameInvoice(plan, book, customerId, entry);
       const rows = (current && rowsOf.get(current.id)) ?? [];
       const reason = !current
-        ? (plan.wasImported(key) && 'It was imported before.') ||
-          (twin && `It is here already, as invoice ${twin.number}.`)
+        ? whyNotNew
         : current.customerId === customerId
           ? clashWith(plan, book, current, entry, rows)
           : book.describeClash(current);
@@ -155,19 +145,9 @@ export function* planInvoices(
         plan.skip(entry, reason);
         continue;
       }
-      if (!current && entry.paid > 0 && issueDate <= lastUnlisted) {
-        plan.notices.add(
-          'payments imported earlier made invoices with other numbers for this customer. If they paid this one, undo that import and take this file first.',
-          entry.row,
-        );
-      }
-      settleAsListed(
-        plan,
-        book.write(customerId, entry, current),
-        entry,
-        rows,
-        strays,
-      );
+      const title = entry.title || matcher.jobOf(entry.person);
+      const invoice = book.write(customerId, { ...entry, title }, current);
+      settleAsListed(plan, invoice, entry, rows, strays);
       plan.remember(key);
       if (current) plan.remember(completedKey(current));
     }

@@ -1,59 +1,18 @@
 import { compareText } from '@pbm/shared/dates/day';
 import { groupBy } from '@pbm/shared/lists/groupBy';
-import { sumBy } from '@pbm/shared/money/amount';
-import { amountPaid } from '@pbm/shared/payments/rowFigures';
 import type { MoneyEntry } from '../read/entries';
 import { nameKey, type CustomerMatcher } from './CustomerMatcher';
 import { CustomerMoney } from './CustomerMoney';
 import type { ImportPlan } from './ImportPlan';
+import type { InvoiceBook } from './InvoiceBook';
 import {
-  bareInvoice,
-  isKnownByPayments,
-  type InvoiceBook,
-} from './InvoiceBook';
-import { placeOnInvoice, sumOfKind } from './placeOnInvoice';
+  byInvoiceNumber,
+  settleMissingInvoices,
+  unnamedInvoices,
+} from './missingInvoices';
+import { placeOnInvoice } from './placeOnInvoice';
 import { placeUnnamed } from './placeUnnamed';
 import { recordedAlready } from './recordedAlready';
-
-/** What an invoice came to, if these are all its entries and it was settled. */
-const settledBy = (entries: MoneyEntry[]): number =>
-  sumOfKind(entries, 'payment') +
-  sumOfKind(entries, 'credit') -
-  sumBy(entries, ({ kind, credited, amount }) =>
-    kind === 'refund' && credited === false ? amount : 0,
-  );
-
-/** Makes or raises the invoice for payments that name one which no file has listed. */
-function inferInvoice(
-  plan: ImportPlan,
-  book: InvoiceBook,
-  customerId: string,
-  entries: MoneyEntry[],
-): void {
-  const [first] = entries;
-  if (!first) return;
-  const current = book.find(first.invoiceNumber, customerId);
-  const total = (current?.total ?? 0) + Math.max(0, settledBy(entries));
-  const day =
-    [current?.issueDate, first.date]
-      .flatMap((each) => each ?? [])
-      .sort(compareText)[0] ?? plan.today;
-  const invoice = book.write(
-    customerId,
-    {
-      ...bareInvoice(first.row, total, day),
-      number: current?.number ?? first.invoiceNumber,
-      title: current?.orderTitle ?? first.title,
-      tax: (current?.tax ?? 0) + sumBy(entries, ({ tax }) => tax),
-    },
-    current,
-  );
-  plan.markProvisional(invoice);
-  plan.notices.add(
-    'its invoice is not here, so one is made for what was paid. A list of invoices can complete it later.',
-    first.row,
-  );
-}
 
 function placeForCustomer(
   plan: ImportPlan,
@@ -61,39 +20,15 @@ function placeForCustomer(
   customerId: string,
   entries: MoneyEntry[],
 ): CustomerMoney {
-  const onInvoices = entries.filter(
-    ({ kind, held }) => kind !== 'tip' && !held,
-  );
-  const groups = [
-    ...groupBy(onInvoices, ({ invoiceNumber }) => invoiceNumber.toLowerCase()),
-  ];
   const invoiceOf = (number: string): ReturnType<InvoiceBook['find']> =>
     number ? book.find(number, customerId) : undefined;
-  // An invoice may be here under another number. Its payments then replace money that has no date.
-  const undated = plan.payments
-    .ofCustomer(customerId)
-    .filter((row) => row.undated);
-  let unclaimed =
-    sumBy(undated, amountPaid) -
-    sumBy(groups, ([number, group]) =>
-      invoiceOf(number) ? sumOfKind(group, 'payment') : 0,
-    );
-  for (const [number, group] of groups) {
-    const invoice = invoiceOf(number);
-    if (!number || (invoice && !isKnownByPayments(plan, invoice))) continue;
-    const paid = sumOfKind(group, 'payment');
-    if (paid === 0 && sumOfKind(group, 'credit') === 0) continue;
-    if (!invoice && paid <= unclaimed) unclaimed -= paid;
-    else inferInvoice(plan, book, customerId, group);
-  }
-
   const money = new CustomerMoney(plan, customerId);
   for (const entry of entries) {
     if (entry.kind === 'tip') money.add(entry, entry.amount, null);
     else if (entry.held && entry.kind !== 'refund')
       money.hold(entry, entry.amount);
   }
-  for (const [number, group] of groups) {
+  for (const [number, group] of byInvoiceNumber(entries)) {
     const invoice = invoiceOf(number);
     if (invoice) placeOnInvoice(money, money.open(invoice), group);
   }
@@ -205,10 +140,31 @@ export function* planMoney(
         plan.skip(entry, book.describeClash(taken));
       else keys.set(entry, key);
     }
-    const money = placeForCustomer(plan, book, customerId, [...keys.keys()]);
-    joinTransfers(money);
-    for (const [entry, key] of keys)
-      if (money.rowsOf.has(entry)) plan.remember(key);
+    const unnamed = unnamedInvoices(plan, customerId, all);
+    // Once the other rows have paid an invoice, those that might have been its own are in doubt no more.
+    for (let entries = [...keys.keys()]; entries.length > 0;) {
+      const inDoubt = settleMissingInvoices(
+        plan,
+        book,
+        customerId,
+        entries,
+        unnamed,
+      );
+      if (inDoubt.size === entries.length) {
+        for (const [entry, reason] of inDoubt) plan.skip(entry, reason);
+        break;
+      }
+      const money = placeForCustomer(
+        plan,
+        book,
+        customerId,
+        entries.filter((each) => !inDoubt.has(each)),
+      );
+      joinTransfers(money);
+      for (const [entry, key] of keys)
+        if (money.rowsOf.has(entry)) plan.remember(key);
+      entries = entries.filter((each) => inDoubt.has(each));
+    }
     yield;
   }
 }

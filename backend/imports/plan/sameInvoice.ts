@@ -1,9 +1,10 @@
-import { later, type Day } from '@pbm/shared/dates/day';
 import { groupBy } from '@pbm/shared/lists/groupBy';
 import type { BillingDocument } from '@pbm/shared/records/types';
 import type { InvoiceEntry } from '../read/entries';
+import { nameKey } from './CustomerMatcher';
 import type { ImportPlan } from './ImportPlan';
 import { isKnownByPayments, type InvoiceBook } from './InvoiceBook';
+import { invoicesPaidEarlier } from './otherNumbers';
 
 /** Only this many invoices of one day and total are compared, so that time grows with the rows alone. */
 const MOST_ALIKE = 50;
@@ -25,7 +26,7 @@ export function sameInvoice(
 }
 
 /** A customer's invoices whose numbers are not among these entries. */
-function unlisted(
+function unlistedInvoices(
   plan: ImportPlan,
   book: InvoiceBook,
   customerId: string,
@@ -46,16 +47,11 @@ function unlisted(
  * Where an entry or a stored invoice came without a number, the same day and total make them one.
  * Each invoice answers for one entry.
  */
-export function unnumberedTwins(
-  plan: ImportPlan,
-  book: InvoiceBook,
-  customerId: string,
-  entries: InvoiceEntry[],
+function unnumberedTwins(
+  unlisted: BillingDocument[],
 ): (entry: InvoiceEntry) => BillingDocument | undefined {
   const alike = groupBy(
-    unlisted(plan, book, customerId, entries).filter(
-      ({ status }) => status !== 'void',
-    ),
+    unlisted.filter(({ status }) => status !== 'void'),
     ({ issueDate, total }) => `${issueDate} ${total}`,
   );
   return ({ number, issueDate, total, title, stage }) => {
@@ -72,13 +68,52 @@ export function unnumberedTwins(
   };
 }
 
-/** The day of the latest invoice that was made for payments and that these entries do not complete, or empty text. */
-export const lastUnlistedDay = (
+interface ComparedEntry {
+  entry: InvoiceEntry;
+  /** Its fingerprint. */
+  key: string;
+  /** The invoice that its payments made under another number. */
+  paidEarlier?: BillingDocument;
+  /** Why it may not be added, though no document has its number. */
+  whyNotNew?: string;
+}
+
+/** Looks for each of a customer's entries among what is here under no number, or under another. */
+export function compareWithStored(
   plan: ImportPlan,
   book: InvoiceBook,
   customerId: string,
   entries: InvoiceEntry[],
-): Day =>
-  unlisted(plan, book, customerId, entries)
-    .filter((each) => isKnownByPayments(plan, each))
-    .reduce((last, { issueDate }) => later(last, issueDate), '');
+): ComparedEntry[] {
+  const unlisted = unlistedInvoices(plan, book, customerId, entries);
+  const takeTwin = unnumberedTwins(unlisted);
+  const twins = new Set<BillingDocument | undefined>();
+  const compared = entries.map((entry) => {
+    const { number, person, issueDate, total, title } = entry;
+    const key = plan.identify(
+      'invoice',
+      number.toLowerCase(),
+      nameKey(person.name),
+      ...(number ? [] : [issueDate, total, title]),
+    );
+    const isHere = sameInvoice(plan, book, customerId, entry) !== undefined;
+    const twin = isHere ? undefined : takeTwin(entry);
+    twins.add(twin);
+    const whyNotNew = plan.wasImported(key)
+      ? 'It was imported before.'
+      : twin && `It is here already, as invoice ${twin.number}.`;
+    return { entry, key, whyNotNew, isNew: !isHere && !whyNotNew };
+  });
+  const found = invoicesPaidEarlier(
+    plan,
+    book,
+    unlisted.filter((each) => !twins.has(each)),
+    compared.flatMap(({ entry, isNew }) => (isNew ? entry : [])),
+  );
+  return compared.map(({ entry, key, whyNotNew }) => ({
+    entry,
+    key,
+    paidEarlier: found.get(entry)?.invoice,
+    whyNotNew: whyNotNew ?? found.get(entry)?.doubt,
+  }));
+}

@@ -25,8 +25,8 @@ const IN_SMALLEST_UNIT =
 
 /** Reads a table's cells by what their columns mean. */
 export class CellReader {
+  readonly headings: string[];
   private readonly places = new Map<Meaning, number[]>();
-  private readonly headings: string[];
   private readonly units: string[];
   private readonly spelling: Spelling;
   private readonly currency: string;

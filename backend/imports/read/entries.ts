@@ -7,6 +7,14 @@ import type {
 import type { Milli, MilliPercent } from '@pbm/shared/money/amount';
 import type { PaymentMethod } from '@pbm/shared/records/kinds';
 
+/** Work that a file lists as a customer of its own, under its real customer. */
+export interface Job {
+  parent: string;
+  title: string;
+  /** False where the name may only happen to have a colon. */
+  isSure: boolean;
+}
+
 /** A customer as a row gives them. A detail that it lacks is empty. */
 export interface Person {
   /** The first row that gives them so. */
@@ -18,6 +26,8 @@ export interface Person {
   notes: string;
   /** Their id in the product that wrote the file. */
   sourceId: string;
+  isHidden: boolean;
+  job: Job | null;
 }
 
 export interface LineEntry {

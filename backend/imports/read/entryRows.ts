@@ -3,6 +3,7 @@ import type { CellReader } from './CellReader';
 import type { Person } from './entries';
 import { readPerson } from './readPerson';
 import { filledTexts, textOf, type Row } from './Sheet';
+import { jobReader } from './subCustomers';
 
 /** A row that lists something, and whose it is. */
 export interface EntryRow extends Row {
@@ -33,6 +34,7 @@ export function entryRows(
   const people = new Map<string, Person>();
   const names = new Set<string>();
   const entries: EntryRow[] = [];
+  const jobOf = jobReader(cells, rows);
   let groupName = '';
 
   const isLabel = (text: string): boolean => {
@@ -67,7 +69,7 @@ export function entryRows(
       names.add(foldText((groupName = first)));
       continue;
     }
-    const read = readPerson(cells, row, { isContactList, groupName });
+    const read = readPerson(cells, row, { isContactList, groupName, jobOf });
     // A line of text between the rows of a report is a heading, such as "31 - 60 days past due".
     if (
       !read &&

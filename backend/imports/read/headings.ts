@@ -50,6 +50,7 @@ const SYNONYMS: [Meaning, string, Hint?][] = [
   ['notes', `(?:${WHO}|${INV})?(?:private|internal)?(?:notes?|comments?|remarks?)|notizen|bemerkung(?:en)?|notas`],
   ['printedNotes', `${INV}?publicnotes?|messageoninvoice`],
   ['customerId', '(?:customer|client|contact)id'],
+  ['hidden', 'hidden|deletedat'],
 
   ['invoiceNumber', `${INV}+${NO}|rechnungs?(?:nummer|nr)|(?:numero|no?|num)?(?:de)?(?:facture|factura|fattura|fatura)|factuur(?:nummer|nr)`],
   ['invoiceNumber', `${INV}(?:id|ref|reference)?|(?:appliedto|for|related)${INV}|appliedto|rechnung`],
@@ -111,6 +112,7 @@ const SYNONYMS: [Meaning, string, Hint?][] = [
   ['method', 'paymenttype'],
   ['reference', `(?:payment|transaction)?(?:reference|ref)${NO}?|(?:check|cheque|receipt)${NO}|verwendungszweck`],
   ['transfer', `transferid|(?:customer)?payment(?:id|${NO})`, 'payments'],
+  ['paymentFor', 'paymentfor'],
   ['accountType', 'accounttype'],
   ['fromHeld', 'fromheld', 'payments'],
   ['undated', 'undated'],

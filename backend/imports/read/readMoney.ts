@@ -6,7 +6,7 @@ import type { EntryRow } from './entryRows';
 import { LeftOut, quoted } from './problems';
 import { statusText } from './rowStatus';
 import { cutTo } from './Sheet';
-import { readMethod, readRowType, readStatus } from './words';
+import { readMethod, readPaymentFor, readRowType, readStatus } from './words';
 
 const PLAIN_ENTRY = {
   invoiceNumber: '',
@@ -34,6 +34,25 @@ function requireReceived(cells: CellReader, row: EntryRow): void {
   }
 }
 
+/**
+ * FreshBooks lists money that came ahead of its invoice as a credit, with the credit's number, and
+ * again when that credit pays an invoice. Only the first of the two rows is money received.
+ */
+function invoiceNamedBy(cells: CellReader, row: EntryRow): string {
+  const purpose = readPaymentFor(cells.text(row, 'paymentFor'));
+  if (purpose === 'otherIncome')
+    throw new LeftOut('It is income without an invoice.');
+  if (purpose === 'credit') return '';
+  const isFromCredit =
+    /^invoice/i.test(cells.text(row, 'paymentFor')) &&
+    readPaymentFor(cells.text(row, 'method')) === 'credit';
+  if (isFromCredit)
+    throw new LeftOut(
+      'It was paid from the customer’s credit, which counts on the day that it came.',
+    );
+  return cells.identifier(row, 'invoiceNumber');
+}
+
 export const paymentAmount = (cells: CellReader, row: EntryRow): Milli | null =>
   cells.amount(row, 'paid') ??
   cells.amount(row, 'total') ??
@@ -50,7 +69,7 @@ export function readMoney(
 ): MoneyEntry[] {
   const line = (meaning: 'reference' | 'number' | 'title' | 'item'): string =>
     cutTo(cells.line(row, meaning), LIMITS.nameLength);
-  const invoiceNumber = cells.identifier(row, 'invoiceNumber');
+  const invoiceNumber = invoiceNamedBy(cells, row);
   if (!row.person && !invoiceNumber) throw new LeftOut('It names no customer.');
   if (invoiceNumber.length > LIMITS.nameLength)
     throw new LeftOut('Its invoice number is too long.');

@@ -2,7 +2,7 @@ import { LIMITS } from '@pbm/shared/limits';
 import { emailOrEmpty } from '@pbm/shared/schemas/fields';
 import { foldText } from '@pbm/shared/search/foldText';
 import type { CellReader } from './CellReader';
-import type { Person } from './entries';
+import type { Job, Person } from './entries';
 import { cutTo, type Row } from './Sheet';
 
 const NAME_WITH_EMAIL = /^(.*?) ?[(<]([^\s()<>]+@[^\s()<>]+)[)>]/;
@@ -34,6 +34,13 @@ const readPhones = (texts: string[]): string[] =>
       .map((text) => text.replace(/^'|[,;]\s*$/g, '')),
   );
 
+interface Surroundings {
+  isContactList: boolean;
+  /** The heading that the row stands under. */
+  groupName: string;
+  jobOf: (row: Row, name: string) => Job | null;
+}
+
 /**
  * The customer whom a row names, or null. A detail that has no field of its own, such as a second
  * phone, goes to the notes. In a contact list, even a phone alone is somebody.
@@ -41,7 +48,7 @@ const readPhones = (texts: string[]): string[] =>
 export function readPerson(
   cells: CellReader,
   row: Row,
-  { isContactList, groupName }: { isContactList: boolean; groupName: string },
+  { isContactList, groupName, jobOf }: Surroundings,
 ): Person | null {
   const written = cutTo(cells.line(row, 'customer') || groupName, 1000);
   const [pair = '', pairedName, pairedEmail = ''] =
@@ -87,6 +94,7 @@ export function readPerson(
     .texts(row, 'address')
     .map((part) => part.split(SEVERAL)[0] ?? '')
     .join(', ');
+  const sourceId = cells.identifier(row, 'customerId');
   return {
     row: row.number,
     name,
@@ -94,6 +102,9 @@ export function readPerson(
     phone,
     address: cutTo(address, LIMITS.textLength),
     notes: cutTo(notes.join('\n'), LIMITS.textLength),
-    sourceId: cells.identifier(row, 'customerId'),
+    sourceId,
+    isHidden:
+      cells.flag(row, 'hidden') ?? /\d{4}/.test(cells.text(row, 'hidden')),
+    job: written && !sourceId ? jobOf(row, name) : null,
   };
 }

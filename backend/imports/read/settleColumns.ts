@@ -37,6 +37,8 @@ const isAboutPaying = ({ meaning, heading }: Column): boolean =>
 function fitsKind({ meaning, hint }: Column, kind: FileKind): boolean {
   if (!meaning) return false;
   if (CONTACT.includes(meaning)) return true;
+  // In a list of invoices or payments, it is the row that was deleted.
+  if (meaning === 'hidden') return kind === 'customers' || kind === 'balances';
   if (kind === 'customers') return false;
   if (kind === 'balances') {
     return meaning === 'date'
@@ -106,10 +108,7 @@ export function settleColumns(described: Column[], kind: FileKind): Column[] {
     change('total', 'lineTotal', ({ heading }) => /^amount\b/i.test(heading));
   if (kind === 'invoices' && !has('invoiceNumber', 'number'))
     change('reference', 'number');
-  if (
-    kind === 'payments' &&
-    columns.some(({ heading }) => /^payment for$/i.test(heading))
-  )
+  if (kind === 'payments' && all('paymentFor').length > 0)
     change('number', 'invoiceNumber');
   // Among invoices and payments that have no status, a bare "Balance" is the running one.
   if (

@@ -52,6 +52,11 @@ export const readRowType = vocabulary({
 });
 export type RowType = NonNullable<ReturnType<typeof readRowType>>;
 
+export const readPaymentFor = vocabulary({
+  credit: /^((pre|over) ?payment )?credits?$|^(pre|over) ?payment$/,
+  otherIncome: /^(other income|checkout links?)$/,
+});
+
 const readKnownMethod = vocabulary({
   other: /cash ?app|gift/,
   card: /card|visa|master|amex|american express|discover|stripe|credit|(apple|google) pay|karte|carte|tarjeta|^cc$/,

@@ -1,107 +1,10 @@
 import { priceOf } from '@pbm/shared/documents/documentTotal';
 import { invoiceBalance } from '@pbm/shared/documents/invoiceBalance';
-import { customerTotals } from '@pbm/shared/history/customerTotals';
 import { heldIn } from '@pbm/shared/payments/rowFigures';
-import { newUser } from '@pbm/shared/records/newUser';
-import type { Change } from '@pbm/shared/writes/write';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import type { ImportedLists, ImportedResource } from '../Imported';
-import type { ImportMemory } from '../ImportMemory';
-import { readFile } from '../read/readFile';
-import { planImport } from './planImport';
-import { planUndo } from './planUndo';
-import { changesIn, replacedIn } from './WorkingCopy';
-
-const USER = newUser('', 'a@example.com', '2027-01-15T00:00:00.000Z');
-
-/** An account in memory, which takes files and undoes them as the backend does. */
-class Account {
-  records: ImportedLists = { customers: [], documents: [], payments: [] };
-  imports: {
-    id: string;
-    fileName: string;
-    createdAt: string;
-    replaced: ImportedLists;
-    memory: ImportMemory;
-  }[] = [];
-
-  async take(...lines: string[]) {
-    const now = new Date(
-      Date.UTC(2027, 0, 15, 0, this.imports.length),
-    ).toISOString();
-    const bytes = Buffer.from(lines.join('\n'));
-    const reading = await readFile({
-      bytes,
-      name: '',
-      currency: 'USD',
-      choices: {},
-    });
-    if ('refusal' in reading) throw reading.refusal;
-    const memories = this.imports.map(({ memory }) => memory);
-    const plan = await planImport(
-      { user: USER, records: this.records, memories },
-      reading.contents,
-      now,
-    );
-    const changes = changesIn(plan);
-    this.apply(changes);
-    if (changes.length > 0) {
-      this.imports.push({
-        id: plan.id,
-        fileName: '',
-        createdAt: now,
-        replaced: replacedIn(plan),
-        memory: plan.memory,
-      });
-    }
-    return { changes, reasons: plan.skipped.map(({ reason }) => reason) };
-  }
-
-  undoLast() {
-    const undone = this.imports.pop();
-    if (undone)
-      this.apply(
-        planUndo({
-          undone,
-          others: this.imports,
-          records: this.records,
-          linked: new Map(),
-        }),
-      );
-  }
-
-  /** Billed, paid, outstanding and held, and then how much of the money has no date. */
-  totals() {
-    const { documents, payments } = this.records;
-    const { billed, paid, outstanding, held } = customerTotals(
-      { documents, payments, orders: [] },
-      USER,
-      '2027-01-15',
-    );
-    const undated = payments.reduce(
-      (sum, row) => sum + (row.undated ? row.amount : 0),
-      0,
-    );
-    return [billed, paid, outstanding, held, undated]
-      .map((each) => each / 1000)
-      .join(' ');
-  }
-
-  private apply(changes: Change[]) {
-    for (const { resource, id, record } of changes) {
-      const list: { id: string }[] = this.records[resource as ImportedResource];
-      const kept = [
-        ...list.filter((each) => each.id !== id),
-        ...(record ? [record] : []),
-      ];
-      this.records = {
-        ...this.records,
-        [resource]: kept.sort((a, b) => a.id.localeCompare(b.id)),
-      };
-    }
-  }
-}
+import type { ImportedLists } from '../../backend/imports/Imported';
+import { Account } from './Account';
 
 const INVOICES = [
   'Invoice,Client,Date,Total,Paid',
@@ -353,7 +256,7 @@ test('a later file completes a customer, and notes on an invoice stay off its pa
 
 test('any files keep the rules of money, add nothing a second time, and are undone exactly', async () => {
   const client = fc.constantFrom('Ada', 'Bo');
-  const number = fc.constantFrom('', '1', '2', '3');
+  const number = fc.constantFrom('', '1', '2', '3', 'P1', 'P2');
   const day = fc.constantFrom('2025-01-10', '2025-02-10', '2025-03-10');
   const amount = fc.constantFrom(0, 0.07, 100, 250.55, 400, 1000, -100);
   const fileOf = (headings: string, ...cells: fc.Arbitrary<unknown>[]) =>
@@ -456,10 +359,13 @@ describe('one ledger in three files comes to the same in every order', () => {
     'A2,Ada,2025-02-10,800',
     'A1,Ada,2025-01-10,1000',
   ];
+  const RENUMBERED = NAMED.map((line) => line.replace(/,A(\d)/, ',88$1'));
   const PAID_TO_DATE = ['Client,Balance,Paid to date', 'Ada,500,1300'];
 
   test.each([
     ['amounts paid', INVOICES, NAMED, BALANCE],
+    ['payments under other numbers', INVOICES, RENUMBERED, BALANCE],
+    ['those, and days of last payment', DATED, RENUMBERED, PAID_TO_DATE],
     ['payments that name no invoice', INVOICES, UNNAMED, BALANCE],
     ['a balance with what was paid to date', INVOICES, NAMED, PAID_TO_DATE],
     ['days of last payment', DATED, UNNAMED, PAID_TO_DATE],
