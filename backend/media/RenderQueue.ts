@@ -3,6 +3,8 @@ import type { Services } from '../Services';
 import type { AlbumKey } from './albumFiles';
 import { renderAlbum } from './renderAlbum';
 import { claimNextAlbum } from './renderClaims';
+import type { Renderer } from './Renderer';
+import { startRenderers, stopRenderers } from './renderPages';
 
 /** How soon the work of a backend that died is noticed, once its claim has lapsed. */
 const LOOK_EVERY_MS = 10_000;
@@ -19,6 +21,9 @@ export class RenderQueue {
   private readonly timer: NodeJS.Timeout;
   private working: Promise<void> | undefined;
   private job: Job | undefined;
+  /** Started for an album that is still on its way. */
+  private waiting: Renderer[] = [];
+  private uploads = 0;
   private wanted = false;
   private closed = false;
 
@@ -28,13 +33,29 @@ export class RenderQueue {
     this.wake();
   }
 
-  wake(): void {
+  /** Runs an upload, and then looks for its album. The renderers start meanwhile, which takes as long as several pages. */
+  async renderAfter<T>(upload: () => Promise<T>): Promise<T> {
+    this.uploads++;
+    try {
+      if (!this.job && !this.closed)
+        this.waiting = startRenderers(this.waiting);
+      return await upload();
+    } finally {
+      this.uploads--;
+      this.wake();
+    }
+  }
+
+  private wake(): void {
     this.wanted = true;
     this.working ??= this.work()
       .catch((error: unknown) => {
         this.services.logger.error(`Rendering albums: ${reasonOf(error)}`);
       })
-      .finally(() => (this.working = undefined));
+      .finally(() => {
+        this.working = undefined;
+        if (this.uploads === 0) void stopRenderers(this.waiting.splice(0));
+      });
   }
 
   /** Stops the album in hand if it is one of these, and waits until its workers are gone. */
@@ -49,6 +70,7 @@ export class RenderQueue {
     clearInterval(this.timer);
     this.job?.stop.abort();
     await this.working;
+    await stopRenderers(this.waiting.splice(0));
   }
 
   private async work(): Promise<void> {
@@ -62,9 +84,9 @@ export class RenderQueue {
       this.job = {
         album,
         stop,
-        ended: renderAlbum(this.services, album, stop),
+        ended: renderAlbum(this.services, album, stop, this.waiting.splice(0)),
       };
-      await this.job.ended;
+      await this.job.ended.finally(() => (this.job = undefined));
       this.wanted = true;
     }
   }

@@ -1,6 +1,4 @@
-import { readFileSync } from 'node:fs';
-import { createRequire } from 'node:module';
-import { init } from '@embedpdf/pdfium';
+import type { WrappedPdfiumModule } from '@embedpdf/pdfium';
 import type { PageSize } from '../db/models/albums';
 import { PdfFile } from './PdfFile';
 import { placedImages } from './placedImages';
@@ -30,16 +28,9 @@ export interface Pdf {
 }
 
 /** Opens a PDF for the rest of this process's life. PDFium reads only the parts that it needs. */
-export async function openPdf(path: string): Promise<Pdf> {
+export function openPdf(api: WrappedPdfiumModule, path: string): Pdf {
   const file = new PdfFile(path);
-  const wasmPath = createRequire(import.meta.url).resolve(
-    '@embedpdf/pdfium/pdfium.wasm',
-  );
-  const api = await init({
-    wasmBinary: new Uint8Array(readFileSync(wasmPath)).buffer,
-  });
   const { pdfium } = api;
-  api.PDFiumExt_Init();
 
   const readBlock = pdfium.addFunction(
     (_: number, position: number, target: number, length: number) =>

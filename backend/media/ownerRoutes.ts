@@ -62,11 +62,8 @@ export function ownerRoutes(services: Services, queue: RenderQueue): Router {
       id,
       announcedBytes(request),
     );
-    const reply = await receivePdf(
-      dataDir,
-      request,
-      response,
-      (upload, sizeBytes) =>
+    const reply = await queue.renderAfter(() =>
+      receivePdf(dataDir, request, response, (upload, sizeBytes) =>
         withOwnerLock(services, owner.id, async (account) => {
           const { records, commit } = account;
           const record: Album = {
@@ -83,8 +80,8 @@ export function ownerRoutes(services: Services, queue: RenderQueue): Router {
           await commit([{ resource: 'albums', id, record }]);
           return withReplyFields(services, records.user, record);
         }),
+      ),
     );
-    queue.wake();
     response.json(reply);
   });
 

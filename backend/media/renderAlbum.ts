@@ -13,6 +13,7 @@ import {
   renewClaim,
   type Claim,
 } from './renderClaims';
+import type { Renderer } from './Renderer';
 import { renderPages } from './renderPages';
 import { UnusablePdf } from './UnusablePdf';
 
@@ -69,6 +70,7 @@ export async function renderAlbum(
   services: Services,
   claim: Claim,
   stop: AbortController,
+  started: Renderer[],
 ): Promise<void> {
   const { db, settings, logger } = services;
   let stoppedFor: Outcome | null = null;
@@ -86,10 +88,10 @@ export async function renderAlbum(
 
   let outcome: Outcome | null;
   try {
-    const rendered = await renderPages(
-      albumFolder(settings.dataDir, claim),
-      stop,
-    );
+    const rendered = await renderPages(albumFolder(settings.dataDir, claim), {
+      signal: stop.signal,
+      started,
+    });
     outcome = rendered ? { pages: rendered.pages, error: null } : stoppedFor;
   } catch (error) {
     const unusable = error instanceof UnusablePdf;

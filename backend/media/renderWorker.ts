@@ -1,11 +1,14 @@
-// The entry point of the process that renders pages. `runWorker` starts it.
+// The entry point of a `Renderer`'s process.
 import { constants, getPriority, setPriority } from 'node:os';
+import { join } from 'node:path';
+import { LIMITS } from '@pbm/shared/limits';
 import sharp from 'sharp';
-import type { PageShare, WorkerMessage } from './runWorker';
+import { PDF_FILE } from './albumFiles';
+import { loadPdfium } from './loadPdfium';
+import { openPdf, type Pdf } from './openPdf';
+import type { PageReply, PageRequest } from './Renderer';
 import { UnusablePdf } from './UnusablePdf';
-import { writePages } from './writePages';
-
-const report = (message: WorkerMessage): void => void process.send?.(message);
+import { writePage } from './writePage';
 
 // Requests come first, and an orphan stops.
 setPriority(Math.max(getPriority(), constants.priority.PRIORITY_BELOW_NORMAL));
@@ -14,17 +17,29 @@ sharp.cache(false);
 // The other cores have workers of their own.
 sharp.concurrency(1);
 
-try {
-  const share = JSON.parse(String(process.argv[2])) as PageShare;
+const pdfium = loadPdfium();
+let pdf: Pdf | undefined;
+
+async function answer({ folder, page }: PageRequest): Promise<PageReply> {
+  pdf ??= openPdf(await pdfium, join(folder, PDF_FILE));
+  if (pdf.pageCount < 1) throw new UnusablePdf();
+  if (pdf.pageCount > LIMITS.pdfPages) {
+    throw new UnusablePdf(
+      `This PDF has ${pdf.pageCount} pages. The limit is ${LIMITS.pdfPages}.`,
+    );
+  }
+  if (page > pdf.pageCount) return { type: 'past the end' };
+  const size = await writePage(pdf, folder, page);
   // PDFium's memory never shrinks, so a look after each page finds the peak.
   // The system's own figure would include the parent's size at the fork.
-  let peakBytes = 0;
-  for await (const size of writePages(share)) {
-    peakBytes = Math.max(peakBytes, process.memoryUsage.rss());
-    report({ type: 'page', size });
-  }
-  report({ type: 'done', peakBytes });
-} catch (error) {
-  if (!(error instanceof UnusablePdf)) throw error;
-  report({ type: 'unusable', message: error.message });
+  return { type: 'page', size, memoryBytes: process.memoryUsage.rss() };
 }
+
+process.on('message', (request: PageRequest) => {
+  void answer(request)
+    .catch((error: unknown): PageReply => {
+      if (!(error instanceof UnusablePdf)) throw error;
+      return { type: 'unusable', message: error.message };
+    })
+    .then((reply) => process.send?.(reply));
+});

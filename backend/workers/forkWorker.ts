@@ -5,14 +5,13 @@ import { pathToFileURL } from 'node:url';
 import { BUNDLED } from './bundled';
 
 interface WorkerOptions {
-  args?: string[];
   nodeOptions?: string[];
 }
 
 /** Starts a script in a process of its own. `source` is its path within `backend/`, without the ending. */
 export function forkWorker(
   source: string,
-  { args = [], nodeOptions = [] }: WorkerOptions,
+  { nodeOptions = [] }: WorkerOptions = {},
 ): ChildProcess {
   const entry = BUNDLED ? `./${basename(source)}.js` : `../${source}.ts`;
   const loader = BUNDLED
@@ -21,7 +20,7 @@ export function forkWorker(
         '--import',
         pathToFileURL(createRequire(import.meta.url).resolve('tsx')).href,
       ];
-  return fork(new URL(entry, import.meta.url), args, {
+  return fork(new URL(entry, import.meta.url), {
     execArgv: [...loader, ...nodeOptions],
     serialization: 'advanced',
     stdio: ['ignore', 'ignore', 'pipe', 'ipc'],

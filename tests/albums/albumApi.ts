@@ -10,13 +10,13 @@ export const newAlbum = async (api: ApiClient, title = 'Wedding album') =>
 export async function uploadPdf(
   api: ApiClient,
   albumId: string,
-  pdf: Buffer | string,
+  pdf: Blob | Buffer | string,
   field = 'file',
 ) {
   const body = new FormData();
   body.append(
     field,
-    new Blob([typeof pdf === 'string' ? pdf : new Uint8Array(pdf)]),
+    pdf instanceof Blob ? pdf : new Blob([Buffer.from(pdf)]),
     'album.pdf',
   );
   const reply = await fetch(`${api.url}/albums/${albumId}/file`, {

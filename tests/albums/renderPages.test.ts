@@ -11,7 +11,7 @@ import { join } from 'node:path';
 import sharp from 'sharp';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { PDF_FILE, pageFile } from '../../backend/media/albumFiles';
-import { renderPages } from '../../backend/media/renderPages';
+import { renderPages, startRenderers } from '../../backend/media/renderPages';
 import { plainPages, QUARTERS, samplePdf } from './samplePdf';
 
 const { red, green, blue, yellow } = QUARTERS;
@@ -150,6 +150,14 @@ describe('renderPages', { timeout: 60_000 }, () => {
       // Any worker may be the first to be ended.
       /^Page [1-4] of this PDF takes too long/,
     );
+  });
+
+  test('replaces a renderer that ended while it waited, and leaves none running', async () => {
+    const folder = await folderWith(await samplePdf(plainPages(5)));
+    const started = startRenderers();
+    await started[0]?.stop();
+    expect((await renderPages(folder, { started }))?.pages).toHaveLength(5);
+    expect(started.filter(({ running }) => running)).toEqual([]);
   });
 
   test('can be stopped, and later draws only the missing pages', async () => {

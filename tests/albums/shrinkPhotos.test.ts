@@ -5,6 +5,7 @@ import { buffer } from 'node:stream/consumers';
 import PDFDocument from 'pdfkit';
 import sharp, { type Sharp } from 'sharp';
 import { afterEach, expect, onTestFinished, test, vi } from 'vitest';
+import { loadPdfium } from '../../backend/media/loadPdfium';
 import { openPdf, type DrawnPage } from '../../backend/media/openPdf';
 import { PdfFile } from '../../backend/media/PdfFile';
 
@@ -78,7 +79,7 @@ async function drawBothWays({
   const folder = await mkdtemp(join(tmpdir(), 'pbm-shrink-'));
   onTestFinished(() => rm(folder, { recursive: true }));
   await writeFile(join(folder, 'a.pdf'), await buffer(pdf));
-  const opened = await openPdf(join(folder, 'a.pdf'));
+  const opened = openPdf(await loadPdfium(), join(folder, 'a.pdf'));
   const replace = vi.spyOn(PdfFile.prototype, 'replace');
   const aided = await opened.draw(1);
   const unaided = opened.drawUnaided(1);

@@ -1,13 +1,10 @@
 import { existsSync } from 'node:fs';
 import { rename, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { LIMITS } from '@pbm/shared/limits';
 import sharp from 'sharp';
 import type { PageSize } from '../db/models/albums';
-import { PDF_FILE, pageFile } from './albumFiles';
-import { openPdf, type DrawnPage } from './openPdf';
-import type { PageShare } from './runWorker';
-import { UnusablePdf } from './UnusablePdf';
+import { pageFile } from './albumFiles';
+import type { DrawnPage, Pdf } from './openPdf';
 
 const JPEG_QUALITY = 85;
 
@@ -29,23 +26,14 @@ async function savedSize(path: string): Promise<PageSize> {
   return { width, height };
 }
 
-/** Writes an image of each of these pages beside the PDF, and yields its size. */
-export async function* writePages({
-  folder,
-  firstPage,
-  step,
-}: PageShare): AsyncGenerator<PageSize> {
-  const pdf = await openPdf(join(folder, PDF_FILE));
-  if (pdf.pageCount < 1) throw new UnusablePdf();
-  if (pdf.pageCount > LIMITS.pdfPages) {
-    throw new UnusablePdf(
-      `This PDF has ${pdf.pageCount} pages. The limit is ${LIMITS.pdfPages}.`,
-    );
-  }
-  for (let page = firstPage; page <= pdf.pageCount; page += step) {
-    const path = join(folder, pageFile(page));
-    yield existsSync(path)
-      ? savedSize(path)
-      : saveImage(path, await pdf.draw(page));
-  }
+/** Writes the page's image into the folder, unless it is there, and returns its size. */
+export async function writePage(
+  pdf: Pdf,
+  folder: string,
+  page: number,
+): Promise<PageSize> {
+  const path = join(folder, pageFile(page));
+  return existsSync(path)
+    ? savedSize(path)
+    : saveImage(path, await pdf.draw(page));
 }
