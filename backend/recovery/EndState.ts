@@ -1,5 +1,6 @@
 import type { Refusal } from '@pbm/shared/errors/Refusal';
 import type { ClashFacts } from '@pbm/shared/merge/clashRecords';
+import type { Values } from '@pbm/shared/merge/Spot';
 import type { LeftOut } from '@pbm/shared/records/recovery';
 import {
   RESOURCES,
@@ -24,7 +25,8 @@ export class EndState {
   readonly changed = newTables<AnyRecord | null>();
   leftOut: LeftOut[] = [];
   readonly clashes: ClashFacts[] = [];
-  private readonly leftOutIds = new Set<string>();
+  /** The fields that are left out of each record, or null for all. */
+  private readonly leftOutFields = new Map<string, readonly string[] | null>();
 
   static async read(source: RecordSource): Promise<EndState> {
     const state = new EndState();
@@ -76,8 +78,20 @@ export class EndState {
   /** Keeps the backend's own state of a record, and tells the device why. */
   leaveOut(resource: Resource, id: string, reason: Refusal): void {
     this.changed[resource].delete(id);
-    this.leftOut.push({ resource, id, reason: reason.toBody() });
-    this.leftOutIds.add(id);
+    this.tellLeftOut(resource, id, reason, null);
+  }
+
+  /** The same for some fields only. The device's other changes to the record stand. */
+  leaveOutFields(
+    resource: Resource,
+    id: string,
+    reason: Refusal,
+    fields: readonly string[],
+  ): void {
+    const stored: Values = { ...this.stored[resource].get(id) };
+    const kept = Object.fromEntries(fields.map((name) => [name, stored[name]]));
+    this.set(resource, id, { ...this.get(resource, id), ...kept } as AnyRecord);
+    this.tellLeftOut(resource, id, reason, fields);
   }
 
   /** Brings back a deleted record that another needs. Its deletion has lost, and is shown as that. */
@@ -85,13 +99,17 @@ export class EndState {
     const { id } = record;
     this.set(resource, id, record);
     this.clashes.push({ kind: 'deletion', resource, recordId: id });
-    if (this.leftOutIds.delete(id)) {
+    if (this.leftOutFields.delete(id)) {
       this.leftOut = this.leftOut.filter((each) => each.id !== id);
     }
   }
 
-  isLeftOut(id: string): boolean {
-    return this.leftOutIds.has(id);
+  /** Whether this field of a record is left out, or without a field, whether any is. */
+  isLeftOut(id: string, field?: string | null): boolean {
+    const fields = this.leftOutFields.get(id);
+    return (
+      fields !== undefined && (!fields || !field || fields.includes(field))
+    );
   }
 
   changes(): Change[] {
@@ -101,5 +119,16 @@ export class EndState {
         ([id, record]) => ({ resource, id, record }) as Change,
       ),
     );
+  }
+
+  private tellLeftOut(
+    resource: Resource,
+    id: string,
+    reason: Refusal,
+    fields: readonly string[] | null,
+  ): void {
+    const earlier = this.leftOutFields.get(id);
+    if (!earlier) this.leftOut.push({ resource, id, reason: reason.toBody() });
+    this.leftOutFields.set(id, fields && [...(earlier ?? []), ...fields]);
   }
 }

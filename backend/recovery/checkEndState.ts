@@ -60,6 +60,22 @@ function checkPrices(state: EndState, plan: WritePlan): void {
   }
 }
 
+type InvoiceFields = (keyof BillingDocument)[];
+
+const VOIDING: InvoiceFields = ['status', 'paidBeforeVoid'];
+// Instalments must fit the total and the dates, so they all go together.
+const TERMS: InvoiceFields = [
+  'lines',
+  'discount',
+  'taxRate',
+  'taxIncluded',
+  'total',
+  'tax',
+  'instalments',
+  'issueDate',
+  'dueDate',
+];
+
 /** Settles one customer's invoices and held money, leaving out the uploaded rows that do not fit. */
 class CustomerCheck {
   private readonly state: EndState;
@@ -107,7 +123,22 @@ class CustomerCheck {
         check(this.state.get('payments', row.id) ?? 'removal') ?? refusal,
       );
     else if (this.state.changed.documents.has(id))
-      this.state.leaveOut('documents', id, refusal);
+      this.leaveOutEdit(id, refusal);
+  }
+
+  /** Money recorded since rules out a voiding or a lower total. That the invoice was sent, and its other edits, stand. */
+  private leaveOutEdit(id: string, reason: Refusal): void {
+    const { state } = this;
+    const [field, fields] =
+      reason.code === 'void_needs_refund'
+        ? ['status', VOIDING]
+        : ['total', TERMS];
+    if (!state.stored.documents.has(id) || state.isLeftOut(id, field)) {
+      state.leaveOut('documents', id, reason);
+      return;
+    }
+    state.leaveOutFields('documents', id, reason, fields);
+    this.checkInvoice(id);
   }
 
   private checkHeld(customerId: string): void {

@@ -166,7 +166,9 @@ export async function recover(
     .flatMap(({ number }) => parseNumber(number ?? '') ?? []);
   draft.alsoStore(({ tx }) => raiseCounters(tx, owner.id, numbers));
   await keepClashes(draft, [
-    ...state.clashes.filter(({ recordId }) => !state.isLeftOut(recordId)),
+    ...state.clashes.filter(
+      ({ recordId, field }) => !state.isLeftOut(recordId, field),
+    ),
     ...numbersGivenTwice(state),
     ...(await enteredTwice(state, points, records)),
   ]);

@@ -20,8 +20,9 @@ function isUndone(
     return resources.some((resource) => state.get(resource, recordId));
   }
   if (kind === 'merged') return !state.get('customers', recordId)?.mergedInto;
-  const isEdit = kind === 'edited' || kind === 'voided';
-  return isEdit && !state.stored.activity.has(id) && state.isLeftOut(recordId);
+  if (state.stored.activity.has(id)) return false;
+  if (kind === 'voided') return state.isLeftOut(recordId, 'status');
+  return kind === 'edited' && state.isLeftOut(recordId, 'lines');
 }
 
 /** Lines keep no record alive. Once the rest is settled, each follows its order and its customer. */

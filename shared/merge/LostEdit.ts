@@ -17,6 +17,8 @@ export const lostEditSchema = z.object({
   }),
   /** As the editing device last showed it, since the backend keeps nothing of a deleted record. */
   record: values.optional(),
+  /** In its place, every row of a split transfer as the edit left it. They come back together. */
+  transfer: z.array(values).optional(),
   about: z.array(z.object({ resource, id: field.id, name: z.string() })),
   currency: field.shortText,
 });

@@ -192,3 +192,42 @@ test('an edit of a deleted order shows on the other device, where one tap brings
       clashes: { items: [] },
     });
 });
+
+test('an edit of a deleted transfer shows whole on both devices, and comes back whole', async ({
+  page,
+  account,
+  signIn,
+  newPhone,
+}) => {
+  const { id, customerId } = await account.invoice(1000);
+  const transferId = crypto.randomUUID();
+  const rows = [
+    await account.payment(id, 600, { transferId, reference: 'Deposit' }),
+    await account.payment(id, 25, { transferId, kind: 'tip' }),
+  ];
+  await signIn(page);
+  await openRecord(page, 'customers', customerId);
+  await tap(page, /Deposit/);
+  await page.context().setOffline(true);
+  await tap(page, 'Edit payment');
+  await fill(page, { Amount: '725' });
+  await tap(page, 'Save payment');
+  await expect(field(page, 'Amount')).toHaveCount(0);
+  for (const row of rows) await account.remove('payments', row.id);
+  const shared = page.waitForResponse(/\/sync\/lost-edits/);
+  await reconnect(page);
+  await shared;
+
+  const other = await newPhone();
+  await signIn(other);
+  await tap(other, /^Two devices/);
+  await page.goto('/app/sync');
+  for (const phone of [other, page]) {
+    await expect(phone.getByText('Amount: $725.00')).toBeVisible();
+  }
+  await tap(page, 'Bring it back');
+  await expect(button(page, /^(Discard|Leave deleted)$/)).toHaveCount(0);
+  await expect
+    .poll(async () => (await account.history(customerId)).totals.paid)
+    .toBe('700.00');
+});

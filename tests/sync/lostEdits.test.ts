@@ -1,6 +1,8 @@
-import { expect, test } from 'vitest';
+import { randomUUID } from 'node:crypto';
+import { describe, expect, test } from 'vitest';
 import { openClashes } from '../../app/src/sync/openClashes';
-import { lostEditIn } from '../../app/src/sync/queue/lostEdits';
+import { refusedRecord } from '../../app/src/sync/queue/correction';
+import { canComeBack, lostEditIn } from '../../app/src/sync/queue/lostEdits';
 import { create, invoiceFor, paymentOn, remove, update } from './support/edits';
 import { goodNetwork, TestPhone, TODAY } from './support/TestPhone';
 import {
@@ -153,4 +155,73 @@ test('a save that holds more than the edit stays listed, and joins the record th
   await expectSettled(a, b);
   expect(b.studio.all('orders')).toMatchObject([{ title: 'Elopement' }]);
   expect(b.header(customer.id)).toEqual([300, 0, 300]);
+});
+
+describe('an edit of a split transfer', () => {
+  /** 300 on the invoice and 200 held, which both phones have. `a` is offline. */
+  async function splitTransfer() {
+    const job = await setUp();
+    const { a, b, customer, invoice } = job;
+    const shared = {
+      transferId: randomUUID(),
+      date: TODAY,
+      method: 'card' as const,
+      customerId: customer.id,
+    };
+    const paid = paymentOn(invoice, 300, shared);
+    const held = create('payments', { ...shared, amount: 200 });
+    await a.save(paid, held);
+    await b.connect();
+    goOffline(a);
+    const edits = {
+      amount: [update(held, { amount: 250 })],
+      tip: [create('payments', { ...shared, kind: 'tip', amount: 50 })],
+      date: [paid, held].map((row) => update(row, { date: '2027-01-02' })),
+    };
+    return { ...job, paid, held, edits };
+  }
+
+  test.each([
+    ['amount', '550.00', [250, 300]],
+    ['tip', '550.00', [50, 200, 300]],
+    ['date', '500.00', [200, 300]],
+  ] as const)(
+    'that was deleted shows on both devices, and comes back whole and once: %s',
+    async (kind, amount, parts) => {
+      const { account, a, b, paid, held, edits } = await splitTransfer();
+      await a.save(...edits[kind]);
+      await b.save(remove(paid), remove(held));
+      await syncInTurn(a, b);
+      expect(a.status).toMatchObject({ notSaved: [{}], clashCount: 0 });
+      expect(openClashes(b.studio).map(lostEditIn)).toMatchObject([
+        { write: { body: { amount } } },
+      ]);
+
+      const c = await TestPhone.open(account);
+      goOffline(b, c);
+      await take(b);
+      await take(c);
+      await expectSettled(b, c, a);
+      const rows = a.studio.all('payments');
+      expect(
+        rows.map((row) => row.amount / 1000).sort((x, y) => x - y),
+      ).toEqual(parts);
+      expect(
+        new Set(rows.map((row) => `${row.transferId} ${row.date}`)).size,
+      ).toBe(1);
+    },
+  );
+
+  test('brings back no part that the other device has moved into the rest', async () => {
+    const { a, b, paid, held, edits } = await splitTransfer();
+    await a.save(...edits.date);
+    await b.save(update(paid, { amount: 500 }), remove(held));
+    await syncInTurn(a, b);
+    expect(
+      openClashes(b.studio).map((clash) =>
+        canComeBack(b.studio, lostEditIn(clash)),
+      ),
+    ).toEqual([false]);
+    expect(refusedRecord(a.studio, a.status.notSaved[0])).toBeUndefined();
+  });
 });

@@ -215,6 +215,43 @@ describe('with work done since the restore', () => {
     ]);
   });
 
+  test.each([
+    ['voiding', { status: 'void' }, 'void_needs_refund'],
+    ['lower total', { lines: oneLine(100) }, 'total_below_settled'],
+  ] as const)(
+    'a lost %s that a new payment rules out is listed alone, and the sending stands',
+    async (_name, change, code) => {
+      const { phone, invoice, restore, other } = await backedUpJob();
+      await phone.save(update(invoice, { notes: 'Thank you', status: 'sent' }));
+      const { sentAt, issued } =
+        phone.studio.get('documents', invoice.id) ?? {};
+      await phone.save(update(invoice, change));
+      phone.sync.setOnline(false);
+      await restore();
+      const payment = paymentOn(invoice, 400);
+      await (await other()).save(payment);
+
+      await phone.connect();
+      expect(phone.studio.get('documents', invoice.id)).toMatchObject({
+        status: 'partially_paid',
+        total: 1_000_000,
+        notes: 'Thank you',
+        sentAt,
+        issued,
+      });
+      const [{ key, reason, writes }] = phone.status.notSaved;
+      expect([reason.code, Object.keys(writes[0].body)]).toEqual([
+        code,
+        Object.keys(change),
+      ]);
+
+      await phone.save(remove(payment));
+      await phone.sync.retryNotSaved(key);
+      await phone.connect();
+      expect(phone.status).toMatchObject(SETTLED);
+    },
+  );
+
   test('held money is not spent twice', async () => {
     const { phone, customer, invoice, other } = await backedUpJob();
     const row = {

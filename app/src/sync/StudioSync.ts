@@ -2,7 +2,7 @@ import type { Instant } from '@pbm/shared/dates/day';
 import type { ErrorBody } from '@pbm/shared/errors/Refusal';
 import type { Clash } from '@pbm/shared/merge/clashRecords';
 import type { AnyRecord, Resource } from '@pbm/shared/records/resources';
-import type { User } from '@pbm/shared/records/types';
+import type { Payment, User } from '@pbm/shared/records/types';
 import type { PatchBody } from '@pbm/shared/schemas/bodies';
 import type { Counted, RecordEdit } from '@pbm/shared/writes/RecordEdit';
 import type { Write } from '@pbm/shared/writes/write';
@@ -28,6 +28,8 @@ export interface NotSaved {
   atFault?: Write;
   /** That write's record, as this device showed it. */
   record?: AnyRecord;
+  /** Where that record is part of a split transfer, all its rows. */
+  transfer?: Payment[];
   about: Named[];
   reason: ErrorBody;
   at: Instant;

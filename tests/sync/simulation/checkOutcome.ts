@@ -50,7 +50,20 @@ function checkOrder(
   }
 }
 
-/** No step of a status is undone, unless a restore has left it under Not saved. */
+/** A record that one user deleted, and a recovery needed, comes back from the only copy left. That may be an older one. */
+const wasBroughtBack = (
+  journal: Journal,
+  backend: Snapshot,
+  id: string,
+): boolean =>
+  journal.accepted.some(({ writes }) =>
+    writes.some((write) => write.op === 'delete' && write.id === id),
+  ) &&
+  [...backend.clashes, ...journal.dismissed].some(
+    ({ kind, recordId }) => kind === 'deletion' && recordId === id,
+  );
+
+/** No step of a status is undone. After a restore, money recorded since may rule out a voiding, which is then under Not saved. */
 function checkSteps(
   journal: Journal,
   listed: Write[],
@@ -61,9 +74,12 @@ function checkSteps(
     const { status } = write.body;
     if (!record || !status) continue;
     const isListed = [...listed, ...journal.discarded].some(
-      ({ id, body }) => id === write.id && 'status' in body,
+      ({ id, body }) => id === write.id && body.status === status,
     );
-    if (journal.restores > 0 && isListed) continue;
+    const isExcused =
+      (status === 'void' && isListed) ||
+      wasBroughtBack(journal, backend, write.id);
+    if (journal.restores > 0 && isExcused) continue;
     if ('sentAt' in record) {
       const stands =
         status === 'sent' ? record.sentAt : record.status === status;

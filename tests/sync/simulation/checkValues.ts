@@ -1,7 +1,10 @@
 import assert from 'node:assert/strict';
 import type { Clash } from '@pbm/shared/merge/clashRecords';
+import type { LostEdit } from '@pbm/shared/merge/LostEdit';
+import { recordToWire } from '@pbm/shared/records/wire';
 import type { Write } from '@pbm/shared/writes/write';
 import { lostEditIn } from '../../../app/src/sync/queue/lostEdits';
+import type { Edit } from '../../../app/src/sync/StudioSync';
 import type { Snapshot } from '../support/readBackend';
 import { mergedGroups } from './checkMerges';
 import type { Journal } from './Journal';
@@ -38,6 +41,13 @@ function lostIn({
 const heldIn = ({ op, resource, id, body }: Write): Entry[] =>
   op === 'delete' ? [[id, REMOVED]] : [...valuesOf(resource, id, body)];
 
+const writesIn = ({ write, transfer }: LostEdit): Write[] =>
+  transfer?.map((row) => ({
+    ...write,
+    id: String(row.id),
+    body: recordToWire('payments', row, 2),
+  })) ?? [write];
+
 /** Whether one of `writes` gives the list that the item at `path` belongs to, without that item. */
 function leavesOut(writes: Write[], path: string): boolean {
   const [id, field = ''] = path.split('/');
@@ -47,6 +57,11 @@ function leavesOut(writes: Write[], path: string): boolean {
       field in write.body &&
       !valuesOf(write.resource, id, write.body).has(path),
   );
+}
+
+function payerOf(edit: Edit): string {
+  const { body, opened } = edit as { body?: object; opened?: object };
+  return ({ ...opened, ...body } as { customerId?: string }).customerId ?? '';
 }
 
 /** An order brings back its hidden customer. */
@@ -71,7 +86,7 @@ export function checkValues(
   // Dismissing a lost edit on any device also takes it off its own device's list.
   const dismissedEdits = journal.dismissed
     .filter(({ kind }) => kind === 'edit')
-    .map((clash) => lostEditIn(clash).write);
+    .flatMap((clash) => writesIn(lostEditIn(clash)));
   const notSaved = [...listed, ...journal.discarded, ...dismissedEdits];
   const shown = setOf(
     [
@@ -80,8 +95,14 @@ export function checkValues(
     ].map(([path, value]) => [path, merged(value)]),
   );
   const { accepted, saved } = journal;
+  // A restore can take back a save that had arrived, and it may be refused when it is sent again.
+  const lastAnswers = new Map(
+    journal.deliveries.map((each) => [each.key, each]),
+  );
   const arrived = setOf(
-    accepted.flatMap((save) => save.writes.flatMap(heldIn)),
+    accepted
+      .filter(({ key }) => !lastAnswers.get(key)?.error)
+      .flatMap((save) => save.writes.flatMap(heldIn)),
   );
   const acceptedKeys = new Set(accepted.map(({ key }) => key));
 
@@ -106,9 +127,8 @@ export function checkValues(
       const isPayerKept =
         path.endsWith('/paidBy') &&
         value === asText(null) &&
-        backend.customers.some(
-          ({ mergedInto, name }) =>
-            mergedInto && asText(name) === valueAt(current, path),
+        save.edits.some(
+          (edit) => path.startsWith(edit.id) && groups.has(payerOf(edit)),
         );
       assert(
         merged(valueAt(current, path)) === merged(value) ||

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useAttempt } from '@/hooks/useAttempt';
 import { useSession } from '@/hooks/useSession';
 import { dismissal } from '@/sync/clashEdits';
-import { lostEditIn } from '@/sync/queue/lostEdits';
+import { canComeBack, lostEditIn } from '@/sync/queue/lostEdits';
 import { Button } from '../ui/Button';
 import { Row } from '../ui/layout';
 import { describeSave } from './describeSave';
@@ -11,22 +11,29 @@ import type { ClashProps } from './LostValueCard';
 import { CardDetail, ReviewCard } from './ReviewCard';
 import { useWording } from './useWording';
 
-// An album's file goes with it, and only a new upload brings that back.
-const NEED_A_FILE: readonly string[] = ['albums', 'share-links'];
-
-/** Another device's edit, which arrived after its record had been deleted. */
-export function LostEditCard({ clash, studio }: ClashProps): ReactNode {
+/** An edit that arrived after its record had been deleted. `saveKey` is its refused save, on the device that made it. */
+export function LostEditCard({
+  clash,
+  studio,
+  saveKey,
+}: ClashProps & { saveKey?: string }): ReactNode {
   const { sync } = useSession();
   const attempt = useAttempt();
-  const { write, record, about, currency } = lostEditIn(clash);
+  const lost = lostEditIn(clash);
+  const { write, record, about, currency } = lost;
   const details = describeSave(
     { writes: [write], record },
     useWording(studio, about, currency),
   );
-  const canComeBack =
-    record !== undefined &&
-    currency === studio.user.currency &&
-    !NEED_A_FILE.includes(write.resource);
+  const isOffered = canComeBack(studio, lost);
+
+  const dismiss = (): Promise<void> =>
+    saveKey ? sync.discardNotSaved(saveKey) : sync.save(dismissal(clash));
+
+  async function bringBack(): Promise<void> {
+    await sync.takeLostEdit(clash);
+    if (saveKey) await sync.discardNotSaved(saveKey);
+  }
 
   return (
     <ReviewCard
@@ -41,14 +48,14 @@ export function LostEditCard({ clash, studio }: ClashProps): ReactNode {
         <Button
           grow
           kind="secondary"
-          label="Leave deleted"
-          onPress={() => attempt(() => sync.save(dismissal(clash)))}
+          label={isOffered ? 'Leave deleted' : 'Dismiss'}
+          onPress={() => attempt(dismiss)}
         />
-        {canComeBack && (
+        {isOffered && (
           <Button
             grow
             label="Bring it back"
-            onPress={() => attempt(() => sync.takeLostEdit(clash))}
+            onPress={() => attempt(bringBack)}
           />
         )}
       </Row>

@@ -3,11 +3,13 @@ import { useAttempt } from '@/hooks/useAttempt';
 import { useConfirm } from '@/hooks/useConfirm';
 import { useSession } from '@/hooks/useSession';
 import { targetOf } from '@/sync/queue/editTime';
+import { clashIdOfSave, isWholeSave, lostEditIn } from '@/sync/queue/lostEdits';
 import type { Studio } from '@/sync/Studio';
 import type { NotSaved } from '@/sync/StudioSync';
 import { Button } from '../ui/Button';
 import { Row } from '../ui/layout';
 import { describeSave } from './describeSave';
+import { LostEditCard } from './LostEditCard';
 import { CardDetail, ReviewCard } from './ReviewCard';
 import { useOpenInForm } from './useOpenInForm';
 import { useWording } from './useWording';
@@ -57,6 +59,16 @@ export function NotSavedCard({
     };
     if (await confirm(question)) await sync.discardNotSaved(key);
   }
+
+  // No form can correct a deleted transfer, so its own device offers what the others do.
+  const clash =
+    notSaved.transfer && studio.get('clashes', clashIdOfSave(notSaved));
+  if (
+    clash &&
+    lostEditIn(clash).transfer &&
+    isWholeSave(notSaved, lostEditIn(clash))
+  )
+    return <LostEditCard clash={clash} studio={studio} saveKey={key} />;
 
   return (
     <ReviewCard

@@ -4,6 +4,7 @@ import type { Save, SaveResult } from '@pbm/shared/records/saves';
 import { z } from 'zod';
 import { errorBody, requestApi, Unreachable } from '../callApi';
 import type { LocalStudio } from '../LocalStudio';
+import { splitTransferOf } from '../queue/lostTransfers';
 import type { QueuedSave, Rejection } from '../queue/QueuedSave';
 import type { CycleParts } from './CycleParts';
 
@@ -28,9 +29,11 @@ function rejectionOf(
   { writes }: QueuedSave,
   reason: ErrorBody,
 ): Rejection {
-  const { resource = 'me', id = '' } = writes[reason.index ?? 0] ?? {};
+  const atFault = writes[reason.index ?? 0];
+  const { resource = 'me', id = '' } = atFault ?? {};
   const record = resource === 'me' ? undefined : view.overlay.get(resource, id);
-  return { reason, at: toInstant(clock.now()), record };
+  const transfer = atFault && splitTransferOf(view.overlay, atFault);
+  return { reason, at: toInstant(clock.now()), record, transfer };
 }
 
 /** Sends `saves` in one request and stores each one's answer. Returns the backend's new cursor. */

@@ -1,6 +1,6 @@
 import { Refusal } from '@pbm/shared/errors/Refusal';
 import { callApi } from '../callApi';
-import { clashIdOfSave, lostEditOf } from '../queue/lostEdits';
+import { clashIdOfSave, isWholeSave, lostEditOf } from '../queue/lostEdits';
 import { removeGroup } from '../queue/notSavedActions';
 import type { CycleParts } from './CycleParts';
 
@@ -20,7 +20,7 @@ export async function shareLostEdits({
     const id = clashIdOfSave(notSaved);
     if (replica.wasRemoved('clashes', id)) {
       // The other devices were shown the edit alone, so a save that holds more stays listed.
-      if (notSaved.writes.length === 1)
+      if (isWholeSave(notSaved, lost))
         await local.change(() => removeGroup(local, notSaved.key));
     } else if (!replica.get('clashes', id)) {
       try {

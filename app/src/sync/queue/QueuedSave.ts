@@ -2,6 +2,7 @@ import type { Instant } from '@pbm/shared/dates/day';
 import type { ErrorBody } from '@pbm/shared/errors/Refusal';
 import type { AnyRecord, Resource } from '@pbm/shared/records/resources';
 import type { Save } from '@pbm/shared/records/saves';
+import type { Payment } from '@pbm/shared/records/types';
 
 /** The backend's acknowledgement. */
 export interface Receipt {
@@ -20,6 +21,8 @@ export interface Rejection {
   group?: string;
   /** The record of the write at fault, as this device showed it. Its form opens on this. */
   record?: AnyRecord;
+  /** Where that record is part of a split transfer, all its rows. */
+  transfer?: Payment[];
 }
 
 /** A record that a save was about, by the name that it had then. */

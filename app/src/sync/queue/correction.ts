@@ -44,6 +44,13 @@ export function refusedRecord(
   if (!atFault || atFault.op === 'delete') return undefined;
   // The rest of the save was worked out from records that no longer stand.
   if (reason.code === 'changed_elsewhere') return undefined;
+  // One part of a transfer must not come back alone.
+  if (
+    notSaved.transfer &&
+    atFault.op === 'update' &&
+    !targetOf(source, atFault)
+  )
+    return undefined;
   const known =
     targetOf(source, atFault) ?? record ?? unshownPayment(atFault, notSaved);
   if (!known) return undefined;

@@ -33,7 +33,7 @@ function asNotSaved(key: string, saves: QueuedSave[]): NotSaved[] {
   const [first] = folded;
   const cause = first?.refused ?? first?.failed;
   if (!first || !cause) return [];
-  const { reason, at, record } = cause;
+  const { reason, at, record, transfer } = cause;
   const about = new Map(
     folded.flatMap((save) => save.about.map((each) => [each.id, each])),
   );
@@ -47,6 +47,7 @@ function asNotSaved(key: string, saves: QueuedSave[]): NotSaved[] {
       about: Array.from(about.values()),
       atFault: first.writes[reason.index ?? 0],
       record,
+      transfer,
     },
   ];
 }

@@ -1,4 +1,5 @@
 import type { Clash } from '@pbm/shared/merge/clashRecords';
+import type { Payment } from '@pbm/shared/records/types';
 import { dismissal } from '../clashEdits';
 import type { LocalStudio } from '../LocalStudio';
 import { correctedEdits, recordAgain } from './correction';
@@ -6,6 +7,7 @@ import { editTime } from './editTime';
 import { foldEdits } from './foldEdits';
 import { groupNotSaved, groupSaves } from './groupNotSaved';
 import { dismissalElsewhere, lostEditIn } from './lostEdits';
+import { transferAgain } from './lostTransfers';
 import { withParentsAgain } from './madeAgain';
 import type { QueuedSave } from './QueuedSave';
 import { queueEdits, type AnyEdit } from './queueEdits';
@@ -77,8 +79,10 @@ export async function takeLostEdit(
   const { overlay } = local.view;
   // A second tap finds it settled.
   if (!overlay.get('clashes', clash.id)) return;
-  const { write, record, about } = lostEditIn(clash);
-  const again = recordAgain(overlay, write, { ...record });
+  const { write, record, transfer, about } = lostEditIn(clash);
+  const again = transfer
+    ? transferAgain(overlay, transfer as Payment[])
+    : recordAgain(overlay, write, { ...record });
   const edits = withParentsAgain(overlay, { about, writes: [] }, again);
   await queueEdits(local, [...edits, dismissal(clash)]);
 }

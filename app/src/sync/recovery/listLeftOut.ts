@@ -13,6 +13,12 @@ import type { Records } from '../cache/Records';
 import type { LocalStudio } from '../LocalStudio';
 import { namesAround } from '../queue/namesAround';
 
+/** These statuses follow from an invoice's payments, and a write that asked for one would be refused for ever. */
+const isNoStep = ({ status }: Values, theirs: Values | undefined): boolean =>
+  status === 'sent'
+    ? Boolean(theirs?.sentAt)
+    : status === 'draft' || status === 'partially_paid' || status === 'paid';
+
 /** The write that leads from the backend's record to this device's. Undefined where no user could make one. */
 function writeBetween(
   before: Records,
@@ -26,7 +32,10 @@ function writeBetween(
 
   const { shape } = (theirs ? PATCH_BODIES : CREATE_BODIES)[resource];
   const fields = Object.entries(mine).filter(
-    ([name, value]) => name in shape && !dequal(value, theirs?.[name]),
+    ([name, value]) =>
+      name in shape &&
+      !dequal(value, theirs?.[name]) &&
+      !(name === 'status' && isNoStep(mine, theirs)),
   );
   if (fields.length === 0) return undefined;
   const body = recordToWire(
