@@ -57,7 +57,11 @@ export function importRoutes(services: Services): Router {
       .where(eq(imports.ownerId, owner.id))
       .orderBy(desc(createdAt));
     const list: ImportList = {
-      items: rows.map(({ summary: totals, ...row }) => ({ ...row, ...totals })),
+      items: rows.map(({ summary: totals, ...row }) => ({
+        ...row,
+        undo: 'whole',
+        ...totals,
+      })),
       progress: await progressOfPieces(db, owner.id),
     };
     response.json(

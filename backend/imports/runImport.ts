@@ -1,11 +1,6 @@
 import { toInstant, type Day } from '@pbm/shared/dates/day';
 import { parseNumber } from '@pbm/shared/documents/documentNumber';
 import { Refusal } from '@pbm/shared/errors/Refusal';
-import type { MoneyRecords } from '@pbm/shared/history/customerFigures';
-import {
-  customerTotals,
-  type CustomerTotals,
-} from '@pbm/shared/history/customerTotals';
 import type {
   ImportReport,
   ImportSummary,
@@ -23,19 +18,17 @@ import type { ImportPlan } from './plan/ImportPlan';
 import { planImport } from './plan/planImport';
 import { changesIn, replacedIn } from './plan/WorkingCopy';
 import type { FileContents } from './read/entries';
+import { totalsChange } from './totalsChange';
 
 function summarise(
   plan: ImportPlan,
   { kind }: FileContents,
   stored: ImportedLists,
 ): ImportSummary {
-  const totalsOf = (records: Omit<MoneyRecords, 'orders'>): CustomerTotals =>
-    customerTotals({ ...records, orders: [] }, plan.user, plan.today);
-  const before = totalsOf(stored);
-  const after = totalsOf({
+  const after = {
     documents: plan.documents.all(),
     payments: plan.payments.all(),
-  });
+  };
   return {
     kind,
     created: {
@@ -43,12 +36,7 @@ function summarise(
       invoices: plan.documents.added().length,
       payments: plan.payments.added().length,
     },
-    totals: {
-      billed: after.billed - before.billed,
-      paid: after.paid - before.paid,
-      outstanding: after.outstanding - before.outstanding,
-      held: after.held - before.held,
-    },
+    totals: totalsChange(stored, after, plan.user, plan.today),
   };
 }
 

@@ -28,6 +28,7 @@ export const undoImport = (
     const isThis = and(isOwn, eq(imports.id, id));
     const [undone] = await db.select().from(imports).where(isThis);
     if (!undone) throw new Refusal('not_found', { detail: 'import' });
+    if (undone.summary.undo === 'none') throw new Refusal('import_restored');
     const { fileName, replaced, createdAt } = imports;
     const others = await db
       .select({ id: imports.id, fileName, replaced, createdAt })

@@ -27,6 +27,7 @@ import { checkEndState } from './checkEndState';
 import { EndState } from './EndState';
 import { enteredTwice, numbersGivenTwice } from './findDoubles';
 import { followMerges } from './followMerges';
+import { keepImports } from './keepImports';
 import { mergeRecord } from './mergeRecord';
 import { readUpload } from './readUpload';
 import { followParents, keepParents } from './repairLinks';
@@ -165,6 +166,7 @@ export async function recover(
     .added('documents')
     .flatMap(({ number }) => parseNumber(number ?? '') ?? []);
   draft.alsoStore(({ tx }) => raiseCounters(tx, owner.id, numbers));
+  await keepImports(draft, state);
   await keepClashes(draft, [
     ...state.clashes.filter(
       ({ recordId, field }) => !state.isLeftOut(recordId, field),

@@ -136,6 +136,11 @@ export const ERRORS = {
     status: 409,
     words: 'This import cannot be undone, since later work depends on it: {}.',
   },
+  import_restored: {
+    status: 409,
+    words:
+      'This import cannot be undone, since the backup lacked the record of what it changed.',
+  },
   cursor_unknown: {
     status: 409,
     words: 'The server was restored from a backup. Everything is read again.',

@@ -63,6 +63,8 @@ export interface PastImport<Amount = Milli> extends ImportSummary<Amount> {
   id: string;
   fileName: string;
   createdAt: Instant;
+  /** What an undo takes back. Of an import that came back after a restore, what it changed is no longer known. */
+  undo: 'whole' | 'added' | 'none';
 }
 
 export interface ImportList<Amount = Milli> {

@@ -1,4 +1,7 @@
-import type { ImportSummary } from '@pbm/shared/imports/ImportReport';
+import type {
+  ImportSummary,
+  PastImport,
+} from '@pbm/shared/imports/ImportReport';
 import { jsonb, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import type { ImportedLists } from '../../imports/Imported';
 import type { ImportMemory } from '../../imports/ImportMemory';
@@ -13,7 +16,9 @@ export const imports = pgTable(
     id: uuid().notNull(),
     createdAt: instant().notNull(),
     fileName: text().notNull(),
-    summary: jsonb().$type<ImportSummary>().notNull(),
+    summary: jsonb()
+      .$type<ImportSummary & Partial<Pick<PastImport, 'undo'>>>()
+      .notNull(),
     memory: jsonb().$type<ImportMemory>().notNull(),
     /** The records that it changed or removed, as they were, for an undo. */
     replaced: jsonb().$type<ImportedLists>().notNull(),

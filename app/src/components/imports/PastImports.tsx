@@ -18,6 +18,9 @@ import { describeCreated } from './importWords';
 
 type Item = PastImport<string>;
 
+const isRecovered = ({ undo }: Item): boolean =>
+  undo === 'added' || undo === 'none';
+
 /** The imports that stand, each with Undo. They are read from the backend, so none shows offline. */
 export function PastImports({ onUndone }: { onUndone: () => void }): ReactNode {
   const { transport, sync } = useSession();
@@ -55,7 +58,7 @@ export function PastImports({ onUndone }: { onUndone: () => void }): ReactNode {
     const added = describeCreated(item);
     const isSure = await confirm({
       title: `Undo the import of ${item.fileName}?`,
-      message: `${added && `This removes ${added}. `}What it changed is put back.`,
+      message: `${added && `This removes ${added}. `}${item.undo === 'added' ? 'What it changed in older records stays.' : 'What it changed is put back.'}`,
       confirm: 'Undo import',
       destructive: true,
     });
@@ -78,22 +81,32 @@ export function PastImports({ onUndone }: { onUndone: () => void }): ReactNode {
       {items.map((item) => (
         <ListRow
           key={item.id}
-          title={item.fileName}
+          title={
+            isRecovered(item) ? 'Came back after a restore' : item.fileName
+          }
           subtitle={joinDetails(
             formatDay(item.createdAt),
             describeCreated(item),
           )}
           trailing={
-            <Button
-              small
-              kind="plain"
-              label="Undo"
-              busy={undoing === item.id}
-              disabled={undoing !== ''}
-              onPress={() => attempt(() => undo(item))}
-            />
+            item.undo !== 'none' && (
+              <Button
+                small
+                kind="plain"
+                label="Undo"
+                busy={undoing === item.id}
+                disabled={undoing !== ''}
+                onPress={() => attempt(() => undo(item))}
+              />
+            )
           }
         >
+          {item.undo === 'none' && (
+            <Banner
+              tone="muted"
+              message={new Refusal('import_restored').message}
+            />
+          )}
           {obstacle.id === item.id && (
             <Banner alert tone="danger" message={obstacle.message} />
           )}
