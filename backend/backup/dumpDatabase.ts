@@ -4,7 +4,7 @@ import { randomUUID } from 'node:crypto';
 import { mkdir, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { inSnapshot, type Database } from '../db/Database';
-import { pacer } from '../db/letOthersIn';
+import { pacer } from '@pbm/shared/pacing/letOthersIn';
 import { selectRows } from '../db/selectRows';
 import { backedUpTables, tableFile } from './backedUpTables';
 import { writeMigrationCount } from './migrationCount';

@@ -6,7 +6,7 @@ import type {
   ImportSummary,
 } from '@pbm/shared/imports/ImportReport';
 import { eq } from 'drizzle-orm';
-import { letOthersIn } from '../db/letOthersIn';
+import { letOthersIn } from '@pbm/shared/pacing/letOthersIn';
 import { imports } from '../db/models/imports';
 import { requireAccountRoom } from '../records/accountRoom';
 import { raiseCounters } from '../records/numbering';

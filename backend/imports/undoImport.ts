@@ -1,20 +1,11 @@
 import { Refusal } from '@pbm/shared/errors/Refusal';
-import {
-  dependantsOf,
-  type AnyRecord,
-  type Resource,
-} from '@pbm/shared/records/resources';
 import { and, eq, ne } from 'drizzle-orm';
 import { imports } from '../db/models/imports';
 import { AccountRecords } from '../records/AccountRecords';
 import type { Services } from '../Services';
-import { changeAccount, readImportable } from './changeAccount';
-import { IMPORTED_RESOURCES, isImportable } from './Imported';
+import { changeAccount } from './changeAccount';
 import { planUndo } from './plan/planUndo';
-
-const LINKED_RESOURCES = new Set(
-  IMPORTED_RESOURCES.flatMap(dependantsOf).map(({ resource }) => resource),
-);
+import { readForUndo } from './readForUndo';
 
 /** Removes what an import added and puts back what it changed, unless later work depends on either. */
 export const undoImport = (
@@ -35,14 +26,9 @@ export const undoImport = (
       .from(imports)
       .where(and(isOwn, ne(imports.id, id)));
 
-    const records = await readImportable(services, owner);
-    const linked = new Map<Resource, AnyRecord[]>();
-    for (const resource of LINKED_RESOURCES) {
-      if (!isImportable(resource))
-        linked.set(resource, await new AccountRecords(db, owner).all(resource));
-    }
+    const read = await readForUndo(new AccountRecords(db, owner), undone);
     return {
-      changes: planUndo({ undone, others, records, linked }),
+      changes: planUndo({ undone, others, ...read }),
       result: undefined,
       async alongside({ tx }) {
         await tx.delete(imports).where(isThis);

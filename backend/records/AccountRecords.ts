@@ -5,7 +5,13 @@ import { and, eq, gt, sql, type SQL } from 'drizzle-orm';
 import type { PgSelect, PgTable } from 'drizzle-orm/pg-core';
 import type { Database } from '../db/Database';
 import type { Owner } from '../db/models/users';
-import { readInPages } from '../db/readInPages';
+import {
+  pagesOf,
+  readForIds,
+  readInPages,
+  type PageQuery,
+} from '../db/readInPages';
+import { rowsAsJson, type Select } from '../db/rowsAsJson';
 import { fieldColumns, RECORD_TABLES } from './recordTables';
 import { userOf } from './userOf';
 
@@ -68,25 +74,53 @@ export class AccountRecords implements RecordSource {
     );
   }
 
-  all<R extends Resource>(resource: R): Promise<RecordOf[R][]> {
+  /** The same for any number of ids, read a few at a time. */
+  allWhere<R extends Resource>(
+    resource: R,
+    key: LinkOf<R> | 'id',
+    ids: Iterable<string | null>,
+  ): Promise<RecordOf[R][]> {
+    return readForIds(ids, (some) => this.where(resource, key, some));
+  }
+
+  all<R extends Resource>(resource: R, filter?: SQL): Promise<RecordOf[R][]> {
+    return readInPages(this.db, this.byId(resource, filter));
+  }
+
+  async some<R extends Resource>(
+    resource: R,
+    test: (record: RecordOf[R]) => boolean,
+  ): Promise<boolean> {
+    for await (const page of pagesOf(this.db, this.byId(resource)))
+      if (page.some(test)) return true;
+    return false;
+  }
+
+  private byId<R extends Resource>(
+    resource: R,
+    filter?: SQL,
+  ): PageQuery<RecordOf[R]> {
     const { id } = RECORD_TABLES[resource];
-    return readInPages<RecordOf[R]>(this.db, async (tx, count, last) => {
-      const rows: object[] = await this.query(
+    return (tx, count, last) => {
+      const page: Select<object> = this.query(
         tx,
         resource,
-        last && gt(id, last.id),
+        and(filter, last && gt(id, last.id)),
       )
         .orderBy(id)
         .limit(count);
-      return rows as RecordOf[R][];
-    });
+      return page as Select<RecordOf[R]>;
+    };
   }
 
   private async select<R extends Resource>(
     resource: R,
     filter?: SQL,
   ): Promise<RecordOf[R][]> {
-    const rows: object[] = await this.query(this.db, resource, filter);
+    const rows: object[] = await rowsAsJson(
+      this.db,
+      this.query(this.db, resource, filter),
+    );
     return rows as RecordOf[R][];
   }
 

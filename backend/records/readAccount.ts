@@ -4,7 +4,7 @@ import type {
   RecordOf,
   Resource,
 } from '@pbm/shared/records/resources';
-import { letOthersIn } from '../db/letOthersIn';
+import { letOthersIn } from '@pbm/shared/pacing/letOthersIn';
 import type { Services } from '../Services';
 import { parseCursor } from '../sync/cursor';
 import { readChanges } from '../sync/readChanges';

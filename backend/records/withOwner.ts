@@ -2,7 +2,7 @@ import { toInstant, type Instant } from '@pbm/shared/dates/day';
 import { Refusal } from '@pbm/shared/errors/Refusal';
 import { eq } from 'drizzle-orm';
 import { inSnapshot, type Database } from '../db/Database';
-import { letOthersIn } from '../db/letOthersIn';
+import { letOthersIn } from '@pbm/shared/pacing/letOthersIn';
 import { users, type Owner } from '../db/models/users';
 import type { Services } from '../Services';
 import type { Head } from '../sync/cursor';
@@ -101,6 +101,26 @@ export async function withOwnerSnapshot<T>(
     if (done) return done.result;
     await withOwnerLock(services, ownerId, () => Promise.resolve());
   }
+}
+
+const TRIES_IN_STEPS = 3;
+
+/**
+ * The same for many reads, which would hold the embedded database's one connection. They run one by
+ * one, and again if a write overtook them. The last try is a snapshot, so a busy account still gets through.
+ */
+export async function withLongRead<T>(
+  services: Pick<Services, 'db' | 'clock'>,
+  ownerId: string,
+  read: (records: AccountRecords) => Promise<T>,
+): Promise<T> {
+  for (let tries = 0; tries < TRIES_IN_STEPS; tries++) {
+    const seen = await settledOwner(services, ownerId);
+    const result = await read(new AccountRecords(services.db, seen));
+    const { sequence } = await settledOwner(services, ownerId);
+    if (sequence === seen.sequence) return result;
+  }
+  return withOwnerSnapshot(services, ownerId, ({ records }) => read(records));
 }
 
 /** The account's row, once no large write is under way. */

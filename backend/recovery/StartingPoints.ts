@@ -1,13 +1,15 @@
+import { groupBy } from '@pbm/shared/lists/groupBy';
 import { completeRecord } from '@pbm/shared/model/fillFields';
 import type { ModelName } from '@pbm/shared/model/models';
 import type { User } from '@pbm/shared/records/types';
 import type { Values } from '@pbm/shared/merge/Spot';
 import { UNSEEN } from '@pbm/shared/merge/mergeItems';
-import { and, eq, gt, sql } from 'drizzle-orm';
+import { and, eq, gt, or, sql, type SQL } from 'drizzle-orm';
 import type { Database } from '../db/Database';
 import { changeLog } from '../db/models/changeLog';
 import { startingPoints } from '../db/models/startingPoints';
-import { readInPages } from '../db/readInPages';
+import { readForIds, readInPages } from '../db/readInPages';
+import { rowsAsJson } from '../db/rowsAsJson';
 import { upsertRows } from '../db/upsertRows';
 import type { Draft } from '../records/draft/Draft';
 import type { OpenAccount } from '../records/withOwner';
@@ -53,6 +55,44 @@ export async function keepStartingPoints(
 
 type Row = typeof startingPoints.$inferSelect;
 
+type Named = Pick<Version, 'resource' | 'id'>;
+
+const inSource = (ownerId: string, source: string): SQL | undefined =>
+  and(eq(startingPoints.ownerId, ownerId), eq(startingPoints.source, source));
+
+/** The rows that a source has for these records. */
+async function readNamed(
+  db: Database,
+  ownerId: string,
+  source: string,
+  named: Named[],
+): Promise<Row[]> {
+  const found: Row[][] = [];
+  for (const [resource, records] of groupBy(named, (each) => each.resource)) {
+    const read = (ids: string[]): Promise<Row[]> =>
+      rowsAsJson(
+        db,
+        db
+          .select()
+          .from(startingPoints)
+          .where(
+            and(
+              inSource(ownerId, source),
+              eq(startingPoints.resource, resource),
+              sql`${startingPoints.id} = any(${sql.param(ids)}::uuid[])`,
+            ),
+          ),
+      );
+    found.push(
+      await readForIds(
+        records.map(({ id }) => id),
+        read,
+      ),
+    );
+  }
+  return found.flat();
+}
+
 function readSource(
   db: Database,
   ownerId: string,
@@ -65,8 +105,7 @@ function readSource(
       .from(startingPoints)
       .where(
         and(
-          eq(startingPoints.ownerId, ownerId),
-          eq(startingPoints.source, source),
+          inSource(ownerId, source),
           last && sql`(${resource}, ${id}) > (${last.resource}, ${last.id})`,
         ),
       )
@@ -80,7 +119,12 @@ type LogEntry = Pick<
   'resource' | 'id' | 'sequence' | 'removed'
 >;
 
-function readLog(db: Database, ownerId: string): Promise<LogEntry[]> {
+/** The entries of the records that were removed at any time, or changed after `fork`. */
+function readLog(
+  db: Database,
+  ownerId: string,
+  fork: Sequence,
+): Promise<LogEntry[]> {
   const { resource, id, sequence, removed } = changeLog;
   return readInPages<LogEntry>(db, (tx, count, last) =>
     tx
@@ -89,6 +133,7 @@ function readLog(db: Database, ownerId: string): Promise<LogEntry[]> {
       .where(
         and(
           eq(changeLog.ownerId, ownerId),
+          or(removed, gt(sequence, fork)),
           last && gt(sequence, last.sequence),
         ),
       )
@@ -97,7 +142,7 @@ function readLog(db: Database, ownerId: string): Promise<LogEntry[]> {
   );
 }
 
-/** For each record, the last state that one device's history and the backend's had in common. */
+/** For each record that was uploaded or has changed, the last state that one device's history and the backend's had in common. */
 export class StartingPoints {
   /** Shared by the devices whose lost history this is. */
   readonly history: string;
@@ -118,13 +163,23 @@ export class StartingPoints {
     { db, owner }: Draft,
     device: User,
     lastSeen: Sequence,
+    uploaded: Named[],
   ): Promise<StartingPoints> {
     const points = new StartingPoints(device);
     const fork = findFork(device.restores, owner.restores, lastSeen);
     points.isSettled = fork.rollsBack;
 
+    const log = await readLog(db, owner.id, fork.sequence);
+    // A restore's copy always holds the settings, so that row tells whether there is one.
+    const named: Named[] = [
+      { resource: 'me', id: owner.id },
+      ...uploaded,
+      ...log,
+    ];
     const rows = [
-      ...(fork.restoreId ? await readSource(db, owner.id, fork.restoreId) : []),
+      ...(fork.restoreId
+        ? await readNamed(db, owner.id, fork.restoreId, named)
+        : []),
       ...(await readSource(db, owner.id, points.history)),
     ];
     for (const { source, resource, id, sequence, record } of rows) {
@@ -135,7 +190,7 @@ export class StartingPoints {
       else if (sequence > lastSeen) points.isSettled = true;
     }
 
-    for (const entry of await readLog(db, owner.id)) {
+    for (const entry of log) {
       points.log.set(keyOf(entry.resource, entry.id), {
         isChanged: entry.sequence > fork.sequence,
         removed: entry.removed,

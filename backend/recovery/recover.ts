@@ -129,7 +129,12 @@ export async function recover(
     return { putBack: 0, leftOut: [], changes: [] };
 
   const device = readUpload('me', owner.id, request.user) as User;
-  const points = await StartingPoints.read(draft, device, lastSeen.sequence);
+  const points = await StartingPoints.read(
+    draft,
+    device,
+    lastSeen.sequence,
+    request.records,
+  );
   const state = await EndState.read(records);
   const user = await mergeSettings(state, points, device, records.user);
   draft.apply([], user);

@@ -30,12 +30,13 @@ export function billingRoutes(services: Services): Router {
       async ({ records }) => {
         const order = await records.get('orders', id);
         if (!order) throw notFound('orders');
-        const billing = orderBilling(
-          order,
-          await records.list('documents', 'orderId', id),
-          await records.list('payments', 'customerId', order.customerId),
-          records.user,
+        const documents = await records.list('documents', 'orderId', id);
+        const payments = await records.where(
+          'payments',
+          'documentId',
+          documents.map((each) => each.id),
         );
+        const billing = orderBilling(order, documents, payments, records.user);
         return present(records.user, billing, BILLING_DECIMALS);
       },
     );

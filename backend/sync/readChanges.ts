@@ -5,6 +5,7 @@ import type { Database } from '../db/Database';
 import { changeLog } from '../db/models/changeLog';
 import type { Owner } from '../db/models/users';
 import { avoidSorting } from '../db/readInPages';
+import { rowsAsJson } from '../db/rowsAsJson';
 import { AccountRecords } from '../records/AccountRecords';
 import { formatCursor, type Sequence } from './cursor';
 
@@ -27,12 +28,15 @@ interface PageRequest {
 async function nextEntries(tx: Database, unread?: SQL): Promise<Entry[]> {
   await avoidSorting(tx);
   const { resource, id, sequence, removed, bytes } = changeLog;
-  return tx
-    .select({ resource, id, sequence, removed, bytes })
-    .from(changeLog)
-    .where(unread)
-    .orderBy(sequence)
-    .limit(PAGE_ROWS + 1);
+  return rowsAsJson(
+    tx,
+    tx
+      .select({ resource, id, sequence, removed, bytes })
+      .from(changeLog)
+      .where(unread)
+      .orderBy(sequence)
+      .limit(PAGE_ROWS + 1),
+  );
 }
 
 /** The entries that fit a page. The first always does, whatever its size. */

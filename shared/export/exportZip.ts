@@ -1,14 +1,13 @@
 import { strToU8, Zip, ZipDeflate } from 'fflate';
+import { pacer } from '../pacing/letOthersIn';
 import { exportFiles, type WholeAccount } from './exportFiles';
-
-const letOthersRun = (): Promise<void> =>
-  new Promise((resolve) => setTimeout(resolve));
 
 /** The whole account as one ZIP, packed in slices so that a screen or another account's request is not held up. */
 export async function exportZip(
   account: WholeAccount,
   write: (bytes: Uint8Array) => void,
 ): Promise<void> {
+  const pace = pacer();
   const zip = new Zip((error, bytes) => {
     if (error) throw error;
     write(bytes);
@@ -18,7 +17,7 @@ export async function exportZip(
     zip.add(file);
     for (const part of parts) {
       file.push(strToU8(part));
-      await letOthersRun();
+      await pace();
     }
     file.push(new Uint8Array(), true);
   }

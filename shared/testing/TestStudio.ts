@@ -68,6 +68,13 @@ export class TestStudio implements RecordSource {
     return this.rows(resource);
   }
 
+  async some<R extends Resource>(
+    resource: R,
+    test: (record: RecordOf[R]) => boolean,
+  ): Promise<boolean> {
+    return this.rows(resource).some(test);
+  }
+
   async list<R extends Resource>(
     resource: R,
     link: LinkOf<R>,

@@ -66,10 +66,8 @@ async function changeCurrency(
 ): Promise<void> {
   const { source } = plan;
   if (
-    isCurrencyLocked(
-      await source.all('documents'),
-      await source.all('payments'),
-    )
+    (await source.some('payments', (row) => isCurrencyLocked([], [row]))) ||
+    (await source.some('documents', (each) => isCurrencyLocked([each], [])))
   ) {
     throw new Refusal('currency_locked', { field: 'currency' });
   }

@@ -29,6 +29,11 @@ export interface RecordSource {
     id: string,
   ): Promise<readonly RecordOf[R][]>;
   all<R extends Resource>(resource: R): Promise<readonly RecordOf[R][]>;
+  /** Reads no further than the first record that passes. */
+  some<R extends Resource>(
+    resource: R,
+    test: (record: RecordOf[R]) => boolean,
+  ): Promise<boolean>;
 }
 
 /** By path, such as `notes` or `lines/<id>/qty`, the `updatedAt` of its last edit. */

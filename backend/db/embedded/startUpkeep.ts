@@ -4,7 +4,7 @@ import { reasonOf } from '../../config/CommandError';
 import { lackOfRoom, LOG_RESERVE_BYTES } from '../../files/freeSpace';
 import type { Services } from '../../Services';
 import type { Database } from '../Database';
-import { letOthersIn } from '../letOthersIn';
+import { letOthersIn } from '@pbm/shared/pacing/letOthersIn';
 import { selectRows } from '../selectRows';
 
 const INTERVAL_MS = 60 * 60_000;

@@ -32,11 +32,12 @@ interface StoredImport {
   replaced: ImportedLists;
 }
 
-interface UndoState {
+export interface UndoState {
   undone: StoredImport;
   others: StoredImport[];
+  /** Every customer, and at least the documents and payments of those whom the import touched. */
   records: ImportedLists;
-  /** The other records that can name a customer, an invoice or a payment. */
+  /** At least those other records that name one which the import added. */
   linked: Map<Resource, AnyRecord[]>;
 }
 

@@ -59,10 +59,25 @@ export class DraftRecords implements RecordSource {
   }
 
   async all<R extends Resource>(resource: R): Promise<RecordOf[R][]> {
-    const changed = this.changes().flatMap((change) =>
-      change.resource === resource ? (change.record ?? []) : [],
+    return this.overlay(
+      resource,
+      await this.stored.all(resource),
+      this.changedOf(resource),
     );
-    return this.overlay(resource, await this.stored.all(resource), changed);
+  }
+
+  async some<R extends Resource>(
+    resource: R,
+    test: (record: RecordOf[R]) => boolean,
+  ): Promise<boolean> {
+    return (
+      this.changedOf(resource).some(test) ||
+      this.stored.some(
+        resource,
+        (record) =>
+          !this.changed.has(keyOf({ resource, id: record.id })) && test(record),
+      )
+    );
   }
 
   apply(change: Change): void {
@@ -81,6 +96,12 @@ export class DraftRecords implements RecordSource {
     return [...this.changed.values()]
       .sort((a, b) => a.place - b.place)
       .map(({ place, ...change }) => change);
+  }
+
+  private changedOf<R extends Resource>(resource: R): RecordOf[R][] {
+    return this.changes().flatMap((change) =>
+      change.resource === resource ? (change.record ?? []) : [],
+    ) as RecordOf[R][];
   }
 
   private overlay<R extends Resource>(

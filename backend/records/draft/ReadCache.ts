@@ -4,6 +4,7 @@ import {
   LINKS,
   type AnyRecord,
   type LinkOf,
+  type RecordOf,
   type Resource,
 } from '@pbm/shared/records/resources';
 import * as check from '@pbm/shared/schemas/fields';
@@ -76,6 +77,13 @@ export class ReadCache {
       this.wholes.get(resource) ?? (await this.stored.all(resource));
     this.wholes.set(resource, records);
     return records;
+  }
+
+  some<R extends Resource>(
+    resource: R,
+    test: (record: RecordOf[R]) => boolean,
+  ): Promise<boolean> {
+    return this.stored.some(resource, test);
   }
 
   private answersOf(resource: Resource, key: string): Map<string, AnyRecord[]> {

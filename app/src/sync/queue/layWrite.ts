@@ -22,6 +22,7 @@ export const sourceOf = (records: Records): RecordSource => ({
   list: (resource, link, id) =>
     Promise.resolve(records.list(resource, link, id)),
   all: (resource) => Promise.resolve(records.all(resource)),
+  some: (resource, test) => Promise.resolve(records.all(resource).some(test)),
 });
 
 export const contextOf = (
