@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import type { Clash } from '@pbm/shared/merge/clashRecords';
 import type { LostEdit } from '@pbm/shared/merge/LostEdit';
+import { derivedId } from '@pbm/shared/records/derivedId';
 import { recordToWire } from '@pbm/shared/records/wire';
 import type { Write } from '@pbm/shared/writes/write';
 import { lostEditIn } from '../../../app/src/sync/queue/lostEdits';
@@ -130,13 +131,16 @@ export function checkValues(
         save.edits.some(
           (edit) => path.startsWith(edit.id) && groups.has(payerOf(edit)),
         );
+      // A recovery lists a record that has been deleted since as a new one.
+      const [id, ...spot] = path.split('/');
+      const paths = [path, [derivedId(id), ...spot].join('/')];
       assert(
         merged(valueAt(current, path)) === merged(value) ||
           (value === REMOVED && mayBeRestored(journal, path)) ||
           isReplaced ||
           isPayerKept ||
           isTrimmedInSight ||
-          shown.has(`${path} ${merged(value)}`) ||
+          paths.some((each) => shown.has(`${each} ${merged(value)}`)) ||
           (value === REMOVED && leavesOut(notSaved, path)),
         `Gone unseen: ${entry}, from ${JSON.stringify(save.edits)}`,
       );
