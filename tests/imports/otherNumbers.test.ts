@@ -127,3 +127,23 @@ test('a payment in doubt is left out, and taken once it names no other number', 
   await account.take(...payments('2025-01-20,Ada,,400'));
   expect(account.totals()).toBe('1000 400 600 0 0');
 });
+
+test('nothing doubles for a school with hundreds of invoices on one day', async () => {
+  const pupils = [...Array(300).keys()];
+  const invoices = list(
+    ...pupils.map(
+      (n) => `${n + 1},School,2025-01-10,${n + 1},${n + 1},2025-01-20`,
+    ),
+  );
+  const paid = payments(
+    ...pupils.map((n) => `2025-01-20,School,PX-${n},${((n * 7) % 300) + 1}`),
+  );
+  for (const files of [
+    [paid, invoices],
+    [invoices, paid],
+  ]) {
+    const account = new Account();
+    for (const file of files) await account.take(...file);
+    expect(account.totals()).toBe('45150 45150 0 0 0');
+  }
+});

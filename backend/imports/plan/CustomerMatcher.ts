@@ -1,38 +1,20 @@
 import { LIMITS } from '@pbm/shared/limits';
 import { groupBy } from '@pbm/shared/lists/groupBy';
-import { DEFAULTS } from '@pbm/shared/model/fillFields';
 import { survivorIdOf } from '@pbm/shared/people/survivorOf';
 import type { Customer } from '@pbm/shared/records/types';
-import { foldText } from '@pbm/shared/search/foldText';
 import { joinDetails } from '@pbm/shared/text/joinDetails';
-import { dequal } from 'dequal';
 import { fingerprint, type ImportMemory } from '../ImportMemory';
 import type { Person } from '../read/entries';
 import { cutTo } from '../read/Sheet';
+import { completeCustomer } from './completeCustomer';
 import type { ImportPlan } from './ImportPlan';
+import { differ, emailKey, nameKey, personKey, phoneKey } from './personKeys';
 
 /** A name that more customers have is a placeholder, such as "Guest", and tells nothing. */
 const MOST_NAMESAKES = 50;
 
 /** An e-mail that more names have is a stand-in, or the studio's own. A couple may share one. */
 const MOST_NAMES_FOR_EMAIL = 3;
-
-export const nameKey = (name: string): string =>
-  foldText(name).replace(/\s+/g, ' ').trim();
-
-const emailKey = (email: string | null): string => email?.toLowerCase() ?? '';
-
-// The last digits, since a country's code or a leading zero comes and goes.
-const phoneKey = (phone: string | null): string =>
-  phone?.replace(/\D/g, '').slice(-9) ?? '';
-
-const personKey = ({ name, email, phone, sourceId }: Person): string =>
-  sourceId
-    ? fingerprint(nameKey(name), sourceId)
-    : fingerprint(nameKey(name), emailKey(email), phoneKey(phone));
-
-const differ = (a: string, b: string): boolean =>
-  a !== '' && b !== '' && a !== b;
 
 const standInEmails = (people: Person[]): Set<string> =>
   new Set(
@@ -130,7 +112,7 @@ export class CustomerMatcher {
     const customer =
       survivor && this.earlier.has(details)
         ? survivor
-        : this.complete(survivor, person);
+        : completeCustomer(plan, survivor, person);
     const { id } = match ?? customer;
     plan.memory.people[key] = plan.memory.people[details] = id;
     if (sourceId) this.sourceIds.set(id, sourceId);
@@ -192,51 +174,6 @@ export class CustomerMatcher {
       );
     }
     return undefined;
-  }
-
-  /** Adds the customer, or gives one who is here the details that they lack. */
-  private complete(match: Customer | undefined, person: Person): Customer {
-    const { plan } = this;
-    const current = match ?? {
-      ...DEFAULTS.customers,
-      ...plan.newRecord(),
-      name: person.name,
-      deletedAt: person.isHidden ? plan.now : null,
-    };
-    const kept = (label: string, value: string, same: boolean): string[] =>
-      value && !same ? [`${label}: ${value}`] : [];
-    // What a later row of the same file adds to a new customer has nowhere else to go.
-    const isNew = current.importId === plan.id;
-    const remarks = [
-      ...(isNew
-        ? kept(
-            'Also',
-            person.name,
-            nameKey(person.name) === nameKey(current.name),
-          )
-        : []),
-      ...(isNew
-        ? kept(
-            'Phone',
-            person.phone,
-            !differ(phoneKey(person.phone), phoneKey(current.phone)),
-          )
-        : []),
-      person.notes,
-    ].filter((text) => !current.notes.includes(text));
-    const customer = {
-      ...current,
-      email: current.email ?? (person.email || null),
-      phone: current.phone ?? (person.phone || null),
-      address: current.address ?? (person.address || null),
-      notes: cutTo(
-        [current.notes, ...remarks].filter(Boolean).join('\n'),
-        LIMITS.textLength,
-      ),
-    };
-    return match && dequal(customer, match)
-      ? match
-      : plan.customers.put(customer);
   }
 
   private index({ id, name, email }: Customer): void {

@@ -11,7 +11,7 @@ import {
   type InvoiceBook,
 } from './InvoiceBook';
 import { isStandIn } from './OpenInvoice';
-import { pairByMoney } from './pairByMoney';
+import { pairByMoney, seriesOf } from './pairByMoney';
 import { sumOfKind } from './placeOnInvoice';
 
 function spanOf(days: Day[], otherwise: Day): { firstDay: Day; lastDay: Day } {
@@ -61,6 +61,7 @@ export function invoicesPaidEarlier(
         return {
           ...entry,
           entry,
+          series: seriesOf(entry.number),
           paid: kept - refunded,
           open: Math.max(0, total - kept - credited),
         };
@@ -73,6 +74,7 @@ export function invoicesPaidEarlier(
         rows,
         paid,
         number: invoice.number ?? '',
+        series: seriesOf(invoice.number ?? ''),
         canMove: isKnownByPayments(plan, invoice) && credited === 0,
         ...spanOf(
           rows.map(({ date }) => date),
@@ -123,6 +125,7 @@ export function invoicesListedEarlier(
       ? {
           ...invoice,
           invoice,
+          series: seriesOf(invoice.number ?? ''),
           number: invoice.number ?? '',
           paid,
           open,
@@ -136,6 +139,7 @@ export function invoicesListedEarlier(
       group,
       number: group[0]?.invoiceNumber ?? '',
       paid: sumOfKind(group, 'payment'),
+      series: seriesOf(group[0]?.invoiceNumber ?? ''),
       canMove: true,
       ...spanOf(
         group.flatMap(({ date }) => date ?? []),

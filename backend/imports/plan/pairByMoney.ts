@@ -3,9 +3,15 @@ import type { Milli } from '@pbm/shared/money/amount';
 
 // A list of payments may know an invoice by another number than the list of invoices does.
 
+/** A number without its digits, and its last run of them. */
+interface Series {
+  shape: string;
+  serial: number;
+}
+
 /** An invoice of a list, which no payment names. */
 export interface Listed {
-  number: string;
+  series: Series;
   issueDate: Day;
   dueDate: Day;
   /** What the list has as paid, and what is left beyond that. */
@@ -16,7 +22,7 @@ export interface Listed {
 
 /** The payments that name one number, which no list has. */
 export interface Named {
-  number: string;
+  series: Series;
   firstDay: Day;
   lastDay: Day;
   paid: Milli;
@@ -33,22 +39,22 @@ export interface Pairing<L, N> {
 
 /** Only this many on each side of an invoice's date are compared, so that time grows with the rows alone. */
 const MOST_NEARBY = 50;
+export const MOST_ROUNDS = 3;
 const YEAR_DAYS = 366;
 /** Two files may date one payment this far apart. */
 const SLACK_DAYS = 31;
 /** Two numbers that differ by more were not counted out by one studio in a year or two. */
 const SERIES_GAP = 500;
 
-const shapeOf = (number: string): string =>
-  number.toLowerCase().replace(/[#\s]/g, '').replace(/\d+/g, '0');
-
-const serialOf = (number: string): number =>
-  Number(number.match(/\d+/g)?.at(-1));
+export const seriesOf = (number: string): Series => ({
+  shape: number.toLowerCase().replace(/[#\s]/g, '').replace(/\d+/g, '0'),
+  serial: Number(number.match(/\d+/g)?.at(-1)),
+});
 
 /** Within one series, two numbers are two invoices, unless one was mistyped. */
 const isOneSeries = (a: Listed, b: Named): boolean =>
-  shapeOf(a.number) === shapeOf(b.number) &&
-  Math.abs(serialOf(a.number) - serialOf(b.number)) <= SERIES_GAP;
+  a.series.shape === b.series.shape &&
+  Math.abs(a.series.serial - b.series.serial) <= SERIES_GAP;
 
 const lastDayToPay = ({ issueDate, dueDate, paidOn, open }: Listed): Day =>
   paidOn && open === 0
@@ -101,6 +107,34 @@ function* withNearby<L extends Listed, N extends Named>(
   }
 }
 
+const mayBeOne = (invoice: Listed, payments: Named): boolean =>
+  invoice.paid > 0 || !isOneSeries(invoice, payments);
+
+/** It looks from each side in turn, since many invoices may have the same nearest payments. */
+function* doubtsAmong<L extends Listed, N extends Named>(
+  listed: L[],
+  named: N[],
+): Generator<[L, N]> {
+  for (const { invoice, since, before } of withNearby(listed, named)) {
+    // A list may be dated by the shoot, which is paid for beforehand.
+    const earlier = before.filter((each) => !isOneSeries(invoice, each));
+    for (const each of [
+      ...since.filter((one) => mayBeOne(invoice, one)).slice(0, 1),
+      ...exactOne(invoice, earlier),
+      ...exactRun(invoice, earlier),
+    ])
+      yield [invoice, each];
+  }
+  let at = listed.length;
+  for (const each of named) {
+    while (at > 0 && (listed[at - 1]?.issueDate ?? '') <= each.lastDay) at--;
+    const invoice = listed
+      .slice(at, at + MOST_NEARBY)
+      .find((one) => mayBeOne(one, each) && each.firstDay <= lastDayToPay(one));
+    if (invoice) yield [invoice, each];
+  }
+}
+
 /** Tells by amounts and days which of one customer's payments are which invoice's. */
 export function pairByMoney<L extends Listed, N extends Named>(
   listed: readonly L[],
@@ -114,8 +148,7 @@ export function pairByMoney<L extends Listed, N extends Named>(
       .sort((a, b) => compareText(b.issueDate, a.issueDate));
 
   // Each pair that is taken out may clear the way for another.
-  for (let count = Infinity; left.length < count;) {
-    count = left.length;
+  for (let round = 0; round < MOST_ROUNDS; round++) {
     for (const search of [exactOne, exactRun]) {
       for (const { invoice, since } of withNearby(unpaired(), left)) {
         const found = search(
@@ -128,17 +161,5 @@ export function pairByMoney<L extends Listed, N extends Named>(
     }
   }
 
-  const doubts: [L, N][] = [];
-  for (const { invoice, since, before } of withNearby(unpaired(), left)) {
-    const isForeign = (each: N): boolean => !isOneSeries(invoice, each);
-    // A list may be dated by the shoot, which is paid for beforehand.
-    const earlier = before.filter(isForeign);
-    for (const each of [
-      ...since.filter((one) => invoice.paid > 0 || isForeign(one)),
-      ...exactOne(invoice, earlier),
-      ...exactRun(invoice, earlier),
-    ])
-      doubts.push([invoice, each]);
-  }
-  return { pairs, doubts };
+  return { pairs, doubts: [...doubtsAmong(unpaired(), left)] };
 }

@@ -1,7 +1,7 @@
 import { compareText } from '@pbm/shared/dates/day';
 import { groupBy } from '@pbm/shared/lists/groupBy';
 import type { MoneyEntry } from '../read/entries';
-import { nameKey, type CustomerMatcher } from './CustomerMatcher';
+import type { CustomerMatcher } from './CustomerMatcher';
 import { CustomerMoney } from './CustomerMoney';
 import type { ImportPlan } from './ImportPlan';
 import type { InvoiceBook } from './InvoiceBook';
@@ -10,6 +10,8 @@ import {
   settleMissingInvoices,
   unnamedInvoices,
 } from './missingInvoices';
+import { MOST_ROUNDS } from './pairByMoney';
+import { nameKey } from './personKeys';
 import { placeOnInvoice } from './placeOnInvoice';
 import { placeUnnamed } from './placeUnnamed';
 import { recordedAlready } from './recordedAlready';
@@ -142,7 +144,8 @@ export function* planMoney(
     }
     const unnamed = unnamedInvoices(plan, customerId, all);
     // Once the other rows have paid an invoice, those that might have been its own are in doubt no more.
-    for (let entries = [...keys.keys()]; entries.length > 0;) {
+    let entries = [...keys.keys()];
+    for (let round = 1; entries.length > 0; round++) {
       const inDoubt = settleMissingInvoices(
         plan,
         book,
@@ -150,10 +153,9 @@ export function* planMoney(
         entries,
         unnamed,
       );
-      if (inDoubt.size === entries.length) {
+      const isLast = inDoubt.size === entries.length || round === MOST_ROUNDS;
+      if (isLast)
         for (const [entry, reason] of inDoubt) plan.skip(entry, reason);
-        break;
-      }
       const money = placeForCustomer(
         plan,
         book,
@@ -163,7 +165,7 @@ export function* planMoney(
       joinTransfers(money);
       for (const [entry, key] of keys)
         if (money.rowsOf.has(entry)) plan.remember(key);
-      entries = entries.filter((each) => inDoubt.has(each));
+      entries = entries.filter((each) => !isLast && inDoubt.has(each));
     }
     yield;
   }

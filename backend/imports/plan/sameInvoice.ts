@@ -1,10 +1,10 @@
 import { groupBy } from '@pbm/shared/lists/groupBy';
 import type { BillingDocument } from '@pbm/shared/records/types';
 import type { InvoiceEntry } from '../read/entries';
-import { nameKey } from './CustomerMatcher';
 import type { ImportPlan } from './ImportPlan';
 import { isKnownByPayments, type InvoiceBook } from './InvoiceBook';
 import { invoicesPaidEarlier } from './otherNumbers';
+import { nameKey } from './personKeys';
 
 /** Only this many invoices of one day and total are compared, so that time grows with the rows alone. */
 const MOST_ALIKE = 50;
