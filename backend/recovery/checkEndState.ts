@@ -8,7 +8,10 @@ import { checkPricing } from '@pbm/shared/writes/checkAmounts';
 import { priced } from '@pbm/shared/writes/documentRules';
 import { settleInvoice } from '@pbm/shared/writes/settleInvoice';
 import type { WritePlan } from '@pbm/shared/writes/WritePlan';
+import { dequal } from 'dequal';
 import type { EndState } from './EndState';
+import { moveToSurvivors } from './followMerges';
+import { followParents } from './repairLinks';
 
 // Each history kept the rules by itself. Together they may not, as when a lost payment has been entered again by hand.
 
@@ -167,10 +170,18 @@ class CustomerCheck {
       .filter(test);
   }
 
+  /** A row that has only followed its customer's merge is the backend's own, and leaving it out would change no sum. */
+  private isUploaded(id: string): boolean {
+    const { changed, stored } = this.state;
+    const [is, was] = [changed, stored].map(({ payments }) => ({
+      ...payments.get(id),
+      customerId: null,
+    }));
+    return changed.payments.has(id) && !dequal(is, was);
+  }
+
   private newestUploaded(test: (row: Payment) => boolean): Payment | undefined {
-    return this.versions.find(
-      (row) => this.state.changed.payments.has(row.id) && test(row),
-    );
+    return this.versions.find((row) => test(row) && this.isUploaded(row.id));
   }
 
   /** The rows of one transfer stand or fall together. */
@@ -178,7 +189,7 @@ class CustomerCheck {
     for (const row of this.versions) {
       const goes =
         row.id === id || (transferId && row.transferId === transferId);
-      if (goes && this.state.changed.payments.has(row.id))
+      if (goes && this.isUploaded(row.id))
         this.state.leaveOut('payments', row.id, reason);
     }
   }
@@ -217,4 +228,8 @@ export function checkEndState(state: EndState, plan: WritePlan): void {
   for (const [id, { rows, invoiceIds }] of customers) {
     new CustomerCheck(state, plan, rows).run(id, invoiceIds);
   }
+  if (state.leftOut.length === 0) return;
+  // What is left out is as it was stored again, and must still follow a merge or a move.
+  moveToSurvivors(state);
+  followParents(state);
 }

@@ -16,6 +16,14 @@ function wayFrom(state: EndState, id: string): string[] {
   return [...way];
 }
 
+const survivorOf = (
+  state: EndState,
+  { id, mergedInto }: Customer,
+): Customer | undefined =>
+  mergedInto
+    ? state.get('customers', wayFrom(state, id).at(-1) ?? id)
+    : undefined;
+
 /** Where the two histories merged a customer differently, or each into the other, the backend's merge stands. */
 function settleMerges(state: EndState): void {
   const isMerged = ({ mergedInto }: Customer): boolean => mergedInto !== null;
@@ -57,13 +65,10 @@ export function followMerges(
       resource === 'customers' ? [[id, record] as const] : [],
     ),
   );
-  const survivors = new Map<unknown, string>();
   for (const merged of state.all('customers')) {
-    const { id, mergedInto } = merged;
-    const survivor =
-      mergedInto && state.get('customers', wayFrom(state, id).at(-1) ?? id);
+    const { id } = merged;
+    const survivor = survivorOf(state, merged);
     if (!survivor) continue;
-    survivors.set(id, survivor.id);
     const carried = [
       state.versionsOf('customers', id)[0],
       uploaded.get(id),
@@ -73,6 +78,15 @@ export function followMerges(
       survivor.id,
       carryDetails(survivor, merged, carried ?? undefined),
     );
+  }
+  moveToSurvivors(state);
+}
+
+export function moveToSurvivors(state: EndState): void {
+  const survivors = new Map<unknown, string>();
+  for (const merged of state.all('customers')) {
+    const survivor = survivorOf(state, merged);
+    if (survivor) survivors.set(merged.id, survivor.id);
   }
   if (survivors.size === 0) return;
 

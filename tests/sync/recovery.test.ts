@@ -497,3 +497,23 @@ test('an invoice that a lost merge moved keeps the status that its lost payment 
     'partially_paid',
   );
 });
+
+test('a payment whose lost edit is left out still follows a lost merge', async () => {
+  const { phone, customer, invoice, other } = await backedUpJob();
+  const deposit = paymentOn(invoice, 600);
+  await phone.save(deposit);
+  const restore = await backend.backUp();
+  const survivor = create('customers', { name: 'Ada King' });
+  await phone.save(survivor, update(customer, { mergedInto: survivor.id }));
+  phone.clock.advance(1000);
+  await phone.save(update(deposit, { amount: 900 }));
+  phone.sync.setOnline(false);
+  await restore();
+  await (await other()).save(paymentOn(invoice, 300));
+
+  await phone.connect();
+  expect(phone.header(survivor.id)).toEqual([1000, 900, 100]);
+  expect(phone.status.notSaved).toMatchObject([
+    { writes: [{ id: deposit.id }] },
+  ]);
+});
