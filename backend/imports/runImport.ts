@@ -5,8 +5,8 @@ import type {
   ImportReport,
   ImportSummary,
 } from '@pbm/shared/imports/ImportReport';
-import { eq } from 'drizzle-orm';
 import { letOthersIn } from '@pbm/shared/pacing/letOthersIn';
+import { eq } from 'drizzle-orm';
 import { imports } from '../db/models/imports';
 import { requireAccountRoom } from '../records/accountRoom';
 import { raiseCounters } from '../records/numbering';

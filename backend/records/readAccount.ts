@@ -1,10 +1,10 @@
 import type { WholeAccount } from '@pbm/shared/export/exportFiles';
+import { letOthersIn } from '@pbm/shared/pacing/letOthersIn';
 import type {
   AnyRecord,
   RecordOf,
   Resource,
 } from '@pbm/shared/records/resources';
-import { letOthersIn } from '@pbm/shared/pacing/letOthersIn';
 import type { Services } from '../Services';
 import { parseCursor } from '../sync/cursor';
 import { readChanges } from '../sync/readChanges';

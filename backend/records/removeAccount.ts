@@ -1,6 +1,6 @@
+import { pacer } from '@pbm/shared/pacing/letOthersIn';
 import { and, eq, sql } from 'drizzle-orm';
 import type { Database } from '../db/Database';
-import { pacer } from '@pbm/shared/pacing/letOthersIn';
 import { removedAccounts } from '../db/models/removedAccounts';
 import { sessions } from '../db/models/sessions';
 import { shareLinks } from '../db/models/shareLinks';

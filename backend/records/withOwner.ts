@@ -1,8 +1,8 @@
 import { toInstant, type Instant } from '@pbm/shared/dates/day';
 import { Refusal } from '@pbm/shared/errors/Refusal';
+import { letOthersIn } from '@pbm/shared/pacing/letOthersIn';
 import { eq } from 'drizzle-orm';
 import { inSnapshot, type Database } from '../db/Database';
-import { letOthersIn } from '@pbm/shared/pacing/letOthersIn';
 import { users, type Owner } from '../db/models/users';
 import type { Services } from '../Services';
 import type { Head } from '../sync/cursor';

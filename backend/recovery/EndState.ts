@@ -53,7 +53,13 @@ export class EndState {
   }
 
   all<R extends Resource>(resource: R): RecordOf[R][] {
-    return this.idsOf(resource).flatMap((id) => this.get(resource, id) ?? []);
+    const changed = this.changed[resource];
+    const records: AnyRecord[] = [];
+    for (const stored of this.stored[resource].values()) {
+      const record = changed.has(stored.id) ? changed.get(stored.id) : stored;
+      if (record) records.push(record);
+    }
+    return records.concat(this.added(resource)) as RecordOf[R][];
   }
 
   /** A record as it is stored and as it is changed, as far as either exists. */
@@ -64,9 +70,9 @@ export class EndState {
   }
 
   added<R extends Resource>(resource: R): RecordOf[R][] {
-    return this.all(resource).filter(
-      ({ id }) => !this.stored[resource].has(id),
-    );
+    return [...this.changed[resource]].flatMap(([id, record]) =>
+      record && !this.stored[resource].has(id) ? record : [],
+    ) as RecordOf[R][];
   }
 
   set(resource: Resource, id: string, record: AnyRecord | null): void {

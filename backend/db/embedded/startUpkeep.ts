@@ -1,10 +1,10 @@
+import { letOthersIn } from '@pbm/shared/pacing/letOthersIn';
 import { sql } from 'drizzle-orm';
 import { takeDailyBackup } from '../../backup/takeDailyBackup';
 import { reasonOf } from '../../config/CommandError';
 import { lackOfRoom, LOG_RESERVE_BYTES } from '../../files/freeSpace';
 import type { Services } from '../../Services';
 import type { Database } from '../Database';
-import { letOthersIn } from '@pbm/shared/pacing/letOthersIn';
 import { selectRows } from '../selectRows';
 
 const INTERVAL_MS = 60 * 60_000;

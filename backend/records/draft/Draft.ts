@@ -1,8 +1,8 @@
 import type { Instant } from '@pbm/shared/dates/day';
+import { pacer } from '@pbm/shared/pacing/letOthersIn';
 import type { EditTimes, Write } from '@pbm/shared/writes/write';
 import { and, eq, sql } from 'drizzle-orm';
 import type { Database } from '../../db/Database';
-import { pacer } from '@pbm/shared/pacing/letOthersIn';
 import { changeLog } from '../../db/models/changeLog';
 import type { Owner } from '../../db/models/users';
 import { AccountRecords } from '../AccountRecords';
