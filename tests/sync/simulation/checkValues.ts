@@ -136,6 +136,8 @@ export function checkValues(
       const paths = [path, [derivedId(id), ...spot].join('/')];
       assert(
         merged(valueAt(current, path)) === merged(value) ||
+          (value !== REMOVED &&
+            merged(valueAt(current, paths[1])) === merged(value)) ||
           (value === REMOVED && mayBeRestored(journal, path)) ||
           isReplaced ||
           isPayerKept ||
