@@ -88,11 +88,13 @@ export function shootsDuring(
   span: ShootSpan,
 ): Shoot[] {
   const end = busyUntil(span);
+  // Working out the assumed end of every event would be slow.
+  const earliest = toInstant(Date.parse(span.startsAt) - ASSUMED_LENGTH_MS);
   return shootsWhere(
     orders,
     (event, { status }) =>
       status !== 'cancelled' &&
       event.startsAt < end &&
-      busyUntil(event) > span.startsAt,
+      (event.endsAt ? event.endsAt > span.startsAt : event.startsAt > earliest),
   );
 }

@@ -9,6 +9,7 @@ import {
 import { isAwaitingPayment } from '../documents/invoiceBalance';
 import { openDueDates, type RowsOf } from '../documents/invoiceDues';
 import { openQuotations } from '../documents/openQuotations';
+import { sortByDay } from '../lists/sortByDay';
 import { isInProduction } from '../orders/orderStatus';
 import type {
   BillingDocument,
@@ -40,25 +41,28 @@ export interface PendingActions {
 
 const SHOOT_DAYS = 7;
 
-export const byDueDate = (a: BillingDocument, b: BillingDocument): number =>
+const byDueDate = (a: BillingDocument, b: BillingDocument): number =>
   compareText(a.dueDate, b.dueDate) || compareText(a.createdAt, b.createdAt);
+
+export const earliestDueFirst = (
+  documents: readonly BillingDocument[],
+): BillingDocument[] =>
+  sortByDay(documents, ({ dueDate }) => dueDate, byDueDate);
 
 function overdueInvoices(
   documents: readonly BillingDocument[],
   rowsOf: RowsOf,
   today: Day,
 ): BillingDocument[] {
-  return documents
-    .filter(isAwaitingPayment)
-    .flatMap((invoice) => {
-      const dueDate = openDueDates(invoice, rowsOf)[0] ?? today;
-      return dueDate < today ? { invoice, dueDate } : [];
-    })
-    .sort(
-      (a, b) =>
-        compareText(a.dueDate, b.dueDate) || byDueDate(a.invoice, b.invoice),
-    )
-    .map(({ invoice }) => invoice);
+  const overdue = documents.filter(isAwaitingPayment).flatMap((invoice) => {
+    const dueDate = openDueDates(invoice, rowsOf)[0] ?? today;
+    return dueDate < today ? { invoice, dueDate } : [];
+  });
+  return sortByDay(
+    overdue,
+    ({ dueDate }) => dueDate,
+    (a, b) => byDueDate(a.invoice, b.invoice),
+  ).map(({ invoice }) => invoice);
 }
 
 function undelivered(

@@ -7,6 +7,9 @@ import { orderAsLines } from './orderAsLines';
 const wentOutAt = ({ sentAt, createdAt }: BillingDocument): Instant =>
   sentAt ?? createdAt;
 
+const isUnanswered = ({ kind, status }: BillingDocument): boolean =>
+  kind === 'quotation' && (status === 'draft' || status === 'sent');
+
 /** Whether it offers only things that the order does not have, such as an album after the wedding. */
 function isAddition(
   quotation: BillingDocument,
@@ -31,21 +34,24 @@ export function openQuotations(
   documents: readonly BillingDocument[],
   orders: readonly Order[],
 ): BillingDocument[] {
+  const quoted = new Set(
+    documents.filter(isUnanswered).map(({ orderId }) => orderId),
+  );
   const openOrders = new Map<string | null, Order>();
   for (const order of orders)
-    if (!isClosed(order)) openOrders.set(order.id, order);
+    if (quoted.has(order.id) && !isClosed(order))
+      openOrders.set(order.id, order);
 
   const unanswered: [BillingDocument, Order][] = [];
   const invoices = new Map<Order, BillingDocument[]>();
   for (const document of documents) {
-    const { kind, status, orderId } = document;
-    const order = openOrders.get(orderId);
+    const order = openOrders.get(document.orderId);
     if (!order) continue;
     if (isLiveInvoice(document)) {
       const ofOrder = invoices.get(order) ?? [];
       ofOrder.push(document);
       invoices.set(order, ofOrder);
-    } else if (kind === 'quotation' && ['draft', 'sent'].includes(status)) {
+    } else if (isUnanswered(document)) {
       unanswered.push([document, order]);
     }
   }

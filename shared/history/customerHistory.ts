@@ -1,5 +1,6 @@
 import { compareText, type Day } from '../dates/day';
 import { isLiveInvoice } from '../documents/invoiceBalance';
+import { dayRank } from '../lists/sortByDay';
 import { sortByRank } from '../lists/sortByRank';
 import type { Milli } from '../money/amount';
 import { agreedTotal, type PricingDefaults } from '../orders/orderBilling';
@@ -55,17 +56,8 @@ const MONEY_KINDS = new Set<string>(PAYMENT_KINDS);
 export const isMoneyEntry = (entry: HistoryEntry): entry is MoneyEntry =>
   MONEY_KINDS.has(entry.kind);
 
-const ZERO = '0'.charCodeAt(0);
-
-/** The day's digits and then the kind's place, as one number. */
-function rankOf({ date, kind }: HistoryEntry): number {
-  let digits = 0;
-  for (let at = 0; at < date.length; at++) {
-    const digit = date.charCodeAt(at) - ZERO;
-    if (digit >= 0) digits = digits * 10 + digit;
-  }
-  return digits * 10 + PLACE_IN_DAY[kind];
-}
+const rankOf = ({ date, kind }: HistoryEntry): number =>
+  dayRank(date) * 10 + PLACE_IN_DAY[kind];
 
 /** Within a day and a kind, by creation. The rows of one transfer stay together, at the place of the first. */
 function byCreation(

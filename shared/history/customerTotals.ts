@@ -24,6 +24,9 @@ export interface CustomerTotals {
   overdueSince: Day | null;
 }
 
+export const outstandingIn = ({ billed, paid }: CustomerFigures): Milli =>
+  billed - paid;
+
 export function totalsOn(figures: CustomerFigures, today: Day): CustomerTotals {
   const { billed, paid, unsent, held, toInvoice } = figures;
   let overdue = 0;
@@ -33,7 +36,7 @@ export function totalsOn(figures: CustomerFigures, today: Day): CustomerTotals {
     overdue += amount;
     if (!overdueSince || day < overdueSince) overdueSince = day;
   }
-  const outstanding = billed - paid;
+  const outstanding = outstandingIn(figures);
   const leftToPay = Math.max(0, outstanding + toInvoice - held);
   return {
     billed,

@@ -1,7 +1,7 @@
 import type { ChangeLine } from '../activity/ChangeLine';
 import { inOrder } from '../activity/inOrder';
 import { shootDay } from '../calendar/shootTimes';
-import { compareText, localDay, type Day } from '../dates/day';
+import { addDays, compareText, localDay, type Day } from '../dates/day';
 import { byStart } from '../calendar/firstShoot';
 import type { Order, OrderEvent } from '../records/types';
 import type { TimelineEntry } from './joinTransfers';
@@ -25,12 +25,17 @@ export type Happening = TimelineEntry | ShootEntry | ChangeEntry;
 /**
  * A history, oldest first, with its orders' shoots and its change lines at their days.
  * They come first within a day, so that money and notes lead it when the newest is on top.
+ * Given `from`, it leaves out earlier days, and spends no time on them.
  */
 export function timelineOf(
   history: readonly TimelineEntry[],
   lines: readonly ChangeLine[],
+  from?: Day,
 ): Happening[] {
-  const changes = inOrder(lines).map((record): Happening => ({
+  // No zone is a whole day from UTC.
+  const earliest = from ? addDays(from, -1) : '';
+  const recentLines = lines.filter(({ createdAt }) => createdAt >= earliest);
+  const changes = inOrder(recentLines).map((record): Happening => ({
     kind: 'change',
     date: localDay(record.createdAt),
     record,
@@ -38,11 +43,14 @@ export function timelineOf(
   const shoots: ShootEntry[] = [];
   for (const { kind, record: order } of history) {
     if (kind !== 'order') continue;
-    for (const record of order.events)
+    for (const record of order.events) {
+      if (record.startsAt < earliest) continue;
       shoots.push({ kind: 'shoot', date: shootDay(record), record, order });
+    }
   }
   shoots.sort((a, b) => byStart(a.record, b.record));
   return changes
     .concat(shoots, history)
+    .filter(({ date }) => date >= (from ?? ''))
     .sort((a, b) => compareText(a.date, b.date));
 }

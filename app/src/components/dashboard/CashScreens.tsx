@@ -1,6 +1,6 @@
 import { cashFigures, type CashFigures } from '@pbm/shared/dashboard/cashFlow';
 import { nearestDayIn } from '@pbm/shared/dashboard/period';
-import { compareText } from '@pbm/shared/dates/day';
+import { newestFirst } from '@pbm/shared/lists/newestFirst';
 import { groupByTransfer, type Transfer } from '@pbm/shared/payments/transfers';
 import type { Expense, Payment } from '@pbm/shared/records/types';
 import type { ReactNode } from 'react';
@@ -39,10 +39,6 @@ const NOUNS = {
   profit: 'payments or expenses',
 };
 
-const newestFirst = (a: CashRecord, b: CashRecord): number =>
-  compareText(firstOf(b).date, firstOf(a).date) ||
-  compareText(firstOf(b).createdAt, firstOf(a).createdAt);
-
 function CashRow({
   record,
   studio,
@@ -70,10 +66,13 @@ function CashList({ figure }: { figure: keyof CashFigures }): ReactNode {
   const { period, range, name, step } = usePeriod();
   const cash = useCashRecords(studio, range);
   const figures = cashFigures(cash);
-  const records = [
-    ...(figure === 'expenses' ? [] : groupByTransfer(cash.payments)),
-    ...(figure === 'revenue' ? [] : cash.expenses),
-  ].sort(newestFirst);
+  const records = newestFirst(
+    [
+      ...(figure === 'expenses' ? [] : groupByTransfer(cash.payments)),
+      ...(figure === 'revenue' ? [] : cash.expenses),
+    ],
+    firstOf,
+  );
   return (
     <>
       <ScreenHeader title={TITLES[figure]} />

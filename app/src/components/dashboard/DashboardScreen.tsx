@@ -37,7 +37,7 @@ export function DashboardScreen(): ReactNode {
     (studio.all('customers').length === 0 ||
       (isRead && studio.all('orders').length === 0));
   const settled = useDeferredValue(studio);
-  const tax = isRead ? taxReceived(studio, range) : 0;
+  const tax = isRead ? taxReceived(settled, range) : 0;
   const pending = isRead && <PendingSection studio={settled} />;
   return (
     <ScrollScreen maxWidth={isWide ? WIDE_CONTENT_WIDTH : undefined}>

@@ -1,4 +1,4 @@
-import { byDueDate } from '@pbm/shared/dashboard/pendingActions';
+import { earliestDueFirst } from '@pbm/shared/dashboard/pendingActions';
 import { hasOutstanding } from '@pbm/shared/documents/invoiceBalance';
 import { sumBy } from '@pbm/shared/money/amount';
 import { useMemo, type ReactNode } from 'react';
@@ -16,7 +16,7 @@ export function OutstandingScreen(): ReactNode {
   const studio = useStudio();
   const documents = studio.all('documents');
   const open = useMemo(
-    () => documents.filter(hasOutstanding).sort(byDueDate),
+    () => earliestDueFirst(documents.filter(hasOutstanding)),
     [documents],
   );
   const customers = everyCustomer(studio, useToday());

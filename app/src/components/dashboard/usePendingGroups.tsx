@@ -1,16 +1,8 @@
+import type { OrderAmount } from '@pbm/shared/dashboard/ordersToInvoice';
 import {
-  ordersToInvoice,
-  type OrderAmount,
-  type OrdersToInvoice,
-} from '@pbm/shared/dashboard/ordersToInvoice';
-import {
-  pendingActions,
   pendingShoots,
-  type PendingActions,
-  type PendingSources,
   type Undelivered,
 } from '@pbm/shared/dashboard/pendingActions';
-import type { Day } from '@pbm/shared/dates/day';
 import type { BillingDocument } from '@pbm/shared/records/types';
 import { joinDetails } from '@pbm/shared/text/joinDetails';
 import { router } from 'expo-router';
@@ -23,9 +15,10 @@ import { DocumentRow } from '../documents/DocumentRow';
 import { Amount } from '../ui/Amount';
 import { ListRow } from '../ui/ListRow';
 import { OverdueRow } from './OverdueRow';
+import { pendingIn, type Pending } from './pendingIn';
 
 export interface PendingGroup {
-  key: keyof PendingActions | keyof OrdersToInvoice | 'shoots';
+  key: keyof Pending | 'shoots';
   title: string;
   count: number;
   /** Rows are made on demand, since a group can hold thousands. */
@@ -49,28 +42,9 @@ function group<T>(
   };
 }
 
-function pendingIn(
-  studio: Studio,
-  today: Day,
-): PendingActions & OrdersToInvoice {
-  const orders = studio.all('orders');
-  const sources: PendingSources = {
-    orders,
-    documents: studio.all('documents'),
-    catalog: studio.all('catalog'),
-    rowsOf: (id) => studio.list('payments', 'documentId', id),
-  };
-  const documentsOf = (id: string): readonly BillingDocument[] =>
-    studio.list('documents', 'orderId', id);
-  return {
-    ...pendingActions(sources, today),
-    ...ordersToInvoice(orders, documentsOf, studio.user, today),
-  };
-}
-
 export function usePendingGroups(studio: Studio): PendingGroup[] {
   const today = useToday();
-  const pending = useMemo(() => pendingIn(studio, today), [studio, today]);
+  const pending = pendingIn(studio, today);
   const now = useNow();
   const orders = studio.all('orders');
   const shoots = useMemo(() => pendingShoots(orders, now), [orders, now]);

@@ -1,4 +1,4 @@
-import { compareText } from '@pbm/shared/dates/day';
+import { newestFirst } from '@pbm/shared/lists/newestFirst';
 import { isClosed } from '@pbm/shared/orders/orderBilling';
 import { ORDER_STATUS_LABELS } from '@pbm/shared/records/labels';
 import type { Order } from '@pbm/shared/records/types';
@@ -27,12 +27,6 @@ const isShown = (order: Order, filter: Filter): boolean =>
 
 const newOrder = (): void => router.push('/orders/form');
 
-const newestFirst = (orders: readonly Order[]): Order[] =>
-  [...orders].sort(
-    (a, b) =>
-      compareText(b.date, a.date) || compareText(b.createdAt, a.createdAt),
-  );
-
 function findOrders(
   studio: Studio,
   orders: Order[],
@@ -59,7 +53,10 @@ export function OrdersScreen(): ReactNode {
   const [typed, setTyped] = useState('');
   const search = useDeferredValue(typed);
   const unsorted = studio.all('orders');
-  const orders = useMemo(() => newestFirst(unsorted), [unsorted]);
+  const orders = useMemo(
+    () => newestFirst(unsorted, (order) => order),
+    [unsorted],
+  );
 
   return (
     <>
