@@ -1,6 +1,7 @@
 import { cashFigures, cashRecordsIn } from '@pbm/shared/dashboard/cashFlow';
 import { periodRange } from '@pbm/shared/dashboard/period';
 import { customerTotals } from '@pbm/shared/history/customerTotals';
+import { sumBy } from '@pbm/shared/money/amount';
 import { newUser } from '@pbm/shared/records/newUser';
 import { expect, test } from 'vitest';
 import type { CustomerQuery } from '../../app/src/sync/Studio';
@@ -182,6 +183,13 @@ test('the customer list filters, searches and sorts, and follows changes and the
   await phone.save(remove(large.customer), remove(emile));
   expect(names()).toEqual(['Ada Quinn']);
   expect(names({ filter: 'hidden' })).toEqual(['Zoë Hart']);
+  const owing = [small, large].map(({ customer }) =>
+    phone.studio.totalsOf(customer.id, TODAY),
+  );
+  expect(phone.studio.outstanding()).toEqual({
+    total: sumBy(owing, ({ outstanding }) => outstanding),
+    customerCount: 2,
+  });
 });
 
 test('revenue from stored sums agrees with the payments, also under unsent edits', async () => {

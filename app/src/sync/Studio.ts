@@ -11,6 +11,11 @@ export interface CustomerRow {
   totals: CustomerTotals;
 }
 
+export interface Outstanding {
+  total: Milli;
+  customerCount: number;
+}
+
 export interface CustomerQuery {
   today: Day;
   search?: string;
@@ -40,6 +45,8 @@ export interface Studio {
   isPending(id: string): boolean;
   recordsOf(customerId: string): CustomerRecords;
   totalsOf(customerId: string, today: Day): CustomerTotals;
+  /** Over all who owe, hidden customers too. */
+  outstanding(): Outstanding;
   /** With a search, those who are found by their own details come first. */
   customerRows(query: CustomerQuery): readonly CustomerRow[];
   /** Reads the records that a search looks through, a customer at each step, so that no keystroke need read them all. */

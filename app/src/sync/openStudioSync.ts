@@ -1,6 +1,5 @@
 import { countDeletion } from '@pbm/shared/merge/withWhatWasSeen';
 import type { User } from '@pbm/shared/records/types';
-import { parseInBackground } from './cache/parseInBackground';
 import { systemClock, type Clock } from './Clock';
 import { Connection } from './cycle/Connection';
 import { Cycle } from './cycle/Cycle';
@@ -18,6 +17,7 @@ import {
 import { PostponedSaves } from './queue/PostponedSaves';
 import { queueEdits } from './queue/queueEdits';
 import { readStatus } from './readStatus';
+import { runInSlices } from './runInSlices';
 import { prefixKey, storagePrefix } from './storagePrefix';
 import type { StudioSync, SyncNotice } from './StudioSync';
 import type { Transport } from './Transport';
@@ -94,8 +94,9 @@ export async function openStudioSync(
   });
   let stopParsing: () => void;
   const allRead = new Promise<void>((resolve) => {
-    stopParsing = parseInBackground(local, (isDamaged) => {
-      if (isDamaged) void runner.run();
+    const { view } = local;
+    stopParsing = runInSlices(clock, view.prepareInSteps(), () => {
+      if (view.replica.damaged) void runner.run();
       resolve();
     });
   });

@@ -1,15 +1,12 @@
 import { cashFigures } from '@pbm/shared/dashboard/cashFlow';
 import { datedIn, type DayRange } from '@pbm/shared/dashboard/period';
-import { sumBy, type Milli } from '@pbm/shared/money/amount';
+import type { Milli } from '@pbm/shared/money/amount';
 import { countOf } from '@pbm/shared/text/countOf';
 import { joinDetails } from '@pbm/shared/text/joinDetails';
 import type { ReactNode } from 'react';
 import { useMoney } from '@/hooks/useMoney';
-import { useToday } from '@/hooks/useToday';
 import type { Studio } from '@/sync/Studio';
-import { everyCustomer } from '../customers/everyCustomer';
 import { Column } from '../ui/layout';
-
 import { Tile, TileRow } from './Tile';
 
 interface Props {
@@ -26,10 +23,7 @@ export function MoneyTiles({ studio, range, tax }: Props): ReactNode {
     payments: [],
     expenses: datedIn(studio.all('expenses'), range),
   });
-  // Customers' totals are kept between changes, so this adds up no invoices.
-  const owing = everyCustomer(studio, useToday()).filter(
-    ({ totals }) => totals.outstanding > 0,
-  );
+  const outstanding = studio.outstanding();
   return (
     <Column gap="sm">
       <TileRow>
@@ -59,8 +53,8 @@ export function MoneyTiles({ studio, range, tax }: Props): ReactNode {
       <TileRow>
         <Tile
           label="Outstanding"
-          figure={format(sumBy(owing, ({ totals }) => totals.outstanding))}
-          hint={`As of today, from ${countOf(owing.length, 'customer')}`}
+          figure={format(outstanding.total)}
+          hint={`As of today, from ${countOf(outstanding.customerCount, 'customer')}`}
           href="/dashboard/outstanding"
         />
       </TileRow>

@@ -1,6 +1,7 @@
 import { compareText, type Day } from '@pbm/shared/dates/day';
 import type { CustomerFigures } from '@pbm/shared/history/customerFigures';
 import {
+  outstandingIn,
   totalsOn,
   type CustomerTotals,
 } from '@pbm/shared/history/customerTotals';
@@ -15,7 +16,12 @@ import {
   type FigureSource,
 } from '../cache/figuresOf';
 import { getOrAdd } from '../getOrAdd';
-import type { CustomerQuery, CustomerRow, Studio } from '../Studio';
+import type {
+  CustomerQuery,
+  CustomerRow,
+  Outstanding,
+  Studio,
+} from '../Studio';
 
 interface Entry {
   customer: Customer;
@@ -95,13 +101,25 @@ export class CustomerList {
     return getOrAdd(this.totals, id, () => totalsOn(this.figuresOf(id), today));
   }
 
+  // The first screen shows this, so it sorts no names and looks at no due dates.
+  outstanding(): Outstanding {
+    const sum = { total: 0, customerCount: 0 };
+    for (const customer of this.source.all('customers')) {
+      const owed = outstandingIn(this.figuresOf(customer.id));
+      if (owed <= 0 || !isUnmerged(customer)) continue;
+      sum.total += owed;
+      sum.customerCount++;
+    }
+    return sum;
+  }
+
   rows({ today, search, filter, sort }: CustomerQuery): CustomerRow[] {
     this.turnTo(today);
     const sought = search?.trim() ? new CustomerSearch(search) : null;
     const wantsHidden = filter === 'hidden';
     const rows: CustomerRow[] = [];
     const indirect: CustomerRow[] = [];
-    const sorted = (this.sorted ??= this.sort());
+    const sorted = this.inNameOrder();
     // This runs at each keystroke, often before it is compiled, when an iterator costs as much as the search.
     for (let at = 0; at < sorted.length; at++) {
       const entry = sorted[at];
@@ -119,6 +137,10 @@ export class CustomerList {
     return sort === 'owed'
       ? rows.sort((a, b) => b.totals[shown] - a.totals[shown])
       : rows;
+  }
+
+  inNameOrder(): readonly Entry[] {
+    return (this.sorted ??= this.sort());
   }
 
   foundBy(id: string, search: string): string | undefined {

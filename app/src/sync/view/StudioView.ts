@@ -74,6 +74,15 @@ export class StudioView {
     ) as readonly RecordOf[R][];
   }
 
+  /** Does the work that opening put off, so that a later screen need not. It ends early on finding damage. */
+  *prepareInSteps(): Generator<unknown> {
+    yield this.customers.inNameOrder();
+    for (const step of this.replica.parseInSteps()) {
+      if (this.replica.damaged) return;
+      yield step;
+    }
+  }
+
   studio(isPending: Studio['isPending']): Studio {
     return {
       user: this.user,
@@ -90,6 +99,7 @@ export class StudioView {
           notes: this.list('notes', 'customerId', id),
         })),
       totalsOf: (id, today) => this.customers.totalsOf(id, today),
+      outstanding: () => this.customers.outstanding(),
       customerRows: (query) => this.customers.rows(query),
       prepareSearch: () => this.customers.prepareSearch(),
       foundBy: (id, search) => this.customers.foundBy(id, search),
