@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useFormContext } from 'react-hook-form';
+import { useFormContext, useWatch } from 'react-hook-form';
 import { useSheet } from '@/hooks/useSheet';
 import { useToday } from '@/hooks/useToday';
 import type { Studio } from '@/sync/Studio';
@@ -12,16 +12,21 @@ import { NewCustomerSheet } from './NewCustomerSheet';
 /** A form's `customerId`: one of those on file, or a new one. */
 export function CustomerField({ studio }: { studio: Studio }): ReactNode {
   const { setValue } = useFormContext<{ customerId: string }>();
+  const id = useWatch<{ customerId: string }, 'customerId'>({
+    name: 'customerId',
+  });
+  const chosen = studio.get('customers', id);
   const today = useToday();
   const sheet = useSheet();
-  const choose = (id: string): void =>
-    setValue('customerId', id, { shouldDirty: true, shouldValidate: true });
+  const choose = (made: string): void =>
+    setValue('customerId', made, { shouldDirty: true, shouldValidate: true });
   return (
     <Column gap="xs">
       <PickerField
         name="customerId"
         label="Customer"
-        options={customerOptions(studio, today)}
+        options={chosen ? [{ value: chosen.id, label: chosen.name }] : []}
+        everyOption={() => customerOptions(studio, today)}
         find={(search) => customerOptions(studio, today, search)}
         empty="Close this, and choose New customer."
       />

@@ -11,6 +11,8 @@ import { useTextValue } from './useTextValue';
 
 interface Props extends FieldProps {
   options: readonly PickerOption[];
+  /** For a long list: all the options, made only when it opens. `options` then need hold only the chosen one. */
+  everyOption?: () => readonly PickerOption[];
   empty?: string;
   find?: (search: string) => readonly PickerOption[];
   onPicked?: (value: string) => void;
@@ -19,6 +21,7 @@ interface Props extends FieldProps {
 export function PickerField({
   name,
   options,
+  everyOption,
   empty,
   find,
   onPicked,
@@ -47,7 +50,7 @@ export function PickerField({
       {open && (
         <Picker
           title={frame.label}
-          options={options}
+          options={everyOption?.() ?? options}
           value={value}
           empty={empty}
           find={find}

@@ -19,7 +19,6 @@ const allZones = (): PickerOption[] =>
 
 export function TimeZoneField({ name }: { name: string }): ReactNode {
   const value = useWatch<Record<string, string>>({ name });
-  const options = allZones();
   const own = {
     value,
     label: value ? placeOfZone(value) : 'As on this device',
@@ -28,11 +27,13 @@ export function TimeZoneField({ name }: { name: string }): ReactNode {
     <PickerField
       name={name}
       label="Time zone"
-      options={
-        options.some((each) => each.value === value)
+      options={[own]}
+      everyOption={() => {
+        const options = allZones();
+        return options.some((each) => each.value === value)
           ? options
-          : [own, ...options]
-      }
+          : [own, ...options];
+      }}
     />
   );
 }
