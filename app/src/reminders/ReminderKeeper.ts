@@ -33,6 +33,10 @@ export class ReminderKeeper {
     });
   }
 
+  permission(): Promise<ReminderPermission> {
+    return this.inTurn(() => this.scheduler.permission());
+  }
+
   clear(): Promise<void> {
     return this.inTurn(() => {
       this.scheduled.clear();

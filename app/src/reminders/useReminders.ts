@@ -87,6 +87,12 @@ export function useReminders(sync: StudioSync): void {
       );
     }
 
+    // Settings shows the answer, and would jump if that came with the first update.
+    store
+      .get(reminderKeeperAtom)
+      .permission()
+      .then((permission) => store.set(reminderPermissionAtom, permission))
+      .catch(reportCrash);
     updateSoon();
     // Timers stop in the background, so leaving the app does not wait.
     const wake = AppState.addEventListener('change', update);

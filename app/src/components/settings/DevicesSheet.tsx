@@ -3,21 +3,29 @@ import { CODE_MINUTES, type Device } from '@pbm/shared/schemas/signIn';
 import { useState, type ReactNode } from 'react';
 import { useAttempt } from '@/hooks/useAttempt';
 import { useConfirm } from '@/hooks/useConfirm';
+import { useServerAnswer } from '@/hooks/useServerAnswer';
 import { useSession } from '@/hooks/useSession';
 import { LOCALE } from '@/platform/locale';
 import { View } from '@/platform/primitives';
 import { callApi } from '@/sync/callApi';
-import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { IconButton } from '../ui/IconButton';
 import { Column, layout } from '../ui/layout';
 import { Sheet } from '../ui/Sheet';
 import { ThemedText } from '../ui/ThemedText';
-import { useDevices } from './useDevices';
+import { AwaitingServer } from './AwaitingServer';
 
 export function DevicesSheet(): ReactNode {
   const { transport } = useSession();
-  const { devices, problem, reload } = useDevices();
+  const asked = useServerAnswer(async () => {
+    const { items } = await callApi<{ items: Device[] }>(
+      transport,
+      'GET',
+      '/devices',
+    );
+    return items.sort((a, b) => Number(b.current) - Number(a.current));
+  });
+  const { answer: devices, askAgain } = asked;
   const [spareCode, setSpareCode] = useState<string>();
   const attempt = useAttempt();
   const confirm = useConfirm();
@@ -31,7 +39,7 @@ export function DevicesSheet(): ReactNode {
       destructive: true,
     });
     if (agreed)
-      await callApi(transport, 'DELETE', `/devices/${id}`).finally(reload);
+      await callApi(transport, 'DELETE', `/devices/${id}`).finally(askAgain);
   }
 
   async function getSpareCode(): Promise<void> {
@@ -45,17 +53,7 @@ export function DevicesSheet(): ReactNode {
 
   return (
     <Sheet title="Signed-in devices">
-      {problem ? (
-        <Banner
-          alert
-          tone="warning"
-          message={problem}
-          action={{ label: 'Retry', onPress: reload }}
-        />
-      ) : null}
-      {!devices && !problem && (
-        <ThemedText color="muted">Asking the server…</ThemedText>
-      )}
+      {!devices && <AwaitingServer {...asked} />}
       {devices?.map((device) => (
         <View key={device.id} style={layout.row}>
           <View style={layout.fill}>

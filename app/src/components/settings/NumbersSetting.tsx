@@ -5,10 +5,10 @@ import {
   type NextNumbers,
 } from '@pbm/shared/documents/documentNumber';
 import { toPlainCharacters } from '@pbm/shared/money/readTypedAmount';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { z } from 'zod';
-import { useAttempt } from '@/hooks/useAttempt';
 import { useEditForm } from '@/hooks/useEditForm';
+import { useServerAnswer } from '@/hooks/useServerAnswer';
 import { useSession } from '@/hooks/useSession';
 import { useSheet } from '@/hooks/useSheet';
 import { useToast } from '@/hooks/useToast';
@@ -17,6 +17,8 @@ import { callApi } from '@/sync/callApi';
 import { FormSheet } from '../forms/FormSheet';
 import { TextField } from '../forms/TextField';
 import { reachBackend } from '../sync/reachBackend';
+import { Sheet } from '../ui/Sheet';
+import { AwaitingServer } from './AwaitingServer';
 import { SettingRow } from './SettingRow';
 
 /** A serial alone, or a whole number as papers show it. It gives the number before that one. */
@@ -34,7 +36,7 @@ const typedSerial = (next: DocumentNumber): z.ZodType<string, string> =>
     return formatNumber({ ...next, serial: Number(digits) - 1 });
   });
 
-function NumbersSheet({
+function NumbersForm({
   invoice,
   quotation,
 }: Record<keyof NextNumbers, DocumentNumber>): ReactNode {
@@ -78,33 +80,36 @@ function NumbersSheet({
 }
 
 /** The backend gives out the numbers, so this needs a connection. */
-export function NumbersSetting(): ReactNode {
+function NumbersSheet(): ReactNode {
   const { transport, sync } = useSession();
-  const sheet = useSheet();
-  const attempt = useAttempt();
   const year = useToday().slice(0, 4);
-
-  async function open(): Promise<void> {
+  const asked = useServerAnswer(async () => {
     await reachBackend(sync);
-    const next = await callApi<NextNumbers>(
-      transport,
-      'GET',
-      `/numbering?year=${year}`,
-    );
-    const [invoice, quotation] = [
-      parseNumber(next.invoice),
-      parseNumber(next.quotation),
-    ];
-    if (invoice && quotation)
-      sheet.open(<NumbersSheet invoice={invoice} quotation={quotation} />);
-  }
+    return callApi<NextNumbers>(transport, 'GET', `/numbering?year=${year}`);
+  });
+  // Once the form shows, losing the connection must not take away what is typed.
+  const [next, setNext] = useState<NextNumbers>();
+  if (asked.answer && !next) setNext(asked.answer);
 
+  const invoice = next && parseNumber(next.invoice);
+  const quotation = next && parseNumber(next.quotation);
+  return invoice && quotation ? (
+    <NumbersForm invoice={invoice} quotation={quotation} />
+  ) : (
+    <Sheet title={`Next numbers in ${year}`}>
+      <AwaitingServer {...asked} />
+    </Sheet>
+  );
+}
+
+export function NumbersSetting(): ReactNode {
+  const sheet = useSheet();
   return (
     <SettingRow
       icon="list-outline"
       title="Next numbers"
       subtitle="Carry on from your last invoice and quotation"
-      onPress={() => attempt(open)}
+      onPress={() => sheet.open(<NumbersSheet />)}
     />
   );
 }
