@@ -92,6 +92,16 @@ export default defineConfig(
           selector: 'TSAsExpression > TSAsExpression.expression',
           message: 'A double cast hides a wrong type. Narrow or parse it.',
         },
+        {
+          selector:
+            'JSXElement[openingElement.name.name!=/Text$/] > :matches(JSXText[value=/\\S/], JSXExpressionContainer[expression.value=" "])',
+          message: 'A phone cannot draw text outside a Text, not even a space.',
+        },
+        {
+          selector: 'ImportSpecifier[imported.name=/^useAtom(Value)?$/]',
+          message:
+            'Read an atom with useAtomNow, so that all its readers change in one frame.',
+        },
       ],
     },
   },

@@ -47,7 +47,7 @@ const clippedText = (page: Page) =>
   page.evaluate(() =>
     [
       ...document.querySelectorAll<HTMLElement>(
-        '[dir="auto"]:not(input, textarea)',
+        '.text, [dir="auto"]:not(input, textarea)',
       ),
     ]
       .filter(

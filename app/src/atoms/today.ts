@@ -10,7 +10,9 @@ export const minuteAtom = atom(thisMinute());
 minuteAtom.onMount = (setMinute) => {
   const refresh = (): void => setMinute(thisMinute());
   const timer = setInterval(refresh, 30_000);
-  const wake = AppState.addEventListener('change', refresh);
+  const wake = AppState.addEventListener('change', (state) => {
+    if (state === 'active') refresh();
+  });
   refresh();
   return () => {
     clearInterval(timer);

@@ -1,4 +1,4 @@
-import { useAtomValue, useSetAtom } from 'jotai';
+import { useSetAtom } from 'jotai';
 import { useEffect } from 'react';
 import {
   deletedAccountAtom,
@@ -7,12 +7,13 @@ import {
 } from '@/atoms/session';
 import { reportCrash } from '@/platform/crashReports';
 import { callApi } from '@/sync/callApi';
+import { useAtomNow } from './useAtomNow';
 import { useSessionControls } from './useSessionControls';
 
 /** When a sign-in ends, asks whether its account was deleted, and if so removes its records from this device. */
 export function useDeletedAccount(): void {
-  const session = useAtomValue(sessionAtom);
-  const status = useAtomValue(syncStatusAtom);
+  const session = useAtomNow(sessionAtom);
+  const status = useAtomNow(syncStatusAtom);
   const setDeletedAccount = useSetAtom(deletedAccountAtom);
   const { end } = useSessionControls();
   const shouldAsk = status?.signInEnded && status.online;

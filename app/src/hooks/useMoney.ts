@@ -5,7 +5,7 @@ import {
 } from '@pbm/shared/money/formatMoney';
 import { currencyAtom } from '@/atoms/session';
 import { LOCALE } from '@/platform/locale';
-import { useRowAtom } from './useRowAtom';
+import { useAtomNow } from './useAtomNow';
 
 export interface Money {
   currency: string;
@@ -14,7 +14,7 @@ export interface Money {
 }
 
 export function useMoney(): Money {
-  const currency = useRowAtom(currencyAtom);
+  const currency = useAtomNow(currencyAtom);
   return {
     currency,
     digits: currencyDigits(currency),

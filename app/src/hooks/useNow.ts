@@ -1,6 +1,6 @@
 import type { Instant } from '@pbm/shared/dates/day';
 import { minuteAtom } from '@/atoms/today';
-import { useRowAtom } from './useRowAtom';
+import { useAtomNow } from './useAtomNow';
 
 /** The time, to the minute. */
-export const useNow = (): Instant => useRowAtom(minuteAtom);
+export const useNow = (): Instant => useAtomNow(minuteAtom);

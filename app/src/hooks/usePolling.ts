@@ -1,8 +1,9 @@
 import { useIsFocused, usePathname } from 'expo-router';
-import { atom, useAtomValue, useSetAtom } from 'jotai';
+import { atom, useSetAtom } from 'jotai';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import type { StudioSync } from '@/sync/StudioSync';
+import { useAtomNow } from './useAtomNow';
 
 const USUAL_GAP_MS = 30_000;
 // Long enough for a new screen to be drawn first.
@@ -26,7 +27,7 @@ function poll(sync: StudioSync, gapMs: number): void {
 /** Fetches what has changed elsewhere while the app is in front, and soon after each new screen. */
 export function usePolling(sync: StudioSync | undefined): void {
   const pathname = usePathname();
-  const gapMs = useAtomValue(gapAtom);
+  const gapMs = useAtomNow(gapAtom);
   useEffect(() => {
     if (!sync) return;
     const soon = setTimeout(() => poll(sync, gapMs), AFTER_NAVIGATION_MS);

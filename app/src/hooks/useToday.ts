@@ -1,5 +1,5 @@
 import type { Day } from '@pbm/shared/dates/day';
 import { todayAtom } from '@/atoms/today';
-import { useRowAtom } from './useRowAtom';
+import { useAtomNow } from './useAtomNow';
 
-export const useToday = (): Day => useRowAtom(todayAtom);
+export const useToday = (): Day => useAtomNow(todayAtom);

@@ -1,7 +1,8 @@
-import { atom, useAtomValue, useStore } from 'jotai';
+import { atom, useStore } from 'jotai';
 import { AppState } from 'react-native';
 import { toastAtom, type Toast } from '@/atoms/overlays';
 import type { Edit } from '@/sync/StudioSync';
+import { useAtomNow } from './useAtomNow';
 import { useAttempt } from './useAttempt';
 import { useSession } from './useSession';
 
@@ -18,7 +19,7 @@ export interface UndoableStep {
 
 const waitingKeyAtom = atom<string | null>(null);
 
-export const useWaitingKey = (): string | null => useAtomValue(waitingKeyAtom);
+export const useWaitingKey = (): string | null => useAtomNow(waitingKeyAtom);
 
 export const useIsStepWaiting = (key: string): boolean =>
   useWaitingKey() === key;

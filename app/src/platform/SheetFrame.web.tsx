@@ -1,9 +1,21 @@
-import { useEffect, useRef, useState, type KeyboardEvent } from 'react';
+import {
+  useDeferredValue,
+  useEffect,
+  useRef,
+  useState,
+  type KeyboardEvent,
+} from 'react';
 import { DIALOG_WIDTH, RADIUS } from '@/theme/tokens';
 import { View } from './primitives';
 import type * as Native from './SheetFrame';
 import './sheetFrame.css';
 import { useIsWide } from './useIsWide';
+
+const PANEL = {
+  position: 'relative',
+  flexShrink: 1,
+  overflow: 'hidden',
+} as const;
 
 const DIALOG = {
   width: DIALOG_WIDTH,
@@ -18,13 +30,17 @@ export const SheetFrame: typeof Native.SheetFrame = (props) => {
   const isWide = useIsWide();
   const [opener] = useState(() => document.activeElement);
 
+  // Moving the focus is slow enough to delay the first frame.
+  const hasOpened = useDeferredValue(true, false);
   useEffect(() => {
+    if (!hasOpened) return;
     if (!dialog.current?.contains(document.activeElement))
       dialog.current?.focus({ preventScroll: true });
     return () => {
-      if (opener instanceof HTMLElement) opener.focus({ preventScroll: true });
+      if (opener instanceof HTMLElement && opener !== document.body)
+        opener.focus({ preventScroll: true });
     };
-  }, [opener]);
+  }, [hasOpened, opener]);
 
   // On release, as a Modal does it, so that one press never closes both.
   function closeOnEscape(event: KeyboardEvent<HTMLElement>): void {
@@ -51,9 +67,7 @@ export const SheetFrame: typeof Native.SheetFrame = (props) => {
         style={{ background: scrim }}
         onClick={onRequestClose}
       />
-      <View
-        style={[style, { flexShrink: 1, overflow: 'hidden' }, isWide && DIALOG]}
-      >
+      <View style={[style, PANEL, isWide && DIALOG]}>
         <div className="view sheet-content">{children}</div>
       </View>
     </div>

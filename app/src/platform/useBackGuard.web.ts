@@ -4,7 +4,7 @@ import type * as Native from './useBackGuard';
 // As on Android, the latest guard answers.
 const guards: (() => void)[] = [];
 
-// Capturing runs before the router's own listener, which would drop the screen unasked.
+// It is added at launch, to run before the router's own listener, which would drop the screen unasked.
 window.addEventListener(
   'popstate',
   (event) => {

@@ -11,7 +11,7 @@ import { OFFLINE } from '@/sync/failureWords';
 import { RADIUS } from '@/theme/tokens';
 import { Banner } from '../ui/Banner';
 import { IconButton } from '../ui/IconButton';
-import { Column, Row } from '../ui/layout';
+import { Column, layout, Row } from '../ui/layout';
 import { ThemedText } from '../ui/ThemedText';
 import { openUpload } from './openUpload';
 
@@ -46,7 +46,9 @@ function PageImage({ album, page }: { album: Album; page: number }): ReactNode {
   }
 
   return (
-    <Column style={[styles.frame, { backgroundColor: colors.surface }]}>
+    <Column
+      style={[styles.frame, layout.anchor, { backgroundColor: colors.surface }]}
+    >
       {trouble === null && (
         <Image
           accessibilityLabel={`Page ${page}`}

@@ -4,13 +4,14 @@ import { formatDay } from '@pbm/shared/dates/formatDate';
 import { countOf } from '@pbm/shared/text/countOf';
 import dayjs from 'dayjs';
 import { createContext, use, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { DateData } from 'react-native-calendars';
 // The package's index would also load its agenda, timeline and list views.
 import Calendar from 'react-native-calendars/src/calendar';
 import { useTheme } from '@/hooks/useTheme';
 import { useToday } from '@/hooks/useToday';
 import { FIRST_WEEKDAY } from '@/platform/calendar';
+import { View } from '@/platform/primitives';
 import { RADIUS, SPACE } from '@/theme/tokens';
 import { layout } from '../ui/layout';
 import { Tappable } from '../ui/Tappable';

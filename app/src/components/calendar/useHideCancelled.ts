@@ -1,4 +1,5 @@
-import { atom, useAtom } from 'jotai';
+import { atom, useSetAtom } from 'jotai';
+import { useAtomNow } from '@/hooks/useAtomNow';
 import { useAttempt } from '@/hooks/useAttempt';
 import { reportCrash } from '@/platform/crashReports';
 import { storage } from '@/platform/storage';
@@ -12,7 +13,8 @@ hiddenAtom.onMount = (setHidden) => {
 
 /** Whether the calendar leaves out cancelled orders. Each device remembers its own choice. */
 export function useHideCancelled(): [boolean, (hidden: boolean) => void] {
-  const [hidden, setHidden] = useAtom(hiddenAtom);
+  const hidden = useAtomNow(hiddenAtom);
+  const setHidden = useSetAtom(hiddenAtom);
   const attempt = useAttempt();
   return [
     hidden,

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { View } from '@/platform/primitives';
 import { SPACE } from '@/theme/tokens';
 import { FieldRow } from '../forms/FieldFrame';
 import { IconButton } from '../ui/IconButton';

@@ -135,7 +135,6 @@ function CustomerHistory({
         {isWide && buttons}
       </ScreenHeader>
       <TableContext value={columns}>
-        {' '}
         <RecordList
           maxWidth={WIDE_CONTENT_WIDTH}
           data={items}

@@ -1,9 +1,11 @@
 import type { TimelineEntry } from '@pbm/shared/history/joinTransfers';
 import { timelineOf } from '@pbm/shared/history/timeline';
 import type { Customer } from '@pbm/shared/records/types';
-import { useAtom } from 'jotai';
+import { useSetAtom } from 'jotai';
 import { useMemo, useState } from 'react';
 import { changesHiddenAtom } from '@/atoms/changesHidden';
+import { useAfterPaint } from '@/hooks/useAfterPaint';
+import { useAtomNow } from '@/hooks/useAtomNow';
 import { useAttempt } from '@/hooks/useAttempt';
 import { useMoney } from '@/hooks/useMoney';
 import { useToday } from '@/hooks/useToday';
@@ -12,6 +14,8 @@ import type { Studio } from '@/sync/Studio';
 import { historyFilter } from './filterHistory';
 import { findableOf } from './findableOf';
 import { pinnedOf, timelineItems, type HistoryItem } from './historyItems';
+
+const FIRST_ENTRIES = 40;
 
 export interface Timeline {
   items: HistoryItem[];
@@ -35,19 +39,22 @@ export function useTimeline(
   const { digits, format } = useMoney();
   const [query, setQuery] = useState<string | null>(null);
   const [isUnfolded, setUnfolded] = useState(false);
-  const [hidden, setHidden] = useAtom(changesHiddenAtom);
+  const hidden = useAtomNow(changesHiddenAtom);
+  const setHidden = useSetAtom(changesHiddenAtom);
 
   const lines = studio.list('activity', 'customerId', customer.id);
   const typed = query?.trim() ?? '';
   const isSearching = typed !== '';
   // A search also looks through hidden changes: finding nothing would say that it never happened.
   const showsChanges = !hidden || isSearching;
+  // The first frame has room for only the newest entries, so the older ones are placed after it.
+  const from = useAfterPaint() ? undefined : history.at(-FIRST_ENTRIES)?.date;
   const entries = useMemo(
     () => [
-      ...timelineOf(history, showsChanges ? lines : []),
+      ...timelineOf(history, showsChanges ? lines : [], from),
       ...pinnedOf(customer),
     ],
-    [history, showsChanges, lines, customer],
+    [history, showsChanges, lines, from, customer],
   );
   const findables = useMemo(() => {
     if (!isSearching) return null;

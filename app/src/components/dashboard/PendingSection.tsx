@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { Fragment, type ReactNode } from 'react';
-import { View } from 'react-native';
 import { LOCALE } from '@/platform/locale';
+import { View } from '@/platform/primitives';
 import type { Studio } from '@/sync/Studio';
 import { Button } from '../ui/Button';
 import { Column, layout } from '../ui/layout';

@@ -1,7 +1,8 @@
 import { router, type Href } from 'expo-router';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useTheme } from '@/hooks/useTheme';
+import { View } from '@/platform/primitives';
 import { RADIUS, SPACE } from '@/theme/tokens';
 import { Tappable } from '../ui/Tappable';
 import { ThemedText } from '../ui/ThemedText';

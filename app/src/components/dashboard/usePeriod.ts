@@ -6,7 +6,8 @@ import {
   type Period,
 } from '@pbm/shared/dashboard/period';
 import type { Day } from '@pbm/shared/dates/day';
-import { atom, useAtom } from 'jotai';
+import { atom, useSetAtom } from 'jotai';
+import { useAtomNow } from '@/hooks/useAtomNow';
 import { useToday } from '@/hooks/useToday';
 
 // The day in view stays as the period changes. Null is today, so that "this month" moves on at midnight.
@@ -25,7 +26,8 @@ interface ChosenPeriod {
 
 /** The period that the dashboard and the lists behind its tiles share. */
 export function usePeriod(): ChosenPeriod {
-  const [{ period, day }, setChoice] = useAtom(periodAtom);
+  const { period, day } = useAtomNow(periodAtom);
+  const setChoice = useSetAtom(periodAtom);
   const today = useToday();
   const range = periodRange(period, day ?? today);
 

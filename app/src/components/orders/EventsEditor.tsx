@@ -5,9 +5,9 @@ import {
   useFormContext,
   useWatch,
 } from 'react-hook-form';
-import { View } from 'react-native';
 import { currentTimeZone } from '@/platform/calendar';
 import { newId } from '@/platform/newId';
+import { View } from '@/platform/primitives';
 import { FieldFrame } from '../forms/FieldFrame';
 import { FieldGroup } from '../forms/FieldGroup';
 import { TextField } from '../forms/TextField';

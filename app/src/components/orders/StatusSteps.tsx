@@ -1,8 +1,9 @@
 import { ORDER_STEPS, type OrderStatus } from '@pbm/shared/records/kinds';
 import { ORDER_STATUS_LABELS } from '@pbm/shared/records/labels';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useTheme } from '@/hooks/useTheme';
+import { View } from '@/platform/primitives';
 import { RADIUS, SPACE } from '@/theme/tokens';
 import { layout } from '../ui/layout';
 import { ThemedText } from '../ui/ThemedText';

@@ -1,10 +1,10 @@
 import { numberLabel } from '@pbm/shared/records/labels';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { useMoney } from '@/hooks/useMoney';
 import { useSheet } from '@/hooks/useSheet';
 import { useStudio } from '@/hooks/useStudio';
 import { useToday } from '@/hooks/useToday';
+import { View } from '@/platform/primitives';
 import { MenuSheet, type MenuItem } from '../ui/MenuSheet';
 import { ThemedText } from '../ui/ThemedText';
 import { PaymentFormSheet } from './PaymentFormSheet';

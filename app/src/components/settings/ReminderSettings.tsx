@@ -1,9 +1,10 @@
 import type { User } from '@pbm/shared/records/types';
-import { useAtomValue } from 'jotai';
 import type { ReactNode } from 'react';
-import { Linking, View } from 'react-native';
+import { Linking } from 'react-native';
+import { useAtomNow } from '@/hooks/useAtomNow';
 import { useAttempt } from '@/hooks/useAttempt';
 import { useSheet } from '@/hooks/useSheet';
+import { View } from '@/platform/primitives';
 import { reminderPermissionAtom } from '@/reminders/reminderAtoms';
 import { Banner } from '../ui/Banner';
 import type { IconName } from '../ui/Icon';
@@ -18,7 +19,7 @@ import {
 import { SettingRow } from './SettingRow';
 
 export function ReminderSettings({ user }: { user: User }): ReactNode {
-  const permission = useAtomValue(reminderPermissionAtom);
+  const permission = useAtomNow(reminderPermissionAtom);
   const sheet = useSheet();
   const attempt = useAttempt();
 

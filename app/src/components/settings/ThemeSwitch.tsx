@@ -1,9 +1,9 @@
 import type { ThemeChoice } from '@pbm/shared/records/kinds';
 import type { User } from '@pbm/shared/records/types';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { useAttempt } from '@/hooks/useAttempt';
 import { useSession } from '@/hooks/useSession';
+import { View } from '@/platform/primitives';
 import { layout } from '../ui/layout';
 import { optionsOf, Segments } from '../ui/Segments';
 

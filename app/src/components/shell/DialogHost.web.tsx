@@ -1,5 +1,6 @@
-import { useAtom } from 'jotai';
+import { useSetAtom } from 'jotai';
 import { Modal, StyleSheet, View } from 'react-native';
+import { useAtomNow } from '@/hooks/useAtomNow';
 import { useTheme } from '@/hooks/useTheme';
 import { dialogAtom } from '@/platform/openDialog';
 import { useBackGuard } from '@/platform/useBackGuard';
@@ -9,7 +10,8 @@ import { ThemedText } from '../ui/ThemedText';
 import type * as Native from './DialogHost';
 
 export const DialogHost: typeof Native.DialogHost = () => {
-  const [dialog, setDialog] = useAtom(dialogAtom);
+  const dialog = useAtomNow(dialogAtom);
+  const setDialog = useSetAtom(dialogAtom);
   const { colors } = useTheme();
   const answer = (choice: number | null): void => {
     setDialog(null);

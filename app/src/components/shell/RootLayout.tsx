@@ -1,15 +1,17 @@
 import { SplashScreen } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import { Provider, useAtomValue, useStore } from 'jotai';
+import { Provider, useStore } from 'jotai';
 import { useEffect, type ReactNode } from 'react';
 import { useErrorBoundary } from 'react-error-boundary';
 import { sessionAtom, stageAtom } from '@/atoms/session';
+import { useAtomNow } from '@/hooks/useAtomNow';
 import { useSendSignOuts } from '@/hooks/useSendSignOuts';
 import { useSessionControls } from '@/hooks/useSessionControls';
 import { useRunningSync } from '@/hooks/useRunningSync';
 import { useTheme } from '@/hooks/useTheme';
 import { useFontsReady } from '@/platform/useFontsReady';
 import { GestureRoot } from '@/platform/GestureRoot';
+import '@/platform/startAtLaunch';
 import { layout } from '../ui/layout';
 import { CrashBoundary } from './CrashBoundary';
 import { DialogHost } from './DialogHost';
@@ -40,7 +42,7 @@ function SyncTriggers(): ReactNode {
 function Routes(): ReactNode {
   useResumeSession();
 
-  const stage = useAtomValue(stageAtom);
+  const stage = useAtomNow(stageAtom);
   const fontsReady = useFontsReady();
   const { scheme } = useTheme();
   const ready = stage !== 'starting' && fontsReady;

@@ -43,7 +43,7 @@ function Panes(): ReactNode {
   const desk = useDesk();
   const place = desk?.keepsList ? 'beside-list' : 'beside-tabs';
   return (
-    <View style={layout.fill}>
+    <View style={[layout.fill, layout.anchor]}>
       {state.routes.map(({ key, name }, index) => {
         const screen = descriptors[key]?.render();
         const covered = index !== state.index;

@@ -1,16 +1,19 @@
-import { useAtomValue } from 'jotai';
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { sheetAtom } from '@/atoms/overlays';
 import { userAtom } from '@/atoms/session';
+import { useAtomNow } from '@/hooks/useAtomNow';
 import { Reminders } from '@/reminders/Reminders';
 import { layout } from '../ui/layout';
 import { ScreenStack } from './ScreenStack';
 
 function UnderSheet({ children }: { children: ReactNode }): ReactNode {
-  const sheet = useAtomValue(sheetAtom);
+  const sheet = useAtomNow(sheetAtom);
+  // Changing it restyles the screen, which need not delay the sheet.
+  const hasOpened = useDeferredValue(sheet !== null);
   // `inert` is the web's way to keep focus out of what a sheet covers.
-  const covered = sheet ? { 'aria-hidden': true, inert: true } : null;
+  const covered =
+    sheet && hasOpened ? { 'aria-hidden': true, inert: true } : null;
   return (
     <>
       <View style={layout.fill} collapsable={false} {...covered}>
@@ -22,7 +25,7 @@ function UnderSheet({ children }: { children: ReactNode }): ReactNode {
 }
 
 export function StudioLayout(): ReactNode {
-  const user = useAtomValue(userAtom);
+  const user = useAtomNow(userAtom);
   if (!user) return null;
   return (
     <UnderSheet>

@@ -54,7 +54,7 @@ function Panes(): ReactNode {
 
   return (
     <>
-      <View style={layout.fill}>
+      <View style={[layout.fill, layout.anchor]}>
         {desk && <SideBar current={current} onOpen={open} />}
         {state.routes.map(
           ({ key, name }) => visited.includes(name) && paneOf(key, name),

@@ -1,7 +1,8 @@
-import { useAtom } from 'jotai';
+import { useSetAtom } from 'jotai';
 import { useEffect, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { lastTapAtom } from '@/atoms/overlays';
+import { useAtomNow } from '@/hooks/useAtomNow';
 
 const DOUBLE_TAP_MS = 450;
 const REACH = 28;
@@ -11,7 +12,8 @@ const REACH = 28;
  * on whatever has taken that place, such as Share after Save, and that cannot be undone.
  */
 export function TapShield(): ReactNode {
-  const [tap, setTap] = useAtom(lastTapAtom);
+  const tap = useAtomNow(lastTapAtom);
+  const setTap = useSetAtom(lastTapAtom);
   useEffect(() => {
     if (!tap) return;
     const timer = setTimeout(() => setTap(null), DOUBLE_TAP_MS);

@@ -1,8 +1,8 @@
 import { DefaultTheme, ThemeProvider } from 'expo-router';
-import { useAtomValue } from 'jotai';
 import { useEffect, useSyncExternalStore, type ReactNode } from 'react';
 import { Appearance } from 'react-native';
 import { themeChoiceAtom } from '@/atoms/session';
+import { useAtomNow } from '@/hooks/useAtomNow';
 import { ThemeContext, THEMES } from '@/hooks/useTheme';
 import { applyNativeScheme } from '@/platform/nativeScheme';
 
@@ -17,7 +17,7 @@ const systemScheme = (): 'light' | 'dark' =>
 
 /** Gives the chosen theme to the app's parts, the navigator and the system's own controls. */
 export function Themed({ children }: { children: ReactNode }): ReactNode {
-  const choice = useAtomValue(themeChoiceAtom);
+  const choice = useAtomNow(themeChoiceAtom);
   const system = useSyncExternalStore(onSystemChange, systemScheme);
   const theme = THEMES[choice === 'system' ? system : choice];
   const { colors } = theme;

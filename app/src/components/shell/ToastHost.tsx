@@ -1,9 +1,11 @@
-import { useAtom } from 'jotai';
+import { useSetAtom } from 'jotai';
 import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { toastAtom } from '@/atoms/overlays';
+import { useAtomNow } from '@/hooks/useAtomNow';
 import { useTheme } from '@/hooks/useTheme';
+import { View } from '@/platform/primitives';
 import { RADIUS, SPACE } from '@/theme/tokens';
 import { IconButton } from '../ui/IconButton';
 import { layout } from '../ui/layout';
@@ -16,7 +18,8 @@ const HEADER_HEIGHT = 64;
 
 /** Toasts show under the header, where neither the keyboard nor the pinned buttons are. */
 export function ToastHost(): ReactNode {
-  const [toast, setToast] = useAtom(toastAtom);
+  const toast = useAtomNow(toastAtom);
+  const setToast = useSetAtom(toastAtom);
   const { colors } = useTheme();
   const { top } = useSafeAreaInsets();
 

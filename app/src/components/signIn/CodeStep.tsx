@@ -1,9 +1,9 @@
 import { recordFromWire } from '@pbm/shared/records/wire';
 import { verifyRequest } from '@pbm/shared/schemas/signIn';
-import { useAtomValue } from 'jotai';
 import type { ReactNode } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { userAtom } from '@/atoms/session';
+import { useAtomNow } from '@/hooks/useAtomNow';
 import { useConfirm, type Question } from '@/hooks/useConfirm';
 import { useEditForm } from '@/hooks/useEditForm';
 import { useSessionControls } from '@/hooks/useSessionControls';
@@ -30,7 +30,7 @@ const OTHER_ACCOUNT: Question = {
 export function CodeStep({ request, onBack }: Props): ReactNode {
   const { serverUrl, email } = request;
   const { start } = useSessionControls();
-  const current = useAtomValue(userAtom);
+  const current = useAtomNow(userAtom);
   const confirm = useConfirm();
   const { methods, submit } = useEditForm({
     schema: verifyRequest,

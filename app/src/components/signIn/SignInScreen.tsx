@@ -1,7 +1,7 @@
-import { useAtomValue } from 'jotai';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useErrorBoundary } from 'react-error-boundary';
 import { deletedAccountAtom } from '@/atoms/session';
+import { useAtomNow } from '@/hooks/useAtomNow';
 import { readSignIn } from '@/hooks/useSessionControls';
 import { DEFAULT_SERVER } from '@/platform/defaultServer';
 import { Banner } from '../ui/Banner';
@@ -10,7 +10,7 @@ import { WelcomeFrame } from './WelcomeFrame';
 
 export function SignInScreen(): ReactNode {
   const [serverUrl, setServerUrl] = useState<string>();
-  const deletedAccount = useAtomValue(deletedAccountAtom);
+  const deletedAccount = useAtomNow(deletedAccountAtom);
   const { showBoundary } = useErrorBoundary();
   useEffect(() => {
     readSignIn()

@@ -1,12 +1,12 @@
-import { useAtomValue } from 'jotai';
 import type { ReactNode } from 'react';
 import { stageAtom } from '@/atoms/session';
+import { useAtomNow } from '@/hooks/useAtomNow';
 import { FirstSync } from '../sync/FirstSync';
 import { ConfirmCurrency } from './ConfirmCurrency';
 
 /** The steps between signing in and the studio. */
 export function WelcomeScreen(): ReactNode {
-  const stage = useAtomValue(stageAtom);
+  const stage = useAtomNow(stageAtom);
   if (stage === 'firstSync') return <FirstSync />;
   return stage === 'currency' ? <ConfirmCurrency /> : null;
 }

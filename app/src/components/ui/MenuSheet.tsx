@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { useSheet } from '@/hooks/useSheet';
+import { View } from '@/platform/primitives';
 import { SPACE } from '@/theme/tokens';
 import type { IconName } from './Icon';
 import { ListRow } from './ListRow';

@@ -43,6 +43,8 @@ const gaps = StyleSheet.create(
 export const layout = StyleSheet.create({
   // Without `minWidth`, a browser lets one long word push the rest of its row off the screen.
   fill: { flex: 1, minWidth: 0 },
+  /** For the parent of something that is positioned absolutely. */
+  anchor: { position: 'relative', zIndex: 0 },
   row: { flexDirection: 'row', alignItems: 'center' },
   wrap: { flexWrap: 'wrap' },
   padded: { paddingHorizontal: SPACE.md },

@@ -46,8 +46,6 @@ export function Text(props: TextProps): ReactNode {
   'use no memo';
   const attributes = attributesOf(props as ViewProps, 'text');
   if (!attributes) return <FullText {...props} />;
-  // A name in Arabic or Hebrew runs from the right.
-  attributes.dir = 'auto';
   if (props.role === 'heading') attributes['aria-level'] ??= 1;
   return createElement('div', attributes);
 }

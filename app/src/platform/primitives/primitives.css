@@ -1,6 +1,9 @@
-/* React Native's defaults. :where() has no weight, so any style of a component wins. */
+/*
+ * React Native's defaults. :where() has no weight, so any style of a component wins.
+ * `position: relative` is left out, since a browser paints and hit-tests each positioned element as a
+ * layer of its own. The parent of an absolute element takes `layout.anchor`.
+ */
 :where(.view, .text) {
-  position: relative;
   box-sizing: border-box;
   margin: 0;
   border: 0 solid;
@@ -8,7 +11,6 @@
 }
 
 :where(.view) {
-  z-index: 0;
   display: flex;
   flex: none;
   flex-direction: column;
@@ -29,6 +31,8 @@
     Helvetica,
     Arial,
     sans-serif;
+  /* A name in Arabic or Hebrew runs from the right. */
+  unicode-bidi: plaintext;
   text-align: start;
   white-space: pre-wrap;
   overflow-wrap: break-word;

@@ -1,8 +1,8 @@
 import { useStore, type Atom } from 'jotai';
 import { useCallback, useSyncExternalStore } from 'react';
 
-/** `useAtomValue` for what every row reads. Jotai's own renders each reader again once it has mounted. */
-export function useRowAtom<Value>(atom: Atom<Value>): Value {
+/** An atom's value. Jotai's own hooks render each reader again once it has mounted, and can show a change a frame late. */
+export function useAtomNow<Value>(atom: Atom<Value>): Value {
   const store = useStore();
   const subscribe = useCallback(
     (listener: () => void) => store.sub(atom, listener),

@@ -1,0 +1,2 @@
+// A phone runs every imported module at launch, so only the web twin has a list.
+export {};
