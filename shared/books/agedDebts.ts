@@ -1,7 +1,7 @@
-import { daysBetween, type Day } from '../dates/day';
-import { invoiceDues } from '../documents/invoiceDues';
+import { addDays, type Day } from '../dates/day';
+import { invoiceDues, type RowsOf } from '../documents/invoiceDues';
 import type { Milli } from '../money/amount';
-import type { BillingDocument, Payment } from '../records/types';
+import type { BillingDocument } from '../records/types';
 import { voidedOn, type BookTerms } from './BookRecords';
 
 export const AGE_LABELS = {
@@ -23,29 +23,34 @@ export interface Debt {
   amount: Milli;
 }
 
-const ageOf = (daysLate: number): Age =>
-  AGES[Math.max(0, Math.ceil(daysLate / 30))] ?? 'older';
+/** The earliest due date of each age on `day`, but the oldest. */
+const ageLimits = (day: Day): Day[] =>
+  [0, 30, 60, 90].map((late) => addDays(day, -late));
 
-/** What an issued invoice still needed at the end of `day`, whatever has been paid or voided since. */
+/** What the issued invoices still needed at the end of `day`, whatever has been paid or voided since. */
 export function debtsOn(
   day: Day,
-  invoice: BillingDocument,
-  rows: readonly Payment[],
+  issued: readonly BillingDocument[],
+  rowsOf: RowsOf,
   terms: BookTerms,
 ): Debt[] {
-  const voided = voidedOn(invoice, terms);
-  if (invoice.issueDate > day || (voided && voided <= day)) return [];
-  return invoiceDues(
-    { ...invoice, status: 'sent' },
-    rows.filter(({ date }) => date <= day),
-  )
-    .filter(({ left }) => left > 0)
-    .map(({ dueDate, left: amount }) => ({
-      invoice,
-      dueDate,
-      amount,
-      age: ageOf(daysBetween(dueDate, day)),
-    }));
+  const limits = ageLimits(day);
+  const debts: Debt[] = [];
+  for (const invoice of issued) {
+    const voided = voidedOn(invoice, terms);
+    if (invoice.issueDate > day || (voided && voided <= day)) continue;
+    const dues = invoiceDues(
+      invoice.status === 'void' ? { ...invoice, status: 'sent' } : invoice,
+      rowsOf(invoice.id).filter(({ date }) => date <= day),
+    );
+    for (const { dueDate, left: amount } of dues) {
+      if (amount <= 0) continue;
+      const age =
+        AGES[limits.findIndex((limit) => dueDate >= limit)] ?? 'older';
+      debts.push({ invoice, dueDate, amount, age });
+    }
+  }
+  return debts;
 }
 
 export function sumByAge(debts: readonly Debt[]): Record<Age, Milli> {

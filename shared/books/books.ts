@@ -75,9 +75,7 @@ export function booksFor(
       terms.digits,
     ),
     expenses: datedIn(expenses, range),
-    debts: issued.flatMap((each) =>
-      debtsOn(range.to, each, rowsOf(each.id), terms),
-    ),
+    debts: debtsOn(range.to, issued, rowsOf, terms),
   };
 }
 

@@ -2,6 +2,7 @@ import { datedIn, type DayRange } from '../dashboard/period';
 import { compareText } from '../dates/day';
 import { taxShare } from '../documents/documentTotal';
 import type { RowsOf } from '../documents/invoiceDues';
+import { sortByDay } from '../lists/sortByDay';
 import type { Milli } from '../money/amount';
 import { amountPaid } from '../payments/rowFigures';
 import type { BillingDocument, Payment } from '../records/types';
@@ -48,16 +49,16 @@ export function receiptsIn(
   digits: number,
 ): Receipt[] {
   const taxes = new Map<string, Milli>();
-  return datedIn(payments, range)
-    .filter(({ kind, undated }) => kind !== 'credit' && !undated)
-    .sort(inPayingOrder)
-    .map((row) => {
-      const invoice = row.documentId ? invoiceOf(row.documentId) : undefined;
-      if (invoice?.tax && !taxes.has(row.id)) {
-        for (const [id, tax] of taxByRow(invoice, rowsOf(invoice.id), digits)) {
-          taxes.set(id, tax);
-        }
+  const rows = datedIn(payments, range).filter(
+    ({ kind, undated }) => kind !== 'credit' && !undated,
+  );
+  return sortByDay(rows, ({ date }) => date, inPayingOrder).map((row) => {
+    const invoice = row.documentId ? invoiceOf(row.documentId) : undefined;
+    if (invoice?.tax && !taxes.has(row.id)) {
+      for (const [id, tax] of taxByRow(invoice, rowsOf(invoice.id), digits)) {
+        taxes.set(id, tax);
       }
-      return { row, invoice, tax: taxes.get(row.id) ?? 0 };
-    });
+    }
+    return { row, invoice, tax: taxes.get(row.id) ?? 0 };
+  });
 }
