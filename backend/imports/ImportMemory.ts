@@ -16,6 +16,12 @@ export interface ImportMemory {
   provisional: string[];
   /** The numbers by which payments name an invoice that has another. Release 0.2.0 kept none. */
   otherNumbers?: [number: string, invoiceId: string][];
+  /** Release 0.2.0 kept none, and none of what follows. */
+  importId?: string;
+  /** A restore lost the rest, and this was worked out from the import's records. */
+  isRecovered?: boolean;
+  /** Its invoices are open only because it does not say what was paid. */
+  lacksPaid?: boolean;
 }
 
 export const fingerprint = (...parts: (string | number | null)[]): string =>

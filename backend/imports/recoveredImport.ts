@@ -98,7 +98,7 @@ export function recoveredImport(
       totals: totalsChange(part(false), records, user, utcDay(createdAt)),
       undo: isSelfContained ? 'added' : 'none',
     },
-    memory: memoryOf(own),
+    memory: { ...memoryOf(own), importId: id, isRecovered: true },
     replaced: { customers: [], documents: [], payments: [] },
   };
 }

@@ -67,3 +67,10 @@ test.each([
   for (const file of [lost, next, lost]) await importFile(api, file);
   expect(await balances(api)).toEqual({ Ada });
 });
+
+test('payments that know their invoice by another number do not come twice', async () => {
+  const lost = PAYMENTS.replaceAll('A1', 'PX-7');
+  const { api } = await recovered(lost, LIST.replace('1000', '700'));
+  await importFile(api, lost);
+  expect(await balances(api)).toEqual({ Ada: '700.00 / 700.00 / 0.00' });
+});

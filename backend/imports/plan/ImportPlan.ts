@@ -34,6 +34,7 @@ export class ImportPlan {
   readonly documents: WorkingCopy<BillingDocument>;
   readonly payments: WorkingCopy<Payment>;
   readonly memory: ImportMemory = {
+    importId: this.id,
     entries: [],
     people: {},
     balanceDays: {},
@@ -46,6 +47,7 @@ export class ImportPlan {
 
   private readonly knownEntries: Set<string>;
   private readonly provisional: Set<string>;
+  private readonly memories: Map<string | undefined, ImportMemory>;
   private readonly balanceDays = new Map<string, Day>();
   private readonly occurrences = new Map<string, number>();
   private idCount = 0;
@@ -64,6 +66,7 @@ export class ImportPlan {
     this.payments = new WorkingCopy(records.payments);
     this.knownEntries = new Set(memories.flatMap(({ entries }) => entries));
     this.provisional = new Set(memories.flatMap((each) => each.provisional));
+    this.memories = new Map(memories.map((each) => [each.importId, each]));
     for (const { balanceDays } of memories) {
       for (const [given, day] of Object.entries(balanceDays)) {
         const id = this.customers.get(given)?.mergedInto ?? given;
@@ -117,6 +120,15 @@ export class ImportPlan {
 
   wasImported(key: string): boolean {
     return this.knownEntries.has(key);
+  }
+
+  /** What the earlier import that a record came with has kept. */
+  memoryOf({
+    importId,
+  }: {
+    importId: string | null;
+  }): ImportMemory | undefined {
+    return this.memories.get(importId ?? '');
   }
 
   remember(key: string): void {

@@ -6,6 +6,7 @@ import { fingerprint, type ImportMemory } from '../ImportMemory';
 import type { InvoiceEntry } from '../read/entries';
 import { fitPrice } from './fitPrice';
 import type { ImportPlan } from './ImportPlan';
+import { ListedNumbers } from './ListedNumbers';
 
 export type InvoiceFacts = Pick<
   InvoiceEntry,
@@ -61,19 +62,39 @@ export const isKnownByPayments = (
 ): boolean =>
   isMadeForPayments(plan, invoice) && invoice.updatedAt === invoice.createdAt;
 
+/** True for an invoice that an earlier import had from a list of invoices. */
+export const isFromList = (
+  plan: ImportPlan,
+  invoice: BillingDocument,
+): boolean =>
+  invoice.importId !== null &&
+  invoice.importId !== plan.id &&
+  !invoice.broughtForward &&
+  !isMadeForPayments(plan, invoice);
+
 // A spreadsheet drops the zeros of 000005, and a payment may name it as #5.
 export const looseKey = (number: string): string =>
   number.toLowerCase().replace(/^[#\s0]+/, '');
 
 /** Writes invoices into a plan, and finds them by number. */
 export class InvoiceBook {
+  /** Of earlier lists, and of this file. */
+  readonly listed: ListedNumbers;
   private readonly plan: ImportPlan;
   private readonly byNumber = new Map<string, string>();
   private readonly byLooseNumber = new Map<string, string>();
   private readonly serials = { BF: 0, IMP: 0 };
 
-  constructor(plan: ImportPlan, memories: ImportMemory[]) {
+  constructor(
+    plan: ImportPlan,
+    memories: ImportMemory[],
+    entries: InvoiceEntry[],
+  ) {
     this.plan = plan;
+    this.listed = new ListedNumbers([
+      ...plan.documents.all().filter((each) => isFromList(plan, each)),
+      ...entries,
+    ]);
     for (const [number, id] of memories.flatMap(
       (each) => each.otherNumbers ?? [],
     )) {

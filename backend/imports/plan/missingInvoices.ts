@@ -9,7 +9,7 @@ import type { ImportPlan } from './ImportPlan';
 import {
   bareInvoice,
   isKnownByPayments,
-  isMadeForPayments,
+  isFromList,
   looseKey,
   type InvoiceBook,
 } from './InvoiceBook';
@@ -79,12 +79,9 @@ export function unnamedInvoices(
     .ofCustomer(customerId)
     .filter(
       (each) =>
-        each.importId &&
-        each.importId !== plan.id &&
+        isFromList(plan, each) &&
         isLiveInvoice(each) &&
         each.status !== 'draft' &&
-        !each.broughtForward &&
-        !isMadeForPayments(plan, each) &&
         !named.has(looseKey(each.number ?? '')),
     );
 }
@@ -129,7 +126,10 @@ export function settleMissingInvoices(
     const paid = sumOfKind(group, 'payment');
     const doubt = doubts.get(group);
     if (paid === 0 && sumOfKind(group, 'credit') === 0 && !doubt) continue;
-    if (!invoice && paid <= unclaimed) unclaimed -= paid;
+    const firstDay = group[0]?.date ?? '';
+    const isNewMoney =
+      firstDay > balanceDay && book.listed.endBefore(number, firstDay);
+    if (!invoice && !isNewMoney && paid <= unclaimed) unclaimed -= paid;
     else if (doubt) for (const entry of group) inDoubt.set(entry, doubt);
     else inferInvoice(plan, book, customerId, group);
   }

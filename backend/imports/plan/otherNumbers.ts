@@ -6,17 +6,47 @@ import type { BillingDocument, Payment } from '@pbm/shared/records/types';
 import type { InvoiceEntry, MoneyEntry } from '../read/entries';
 import type { ImportPlan } from './ImportPlan';
 import {
+  isFromList,
   isKnownByPayments,
   isMadeForPayments,
   type InvoiceBook,
 } from './InvoiceBook';
+import { shapeOf } from './ListedNumbers';
+import type { Named, PaidBefore } from './nearbyPayments';
 import { isStandIn } from './OpenInvoice';
-import { pairByMoney, seriesOf } from './pairByMoney';
+import { pairByMoney } from './pairByMoney';
 import { sumOfKind } from './placeOnInvoice';
 
-function spanOf(days: Day[], otherwise: Day): { firstDay: Day; lastDay: Day } {
-  days.sort(compareText);
-  return { firstDay: days[0] ?? otherwise, lastDay: days.at(-1) ?? otherwise };
+/** Where payments stand, in time and in the lists' series. */
+function placeOf(
+  { listed }: InvoiceBook,
+  number: string,
+  days: Day[],
+  otherwise: Day,
+): Omit<Named, 'paid' | 'canMove'> {
+  const [firstDay = otherwise] = days.sort(compareText);
+  return {
+    firstDay,
+    lastDay: days.at(-1) ?? otherwise,
+    series: listed.seriesOf(number),
+    isAfterLists: listed.endBefore(number, firstDay),
+  };
+}
+
+function paidBefore(
+  plan: ImportPlan,
+  customerId: string,
+  rowsOf: ReturnType<typeof rowsByInvoice>,
+): PaidBefore {
+  const latest: PaidBefore = new Map();
+  for (const invoice of plan.documents.ofCustomer(customerId)) {
+    if (!isFromList(plan, invoice)) continue;
+    const paid = sumBy(rowsOf.get(invoice.id) ?? [], (row) =>
+      row.kind === 'payment' && !isStandIn(plan, row) ? row.amount : 0,
+    );
+    latest.set(paid, later(latest.get(paid) ?? '', invoice.issueDate));
+  }
+  return latest;
 }
 
 /** Makes one invoice of several, under the first one's id. Later payments find it by any of their numbers. */
@@ -61,9 +91,12 @@ export function invoicesPaidEarlier(
         return {
           ...entry,
           entry,
-          series: seriesOf(entry.number),
+          series: shapeOf(entry.number),
           paid: kept - refunded,
           open: Math.max(0, total - kept - credited),
+          openUntil: entry.isPaidStated
+            ? book.listed.lastDayOf(entry.number)
+            : '',
         };
       }),
     made.map((invoice) => {
@@ -74,14 +107,16 @@ export function invoicesPaidEarlier(
         rows,
         paid,
         number: invoice.number ?? '',
-        series: seriesOf(invoice.number ?? ''),
         canMove: isKnownByPayments(plan, invoice) && credited === 0,
-        ...spanOf(
+        ...placeOf(
+          book,
+          invoice.number ?? '',
           rows.map(({ date }) => date),
           invoice.issueDate,
         ),
       };
     }),
+    paidBefore(plan, made[0].customerId, rowsOf),
   );
   for (const [{ entry }, named] of pairs) {
     found.set(entry, { invoice: joinInvoices(plan, book, named) });
@@ -125,11 +160,14 @@ export function invoicesListedEarlier(
       ? {
           ...invoice,
           invoice,
-          series: seriesOf(invoice.number ?? ''),
+          series: shapeOf(invoice.number ?? ''),
           number: invoice.number ?? '',
           paid,
           open,
           paidOn: paidOn || null,
+          openUntil: plan.memoryOf(invoice)?.lacksPaid
+            ? ''
+            : book.listed.lastDayOf(invoice.number ?? ''),
         }
       : [];
   });
@@ -139,13 +177,15 @@ export function invoicesListedEarlier(
       group,
       number: group[0]?.invoiceNumber ?? '',
       paid: sumOfKind(group, 'payment'),
-      series: seriesOf(group[0]?.invoiceNumber ?? ''),
       canMove: true,
-      ...spanOf(
+      ...placeOf(
+        book,
+        group[0]?.invoiceNumber ?? '',
         group.flatMap(({ date }) => date ?? []),
         plan.today,
       ),
     })),
+    paidBefore(plan, unnamed[0].customerId, rowsOf),
   );
   for (const [{ invoice }, named] of pairs) {
     for (const { number, group } of named) {

@@ -5,7 +5,7 @@ import type { CustomerMoney } from './CustomerMoney';
 import type { OpenInvoice } from './OpenInvoice';
 
 /** A list of payments may date money this much later than the list of invoices does. */
-const CLEARING_DAYS = 7;
+export const CLEARING_DAYS = 7;
 
 /** Invoices, oldest first. One that has no room for an entry has none for those after it. */
 class Queue {

@@ -66,14 +66,13 @@ function* steps(
       plan.skip(person, `${customer?.name} is here already.`);
     yield;
   }
-  const book = new InvoiceBook(plan, account.memories);
+  const isPaidStated = file.invoices.some((each) => each.isPaidStated);
+  if (file.invoices.length > 0 && !isPaidStated) plan.memory.lacksPaid = true;
+  const book = new InvoiceBook(plan, account.memories, file.invoices);
   yield* planBalances(plan, book, matcher, file.balances);
   yield* planInvoices(plan, book, matcher, file.invoices);
   yield* planMoney(plan, book, matcher, file.money);
-  yield* reduceBalances(
-    plan,
-    file.invoices.some((each) => each.isPaidStated),
-  );
+  yield* reduceBalances(plan, isPaidStated);
   yield* settleStatuses(plan);
 }
 

@@ -44,13 +44,15 @@ export function recordedAlready(
       invoiceNumber && kind !== 'tip'
         ? book.find(invoiceNumber, customerId)?.id
         : null;
+    // A restore also loses the other numbers by which payments knew their invoices.
+    const fits = (row: Payment): boolean =>
+      row.documentId === null ||
+      row.documentId === invoiceId ||
+      (invoiceId === undefined && plan.memoryOf(row)?.isRecovered === true);
     const at = candidates.findIndex(
       (parts) =>
         !parts.some((row) => used.has(row)) &&
-        (invoiceId === null ||
-          parts.some(
-            ({ documentId }) => documentId === null || documentId === invoiceId,
-          )),
+        (invoiceId === null || parts.some(fits)),
     );
     if (at < 0) return false;
     for (const row of candidates.splice(at, 1).flat()) used.add(row);
