@@ -89,7 +89,7 @@ export function randomMoneyEdit(studio: Studio, random: Random): Edit[] {
     // The customer has nothing of the kind that this action needs.
     if (error instanceof RangeError) return transfer();
     // The sheet refuses to take a transfer below what is on a void invoice.
-    if (error instanceof Error && error.name === 'Refusal') return transfer();
+    if (/is on a void invoice/.test(String(error))) return transfer();
     throw error;
   }
 }
