@@ -31,13 +31,6 @@ test.each([
     '1001',
   ],
   [
-    'the total of an invoice that the list has as unpaid',
-    list('1001,Ada,2025-01-10,1000,0,'),
-    payments('2025-01-20,Ada,88231,1000'),
-    '1000 1000 0 0 0',
-    '1001',
-  ],
-  [
     'one of several equal amounts',
     list(
       '1001,Ada,2025-01-10,100,100,2025-01-12',
@@ -117,16 +110,20 @@ test.each([
   },
 );
 
-test('a payment in doubt is left out, and taken once it names no other number', async () => {
-  const account = new Account();
-  await account.take(...list('1001,Ada,2025-01-10,1000,0,'));
-  expect(
-    (await account.take(...payments('2025-01-20,Ada,PX-7,400'))).reasons,
-  ).toEqual([expect.stringMatching(/PX-7 is not here.*invoice 1001/)]);
-  expect(account.totals()).toBe('1000 0 1000 0 0');
-  await account.take(...payments('2025-01-20,Ada,,400'));
-  expect(account.totals()).toBe('1000 400 600 0 0');
-});
+test.each([400, 1000])(
+  'a payment of %i on what the list has as unpaid is left out, and taken once it names no other number',
+  async (amount) => {
+    const account = new Account();
+    await account.take(...list('1001,Ada,2025-01-10,1000,0,'));
+    expect(
+      (await account.take(...payments(`2025-01-20,Ada,PX-7,${amount}`)))
+        .reasons,
+    ).toEqual([expect.stringMatching(/PX-7 is not here.*invoice 1001/)]);
+    expect(account.totals()).toBe('1000 0 1000 0 0');
+    await account.take(...payments(`2025-01-20,Ada,,${amount}`));
+    expect(account.totals()).toBe(`1000 ${amount} ${1000 - amount} 0 0`);
+  },
+);
 
 test('nothing doubles for a school with hundreds of invoices on one day', async () => {
   const pupils = [...Array(300).keys()];

@@ -124,6 +124,11 @@ test.each([
     payments('PX-3,2025-03-01'),
   ],
   [
+    'one on a list of open invoices, which lacks the one that was paid',
+    list('1001,2025-01-10,0,'),
+    payments('PX-2,2025-02-15'),
+  ],
+  [
     'an old debt, with paid invoices in between',
     list(`1,${day(0)},0,`, `2,${day(5)},500,${day(5, 2)}`),
     payments(`PX-2,${day(5, 2)}`, `PX-3,${day(6, 2)}`),

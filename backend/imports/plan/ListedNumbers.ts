@@ -57,11 +57,6 @@ export class ListedNumbers {
       : null;
   }
 
-  /** The date of the last invoice that is listed with this shape of number. */
-  lastDayOf(number: string): Day {
-    return this.series.get(shapeOf(number))?.lastDay ?? '';
-  }
-
   /** True where a series went on to this number, first paid on `day`, after its lists end. */
   endBefore(number: string, day: Day): boolean {
     const series = this.series.get(this.seriesOf(number) ?? '');

@@ -13,8 +13,8 @@ export interface Listed {
   paid: Milli;
   open: Milli;
   paidOn: Day | null;
-  /** The list shows that the rest was still unpaid on this day, or else it is empty. */
-  openUntil: Day;
+  /** False where the list does not say what was paid. */
+  isPaidStated: boolean;
 }
 
 /** The payments that name one number, which no list has. */

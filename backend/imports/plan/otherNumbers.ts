@@ -94,9 +94,6 @@ export function invoicesPaidEarlier(
           series: shapeOf(entry.number),
           paid: kept - refunded,
           open: Math.max(0, total - kept - credited),
-          openUntil: entry.isPaidStated
-            ? book.listed.lastDayOf(entry.number)
-            : '',
         };
       }),
     made.map((invoice) => {
@@ -165,9 +162,7 @@ export function invoicesListedEarlier(
           paid,
           open,
           paidOn: paidOn || null,
-          openUntil: plan.memoryOf(invoice)?.lacksPaid
-            ? ''
-            : book.listed.lastDayOf(invoice.number ?? ''),
+          isPaidStated: !plan.memoryOf(invoice)?.lacksPaid,
         }
       : [];
   });

@@ -33,7 +33,6 @@ function isInTime(
   const [last, settled] = [found.at(-1), settledOn(invoice)];
   if (!last) return false;
   if (settled) return endsAbout(settled, last);
-  if (amount > invoice.paid && last.lastDay < invoice.openUntil) return false;
   const lastPaid = paidBefore.get(amount) ?? '';
   const expected = later(later(issueDate, dueDate), paidOn ?? '');
   return lastPaid <= issueDate || last.lastDay <= addDays(expected, MONTH_DAYS);
@@ -91,8 +90,9 @@ export function pairByMoney<L extends Listed, N extends Named>(
     const kept = new Set<N>();
     for (const { invoice, since } of withNearby(unpaired(paidOf), left))
       for (const each of since) if (each.paid === invoice.paid) kept.add(each);
+    // A debt that a list shows is never settled on the strength of an amount alone.
     pairUp(
-      ({ open }) => open > 0,
+      ({ open, isPaidStated }) => open > 0 && !isPaidStated,
       ({ paid, open }) => paid + open,
       kept,
     );
