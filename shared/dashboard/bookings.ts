@@ -1,5 +1,6 @@
 import { shootsAhead, shootsUntil, type Shoot } from '../calendar/eventsIn';
 import { addDays, localDay, type Instant } from '../dates/day';
+import { newestFirst } from '../lists/newestFirst';
 import { isBooking } from '../orders/orderStatus';
 import type { Order } from '../records/types';
 import { datedIn, type DayRange } from './period';
@@ -9,7 +10,7 @@ export interface Bookings {
   soon: Order[];
   /** With an event still to come, soonest first; then those booked with no date yet. */
   upcoming: Order[];
-  /** Taken in the chosen period. */
+  /** Taken in the chosen period, newest first. */
   taken: Order[];
 }
 
@@ -18,6 +19,9 @@ const SOON_DAYS = 30;
 const ordersOf = (shoots: readonly Shoot[]): Order[] => [
   ...new Set(shoots.map(({ order }) => order)),
 ];
+
+const latestTaken = (orders: readonly Order[]): Order[] =>
+  newestFirst(orders, (order) => order);
 
 export function bookings(
   orders: readonly Order[],
@@ -31,7 +35,7 @@ export function bookings(
   );
   return {
     soon: ordersOf(shootsUntil(ahead, addDays(localDay(now), SOON_DAYS))),
-    upcoming: ordersOf(ahead).concat(undated),
-    taken: datedIn(booked, period),
+    upcoming: ordersOf(ahead).concat(latestTaken(undated)),
+    taken: latestTaken(datedIn(booked, period)),
   };
 }

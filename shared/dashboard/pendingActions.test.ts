@@ -115,7 +115,7 @@ test('a booking is an order that is booked or later, counted once', async () => 
   await book('Far', { events: events(31) });
   await book('Twice', { events: events(3, 30), date: TODAY });
   await book('Undated', {});
-  await book('Past', { events: events(-1), date: TODAY });
+  await book('Past', { events: events(-1), date: addDays(TODAY, 1) });
   await book('Enquiry', { events: events(1), status: 'enquiry', date: TODAY });
   const halfShot = await book('Half shot', { events: events(-9, 1) });
   await studio.update('orders', halfShot.id, { status: 'shot' });
@@ -132,7 +132,7 @@ test('a booking is an order that is booked or later, counted once', async () => 
   ).toEqual([
     ['Half shot', 'Twice', 'Far', 'Undated'],
     ['Half shot', 'Twice'],
-    ['Twice', 'Past'],
+    ['Past', 'Twice'],
   ]);
 });
 
