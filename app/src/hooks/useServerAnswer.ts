@@ -31,5 +31,12 @@ export function useServerAnswer<Answer>(
     return () => void (isCurrent = false);
   }, [online, tries]);
 
-  return { ...outcome, askAgain: () => setTries((count) => count + 1) };
+  return {
+    ...outcome,
+    askAgain() {
+      // The old problem goes, or Retry would seem to do nothing until the server answers.
+      setOutcome(({ answer }) => ({ answer }));
+      setTries((count) => count + 1);
+    },
+  };
 }

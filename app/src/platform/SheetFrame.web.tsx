@@ -1,9 +1,9 @@
 import {
   useDeferredValue,
   useEffect,
+  useEffectEvent,
   useRef,
   useState,
-  type KeyboardEvent,
 } from 'react';
 import { DIALOG_WIDTH, RADIUS } from '@/theme/tokens';
 import { View } from './primitives';
@@ -24,11 +24,22 @@ const DIALOG = {
   borderRadius: RADIUS.panel,
 } as const;
 
+let firstOpener: Element | null = null;
+
+/** A sheet that takes another's place gives the focus back to what opened the first. */
+function findOpener(): Element | null {
+  if (!document.querySelector('.sheet')) firstOpener = document.activeElement;
+  return firstOpener;
+}
+
+const isTopmost = (dialog: Element | null): boolean =>
+  [...document.querySelectorAll('[aria-modal]')].at(-1) === dialog;
+
 export const SheetFrame: typeof Native.SheetFrame = (props) => {
   const { title, scrim, style, topInset, onRequestClose, children } = props;
   const dialog = useRef<HTMLDivElement>(null);
   const isWide = useIsWide();
-  const [opener] = useState(() => document.activeElement);
+  const [opener] = useState(findOpener);
 
   // Moving the focus is slow enough to delay the first frame.
   const hasOpened = useDeferredValue(true, false);
@@ -43,13 +54,16 @@ export const SheetFrame: typeof Native.SheetFrame = (props) => {
   }, [hasOpened, opener]);
 
   // On release, as a Modal does it, so that one press never closes both.
-  function closeOnEscape(event: KeyboardEvent<HTMLElement>): void {
-    const { key, target, currentTarget } = event;
-    // Keys pressed in a picker over the sheet also arrive here.
-    if (key !== 'Escape' || !currentTarget.contains(target as Node)) return;
+  const closeOnEscape = useEffectEvent((event: KeyboardEvent) => {
+    if (event.key !== 'Escape' || !isTopmost(dialog.current)) return;
     event.stopPropagation();
     onRequestClose();
-  }
+  });
+  // On the window, since a tap or a button that goes away leaves the focus outside the sheet.
+  useEffect(() => {
+    addEventListener('keyup', closeOnEscape, true);
+    return () => removeEventListener('keyup', closeOnEscape, true);
+  }, []);
 
   return (
     <div
@@ -60,7 +74,6 @@ export const SheetFrame: typeof Native.SheetFrame = (props) => {
       tabIndex={-1}
       className="view sheet"
       style={{ paddingTop: topInset, paddingBottom: isWide ? topInset : 0 }}
-      onKeyUp={closeOnEscape}
     >
       <div
         className="sheet-scrim"

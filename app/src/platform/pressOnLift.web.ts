@@ -9,6 +9,7 @@ const AFTER_SCROLL_MS = 200;
 
 let down: { x: number; y: number; at: number } | null = null;
 let scrolledAt = -Infinity;
+let usesTouch = false;
 
 function follow({ touches, type, timeStamp }: TouchEvent): void {
   const touch = touches.length === 1 ? touches[0] : undefined;
@@ -33,6 +34,7 @@ function lift(event: TouchEvent): void {
   if (!control?.matches('.press-target:enabled')) return;
 
   event.preventDefault();
+  usesTouch = true;
   // The browser's own tap would also leave the field, and so close the keyboard.
   if (document.activeElement instanceof HTMLElement)
     document.activeElement.blur();
@@ -46,6 +48,12 @@ function lift(event: TouchEvent): void {
   );
 }
 
+// Having seen no press, the browser would ring the button that a dialog then focuses, as for a keyboard.
+function markFocus({ target }: FocusEvent): void {
+  if (target instanceof Element)
+    target.toggleAttribute('data-by-touch', usesTouch);
+}
+
 const WATCHING = { capture: true, passive: true };
 addEventListener('touchstart', follow, WATCHING);
 addEventListener('touchmove', follow, WATCHING);
@@ -54,4 +62,6 @@ addEventListener(
   ({ timeStamp }) => (scrolledAt = timeStamp),
   WATCHING,
 );
+addEventListener('keydown', () => (usesTouch = false), WATCHING);
+addEventListener('focusin', markFocus, WATCHING);
 addEventListener('touchend', lift, { passive: false });
