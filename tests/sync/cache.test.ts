@@ -216,3 +216,35 @@ test('revenue from stored sums agrees with the payments, also under unsent edits
   await phone.restart();
   expect(expectAgreement()).not.toEqual(before);
 });
+
+test('outstanding from stored figures agrees with the records, also under unsent edits', async () => {
+  const phone = await reopenedWith(pageOf(user, records));
+  function expectAgreement() {
+    const { studio } = phone;
+    const quick = studio.outstanding();
+    const owed = studio
+      .all('customers')
+      .map(({ id }) => customerTotals(studio.recordsOf(id), user, TODAY))
+      .filter(({ outstanding }) => outstanding > 0);
+    expect(quick).toEqual({
+      total: sumBy(owed, ({ outstanding }) => outstanding),
+      customerCount: owed.length,
+    });
+    return quick;
+  }
+  const before = expectAgreement();
+  await phone.sync.save(
+    ...newJob(100).edits,
+    remove({ resource: 'payments', id: records.payments[0].id }),
+  );
+  expect(expectAgreement().customerCount).toBe(before.customerCount + 1);
+  await phone.restart();
+  expectAgreement();
+  await phone.sync.save({
+    op: 'update',
+    resource: 'me',
+    id: user.id,
+    body: { defaultTaxRate: 20 },
+  });
+  expectAgreement();
+});

@@ -34,8 +34,10 @@ export function DashboardScreen(): ReactNode {
   const isRead = useIsAllRead();
   const isNew =
     studio.all('catalog').length === 0 &&
-    (studio.all('customers').length === 0 ||
-      (isRead && studio.all('orders').length === 0));
+    (isRead
+      ? studio.all('orders').length === 0
+      : studio.outstanding().total === 0 &&
+        studio.all('customers').length === 0);
   const settled = useDeferredValue(studio);
   const tax = isRead ? taxReceived(settled, range) : 0;
   const pending = isRead && <PendingSection studio={settled} />;

@@ -61,16 +61,20 @@ export class CustomerList {
   private readonly figures: Map<string, CustomerFigures>;
   private readonly totals = new Map<string, CustomerTotals>();
   private readonly entries = new Map<string, Entry>();
+  /** The customers whom `figures` may lack. Null where it may lack any. */
+  private withoutFigures: Set<string> | null;
   private sorted: Entry[] | null = null;
   private today: Day = '';
 
   constructor(source: Source, storedFigures: Map<string, CustomerFigures>) {
     this.source = source;
     this.figures = storedFigures;
+    this.withoutFigures = storedFigures.size > 0 ? new Set() : null;
   }
 
   moneyChanged(customerId: string): void {
     this.figures.delete(customerId);
+    this.withoutFigures?.add(customerId);
     this.totals.delete(customerId);
     const entry = this.entries.get(customerId);
     if (entry) entry.row = null;
@@ -79,6 +83,7 @@ export class CustomerList {
 
   settingsChanged(): void {
     this.figures.clear();
+    this.withoutFigures = null;
     this.forgetTotals();
   }
 
@@ -101,15 +106,20 @@ export class CustomerList {
     return getOrAdd(this.totals, id, () => totalsOn(this.figuresOf(id), today));
   }
 
-  // The first screen shows this, so it sorts no names and looks at no due dates.
+  // The first screen shows this, so it reads no record while the stored figures hold.
   outstanding(): Outstanding {
+    const missing =
+      this.withoutFigures ?? this.source.all('customers').map(({ id }) => id);
+    for (const id of missing) this.figuresOf(id);
+    this.withoutFigures = new Set();
+
     const sum = { total: 0, customerCount: 0 };
-    for (const customer of this.source.all('customers')) {
-      const owed = outstandingIn(this.figuresOf(customer.id));
-      if (owed <= 0 || !isUnmerged(customer)) continue;
+    this.figures.forEach((figures) => {
+      const owed = outstandingIn(figures);
+      if (owed <= 0) return;
       sum.total += owed;
       sum.customerCount++;
-    }
+    });
     return sum;
   }
 

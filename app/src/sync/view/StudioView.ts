@@ -76,11 +76,12 @@ export class StudioView {
 
   /** Does the work that opening put off, so that a later screen need not. It ends early on finding damage. */
   *prepareInSteps(): Generator<unknown> {
-    yield this.customers.inNameOrder();
     for (const step of this.replica.parseInSteps()) {
       if (this.replica.damaged) return;
       yield step;
     }
+    // Last, since it is one long step, which must not come before the first frame.
+    yield this.customers.inNameOrder();
   }
 
   studio(isPending: Studio['isPending']): Studio {
