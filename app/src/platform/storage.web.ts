@@ -1,20 +1,7 @@
-import { openDB, type DBSchema, type IDBPDatabase } from 'idb';
 import type { KeyValueStorage, Tabs } from '../sync/KeyValueStorage';
+import { database, NAME, readValues } from './browserStorage/database';
+import { takeReadAtLaunch } from './browserStorage/readAtLaunch';
 import type * as Native from './storage';
-
-const NAME = 'photographer-business-manager';
-
-interface Schema extends DBSchema {
-  values: { key: string; value: string };
-}
-
-let opened: Promise<IDBPDatabase<Schema>> | undefined;
-
-const database = (): Promise<IDBPDatabase<Schema>> =>
-  (opened ??= openDB<Schema>(NAME, 1, {
-    upgrade: (created) => void created.createObjectStore('values'),
-    terminated: () => (opened = undefined),
-  }));
 
 let ownChannel: BroadcastChannel | undefined;
 
@@ -43,11 +30,8 @@ export const storage: KeyValueStorage = {
       'values',
       IDBKeyRange.bound(prefix, `${prefix}\uffff`),
     ),
-  async read(keys) {
-    const { store } = (await database()).transaction('values');
-    const values = await Promise.all(keys.map((key) => store.get(key)));
-    return values.map((value) => value ?? null);
-  },
+  read: readValues,
+  takeReadAtLaunch,
   async write(key, value) {
     // By default a browser reports a write as done before it is on the disk.
     const { store, done } = (await database()).transaction(

@@ -1,6 +1,6 @@
 import type { Instant } from '@pbm/shared/dates/day';
 import type { User } from '@pbm/shared/records/types';
-import type { KeyValueStorage } from '../KeyValueStorage';
+import type { KeyValueStorage, Line } from '../KeyValueStorage';
 import {
   decodeBucket,
   encodeBucket,
@@ -81,11 +81,7 @@ export class CacheStore {
     const reading = isOutdated(manifest) ? ifOutdated : undefined;
     const user = (reading?.('me', manifest.user) ?? manifest.user) as User;
     try {
-      const parts = await this.storage.read(this.keysOf(buckets));
-      if (parts.includes(null)) throw new Error('A bucket is missing');
-      const stored = buckets.map(([, count]) =>
-        decodeBucket(parts.splice(0, count).join('')),
-      );
+      const stored = (await this.readLines(buckets)).map(decodeBucket);
       return new Replica(user, buckets.length, stored, reading);
     } catch {
       return Object.assign(new Replica(user), { damaged: true });
@@ -117,14 +113,36 @@ export class CacheStore {
 
   /** Frees replaced buckets, and those of a commit that never ended. */
   async sweep(manifest: Manifest | null): Promise<void> {
-    const live = new Set(this.keysOf(manifest?.buckets ?? []));
+    const live = new Set(this.keysOf(manifest?.buckets ?? []).flat());
     const keys = await this.storage.keys(this.bucketPrefix);
     const dead = keys.filter((key) => !live.has(key));
     if (dead.length > 0) await this.storage.remove(dead);
   }
 
-  private keysOf(buckets: readonly BucketRef[]): string[] {
-    return buckets.flatMap(([revision, parts], bucket) =>
+  private async readLines(buckets: readonly BucketRef[]): Promise<Line[][]> {
+    // A bucket's key names its revision, so what was read earlier cannot be stale.
+    const early = await this.storage.takeReadAtLaunch?.();
+    const alreadyRead = ([key = '', ...more]: string[]): Line[] | undefined =>
+      more.length === 0 ? early?.get(key) : undefined;
+
+    const groups = this.keysOf(buckets);
+    const parts = await this.storage.read(
+      groups.filter((keys) => !alreadyRead(keys)).flat(),
+    );
+    if (parts.includes(null)) throw new Error('A bucket is missing');
+    return groups.map(
+      (keys) =>
+        alreadyRead(keys) ??
+        parts
+          .splice(0, keys.length)
+          .join('')
+          .split('\n')
+          .map((line) => () => line),
+    );
+  }
+
+  private keysOf(buckets: readonly BucketRef[]): string[][] {
+    return buckets.map(([revision, parts], bucket) =>
       Array.from({ length: parts }, (_, part) =>
         this.key(bucket, revision, part),
       ),

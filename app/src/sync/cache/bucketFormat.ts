@@ -9,6 +9,7 @@ import {
 } from '@pbm/shared/records/resources';
 import type { User } from '@pbm/shared/records/types';
 import type { Change } from '@pbm/shared/writes/write';
+import type { Line } from '../KeyValueStorage';
 import { figuresOf, type FigureSource } from './figuresOf';
 import { hashText } from './hashText';
 import { RecordIndex } from './RecordIndex';
@@ -27,7 +28,7 @@ interface BucketHead {
 }
 
 export interface StoredBucket extends BucketHead {
-  lines: string[];
+  lines: Line[];
 }
 
 /** A bucket's records and removals, by `recordKey`. */
@@ -57,9 +58,8 @@ export function encodeBucket(contents: BucketContents, user: User): string {
   return [JSON.stringify(head), ...lines].join('\n');
 }
 
-export function decodeBucket(text: string): StoredBucket {
-  const [head = '', ...lines] = text.split('\n');
-  return { ...(JSON.parse(head) as BucketHead), lines };
+export function decodeBucket([head, ...lines]: Line[]): StoredBucket {
+  return { ...(JSON.parse(head?.() ?? '') as BucketHead), lines };
 }
 
 export const bucketOf = (key: string, bucketCount: number): number =>
