@@ -102,17 +102,19 @@ export function pendingActions(
 ): PendingActions {
   return {
     overdue: overdueInvoices(documents, rowsOf, today),
-    notSent: documents
-      .filter(
+    notSent: earliestDueFirst(
+      documents.filter(
         ({ kind, status, dueDate, instalments }) =>
           kind === 'invoice' &&
           status === 'draft' &&
           (instalments[0]?.dueDate ?? dueDate) < today,
-      )
-      .sort(byDueDate),
-    awaitingReply: openQuotations(documents, orders)
-      .filter(({ status }) => status === 'sent')
-      .sort(byDueDate),
+      ),
+    ),
+    awaitingReply: earliestDueFirst(
+      openQuotations(documents, orders).filter(
+        ({ status }) => status === 'sent',
+      ),
+    ),
     undelivered: undelivered(orders, catalog),
   };
 }

@@ -17,5 +17,5 @@ export function dayRank(day: Day): number {
 export const sortByDay = <T>(
   items: readonly T[],
   dayOf: (item: T) => Day,
-  compare: (a: T, b: T) => number = () => 0,
+  compare: (a: T, b: T) => number,
 ): T[] => sortByRank(items, (item) => dayRank(dayOf(item)), compare);
