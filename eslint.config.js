@@ -52,6 +52,15 @@ const forbidImports = (files, ...patterns) => ({
   rules: { 'no-restricted-imports': ['error', { patterns }] },
 });
 
+const SHARED_LAYERS = ['helpers', 'model', 'rules', 'writes', 'views'];
+
+const sharedLayerOrder = SHARED_LAYERS.map((layer, place) =>
+  forbidImports(`shared/${layer}/**`, app, backend, node, reactOrExpo, {
+    regex: `^(@pbm/shared/|(\\.\\./)+)(${[...SHARED_LAYERS.slice(place + 1), 'testing'].join('|')})/`,
+    message: `Each layer imports only those before it: ${SHARED_LAYERS.join(', ')}.`,
+  }),
+);
+
 export default defineConfig(
   globalIgnores([
     '**/dist/',
@@ -150,4 +159,5 @@ export default defineConfig(
   ),
   forbidImports('backend/**', app, sharedByPath),
   forbidImports('shared/**', app, backend, node, reactOrExpo),
+  sharedLayerOrder,
 );

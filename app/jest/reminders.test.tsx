@@ -1,5 +1,5 @@
-import { localDay } from '@pbm/shared/dates/day';
-import { formatDay } from '@pbm/shared/dates/formatDate';
+import { localDay } from '@pbm/shared/helpers/dates/day';
+import { formatDay } from '@pbm/shared/helpers/dates/formatDate';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import dayjs from 'dayjs';
 import * as Notifications from 'expo-notifications';

@@ -1,4 +1,4 @@
-import { toInstant } from '@pbm/shared/dates/day';
+import { toInstant } from '@pbm/shared/helpers/dates/day';
 import { and, eq, inArray, lte, sql } from 'drizzle-orm';
 import type { Database } from '../db/Database';
 import { signInCounts } from '../db/models/signInCodes';

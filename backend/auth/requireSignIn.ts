@@ -1,5 +1,5 @@
-import { toInstant } from '@pbm/shared/dates/day';
-import { Refusal } from '@pbm/shared/errors/Refusal';
+import { toInstant } from '@pbm/shared/helpers/dates/day';
+import { Refusal } from '@pbm/shared/helpers/errors/Refusal';
 import { and, eq, gt, sql } from 'drizzle-orm';
 import type { Request, RequestHandler } from 'express';
 import { sessions, type Session } from '../db/models/sessions';

@@ -1,6 +1,6 @@
-import { toInstant, type Instant } from '@pbm/shared/dates/day';
-import { Refusal } from '@pbm/shared/errors/Refusal';
-import { newUser } from '@pbm/shared/records/newUser';
+import { toInstant, type Instant } from '@pbm/shared/helpers/dates/day';
+import { Refusal } from '@pbm/shared/helpers/errors/Refusal';
+import { newUser } from '@pbm/shared/model/records/newUser';
 import { and, eq, gt, not, type SQL } from 'drizzle-orm';
 import { createHash, randomBytes, randomUUID } from 'node:crypto';
 import { sequenceRuns } from '../db/models/sequenceRuns';

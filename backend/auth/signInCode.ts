@@ -1,6 +1,6 @@
-import { toInstant } from '@pbm/shared/dates/day';
-import { Refusal } from '@pbm/shared/errors/Refusal';
-import { CODE_MINUTES } from '@pbm/shared/schemas/signIn';
+import { toInstant } from '@pbm/shared/helpers/dates/day';
+import { Refusal } from '@pbm/shared/helpers/errors/Refusal';
+import { CODE_MINUTES } from '@pbm/shared/model/requests/signIn';
 import { eq, lte } from 'drizzle-orm';
 import { signInCodes, signInCounts } from '../db/models/signInCodes';
 import type { Services } from '../Services';

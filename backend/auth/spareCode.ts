@@ -1,4 +1,4 @@
-import { CODE_MINUTES } from '@pbm/shared/schemas/signIn';
+import { CODE_MINUTES } from '@pbm/shared/model/requests/signIn';
 import { and, eq } from 'drizzle-orm';
 import { sessions } from '../db/models/sessions';
 import { users } from '../db/models/users';

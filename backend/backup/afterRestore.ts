@@ -1,5 +1,5 @@
-import { RESOURCES } from '@pbm/shared/records/resources';
-import type { Change } from '@pbm/shared/writes/write';
+import { RESOURCES } from '@pbm/shared/model/records/resources';
+import type { Change } from '@pbm/shared/model/requests/write';
 import { and, eq, inArray } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
 import { sessions } from '../db/models/sessions';

@@ -1,4 +1,4 @@
-import type { Instant } from '@pbm/shared/dates/day';
+import type { Instant } from '@pbm/shared/helpers/dates/day';
 import { createHash } from 'node:crypto';
 import { createReadStream } from 'node:fs';
 import { readFile, writeFile } from 'node:fs/promises';

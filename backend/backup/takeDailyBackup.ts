@@ -1,4 +1,4 @@
-import { toInstant, utcDay } from '@pbm/shared/dates/day';
+import { toInstant, utcDay } from '@pbm/shared/helpers/dates/day';
 import { existsSync } from 'node:fs';
 import { mkdir, readdir, rm } from 'node:fs/promises';
 import { join } from 'node:path';

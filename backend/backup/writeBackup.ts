@@ -1,4 +1,4 @@
-import { toInstant } from '@pbm/shared/dates/day';
+import { toInstant } from '@pbm/shared/helpers/dates/day';
 import { createWriteStream } from 'node:fs';
 import { link, mkdir, rename, rm } from 'node:fs/promises';
 import { dirname, join } from 'node:path';

@@ -1,5 +1,5 @@
-import { parseInput } from '@pbm/shared/schemas/parseInput';
-import { CODE_MINUTES, codeRequest } from '@pbm/shared/schemas/signIn';
+import { parseInput } from '@pbm/shared/helpers/input/parseInput';
+import { CODE_MINUTES, codeRequest } from '@pbm/shared/model/requests/signIn';
 import { existsSync } from 'node:fs';
 import { mayUse } from '../auth/admission';
 import { spareCode, TERMINAL } from '../auth/spareCode';

@@ -1,4 +1,4 @@
-import { signInEmail } from '@pbm/shared/schemas/signIn';
+import { signInEmail } from '@pbm/shared/model/requests/signIn';
 import envPaths from 'env-paths';
 import express from 'express';
 import { homedir } from 'node:os';

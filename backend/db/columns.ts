@@ -1,4 +1,4 @@
-import type { Instant } from '@pbm/shared/dates/day';
+import type { Instant } from '@pbm/shared/helpers/dates/day';
 import {
   bigint,
   customType,

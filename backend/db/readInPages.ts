@@ -1,4 +1,4 @@
-import { letOthersIn, pacer } from '@pbm/shared/pacing/letOthersIn';
+import { letOthersIn, pacer } from '@pbm/shared/helpers/letOthersIn';
 import { sql } from 'drizzle-orm';
 import type { Database } from './Database';
 import { rowsAsJson, type Select } from './rowsAsJson';

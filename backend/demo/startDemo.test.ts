@@ -1,4 +1,4 @@
-import { localDay } from '@pbm/shared/dates/day';
+import { localDay } from '@pbm/shared/helpers/dates/day';
 import { expect, onTestFinished, test } from 'vitest';
 import { signIn } from '../../tests/support/ApiClient';
 import { REGULAR } from './sampleBookings';

@@ -1,5 +1,5 @@
-import { RESOURCES } from '@pbm/shared/records/resources';
-import { CURSOR_HEADER } from '@pbm/shared/records/syncPage';
+import { RESOURCES } from '@pbm/shared/model/records/resources';
+import { CURSOR_HEADER } from '@pbm/shared/model/requests/syncPage';
 import compression from 'compression';
 import cors from 'cors';
 import express, { type Express, type Router } from 'express';

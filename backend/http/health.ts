@@ -1,4 +1,4 @@
-import { Refusal } from '@pbm/shared/errors/Refusal';
+import { Refusal } from '@pbm/shared/helpers/errors/Refusal';
 import { sql } from 'drizzle-orm';
 import type { RequestHandler } from 'express';
 import { setTimeout } from 'node:timers/promises';

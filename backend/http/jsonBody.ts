@@ -1,5 +1,5 @@
-import { Refusal } from '@pbm/shared/errors/Refusal';
-import { LIMITS } from '@pbm/shared/limits';
+import { Refusal } from '@pbm/shared/helpers/errors/Refusal';
+import { LIMITS } from '@pbm/shared/helpers/limits';
 import express, { type RequestHandler } from 'express';
 import { isUtf8 } from 'node:buffer';
 

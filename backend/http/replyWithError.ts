@@ -1,4 +1,4 @@
-import { Refusal } from '@pbm/shared/errors/Refusal';
+import { Refusal } from '@pbm/shared/helpers/errors/Refusal';
 import type { ErrorRequestHandler } from 'express';
 import type { Logger } from 'winston';
 import { reasonOf } from '../config/CommandError';

@@ -1,5 +1,8 @@
-import { Refusal } from '@pbm/shared/errors/Refusal';
-import { RULES_HEADER, RULES_VERSION } from '@pbm/shared/records/rulesVersion';
+import { Refusal } from '@pbm/shared/helpers/errors/Refusal';
+import {
+  RULES_HEADER,
+  RULES_VERSION,
+} from '@pbm/shared/model/records/rulesVersion';
 import type { RequestHandler } from 'express';
 
 /** An app works out totals by itself, so one with older rules gets no records. A script names no version, and passes. */

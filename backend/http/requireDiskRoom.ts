@@ -1,5 +1,5 @@
-import { Refusal } from '@pbm/shared/errors/Refusal';
-import { LIMITS } from '@pbm/shared/limits';
+import { Refusal } from '@pbm/shared/helpers/errors/Refusal';
+import { LIMITS } from '@pbm/shared/helpers/limits';
 import type { RequestHandler } from 'express';
 import { lackOfRoom, WRITE_RESERVE_BYTES } from '../files/freeSpace';
 import type { Services } from '../Services';

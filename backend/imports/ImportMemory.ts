@@ -1,4 +1,4 @@
-import type { Day } from '@pbm/shared/dates/day';
+import type { Day } from '@pbm/shared/helpers/dates/day';
 import { createHash } from 'node:crypto';
 
 /** What an import keeps for those after it, so that nothing comes in twice. */

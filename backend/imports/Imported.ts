@@ -2,7 +2,7 @@ import type {
   BillingDocument,
   Customer,
   Payment,
-} from '@pbm/shared/records/types';
+} from '@pbm/shared/model/records/types';
 
 /** The records that an import reads and writes. */
 export interface Imported {

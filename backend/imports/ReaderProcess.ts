@@ -1,5 +1,5 @@
-import { Refusal, type ErrorBody } from '@pbm/shared/errors/Refusal';
-import type { FileLayout } from '@pbm/shared/imports/ImportReport';
+import { Refusal, type ErrorBody } from '@pbm/shared/helpers/errors/Refusal';
+import type { FileLayout } from '@pbm/shared/model/imports/ImportReport';
 import type { ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
 import type { Socket } from 'node:net';

@@ -1,5 +1,5 @@
-import { Refusal } from '@pbm/shared/errors/Refusal';
-import type { Change } from '@pbm/shared/writes/write';
+import { Refusal } from '@pbm/shared/helpers/errors/Refusal';
+import type { Change } from '@pbm/shared/model/requests/write';
 import type { Owner } from '../db/models/users';
 import { AccountRecords } from '../records/AccountRecords';
 import { commitPieces, cutIntoPieces } from '../records/pieces';

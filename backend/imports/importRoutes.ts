@@ -1,9 +1,9 @@
-import { Refusal } from '@pbm/shared/errors/Refusal';
+import { Refusal } from '@pbm/shared/helpers/errors/Refusal';
 import {
   SUMMARY_DECIMALS,
   type ImportList,
-} from '@pbm/shared/imports/ImportReport';
-import * as field from '@pbm/shared/schemas/fields';
+} from '@pbm/shared/model/imports/ImportReport';
+import * as field from '@pbm/shared/helpers/input/fields';
 import { desc, eq } from 'drizzle-orm';
 import { Router } from 'express';
 import { ownerOf } from '../auth/requireSignIn';

@@ -1,9 +1,9 @@
-import { compareText } from '@pbm/shared/dates/day';
+import { compareText } from '@pbm/shared/helpers/dates/day';
 import {
   dependantsOf,
   type AnyRecord,
   type Resource,
-} from '@pbm/shared/records/resources';
+} from '@pbm/shared/model/records/resources';
 import { sql } from 'drizzle-orm';
 import type { AccountRecords } from '../records/AccountRecords';
 import {

@@ -1,15 +1,15 @@
-import type { Day } from '@pbm/shared/dates/day';
-import { invalid, Refusal } from '@pbm/shared/errors/Refusal';
-import { MEANINGS } from '@pbm/shared/imports/columnMeanings';
+import type { Day } from '@pbm/shared/helpers/dates/day';
+import { invalid, Refusal } from '@pbm/shared/helpers/errors/Refusal';
+import { MEANINGS } from '@pbm/shared/model/imports/columnMeanings';
 import {
   DATE_ORDERS,
   DECIMAL_MARKS,
   FILE_KINDS,
   type ImportChoices,
-} from '@pbm/shared/imports/ImportReport';
-import { LIMITS } from '@pbm/shared/limits';
-import * as field from '@pbm/shared/schemas/fields';
-import { parseInput } from '@pbm/shared/schemas/parseInput';
+} from '@pbm/shared/model/imports/ImportReport';
+import { LIMITS } from '@pbm/shared/helpers/limits';
+import * as field from '@pbm/shared/helpers/input/fields';
+import { parseInput } from '@pbm/shared/helpers/input/parseInput';
 import type { Request, Response } from 'express';
 import multer from 'multer';
 import { promisify } from 'node:util';

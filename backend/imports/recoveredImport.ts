@@ -1,8 +1,12 @@
-import { later, utcDay } from '@pbm/shared/dates/day';
-import { rowsByInvoice } from '@pbm/shared/history/customerFigures';
-import { BROUGHT_FORWARD } from '@pbm/shared/imports/broughtForward';
-import type { FileKind } from '@pbm/shared/imports/ImportReport';
-import type { BillingDocument, Payment, User } from '@pbm/shared/records/types';
+import { later, utcDay } from '@pbm/shared/helpers/dates/day';
+import { rowsByInvoice } from '@pbm/shared/rules/standing/customerFigures';
+import { BROUGHT_FORWARD } from '@pbm/shared/model/imports/broughtForward';
+import type { FileKind } from '@pbm/shared/model/imports/ImportReport';
+import type {
+  BillingDocument,
+  Payment,
+  User,
+} from '@pbm/shared/model/records/types';
 import type { imports } from '../db/models/imports';
 import type { ImportedLists } from './Imported';
 import type { ImportMemory } from './ImportMemory';

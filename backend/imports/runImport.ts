@@ -1,11 +1,11 @@
-import { toInstant, type Day } from '@pbm/shared/dates/day';
-import { parseNumber } from '@pbm/shared/documents/documentNumber';
-import { Refusal } from '@pbm/shared/errors/Refusal';
+import { toInstant, type Day } from '@pbm/shared/helpers/dates/day';
+import { parseNumber } from '@pbm/shared/rules/documents/documentNumber';
+import { Refusal } from '@pbm/shared/helpers/errors/Refusal';
 import type {
   ImportReport,
   ImportSummary,
-} from '@pbm/shared/imports/ImportReport';
-import { letOthersIn } from '@pbm/shared/pacing/letOthersIn';
+} from '@pbm/shared/model/imports/ImportReport';
+import { letOthersIn } from '@pbm/shared/helpers/letOthersIn';
 import { eq } from 'drizzle-orm';
 import { imports } from '../db/models/imports';
 import { requireAccountRoom } from '../records/accountRoom';

@@ -1,8 +1,8 @@
-import type { Day } from '@pbm/shared/dates/day';
-import type { MoneyRecords } from '@pbm/shared/history/customerFigures';
-import { customerTotals } from '@pbm/shared/history/customerTotals';
-import type { ImportSummary } from '@pbm/shared/imports/ImportReport';
-import type { User } from '@pbm/shared/records/types';
+import type { Day } from '@pbm/shared/helpers/dates/day';
+import type { MoneyRecords } from '@pbm/shared/rules/standing/customerFigures';
+import { customerTotals } from '@pbm/shared/views/history/customerTotals';
+import type { ImportSummary } from '@pbm/shared/model/imports/ImportReport';
+import type { User } from '@pbm/shared/model/records/types';
 
 type Ledger = Omit<MoneyRecords, 'orders'>;
 

@@ -1,4 +1,4 @@
-import { Refusal } from '@pbm/shared/errors/Refusal';
+import { Refusal } from '@pbm/shared/helpers/errors/Refusal';
 import { and, eq, ne } from 'drizzle-orm';
 import { imports } from '../db/models/imports';
 import { AccountRecords } from '../records/AccountRecords';

@@ -1,4 +1,4 @@
-import { PDF_UNREADABLE } from '@pbm/shared/errors/registry';
+import { PDF_UNREADABLE } from '@pbm/shared/helpers/errors/registry';
 
 /** A fault of the file rather than of the server. The message is for the photographer. */
 export class UnusablePdf extends Error {

@@ -1,7 +1,7 @@
 import { readdir, stat } from 'node:fs/promises';
 import { join } from 'node:path';
-import { Refusal } from '@pbm/shared/errors/Refusal';
-import { sumBy } from '@pbm/shared/money/amount';
+import { Refusal } from '@pbm/shared/helpers/errors/Refusal';
+import { sumBy } from '@pbm/shared/helpers/money/amount';
 import { and, eq, ne, sql } from 'drizzle-orm';
 import type { Settings } from '../config/readSettings';
 import type { Database } from '../db/Database';

@@ -1,7 +1,7 @@
 import { mkdir, rename } from 'node:fs/promises';
 import { dirname } from 'node:path';
-import { Refusal } from '@pbm/shared/errors/Refusal';
-import type { Album } from '@pbm/shared/records/types';
+import { Refusal } from '@pbm/shared/helpers/errors/Refusal';
+import type { Album } from '@pbm/shared/model/records/types';
 import { Router } from 'express';
 import { ownerOf } from '../auth/requireSignIn';
 import { syncPath } from '../files/syncPath';

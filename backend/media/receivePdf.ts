@@ -1,8 +1,8 @@
 import { mkdtemp, open } from 'node:fs/promises';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
-import { invalid, Refusal } from '@pbm/shared/errors/Refusal';
-import { LIMITS } from '@pbm/shared/limits';
+import { invalid, Refusal } from '@pbm/shared/helpers/errors/Refusal';
+import { LIMITS } from '@pbm/shared/helpers/limits';
 import type { Request, Response } from 'express';
 import multer from 'multer';
 import { PDF_FILE, removeFolder, uploadsFolder } from './albumFiles';

@@ -1,7 +1,7 @@
 // The entry point of a `Renderer`'s process.
 import { constants, getPriority, setPriority } from 'node:os';
 import { join } from 'node:path';
-import { LIMITS } from '@pbm/shared/limits';
+import { LIMITS } from '@pbm/shared/helpers/limits';
 import sharp from 'sharp';
 import { PDF_FILE } from './albumFiles';
 import { loadPdfium } from './loadPdfium';

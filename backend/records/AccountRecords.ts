@@ -1,6 +1,10 @@
-import type { LinkOf, RecordOf, Resource } from '@pbm/shared/records/resources';
-import type { User } from '@pbm/shared/records/types';
-import type { RecordSource } from '@pbm/shared/writes/write';
+import type {
+  LinkOf,
+  RecordOf,
+  Resource,
+} from '@pbm/shared/model/records/resources';
+import type { User } from '@pbm/shared/model/records/types';
+import type { RecordSource } from '@pbm/shared/model/requests/write';
 import { and, eq, gt, sql, type SQL } from 'drizzle-orm';
 import type { PgSelect, PgTable } from 'drizzle-orm/pg-core';
 import type { Database } from '../db/Database';

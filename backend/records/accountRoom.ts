@@ -1,7 +1,7 @@
-import { Refusal } from '@pbm/shared/errors/Refusal';
-import { LIMITS } from '@pbm/shared/limits';
-import { sumBy } from '@pbm/shared/money/amount';
-import type { Change } from '@pbm/shared/writes/write';
+import { Refusal } from '@pbm/shared/helpers/errors/Refusal';
+import { LIMITS } from '@pbm/shared/helpers/limits';
+import { sumBy } from '@pbm/shared/helpers/money/amount';
+import type { Change } from '@pbm/shared/model/requests/write';
 import { and, count, eq, sql } from 'drizzle-orm';
 import type { Database } from '../db/Database';
 import { changeLog } from '../db/models/changeLog';

@@ -1,4 +1,4 @@
-import { Refusal } from '@pbm/shared/errors/Refusal';
+import { Refusal } from '@pbm/shared/helpers/errors/Refusal';
 import { draftWrite, type WriteRequest, type WriteResult } from './applyWrite';
 import type { Draft } from './draft/Draft';
 

@@ -1,5 +1,5 @@
-import { Refusal } from '@pbm/shared/errors/Refusal';
-import { derivedId } from '@pbm/shared/records/derivedId';
+import { Refusal } from '@pbm/shared/helpers/errors/Refusal';
+import { derivedId } from '@pbm/shared/helpers/derivedId';
 import { earlierAnswers, rememberAnswers } from '../sync/answers';
 import { applyBatch, forEachWrite } from './applyBatch';
 import type { WriteRequest, WriteResult } from './applyWrite';

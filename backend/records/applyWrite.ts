@@ -1,10 +1,14 @@
-import { later, toInstant, type Instant } from '@pbm/shared/dates/day';
-import { Refusal } from '@pbm/shared/errors/Refusal';
+import { later, toInstant, type Instant } from '@pbm/shared/helpers/dates/day';
+import { Refusal } from '@pbm/shared/helpers/errors/Refusal';
 import { MODELS } from '@pbm/shared/model/models';
-import type { AnyRecord, Resource } from '@pbm/shared/records/resources';
+import type { AnyRecord, Resource } from '@pbm/shared/model/records/resources';
 import { lastEditWithin } from '@pbm/shared/writes/removal';
 import { planWrite } from '@pbm/shared/writes/planWrite';
-import type { Change, EditTimes, Write } from '@pbm/shared/writes/write';
+import type {
+  Change,
+  EditTimes,
+  Write,
+} from '@pbm/shared/model/requests/write';
 import { randomUUID } from 'node:crypto';
 import { randomToken } from '../auth/session';
 import type { Services } from '../Services';

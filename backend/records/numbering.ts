@@ -2,7 +2,7 @@ import {
   formatNumber,
   type DocumentNumber,
   type NextNumbers,
-} from '@pbm/shared/documents/documentNumber';
+} from '@pbm/shared/rules/documents/documentNumber';
 import { and, eq, sql } from 'drizzle-orm';
 import type { Database } from '../db/Database';
 import { numberCounters } from '../db/models/numberCounters';

@@ -1,10 +1,10 @@
-import type { WholeAccount } from '@pbm/shared/export/exportFiles';
-import { letOthersIn } from '@pbm/shared/pacing/letOthersIn';
+import type { WholeAccount } from '@pbm/shared/views/export/exportFiles';
+import { letOthersIn } from '@pbm/shared/helpers/letOthersIn';
 import type {
   AnyRecord,
   RecordOf,
   Resource,
-} from '@pbm/shared/records/resources';
+} from '@pbm/shared/model/records/resources';
 import type { Services } from '../Services';
 import { parseCursor } from '../sync/cursor';
 import { readChanges } from '../sync/readChanges';

@@ -1,7 +1,7 @@
-import { dayIn } from '@pbm/shared/calendar/shootTimes';
-import type { Instant } from '@pbm/shared/dates/day';
-import { rowsByInvoice } from '@pbm/shared/history/customerFigures';
-import type { ReminderSources } from '@pbm/shared/reminders/deriveReminders';
+import { dayIn } from '@pbm/shared/rules/orders/shootTimes';
+import type { Instant } from '@pbm/shared/helpers/dates/day';
+import { rowsByInvoice } from '@pbm/shared/rules/standing/customerFigures';
+import type { ReminderSources } from '@pbm/shared/views/calendar/deriveReminders';
 import { sql } from 'drizzle-orm';
 import type { AccountRecords } from './AccountRecords';
 

@@ -1,5 +1,5 @@
 import { fieldsOf } from '@pbm/shared/model/models';
-import type { Resource } from '@pbm/shared/records/resources';
+import type { Resource } from '@pbm/shared/model/records/resources';
 import { getTableColumns } from 'drizzle-orm';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 import { albums } from '../db/models/albums';

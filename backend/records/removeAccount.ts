@@ -1,4 +1,4 @@
-import { pacer } from '@pbm/shared/pacing/letOthersIn';
+import { pacer } from '@pbm/shared/helpers/letOthersIn';
 import { and, eq, sql } from 'drizzle-orm';
 import type { Database } from '../db/Database';
 import { removedAccounts } from '../db/models/removedAccounts';

@@ -1,5 +1,9 @@
-import { RESOURCES, type Resource } from '@pbm/shared/records/resources';
-import type { Change, EditTimes, Write } from '@pbm/shared/writes/write';
+import { RESOURCES, type Resource } from '@pbm/shared/model/records/resources';
+import type {
+  Change,
+  EditTimes,
+  Write,
+} from '@pbm/shared/model/requests/write';
 import { sql, type SQL } from 'drizzle-orm';
 import type { Database } from '../db/Database';
 import { sequenceRuns } from '../db/models/sequenceRuns';

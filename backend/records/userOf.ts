@@ -1,4 +1,4 @@
-import type { User } from '@pbm/shared/records/types';
+import type { User } from '@pbm/shared/model/records/types';
 import type { Owner } from '../db/models/users';
 
 /** An account's row without the backend's own bookkeeping. */

@@ -1,6 +1,6 @@
-import { toInstant, type Instant } from '@pbm/shared/dates/day';
-import { Refusal } from '@pbm/shared/errors/Refusal';
-import { letOthersIn } from '@pbm/shared/pacing/letOthersIn';
+import { toInstant, type Instant } from '@pbm/shared/helpers/dates/day';
+import { Refusal } from '@pbm/shared/helpers/errors/Refusal';
+import { letOthersIn } from '@pbm/shared/helpers/letOthersIn';
 import { eq } from 'drizzle-orm';
 import { inSnapshot, type Database } from '../db/Database';
 import { users, type Owner } from '../db/models/users';

@@ -1,14 +1,14 @@
-import type { Refusal } from '@pbm/shared/errors/Refusal';
-import type { ClashFacts } from '@pbm/shared/merge/clashRecords';
-import type { Values } from '@pbm/shared/merge/Spot';
-import type { LeftOut } from '@pbm/shared/records/recovery';
+import type { Refusal } from '@pbm/shared/helpers/errors/Refusal';
+import type { ClashFacts } from '@pbm/shared/writes/merge/clashRecords';
+import type { Values } from '@pbm/shared/writes/merge/Spot';
+import type { LeftOut } from '@pbm/shared/model/requests/recovery';
 import {
   RESOURCES,
   type AnyRecord,
   type RecordOf,
   type Resource,
-} from '@pbm/shared/records/resources';
-import type { Change, RecordSource } from '@pbm/shared/writes/write';
+} from '@pbm/shared/model/records/resources';
+import type { Change, RecordSource } from '@pbm/shared/model/requests/write';
 import { dequal } from 'dequal';
 
 type Tables<Value> = Record<Resource, Map<string, Value>>;

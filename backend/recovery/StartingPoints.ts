@@ -1,9 +1,9 @@
-import { groupBy } from '@pbm/shared/lists/groupBy';
+import { groupBy } from '@pbm/shared/helpers/groupBy';
 import { completeRecord } from '@pbm/shared/model/fillFields';
 import type { ModelName } from '@pbm/shared/model/models';
-import type { User } from '@pbm/shared/records/types';
-import type { Values } from '@pbm/shared/merge/Spot';
-import { UNSEEN } from '@pbm/shared/merge/mergeItems';
+import type { User } from '@pbm/shared/model/records/types';
+import type { Values } from '@pbm/shared/writes/merge/Spot';
+import { UNSEEN } from '@pbm/shared/writes/merge/mergeItems';
 import { and, eq, gt, or, sql, type SQL } from 'drizzle-orm';
 import type { Database } from '../db/Database';
 import { changeLog } from '../db/models/changeLog';

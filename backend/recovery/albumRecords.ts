@@ -1,5 +1,5 @@
-import { ALBUM_LOST } from '@pbm/shared/errors/registry';
-import type { RecordOf } from '@pbm/shared/records/resources';
+import { ALBUM_LOST } from '@pbm/shared/helpers/errors/registry';
+import type { RecordOf } from '@pbm/shared/model/records/resources';
 import { eq } from 'drizzle-orm';
 import { statSync } from 'node:fs';
 import { join } from 'node:path';

@@ -1,10 +1,10 @@
-import { compareText } from '@pbm/shared/dates/day';
-import { paperDetailsOf } from '@pbm/shared/documents/paperDetails';
-import { Refusal } from '@pbm/shared/errors/Refusal';
-import { trimmedUnseen } from '@pbm/shared/merge/trimmedUnseen';
-import { heldIn } from '@pbm/shared/payments/rowFigures';
-import type { BillingDocument, Payment } from '@pbm/shared/records/types';
-import { checkPricing } from '@pbm/shared/writes/checkAmounts';
+import { compareText } from '@pbm/shared/helpers/dates/day';
+import { paperDetailsOf } from '@pbm/shared/rules/documents/paperDetails';
+import { Refusal } from '@pbm/shared/helpers/errors/Refusal';
+import { trimmedUnseen } from '@pbm/shared/writes/merge/trimmedUnseen';
+import { heldIn } from '@pbm/shared/rules/payments/rowFigures';
+import type { BillingDocument, Payment } from '@pbm/shared/model/records/types';
+import { checkPricing } from '@pbm/shared/rules/checkAmounts';
 import { priced } from '@pbm/shared/writes/documentRules';
 import { settleInvoice } from '@pbm/shared/writes/settleInvoice';
 import type { WritePlan } from '@pbm/shared/writes/WritePlan';

@@ -1,7 +1,7 @@
-import type { ClashFacts } from '@pbm/shared/merge/clashRecords';
-import { lookAlikes } from '@pbm/shared/merge/lookAlikes';
-import type { BillingDocument } from '@pbm/shared/records/types';
-import type { RecordSource } from '@pbm/shared/writes/write';
+import type { ClashFacts } from '@pbm/shared/writes/merge/clashRecords';
+import { lookAlikes } from '@pbm/shared/writes/merge/lookAlikes';
+import type { BillingDocument } from '@pbm/shared/model/records/types';
+import type { RecordSource } from '@pbm/shared/model/requests/write';
 import type { EndState } from './EndState';
 import type { StartingPoints } from './StartingPoints';
 

@@ -1,4 +1,4 @@
-import type { User } from '@pbm/shared/records/types';
+import type { User } from '@pbm/shared/model/records/types';
 import type { Sequence } from '../sync/cursor';
 
 /** Where a device's history and the backend's part. */

@@ -1,8 +1,11 @@
-import type { Values } from '@pbm/shared/merge/Spot';
-import { carryDetails } from '@pbm/shared/people/carryDetails';
-import { dependantsOf, type AnyRecord } from '@pbm/shared/records/resources';
-import type { Customer } from '@pbm/shared/records/types';
-import type { Change } from '@pbm/shared/writes/write';
+import type { Values } from '@pbm/shared/writes/merge/Spot';
+import { carryDetails } from '@pbm/shared/rules/people/carryDetails';
+import {
+  dependantsOf,
+  type AnyRecord,
+} from '@pbm/shared/model/records/resources';
+import type { Customer } from '@pbm/shared/model/records/types';
+import type { Change } from '@pbm/shared/model/requests/write';
 import type { EndState } from './EndState';
 
 /** The customers that `id` leads through, ending at the survivor or where the way comes back on itself. */

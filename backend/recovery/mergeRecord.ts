@@ -1,16 +1,16 @@
-import type { ClashFacts } from '@pbm/shared/merge/clashRecords';
+import type { ClashFacts } from '@pbm/shared/writes/merge/clashRecords';
 import {
   mergeItems,
   UNSEEN,
   type Versions,
-} from '@pbm/shared/merge/mergeItems';
+} from '@pbm/shared/writes/merge/mergeItems';
 import {
   hasItems,
   type Item,
   type Spot,
   type Values,
-} from '@pbm/shared/merge/Spot';
-import { valueAsSent } from '@pbm/shared/merge/valueAsSent';
+} from '@pbm/shared/writes/merge/Spot';
+import { valueAsSent } from '@pbm/shared/writes/merge/valueAsSent';
 import type { Field } from '@pbm/shared/model/Field';
 import { fieldsOf, type ModelName } from '@pbm/shared/model/models';
 import { dequal } from 'dequal';

@@ -1,10 +1,10 @@
-import type { Values } from '@pbm/shared/merge/Spot';
+import type { Values } from '@pbm/shared/writes/merge/Spot';
 import type { Field, Fields } from '@pbm/shared/model/Field';
 import { completeRecord } from '@pbm/shared/model/fillFields';
 import { forEachModel, type ModelName } from '@pbm/shared/model/models';
-import { RECOVERY_DIGITS } from '@pbm/shared/records/recovery';
-import { recordToWire } from '@pbm/shared/records/wire';
-import { parseInput } from '@pbm/shared/schemas/parseInput';
+import { RECOVERY_DIGITS } from '@pbm/shared/model/requests/recovery';
+import { recordToWire } from '@pbm/shared/model/records/wire';
+import { parseInput } from '@pbm/shared/helpers/input/parseInput';
 import { z } from 'zod';
 
 function wholeValue({ schema, parts, list, nullable }: Field): z.ZodType {

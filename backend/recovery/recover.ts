@@ -1,20 +1,23 @@
-import { lostValueLine } from '@pbm/shared/activity/lostValueLine';
-import { parseNumber } from '@pbm/shared/documents/documentNumber';
-import { Refusal } from '@pbm/shared/errors/Refusal';
-import { newClash, type ClashFacts } from '@pbm/shared/merge/clashRecords';
-import { UNSEEN } from '@pbm/shared/merge/mergeItems';
-import { sumBy } from '@pbm/shared/money/amount';
-import { currencyDigits } from '@pbm/shared/money/currency';
-import { RECORD_DECIMALS } from '@pbm/shared/records/decimals';
+import { lostValueLine } from '@pbm/shared/writes/activity/lostValueLine';
+import { parseNumber } from '@pbm/shared/rules/documents/documentNumber';
+import { Refusal } from '@pbm/shared/helpers/errors/Refusal';
+import {
+  newClash,
+  type ClashFacts,
+} from '@pbm/shared/writes/merge/clashRecords';
+import { UNSEEN } from '@pbm/shared/writes/merge/mergeItems';
+import { sumBy } from '@pbm/shared/helpers/money/amount';
+import { currencyDigits } from '@pbm/shared/helpers/money/currency';
+import { RECORD_DECIMALS } from '@pbm/shared/model/records/decimals';
 import type {
   RecoveryReply,
   RecoveryRequest,
-} from '@pbm/shared/records/recovery';
-import { isTrace } from '@pbm/shared/records/resources';
-import type { User } from '@pbm/shared/records/types';
+} from '@pbm/shared/model/requests/recovery';
+import { isTrace } from '@pbm/shared/model/records/resources';
+import type { User } from '@pbm/shared/model/records/types';
 import { checkCurrency } from '@pbm/shared/writes/checkCurrency';
 import { isCurrencyLocked } from '@pbm/shared/writes/settingsRules';
-import type { Change } from '@pbm/shared/writes/write';
+import type { Change } from '@pbm/shared/model/requests/write';
 import { WritePlan } from '@pbm/shared/writes/WritePlan';
 import { randomUUID } from 'node:crypto';
 import { ownerFolder } from '../media/albumFiles';

@@ -1,5 +1,5 @@
-import { Refusal } from '@pbm/shared/errors/Refusal';
-import type { Values } from '@pbm/shared/merge/Spot';
+import { Refusal } from '@pbm/shared/helpers/errors/Refusal';
+import type { Values } from '@pbm/shared/writes/merge/Spot';
 import { fieldsOf, MODELS } from '@pbm/shared/model/models';
 import {
   dependantsOf,
@@ -7,8 +7,8 @@ import {
   LINKS,
   RESOURCES,
   type Resource,
-} from '@pbm/shared/records/resources';
-import type { Change } from '@pbm/shared/writes/write';
+} from '@pbm/shared/model/records/resources';
+import type { Change } from '@pbm/shared/model/requests/write';
 import type { EndState } from './EndState';
 
 const WORK = RESOURCES.filter((resource) => !isTrace(resource));

@@ -1,7 +1,7 @@
 import {
   withoutCustomer,
   type ChangeLine,
-} from '@pbm/shared/activity/ChangeLine';
+} from '@pbm/shared/writes/activity/ChangeLine';
 import type { EndState } from './EndState';
 
 /** A line that a device has and the backend lacks is added, and none is ever merged or taken away by itself. */

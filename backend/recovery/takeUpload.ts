@@ -1,9 +1,9 @@
-import { Refusal } from '@pbm/shared/errors/Refusal';
-import { UNSEEN } from '@pbm/shared/merge/mergeItems';
-import type { Values } from '@pbm/shared/merge/Spot';
+import { Refusal } from '@pbm/shared/helpers/errors/Refusal';
+import { UNSEEN } from '@pbm/shared/writes/merge/mergeItems';
+import type { Values } from '@pbm/shared/writes/merge/Spot';
 import { MODELS } from '@pbm/shared/model/models';
-import type { AnyRecord, Resource } from '@pbm/shared/records/resources';
-import type { Change } from '@pbm/shared/writes/write';
+import type { AnyRecord, Resource } from '@pbm/shared/model/records/resources';
+import type { Change } from '@pbm/shared/model/requests/write';
 import { dequal } from 'dequal';
 import { join } from 'node:path';
 import type { Database } from '../db/Database';

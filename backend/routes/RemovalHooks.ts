@@ -1,4 +1,4 @@
-import type { Change } from '@pbm/shared/writes/write';
+import type { Change } from '@pbm/shared/model/requests/write';
 
 /** Called after the commit, to remove the files of records that have gone. */
 export interface RemovalHooks {

@@ -1,10 +1,10 @@
-import { LIMITS } from '@pbm/shared/limits';
-import { lostEditSchema } from '@pbm/shared/merge/LostEdit';
-import { RESOURCES } from '@pbm/shared/records/resources';
-import { CURSOR_HEADER } from '@pbm/shared/records/syncPage';
-import * as field from '@pbm/shared/schemas/fields';
-import { parseInput } from '@pbm/shared/schemas/parseInput';
-import { seenSchema } from '@pbm/shared/writes/Seen';
+import { LIMITS } from '@pbm/shared/helpers/limits';
+import { lostEditSchema } from '@pbm/shared/model/requests/LostEdit';
+import { RESOURCES } from '@pbm/shared/model/records/resources';
+import { CURSOR_HEADER } from '@pbm/shared/model/requests/syncPage';
+import * as field from '@pbm/shared/helpers/input/fields';
+import { parseInput } from '@pbm/shared/helpers/input/parseInput';
+import { seenSchema } from '@pbm/shared/model/requests/Seen';
 import { Router, type Request, type Response } from 'express';
 import { z } from 'zod';
 import { ownerOf } from '../auth/requireSignIn';

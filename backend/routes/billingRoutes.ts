@@ -1,8 +1,8 @@
 import {
   orderBilling,
   type OrderBilling,
-} from '@pbm/shared/orders/orderBilling';
-import type { DecimalsIn } from '@pbm/shared/records/decimals';
+} from '@pbm/shared/rules/orders/orderBilling';
+import type { DecimalsIn } from '@pbm/shared/model/records/decimals';
 import { Router } from 'express';
 import { ownerOf } from '../auth/requireSignIn';
 import { notFound } from '../records/applyWrite';

@@ -1,10 +1,14 @@
-import { booksFor, bookTotals, type BookTotals } from '@pbm/shared/books/books';
-import { toInstant, utcDay } from '@pbm/shared/dates/day';
-import { zoneClock } from '@pbm/shared/dates/zoneClock';
-import { exportZip } from '@pbm/shared/export/exportZip';
-import { currencyDigits } from '@pbm/shared/money/currency';
-import type { DecimalsIn } from '@pbm/shared/records/decimals';
-import { RESOURCES } from '@pbm/shared/records/resources';
+import {
+  booksFor,
+  bookTotals,
+  type BookTotals,
+} from '@pbm/shared/views/books/books';
+import { toInstant, utcDay } from '@pbm/shared/helpers/dates/day';
+import { zoneClock } from '@pbm/shared/helpers/dates/zoneClock';
+import { exportZip } from '@pbm/shared/views/export/exportZip';
+import { currencyDigits } from '@pbm/shared/helpers/money/currency';
+import type { DecimalsIn } from '@pbm/shared/model/records/decimals';
+import { RESOURCES } from '@pbm/shared/model/records/resources';
 import { Router } from 'express';
 import { ownerOf } from '../auth/requireSignIn';
 import { readAccount } from '../records/readAccount';

@@ -1,5 +1,5 @@
-import * as field from '@pbm/shared/schemas/fields';
-import { parseInput } from '@pbm/shared/schemas/parseInput';
+import * as field from '@pbm/shared/helpers/input/fields';
+import { parseInput } from '@pbm/shared/helpers/input/parseInput';
 import { eq } from 'drizzle-orm';
 import { Router } from 'express';
 import { z } from 'zod';

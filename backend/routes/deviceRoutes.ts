@@ -1,6 +1,6 @@
-import { Refusal } from '@pbm/shared/errors/Refusal';
-import * as field from '@pbm/shared/schemas/fields';
-import type { Device } from '@pbm/shared/schemas/signIn';
+import { Refusal } from '@pbm/shared/helpers/errors/Refusal';
+import * as field from '@pbm/shared/helpers/input/fields';
+import type { Device } from '@pbm/shared/model/requests/signIn';
 import { and, desc, eq } from 'drizzle-orm';
 import { Router } from 'express';
 import { bearerToken, ownerOf, signInOf } from '../auth/requireSignIn';

@@ -1,19 +1,17 @@
-import { inOrder } from '@pbm/shared/activity/inOrder';
-import { lineText } from '@pbm/shared/activity/lineText';
-import { toInstant, utcDay } from '@pbm/shared/dates/day';
-import {
-  customerHistory,
-  type CustomerRecords,
-} from '@pbm/shared/history/customerHistory';
-import { customerStatement } from '@pbm/shared/history/customerStatement';
-import { customerTotals } from '@pbm/shared/history/customerTotals';
-import { flattenEntry } from '@pbm/shared/history/flattenEntry';
+import { inOrder } from '@pbm/shared/views/history/inOrder';
+import { lineText } from '@pbm/shared/views/history/lineText';
+import { toInstant, utcDay } from '@pbm/shared/helpers/dates/day';
+import { customerHistory } from '@pbm/shared/views/history/customerHistory';
+import type { CustomerRecords } from '@pbm/shared/rules/standing/customerFigures';
+import { customerStatement } from '@pbm/shared/views/history/customerStatement';
+import { customerTotals } from '@pbm/shared/views/history/customerTotals';
+import { flattenEntry } from '@pbm/shared/views/history/flattenEntry';
 import {
   HISTORY_DECIMALS,
   STATEMENT_DECIMALS,
-} from '@pbm/shared/history/replyDecimals';
-import { survivorIdOf } from '@pbm/shared/people/survivorOf';
-import * as field from '@pbm/shared/schemas/fields';
+} from '@pbm/shared/views/history/replyDecimals';
+import { survivorIdOf } from '@pbm/shared/rules/people/survivorOf';
+import * as field from '@pbm/shared/helpers/input/fields';
 import { Router, type Request } from 'express';
 import { z } from 'zod';
 import { ownerOf } from '../auth/requireSignIn';

@@ -1,8 +1,8 @@
-import { invalid } from '@pbm/shared/errors/Refusal';
-import { survivorIdOf } from '@pbm/shared/people/survivorOf';
-import type { Customer } from '@pbm/shared/records/types';
-import * as field from '@pbm/shared/schemas/fields';
-import { parseInput } from '@pbm/shared/schemas/parseInput';
+import { invalid } from '@pbm/shared/helpers/errors/Refusal';
+import { survivorIdOf } from '@pbm/shared/rules/people/survivorOf';
+import type { Customer } from '@pbm/shared/model/records/types';
+import * as field from '@pbm/shared/helpers/input/fields';
+import { parseInput } from '@pbm/shared/helpers/input/parseInput';
 import { Router } from 'express';
 import { z } from 'zod';
 import { ownerOf } from '../auth/requireSignIn';

@@ -1,9 +1,9 @@
 import type { ModelName } from '@pbm/shared/model/models';
-import { currencyDigits } from '@pbm/shared/money/currency';
-import type { Decimals, DecimalsIn } from '@pbm/shared/records/decimals';
-import type { AnyRecord } from '@pbm/shared/records/resources';
-import type { User } from '@pbm/shared/records/types';
-import { recordToWire, toWire } from '@pbm/shared/records/wire';
+import { currencyDigits } from '@pbm/shared/helpers/money/currency';
+import type { Decimals, DecimalsIn } from '@pbm/shared/model/records/decimals';
+import type { AnyRecord } from '@pbm/shared/model/records/resources';
+import type { User } from '@pbm/shared/model/records/types';
+import { recordToWire, toWire } from '@pbm/shared/model/records/wire';
 import type { Services } from '../Services';
 
 /** A reply of figures, with its amounts written in the account's currency. */

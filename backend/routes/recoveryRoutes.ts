@@ -1,8 +1,8 @@
-import { invalid } from '@pbm/shared/errors/Refusal';
-import { LIMITS } from '@pbm/shared/limits';
-import { RESOURCES } from '@pbm/shared/records/resources';
-import * as field from '@pbm/shared/schemas/fields';
-import { parseInput } from '@pbm/shared/schemas/parseInput';
+import { invalid } from '@pbm/shared/helpers/errors/Refusal';
+import { LIMITS } from '@pbm/shared/helpers/limits';
+import { RESOURCES } from '@pbm/shared/model/records/resources';
+import * as field from '@pbm/shared/helpers/input/fields';
+import { parseInput } from '@pbm/shared/helpers/input/parseInput';
 import { Router } from 'express';
 import { z } from 'zod';
 import { ownerOf } from '../auth/requireSignIn';

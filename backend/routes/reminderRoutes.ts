@@ -1,5 +1,5 @@
-import { toInstant } from '@pbm/shared/dates/day';
-import { deriveReminders } from '@pbm/shared/reminders/deriveReminders';
+import { toInstant } from '@pbm/shared/helpers/dates/day';
+import { deriveReminders } from '@pbm/shared/views/calendar/deriveReminders';
 import { Router } from 'express';
 import { ownerOf } from '../auth/requireSignIn';
 import { readForReminders } from '../records/readForReminders';

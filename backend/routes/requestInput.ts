@@ -1,7 +1,7 @@
-import { Refusal } from '@pbm/shared/errors/Refusal';
-import type { Resource } from '@pbm/shared/records/resources';
-import * as field from '@pbm/shared/schemas/fields';
-import { parseInput } from '@pbm/shared/schemas/parseInput';
+import { Refusal } from '@pbm/shared/helpers/errors/Refusal';
+import type { Resource } from '@pbm/shared/model/records/resources';
+import * as field from '@pbm/shared/helpers/input/fields';
+import { parseInput } from '@pbm/shared/helpers/input/parseInput';
 import type { Request } from 'express';
 import { z } from 'zod';
 import { notFound } from '../records/applyWrite';

@@ -1,7 +1,7 @@
-import type { AnyRecord, Resource } from '@pbm/shared/records/resources';
-import type { User } from '@pbm/shared/records/types';
-import * as field from '@pbm/shared/schemas/fields';
-import { parseInput } from '@pbm/shared/schemas/parseInput';
+import type { AnyRecord, Resource } from '@pbm/shared/model/records/resources';
+import type { User } from '@pbm/shared/model/records/types';
+import * as field from '@pbm/shared/helpers/input/fields';
+import { parseInput } from '@pbm/shared/helpers/input/parseInput';
 import { Router } from 'express';
 import { randomUUID } from 'node:crypto';
 import { z } from 'zod';

@@ -1,6 +1,6 @@
-import { Refusal } from '@pbm/shared/errors/Refusal';
-import { parseInput } from '@pbm/shared/schemas/parseInput';
-import { codeRequest, verifyRequest } from '@pbm/shared/schemas/signIn';
+import { Refusal } from '@pbm/shared/helpers/errors/Refusal';
+import { parseInput } from '@pbm/shared/helpers/input/parseInput';
+import { codeRequest, verifyRequest } from '@pbm/shared/model/requests/signIn';
 import { Router, type Request } from 'express';
 import { maySignIn } from '../auth/admission';
 import { callerLimits, callerOf } from '../auth/callerLimits';

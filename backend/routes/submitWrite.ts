@@ -1,8 +1,8 @@
-import type { Instant } from '@pbm/shared/dates/day';
-import { CURSOR_HEADER } from '@pbm/shared/records/syncPage';
-import * as field from '@pbm/shared/schemas/fields';
-import { parseInput } from '@pbm/shared/schemas/parseInput';
-import type { Write } from '@pbm/shared/writes/write';
+import type { Instant } from '@pbm/shared/helpers/dates/day';
+import { CURSOR_HEADER } from '@pbm/shared/model/requests/syncPage';
+import * as field from '@pbm/shared/helpers/input/fields';
+import { parseInput } from '@pbm/shared/helpers/input/parseInput';
+import type { Write } from '@pbm/shared/model/requests/write';
 import type { Request, Response } from 'express';
 import { z } from 'zod';
 import { ownerOf } from '../auth/requireSignIn';

@@ -1,8 +1,11 @@
-import { parseNumber } from '@pbm/shared/documents/documentNumber';
-import { RESOURCES, type Resource } from '@pbm/shared/records/resources';
-import { CURSOR_HEADER, type SyncPage } from '@pbm/shared/records/syncPage';
-import * as field from '@pbm/shared/schemas/fields';
-import { parseInput } from '@pbm/shared/schemas/parseInput';
+import { parseNumber } from '@pbm/shared/rules/documents/documentNumber';
+import { RESOURCES, type Resource } from '@pbm/shared/model/records/resources';
+import {
+  CURSOR_HEADER,
+  type SyncPage,
+} from '@pbm/shared/model/requests/syncPage';
+import * as field from '@pbm/shared/helpers/input/fields';
+import { parseInput } from '@pbm/shared/helpers/input/parseInput';
 import { Router } from 'express';
 import { z } from 'zod';
 import { ownerOf } from '../auth/requireSignIn';

@@ -1,5 +1,5 @@
-import { toInstant } from '@pbm/shared/dates/day';
-import type { ErrorBody } from '@pbm/shared/errors/Refusal';
+import { toInstant } from '@pbm/shared/helpers/dates/day';
+import type { ErrorBody } from '@pbm/shared/helpers/errors/Refusal';
 import { and, eq, inArray, lt } from 'drizzle-orm';
 import { answeredSaves } from '../db/models/answeredSaves';
 import type { Draft } from '../records/draft/Draft';

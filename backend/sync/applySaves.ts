@@ -1,8 +1,8 @@
-import { Refusal } from '@pbm/shared/errors/Refusal';
-import { newClash } from '@pbm/shared/merge/clashRecords';
-import { lookAlikes } from '@pbm/shared/merge/lookAlikes';
-import type { Save, SaveResult } from '@pbm/shared/records/saves';
-import type { Change } from '@pbm/shared/writes/write';
+import { Refusal } from '@pbm/shared/helpers/errors/Refusal';
+import { newClash } from '@pbm/shared/writes/merge/clashRecords';
+import { lookAlikes } from '@pbm/shared/writes/merge/lookAlikes';
+import type { Save, SaveResult } from '@pbm/shared/model/requests/saves';
+import type { Change } from '@pbm/shared/model/requests/write';
 import { applyBatch } from '../records/applyBatch';
 import type { WriteRequest } from '../records/applyWrite';
 import type { Draft } from '../records/draft/Draft';

@@ -1,5 +1,5 @@
-import { toInstant } from '@pbm/shared/dates/day';
-import { Refusal } from '@pbm/shared/errors/Refusal';
+import { toInstant } from '@pbm/shared/helpers/dates/day';
+import { Refusal } from '@pbm/shared/helpers/errors/Refusal';
 import { and, eq, gte } from 'drizzle-orm';
 import { randomInt } from 'node:crypto';
 import type { Database } from '../db/Database';

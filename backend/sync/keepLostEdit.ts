@@ -1,5 +1,5 @@
-import { newClash } from '@pbm/shared/merge/clashRecords';
-import type { LostEdit } from '@pbm/shared/merge/LostEdit';
+import { newClash } from '@pbm/shared/writes/merge/clashRecords';
+import type { LostEdit } from '@pbm/shared/model/requests/LostEdit';
 import { requireAccountRoom } from '../records/accountRoom';
 import type { Draft } from '../records/draft/Draft';
 

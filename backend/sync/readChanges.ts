@@ -1,5 +1,8 @@
-import { RESOURCES, type Resource } from '@pbm/shared/records/resources';
-import type { ResourceChanges, SyncPage } from '@pbm/shared/records/syncPage';
+import { RESOURCES, type Resource } from '@pbm/shared/model/records/resources';
+import type {
+  ResourceChanges,
+  SyncPage,
+} from '@pbm/shared/model/requests/syncPage';
 import { and, eq, gt, type SQL } from 'drizzle-orm';
 import type { Database } from '../db/Database';
 import { changeLog } from '../db/models/changeLog';

@@ -1,4 +1,4 @@
-import { toInstant } from '@pbm/shared/dates/day';
+import { toInstant } from '@pbm/shared/helpers/dates/day';
 import { and, eq, gt, isNull, type SQL } from 'drizzle-orm';
 import { albums, type PageSize } from '../db/models/albums';
 import { shareLinks } from '../db/models/shareLinks';

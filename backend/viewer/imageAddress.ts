@@ -1,5 +1,5 @@
 import { createHmac, timingSafeEqual } from 'node:crypto';
-import { Refusal } from '@pbm/shared/errors/Refusal';
+import { Refusal } from '@pbm/shared/helpers/errors/Refusal';
 import type { Request } from 'express';
 import type { Services } from '../Services';
 

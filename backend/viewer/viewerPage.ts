@@ -1,4 +1,4 @@
-import { ERRORS } from '@pbm/shared/errors/registry';
+import { ERRORS } from '@pbm/shared/helpers/errors/registry';
 
 const chevron = (path: string): string =>
   `<svg viewBox="0 0 24 24" aria-hidden="true"><path d="${path}"/></svg>`;

@@ -1,8 +1,8 @@
 import { z } from 'zod';
-import { LIMITS } from '../limits';
-import { isCurrency } from '../money/currency';
-import { THEMES } from '../records/kinds';
-import * as check from '../schemas/fields';
+import { LIMITS } from '../helpers/limits';
+import { isCurrency } from '../helpers/money/currency';
+import { THEMES } from './records/kinds';
+import * as check from '../helpers/input/fields';
 import type { Model } from './Field';
 import * as field from './fieldTypes';
 

@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { DOCUMENT_KINDS, PAYMENT_KINDS } from '../records/kinds';
-import * as check from '../schemas/fields';
+import { DOCUMENT_KINDS, PAYMENT_KINDS } from './records/kinds';
+import * as check from '../helpers/input/fields';
 import type { Model } from './Field';
 import * as field from './fieldTypes';
 

@@ -1,4 +1,4 @@
-import { ALBUM_STATUSES } from '../records/kinds';
+import { ALBUM_STATUSES } from './records/kinds';
 import type { Model } from './Field';
 import * as field from './fieldTypes';
 

@@ -1,4 +1,4 @@
-import { CATALOG_TYPES, DELIVERABLE_KINDS } from '../records/kinds';
+import { CATALOG_TYPES, DELIVERABLE_KINDS } from './records/kinds';
 import type { Model } from './Field';
 import * as field from './fieldTypes';
 

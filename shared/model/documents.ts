@@ -1,6 +1,6 @@
-import { LIMITS } from '../limits';
-import { DOCUMENT_KINDS, DOCUMENT_STATUSES } from '../records/kinds';
-import * as check from '../schemas/fields';
+import { LIMITS } from '../helpers/limits';
+import { DOCUMENT_KINDS, DOCUMENT_STATUSES } from './records/kinds';
+import * as check from '../helpers/input/fields';
 import type { Model } from './Field';
 import * as field from './fieldTypes';
 import { lineFields } from './lineFields';

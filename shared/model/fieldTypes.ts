@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import * as check from '../schemas/fields';
+import * as check from '../helpers/input/fields';
 import { createBody, type CreateShape } from './bodyShapes';
 import type { Field, FieldKind, Fields, Link } from './Field';
 

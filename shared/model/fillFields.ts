@@ -1,4 +1,4 @@
-import { invalid } from '../errors/Refusal';
+import { invalid } from '../helpers/errors/Refusal';
 import type { Field, Fields, NamesWith, Only, ValuesOf } from './Field';
 import {
   fieldsOf,

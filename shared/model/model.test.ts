@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
-import { dependantsOf, LINKS, RESOURCES } from '../records/resources';
-import { recordFromWire, recordToWire, toWire } from '../records/wire';
+import { dependantsOf, LINKS, RESOURCES } from './records/resources';
+import { recordFromWire, recordToWire, toWire } from './records/wire';
 import { completeRecord } from './fillFields';
 import { fieldsOf } from './models';
 

@@ -1,7 +1,7 @@
 import { z } from 'zod';
-import { LIMITS } from '../limits';
-import { ORDER_STATUSES } from '../records/kinds';
-import * as check from '../schemas/fields';
+import { LIMITS } from '../helpers/limits';
+import { ORDER_STATUSES } from './records/kinds';
+import * as check from '../helpers/input/fields';
 import type { Model } from './Field';
 import * as field from './fieldTypes';
 import { lineFields } from './lineFields';

@@ -1,4 +1,4 @@
-import { LIMITS } from '../limits';
+import { LIMITS } from '../helpers/limits';
 import type { Model } from './Field';
 import * as field from './fieldTypes';
 

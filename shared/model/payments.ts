@@ -1,5 +1,5 @@
-import { PAYMENT_KINDS, PAYMENT_METHODS } from '../records/kinds';
-import * as check from '../schemas/fields';
+import { PAYMENT_KINDS, PAYMENT_METHODS } from './records/kinds';
+import * as check from '../helpers/input/fields';
 import type { Model } from './Field';
 import * as field from './fieldTypes';
 

@@ -1,17 +1,23 @@
-import type { EnteredPricing } from '../documents/composeDocument';
+import type { EnteredPricing } from '../rules/documents/composeDocument';
 import {
   draftForOrder,
   draftFromQuotation,
   draftOf,
   type DocumentDraft,
-} from '../documents/documentDraft';
-import { acceptQuotation, type PriceEffect } from '../documents/quotations';
-import { saveDocument, type EnteredDocument } from '../documents/saveDocument';
-import type { SaveQuestion } from '../documents/SaveQuestion';
-import { orderBilling, type OrderBilling } from '../orders/orderBilling';
-import type { OrderRecords } from '../orders/OrderRecords';
-import type { DocumentKind } from '../records/kinds';
-import type { BillingDocument, DocumentLine } from '../records/types';
+} from '../rules/documents/documentDraft';
+import {
+  acceptQuotation,
+  type PriceEffect,
+} from '../rules/documents/quotations';
+import {
+  saveDocument,
+  type EnteredDocument,
+} from '../rules/documents/saveDocument';
+import type { SaveQuestion } from '../rules/documents/SaveQuestion';
+import { orderBilling, type OrderBilling } from '../rules/orders/orderBilling';
+import type { OrderRecords } from '../rules/orders/OrderRecords';
+import type { DocumentKind } from '../model/records/kinds';
+import type { BillingDocument, DocumentLine } from '../model/records/types';
 import { TODAY, type TestStudio } from './TestStudio';
 
 type Typing =

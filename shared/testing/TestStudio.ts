@@ -1,25 +1,28 @@
-import { toInstant } from '../dates/day';
+import { toInstant } from '../helpers/dates/day';
 import {
   customerHistory,
-  type CustomerRecords,
   type HistoryEntry,
-} from '../history/customerHistory';
+} from '../views/history/customerHistory';
+import type { CustomerRecords } from '../rules/standing/customerFigures';
 import {
   customerStatement,
   type Statement,
   type StatementScope,
-} from '../history/customerStatement';
-import { customerTotals, type CustomerTotals } from '../history/customerTotals';
-import { newUser } from '../records/newUser';
-import type { LinkOf, RecordOf, Resource } from '../records/resources';
-import type { BillingDocument, Payment } from '../records/types';
+} from '../views/history/customerStatement';
+import {
+  customerTotals,
+  type CustomerTotals,
+} from '../views/history/customerTotals';
+import { newUser } from '../model/records/newUser';
+import type { LinkOf, RecordOf, Resource } from '../model/records/resources';
+import type { BillingDocument, Payment } from '../model/records/types';
 import { planWrite } from '../writes/planWrite';
 import type {
   EditTimes,
   RecordSource,
   Write,
   WriteOutcome,
-} from '../writes/write';
+} from '../model/requests/write';
 
 type Body = Write['body'];
 

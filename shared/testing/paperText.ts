@@ -1,4 +1,4 @@
-import type { Paper } from '../papers/Paper';
+import type { Paper } from '../views/papers/Paper';
 
 /** What a paper says, on one line. */
 export const paperText = ({ html }: Paper): string =>

@@ -1,17 +1,17 @@
 import fc from 'fast-check';
-import { addDays, type Day } from '../dates/day';
-import { invoiceBalance } from '../documents/invoiceBalance';
-import type { Milli } from '../money/amount';
-import { moveToHeld, payFromHeld } from '../payments/heldEdits';
-import { deleteRow } from '../payments/rowEdits';
+import { addDays, type Day } from '../helpers/dates/day';
+import { invoiceBalance } from '../rules/documents/invoiceBalance';
+import type { Milli } from '../helpers/money/amount';
+import { moveToHeld, payFromHeld } from '../rules/payments/heldEdits';
+import { deleteRow } from '../rules/payments/rowEdits';
 import {
   AS_RECORDED,
   EARLIEST_DUE,
   HELD,
   TIP,
-} from '../payments/splitTransfer';
-import { groupByTransfer } from '../payments/transfers';
-import type { Payment } from '../records/types';
+} from '../rules/payments/splitTransfer';
+import { groupByTransfer } from '../rules/payments/transfers';
+import type { Payment } from '../model/records/types';
 import { oneLine, TODAY, type TestStudio } from './TestStudio';
 import { EDIT_CONTEXT, receive } from './transferSteps';
 

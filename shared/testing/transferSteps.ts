@@ -1,8 +1,11 @@
 import { v4 } from 'uuid';
-import { moneyFormatter } from '../money/formatMoney';
-import { planTransfer, type SentBody } from '../payments/planTransfer';
-import { EARLIEST_DUE, type SplitChoice } from '../payments/splitTransfer';
-import { unpaidInvoices } from '../payments/unpaidInvoices';
+import { moneyFormatter } from '../helpers/money/formatMoney';
+import { planTransfer, type SentBody } from '../rules/payments/planTransfer';
+import {
+  EARLIEST_DUE,
+  type SplitChoice,
+} from '../rules/payments/splitTransfer';
+import { unpaidInvoices } from '../rules/payments/unpaidInvoices';
 import { TODAY, type TestStudio } from './TestStudio';
 
 export const EDIT_CONTEXT = {

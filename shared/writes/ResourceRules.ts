@@ -1,5 +1,5 @@
-import type { RecordOf, Resource } from '../records/resources';
-import type { CreateInput, PatchInput } from '../schemas/bodies';
+import type { RecordOf, Resource } from '../model/records/resources';
+import type { CreateInput, PatchInput } from '../model/requests/bodies';
 import type { WritePlan } from './WritePlan';
 
 /** What is particular to writing one resource. Each step refuses, or adds changes to the plan. */

@@ -1,12 +1,17 @@
-import type { Instant } from '../dates/day';
-import { Refusal } from '../errors/Refusal';
-import type { Milli } from '../money/amount';
-import { currencyDigits } from '../money/currency';
-import { moneyFormatter } from '../money/formatMoney';
+import type { Instant } from '../helpers/dates/day';
+import { Refusal } from '../helpers/errors/Refusal';
+import type { Milli } from '../helpers/money/amount';
+import { currencyDigits } from '../helpers/money/currency';
+import { moneyFormatter } from '../helpers/money/formatMoney';
 import { MODELS } from '../model/models';
-import type { RecordOf, Resource } from '../records/resources';
+import type { RecordOf, Resource } from '../model/records/resources';
 import { changesOfRemoval, removalOf } from './removal';
-import type { Change, RecordSource, WriteContext, WriteOutcome } from './write';
+import type {
+  Change,
+  RecordSource,
+  WriteContext,
+  WriteOutcome,
+} from '../model/requests/write';
 
 /** Collects what one write changes. Reads see the records as they were before it. */
 export class WritePlan {

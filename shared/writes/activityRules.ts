@@ -3,19 +3,19 @@ import {
   newLine,
   type ChangeLine,
   type Subject,
-} from '../activity/ChangeLine';
+} from './activity/ChangeLine';
 import {
   amountText,
   customerSubject,
   documentSubject,
   orderSubject,
   rowSubject,
-} from '../activity/subjects';
-import { invalid, Refusal } from '../errors/Refusal';
-import { transferTotal } from '../payments/moneyWords';
-import { transferOf } from '../payments/transfers';
+} from './activity/subjects';
+import { invalid, Refusal } from '../helpers/errors/Refusal';
+import { transferTotal } from '../rules/payments/moneyWords';
+import { transferOf } from '../rules/payments/transfers';
 import type { ResourceRules } from './ResourceRules';
-import type { RecordSource } from './write';
+import type { RecordSource } from '../model/requests/write';
 
 type Paper = Pick<ChangeLine, 'subject' | 'recordId'>;
 

@@ -1,5 +1,5 @@
-import { invalid, Refusal } from '../errors/Refusal';
-import { LIMITS } from '../limits';
+import { invalid, Refusal } from '../helpers/errors/Refusal';
+import { LIMITS } from '../helpers/limits';
 import type { ResourceRules } from './ResourceRules';
 
 // The phone's clock and the backend's never quite agree.

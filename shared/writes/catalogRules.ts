@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { packages } from '../model/packages';
-import type { CatalogItem, PackageItem } from '../records/types';
-import { parseInput } from '../schemas/parseInput';
+import type { CatalogItem, PackageItem } from '../model/records/types';
+import { parseInput } from '../helpers/input/parseInput';
 import type { ResourceRules } from './ResourceRules';
 import type { WritePlan } from './WritePlan';
 

@@ -1,6 +1,6 @@
-import { Refusal } from '../errors/Refusal';
-import type { User } from '../records/types';
-import type { Seen } from './Seen';
+import { Refusal } from '../helpers/errors/Refusal';
+import type { User } from '../model/records/types';
+import type { Seen } from '../model/requests/Seen';
 
 /** Refuses amounts that were entered before another device changed the account's currency. */
 export function checkCurrency({ currency }: Seen, user: User): void {

@@ -1,5 +1,5 @@
-import { amountInDoubt } from '../orders/orderBilling';
-import type { Order } from '../records/types';
+import { amountInDoubt } from '../rules/orders/orderBilling';
+import type { Order } from '../model/records/types';
 import type { WritePlan } from './WritePlan';
 
 /** Whether an order, as it stood before this write, left no question about its price. */

@@ -1,11 +1,11 @@
 import { dequal } from 'dequal';
-import { later } from '../dates/day';
-import { Refusal } from '../errors/Refusal';
-import type { CustomerRecords } from '../history/customerHistory';
-import { carryDetails } from '../people/carryDetails';
-import { checkRoom, mergeCustomers } from '../people/mergeCustomers';
-import { billToOf, withPayerFollowing } from '../people/payers';
-import type { Customer } from '../records/types';
+import { later } from '../helpers/dates/day';
+import { Refusal } from '../helpers/errors/Refusal';
+import type { CustomerRecords } from '../rules/standing/customerFigures';
+import { carryDetails } from '../rules/people/carryDetails';
+import { checkRoom, mergeCustomers } from './merge/mergeCustomers';
+import { billToOf, withPayerFollowing } from '../rules/people/payers';
+import type { Customer } from '../model/records/types';
 import type { ResourceRules } from './ResourceRules';
 import type { WritePlan } from './WritePlan';
 

@@ -1,7 +1,7 @@
-import { isLiveInvoice } from '../documents/invoiceBalance';
-import { invalid, Refusal } from '../errors/Refusal';
-import type { BillingDocument } from '../records/types';
-import type { CreateInput } from '../schemas/bodies';
+import { isLiveInvoice } from '../rules/documents/invoiceBalance';
+import { invalid, Refusal } from '../helpers/errors/Refusal';
+import type { BillingDocument } from '../model/records/types';
+import type { CreateInput } from '../model/requests/bodies';
 import type { WritePlan } from './WritePlan';
 
 /** What a new document takes from its order or its quotation. */

@@ -1,5 +1,5 @@
 import { beforeEach, expect, test } from 'vitest';
-import { isVoidEntry } from '../history/customerHistory';
+import { isVoidEntry } from '../views/history/customerHistory';
 import { oneLine, TestStudio } from '../testing/TestStudio';
 
 let studio: TestStudio;

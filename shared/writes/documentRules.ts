@@ -3,15 +3,18 @@ import {
   DUE_TOO_EARLY,
   isDueTooEarly,
   type DocumentDates,
-} from '../documents/documentDates';
-import { priceOf } from '../documents/documentTotal';
-import { checkInstalments, trimInstalments } from '../documents/instalments';
-import { paperDetailsOf } from '../documents/paperDetails';
-import { invalid, Refusal } from '../errors/Refusal';
-import { billToOf } from '../people/payers';
-import type { DocumentStatus } from '../records/kinds';
-import type { BillingDocument, BillTo } from '../records/types';
-import { checkPricing, checkTotal } from './checkAmounts';
+} from '../rules/documents/documentDates';
+import { priceOf } from '../rules/documents/documentTotal';
+import {
+  checkInstalments,
+  trimInstalments,
+} from '../rules/documents/instalments';
+import { paperDetailsOf } from '../rules/documents/paperDetails';
+import { invalid, Refusal } from '../helpers/errors/Refusal';
+import { billToOf } from '../rules/people/payers';
+import type { DocumentStatus } from '../model/records/kinds';
+import type { BillingDocument, BillTo } from '../model/records/types';
+import { checkPricing, checkTotal } from '../rules/checkAmounts';
 import { confirmSettledPrice } from './confirmPrice';
 import { findOrigin, isConverted } from './documentOrigin';
 import type { ResourceRules } from './ResourceRules';

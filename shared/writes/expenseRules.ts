@@ -1,4 +1,4 @@
-import type { Expense } from '../records/types';
+import type { Expense } from '../model/records/types';
 import type { ResourceRules } from './ResourceRules';
 import type { WritePlan } from './WritePlan';
 

@@ -1,5 +1,5 @@
 import { beforeEach, expect, test } from 'vitest';
-import { cashMoved } from '../payments/rowFigures';
+import { cashMoved } from '../rules/payments/rowFigures';
 import { TestStudio, TODAY } from '../testing/TestStudio';
 
 let studio: TestStudio;

@@ -1,5 +1,5 @@
-import { Refusal } from '../errors/Refusal';
-import type { Note } from '../records/types';
+import { Refusal } from '../helpers/errors/Refusal';
+import type { Note } from '../model/records/types';
 import type { ResourceRules } from './ResourceRules';
 import type { WritePlan } from './WritePlan';
 

@@ -2,8 +2,8 @@ import { beforeEach, expect, test } from 'vitest';
 import {
   documentStatusLabel,
   invoiceBalance,
-} from '../documents/invoiceBalance';
-import { cashMoved } from '../payments/rowFigures';
+} from '../rules/documents/invoiceBalance';
+import { cashMoved } from '../rules/payments/rowFigures';
 import { oneLine, TestStudio } from '../testing/TestStudio';
 
 let studio: TestStudio;

@@ -1,8 +1,8 @@
 import { dequal } from 'dequal';
-import { invalid, Refusal } from '../errors/Refusal';
-import { amountHeld, heldIn } from '../payments/rowFigures';
-import { transferOf } from '../payments/transfers';
-import type { BillingDocument, Payment } from '../records/types';
+import { invalid, Refusal } from '../helpers/errors/Refusal';
+import { amountHeld, heldIn } from '../rules/payments/rowFigures';
+import { transferOf } from '../rules/payments/transfers';
+import type { BillingDocument, Payment } from '../model/records/types';
 import type { ResourceRules } from './ResourceRules';
 import { settleInvoice } from './settleInvoice';
 import type { WritePlan } from './WritePlan';

@@ -1,5 +1,5 @@
 import { beforeEach, describe, expect, test } from 'vitest';
-import { LIMITS } from '../limits';
+import { LIMITS } from '../helpers/limits';
 import { oneLine, TestStudio, TODAY } from '../testing/TestStudio';
 
 let studio: TestStudio;

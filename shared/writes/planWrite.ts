@@ -1,35 +1,35 @@
 import type { z } from 'zod';
-import { rememberChanges } from '../activity/rememberChanges';
-import { later } from '../dates/day';
-import { Refusal } from '../errors/Refusal';
-import { clashRules } from '../merge/clashRecords';
+import { rememberChanges } from './activity/rememberChanges';
+import { later } from '../helpers/dates/day';
+import { Refusal } from '../helpers/errors/Refusal';
+import { clashRules } from './merge/clashRecords';
 import {
   loseDeletion,
   takesLaterEdit,
   takesUnseen,
-} from '../merge/deletionLoses';
-import { PatchMerge } from '../merge/PatchMerge';
-import { settleDocument } from '../merge/settleDocument';
-import type { Values } from '../merge/Spot';
-import { checkTransfer } from '../merge/transferInSight';
-import { withoutGoneLinks } from '../merge/withoutGoneLinks';
+} from './merge/deletionLoses';
+import { PatchMerge } from './merge/PatchMerge';
+import { settleDocument } from './merge/settleDocument';
+import type { Values } from './merge/Spot';
+import { checkTransfer } from './merge/transferInSight';
+import { withoutGoneLinks } from './merge/withoutGoneLinks';
 import { DEFAULTS, withWholeItems } from '../model/fillFields';
 import { fieldsOf } from '../model/models';
-import { followMerges } from '../people/followMerges';
-import type { Resource } from '../records/resources';
+import { followMerges } from './merge/followMerges';
+import type { Resource } from '../model/records/resources';
 import { dequal } from 'dequal';
 import {
   CREATE_BODIES,
   PATCH_BODIES,
   type CreateInput,
   type PatchInput,
-} from '../schemas/bodies';
-import { parseInput } from '../schemas/parseInput';
+} from '../model/requests/bodies';
+import { parseInput } from '../helpers/input/parseInput';
 import { activityRules } from './activityRules';
 import { albumRules, shareLinkRules } from './albumRules';
 import { catalogRules, packageRules } from './catalogRules';
 import { checkCurrency } from './checkCurrency';
-import { checkDecimals } from './checkAmounts';
+import { checkDecimals } from '../rules/checkAmounts';
 import { customerRules } from './customerRules';
 import { documentRules } from './documentRules';
 import { expenseRules } from './expenseRules';
@@ -38,7 +38,12 @@ import { orderRules } from './orderRules';
 import { paymentRules } from './paymentRules';
 import type { ResourceRules } from './ResourceRules';
 import { updateSettings } from './settingsRules';
-import type { Change, Write, WriteContext, WriteOutcome } from './write';
+import type {
+  Change,
+  Write,
+  WriteContext,
+  WriteOutcome,
+} from '../model/requests/write';
 import { WritePlan } from './WritePlan';
 
 const RULES: { [R in Resource]: ResourceRules<R> } = {

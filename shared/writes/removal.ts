@@ -1,11 +1,11 @@
-import { later, type Instant } from '../dates/day';
+import { later, type Instant } from '../helpers/dates/day';
 import {
   dependantsOf,
   isTrace,
   type AnyRecord,
   type Resource,
-} from '../records/resources';
-import type { Change, RecordSource } from './write';
+} from '../model/records/resources';
+import type { Change, RecordSource } from '../model/requests/write';
 
 export interface Filed {
   resource: Resource;

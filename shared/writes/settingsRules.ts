@@ -1,17 +1,21 @@
-import { later } from '../dates/day';
-import { linesTotal, priceOf } from '../documents/documentTotal';
-import { trimInstalments } from '../documents/instalments';
-import { isLiveInvoice } from '../documents/invoiceBalance';
-import { invalid, Refusal } from '../errors/Refusal';
-import { AMOUNT_CEILING, roundAmount } from '../money/amount';
-import { currencyDigits } from '../money/currency';
-import { orderLinesCost } from '../orders/orderFigures';
-import { mapDecimals, RECORD_DECIMALS } from '../records/decimals';
-import { RESOURCES, type AnyRecord, type Resource } from '../records/resources';
+import { later } from '../helpers/dates/day';
+import { linesTotal, priceOf } from '../rules/documents/documentTotal';
+import { trimInstalments } from '../rules/documents/instalments';
+import { isLiveInvoice } from '../rules/documents/invoiceBalance';
+import { invalid, Refusal } from '../helpers/errors/Refusal';
+import { AMOUNT_CEILING, roundAmount } from '../helpers/money/amount';
+import { currencyDigits } from '../helpers/money/currency';
+import { orderLinesCost } from '../rules/orders/orderFigures';
+import { mapDecimals, RECORD_DECIMALS } from '../model/records/decimals';
+import {
+  RESOURCES,
+  type AnyRecord,
+  type Resource,
+} from '../model/records/resources';
 import { dequal } from 'dequal';
-import type { BillingDocument, Payment } from '../records/types';
-import type { PatchInput } from '../schemas/bodies';
-import { AMOUNT_TOO_LARGE } from '../schemas/fields';
+import type { BillingDocument, Payment } from '../model/records/types';
+import type { PatchInput } from '../model/requests/bodies';
+import { AMOUNT_TOO_LARGE } from '../helpers/input/fields';
 import type { WritePlan } from './WritePlan';
 
 const ROUNDED_RESOURCES = RESOURCES.filter(

@@ -1,6 +1,9 @@
-import { invoiceBalance, invoiceStatus } from '../documents/invoiceBalance';
-import { Refusal } from '../errors/Refusal';
-import type { BillingDocument, Payment } from '../records/types';
+import {
+  invoiceBalance,
+  invoiceStatus,
+} from '../rules/documents/invoiceBalance';
+import { Refusal } from '../helpers/errors/Refusal';
+import type { BillingDocument, Payment } from '../model/records/types';
 import type { WritePlan } from './WritePlan';
 
 /** What is being written: the invoice itself, one of its rows, or a row's removal. */

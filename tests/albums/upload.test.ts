@@ -4,7 +4,7 @@ import { readFile, rm } from 'node:fs/promises';
 import { request, type IncomingMessage } from 'node:http';
 import { join } from 'node:path';
 import { json } from 'node:stream/consumers';
-import { LIMITS } from '@pbm/shared/limits';
+import { LIMITS } from '@pbm/shared/helpers/limits';
 import sharp from 'sharp';
 import {
   afterAll,

@@ -1,4 +1,4 @@
-import { LIMITS } from '@pbm/shared/limits';
+import { LIMITS } from '@pbm/shared/helpers/limits';
 import { eq } from 'drizzle-orm';
 import express from 'express';
 import { expect, onTestFinished, test } from 'vitest';

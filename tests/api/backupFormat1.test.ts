@@ -1,4 +1,4 @@
-import { RESOURCES } from '@pbm/shared/records/resources';
+import { RESOURCES } from '@pbm/shared/model/records/resources';
 import { fileURLToPath } from 'node:url';
 import { expect, onTestFinished, test } from 'vitest';
 import { restore } from '../../backend/backup/restore';

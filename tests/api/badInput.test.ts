@@ -1,5 +1,5 @@
-import { RESOURCES } from '@pbm/shared/records/resources';
-import { CREATE_BODIES, PATCH_BODIES } from '@pbm/shared/schemas/bodies';
+import { RESOURCES } from '@pbm/shared/model/records/resources';
+import { CREATE_BODIES, PATCH_BODIES } from '@pbm/shared/model/requests/bodies';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { linesOf, type Reply } from '../support/ApiClient';

@@ -1,4 +1,4 @@
-import { CURSOR_HEADER } from '@pbm/shared/records/syncPage';
+import { CURSOR_HEADER } from '@pbm/shared/model/requests/syncPage';
 import { eq } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';

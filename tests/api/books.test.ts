@@ -1,6 +1,6 @@
-import { fromCell } from '@pbm/shared/export/toCsv';
+import { fromCell } from '@pbm/shared/views/export/toCsv';
 import { fieldsOf } from '@pbm/shared/model/models';
-import { RESOURCES } from '@pbm/shared/records/resources';
+import { RESOURCES } from '@pbm/shared/model/records/resources';
 import { unzipSync } from 'fflate';
 import { randomUUID } from 'node:crypto';
 import Papa from 'papaparse';

@@ -1,4 +1,4 @@
-import type { Device } from '@pbm/shared/schemas/signIn';
+import type { Device } from '@pbm/shared/model/requests/signIn';
 import { expect, test } from 'vitest';
 import { ApiClient, signIn } from '../support/ApiClient';
 import { outcome, useBackend } from './useBackend';

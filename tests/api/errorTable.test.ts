@@ -1,4 +1,4 @@
-import { ERRORS } from '@pbm/shared/errors/registry';
+import { ERRORS } from '@pbm/shared/helpers/errors/registry';
 import { readFileSync } from 'node:fs';
 import { expect, test } from 'vitest';
 

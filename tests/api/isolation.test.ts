@@ -1,4 +1,4 @@
-import { RESOURCES } from '@pbm/shared/records/resources';
+import { RESOURCES } from '@pbm/shared/model/records/resources';
 import { sql } from 'drizzle-orm';
 import { expect, test } from 'vitest';
 import { backedUpTables } from '../../backend/backup/backedUpTables';

@@ -1,4 +1,4 @@
-import type { Change } from '@pbm/shared/writes/write';
+import type { Change } from '@pbm/shared/model/requests/write';
 import { randomUUID } from 'node:crypto';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { AccountRecords } from '../../backend/records/AccountRecords';

@@ -1,6 +1,6 @@
-import { rowsByInvoice } from '@pbm/shared/history/customerFigures';
-import { RESOURCES } from '@pbm/shared/records/resources';
-import { deriveReminders } from '@pbm/shared/reminders/deriveReminders';
+import { rowsByInvoice } from '@pbm/shared/rules/standing/customerFigures';
+import { RESOURCES } from '@pbm/shared/model/records/resources';
+import { deriveReminders } from '@pbm/shared/views/calendar/deriveReminders';
 import { expect, test } from 'vitest';
 import { rowsAsJson } from '../../backend/db/rowsAsJson';
 import { readAccount } from '../../backend/records/readAccount';

@@ -4,7 +4,7 @@ import { listAll, sendFile } from '../imports/importApi';
 import { outcome, useBackend } from './useBackend';
 
 // The real limit would take minutes to reach.
-vi.mock('@pbm/shared/limits', async (original) => {
+vi.mock('@pbm/shared/helpers/limits', async (original) => {
   const { LIMITS } = await original<{ LIMITS: object }>();
   return { LIMITS: { ...LIMITS, accountRecords: 10 } };
 });

@@ -1,4 +1,4 @@
-import { ALBUM_LOST } from '@pbm/shared/errors/registry';
+import { ALBUM_LOST } from '@pbm/shared/helpers/errors/registry';
 import { existsSync, mkdirSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { expect, onTestFinished, test } from 'vitest';

@@ -1,5 +1,5 @@
-import { CURSOR_HEADER } from '@pbm/shared/records/syncPage';
-import type { Change } from '@pbm/shared/writes/write';
+import { CURSOR_HEADER } from '@pbm/shared/model/requests/syncPage';
+import type { Change } from '@pbm/shared/model/requests/write';
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { withOwnerLock } from '../../backend/records/withOwner';

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { rm, truncate, writeFile } from 'node:fs/promises';
-import { LIMITS } from '@pbm/shared/limits';
+import { LIMITS } from '@pbm/shared/helpers/limits';
 import { albumFolder } from '../../backend/media/albumFiles';
 import { DAY_MS, dayLink, readyAlbum } from '../albums/albumApi';
 import { plainPages, samplePdf } from '../albums/samplePdf';

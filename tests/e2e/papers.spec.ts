@@ -1,5 +1,5 @@
 import { execFileSync } from 'node:child_process';
-import { documentPaper } from '@pbm/shared/papers/documentPaper';
+import { documentPaper } from '@pbm/shared/views/papers/documentPaper';
 import { TestStudio, TODAY } from '@pbm/shared/testing/TestStudio';
 import { expect, test } from '@playwright/test';
 import { missingPaperTools } from '../../scripts/testing/missingPaperTools';

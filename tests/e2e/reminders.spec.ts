@@ -1,5 +1,5 @@
-import { addDays, toInstant, utcDay } from '@pbm/shared/dates/day';
-import { formatDay } from '@pbm/shared/dates/formatDate';
+import { addDays, toInstant, utcDay } from '@pbm/shared/helpers/dates/day';
+import { formatDay } from '@pbm/shared/helpers/dates/formatDate';
 import { saveSheet } from './support/saveSheet';
 import { button, fill, openTab, tap } from './support/screens';
 import { expect, test } from './support/test';

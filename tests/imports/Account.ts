@@ -1,6 +1,6 @@
-import { customerTotals } from '@pbm/shared/history/customerTotals';
-import { newUser } from '@pbm/shared/records/newUser';
-import type { Change } from '@pbm/shared/writes/write';
+import { customerTotals } from '@pbm/shared/views/history/customerTotals';
+import { newUser } from '@pbm/shared/model/records/newUser';
+import type { Change } from '@pbm/shared/model/requests/write';
 import type {
   ImportedLists,
   ImportedResource,

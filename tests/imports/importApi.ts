@@ -1,5 +1,5 @@
-import type { ImportReport } from '@pbm/shared/imports/ImportReport';
-import type { Resource } from '@pbm/shared/records/resources';
+import type { ImportReport } from '@pbm/shared/model/imports/ImportReport';
+import type { Resource } from '@pbm/shared/model/records/resources';
 import { readFileSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
 import type { ApiClient, Reply, Stored } from '../support/ApiClient';

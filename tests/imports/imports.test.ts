@@ -1,4 +1,4 @@
-import { recordFromWire } from '@pbm/shared/records/wire';
+import { recordFromWire } from '@pbm/shared/model/records/wire';
 import { describe, expect, test } from 'vitest';
 import { createTransport } from '../../app/src/sync/createTransport';
 import { outcome, useBackend } from '../api/useBackend';

@@ -1,5 +1,5 @@
-import { priceOf } from '@pbm/shared/documents/documentTotal';
-import { recordFromWire } from '@pbm/shared/records/wire';
+import { priceOf } from '@pbm/shared/rules/documents/documentTotal';
+import { recordFromWire } from '@pbm/shared/model/records/wire';
 import { expect, test } from 'vitest';
 import { useBackend } from '../api/useBackend';
 import { balances, importFile, layout, listAll } from './importApi';

@@ -1,6 +1,6 @@
-import { priceOf } from '@pbm/shared/documents/documentTotal';
-import { invoiceBalance } from '@pbm/shared/documents/invoiceBalance';
-import { heldIn } from '@pbm/shared/payments/rowFigures';
+import { priceOf } from '@pbm/shared/rules/documents/documentTotal';
+import { invoiceBalance } from '@pbm/shared/rules/documents/invoiceBalance';
+import { heldIn } from '@pbm/shared/rules/payments/rowFigures';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import type { ImportedLists } from '../../backend/imports/Imported';

@@ -1,4 +1,4 @@
-import { RESOURCES } from '@pbm/shared/records/resources';
+import { RESOURCES } from '@pbm/shared/model/records/resources';
 import { eq } from 'drizzle-orm';
 import { expect, test } from 'vitest';
 import { imports } from '../../backend/db/models/imports';

@@ -1,4 +1,4 @@
-import { addDays } from '@pbm/shared/dates/day';
+import { addDays } from '@pbm/shared/helpers/dates/day';
 import { expect, test } from 'vitest';
 import { Account } from './Account';
 

@@ -1,10 +1,10 @@
-import type { ErrorBody } from '@pbm/shared/errors/Refusal';
-import type { FlatEntry } from '@pbm/shared/history/flattenEntry';
-import type { CustomerTotals } from '@pbm/shared/history/customerTotals';
-import type { Resource } from '@pbm/shared/records/resources';
-import type { SyncPage } from '@pbm/shared/records/syncPage';
-import type { HISTORY_DECIMALS } from '@pbm/shared/history/replyDecimals';
-import type { Wire, WireRecord } from '@pbm/shared/records/wire';
+import type { ErrorBody } from '@pbm/shared/helpers/errors/Refusal';
+import type { FlatEntry } from '@pbm/shared/views/history/flattenEntry';
+import type { CustomerTotals } from '@pbm/shared/views/history/customerTotals';
+import type { Resource } from '@pbm/shared/model/records/resources';
+import type { SyncPage } from '@pbm/shared/model/requests/syncPage';
+import type { HISTORY_DECIMALS } from '@pbm/shared/views/history/replyDecimals';
+import type { Wire, WireRecord } from '@pbm/shared/model/records/wire';
 import { randomUUID } from 'node:crypto';
 
 export type Stored<R extends Resource> = WireRecord<R> & {

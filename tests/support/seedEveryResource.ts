@@ -1,4 +1,4 @@
-import type { Resource } from '@pbm/shared/records/resources';
+import type { Resource } from '@pbm/shared/model/records/resources';
 import { withOwnerLock } from '../../backend/records/withOwner';
 import type { Services } from '../../backend/Services';
 import { ISSUE_DATE, linesOf, paymentBody, type ApiClient } from './ApiClient';

@@ -1,15 +1,15 @@
-import { Refusal } from '@pbm/shared/errors/Refusal';
-import { customerHistory } from '@pbm/shared/history/customerHistory';
+import { Refusal } from '@pbm/shared/helpers/errors/Refusal';
+import { customerHistory } from '@pbm/shared/views/history/customerHistory';
 import {
   customerStatement,
   type Period,
-} from '@pbm/shared/history/customerStatement';
-import { sumBy } from '@pbm/shared/money/amount';
+} from '@pbm/shared/views/history/customerStatement';
+import { sumBy } from '@pbm/shared/helpers/money/amount';
 import {
   HISTORY_DECIMALS,
   STATEMENT_DECIMALS,
-} from '@pbm/shared/history/replyDecimals';
-import { fromWire } from '@pbm/shared/records/wire';
+} from '@pbm/shared/views/history/replyDecimals';
+import { fromWire } from '@pbm/shared/model/records/wire';
 import { expect, test } from 'vitest';
 import { callApi } from '../../app/src/sync/callApi';
 import { newJob } from './support/edits';

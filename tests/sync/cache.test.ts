@@ -1,8 +1,11 @@
-import { cashFigures, cashRecordsIn } from '@pbm/shared/dashboard/cashFlow';
-import { periodRange } from '@pbm/shared/dashboard/period';
-import { customerTotals } from '@pbm/shared/history/customerTotals';
-import { sumBy } from '@pbm/shared/money/amount';
-import { newUser } from '@pbm/shared/records/newUser';
+import {
+  cashFigures,
+  cashRecordsIn,
+} from '@pbm/shared/views/dashboard/cashFlow';
+import { periodRange } from '@pbm/shared/helpers/dates/period';
+import { customerTotals } from '@pbm/shared/views/history/customerTotals';
+import { sumBy } from '@pbm/shared/helpers/money/amount';
+import { newUser } from '@pbm/shared/model/records/newUser';
 import { expect, test } from 'vitest';
 import type { CustomerQuery } from '../../app/src/sync/Studio';
 import type { ApiReply } from '../../app/src/sync/Transport';

@@ -1,7 +1,7 @@
-import { deletedDrafts } from '@pbm/shared/activity/deletedDrafts';
-import { inOrder } from '@pbm/shared/activity/inOrder';
-import { lineText } from '@pbm/shared/activity/lineText';
-import { numberGaps } from '@pbm/shared/books/numberGaps';
+import { deletedDrafts } from '@pbm/shared/views/books/deletedDrafts';
+import { inOrder } from '@pbm/shared/views/history/inOrder';
+import { lineText } from '@pbm/shared/views/history/lineText';
+import { numberGaps } from '@pbm/shared/views/books/numberGaps';
 import { describe, expect, test } from 'vitest';
 import { callApi } from '../../app/src/sync/callApi';
 import {

@@ -1,4 +1,4 @@
-import type { Save } from '@pbm/shared/records/saves';
+import type { Save } from '@pbm/shared/model/requests/saves';
 import { describe, expect, test } from 'vitest';
 import type { Tabs } from '../../app/src/sync/KeyValueStorage';
 import { create, newJob, paymentOn, update } from './support/edits';

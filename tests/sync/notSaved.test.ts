@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { recordToWire } from '@pbm/shared/records/wire';
+import { recordToWire } from '@pbm/shared/model/records/wire';
 import { describe, expect, test } from 'vitest';
 import { refusedRecord } from '../../app/src/sync/queue/correction';
 import type { Edit } from '../../app/src/sync/StudioSync';

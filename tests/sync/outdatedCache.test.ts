@@ -1,4 +1,7 @@
-import { RULES_HEADER, RULES_VERSION } from '@pbm/shared/records/rulesVersion';
+import {
+  RULES_HEADER,
+  RULES_VERSION,
+} from '@pbm/shared/model/records/rulesVersion';
 import axios from 'axios';
 import { expect, test, vi } from 'vitest';
 import { create, newJob, paymentOn } from './support/edits';

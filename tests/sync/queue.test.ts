@@ -1,4 +1,4 @@
-import { Refusal } from '@pbm/shared/errors/Refusal';
+import { Refusal } from '@pbm/shared/helpers/errors/Refusal';
 import { describe, expect, test } from 'vitest';
 import type { Edit } from '../../app/src/sync/StudioSync';
 import {

@@ -1,7 +1,7 @@
-import { linesTotal } from '@pbm/shared/documents/documentTotal';
-import { toInstant } from '@pbm/shared/dates/day';
-import { recordToWire } from '@pbm/shared/records/wire';
-import type { Write } from '@pbm/shared/writes/write';
+import { linesTotal } from '@pbm/shared/rules/documents/documentTotal';
+import { toInstant } from '@pbm/shared/helpers/dates/day';
+import { recordToWire } from '@pbm/shared/model/records/wire';
+import type { Write } from '@pbm/shared/model/requests/write';
 import { expect, test } from 'vitest';
 import { oneLine, paymentOn, update } from './support/edits';
 import type { TestPhone } from './support/TestPhone';

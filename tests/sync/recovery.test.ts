@@ -1,5 +1,5 @@
-import { Refusal } from '@pbm/shared/errors/Refusal';
-import { ALBUM_LOST } from '@pbm/shared/errors/registry';
+import { Refusal } from '@pbm/shared/helpers/errors/Refusal';
+import { ALBUM_LOST } from '@pbm/shared/helpers/errors/registry';
 import { describe, expect, test } from 'vitest';
 import { callApi } from '../../app/src/sync/callApi';
 import { importFile } from '../imports/importApi';

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import type { Save } from '@pbm/shared/records/saves';
+import type { Save } from '@pbm/shared/model/requests/saves';
 import type { Transport } from '../../app/src/sync/Transport';
 import { runSchedule } from './simulation/runSchedule';
 import { useBackend } from './support/useBackend';

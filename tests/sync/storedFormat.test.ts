@@ -1,4 +1,4 @@
-import type { User } from '@pbm/shared/records/types';
+import type { User } from '@pbm/shared/model/records/types';
 import { expect, test } from 'vitest';
 import { refusedRecord } from '../../app/src/sync/queue/correction';
 import type { ApiRequest } from '../../app/src/sync/Transport';

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { linesTotal } from '@pbm/shared/documents/documentTotal';
-import { recordToWire } from '@pbm/shared/records/wire';
+import { linesTotal } from '@pbm/shared/rules/documents/documentTotal';
+import { recordToWire } from '@pbm/shared/model/records/wire';
 import { describe, expect, test } from 'vitest';
 import { dismissal, takingLostValue } from '../../app/src/sync/clashEdits';
 import { openClashes } from '../../app/src/sync/openClashes';

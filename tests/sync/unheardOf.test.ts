@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { moveToHeld } from '@pbm/shared/payments/heldEdits';
-import { planTransfer } from '@pbm/shared/payments/planTransfer';
-import { AS_RECORDED, HELD } from '@pbm/shared/payments/splitTransfer';
-import { groupByTransfer } from '@pbm/shared/payments/transfers';
-import { unpaidInvoices } from '@pbm/shared/payments/unpaidInvoices';
+import { moveToHeld } from '@pbm/shared/rules/payments/heldEdits';
+import { planTransfer } from '@pbm/shared/rules/payments/planTransfer';
+import { AS_RECORDED, HELD } from '@pbm/shared/rules/payments/splitTransfer';
+import { groupByTransfer } from '@pbm/shared/rules/payments/transfers';
+import { unpaidInvoices } from '@pbm/shared/rules/payments/unpaidInvoices';
 import { describe, expect, test } from 'vitest';
 import { refusedRecord } from '../../app/src/sync/queue/correction';
 import type { Edit } from '../../app/src/sync/StudioSync';

@@ -1,4 +1,4 @@
-import type { User } from '@pbm/shared/records/types';
+import type { User } from '@pbm/shared/model/records/types';
 import { fileURLToPath } from 'node:url';
 import { expect, onTestFinished, test } from 'vitest';
 import { callApi } from '../../app/src/sync/callApi';

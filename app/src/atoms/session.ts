@@ -1,4 +1,4 @@
-import type { User } from '@pbm/shared/records/types';
+import type { User } from '@pbm/shared/model/records/types';
 import { atom } from 'jotai';
 import type { createTransport } from '@/sync/createTransport';
 import type { StudioSync, SyncStatus } from '@/sync/StudioSync';

@@ -1,4 +1,8 @@
-import { localDay, toInstant, type Instant } from '@pbm/shared/dates/day';
+import {
+  localDay,
+  toInstant,
+  type Instant,
+} from '@pbm/shared/helpers/dates/day';
 import { atom } from 'jotai';
 import { AppState } from 'react-native';
 

@@ -1,4 +1,4 @@
-import { Refusal } from '@pbm/shared/errors/Refusal';
+import { Refusal } from '@pbm/shared/helpers/errors/Refusal';
 import { reportCrash } from '@/platform/crashReports';
 import { secrets } from '@/platform/secrets';
 import { callApi } from '@/sync/callApi';

@@ -1,4 +1,4 @@
-import { Refusal } from '@pbm/shared/errors/Refusal';
+import { Refusal } from '@pbm/shared/helpers/errors/Refusal';
 import { useStore } from 'jotai';
 import { useEffect, useRef, useState } from 'react';
 import { toastAtom, type Toast } from '@/atoms/overlays';

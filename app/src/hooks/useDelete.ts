@@ -1,4 +1,4 @@
-import type { Resource } from '@pbm/shared/records/resources';
+import type { Resource } from '@pbm/shared/model/records/resources';
 import { useAttempt } from './useAttempt';
 import { useConfirm, type Question } from './useConfirm';
 import { useSession } from './useSession';

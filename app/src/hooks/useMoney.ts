@@ -1,8 +1,8 @@
-import { currencyDigits } from '@pbm/shared/money/currency';
+import { currencyDigits } from '@pbm/shared/helpers/money/currency';
 import {
   moneyFormatter,
   type MoneyFormatter,
-} from '@pbm/shared/money/formatMoney';
+} from '@pbm/shared/helpers/money/formatMoney';
 import { currencyAtom } from '@/atoms/session';
 import { LOCALE } from '@/platform/locale';
 import { useAtomNow } from './useAtomNow';

@@ -1,4 +1,4 @@
-import type { Instant } from '@pbm/shared/dates/day';
+import type { Instant } from '@pbm/shared/helpers/dates/day';
 import { minuteAtom } from '@/atoms/today';
 import { useAtomNow } from './useAtomNow';
 

@@ -1,5 +1,5 @@
-import type { Resource } from '@pbm/shared/records/resources';
-import type { CreateBody, PatchBody } from '@pbm/shared/schemas/bodies';
+import type { Resource } from '@pbm/shared/model/records/resources';
+import type { CreateBody, PatchBody } from '@pbm/shared/model/requests/bodies';
 import { useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { newId } from '@/platform/newId';

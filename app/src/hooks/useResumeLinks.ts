@@ -1,5 +1,5 @@
-import type { ShareLink } from '@pbm/shared/records/types';
-import { countOf } from '@pbm/shared/text/countOf';
+import type { ShareLink } from '@pbm/shared/model/records/types';
+import { countOf } from '@pbm/shared/helpers/countOf';
 import { useAttempt } from './useAttempt';
 import { useConfirm } from './useConfirm';
 import { useSession } from './useSession';

@@ -1,6 +1,6 @@
-import { toInstant } from '@pbm/shared/dates/day';
-import { newUser } from '@pbm/shared/records/newUser';
-import type { User } from '@pbm/shared/records/types';
+import { toInstant } from '@pbm/shared/helpers/dates/day';
+import { newUser } from '@pbm/shared/model/records/newUser';
+import type { User } from '@pbm/shared/model/records/types';
 import { useStore } from 'jotai';
 import { useMemo } from 'react';
 import { sheetAtom } from '@/atoms/overlays';

@@ -1,5 +1,5 @@
-import { localDay } from '@pbm/shared/dates/day';
-import type { Paper, PaperContext } from '@pbm/shared/papers/Paper';
+import { localDay } from '@pbm/shared/helpers/dates/day';
+import type { Paper, PaperContext } from '@pbm/shared/views/papers/Paper';
 import { useStore } from 'jotai';
 import { toastAtom, type Toast } from '@/atoms/overlays';
 import { reportEdit, type Report } from '@/components/activity/reportEdit';

@@ -1,4 +1,4 @@
-import { countOf } from '@pbm/shared/text/countOf';
+import { countOf } from '@pbm/shared/helpers/countOf';
 import type { SyncStatus } from '@/sync/StudioSync';
 import { queueSignOut } from './unsentSignOuts';
 import { useAttempt } from './useAttempt';

@@ -1,4 +1,4 @@
-import type { Day } from '@pbm/shared/dates/day';
+import type { Day } from '@pbm/shared/helpers/dates/day';
 import { todayAtom } from '@/atoms/today';
 import { useAtomNow } from './useAtomNow';
 

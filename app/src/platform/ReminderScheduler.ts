@@ -1,4 +1,4 @@
-import type { Reminder } from '@pbm/shared/reminders/Reminder';
+import type { Reminder } from '@pbm/shared/views/calendar/Reminder';
 
 /** `unavailable` is a device that cannot show reminders at all. */
 export type ReminderPermission =

@@ -1,4 +1,4 @@
-import type { Reader } from '@pbm/shared/calendar/shootTimes';
+import type { Reader } from '@pbm/shared/rules/orders/shootTimes';
 import { getCalendars } from 'expo-localization';
 import { LOCALE } from './locale';
 

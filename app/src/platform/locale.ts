@@ -1,4 +1,4 @@
-import { isCurrency } from '@pbm/shared/money/currency';
+import { isCurrency } from '@pbm/shared/helpers/money/currency';
 import currencyOfRegion from 'country-to-currency';
 import { getLocales } from 'expo-localization';
 

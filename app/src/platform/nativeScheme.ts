@@ -1,4 +1,4 @@
-import type { ThemeChoice } from '@pbm/shared/records/kinds';
+import type { ThemeChoice } from '@pbm/shared/model/records/kinds';
 import { Appearance } from 'react-native';
 
 /** Makes the system's own pickers, alerts and scroll bars follow the chosen theme. */

@@ -1,5 +1,5 @@
-import { PAGE_MARGIN, pageSize } from '@pbm/shared/papers/pageSetup';
-import type { Paper } from '@pbm/shared/papers/Paper';
+import { PAGE_MARGIN, pageSize } from '@pbm/shared/views/papers/pageSetup';
+import type { Paper } from '@pbm/shared/views/papers/Paper';
 import { Directory, File, Paths } from 'expo-file-system';
 import { printAsync, printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';

@@ -1,4 +1,4 @@
-import type { Reminder } from '@pbm/shared/reminders/Reminder';
+import type { Reminder } from '@pbm/shared/views/calendar/Reminder';
 import { expect, test, vi } from 'vitest';
 import { ArrayScheduler } from '../platform/ArrayScheduler';
 import { ReminderKeeper } from './ReminderKeeper';

@@ -1,10 +1,10 @@
-import { toInstant } from '@pbm/shared/dates/day';
-import type { Payment } from '@pbm/shared/records/types';
+import { toInstant } from '@pbm/shared/helpers/dates/day';
+import type { Payment } from '@pbm/shared/model/records/types';
 import {
   deriveReminders,
   type ReminderSources,
-} from '@pbm/shared/reminders/deriveReminders';
-import type { Reminder } from '@pbm/shared/reminders/Reminder';
+} from '@pbm/shared/views/calendar/deriveReminders';
+import type { Reminder } from '@pbm/shared/views/calendar/Reminder';
 import { useStore } from 'jotai';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';

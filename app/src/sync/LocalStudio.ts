@@ -1,5 +1,5 @@
-import { later } from '@pbm/shared/dates/day';
-import type { User } from '@pbm/shared/records/types';
+import { later } from '@pbm/shared/helpers/dates/day';
+import type { User } from '@pbm/shared/model/records/types';
 import { CacheStore, type Manifest } from './cache/CacheStore';
 import type { Layer } from './cache/Layer';
 import { Replica } from './cache/Replica';

@@ -1,10 +1,14 @@
-import type { DayRange } from '@pbm/shared/dashboard/period';
-import type { Milli } from '@pbm/shared/money/amount';
-import type { Day } from '@pbm/shared/dates/day';
-import type { CustomerRecords } from '@pbm/shared/history/customerHistory';
-import type { CustomerTotals } from '@pbm/shared/history/customerTotals';
-import type { LinkOf, RecordOf, Resource } from '@pbm/shared/records/resources';
-import type { Customer, User } from '@pbm/shared/records/types';
+import type { DayRange } from '@pbm/shared/helpers/dates/period';
+import type { Milli } from '@pbm/shared/helpers/money/amount';
+import type { Day } from '@pbm/shared/helpers/dates/day';
+import type { CustomerRecords } from '@pbm/shared/rules/standing/customerFigures';
+import type { CustomerTotals } from '@pbm/shared/views/history/customerTotals';
+import type {
+  LinkOf,
+  RecordOf,
+  Resource,
+} from '@pbm/shared/model/records/resources';
+import type { Customer, User } from '@pbm/shared/model/records/types';
 
 export interface CustomerRow {
   customer: Customer;

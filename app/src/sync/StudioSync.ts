@@ -1,11 +1,14 @@
-import type { Instant } from '@pbm/shared/dates/day';
-import type { ErrorBody } from '@pbm/shared/errors/Refusal';
-import type { Clash } from '@pbm/shared/merge/clashRecords';
-import type { AnyRecord, Resource } from '@pbm/shared/records/resources';
-import type { Payment, User } from '@pbm/shared/records/types';
-import type { PatchBody } from '@pbm/shared/schemas/bodies';
-import type { Counted, RecordEdit } from '@pbm/shared/writes/RecordEdit';
-import type { Write } from '@pbm/shared/writes/write';
+import type { Instant } from '@pbm/shared/helpers/dates/day';
+import type { ErrorBody } from '@pbm/shared/helpers/errors/Refusal';
+import type { Clash } from '@pbm/shared/writes/merge/clashRecords';
+import type { AnyRecord, Resource } from '@pbm/shared/model/records/resources';
+import type { Payment, User } from '@pbm/shared/model/records/types';
+import type { PatchBody } from '@pbm/shared/model/requests/bodies';
+import type {
+  Counted,
+  RecordEdit,
+} from '@pbm/shared/model/requests/RecordEdit';
+import type { Write } from '@pbm/shared/model/requests/write';
 import type { Named } from './queue/QueuedSave';
 import type { Studio } from './Studio';
 

@@ -1,4 +1,4 @@
-import { Refusal } from '@pbm/shared/errors/Refusal';
+import { Refusal } from '@pbm/shared/helpers/errors/Refusal';
 import { z } from 'zod';
 import { wordsForStatus } from './failureWords';
 import type { ApiReply, ApiRequest, Method, Transport } from './Transport';

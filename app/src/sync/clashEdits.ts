@@ -1,9 +1,9 @@
-import type { Clash } from '@pbm/shared/merge/clashRecords';
-import type { Item, Values } from '@pbm/shared/merge/Spot';
+import type { Clash } from '@pbm/shared/writes/merge/clashRecords';
+import type { Item, Values } from '@pbm/shared/writes/merge/Spot';
 import type { ModelName } from '@pbm/shared/model/models';
-import { currencyDigits } from '@pbm/shared/money/currency';
-import { recordToWire } from '@pbm/shared/records/wire';
-import { PATCH_BODIES } from '@pbm/shared/schemas/bodies';
+import { currencyDigits } from '@pbm/shared/helpers/money/currency';
+import { recordToWire } from '@pbm/shared/model/records/wire';
+import { PATCH_BODIES } from '@pbm/shared/model/requests/bodies';
 import { targetOf } from './queue/editTime';
 import { lostEditIn } from './queue/lostEdits';
 import { namesAround } from './queue/namesAround';

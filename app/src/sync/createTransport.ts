@@ -1,5 +1,8 @@
-import { RULES_HEADER, RULES_VERSION } from '@pbm/shared/records/rulesVersion';
-import { CURSOR_HEADER } from '@pbm/shared/records/syncPage';
+import {
+  RULES_HEADER,
+  RULES_VERSION,
+} from '@pbm/shared/model/records/rulesVersion';
+import { CURSOR_HEADER } from '@pbm/shared/model/requests/syncPage';
 import axios from 'axios';
 import type { Method, Transport } from './Transport';
 

@@ -1,6 +1,6 @@
-import { compareText } from '@pbm/shared/dates/day';
-import type { Clash } from '@pbm/shared/merge/clashRecords';
-import type { Resource } from '@pbm/shared/records/resources';
+import { compareText } from '@pbm/shared/helpers/dates/day';
+import type { Clash } from '@pbm/shared/writes/merge/clashRecords';
+import type { Resource } from '@pbm/shared/model/records/resources';
 import { clashIdOfSave } from './queue/lostEdits';
 import type { Studio } from './Studio';
 import type { NotSaved } from './StudioSync';

@@ -1,5 +1,5 @@
-import { countDeletion } from '@pbm/shared/merge/withWhatWasSeen';
-import type { User } from '@pbm/shared/records/types';
+import { countDeletion } from '@pbm/shared/writes/merge/withWhatWasSeen';
+import type { User } from '@pbm/shared/model/records/types';
 import { systemClock, type Clock } from './Clock';
 import { Connection } from './cycle/Connection';
 import { Cycle } from './cycle/Cycle';

@@ -2,7 +2,7 @@ import type {
   AnyRecord,
   RecordOf,
   Resource,
-} from '@pbm/shared/records/resources';
+} from '@pbm/shared/model/records/resources';
 import type { Studio } from './Studio';
 import type { Edit, StudioSync } from './StudioSync';
 

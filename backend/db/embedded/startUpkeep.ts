@@ -1,4 +1,4 @@
-import { letOthersIn } from '@pbm/shared/pacing/letOthersIn';
+import { letOthersIn } from '@pbm/shared/helpers/letOthersIn';
 import { sql } from 'drizzle-orm';
 import { takeDailyBackup } from '../../backup/takeDailyBackup';
 import { reasonOf } from '../../config/CommandError';

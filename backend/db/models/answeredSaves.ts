@@ -1,4 +1,4 @@
-import type { ErrorBody } from '@pbm/shared/errors/Refusal';
+import type { ErrorBody } from '@pbm/shared/helpers/errors/Refusal';
 import { index, jsonb, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
 import { instant } from '../columns';
 import { ownerColumns } from '../ownerColumns';

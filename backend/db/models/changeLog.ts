@@ -1,5 +1,5 @@
-import type { Resource } from '@pbm/shared/records/resources';
-import type { EditTimes } from '@pbm/shared/writes/write';
+import type { Resource } from '@pbm/shared/model/records/resources';
+import type { EditTimes } from '@pbm/shared/model/requests/write';
 import {
   boolean,
   index,

@@ -1,7 +1,7 @@
 import type {
   ImportSummary,
   PastImport,
-} from '@pbm/shared/imports/ImportReport';
+} from '@pbm/shared/model/imports/ImportReport';
 import { jsonb, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import type { ImportedLists } from '../../imports/Imported';
 import type { ImportMemory } from '../../imports/ImportMemory';

@@ -1,4 +1,4 @@
-import type { DocumentKind } from '@pbm/shared/records/kinds';
+import type { DocumentKind } from '@pbm/shared/model/records/kinds';
 import { integer, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
 import { ownerColumns } from '../ownerColumns';
 

@@ -1,6 +1,6 @@
 import { baseFields } from '@pbm/shared/model/fieldTypes';
 import { fieldsOf, MODELS } from '@pbm/shared/model/models';
-import type { Resource } from '@pbm/shared/records/resources';
+import type { Resource } from '@pbm/shared/model/records/resources';
 import {
   pgTable,
   text,

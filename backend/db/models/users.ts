@@ -1,4 +1,4 @@
-import type { EditTimes } from '@pbm/shared/writes/write';
+import type { EditTimes } from '@pbm/shared/model/requests/write';
 import { MODELS } from '@pbm/shared/model/models';
 import { integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { instant, wideInteger } from '../columns';

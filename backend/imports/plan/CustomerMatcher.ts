@@ -1,8 +1,8 @@
-import { LIMITS } from '@pbm/shared/limits';
-import { groupBy } from '@pbm/shared/lists/groupBy';
-import { survivorIdOf } from '@pbm/shared/people/survivorOf';
-import type { Customer } from '@pbm/shared/records/types';
-import { joinDetails } from '@pbm/shared/text/joinDetails';
+import { LIMITS } from '@pbm/shared/helpers/limits';
+import { groupBy } from '@pbm/shared/helpers/groupBy';
+import { survivorIdOf } from '@pbm/shared/rules/people/survivorOf';
+import type { Customer } from '@pbm/shared/model/records/types';
+import { joinDetails } from '@pbm/shared/helpers/joinDetails';
 import { fingerprint, type ImportMemory } from '../ImportMemory';
 import type { Person } from '../read/entries';
 import { cutTo } from '../read/Sheet';

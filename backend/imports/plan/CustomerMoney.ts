@@ -1,9 +1,9 @@
-import { compareText, type Day } from '@pbm/shared/dates/day';
-import { isLiveInvoice } from '@pbm/shared/documents/invoiceBalance';
-import { rowsByInvoice } from '@pbm/shared/history/customerFigures';
-import type { Milli } from '@pbm/shared/money/amount';
-import { heldIn } from '@pbm/shared/payments/rowFigures';
-import type { BillingDocument, Payment } from '@pbm/shared/records/types';
+import { compareText, type Day } from '@pbm/shared/helpers/dates/day';
+import { isLiveInvoice } from '@pbm/shared/rules/documents/invoiceBalance';
+import { rowsByInvoice } from '@pbm/shared/rules/standing/customerFigures';
+import type { Milli } from '@pbm/shared/helpers/money/amount';
+import { heldIn } from '@pbm/shared/rules/payments/rowFigures';
+import type { BillingDocument, Payment } from '@pbm/shared/model/records/types';
 import type { MoneyEntry } from '../read/entries';
 import type { ImportPlan } from './ImportPlan';
 import { OpenInvoice } from './OpenInvoice';

@@ -1,13 +1,18 @@
-import { later, utcDay, type Day, type Instant } from '@pbm/shared/dates/day';
-import type { SkippedRow } from '@pbm/shared/imports/ImportReport';
+import {
+  later,
+  utcDay,
+  type Day,
+  type Instant,
+} from '@pbm/shared/helpers/dates/day';
+import type { SkippedRow } from '@pbm/shared/model/imports/ImportReport';
 import { DEFAULTS } from '@pbm/shared/model/fillFields';
-import { currencyDigits } from '@pbm/shared/money/currency';
+import { currencyDigits } from '@pbm/shared/helpers/money/currency';
 import type {
   BillingDocument,
   Customer,
   Payment,
   User,
-} from '@pbm/shared/records/types';
+} from '@pbm/shared/model/records/types';
 import { randomUUID } from 'node:crypto';
 import type { ImportedLists } from '../Imported';
 import { fingerprint, type ImportMemory } from '../ImportMemory';

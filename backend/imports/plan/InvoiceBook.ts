@@ -1,7 +1,7 @@
 import { DEFAULTS } from '@pbm/shared/model/fillFields';
-import { toDecimal } from '@pbm/shared/money/amount';
-import type { BillingDocument } from '@pbm/shared/records/types';
-import { billToOf } from '@pbm/shared/people/payers';
+import { toDecimal } from '@pbm/shared/helpers/money/amount';
+import type { BillingDocument } from '@pbm/shared/model/records/types';
+import { billToOf } from '@pbm/shared/rules/people/payers';
 import { fingerprint, type ImportMemory } from '../ImportMemory';
 import type { InvoiceEntry } from '../read/entries';
 import { fitPrice } from './fitPrice';

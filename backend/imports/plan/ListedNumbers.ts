@@ -1,4 +1,4 @@
-import { later, type Day } from '@pbm/shared/dates/day';
+import { later, type Day } from '@pbm/shared/helpers/dates/day';
 
 /** Numbers further from a list's than this, and than a tenth of them as where the year comes first, are another product's. */
 const SERIES_GAP = 500;

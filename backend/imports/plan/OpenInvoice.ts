@@ -1,7 +1,7 @@
-import type { Day } from '@pbm/shared/dates/day';
-import { invoiceBalance } from '@pbm/shared/documents/invoiceBalance';
-import type { Milli } from '@pbm/shared/money/amount';
-import type { BillingDocument, Payment } from '@pbm/shared/records/types';
+import type { Day } from '@pbm/shared/helpers/dates/day';
+import { invoiceBalance } from '@pbm/shared/rules/documents/invoiceBalance';
+import type { Milli } from '@pbm/shared/helpers/money/amount';
+import type { BillingDocument, Payment } from '@pbm/shared/model/records/types';
 import type { ImportPlan } from './ImportPlan';
 import { Replaceable } from './Replaceable';
 

@@ -1,6 +1,6 @@
-import { compareText, type Day } from '@pbm/shared/dates/day';
-import { sumBy, type Milli } from '@pbm/shared/money/amount';
-import type { Payment } from '@pbm/shared/records/types';
+import { compareText, type Day } from '@pbm/shared/helpers/dates/day';
+import { sumBy, type Milli } from '@pbm/shared/helpers/money/amount';
+import type { Payment } from '@pbm/shared/model/records/types';
 import type { ImportPlan } from './ImportPlan';
 
 /** Rows that stand in for money whose own entries a later file may bring. They shrink as those arrive. */

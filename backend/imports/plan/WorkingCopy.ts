@@ -1,4 +1,4 @@
-import type { Change } from '@pbm/shared/writes/write';
+import type { Change } from '@pbm/shared/model/requests/write';
 import { dequal } from 'dequal';
 import {
   IMPORTED_RESOURCES,

@@ -1,6 +1,6 @@
-import { LIMITS } from '@pbm/shared/limits';
+import { LIMITS } from '@pbm/shared/helpers/limits';
 import { DEFAULTS } from '@pbm/shared/model/fillFields';
-import type { Customer } from '@pbm/shared/records/types';
+import type { Customer } from '@pbm/shared/model/records/types';
 import { dequal } from 'dequal';
 import type { Person } from '../read/entries';
 import { cutTo } from '../read/Sheet';

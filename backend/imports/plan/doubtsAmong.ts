@@ -1,4 +1,4 @@
-import { groupBy } from '@pbm/shared/lists/groupBy';
+import { groupBy } from '@pbm/shared/helpers/groupBy';
 import {
   endsAbout,
   exactAmounts,

@@ -1,12 +1,12 @@
-import { linesTotal, priceOf } from '@pbm/shared/documents/documentTotal';
-import { LIMITS } from '@pbm/shared/limits';
+import { linesTotal, priceOf } from '@pbm/shared/rules/documents/documentTotal';
+import { LIMITS } from '@pbm/shared/helpers/limits';
 import {
   AMOUNT_CEILING,
   HUNDRED_PERCENT,
   type Milli,
   type MilliPercent,
-} from '@pbm/shared/money/amount';
-import type { BillingDocument } from '@pbm/shared/records/types';
+} from '@pbm/shared/helpers/money/amount';
+import type { BillingDocument } from '@pbm/shared/model/records/types';
 import { dequal } from 'dequal';
 import type { InvoiceEntry, LineEntry } from '../read/entries';
 import { cutTo } from '../read/Sheet';

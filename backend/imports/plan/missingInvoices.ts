@@ -1,9 +1,9 @@
-import { compareText } from '@pbm/shared/dates/day';
-import { isLiveInvoice } from '@pbm/shared/documents/invoiceBalance';
-import { groupBy } from '@pbm/shared/lists/groupBy';
-import { sumBy } from '@pbm/shared/money/amount';
-import { amountPaid } from '@pbm/shared/payments/rowFigures';
-import type { BillingDocument } from '@pbm/shared/records/types';
+import { compareText } from '@pbm/shared/helpers/dates/day';
+import { isLiveInvoice } from '@pbm/shared/rules/documents/invoiceBalance';
+import { groupBy } from '@pbm/shared/helpers/groupBy';
+import { sumBy } from '@pbm/shared/helpers/money/amount';
+import { amountPaid } from '@pbm/shared/rules/payments/rowFigures';
+import type { BillingDocument } from '@pbm/shared/model/records/types';
 import type { MoneyEntry } from '../read/entries';
 import type { ImportPlan } from './ImportPlan';
 import {

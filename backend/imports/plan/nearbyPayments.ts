@@ -1,5 +1,10 @@
-import { addDays, daysBetween, later, type Day } from '@pbm/shared/dates/day';
-import type { Milli } from '@pbm/shared/money/amount';
+import {
+  addDays,
+  daysBetween,
+  later,
+  type Day,
+} from '@pbm/shared/helpers/dates/day';
+import type { Milli } from '@pbm/shared/helpers/money/amount';
 import { CLEARING_DAYS } from './placeUnnamed';
 
 // A list of payments may know an invoice by another number than the list of invoices does.

@@ -1,14 +1,18 @@
-import type { Day } from '@pbm/shared/dates/day';
+import type { Day } from '@pbm/shared/helpers/dates/day';
 import {
   invoiceBalance,
   isLiveInvoice,
-} from '@pbm/shared/documents/invoiceBalance';
-import { BROUGHT_FORWARD } from '@pbm/shared/imports/broughtForward';
-import { rowsByInvoice } from '@pbm/shared/history/customerFigures';
-import { groupBy } from '@pbm/shared/lists/groupBy';
-import { AMOUNT_CEILING, sumBy, type Milli } from '@pbm/shared/money/amount';
-import { heldIn } from '@pbm/shared/payments/rowFigures';
-import type { BillingDocument } from '@pbm/shared/records/types';
+} from '@pbm/shared/rules/documents/invoiceBalance';
+import { BROUGHT_FORWARD } from '@pbm/shared/model/imports/broughtForward';
+import { rowsByInvoice } from '@pbm/shared/rules/standing/customerFigures';
+import { groupBy } from '@pbm/shared/helpers/groupBy';
+import {
+  AMOUNT_CEILING,
+  sumBy,
+  type Milli,
+} from '@pbm/shared/helpers/money/amount';
+import { heldIn } from '@pbm/shared/rules/payments/rowFigures';
+import type { BillingDocument } from '@pbm/shared/model/records/types';
 import type { BalanceEntry } from '../read/entries';
 import type { CustomerMatcher } from './CustomerMatcher';
 import type { ImportPlan } from './ImportPlan';

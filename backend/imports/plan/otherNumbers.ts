@@ -1,8 +1,8 @@
-import { compareText, later, type Day } from '@pbm/shared/dates/day';
-import { invoiceBalance } from '@pbm/shared/documents/invoiceBalance';
-import { rowsByInvoice } from '@pbm/shared/history/customerFigures';
-import { sumBy } from '@pbm/shared/money/amount';
-import type { BillingDocument, Payment } from '@pbm/shared/records/types';
+import { compareText, later, type Day } from '@pbm/shared/helpers/dates/day';
+import { invoiceBalance } from '@pbm/shared/rules/documents/invoiceBalance';
+import { rowsByInvoice } from '@pbm/shared/rules/standing/customerFigures';
+import { sumBy } from '@pbm/shared/helpers/money/amount';
+import type { BillingDocument, Payment } from '@pbm/shared/model/records/types';
 import type { InvoiceEntry, MoneyEntry } from '../read/entries';
 import type { ImportPlan } from './ImportPlan';
 import {

@@ -1,5 +1,5 @@
-import { addDays, compareText, later } from '@pbm/shared/dates/day';
-import type { Milli } from '@pbm/shared/money/amount';
+import { addDays, compareText, later } from '@pbm/shared/helpers/dates/day';
+import type { Milli } from '@pbm/shared/helpers/money/amount';
 import { doubtsAmong } from './doubtsAmong';
 import {
   endsAbout,

@@ -1,4 +1,4 @@
-import { foldText } from '@pbm/shared/search/foldText';
+import { foldText } from '@pbm/shared/helpers/foldText';
 import { fingerprint } from '../ImportMemory';
 import type { Person } from '../read/entries';
 

@@ -1,4 +1,4 @@
-import { sumBy, type Milli } from '@pbm/shared/money/amount';
+import { sumBy, type Milli } from '@pbm/shared/helpers/money/amount';
 import type { MoneyEntry } from '../read/entries';
 import type { CustomerMoney } from './CustomerMoney';
 import type { OpenInvoice } from './OpenInvoice';

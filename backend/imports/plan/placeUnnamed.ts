@@ -1,5 +1,5 @@
-import { addDays } from '@pbm/shared/dates/day';
-import type { Milli } from '@pbm/shared/money/amount';
+import { addDays } from '@pbm/shared/helpers/dates/day';
+import type { Milli } from '@pbm/shared/helpers/money/amount';
 import type { MoneyEntry } from '../read/entries';
 import type { CustomerMoney } from './CustomerMoney';
 import type { OpenInvoice } from './OpenInvoice';

@@ -1,9 +1,9 @@
-import type { Day, Instant } from '@pbm/shared/dates/day';
+import type { Day, Instant } from '@pbm/shared/helpers/dates/day';
 import {
   invoiceBalance,
   invoiceStatus,
-} from '@pbm/shared/documents/invoiceBalance';
-import { rowsByInvoice } from '@pbm/shared/history/customerFigures';
+} from '@pbm/shared/rules/documents/invoiceBalance';
+import { rowsByInvoice } from '@pbm/shared/rules/standing/customerFigures';
 import { setImmediate } from 'node:timers/promises';
 import type { FileContents } from '../read/entries';
 import { unreadableFile } from '../read/Sheet';

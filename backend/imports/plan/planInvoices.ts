@@ -1,10 +1,10 @@
-import { compareText } from '@pbm/shared/dates/day';
-import { invoiceBalance } from '@pbm/shared/documents/invoiceBalance';
-import { rowsByInvoice } from '@pbm/shared/history/customerFigures';
-import { groupBy } from '@pbm/shared/lists/groupBy';
-import type { Milli } from '@pbm/shared/money/amount';
-import { heldIn } from '@pbm/shared/payments/rowFigures';
-import type { BillingDocument, Payment } from '@pbm/shared/records/types';
+import { compareText } from '@pbm/shared/helpers/dates/day';
+import { invoiceBalance } from '@pbm/shared/rules/documents/invoiceBalance';
+import { rowsByInvoice } from '@pbm/shared/rules/standing/customerFigures';
+import { groupBy } from '@pbm/shared/helpers/groupBy';
+import type { Milli } from '@pbm/shared/helpers/money/amount';
+import { heldIn } from '@pbm/shared/rules/payments/rowFigures';
+import type { BillingDocument, Payment } from '@pbm/shared/model/records/types';
 import type { InvoiceEntry } from '../read/entries';
 import type { CustomerMatcher } from './CustomerMatcher';
 import type { ImportPlan } from './ImportPlan';

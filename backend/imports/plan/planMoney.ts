@@ -1,5 +1,5 @@
-import { compareText } from '@pbm/shared/dates/day';
-import { groupBy } from '@pbm/shared/lists/groupBy';
+import { compareText } from '@pbm/shared/helpers/dates/day';
+import { groupBy } from '@pbm/shared/helpers/groupBy';
 import type { MoneyEntry } from '../read/entries';
 import type { CustomerMatcher } from './CustomerMatcher';
 import { CustomerMoney } from './CustomerMoney';

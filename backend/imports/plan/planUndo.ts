@@ -1,21 +1,21 @@
-import { withoutCustomer } from '@pbm/shared/activity/ChangeLine';
-import type { Instant } from '@pbm/shared/dates/day';
+import { withoutCustomer } from '@pbm/shared/writes/activity/ChangeLine';
+import type { Instant } from '@pbm/shared/helpers/dates/day';
 import {
   invoiceBalance,
   invoiceStatus,
-} from '@pbm/shared/documents/invoiceBalance';
-import { Refusal } from '@pbm/shared/errors/Refusal';
-import { rowsByInvoice } from '@pbm/shared/history/customerFigures';
+} from '@pbm/shared/rules/documents/invoiceBalance';
+import { Refusal } from '@pbm/shared/helpers/errors/Refusal';
+import { rowsByInvoice } from '@pbm/shared/rules/standing/customerFigures';
 import { completeRecord } from '@pbm/shared/model/fillFields';
 import { MODELS } from '@pbm/shared/model/models';
-import { heldIn } from '@pbm/shared/payments/rowFigures';
+import { heldIn } from '@pbm/shared/rules/payments/rowFigures';
 import {
   dependantsOf,
   isTrace,
   type AnyRecord,
   type Resource,
-} from '@pbm/shared/records/resources';
-import type { Change } from '@pbm/shared/writes/write';
+} from '@pbm/shared/model/records/resources';
+import type { Change } from '@pbm/shared/model/requests/write';
 import {
   IMPORTED_RESOURCES,
   isImportable,

@@ -1,6 +1,6 @@
-import { groupBy } from '@pbm/shared/lists/groupBy';
-import { sumBy } from '@pbm/shared/money/amount';
-import type { Payment } from '@pbm/shared/records/types';
+import { groupBy } from '@pbm/shared/helpers/groupBy';
+import { sumBy } from '@pbm/shared/helpers/money/amount';
+import type { Payment } from '@pbm/shared/model/records/types';
 import type { MoneyEntry } from '../read/entries';
 import type { ImportPlan } from './ImportPlan';
 import type { InvoiceBook } from './InvoiceBook';

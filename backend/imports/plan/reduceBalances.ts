@@ -1,12 +1,12 @@
-import { compareText } from '@pbm/shared/dates/day';
+import { compareText } from '@pbm/shared/helpers/dates/day';
 import {
   invoiceBalance,
   isLiveInvoice,
-} from '@pbm/shared/documents/invoiceBalance';
-import { rowsByInvoice } from '@pbm/shared/history/customerFigures';
-import { groupBy } from '@pbm/shared/lists/groupBy';
-import { sumBy, type Milli } from '@pbm/shared/money/amount';
-import type { BillingDocument, Payment } from '@pbm/shared/records/types';
+} from '@pbm/shared/rules/documents/invoiceBalance';
+import { rowsByInvoice } from '@pbm/shared/rules/standing/customerFigures';
+import { groupBy } from '@pbm/shared/helpers/groupBy';
+import { sumBy, type Milli } from '@pbm/shared/helpers/money/amount';
+import type { BillingDocument, Payment } from '@pbm/shared/model/records/types';
 import { fitPrice } from './fitPrice';
 import type { ImportPlan } from './ImportPlan';
 import { completedKey } from './InvoiceBook';

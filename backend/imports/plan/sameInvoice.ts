@@ -1,5 +1,5 @@
-import { groupBy } from '@pbm/shared/lists/groupBy';
-import type { BillingDocument } from '@pbm/shared/records/types';
+import { groupBy } from '@pbm/shared/helpers/groupBy';
+import type { BillingDocument } from '@pbm/shared/model/records/types';
 import type { InvoiceEntry } from '../read/entries';
 import type { ImportPlan } from './ImportPlan';
 import { isKnownByPayments, type InvoiceBook } from './InvoiceBook';

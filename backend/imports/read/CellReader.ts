@@ -1,9 +1,9 @@
-import type { Day } from '@pbm/shared/dates/day';
-import { fromCell } from '@pbm/shared/export/toCsv';
-import type { Meaning } from '@pbm/shared/imports/columnMeanings';
-import { LIMITS } from '@pbm/shared/limits';
-import { minorUnit, sumBy, type Milli } from '@pbm/shared/money/amount';
-import { currencyDigits } from '@pbm/shared/money/currency';
+import type { Day } from '@pbm/shared/helpers/dates/day';
+import { fromCell } from '@pbm/shared/views/export/toCsv';
+import type { Meaning } from '@pbm/shared/model/imports/columnMeanings';
+import { LIMITS } from '@pbm/shared/helpers/limits';
+import { minorUnit, sumBy, type Milli } from '@pbm/shared/helpers/money/amount';
+import { currencyDigits } from '@pbm/shared/helpers/money/currency';
 import type { Column } from './describeColumns';
 import { unitOf } from './headings';
 import { foreignSignTest } from './numbers';

@@ -1,4 +1,4 @@
-import type { SkippedRow } from '@pbm/shared/imports/ImportReport';
+import type { SkippedRow } from '@pbm/shared/model/imports/ImportReport';
 import { LeftOut } from './problems';
 import type { Row } from './Sheet';
 

@@ -1,5 +1,5 @@
-import { Refusal } from '@pbm/shared/errors/Refusal';
-import { LIMITS } from '@pbm/shared/limits';
+import { Refusal } from '@pbm/shared/helpers/errors/Refusal';
+import { LIMITS } from '@pbm/shared/helpers/limits';
 
 /** A workbook's number needs no guess about its decimal mark. `text` is what the sheet shows. */
 export interface NumberCell {

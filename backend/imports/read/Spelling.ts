@@ -1,10 +1,10 @@
-import type { Day } from '@pbm/shared/dates/day';
-import type { Meaning } from '@pbm/shared/imports/columnMeanings';
+import type { Day } from '@pbm/shared/helpers/dates/day';
+import type { Meaning } from '@pbm/shared/model/imports/columnMeanings';
 import type {
   DateOrder,
   DecimalMark,
   ImportChoices,
-} from '@pbm/shared/imports/ImportReport';
+} from '@pbm/shared/model/imports/ImportReport';
 import { provenOrder, readDay } from './dates';
 import type { Table } from './findTable';
 import type { Column } from './describeColumns';

@@ -1,4 +1,4 @@
-import type { Meaning } from '@pbm/shared/imports/columnMeanings';
+import type { Meaning } from '@pbm/shared/model/imports/columnMeanings';
 import type { Column } from './describeColumns';
 import type { Table } from './findTable';
 import { readNumber } from './numbers';

@@ -1,6 +1,6 @@
-import { addDays, type Day } from '@pbm/shared/dates/day';
-import type { DateOrder } from '@pbm/shared/imports/ImportReport';
-import { foldText } from '@pbm/shared/search/foldText';
+import { addDays, type Day } from '@pbm/shared/helpers/dates/day';
+import type { DateOrder } from '@pbm/shared/model/imports/ImportReport';
+import { foldText } from '@pbm/shared/helpers/foldText';
 
 /** One day, or for 03/04/2025 the day that each order gives. Null where that is no day. */
 export type DayReadings = Record<DateOrder, Day | null>;

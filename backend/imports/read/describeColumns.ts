@@ -1,4 +1,7 @@
-import type { Columns, Meaning } from '@pbm/shared/imports/columnMeanings';
+import type {
+  Columns,
+  Meaning,
+} from '@pbm/shared/model/imports/columnMeanings';
 import { withAmountsCompared } from './compareAmounts';
 import { readDay } from './dates';
 import type { Table } from './findTable';

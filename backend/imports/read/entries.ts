@@ -1,11 +1,11 @@
-import type { Day } from '@pbm/shared/dates/day';
+import type { Day } from '@pbm/shared/helpers/dates/day';
 import type {
   FileKind,
   FileLayout,
   SkippedRow,
-} from '@pbm/shared/imports/ImportReport';
-import type { Milli, MilliPercent } from '@pbm/shared/money/amount';
-import type { PaymentMethod } from '@pbm/shared/records/kinds';
+} from '@pbm/shared/model/imports/ImportReport';
+import type { Milli, MilliPercent } from '@pbm/shared/helpers/money/amount';
+import type { PaymentMethod } from '@pbm/shared/model/records/kinds';
 
 /** Work that a file lists as a customer of its own, under its real customer. */
 export interface Job {

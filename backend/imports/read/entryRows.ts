@@ -1,4 +1,4 @@
-import { foldText } from '@pbm/shared/search/foldText';
+import { foldText } from '@pbm/shared/helpers/foldText';
 import type { CellReader } from './CellReader';
 import type { Person } from './entries';
 import { readPerson } from './readPerson';

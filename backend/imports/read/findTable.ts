@@ -1,5 +1,5 @@
-import type { Columns } from '@pbm/shared/imports/columnMeanings';
-import { LIMITS } from '@pbm/shared/limits';
+import type { Columns } from '@pbm/shared/model/imports/columnMeanings';
+import { LIMITS } from '@pbm/shared/helpers/limits';
 import { matchHeading } from './headings';
 import {
   filledTexts,

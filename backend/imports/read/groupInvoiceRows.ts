@@ -1,5 +1,5 @@
-import type { Meaning } from '@pbm/shared/imports/columnMeanings';
-import { foldText } from '@pbm/shared/search/foldText';
+import type { Meaning } from '@pbm/shared/model/imports/columnMeanings';
+import { foldText } from '@pbm/shared/helpers/foldText';
 import type { CellReader } from './CellReader';
 import { numberOf, type EntryRow } from './entryRows';
 import { hasPrices, type InvoiceRows } from './readPrice';

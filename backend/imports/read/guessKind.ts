@@ -1,5 +1,5 @@
-import type { Meaning } from '@pbm/shared/imports/columnMeanings';
-import type { FileKind } from '@pbm/shared/imports/ImportReport';
+import type { Meaning } from '@pbm/shared/model/imports/columnMeanings';
+import type { FileKind } from '@pbm/shared/model/imports/ImportReport';
 import type { Column } from './describeColumns';
 import type { Hint } from './headings';
 import { readRowType, readStatus } from './words';

@@ -1,6 +1,6 @@
-import type { Meaning } from '@pbm/shared/imports/columnMeanings';
-import { isCurrency } from '@pbm/shared/money/currency';
-import { foldText } from '@pbm/shared/search/foldText';
+import type { Meaning } from '@pbm/shared/model/imports/columnMeanings';
+import { isCurrency } from '@pbm/shared/helpers/money/currency';
+import { foldText } from '@pbm/shared/helpers/foldText';
 
 /** What a heading also tells about its file, or about how far it can be trusted. */
 export type Hint =

@@ -1,11 +1,11 @@
-import type { DecimalMark } from '@pbm/shared/imports/ImportReport';
-import { isCurrency } from '@pbm/shared/money/currency';
+import type { DecimalMark } from '@pbm/shared/model/imports/ImportReport';
+import { isCurrency } from '@pbm/shared/helpers/money/currency';
 import {
   AROUND_NUMBER,
   GROUPED,
   isCurrencySign,
   toPlainCharacters,
-} from '@pbm/shared/money/readTypedAmount';
+} from '@pbm/shared/helpers/input/readTypedAmount';
 
 export interface WrittenNumber {
   /** What it comes to under each decimal mark. Null where it cannot be read with that mark. */

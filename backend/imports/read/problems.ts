@@ -1,5 +1,5 @@
-import { Refusal } from '@pbm/shared/errors/Refusal';
-import type { ImportChoices } from '@pbm/shared/imports/ImportReport';
+import { Refusal } from '@pbm/shared/helpers/errors/Refusal';
+import type { ImportChoices } from '@pbm/shared/model/imports/ImportReport';
 
 /** Thrown for a row that cannot be taken. The rest of the file goes on. */
 export class LeftOut extends Error {}

@@ -1,4 +1,4 @@
-import type { Milli } from '@pbm/shared/money/amount';
+import type { Milli } from '@pbm/shared/helpers/money/amount';
 import type { Notices } from '../Notices';
 import type { CellReader } from './CellReader';
 import type { FileContents, InvoiceEntry, MoneyEntry } from './entries';

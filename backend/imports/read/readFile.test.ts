@@ -1,5 +1,5 @@
 import * as xlsx from '@e965/xlsx';
-import type { ImportChoices } from '@pbm/shared/imports/ImportReport';
+import type { ImportChoices } from '@pbm/shared/model/imports/ImportReport';
 import { zipSync } from 'fflate';
 import iconv from 'iconv-lite';
 import { describe, expect, test } from 'vitest';

@@ -1,8 +1,8 @@
-import { invalid, Refusal } from '@pbm/shared/errors/Refusal';
+import { invalid, Refusal } from '@pbm/shared/helpers/errors/Refusal';
 import type {
   FileLayout,
   ImportChoices,
-} from '@pbm/shared/imports/ImportReport';
+} from '@pbm/shared/model/imports/ImportReport';
 import type { FileContents } from './entries';
 import { findTable, rateRows } from './findTable';
 import { describeColumns } from './describeColumns';

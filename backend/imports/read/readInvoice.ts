@@ -1,7 +1,7 @@
-import { compareText, type Day } from '@pbm/shared/dates/day';
-import type { Meaning } from '@pbm/shared/imports/columnMeanings';
-import { LIMITS } from '@pbm/shared/limits';
-import { AMOUNT_CEILING } from '@pbm/shared/money/amount';
+import { compareText, type Day } from '@pbm/shared/helpers/dates/day';
+import type { Meaning } from '@pbm/shared/model/imports/columnMeanings';
+import { LIMITS } from '@pbm/shared/helpers/limits';
+import { AMOUNT_CEILING } from '@pbm/shared/helpers/money/amount';
 import type { InvoiceEntry } from './entries';
 import { numberOf } from './entryRows';
 import { LeftOut } from './problems';

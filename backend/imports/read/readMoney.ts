@@ -1,5 +1,5 @@
-import { LIMITS } from '@pbm/shared/limits';
-import type { Milli } from '@pbm/shared/money/amount';
+import { LIMITS } from '@pbm/shared/helpers/limits';
+import type { Milli } from '@pbm/shared/helpers/money/amount';
 import type { CellReader } from './CellReader';
 import type { BalanceEntry, InvoiceEntry, MoneyEntry } from './entries';
 import type { EntryRow } from './entryRows';

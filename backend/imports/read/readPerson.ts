@@ -1,6 +1,6 @@
-import { LIMITS } from '@pbm/shared/limits';
-import { emailOrEmpty } from '@pbm/shared/schemas/fields';
-import { foldText } from '@pbm/shared/search/foldText';
+import { LIMITS } from '@pbm/shared/helpers/limits';
+import { emailOrEmpty } from '@pbm/shared/helpers/input/fields';
+import { foldText } from '@pbm/shared/helpers/foldText';
 import type { CellReader } from './CellReader';
 import type { Job, Person } from './entries';
 import { cutTo, type Row } from './Sheet';

@@ -1,7 +1,7 @@
-import { linesTotal } from '@pbm/shared/documents/documentTotal';
-import type { Meaning } from '@pbm/shared/imports/columnMeanings';
-import { LIMITS } from '@pbm/shared/limits';
-import { sumBy, type Milli } from '@pbm/shared/money/amount';
+import { linesTotal } from '@pbm/shared/rules/documents/documentTotal';
+import type { Meaning } from '@pbm/shared/model/imports/columnMeanings';
+import { LIMITS } from '@pbm/shared/helpers/limits';
+import { sumBy, type Milli } from '@pbm/shared/helpers/money/amount';
 import type { Notices } from '../Notices';
 import type { CellReader } from './CellReader';
 import type { InvoiceEntry, LineEntry } from './entries';

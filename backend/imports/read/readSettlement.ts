@@ -1,4 +1,4 @@
-import { sumBy, type Milli } from '@pbm/shared/money/amount';
+import { sumBy, type Milli } from '@pbm/shared/helpers/money/amount';
 import type { CellReader } from './CellReader';
 import type { InvoiceEntry } from './entries';
 import type { EntryRow } from './entryRows';

@@ -1,10 +1,10 @@
-import type { Day } from '@pbm/shared/dates/day';
+import type { Day } from '@pbm/shared/helpers/dates/day';
 import type {
   FileKind,
   FileLayout,
   ImportChoices,
-} from '@pbm/shared/imports/ImportReport';
-import { currencyDigits } from '@pbm/shared/money/currency';
+} from '@pbm/shared/model/imports/ImportReport';
+import { currencyDigits } from '@pbm/shared/helpers/money/currency';
 import { Notices } from '../Notices';
 import { CellReader } from './CellReader';
 import { readDay } from './dates';

@@ -1,6 +1,6 @@
 import type * as SheetJs from '@e965/xlsx';
-import { Refusal } from '@pbm/shared/errors/Refusal';
-import { LIMITS } from '@pbm/shared/limits';
+import { Refusal } from '@pbm/shared/helpers/errors/Refusal';
+import { LIMITS } from '@pbm/shared/helpers/limits';
 import { unzipSync } from 'fflate';
 import {
   cleanText,

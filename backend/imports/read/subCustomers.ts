@@ -1,4 +1,4 @@
-import { foldText } from '@pbm/shared/search/foldText';
+import { foldText } from '@pbm/shared/helpers/foldText';
 import type { CellReader } from './CellReader';
 import type { Job } from './entries';
 import { filledTexts, textOf, type Row } from './Sheet';

@@ -1,5 +1,5 @@
-import type { PaymentMethod } from '@pbm/shared/records/kinds';
-import { foldText } from '@pbm/shared/search/foldText';
+import type { PaymentMethod } from '@pbm/shared/model/records/kinds';
+import { foldText } from '@pbm/shared/helpers/foldText';
 
 /** Gives the first meaning whose pattern the text matches. A file repeats few words, so answers are kept. */
 function vocabulary<T extends string>(

@@ -1,6 +1,6 @@
-import type { Instant } from '@pbm/shared/dates/day';
-import { pacer } from '@pbm/shared/pacing/letOthersIn';
-import type { EditTimes, Write } from '@pbm/shared/writes/write';
+import type { Instant } from '@pbm/shared/helpers/dates/day';
+import { pacer } from '@pbm/shared/helpers/letOthersIn';
+import type { EditTimes, Write } from '@pbm/shared/model/requests/write';
 import { and, eq, sql } from 'drizzle-orm';
 import type { Database } from '../../db/Database';
 import { changeLog } from '../../db/models/changeLog';

@@ -2,9 +2,9 @@ import {
   formatNumber,
   parseNumber,
   type DocumentNumber,
-} from '@pbm/shared/documents/documentNumber';
-import type { BillingDocument } from '@pbm/shared/records/types';
-import type { RecordSource } from '@pbm/shared/writes/write';
+} from '@pbm/shared/rules/documents/documentNumber';
+import type { BillingDocument } from '@pbm/shared/model/records/types';
+import type { RecordSource } from '@pbm/shared/model/requests/write';
 import type { Database } from '../../db/Database';
 import { counterOf, holdersOf, readCounters } from '../numbering';
 import { entryOf } from './entryOf';

@@ -1,13 +1,13 @@
-import type { Values } from '@pbm/shared/merge/Spot';
+import type { Values } from '@pbm/shared/writes/merge/Spot';
 import {
   LINKS,
   type AnyRecord,
   type LinkOf,
   type RecordOf,
   type Resource,
-} from '@pbm/shared/records/resources';
-import type { User } from '@pbm/shared/records/types';
-import type { Change, RecordSource } from '@pbm/shared/writes/write';
+} from '@pbm/shared/model/records/resources';
+import type { User } from '@pbm/shared/model/records/types';
+import type { Change, RecordSource } from '@pbm/shared/model/requests/write';
 import type { Owner } from '../../db/models/users';
 import { keyOf } from '../storeChanges';
 import { userOf } from '../userOf';

@@ -1,4 +1,4 @@
-import type { Values } from '@pbm/shared/merge/Spot';
+import type { Values } from '@pbm/shared/writes/merge/Spot';
 import { fieldsOf } from '@pbm/shared/model/models';
 import {
   LINKS,
@@ -6,8 +6,8 @@ import {
   type LinkOf,
   type RecordOf,
   type Resource,
-} from '@pbm/shared/records/resources';
-import * as check from '@pbm/shared/schemas/fields';
+} from '@pbm/shared/model/records/resources';
+import * as check from '@pbm/shared/helpers/input/fields';
 import type { AccountRecords } from '../AccountRecords';
 import { entryOf } from './entryOf';
 

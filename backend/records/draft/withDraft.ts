@@ -1,4 +1,4 @@
-import { toInstant } from '@pbm/shared/dates/day';
+import { toInstant } from '@pbm/shared/helpers/dates/day';
 import type { Owner } from '../../db/models/users';
 import type { Services } from '../../Services';
 import { settledOwner, withOwnerLock } from '../withOwner';

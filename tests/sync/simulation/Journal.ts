@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
-import type { Clash } from '@pbm/shared/merge/clashRecords';
-import type { Save, SaveResult } from '@pbm/shared/records/saves';
-import type { Write } from '@pbm/shared/writes/write';
+import type { Clash } from '@pbm/shared/writes/merge/clashRecords';
+import type { Save, SaveResult } from '@pbm/shared/model/requests/saves';
+import type { Write } from '@pbm/shared/model/requests/write';
 import type { Edit } from '../../../app/src/sync/StudioSync';
 import type { ApiReply, ApiRequest } from '../../../app/src/sync/Transport';
 import type { TestPhone } from '../support/TestPhone';

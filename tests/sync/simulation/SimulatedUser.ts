@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { setImmediate } from 'node:timers/promises';
-import { compareText } from '@pbm/shared/dates/day';
-import { RESOURCES } from '@pbm/shared/records/resources';
-import type { Write } from '@pbm/shared/writes/write';
+import { compareText } from '@pbm/shared/helpers/dates/day';
+import { RESOURCES } from '@pbm/shared/model/records/resources';
+import type { Write } from '@pbm/shared/model/requests/write';
 import { dismissal, takingLostValue } from '../../../app/src/sync/clashEdits';
 import type { Edit } from '../../../app/src/sync/StudioSync';
 import { randomEdits } from '../support/randomEdits';

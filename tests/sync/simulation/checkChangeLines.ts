@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
-import type { ChangeLine } from '@pbm/shared/activity/ChangeLine';
-import { ORDER_STATUS_LABELS } from '@pbm/shared/records/labels';
+import type { ChangeLine } from '@pbm/shared/writes/activity/ChangeLine';
+import { ORDER_STATUS_LABELS } from '@pbm/shared/model/records/labels';
 import type { Snapshot } from '../support/readBackend';
 import type { Journal } from './Journal';
 

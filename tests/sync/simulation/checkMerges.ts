@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
-import { sumBy } from '@pbm/shared/money/amount';
-import { dependantsOf } from '@pbm/shared/records/resources';
-import type { Write } from '@pbm/shared/writes/write';
+import { sumBy } from '@pbm/shared/helpers/money/amount';
+import { dependantsOf } from '@pbm/shared/model/records/resources';
+import type { Write } from '@pbm/shared/model/requests/write';
 import type { Studio } from '../../../app/src/sync/Studio';
 import type { Snapshot } from '../support/readBackend';
 import { TODAY } from '../support/TestPhone';

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
-import { ORDER_STATUSES } from '@pbm/shared/records/kinds';
-import type { AnyRecord } from '@pbm/shared/records/resources';
-import type { Write } from '@pbm/shared/writes/write';
+import { ORDER_STATUSES } from '@pbm/shared/model/records/kinds';
+import type { AnyRecord } from '@pbm/shared/model/records/resources';
+import type { Write } from '@pbm/shared/model/requests/write';
 import type { Snapshot } from '../support/readBackend';
 import { checkChangeLines } from './checkChangeLines';
 import { checkNumbers } from './checkNumbers';

@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
-import type { Clash } from '@pbm/shared/merge/clashRecords';
-import type { LostEdit } from '@pbm/shared/merge/LostEdit';
-import { derivedId } from '@pbm/shared/records/derivedId';
-import { recordToWire } from '@pbm/shared/records/wire';
-import type { Write } from '@pbm/shared/writes/write';
+import type { Clash } from '@pbm/shared/writes/merge/clashRecords';
+import type { LostEdit } from '@pbm/shared/model/requests/LostEdit';
+import { derivedId } from '@pbm/shared/helpers/derivedId';
+import { recordToWire } from '@pbm/shared/model/records/wire';
+import type { Write } from '@pbm/shared/model/requests/write';
 import { lostEditIn } from '../../../app/src/sync/queue/lostEdits';
 import type { Edit } from '../../../app/src/sync/StudioSync';
 import type { Snapshot } from '../support/readBackend';

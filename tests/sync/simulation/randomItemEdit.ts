@@ -1,5 +1,5 @@
-import { addDays, compareText } from '@pbm/shared/dates/day';
-import { recordToWire } from '@pbm/shared/records/wire';
+import { addDays, compareText } from '@pbm/shared/helpers/dates/day';
+import { recordToWire } from '@pbm/shared/model/records/wire';
 import type { Studio } from '../../../app/src/sync/Studio';
 import type { Edit } from '../../../app/src/sync/StudioSync';
 import { isOnScreens } from '../support/randomEdits';

@@ -1,5 +1,5 @@
-import { compareText } from '@pbm/shared/dates/day';
-import { isUnmerged } from '@pbm/shared/people/survivorOf';
+import { compareText } from '@pbm/shared/helpers/dates/day';
+import { isUnmerged } from '@pbm/shared/rules/people/survivorOf';
 import type { Studio } from '../../../app/src/sync/Studio';
 import type { Edit } from '../../../app/src/sync/StudioSync';
 import { newJob, update } from '../support/edits';

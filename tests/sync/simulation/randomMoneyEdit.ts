@@ -1,21 +1,24 @@
-import { addDays, compareText } from '@pbm/shared/dates/day';
-import { toDecimal } from '@pbm/shared/money/amount';
+import { addDays, compareText } from '@pbm/shared/helpers/dates/day';
+import { toDecimal } from '@pbm/shared/helpers/money/amount';
 import {
   payFromHeld,
   refundHeld,
   voidIntoHeld,
-} from '@pbm/shared/payments/heldEdits';
-import { planTransfer } from '@pbm/shared/payments/planTransfer';
-import { cashMoved } from '@pbm/shared/payments/rowFigures';
+} from '@pbm/shared/rules/payments/heldEdits';
+import { planTransfer } from '@pbm/shared/rules/payments/planTransfer';
+import { cashMoved } from '@pbm/shared/rules/payments/rowFigures';
 import {
   AS_RECORDED,
   EARLIEST_DUE,
   HELD,
   TIP,
-} from '@pbm/shared/payments/splitTransfer';
-import { groupByTransfer, type Transfer } from '@pbm/shared/payments/transfers';
-import { unpaidInvoices } from '@pbm/shared/payments/unpaidInvoices';
-import { isUnmerged } from '@pbm/shared/people/survivorOf';
+} from '@pbm/shared/rules/payments/splitTransfer';
+import {
+  groupByTransfer,
+  type Transfer,
+} from '@pbm/shared/rules/payments/transfers';
+import { unpaidInvoices } from '@pbm/shared/rules/payments/unpaidInvoices';
+import { isUnmerged } from '@pbm/shared/rules/people/survivorOf';
 import type { Studio } from '../../../app/src/sync/Studio';
 import type { Edit } from '../../../app/src/sync/StudioSync';
 import type { Random } from '../support/seededRandom';

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
-import { customerTotals } from '@pbm/shared/history/customerTotals';
-import { isUnmerged } from '@pbm/shared/people/survivorOf';
+import { customerTotals } from '@pbm/shared/views/history/customerTotals';
+import { isUnmerged } from '@pbm/shared/rules/people/survivorOf';
 import type { Services } from '../../../backend/Services';
 import { newJob } from '../support/edits';
 import { readBackend, readPhone, type Snapshot } from '../support/readBackend';

@@ -1,6 +1,6 @@
 import { fieldsOf, type ModelName } from '@pbm/shared/model/models';
-import { RESOURCES } from '@pbm/shared/records/resources';
-import { recordToWire } from '@pbm/shared/records/wire';
+import { RESOURCES } from '@pbm/shared/model/records/resources';
+import { recordToWire } from '@pbm/shared/model/records/wire';
 import type { Snapshot } from '../support/readBackend';
 
 /** Values as text, by paths such as `<record>/notes` and `<record>/lines/<item>/qty`. */

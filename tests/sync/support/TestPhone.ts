@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import type { Day } from '@pbm/shared/dates/day';
-import type { User } from '@pbm/shared/records/types';
+import type { Day } from '@pbm/shared/helpers/dates/day';
+import type { User } from '@pbm/shared/model/records/types';
 import type { Tabs } from '../../../app/src/sync/KeyValueStorage';
 import { openStudioSync } from '../../../app/src/sync/openStudioSync';
 import type { Studio } from '../../../app/src/sync/Studio';

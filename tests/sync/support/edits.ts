@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import type { Resource } from '@pbm/shared/records/resources';
-import type { CreateBody, PatchBody } from '@pbm/shared/schemas/bodies';
+import type { Resource } from '@pbm/shared/model/records/resources';
+import type { CreateBody, PatchBody } from '@pbm/shared/model/requests/bodies';
 import type { Edit } from '../../../app/src/sync/StudioSync';
 import { TODAY } from './TestPhone';
 

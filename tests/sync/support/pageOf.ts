@@ -2,10 +2,10 @@ import {
   RESOURCES,
   type RecordOf,
   type Resource,
-} from '@pbm/shared/records/resources';
-import type { User } from '@pbm/shared/records/types';
-import { SYNC_PAGE_DECIMALS } from '@pbm/shared/records/syncPage';
-import { toWire } from '@pbm/shared/records/wire';
+} from '@pbm/shared/model/records/resources';
+import type { User } from '@pbm/shared/model/records/types';
+import { SYNC_PAGE_DECIMALS } from '@pbm/shared/model/requests/syncPage';
+import { toWire } from '@pbm/shared/model/records/wire';
 import type { ApiReply } from '../../../app/src/sync/Transport';
 
 /** A last page of `/sync` that holds these records, for filling a cache without a backend. */

@@ -1,6 +1,6 @@
-import { addDays, compareText } from '@pbm/shared/dates/day';
-import { nextStatus } from '@pbm/shared/orders/orderStatus';
-import type { RecordOf, Resource } from '@pbm/shared/records/resources';
+import { addDays, compareText } from '@pbm/shared/helpers/dates/day';
+import { nextStatus } from '@pbm/shared/rules/orders/orderStatus';
+import type { RecordOf, Resource } from '@pbm/shared/model/records/resources';
 import type { Studio } from '../../../app/src/sync/Studio';
 import type { Edit } from '../../../app/src/sync/StudioSync';
 import {

@@ -1,15 +1,15 @@
-import { compareText } from '@pbm/shared/dates/day';
+import { compareText } from '@pbm/shared/helpers/dates/day';
 import {
   RESOURCES,
   type AnyRecord,
   type RecordOf,
   type Resource,
-} from '@pbm/shared/records/resources';
+} from '@pbm/shared/model/records/resources';
 import {
   SYNC_PAGE_DECIMALS,
   type SyncPage,
-} from '@pbm/shared/records/syncPage';
-import { fromWire } from '@pbm/shared/records/wire';
+} from '@pbm/shared/model/requests/syncPage';
+import { fromWire } from '@pbm/shared/model/records/wire';
 import { callApi } from '../../../app/src/sync/callApi';
 import type { Studio } from '../../../app/src/sync/Studio';
 import type { Transport } from '../../../app/src/sync/Transport';

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { recordFromWire } from '@pbm/shared/records/wire';
+import { recordFromWire } from '@pbm/shared/model/records/wire';
 import { callApi } from '../../../app/src/sync/callApi';
 import { createTransport } from '../../../app/src/sync/createTransport';
 import type { SignInServer } from '../../support/ApiClient';

@@ -1,11 +1,11 @@
-import type { ChangeLine } from '@pbm/shared/activity/ChangeLine';
-import { lineText } from '@pbm/shared/activity/lineText';
-import { localDay } from '@pbm/shared/dates/day';
+import type { ChangeLine } from '@pbm/shared/writes/activity/ChangeLine';
+import { lineText } from '@pbm/shared/views/history/lineText';
+import { localDay } from '@pbm/shared/helpers/dates/day';
 import {
   formatDay,
   formatShortDay,
   formatTime,
-} from '@pbm/shared/dates/formatDate';
+} from '@pbm/shared/helpers/dates/formatDate';
 import { use, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSheet } from '@/hooks/useSheet';

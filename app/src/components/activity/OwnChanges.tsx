@@ -1,5 +1,5 @@
-import { inOrder } from '@pbm/shared/activity/inOrder';
-import type { BillingDocument, Order } from '@pbm/shared/records/types';
+import { inOrder } from '@pbm/shared/views/history/inOrder';
+import type { BillingDocument, Order } from '@pbm/shared/model/records/types';
 import type { ReactNode } from 'react';
 import type { Studio } from '@/sync/Studio';
 import { FirstRowsFirst } from '../ui/FirstRowsFirst';

@@ -1,5 +1,5 @@
-import type { BillingDocument } from '@pbm/shared/records/types';
-import { numberLabel } from '@pbm/shared/records/labels';
+import type { BillingDocument } from '@pbm/shared/model/records/types';
+import { numberLabel } from '@pbm/shared/model/records/labels';
 import type { ReactNode } from 'react';
 import { useSheet } from '@/hooks/useSheet';
 import { useToday } from '@/hooks/useToday';

@@ -1,8 +1,8 @@
 import {
   paymentReminder,
   type PaymentReminder,
-} from '@pbm/shared/activity/reminder';
-import { toDecimal } from '@pbm/shared/money/amount';
+} from '@pbm/shared/views/history/reminder';
+import { toDecimal } from '@pbm/shared/helpers/money/amount';
 import { setStringAsync } from 'expo-clipboard';
 import { openURL } from 'expo-linking';
 import type { ReactNode } from 'react';

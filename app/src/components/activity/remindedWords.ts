@@ -1,6 +1,6 @@
-import { lastReminded } from '@pbm/shared/activity/reminder';
-import { daysBetween, localDay, type Day } from '@pbm/shared/dates/day';
-import { countOf } from '@pbm/shared/text/countOf';
+import { lastReminded } from '@pbm/shared/views/history/reminder';
+import { daysBetween, localDay, type Day } from '@pbm/shared/helpers/dates/day';
+import { countOf } from '@pbm/shared/helpers/countOf';
 import type { Studio } from '@/sync/Studio';
 
 /** When a customer was last reminded, of one invoice or of any. */

@@ -1,5 +1,5 @@
-import type { CreateBody } from '@pbm/shared/schemas/bodies';
-import type { RecordEdit } from '@pbm/shared/writes/RecordEdit';
+import type { CreateBody } from '@pbm/shared/model/requests/bodies';
+import type { RecordEdit } from '@pbm/shared/model/requests/RecordEdit';
 import { newId } from '@/platform/newId';
 
 /** A paper shared or a reminder sent, which the rules cannot see for themselves. */

@@ -1,5 +1,5 @@
-import { compareText, toInstant } from '@pbm/shared/dates/day';
-import type { Album } from '@pbm/shared/records/types';
+import { compareText, toInstant } from '@pbm/shared/helpers/dates/day';
+import type { Album } from '@pbm/shared/model/records/types';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useQuickerPolling } from '@/hooks/usePolling';
 import { useStudio } from '@/hooks/useStudio';

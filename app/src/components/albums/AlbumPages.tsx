@@ -1,5 +1,5 @@
-import { Refusal } from '@pbm/shared/errors/Refusal';
-import type { Album } from '@pbm/shared/records/types';
+import { Refusal } from '@pbm/shared/helpers/errors/Refusal';
+import type { Album } from '@pbm/shared/model/records/types';
 import { Image } from 'expo-image';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';

@@ -1,5 +1,5 @@
-import { PDF_UNREADABLE } from '@pbm/shared/errors/registry';
-import type { Album } from '@pbm/shared/records/types';
+import { PDF_UNREADABLE } from '@pbm/shared/helpers/errors/registry';
+import type { Album } from '@pbm/shared/model/records/types';
 import type { ReactNode } from 'react';
 import { EmptyState } from '../ui/EmptyState';
 import { openUpload } from './openUpload';

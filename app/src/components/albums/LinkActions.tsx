@@ -1,5 +1,5 @@
-import { toInstant } from '@pbm/shared/dates/day';
-import type { ShareLink } from '@pbm/shared/records/types';
+import { toInstant } from '@pbm/shared/helpers/dates/day';
+import type { ShareLink } from '@pbm/shared/model/records/types';
 import { setStringAsync } from 'expo-clipboard';
 import type { ReactNode } from 'react';
 import { useAttempt } from '@/hooks/useAttempt';

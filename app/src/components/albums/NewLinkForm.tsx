@@ -1,4 +1,4 @@
-import { addDays, toInstant } from '@pbm/shared/dates/day';
+import { addDays, toInstant } from '@pbm/shared/helpers/dates/day';
 import dayjs from 'dayjs';
 import { useRef, type ReactNode } from 'react';
 import { FormProvider, useWatch } from 'react-hook-form';

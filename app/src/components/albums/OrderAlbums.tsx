@@ -1,4 +1,4 @@
-import { compareText } from '@pbm/shared/dates/day';
+import { compareText } from '@pbm/shared/helpers/dates/day';
 import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useStudio } from '@/hooks/useStudio';

@@ -1,6 +1,6 @@
-import { ERRORS } from '@pbm/shared/errors/registry';
-import { LIMITS } from '@pbm/shared/limits';
-import { joinDetails } from '@pbm/shared/text/joinDetails';
+import { ERRORS } from '@pbm/shared/helpers/errors/registry';
+import { LIMITS } from '@pbm/shared/helpers/limits';
+import { joinDetails } from '@pbm/shared/helpers/joinDetails';
 import {
   getDocumentAsync,
   type DocumentPickerAsset,

@@ -1,8 +1,8 @@
-import type { Instant } from '@pbm/shared/dates/day';
-import { formatDay, formatInstant } from '@pbm/shared/dates/formatDate';
-import type { ShareLink } from '@pbm/shared/records/types';
-import { countOf } from '@pbm/shared/text/countOf';
-import { joinDetails } from '@pbm/shared/text/joinDetails';
+import type { Instant } from '@pbm/shared/helpers/dates/day';
+import { formatDay, formatInstant } from '@pbm/shared/helpers/dates/formatDate';
+import type { ShareLink } from '@pbm/shared/model/records/types';
+import { countOf } from '@pbm/shared/helpers/countOf';
+import { joinDetails } from '@pbm/shared/helpers/joinDetails';
 import type { ReactNode } from 'react';
 import { useResumeLinks } from '@/hooks/useResumeLinks';
 import { LOCALE } from '@/platform/locale';

@@ -1,4 +1,4 @@
-import type { Album } from '@pbm/shared/records/types';
+import type { Album } from '@pbm/shared/model/records/types';
 import type { ReactNode } from 'react';
 import { z } from 'zod';
 import { useRecordForm } from '@/hooks/useRecordForm';

@@ -1,4 +1,4 @@
-import { requiredName } from '@pbm/shared/schemas/fields';
+import { requiredName } from '@pbm/shared/helpers/input/fields';
 import type { ReactNode } from 'react';
 import { TextField } from '../forms/TextField';
 

@@ -1,4 +1,4 @@
-import type { AlbumStatus } from '@pbm/shared/records/kinds';
+import type { AlbumStatus } from '@pbm/shared/model/records/kinds';
 import type { BadgeProps } from '../ui/Badge';
 
 export const ALBUM_BADGES: Record<AlbumStatus, BadgeProps> = {

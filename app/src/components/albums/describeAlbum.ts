@@ -1,6 +1,6 @@
-import type { Album } from '@pbm/shared/records/types';
-import { countOf } from '@pbm/shared/text/countOf';
-import { joinDetails } from '@pbm/shared/text/joinDetails';
+import type { Album } from '@pbm/shared/model/records/types';
+import { countOf } from '@pbm/shared/helpers/countOf';
+import { joinDetails } from '@pbm/shared/helpers/joinDetails';
 
 const MIB = 1024 * 1024;
 

@@ -1,4 +1,4 @@
-import type { Album } from '@pbm/shared/records/types';
+import type { Album } from '@pbm/shared/model/records/types';
 import { useQuickerPolling } from '@/hooks/usePolling';
 
 const WHILE_PROCESSING_MS = 1500;

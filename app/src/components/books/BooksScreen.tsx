@@ -1,21 +1,21 @@
-import { AGE_LABELS, AGES } from '@pbm/shared/books/agedDebts';
+import { AGE_LABELS, AGES } from '@pbm/shared/views/books/agedDebts';
 import {
   LIST_TITLES,
   bookListCsv,
   type BookList,
-} from '@pbm/shared/books/bookLists';
-import { booksFor, bookTotals } from '@pbm/shared/books/books';
-import type { TaxedSum } from '@pbm/shared/books/salesEntries';
-import type { DayRange } from '@pbm/shared/dashboard/period';
-import { localDay } from '@pbm/shared/dates/day';
-import { formatDay } from '@pbm/shared/dates/formatDate';
-import { sumBy, type Milli } from '@pbm/shared/money/amount';
+} from '@pbm/shared/views/books/bookLists';
+import { booksFor, bookTotals } from '@pbm/shared/views/books/books';
+import type { TaxedSum } from '@pbm/shared/views/books/salesEntries';
+import type { DayRange } from '@pbm/shared/helpers/dates/period';
+import { localDay } from '@pbm/shared/helpers/dates/day';
+import { formatDay } from '@pbm/shared/helpers/dates/formatDate';
+import { sumBy, type Milli } from '@pbm/shared/helpers/money/amount';
 import {
   amountHeld,
   amountPaid,
   amountTipped,
-} from '@pbm/shared/payments/rowFigures';
-import type { Payment } from '@pbm/shared/records/types';
+} from '@pbm/shared/rules/payments/rowFigures';
+import type { Payment } from '@pbm/shared/model/records/types';
 import type { ReactNode } from 'react';
 import { FormProvider, useForm, useWatch } from 'react-hook-form';
 import { useAttempt } from '@/hooks/useAttempt';

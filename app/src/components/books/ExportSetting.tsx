@@ -1,4 +1,4 @@
-import type * as Export from '@pbm/shared/export/exportZip';
+import type * as Export from '@pbm/shared/views/export/exportZip';
 import { useState, type ReactNode } from 'react';
 import { useAttempt } from '@/hooks/useAttempt';
 import { useSession } from '@/hooks/useSession';
@@ -16,7 +16,7 @@ export function ExportSetting(): ReactNode {
   async function share(): Promise<void> {
     // Loaded late: fflate builds its tables as it loads, which would slow every launch.
     const { exportZip } =
-      require('@pbm/shared/export/exportZip') as typeof Export;
+      require('@pbm/shared/views/export/exportZip') as typeof Export;
     const parts: Uint8Array[] = [];
     setPacking(true);
     await exportZip(sync.studio(), (bytes) => parts.push(bytes)).finally(() =>

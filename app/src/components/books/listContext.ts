@@ -1,5 +1,5 @@
-import { deletedDrafts } from '@pbm/shared/activity/deletedDrafts';
-import type { ListContext } from '@pbm/shared/books/bookLists';
+import { deletedDrafts } from '@pbm/shared/views/books/deletedDrafts';
+import type { ListContext } from '@pbm/shared/views/books/bookLists';
 import type { Studio } from '@/sync/Studio';
 
 export const listContext = (studio: Studio): ListContext => ({

@@ -1,10 +1,10 @@
-import { receiptsIn } from '@pbm/shared/books/receipts';
-import { rowsBeforeVoid } from '@pbm/shared/books/rowsBeforeVoid';
-import type { DayRange } from '@pbm/shared/dashboard/period';
-import { localDay } from '@pbm/shared/dates/day';
-import { rowsByInvoice } from '@pbm/shared/history/customerFigures';
-import { sumBy, type Milli } from '@pbm/shared/money/amount';
-import { currencyDigits } from '@pbm/shared/money/currency';
+import { receiptsIn } from '@pbm/shared/views/books/receipts';
+import { rowsBeforeVoid } from '@pbm/shared/views/books/rowsBeforeVoid';
+import type { DayRange } from '@pbm/shared/helpers/dates/period';
+import { localDay } from '@pbm/shared/helpers/dates/day';
+import { rowsByInvoice } from '@pbm/shared/rules/standing/customerFigures';
+import { sumBy, type Milli } from '@pbm/shared/helpers/money/amount';
+import { currencyDigits } from '@pbm/shared/helpers/money/currency';
 import type { Studio } from '@/sync/Studio';
 
 /** The tax in a period's money, as the books have it, without working out their other lists. */

@@ -1,7 +1,7 @@
-import { eventsByDay } from '@pbm/shared/calendar/eventsIn';
-import { periodRange } from '@pbm/shared/dashboard/period';
-import type { Day } from '@pbm/shared/dates/day';
-import { formatMonth } from '@pbm/shared/dates/formatDate';
+import { eventsByDay } from '@pbm/shared/views/calendar/eventsIn';
+import { periodRange } from '@pbm/shared/helpers/dates/period';
+import type { Day } from '@pbm/shared/helpers/dates/day';
+import { formatMonth } from '@pbm/shared/helpers/dates/formatDate';
 import dayjs from 'dayjs';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useSheet } from '@/hooks/useSheet';

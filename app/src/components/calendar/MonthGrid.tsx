@@ -1,7 +1,7 @@
-import type { Shoot } from '@pbm/shared/calendar/eventsIn';
-import type { Day } from '@pbm/shared/dates/day';
-import { formatDay } from '@pbm/shared/dates/formatDate';
-import { countOf } from '@pbm/shared/text/countOf';
+import type { Shoot } from '@pbm/shared/views/calendar/eventsIn';
+import type { Day } from '@pbm/shared/helpers/dates/day';
+import { formatDay } from '@pbm/shared/helpers/dates/formatDate';
+import { countOf } from '@pbm/shared/helpers/countOf';
 import dayjs from 'dayjs';
 import { createContext, use, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';

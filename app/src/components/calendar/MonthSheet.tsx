@@ -1,6 +1,6 @@
-import { periodRange } from '@pbm/shared/dashboard/period';
-import type { Day } from '@pbm/shared/dates/day';
-import { formatMonth } from '@pbm/shared/dates/formatDate';
+import { periodRange } from '@pbm/shared/helpers/dates/period';
+import type { Day } from '@pbm/shared/helpers/dates/day';
+import { formatMonth } from '@pbm/shared/helpers/dates/formatDate';
 import dayjs from 'dayjs';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';

@@ -1,15 +1,15 @@
-import type { Shoot } from '@pbm/shared/calendar/eventsIn';
+import type { Shoot } from '@pbm/shared/views/calendar/eventsIn';
 import {
   dayIn,
   formatTimeIn,
   shootDay,
   withZoneNamed,
-} from '@pbm/shared/calendar/shootTimes';
-import type { Day, Instant } from '@pbm/shared/dates/day';
-import { formatShortDay } from '@pbm/shared/dates/formatDate';
-import { ORDER_STATUS_LABELS } from '@pbm/shared/records/labels';
-import type { OrderEvent } from '@pbm/shared/records/types';
-import { joinDetails } from '@pbm/shared/text/joinDetails';
+} from '@pbm/shared/rules/orders/shootTimes';
+import type { Day, Instant } from '@pbm/shared/helpers/dates/day';
+import { formatShortDay } from '@pbm/shared/helpers/dates/formatDate';
+import { ORDER_STATUS_LABELS } from '@pbm/shared/model/records/labels';
+import type { OrderEvent } from '@pbm/shared/model/records/types';
+import { joinDetails } from '@pbm/shared/helpers/joinDetails';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { thisReader } from '@/platform/calendar';

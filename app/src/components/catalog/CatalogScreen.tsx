@@ -1,4 +1,4 @@
-import type { CatalogItem, Package } from '@pbm/shared/records/types';
+import type { CatalogItem, Package } from '@pbm/shared/model/records/types';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useSheet } from '@/hooks/useSheet';

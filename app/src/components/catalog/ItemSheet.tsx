@@ -1,6 +1,9 @@
-import { DELIVERABLE_KINDS, type CatalogType } from '@pbm/shared/records/kinds';
-import type { CatalogItem } from '@pbm/shared/records/types';
-import { requiredName } from '@pbm/shared/schemas/fields';
+import {
+  DELIVERABLE_KINDS,
+  type CatalogType,
+} from '@pbm/shared/model/records/kinds';
+import type { CatalogItem } from '@pbm/shared/model/records/types';
+import { requiredName } from '@pbm/shared/helpers/input/fields';
 import type { ReactNode } from 'react';
 import { z } from 'zod';
 import { useMoney } from '@/hooks/useMoney';

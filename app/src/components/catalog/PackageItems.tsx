@@ -1,5 +1,5 @@
-import { sumBy } from '@pbm/shared/money/amount';
-import type { CatalogItem } from '@pbm/shared/records/types';
+import { sumBy } from '@pbm/shared/helpers/money/amount';
+import type { CatalogItem } from '@pbm/shared/model/records/types';
 import { useState, type ReactNode } from 'react';
 import { useFieldArray, useFormState, useWatch } from 'react-hook-form';
 import { useMoney } from '@/hooks/useMoney';

@@ -1,5 +1,5 @@
-import type { CatalogItem, Package } from '@pbm/shared/records/types';
-import { requiredName } from '@pbm/shared/schemas/fields';
+import type { CatalogItem, Package } from '@pbm/shared/model/records/types';
+import { requiredName } from '@pbm/shared/helpers/input/fields';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { z } from 'zod';

@@ -1,4 +1,7 @@
-import type { CatalogType, DeliverableKind } from '@pbm/shared/records/kinds';
+import type {
+  CatalogType,
+  DeliverableKind,
+} from '@pbm/shared/model/records/kinds';
 
 export type CatalogTab = CatalogType | 'package';
 

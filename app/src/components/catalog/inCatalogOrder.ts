@@ -1,4 +1,4 @@
-import type { CatalogItem, Package } from '@pbm/shared/records/types';
+import type { CatalogItem, Package } from '@pbm/shared/model/records/types';
 import { LOCALE } from '@/platform/locale';
 
 const collator = new Intl.Collator(LOCALE);

@@ -1,5 +1,5 @@
-import type { Customer } from '@pbm/shared/records/types';
-import { joinDetails } from '@pbm/shared/text/joinDetails';
+import type { Customer } from '@pbm/shared/model/records/types';
+import { joinDetails } from '@pbm/shared/helpers/joinDetails';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSheet } from '@/hooks/useSheet';

@@ -1,4 +1,4 @@
-import type { Contact } from '@pbm/shared/records/types';
+import type { Contact } from '@pbm/shared/model/records/types';
 import type { ReactNode } from 'react';
 import { useFieldArray } from 'react-hook-form';
 import { newId } from '@/platform/newId';

@@ -1,5 +1,5 @@
-import type { Customer } from '@pbm/shared/records/types';
-import { CREATE_BODIES } from '@pbm/shared/schemas/bodies';
+import type { Customer } from '@pbm/shared/model/records/types';
+import { CREATE_BODIES } from '@pbm/shared/model/requests/bodies';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useGoBack } from '@/hooks/useGoBack';

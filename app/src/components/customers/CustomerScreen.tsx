@@ -1,7 +1,7 @@
-import { customerHistory } from '@pbm/shared/history/customerHistory';
-import { joinTransfers } from '@pbm/shared/history/joinTransfers';
-import { survivorOf } from '@pbm/shared/people/survivorOf';
-import type { Customer } from '@pbm/shared/records/types';
+import { customerHistory } from '@pbm/shared/views/history/customerHistory';
+import { joinTransfers } from '@pbm/shared/views/history/joinTransfers';
+import { survivorOf } from '@pbm/shared/rules/people/survivorOf';
+import type { Customer } from '@pbm/shared/model/records/types';
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useMoney } from '@/hooks/useMoney';

@@ -1,4 +1,4 @@
-import type { Customer } from '@pbm/shared/records/types';
+import type { Customer } from '@pbm/shared/model/records/types';
 import type { ReactNode } from 'react';
 import { useAttempt } from '@/hooks/useAttempt';
 import { useSession } from '@/hooks/useSession';

@@ -1,7 +1,7 @@
-import { balancesCsv } from '@pbm/shared/export/balancesCsv';
-import { sumBy } from '@pbm/shared/money/amount';
-import { countOf } from '@pbm/shared/text/countOf';
-import { joinDetails } from '@pbm/shared/text/joinDetails';
+import { balancesCsv } from '@pbm/shared/views/export/balancesCsv';
+import { sumBy } from '@pbm/shared/helpers/money/amount';
+import { countOf } from '@pbm/shared/helpers/countOf';
+import { joinDetails } from '@pbm/shared/helpers/joinDetails';
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useAttempt } from '@/hooks/useAttempt';

@@ -2,8 +2,8 @@ import {
   findDuplicates,
   type Duplicate,
   type PersonField,
-} from '@pbm/shared/people/findDuplicates';
-import type { Customer } from '@pbm/shared/records/types';
+} from '@pbm/shared/rules/people/findDuplicates';
+import type { Customer } from '@pbm/shared/model/records/types';
 import { useDeferredValue, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { Banner } from '../ui/Banner';

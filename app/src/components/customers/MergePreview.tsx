@@ -1,7 +1,7 @@
-import { customerTotals } from '@pbm/shared/history/customerTotals';
-import type { Customer } from '@pbm/shared/records/types';
-import { countOf } from '@pbm/shared/text/countOf';
-import { joinDetails } from '@pbm/shared/text/joinDetails';
+import { customerTotals } from '@pbm/shared/views/history/customerTotals';
+import type { Customer } from '@pbm/shared/model/records/types';
+import { countOf } from '@pbm/shared/helpers/countOf';
+import { joinDetails } from '@pbm/shared/helpers/joinDetails';
 import { useState, type ReactNode } from 'react';
 import { useAttempt } from '@/hooks/useAttempt';
 import { useMoney } from '@/hooks/useMoney';

@@ -1,5 +1,5 @@
-import { findDuplicates } from '@pbm/shared/people/findDuplicates';
-import type { Customer } from '@pbm/shared/records/types';
+import { findDuplicates } from '@pbm/shared/rules/people/findDuplicates';
+import type { Customer } from '@pbm/shared/model/records/types';
 import { useState, type ReactNode } from 'react';
 import { useStudio } from '@/hooks/useStudio';
 import { useToday } from '@/hooks/useToday';

@@ -1,4 +1,4 @@
-import { CREATE_BODIES } from '@pbm/shared/schemas/bodies';
+import { CREATE_BODIES } from '@pbm/shared/model/requests/bodies';
 import { useState, type ReactNode } from 'react';
 import { useRecordForm } from '@/hooks/useRecordForm';
 import { useSession } from '@/hooks/useSession';

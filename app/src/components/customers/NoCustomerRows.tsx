@@ -1,4 +1,4 @@
-import { countOf } from '@pbm/shared/text/countOf';
+import { countOf } from '@pbm/shared/helpers/countOf';
 import type { ReactNode } from 'react';
 import type { CustomerQuery, Studio } from '@/sync/Studio';
 import { EmptyState, type EmptyStateProps } from '../ui/EmptyState';

@@ -1,4 +1,4 @@
-import type { BillTo, Customer } from '@pbm/shared/records/types';
+import type { BillTo, Customer } from '@pbm/shared/model/records/types';
 import type { ReactNode } from 'react';
 import { Button } from '../ui/Button';
 import { Row } from '../ui/layout';

@@ -1,4 +1,4 @@
-import type { Person } from '@pbm/shared/people/findDuplicates';
+import type { Person } from '@pbm/shared/rules/people/findDuplicates';
 import { openURL } from 'expo-linking';
 import type { ReactNode } from 'react';
 import { useAttempt } from '@/hooks/useAttempt';

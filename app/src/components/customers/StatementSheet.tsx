@@ -1,11 +1,11 @@
-import { compareText } from '@pbm/shared/dates/day';
-import { formatDay } from '@pbm/shared/dates/formatDate';
+import { compareText } from '@pbm/shared/helpers/dates/day';
+import { formatDay } from '@pbm/shared/helpers/dates/formatDate';
 import {
   customerStatement,
   type Period,
-} from '@pbm/shared/history/customerStatement';
-import { statementStanding } from '@pbm/shared/history/statementStanding';
-import { statementPaper } from '@pbm/shared/papers/statementPaper';
+} from '@pbm/shared/views/history/customerStatement';
+import { statementStanding } from '@pbm/shared/views/history/statementStanding';
+import { statementPaper } from '@pbm/shared/views/papers/statementPaper';
 import { useState, type ReactNode } from 'react';
 import { FormProvider, useForm, useWatch } from 'react-hook-form';
 import { useAttempt } from '@/hooks/useAttempt';

@@ -1,17 +1,17 @@
-import type { Day } from '@pbm/shared/dates/day';
-import { formatShortDay } from '@pbm/shared/dates/formatDate';
-import { isVoidEntry } from '@pbm/shared/history/customerHistory';
+import type { Day } from '@pbm/shared/helpers/dates/day';
+import { formatShortDay } from '@pbm/shared/helpers/dates/formatDate';
+import { isVoidEntry } from '@pbm/shared/views/history/customerHistory';
 import {
   isTransferEntry,
   type TimelineEntry,
-} from '@pbm/shared/history/joinTransfers';
-import { ledgerColumns } from '@pbm/shared/history/ledgerColumns';
-import type { MoneyFormatter } from '@pbm/shared/money/formatMoney';
-import { signedTotal } from '@pbm/shared/payments/moneyWords';
-import { cashMoved } from '@pbm/shared/payments/rowFigures';
-import { KIND_LABELS, numberLabel } from '@pbm/shared/records/labels';
-import { BROUGHT_FORWARD } from '@pbm/shared/imports/broughtForward';
-import { joinDetails } from '@pbm/shared/text/joinDetails';
+} from '@pbm/shared/views/history/joinTransfers';
+import { ledgerColumns } from '@pbm/shared/views/history/ledgerColumns';
+import type { MoneyFormatter } from '@pbm/shared/helpers/money/formatMoney';
+import { signedTotal } from '@pbm/shared/rules/payments/moneyWords';
+import { cashMoved } from '@pbm/shared/rules/payments/rowFigures';
+import { KIND_LABELS, numberLabel } from '@pbm/shared/model/records/labels';
+import { BROUGHT_FORWARD } from '@pbm/shared/model/imports/broughtForward';
+import { joinDetails } from '@pbm/shared/helpers/joinDetails';
 import { router } from 'expo-router';
 import { use, type ReactNode } from 'react';
 import { useMoney } from '@/hooks/useMoney';

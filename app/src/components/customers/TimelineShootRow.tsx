@@ -1,7 +1,7 @@
-import { formatShoot } from '@pbm/shared/calendar/shootTimes';
-import { formatShortDay } from '@pbm/shared/dates/formatDate';
-import type { ShootEntry } from '@pbm/shared/history/timeline';
-import { joinDetails } from '@pbm/shared/text/joinDetails';
+import { formatShoot } from '@pbm/shared/rules/orders/shootTimes';
+import { formatShortDay } from '@pbm/shared/helpers/dates/formatDate';
+import type { ShootEntry } from '@pbm/shared/views/history/timeline';
+import { joinDetails } from '@pbm/shared/helpers/joinDetails';
 import { router } from 'expo-router';
 import { use, type ReactNode } from 'react';
 import { thisReader } from '@/platform/calendar';

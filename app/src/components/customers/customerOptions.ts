@@ -1,6 +1,6 @@
-import type { Day } from '@pbm/shared/dates/day';
-import type { Customer } from '@pbm/shared/records/types';
-import { joinDetails } from '@pbm/shared/text/joinDetails';
+import type { Day } from '@pbm/shared/helpers/dates/day';
+import type { Customer } from '@pbm/shared/model/records/types';
+import { joinDetails } from '@pbm/shared/helpers/joinDetails';
 import type { Studio } from '@/sync/Studio';
 import type { PickerOption } from '../ui/Picker';
 import { everyCustomer } from './everyCustomer';

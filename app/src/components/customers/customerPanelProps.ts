@@ -1,7 +1,7 @@
 import {
   inCredit,
   type CustomerTotals,
-} from '@pbm/shared/history/customerTotals';
+} from '@pbm/shared/views/history/customerTotals';
 import type { ComponentProps } from 'react';
 import type { TotalsPanel } from '../ui/TotalsPanel';
 

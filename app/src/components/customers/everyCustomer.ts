@@ -1,4 +1,4 @@
-import type { Day } from '@pbm/shared/dates/day';
+import type { Day } from '@pbm/shared/helpers/dates/day';
 import type { CustomerRow, Studio } from '@/sync/Studio';
 
 /** Hidden customers too, since their money still counts. */

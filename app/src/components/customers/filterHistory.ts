@@ -1,5 +1,5 @@
-import type { Milli } from '@pbm/shared/money/amount';
-import { foldText, searchWords } from '@pbm/shared/search/foldText';
+import type { Milli } from '@pbm/shared/helpers/money/amount';
+import { foldText, searchWords } from '@pbm/shared/helpers/foldText';
 import { amountOrZero } from '../forms/typedValues';
 
 /** All that one row can be found by. */

@@ -1,17 +1,17 @@
-import { lineText } from '@pbm/shared/activity/lineText';
-import { formatShoot, type Reader } from '@pbm/shared/calendar/shootTimes';
-import type { Day } from '@pbm/shared/dates/day';
-import { formatDay, formatMonth } from '@pbm/shared/dates/formatDate';
-import { isVoidEntry } from '@pbm/shared/history/customerHistory';
-import { parseDecimal, type Milli } from '@pbm/shared/money/amount';
-import type { MoneyFormatter } from '@pbm/shared/money/formatMoney';
+import { lineText } from '@pbm/shared/views/history/lineText';
+import { formatShoot, type Reader } from '@pbm/shared/rules/orders/shootTimes';
+import type { Day } from '@pbm/shared/helpers/dates/day';
+import { formatDay, formatMonth } from '@pbm/shared/helpers/dates/formatDate';
+import { isVoidEntry } from '@pbm/shared/views/history/customerHistory';
+import { parseDecimal, type Milli } from '@pbm/shared/helpers/money/amount';
+import type { MoneyFormatter } from '@pbm/shared/helpers/money/formatMoney';
 import {
   KIND_LABELS,
   numberLabel,
   ORDER_STATUS_LABELS,
-} from '@pbm/shared/records/labels';
-import { foldText } from '@pbm/shared/search/foldText';
-import { joinDetails } from '@pbm/shared/text/joinDetails';
+} from '@pbm/shared/model/records/labels';
+import { foldText } from '@pbm/shared/helpers/foldText';
+import { joinDetails } from '@pbm/shared/helpers/joinDetails';
 import type { Studio } from '@/sync/Studio';
 import { documentBadges } from '../documents/documentBadges';
 import { describeTransfer } from '../payments/describePayment';

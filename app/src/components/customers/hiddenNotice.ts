@@ -1,6 +1,6 @@
-import { sumBy } from '@pbm/shared/money/amount';
-import type { MoneyFormatter } from '@pbm/shared/money/formatMoney';
-import { countOf } from '@pbm/shared/text/countOf';
+import { sumBy } from '@pbm/shared/helpers/money/amount';
+import type { MoneyFormatter } from '@pbm/shared/helpers/money/formatMoney';
+import { countOf } from '@pbm/shared/helpers/countOf';
 import type { CustomerQuery, Studio } from '@/sync/Studio';
 
 /** What a list leaves out because it belongs to hidden customers: matches, money that is owed, or everyone. */

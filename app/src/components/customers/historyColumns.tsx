@@ -1,7 +1,7 @@
-import { ledgerColumns } from '@pbm/shared/history/ledgerColumns';
-import type { TimelineEntry } from '@pbm/shared/history/joinTransfers';
-import type { Milli } from '@pbm/shared/money/amount';
-import type { MoneyFormatter } from '@pbm/shared/money/formatMoney';
+import { ledgerColumns } from '@pbm/shared/views/history/ledgerColumns';
+import type { TimelineEntry } from '@pbm/shared/views/history/joinTransfers';
+import type { Milli } from '@pbm/shared/helpers/money/amount';
+import type { MoneyFormatter } from '@pbm/shared/helpers/money/formatMoney';
 import type { ReactNode } from 'react';
 import { View } from '@/platform/primitives';
 import { Amount } from '../ui/Amount';

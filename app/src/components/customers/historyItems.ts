@@ -1,8 +1,8 @@
-import type { Day } from '@pbm/shared/dates/day';
-import { formatMonth } from '@pbm/shared/dates/formatDate';
-import type { TimelineEntry } from '@pbm/shared/history/joinTransfers';
-import type { Happening } from '@pbm/shared/history/timeline';
-import type { Customer } from '@pbm/shared/records/types';
+import type { Day } from '@pbm/shared/helpers/dates/day';
+import { formatMonth } from '@pbm/shared/helpers/dates/formatDate';
+import type { TimelineEntry } from '@pbm/shared/views/history/joinTransfers';
+import type { Happening } from '@pbm/shared/views/history/timeline';
+import type { Customer } from '@pbm/shared/model/records/types';
 
 export const TAB_LABELS = {
   all: 'All',

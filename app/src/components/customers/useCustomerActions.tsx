@@ -1,8 +1,8 @@
-import { historyCsv } from '@pbm/shared/export/historyCsv';
-import { customerHistory } from '@pbm/shared/history/customerHistory';
-import { safeFileName } from '@pbm/shared/papers/safeFileName';
-import type { Customer } from '@pbm/shared/records/types';
-import { countOf } from '@pbm/shared/text/countOf';
+import { historyCsv } from '@pbm/shared/views/export/historyCsv';
+import { customerHistory } from '@pbm/shared/views/history/customerHistory';
+import { safeFileName } from '@pbm/shared/views/papers/safeFileName';
+import type { Customer } from '@pbm/shared/model/records/types';
+import { countOf } from '@pbm/shared/helpers/countOf';
 import { hasMoneyHistory } from '@pbm/shared/writes/customerRules';
 import { router } from 'expo-router';
 import { useAttempt } from '@/hooks/useAttempt';

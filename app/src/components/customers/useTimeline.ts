@@ -1,6 +1,6 @@
-import type { TimelineEntry } from '@pbm/shared/history/joinTransfers';
-import { timelineOf } from '@pbm/shared/history/timeline';
-import type { Customer } from '@pbm/shared/records/types';
+import type { TimelineEntry } from '@pbm/shared/views/history/joinTransfers';
+import { timelineOf } from '@pbm/shared/views/history/timeline';
+import type { Customer } from '@pbm/shared/model/records/types';
 import { useSetAtom } from 'jotai';
 import { useMemo, useState } from 'react';
 import { changesHiddenAtom } from '@/atoms/changesHidden';

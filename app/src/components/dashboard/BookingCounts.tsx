@@ -1,4 +1,4 @@
-import type { Order } from '@pbm/shared/records/types';
+import type { Order } from '@pbm/shared/model/records/types';
 import type { ReactNode } from 'react';
 import { LOCALE } from '@/platform/locale';
 import { Section } from '../ui/Section';

@@ -2,9 +2,12 @@ import {
   bestAndWorst,
   cashFlow,
   type CashFlowStep,
-} from '@pbm/shared/dashboard/cashFlow';
-import type { DayRange, Period } from '@pbm/shared/dashboard/period';
-import { formatMonth, formatShortDay } from '@pbm/shared/dates/formatDate';
+} from '@pbm/shared/views/dashboard/cashFlow';
+import type { DayRange, Period } from '@pbm/shared/helpers/dates/period';
+import {
+  formatMonth,
+  formatShortDay,
+} from '@pbm/shared/helpers/dates/formatDate';
 import dayjs from 'dayjs';
 import { useState, type ReactNode } from 'react';
 import { useMoney } from '@/hooks/useMoney';

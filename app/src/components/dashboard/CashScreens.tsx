@@ -1,8 +1,14 @@
-import { cashFigures, type CashFigures } from '@pbm/shared/dashboard/cashFlow';
-import { nearestDayIn } from '@pbm/shared/dashboard/period';
-import { newestFirst } from '@pbm/shared/lists/newestFirst';
-import { groupByTransfer, type Transfer } from '@pbm/shared/payments/transfers';
-import type { Expense, Payment } from '@pbm/shared/records/types';
+import {
+  cashFigures,
+  type CashFigures,
+} from '@pbm/shared/views/dashboard/cashFlow';
+import { nearestDayIn } from '@pbm/shared/helpers/dates/period';
+import { newestFirst } from '@pbm/shared/helpers/newestFirst';
+import {
+  groupByTransfer,
+  type Transfer,
+} from '@pbm/shared/rules/payments/transfers';
+import type { Expense, Payment } from '@pbm/shared/model/records/types';
 import type { ReactNode } from 'react';
 import { useSheet } from '@/hooks/useSheet';
 import { useStudio } from '@/hooks/useStudio';

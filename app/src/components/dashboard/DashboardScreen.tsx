@@ -1,4 +1,4 @@
-import type { Period } from '@pbm/shared/dashboard/period';
+import type { Period } from '@pbm/shared/helpers/dates/period';
 import { router } from 'expo-router';
 import { useDeferredValue, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';

@@ -1,8 +1,8 @@
-import { cashFigures } from '@pbm/shared/dashboard/cashFlow';
-import { datedIn, type DayRange } from '@pbm/shared/dashboard/period';
-import type { Milli } from '@pbm/shared/money/amount';
-import { countOf } from '@pbm/shared/text/countOf';
-import { joinDetails } from '@pbm/shared/text/joinDetails';
+import { cashFigures } from '@pbm/shared/views/dashboard/cashFlow';
+import { datedIn, type DayRange } from '@pbm/shared/helpers/dates/period';
+import type { Milli } from '@pbm/shared/helpers/money/amount';
+import { countOf } from '@pbm/shared/helpers/countOf';
+import { joinDetails } from '@pbm/shared/helpers/joinDetails';
 import type { ReactNode } from 'react';
 import { useMoney } from '@/hooks/useMoney';
 import type { Studio } from '@/sync/Studio';

@@ -1,6 +1,6 @@
-import { earliestDueFirst } from '@pbm/shared/dashboard/pendingActions';
-import { hasOutstanding } from '@pbm/shared/documents/invoiceBalance';
-import { sumBy } from '@pbm/shared/money/amount';
+import { earliestDueFirst } from '@pbm/shared/views/dashboard/pendingActions';
+import { hasOutstanding } from '@pbm/shared/rules/documents/invoiceBalance';
+import { sumBy } from '@pbm/shared/helpers/money/amount';
 import { useMemo, type ReactNode } from 'react';
 import { useStudio } from '@/hooks/useStudio';
 import { useToday } from '@/hooks/useToday';

@@ -1,7 +1,7 @@
-import { overdueOf } from '@pbm/shared/documents/invoiceDues';
-import { numberLabel } from '@pbm/shared/records/labels';
-import type { BillingDocument } from '@pbm/shared/records/types';
-import { joinDetails } from '@pbm/shared/text/joinDetails';
+import { overdueOf } from '@pbm/shared/rules/documents/invoiceDues';
+import { numberLabel } from '@pbm/shared/model/records/labels';
+import type { BillingDocument } from '@pbm/shared/model/records/types';
+import { joinDetails } from '@pbm/shared/helpers/joinDetails';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';

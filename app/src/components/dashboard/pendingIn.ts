@@ -1,12 +1,12 @@
 import {
   ordersToInvoice,
   type OrdersToInvoice,
-} from '@pbm/shared/dashboard/ordersToInvoice';
+} from '@pbm/shared/views/dashboard/ordersToInvoice';
 import {
   pendingActions,
   type PendingActions,
-} from '@pbm/shared/dashboard/pendingActions';
-import type { Day } from '@pbm/shared/dates/day';
+} from '@pbm/shared/views/dashboard/pendingActions';
+import type { Day } from '@pbm/shared/helpers/dates/day';
 import type { Studio } from '@/sync/Studio';
 
 export type Pending = PendingActions & OrdersToInvoice;

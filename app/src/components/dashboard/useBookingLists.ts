@@ -1,5 +1,5 @@
-import { bookings, type Bookings } from '@pbm/shared/dashboard/bookings';
-import type { Order } from '@pbm/shared/records/types';
+import { bookings, type Bookings } from '@pbm/shared/views/dashboard/bookings';
+import type { Order } from '@pbm/shared/model/records/types';
 import { useMemo } from 'react';
 import { useNow } from '@/hooks/useNow';
 import { usePeriod } from './usePeriod';

@@ -1,8 +1,8 @@
 import {
   cashRecordsIn,
   type CashRecords,
-} from '@pbm/shared/dashboard/cashFlow';
-import type { DayRange } from '@pbm/shared/dashboard/period';
+} from '@pbm/shared/views/dashboard/cashFlow';
+import type { DayRange } from '@pbm/shared/helpers/dates/period';
 import { useMemo } from 'react';
 import type { Studio } from '@/sync/Studio';
 

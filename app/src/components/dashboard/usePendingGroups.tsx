@@ -1,10 +1,10 @@
-import type { OrderAmount } from '@pbm/shared/dashboard/ordersToInvoice';
+import type { OrderAmount } from '@pbm/shared/views/dashboard/ordersToInvoice';
 import {
   pendingShoots,
   type Undelivered,
-} from '@pbm/shared/dashboard/pendingActions';
-import type { BillingDocument } from '@pbm/shared/records/types';
-import { joinDetails } from '@pbm/shared/text/joinDetails';
+} from '@pbm/shared/views/dashboard/pendingActions';
+import type { BillingDocument } from '@pbm/shared/model/records/types';
+import { joinDetails } from '@pbm/shared/helpers/joinDetails';
 import { router } from 'expo-router';
 import { useMemo, type ReactElement } from 'react';
 import { useNow } from '@/hooks/useNow';

@@ -4,8 +4,8 @@ import {
   periodRange,
   type DayRange,
   type Period,
-} from '@pbm/shared/dashboard/period';
-import type { Day } from '@pbm/shared/dates/day';
+} from '@pbm/shared/helpers/dates/period';
+import type { Day } from '@pbm/shared/helpers/dates/day';
 import { atom, useSetAtom } from 'jotai';
 import { useAtomNow } from '@/hooks/useAtomNow';
 import { useToday } from '@/hooks/useToday';

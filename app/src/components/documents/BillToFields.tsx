@@ -1,4 +1,4 @@
-import type { Customer } from '@pbm/shared/records/types';
+import type { Customer } from '@pbm/shared/model/records/types';
 import type { ReactNode } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { PayerButtons } from '../customers/PayerButtons';

@@ -1,6 +1,6 @@
-import { addDays, daysBetween } from '@pbm/shared/dates/day';
-import type { DocumentKind } from '@pbm/shared/records/kinds';
-import { day } from '@pbm/shared/schemas/fields';
+import { addDays, daysBetween } from '@pbm/shared/helpers/dates/day';
+import type { DocumentKind } from '@pbm/shared/model/records/kinds';
+import { day } from '@pbm/shared/helpers/input/fields';
 import { useRef, type ReactNode } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { DateField } from '../forms/DateField';

@@ -1,5 +1,5 @@
-import { saveDocument } from '@pbm/shared/documents/saveDocument';
-import { firstShootDay } from '@pbm/shared/calendar/firstShoot';
+import { saveDocument } from '@pbm/shared/rules/documents/saveDocument';
+import { firstShootDay } from '@pbm/shared/rules/orders/firstShoot';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useRef, useState, type ReactNode } from 'react';
 import { useCorrection } from '@/hooks/useCorrection';

@@ -1,12 +1,12 @@
-import { formatDay } from '@pbm/shared/dates/formatDate';
+import { formatDay } from '@pbm/shared/helpers/dates/formatDate';
 import {
   invoiceBalance,
   isLiveInvoice,
-} from '@pbm/shared/documents/invoiceBalance';
-import { invoiceDues } from '@pbm/shared/documents/invoiceDues';
-import { numberLabel } from '@pbm/shared/records/labels';
-import type { BillingDocument } from '@pbm/shared/records/types';
-import { joinDetails } from '@pbm/shared/text/joinDetails';
+} from '@pbm/shared/rules/documents/invoiceBalance';
+import { invoiceDues } from '@pbm/shared/rules/documents/invoiceDues';
+import { numberLabel } from '@pbm/shared/model/records/labels';
+import type { BillingDocument } from '@pbm/shared/model/records/types';
+import { joinDetails } from '@pbm/shared/helpers/joinDetails';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useToday } from '@/hooks/useToday';

@@ -1,13 +1,13 @@
-import { compareText } from '@pbm/shared/dates/day';
-import { formatDay } from '@pbm/shared/dates/formatDate';
+import { compareText } from '@pbm/shared/helpers/dates/day';
+import { formatDay } from '@pbm/shared/helpers/dates/formatDate';
 import {
   invoiceBalance,
   isLiveInvoice,
-} from '@pbm/shared/documents/invoiceBalance';
-import { overdueOf } from '@pbm/shared/documents/invoiceDues';
-import { KIND_LABELS, numberLabel } from '@pbm/shared/records/labels';
-import type { BillingDocument } from '@pbm/shared/records/types';
-import { joinDetails } from '@pbm/shared/text/joinDetails';
+} from '@pbm/shared/rules/documents/invoiceBalance';
+import { overdueOf } from '@pbm/shared/rules/documents/invoiceDues';
+import { KIND_LABELS, numberLabel } from '@pbm/shared/model/records/labels';
+import type { BillingDocument } from '@pbm/shared/model/records/types';
+import { joinDetails } from '@pbm/shared/helpers/joinDetails';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useMoney } from '@/hooks/useMoney';

@@ -1,7 +1,7 @@
-import { daysBetween } from '@pbm/shared/dates/day';
-import { formatDay } from '@pbm/shared/dates/formatDate';
-import { amountOf } from '@pbm/shared/documents/composeDocument';
-import type { Milli } from '@pbm/shared/money/amount';
+import { daysBetween } from '@pbm/shared/helpers/dates/day';
+import { formatDay } from '@pbm/shared/helpers/dates/formatDate';
+import { amountOf } from '@pbm/shared/rules/documents/composeDocument';
+import type { Milli } from '@pbm/shared/helpers/money/amount';
 import type { ReactNode } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useMoney } from '@/hooks/useMoney';

@@ -2,8 +2,8 @@ import {
   dueLabel,
   dueState,
   invoiceDues,
-} from '@pbm/shared/documents/invoiceDues';
-import type { BillingDocument, Payment } from '@pbm/shared/records/types';
+} from '@pbm/shared/rules/documents/invoiceDues';
+import type { BillingDocument, Payment } from '@pbm/shared/model/records/types';
 import type { ReactNode } from 'react';
 import { useToday } from '@/hooks/useToday';
 import { Amount } from '../ui/Amount';

@@ -1,14 +1,14 @@
-import { addDays, later } from '@pbm/shared/dates/day';
-import { amountOf } from '@pbm/shared/documents/composeDocument';
-import { DAYS_UNTIL_DUE } from '@pbm/shared/documents/documentDraft';
+import { addDays, later } from '@pbm/shared/helpers/dates/day';
+import { amountOf } from '@pbm/shared/rules/documents/composeDocument';
+import { DAYS_UNTIL_DUE } from '@pbm/shared/rules/documents/documentDraft';
 import {
   dayOf,
   lastWithInstalments,
   planOf,
   type InstalmentPlan,
-} from '@pbm/shared/documents/instalmentPlan';
-import { sumBy, type Milli } from '@pbm/shared/money/amount';
-import { firstShootDay } from '@pbm/shared/calendar/firstShoot';
+} from '@pbm/shared/rules/documents/instalmentPlan';
+import { sumBy, type Milli } from '@pbm/shared/helpers/money/amount';
+import { firstShootDay } from '@pbm/shared/rules/orders/firstShoot';
 import { useState, type ReactNode } from 'react';
 import { useFieldArray, useFormContext, useWatch } from 'react-hook-form';
 import { useMoney } from '@/hooks/useMoney';

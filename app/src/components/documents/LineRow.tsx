@@ -1,6 +1,6 @@
-import { lineTotal } from '@pbm/shared/documents/documentTotal';
-import type { DocumentLine, OrderLine } from '@pbm/shared/records/types';
-import { joinDetails } from '@pbm/shared/text/joinDetails';
+import { lineTotal } from '@pbm/shared/rules/documents/documentTotal';
+import type { DocumentLine, OrderLine } from '@pbm/shared/model/records/types';
+import { joinDetails } from '@pbm/shared/helpers/joinDetails';
 import type { ReactNode } from 'react';
 import { useMoney } from '@/hooks/useMoney';
 import { Amount } from '../ui/Amount';

@@ -1,5 +1,5 @@
-import type { Price } from '@pbm/shared/documents/documentTotal';
-import { AMOUNT_TOO_LARGE } from '@pbm/shared/schemas/fields';
+import type { Price } from '@pbm/shared/rules/documents/documentTotal';
+import { AMOUNT_TOO_LARGE } from '@pbm/shared/helpers/input/fields';
 import type { ReactNode } from 'react';
 import { FigureRow } from '../ui/FigureRow';
 import { ThemedText } from '../ui/ThemedText';

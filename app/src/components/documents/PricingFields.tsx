@@ -1,6 +1,6 @@
-import { addDays } from '@pbm/shared/dates/day';
-import { addsBeforeTax } from '@pbm/shared/documents/composeDocument';
-import { DAYS_UNTIL_DUE } from '@pbm/shared/documents/documentDraft';
+import { addDays } from '@pbm/shared/helpers/dates/day';
+import { addsBeforeTax } from '@pbm/shared/rules/documents/composeDocument';
+import { DAYS_UNTIL_DUE } from '@pbm/shared/rules/documents/documentDraft';
 import type { ReactNode } from 'react';
 import { useFieldArray, useFormContext, useWatch } from 'react-hook-form';
 import { useMoney } from '@/hooks/useMoney';

@@ -1,4 +1,4 @@
-import { pricingSums } from '@pbm/shared/documents/pricingSums';
+import { pricingSums } from '@pbm/shared/rules/documents/pricingSums';
 import type { ReactNode } from 'react';
 import { LOCALE } from '@/platform/locale';
 import { FigureRow } from '../ui/FigureRow';

@@ -1,13 +1,13 @@
-import { daysBetween, type Day } from '@pbm/shared/dates/day';
+import { daysBetween, type Day } from '@pbm/shared/helpers/dates/day';
 import {
   documentStatusLabel,
   invoiceBalance,
-} from '@pbm/shared/documents/invoiceBalance';
-import { overdueOf } from '@pbm/shared/documents/invoiceDues';
-import { isExpired } from '@pbm/shared/documents/quotations';
-import type { DocumentStatus } from '@pbm/shared/records/kinds';
-import type { BillingDocument, Payment } from '@pbm/shared/records/types';
-import { countOf } from '@pbm/shared/text/countOf';
+} from '@pbm/shared/rules/documents/invoiceBalance';
+import { overdueOf } from '@pbm/shared/rules/documents/invoiceDues';
+import { isExpired } from '@pbm/shared/rules/documents/quotations';
+import type { DocumentStatus } from '@pbm/shared/model/records/kinds';
+import type { BillingDocument, Payment } from '@pbm/shared/model/records/types';
+import { countOf } from '@pbm/shared/helpers/countOf';
 import type { Tone } from '@/theme/palettes';
 import type { Badges } from '../ui/Badge';
 

@@ -1,13 +1,13 @@
-import type { Day } from '@pbm/shared/dates/day';
+import type { Day } from '@pbm/shared/helpers/dates/day';
 import {
   draftForOrder,
   draftFromQuotation,
   draftOf,
   type DocumentDraft,
   type DraftRecords,
-} from '@pbm/shared/documents/documentDraft';
-import type { BillingDocument } from '@pbm/shared/records/types';
-import { billToOf } from '@pbm/shared/people/payers';
+} from '@pbm/shared/rules/documents/documentDraft';
+import type { BillingDocument } from '@pbm/shared/model/records/types';
+import { billToOf } from '@pbm/shared/rules/people/payers';
 import { newId } from '@/platform/newId';
 import type { Studio } from '@/sync/Studio';
 import { catalogueOf, orderRecords } from '../orders/orderRecords';

@@ -1,12 +1,12 @@
-import type { EnteredPricing } from '@pbm/shared/documents/composeDocument';
-import type { DocumentDraft } from '@pbm/shared/documents/documentDraft';
-import type { EnteredDocument } from '@pbm/shared/documents/saveDocument';
-import { parseDecimal } from '@pbm/shared/money/amount';
+import type { EnteredPricing } from '@pbm/shared/rules/documents/composeDocument';
+import type { DocumentDraft } from '@pbm/shared/rules/documents/documentDraft';
+import type { EnteredDocument } from '@pbm/shared/rules/documents/saveDocument';
+import { parseDecimal } from '@pbm/shared/helpers/money/amount';
 import {
   longText,
   requiredName,
   requiredText,
-} from '@pbm/shared/schemas/fields';
+} from '@pbm/shared/helpers/input/fields';
 import { z } from 'zod';
 import { newId } from '@/platform/newId';
 import {

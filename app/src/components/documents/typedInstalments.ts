@@ -1,13 +1,13 @@
-import type { Day } from '@pbm/shared/dates/day';
-import type { Share } from '@pbm/shared/documents/composeDocument';
+import type { Day } from '@pbm/shared/helpers/dates/day';
+import type { Share } from '@pbm/shared/rules/documents/composeDocument';
 import {
   dayOf,
   type CountedDay,
   type InstalmentPlan,
-} from '@pbm/shared/documents/instalmentPlan';
-import type { Instalment } from '@pbm/shared/documents/instalments';
-import type { EnteredDocument } from '@pbm/shared/documents/saveDocument';
-import { day } from '@pbm/shared/schemas/fields';
+} from '@pbm/shared/rules/documents/instalmentPlan';
+import type { Instalment } from '@pbm/shared/rules/documents/instalments';
+import type { EnteredDocument } from '@pbm/shared/rules/documents/saveDocument';
+import { day } from '@pbm/shared/helpers/input/fields';
 import { z } from 'zod';
 import { newId } from '@/platform/newId';
 import { amountText, readAmount, readRate } from '../forms/typedValues';

@@ -1,12 +1,12 @@
-import { linesTotal } from '@pbm/shared/documents/documentTotal';
+import { linesTotal } from '@pbm/shared/rules/documents/documentTotal';
 import {
   AMOUNT_CEILING,
   HUNDRED_PERCENT,
   type Milli,
   type MilliPercent,
-} from '@pbm/shared/money/amount';
-import type { DocumentLine } from '@pbm/shared/records/types';
-import { requiredText } from '@pbm/shared/schemas/fields';
+} from '@pbm/shared/helpers/money/amount';
+import type { DocumentLine } from '@pbm/shared/model/records/types';
+import { requiredText } from '@pbm/shared/helpers/input/fields';
 import { z } from 'zod';
 import { newId } from '@/platform/newId';
 import {

@@ -1,13 +1,13 @@
 import {
   invoiceBalance,
   isLiveInvoice,
-} from '@pbm/shared/documents/invoiceBalance';
-import { voidIntoHeld } from '@pbm/shared/payments/heldEdits';
-import type { DocumentStatus } from '@pbm/shared/records/kinds';
-import { numberLabel } from '@pbm/shared/records/labels';
-import type { BillingDocument } from '@pbm/shared/records/types';
-import type { PatchBody } from '@pbm/shared/schemas/bodies';
-import { billToOf } from '@pbm/shared/people/payers';
+} from '@pbm/shared/rules/documents/invoiceBalance';
+import { voidIntoHeld } from '@pbm/shared/rules/payments/heldEdits';
+import type { DocumentStatus } from '@pbm/shared/model/records/kinds';
+import { numberLabel } from '@pbm/shared/model/records/labels';
+import type { BillingDocument } from '@pbm/shared/model/records/types';
+import type { PatchBody } from '@pbm/shared/model/requests/bodies';
+import { billToOf } from '@pbm/shared/rules/people/payers';
 import { dequal } from 'dequal';
 import { useAttempt } from '@/hooks/useAttempt';
 import { useConfirm } from '@/hooks/useConfirm';

@@ -1,7 +1,7 @@
-import { localDay } from '@pbm/shared/dates/day';
-import { documentPaper } from '@pbm/shared/papers/documentPaper';
-import type { Paper, PaperContext } from '@pbm/shared/papers/Paper';
-import type { BillingDocument } from '@pbm/shared/records/types';
+import { localDay } from '@pbm/shared/helpers/dates/day';
+import { documentPaper } from '@pbm/shared/views/papers/documentPaper';
+import type { Paper, PaperContext } from '@pbm/shared/views/papers/Paper';
+import type { BillingDocument } from '@pbm/shared/model/records/types';
 import { useAttempt } from '@/hooks/useAttempt';
 import { useSession } from '@/hooks/useSession';
 import { useSharePaper } from '@/hooks/useSharePaper';

@@ -1,5 +1,5 @@
-import { composePricing } from '@pbm/shared/documents/composeDocument';
-import { priceOf, type Price } from '@pbm/shared/documents/documentTotal';
+import { composePricing } from '@pbm/shared/rules/documents/composeDocument';
+import { priceOf, type Price } from '@pbm/shared/rules/documents/documentTotal';
 import { useWatch } from 'react-hook-form';
 import { useMoney } from '@/hooks/useMoney';
 import type { OpenedDraft } from './openDraft';

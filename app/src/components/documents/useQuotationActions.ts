@@ -1,13 +1,13 @@
-import { formatDay } from '@pbm/shared/dates/formatDate';
-import { withOrder } from '@pbm/shared/documents/documentDraft';
+import { formatDay } from '@pbm/shared/helpers/dates/formatDate';
+import { withOrder } from '@pbm/shared/rules/documents/documentDraft';
 import {
   acceptQuotation,
   differsFromOrder,
   isExpired,
   type PriceEffect,
-} from '@pbm/shared/documents/quotations';
-import { agreedTotal } from '@pbm/shared/orders/orderBilling';
-import type { BillingDocument } from '@pbm/shared/records/types';
+} from '@pbm/shared/rules/documents/quotations';
+import { agreedTotal } from '@pbm/shared/rules/orders/orderBilling';
+import type { BillingDocument } from '@pbm/shared/model/records/types';
 import { router } from 'expo-router';
 import { useAttempt } from '@/hooks/useAttempt';
 import { useConfirm } from '@/hooks/useConfirm';

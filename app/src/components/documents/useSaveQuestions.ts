@@ -1,5 +1,8 @@
-import type { Ask, SaveQuestion } from '@pbm/shared/documents/SaveQuestion';
-import type { MoneyFormatter } from '@pbm/shared/money/formatMoney';
+import type {
+  Ask,
+  SaveQuestion,
+} from '@pbm/shared/rules/documents/SaveQuestion';
+import type { MoneyFormatter } from '@pbm/shared/helpers/money/formatMoney';
 import { useMoney } from '@/hooks/useMoney';
 import { useDialog } from '@/platform/dialog';
 

@@ -1,6 +1,6 @@
-import { formatDay } from '@pbm/shared/dates/formatDate';
-import type { Expense } from '@pbm/shared/records/types';
-import { joinDetails } from '@pbm/shared/text/joinDetails';
+import { formatDay } from '@pbm/shared/helpers/dates/formatDate';
+import type { Expense } from '@pbm/shared/model/records/types';
+import { joinDetails } from '@pbm/shared/helpers/joinDetails';
 import type { ReactNode } from 'react';
 import { useSheet } from '@/hooks/useSheet';
 import { Amount } from '../ui/Amount';

@@ -1,7 +1,7 @@
-import type { Day } from '@pbm/shared/dates/day';
-import { orderLinesCost } from '@pbm/shared/orders/orderFigures';
-import type { Expense } from '@pbm/shared/records/types';
-import * as field from '@pbm/shared/schemas/fields';
+import type { Day } from '@pbm/shared/helpers/dates/day';
+import { orderLinesCost } from '@pbm/shared/rules/orders/orderFigures';
+import type { Expense } from '@pbm/shared/model/records/types';
+import * as field from '@pbm/shared/helpers/input/fields';
 import type { ReactNode } from 'react';
 import { z } from 'zod';
 import { useDelete } from '@/hooks/useDelete';

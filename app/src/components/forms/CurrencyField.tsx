@@ -1,4 +1,4 @@
-import { CURRENCY_CODES } from '@pbm/shared/money/currency';
+import { CURRENCY_CODES } from '@pbm/shared/helpers/money/currency';
 import type { ReactNode } from 'react';
 import type { PickerOption } from '../ui/Picker';
 import { PickerField } from './PickerField';

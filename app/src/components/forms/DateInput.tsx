@@ -1,4 +1,4 @@
-import { formatDay, formatTime } from '@pbm/shared/dates/formatDate';
+import { formatDay, formatTime } from '@pbm/shared/helpers/dates/formatDate';
 import DateTimePicker, {
   DateTimePickerAndroid,
 } from '@react-native-community/datetimepicker';

@@ -2,12 +2,12 @@ import {
   toDecimal,
   type Milli,
   type MilliPercent,
-} from '@pbm/shared/money/amount';
+} from '@pbm/shared/helpers/money/amount';
 import {
   readTypedAmount,
   type TypedAmount,
-} from '@pbm/shared/money/readTypedAmount';
-import { day, quantity } from '@pbm/shared/schemas/fields';
+} from '@pbm/shared/helpers/input/readTypedAmount';
+import { day, quantity } from '@pbm/shared/helpers/input/fields';
 import { z } from 'zod';
 import { DECIMAL_MARK } from '@/platform/locale';
 

@@ -1,11 +1,11 @@
 import {
   MEANING_LABELS,
   type Meaning,
-} from '@pbm/shared/imports/columnMeanings';
+} from '@pbm/shared/model/imports/columnMeanings';
 import type {
   FileLayout,
   ImportChoices,
-} from '@pbm/shared/imports/ImportReport';
+} from '@pbm/shared/model/imports/ImportReport';
 import { useState, type ComponentProps, type ReactNode } from 'react';
 import { SettingRow } from '../settings/SettingRow';
 import { ListRow } from '../ui/ListRow';

@@ -1,4 +1,4 @@
-import type { ImportChoices } from '@pbm/shared/imports/ImportReport';
+import type { ImportChoices } from '@pbm/shared/model/imports/ImportReport';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useKeepAwake } from '@/platform/keepAwake';

@@ -1,6 +1,6 @@
-import { toCsv } from '@pbm/shared/export/toCsv';
-import { parseDecimal } from '@pbm/shared/money/amount';
-import { countOf } from '@pbm/shared/text/countOf';
+import { toCsv } from '@pbm/shared/views/export/toCsv';
+import { parseDecimal } from '@pbm/shared/helpers/money/amount';
+import { countOf } from '@pbm/shared/helpers/countOf';
 import type { ReactNode } from 'react';
 import { useAttempt } from '@/hooks/useAttempt';
 import { useMoney } from '@/hooks/useMoney';

@@ -1,7 +1,10 @@
-import { formatDay } from '@pbm/shared/dates/formatDate';
-import { Refusal } from '@pbm/shared/errors/Refusal';
-import type { ImportList, PastImport } from '@pbm/shared/imports/ImportReport';
-import { joinDetails } from '@pbm/shared/text/joinDetails';
+import { formatDay } from '@pbm/shared/helpers/dates/formatDate';
+import { Refusal } from '@pbm/shared/helpers/errors/Refusal';
+import type {
+  ImportList,
+  PastImport,
+} from '@pbm/shared/model/imports/ImportReport';
+import { joinDetails } from '@pbm/shared/helpers/joinDetails';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useAttempt } from '@/hooks/useAttempt';
 import { useConfirm } from '@/hooks/useConfirm';

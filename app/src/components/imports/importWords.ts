@@ -3,8 +3,8 @@ import type {
   DecimalMark,
   FileKind,
   ImportSummary,
-} from '@pbm/shared/imports/ImportReport';
-import { countOf } from '@pbm/shared/text/countOf';
+} from '@pbm/shared/model/imports/ImportReport';
+import { countOf } from '@pbm/shared/helpers/countOf';
 import { optionsOf, type Option } from '../ui/Segments';
 
 export type Question = 'kind' | 'dateOrder' | 'decimalMark';

@@ -1,11 +1,11 @@
-import { localDay } from '@pbm/shared/dates/day';
-import { Refusal } from '@pbm/shared/errors/Refusal';
+import { localDay } from '@pbm/shared/helpers/dates/day';
+import { Refusal } from '@pbm/shared/helpers/errors/Refusal';
 import type {
   FileLayout,
   ImportChoices,
   ImportReport,
-} from '@pbm/shared/imports/ImportReport';
-import { LIMITS } from '@pbm/shared/limits';
+} from '@pbm/shared/model/imports/ImportReport';
+import { LIMITS } from '@pbm/shared/helpers/limits';
 import type { DocumentPickerAsset } from 'expo-document-picker';
 import type { Session } from '@/atoms/session';
 import { pickedFilePart } from '@/platform/pickedFile';

@@ -1,7 +1,7 @@
 import type {
   ImportChoices,
   ImportList,
-} from '@pbm/shared/imports/ImportReport';
+} from '@pbm/shared/model/imports/ImportReport';
 import {
   getDocumentAsync,
   type DocumentPickerAsset,

@@ -1,5 +1,8 @@
-import { formatDay, formatShortDay } from '@pbm/shared/dates/formatDate';
-import type { Note } from '@pbm/shared/records/types';
+import {
+  formatDay,
+  formatShortDay,
+} from '@pbm/shared/helpers/dates/formatDate';
+import type { Note } from '@pbm/shared/model/records/types';
 import { use, type ReactNode } from 'react';
 import { useSheet } from '@/hooks/useSheet';
 import type { Studio } from '@/sync/Studio';

@@ -1,6 +1,6 @@
-import { formatDay } from '@pbm/shared/dates/formatDate';
-import type { Note } from '@pbm/shared/records/types';
-import { requiredText } from '@pbm/shared/schemas/fields';
+import { formatDay } from '@pbm/shared/helpers/dates/formatDate';
+import type { Note } from '@pbm/shared/model/records/types';
+import { requiredText } from '@pbm/shared/helpers/input/fields';
 import type { ReactNode } from 'react';
 import { z } from 'zod';
 import { useDelete } from '@/hooks/useDelete';

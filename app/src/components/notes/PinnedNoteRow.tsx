@@ -1,4 +1,4 @@
-import type { Customer } from '@pbm/shared/records/types';
+import type { Customer } from '@pbm/shared/model/records/types';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { ListRow } from '../ui/ListRow';

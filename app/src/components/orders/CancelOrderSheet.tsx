@@ -2,11 +2,11 @@ import {
   cancelOrder,
   HELD_FATES,
   INVOICE_FATES,
-} from '@pbm/shared/orders/cancelOrder';
-import { ratedOrder } from '@pbm/shared/orders/OrderRecords';
-import { heldIn } from '@pbm/shared/payments/rowFigures';
-import { numberLabel } from '@pbm/shared/records/labels';
-import type { BillingDocument, Order } from '@pbm/shared/records/types';
+} from '@pbm/shared/rules/orders/cancelOrder';
+import { ratedOrder } from '@pbm/shared/rules/orders/OrderRecords';
+import { heldIn } from '@pbm/shared/rules/payments/rowFigures';
+import { numberLabel } from '@pbm/shared/model/records/labels';
+import type { BillingDocument, Order } from '@pbm/shared/model/records/types';
 import { useState, type ReactNode } from 'react';
 import { z } from 'zod';
 import { useEditForm } from '@/hooks/useEditForm';

@@ -1,5 +1,5 @@
-import { formatShoot } from '@pbm/shared/calendar/shootTimes';
-import type { OrderEvent, OrderLine } from '@pbm/shared/records/types';
+import { formatShoot } from '@pbm/shared/rules/orders/shootTimes';
+import type { OrderEvent, OrderLine } from '@pbm/shared/model/records/types';
 import type { ReactNode } from 'react';
 import { thisReader } from '@/platform/calendar';
 import { ListRow } from '../ui/ListRow';

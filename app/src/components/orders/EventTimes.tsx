@@ -1,12 +1,12 @@
-import { shootsDuring } from '@pbm/shared/calendar/eventsIn';
+import { shootsDuring } from '@pbm/shared/views/calendar/eventsIn';
 import {
   dayIn,
   formatShoot,
   shootDay,
   type ShootSpan,
-} from '@pbm/shared/calendar/shootTimes';
-import { addDays, daysBetween, type Day } from '@pbm/shared/dates/day';
-import { countOf } from '@pbm/shared/text/countOf';
+} from '@pbm/shared/rules/orders/shootTimes';
+import { addDays, daysBetween, type Day } from '@pbm/shared/helpers/dates/day';
+import { countOf } from '@pbm/shared/helpers/countOf';
 import type { ReactNode } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useAfterPaint } from '@/hooks/useAfterPaint';

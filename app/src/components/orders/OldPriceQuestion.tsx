@@ -1,6 +1,6 @@
-import { confirmOldPrice } from '@pbm/shared/orders/confirmOldPrice';
-import { amountInDoubt } from '@pbm/shared/orders/orderBilling';
-import type { Order } from '@pbm/shared/records/types';
+import { confirmOldPrice } from '@pbm/shared/rules/orders/confirmOldPrice';
+import { amountInDoubt } from '@pbm/shared/rules/orders/orderBilling';
+import type { Order } from '@pbm/shared/model/records/types';
 import type { ReactNode } from 'react';
 import { useAttempt } from '@/hooks/useAttempt';
 import { useMoney } from '@/hooks/useMoney';

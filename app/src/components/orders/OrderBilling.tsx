@@ -1,8 +1,8 @@
-import { priceOf } from '@pbm/shared/documents/documentTotal';
-import type { Milli } from '@pbm/shared/money/amount';
-import { invoicesOf } from '@pbm/shared/orders/orderBilling';
-import { ratedOrder } from '@pbm/shared/orders/OrderRecords';
-import type { Order } from '@pbm/shared/records/types';
+import { priceOf } from '@pbm/shared/rules/documents/documentTotal';
+import type { Milli } from '@pbm/shared/helpers/money/amount';
+import { invoicesOf } from '@pbm/shared/rules/orders/orderBilling';
+import { ratedOrder } from '@pbm/shared/rules/orders/OrderRecords';
+import type { Order } from '@pbm/shared/model/records/types';
 import type { ReactNode } from 'react';
 import { useMoney } from '@/hooks/useMoney';
 import { useSheet } from '@/hooks/useSheet';

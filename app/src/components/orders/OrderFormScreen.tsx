@@ -1,7 +1,10 @@
-import { priceOf, type TaxTerms } from '@pbm/shared/documents/documentTotal';
-import { ratedOrder } from '@pbm/shared/orders/OrderRecords';
-import type { Order, OrderLine } from '@pbm/shared/records/types';
-import { longText, requiredName } from '@pbm/shared/schemas/fields';
+import {
+  priceOf,
+  type TaxTerms,
+} from '@pbm/shared/rules/documents/documentTotal';
+import { ratedOrder } from '@pbm/shared/rules/orders/OrderRecords';
+import type { Order, OrderLine } from '@pbm/shared/model/records/types';
+import { longText, requiredName } from '@pbm/shared/helpers/input/fields';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';

@@ -1,5 +1,5 @@
-import type { OrderStatus } from '@pbm/shared/records/kinds';
-import type { Order } from '@pbm/shared/records/types';
+import type { OrderStatus } from '@pbm/shared/model/records/kinds';
+import type { Order } from '@pbm/shared/model/records/types';
 import type { ReactNode } from 'react';
 import { useSheet } from '@/hooks/useSheet';
 import { StatementSheet } from '../customers/StatementSheet';

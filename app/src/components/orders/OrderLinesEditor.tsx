@@ -1,10 +1,10 @@
-import { packageLines } from '@pbm/shared/orders/applyPackage';
+import { packageLines } from '@pbm/shared/rules/orders/applyPackage';
 import type {
   CatalogItem,
   OrderLine,
   Package,
-} from '@pbm/shared/records/types';
-import { joinDetails } from '@pbm/shared/text/joinDetails';
+} from '@pbm/shared/model/records/types';
+import { joinDetails } from '@pbm/shared/helpers/joinDetails';
 import { useState, type ReactNode } from 'react';
 import { useFieldArray } from 'react-hook-form';
 import { useMoney } from '@/hooks/useMoney';

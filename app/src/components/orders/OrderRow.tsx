@@ -1,9 +1,9 @@
-import { shootDay } from '@pbm/shared/calendar/shootTimes';
-import { formatDay } from '@pbm/shared/dates/formatDate';
-import { byStart } from '@pbm/shared/calendar/firstShoot';
-import { agreedTotal } from '@pbm/shared/orders/orderBilling';
-import type { Order } from '@pbm/shared/records/types';
-import { joinDetails } from '@pbm/shared/text/joinDetails';
+import { shootDay } from '@pbm/shared/rules/orders/shootTimes';
+import { formatDay } from '@pbm/shared/helpers/dates/formatDate';
+import { byStart } from '@pbm/shared/rules/orders/firstShoot';
+import { agreedTotal } from '@pbm/shared/rules/orders/orderBilling';
+import type { Order } from '@pbm/shared/model/records/types';
+import { joinDetails } from '@pbm/shared/helpers/joinDetails';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useToday } from '@/hooks/useToday';

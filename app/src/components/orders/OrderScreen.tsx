@@ -1,8 +1,8 @@
-import { compareText } from '@pbm/shared/dates/day';
-import { byStart } from '@pbm/shared/calendar/firstShoot';
-import { orderFigures } from '@pbm/shared/orders/orderFigures';
-import { ORDER_STATUS_LABELS } from '@pbm/shared/records/labels';
-import type { Order } from '@pbm/shared/records/types';
+import { compareText } from '@pbm/shared/helpers/dates/day';
+import { byStart } from '@pbm/shared/rules/orders/firstShoot';
+import { orderFigures } from '@pbm/shared/rules/orders/orderFigures';
+import { ORDER_STATUS_LABELS } from '@pbm/shared/model/records/labels';
+import type { Order } from '@pbm/shared/model/records/types';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useSheet } from '@/hooks/useSheet';

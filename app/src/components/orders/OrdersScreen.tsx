@@ -1,8 +1,8 @@
-import { newestFirst } from '@pbm/shared/lists/newestFirst';
-import { isClosed } from '@pbm/shared/orders/orderBilling';
-import { ORDER_STATUS_LABELS } from '@pbm/shared/records/labels';
-import type { Order } from '@pbm/shared/records/types';
-import { foldText, wordMatcher } from '@pbm/shared/search/foldText';
+import { newestFirst } from '@pbm/shared/helpers/newestFirst';
+import { isClosed } from '@pbm/shared/rules/orders/orderBilling';
+import { ORDER_STATUS_LABELS } from '@pbm/shared/model/records/labels';
+import type { Order } from '@pbm/shared/model/records/types';
+import { foldText, wordMatcher } from '@pbm/shared/helpers/foldText';
 import { router } from 'expo-router';
 import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
 import { useStudio } from '@/hooks/useStudio';

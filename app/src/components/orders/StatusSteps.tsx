@@ -1,5 +1,5 @@
-import { ORDER_STEPS, type OrderStatus } from '@pbm/shared/records/kinds';
-import { ORDER_STATUS_LABELS } from '@pbm/shared/records/labels';
+import { ORDER_STEPS, type OrderStatus } from '@pbm/shared/model/records/kinds';
+import { ORDER_STATUS_LABELS } from '@pbm/shared/model/records/labels';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useTheme } from '@/hooks/useTheme';

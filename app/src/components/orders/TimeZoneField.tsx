@@ -1,6 +1,6 @@
-import { placeOfZone } from '@pbm/shared/calendar/shootTimes';
-import { compareText } from '@pbm/shared/dates/day';
-import { joinDetails } from '@pbm/shared/text/joinDetails';
+import { placeOfZone } from '@pbm/shared/rules/orders/shootTimes';
+import { compareText } from '@pbm/shared/helpers/dates/day';
+import { joinDetails } from '@pbm/shared/helpers/joinDetails';
 import zones from '@vvo/tzdb/raw-time-zones.json';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';

@@ -1,5 +1,5 @@
-import type { OrderStatus } from '@pbm/shared/records/kinds';
-import { ORDER_STATUS_LABELS } from '@pbm/shared/records/labels';
+import type { OrderStatus } from '@pbm/shared/model/records/kinds';
+import { ORDER_STATUS_LABELS } from '@pbm/shared/model/records/labels';
 import type { Tone } from '@/theme/palettes';
 import type { BadgeProps } from '../ui/Badge';
 

@@ -1,10 +1,10 @@
-import type { Catalogue } from '@pbm/shared/orders/findPackages';
+import type { Catalogue } from '@pbm/shared/rules/orders/findPackages';
 import {
   orderBilling,
   type OrderBilling,
-} from '@pbm/shared/orders/orderBilling';
-import type { OrderRecords } from '@pbm/shared/orders/OrderRecords';
-import type { Order } from '@pbm/shared/records/types';
+} from '@pbm/shared/rules/orders/orderBilling';
+import type { OrderRecords } from '@pbm/shared/rules/orders/OrderRecords';
+import type { Order } from '@pbm/shared/model/records/types';
 import { newId } from '@/platform/newId';
 import type { Studio } from '@/sync/Studio';
 

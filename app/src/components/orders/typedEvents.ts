@@ -2,11 +2,11 @@ import {
   instantOf,
   readClock,
   type ShootSpan,
-} from '@pbm/shared/calendar/shootTimes';
-import { addDays, type Day, type Instant } from '@pbm/shared/dates/day';
-import { isTimeZone } from '@pbm/shared/dates/zoneClock';
-import type { OrderEvent } from '@pbm/shared/records/types';
-import { day, longText, shortText } from '@pbm/shared/schemas/fields';
+} from '@pbm/shared/rules/orders/shootTimes';
+import { addDays, type Day, type Instant } from '@pbm/shared/helpers/dates/day';
+import { isTimeZone } from '@pbm/shared/helpers/dates/zoneClock';
+import type { OrderEvent } from '@pbm/shared/model/records/types';
+import { day, longText, shortText } from '@pbm/shared/helpers/input/fields';
 import { z } from 'zod';
 import { typedDay } from '../forms/typedValues';
 

@@ -1,4 +1,4 @@
-import type { OrderLine } from '@pbm/shared/records/types';
+import type { OrderLine } from '@pbm/shared/model/records/types';
 import {
   blankLine,
   lineAsTyped,

@@ -1,8 +1,8 @@
-import { nextStatus } from '@pbm/shared/orders/orderStatus';
-import { ORDER_STEPS, type OrderStatus } from '@pbm/shared/records/kinds';
-import { ORDER_STATUS_LABELS } from '@pbm/shared/records/labels';
-import type { Order } from '@pbm/shared/records/types';
-import { countOf } from '@pbm/shared/text/countOf';
+import { nextStatus } from '@pbm/shared/rules/orders/orderStatus';
+import { ORDER_STEPS, type OrderStatus } from '@pbm/shared/model/records/kinds';
+import { ORDER_STATUS_LABELS } from '@pbm/shared/model/records/labels';
+import type { Order } from '@pbm/shared/model/records/types';
+import { countOf } from '@pbm/shared/helpers/countOf';
 import { useAttempt } from '@/hooks/useAttempt';
 import { useConfirm } from '@/hooks/useConfirm';
 import { useMoney } from '@/hooks/useMoney';

@@ -1,7 +1,10 @@
-import { daysMoved, moveDueDates } from '@pbm/shared/documents/moveDueDates';
-import { invoicesOf } from '@pbm/shared/orders/orderBilling';
-import type { Order } from '@pbm/shared/records/types';
-import { countOf } from '@pbm/shared/text/countOf';
+import {
+  daysMoved,
+  moveDueDates,
+} from '@pbm/shared/rules/documents/moveDueDates';
+import { invoicesOf } from '@pbm/shared/rules/orders/orderBilling';
+import type { Order } from '@pbm/shared/model/records/types';
+import { countOf } from '@pbm/shared/helpers/countOf';
 import { useMoney } from '@/hooks/useMoney';
 import { useSession } from '@/hooks/useSession';
 import { useDialog } from '@/platform/dialog';

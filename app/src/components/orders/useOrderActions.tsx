@@ -1,9 +1,9 @@
-import { cancelEdit } from '@pbm/shared/orders/cancelOrder';
-import { heldIn } from '@pbm/shared/payments/rowFigures';
-import type { DocumentKind } from '@pbm/shared/records/kinds';
-import type { Order } from '@pbm/shared/records/types';
-import { recordToWire } from '@pbm/shared/records/wire';
-import type { PatchBody } from '@pbm/shared/schemas/bodies';
+import { cancelEdit } from '@pbm/shared/rules/orders/cancelOrder';
+import { heldIn } from '@pbm/shared/rules/payments/rowFigures';
+import type { DocumentKind } from '@pbm/shared/model/records/kinds';
+import type { Order } from '@pbm/shared/model/records/types';
+import { recordToWire } from '@pbm/shared/model/records/wire';
+import type { PatchBody } from '@pbm/shared/model/requests/bodies';
 import { router } from 'expo-router';
 import { useAttempt } from '@/hooks/useAttempt';
 import { useConfirm } from '@/hooks/useConfirm';

@@ -1,13 +1,13 @@
-import { formatDay } from '@pbm/shared/dates/formatDate';
+import { formatDay } from '@pbm/shared/helpers/dates/formatDate';
 import {
   AS_RECORDED,
   EARLIEST_DUE,
   HELD,
   TIP,
-} from '@pbm/shared/payments/splitTransfer';
-import type { OpenInvoice } from '@pbm/shared/payments/unpaidInvoices';
-import { numberLabel } from '@pbm/shared/records/labels';
-import { joinDetails } from '@pbm/shared/text/joinDetails';
+} from '@pbm/shared/rules/payments/splitTransfer';
+import type { OpenInvoice } from '@pbm/shared/rules/payments/unpaidInvoices';
+import { numberLabel } from '@pbm/shared/model/records/labels';
+import { joinDetails } from '@pbm/shared/helpers/joinDetails';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useMoney } from '@/hooks/useMoney';

@@ -2,7 +2,7 @@ import {
   HELD,
   TIP,
   type SplitChoice,
-} from '@pbm/shared/payments/splitTransfer';
+} from '@pbm/shared/rules/payments/splitTransfer';
 import type { ReactNode } from 'react';
 import { useFormState } from 'react-hook-form';
 import { useMoney } from '@/hooks/useMoney';

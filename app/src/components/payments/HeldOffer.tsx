@@ -1,5 +1,5 @@
-import type { Milli } from '@pbm/shared/money/amount';
-import type { BillingDocument } from '@pbm/shared/records/types';
+import type { Milli } from '@pbm/shared/helpers/money/amount';
+import type { BillingDocument } from '@pbm/shared/model/records/types';
 import type { ReactNode } from 'react';
 import { useMoney } from '@/hooks/useMoney';
 import { useToday } from '@/hooks/useToday';

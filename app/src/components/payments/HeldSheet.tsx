@@ -1,4 +1,4 @@
-import { numberLabel } from '@pbm/shared/records/labels';
+import { numberLabel } from '@pbm/shared/model/records/labels';
 import type { ReactNode } from 'react';
 import { useMoney } from '@/hooks/useMoney';
 import { useSheet } from '@/hooks/useSheet';

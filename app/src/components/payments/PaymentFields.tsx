@@ -1,6 +1,9 @@
-import { PAYMENT_METHODS, type PaymentMethod } from '@pbm/shared/records/kinds';
-import { METHOD_LABELS } from '@pbm/shared/records/labels';
-import { oneOf, shortText } from '@pbm/shared/schemas/fields';
+import {
+  PAYMENT_METHODS,
+  type PaymentMethod,
+} from '@pbm/shared/model/records/kinds';
+import { METHOD_LABELS } from '@pbm/shared/model/records/labels';
+import { oneOf, shortText } from '@pbm/shared/helpers/input/fields';
 import type { ReactNode } from 'react';
 import type { z } from 'zod';
 import { AmountField } from '../forms/AmountField';

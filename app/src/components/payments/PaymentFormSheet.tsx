@@ -1,9 +1,9 @@
-import type { Day } from '@pbm/shared/dates/day';
-import type { Milli } from '@pbm/shared/money/amount';
-import { firstPaidOn } from '@pbm/shared/payments/firstPaidOn';
-import type { PaymentKind } from '@pbm/shared/records/kinds';
-import { KIND_LABELS } from '@pbm/shared/records/labels';
-import type { Payment } from '@pbm/shared/records/types';
+import type { Day } from '@pbm/shared/helpers/dates/day';
+import type { Milli } from '@pbm/shared/helpers/money/amount';
+import { firstPaidOn } from '@pbm/shared/rules/payments/firstPaidOn';
+import type { PaymentKind } from '@pbm/shared/model/records/kinds';
+import { KIND_LABELS } from '@pbm/shared/model/records/labels';
+import type { Payment } from '@pbm/shared/model/records/types';
 import type { ReactNode } from 'react';
 import { z } from 'zod';
 import { useMoney } from '@/hooks/useMoney';

@@ -1,8 +1,14 @@
-import { formatDay } from '@pbm/shared/dates/formatDate';
-import { signedTotal, transferTotal } from '@pbm/shared/payments/moneyWords';
-import { transferOf, type Transfer } from '@pbm/shared/payments/transfers';
-import type { Payment } from '@pbm/shared/records/types';
-import { joinDetails } from '@pbm/shared/text/joinDetails';
+import { formatDay } from '@pbm/shared/helpers/dates/formatDate';
+import {
+  signedTotal,
+  transferTotal,
+} from '@pbm/shared/rules/payments/moneyWords';
+import {
+  transferOf,
+  type Transfer,
+} from '@pbm/shared/rules/payments/transfers';
+import type { Payment } from '@pbm/shared/model/records/types';
+import { joinDetails } from '@pbm/shared/helpers/joinDetails';
 import type { ReactNode } from 'react';
 import { useMoney } from '@/hooks/useMoney';
 import { useSheet } from '@/hooks/useSheet';

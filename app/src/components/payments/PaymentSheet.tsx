@@ -1,13 +1,16 @@
-import { formatDay } from '@pbm/shared/dates/formatDate';
+import { formatDay } from '@pbm/shared/helpers/dates/formatDate';
 import {
   rowDetail,
   rowName,
   transferTotal,
-} from '@pbm/shared/payments/moneyWords';
-import { destinationOf } from '@pbm/shared/payments/splitTransfer';
-import { transferOf, type Transfer } from '@pbm/shared/payments/transfers';
-import { numberLabel } from '@pbm/shared/records/labels';
-import { joinDetails } from '@pbm/shared/text/joinDetails';
+} from '@pbm/shared/rules/payments/moneyWords';
+import { destinationOf } from '@pbm/shared/rules/payments/splitTransfer';
+import {
+  transferOf,
+  type Transfer,
+} from '@pbm/shared/rules/payments/transfers';
+import { numberLabel } from '@pbm/shared/model/records/labels';
+import { joinDetails } from '@pbm/shared/helpers/joinDetails';
 import { router, usePathname } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useMoney } from '@/hooks/useMoney';

@@ -1,19 +1,19 @@
-import { compareText } from '@pbm/shared/dates/day';
-import { transferTotal } from '@pbm/shared/payments/moneyWords';
-import { planTransfer } from '@pbm/shared/payments/planTransfer';
-import { cashMoved } from '@pbm/shared/payments/rowFigures';
+import { compareText } from '@pbm/shared/helpers/dates/day';
+import { transferTotal } from '@pbm/shared/rules/payments/moneyWords';
+import { planTransfer } from '@pbm/shared/rules/payments/planTransfer';
+import { cashMoved } from '@pbm/shared/rules/payments/rowFigures';
 import {
   AS_RECORDED,
   EARLIEST_DUE,
   HELD,
   type SplitChoice,
-} from '@pbm/shared/payments/splitTransfer';
-import type { TransferDetails } from '@pbm/shared/payments/transferEdits';
-import type { Transfer } from '@pbm/shared/payments/transfers';
-import { likelyAmount } from '@pbm/shared/payments/unpaidInvoices';
-import type { PaymentMethod } from '@pbm/shared/records/kinds';
-import type { Payment } from '@pbm/shared/records/types';
-import { shortText } from '@pbm/shared/schemas/fields';
+} from '@pbm/shared/rules/payments/splitTransfer';
+import type { TransferDetails } from '@pbm/shared/rules/payments/transferEdits';
+import type { Transfer } from '@pbm/shared/rules/payments/transfers';
+import { likelyAmount } from '@pbm/shared/rules/payments/unpaidInvoices';
+import type { PaymentMethod } from '@pbm/shared/model/records/kinds';
+import type { Payment } from '@pbm/shared/model/records/types';
+import { shortText } from '@pbm/shared/helpers/input/fields';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { z } from 'zod';
 import { useEditForm } from '@/hooks/useEditForm';

@@ -1,6 +1,10 @@
-import { HELD, TIP, type Share } from '@pbm/shared/payments/splitTransfer';
-import { numberLabel } from '@pbm/shared/records/labels';
-import type { BillingDocument } from '@pbm/shared/records/types';
+import {
+  HELD,
+  TIP,
+  type Share,
+} from '@pbm/shared/rules/payments/splitTransfer';
+import { numberLabel } from '@pbm/shared/model/records/labels';
+import type { BillingDocument } from '@pbm/shared/model/records/types';
 import type { ReactNode } from 'react';
 import { FigureRow } from '../ui/FigureRow';
 import { Column } from '../ui/layout';

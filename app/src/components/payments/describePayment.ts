@@ -1,14 +1,14 @@
-import type { MoneyFormatter } from '@pbm/shared/money/formatMoney';
+import type { MoneyFormatter } from '@pbm/shared/helpers/money/formatMoney';
 import {
   besideInvoices,
   rowDetail,
   rowName,
-} from '@pbm/shared/payments/moneyWords';
-import type { Transfer } from '@pbm/shared/payments/transfers';
-import type { PaymentKind } from '@pbm/shared/records/kinds';
-import { numberLabel } from '@pbm/shared/records/labels';
-import type { BillingDocument, Payment } from '@pbm/shared/records/types';
-import { joinDetails } from '@pbm/shared/text/joinDetails';
+} from '@pbm/shared/rules/payments/moneyWords';
+import type { Transfer } from '@pbm/shared/rules/payments/transfers';
+import type { PaymentKind } from '@pbm/shared/model/records/kinds';
+import { numberLabel } from '@pbm/shared/model/records/labels';
+import type { BillingDocument, Payment } from '@pbm/shared/model/records/types';
+import { joinDetails } from '@pbm/shared/helpers/joinDetails';
 import type { Studio } from '@/sync/Studio';
 import type { ListRowProps } from '../ui/ListRow';
 

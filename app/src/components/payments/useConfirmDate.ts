@@ -1,5 +1,5 @@
-import type { Day } from '@pbm/shared/dates/day';
-import { formatDay } from '@pbm/shared/dates/formatDate';
+import type { Day } from '@pbm/shared/helpers/dates/day';
+import { formatDay } from '@pbm/shared/helpers/dates/formatDate';
 import { useConfirm } from '@/hooks/useConfirm';
 import { useToday } from '@/hooks/useToday';
 

@@ -1,5 +1,5 @@
-import type { Milli } from '@pbm/shared/money/amount';
-import { payFromHeld } from '@pbm/shared/payments/heldEdits';
+import type { Milli } from '@pbm/shared/helpers/money/amount';
+import { payFromHeld } from '@pbm/shared/rules/payments/heldEdits';
 import { useAttempt } from '@/hooks/useAttempt';
 import { useMoney } from '@/hooks/useMoney';
 import { useSession } from '@/hooks/useSession';

@@ -1,10 +1,10 @@
-import { receiptPaper } from '@pbm/shared/papers/receiptPaper';
-import { transferOf } from '@pbm/shared/payments/transfers';
+import { receiptPaper } from '@pbm/shared/views/papers/receiptPaper';
+import { transferOf } from '@pbm/shared/rules/payments/transfers';
 import { useAttempt } from '@/hooks/useAttempt';
 import { useSession } from '@/hooks/useSession';
 import { useSharePaper } from '@/hooks/useSharePaper';
 import { useToast } from '@/hooks/useToast';
-import type { Payment } from '@pbm/shared/records/types';
+import type { Payment } from '@pbm/shared/model/records/types';
 
 export const shareLabel = ({ kind }: Pick<Payment, 'kind'>): string =>
   kind === 'credit' ? 'Share credit note' : 'Share receipt';

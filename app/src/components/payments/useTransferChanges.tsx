@@ -1,6 +1,6 @@
-import { transferTotal } from '@pbm/shared/payments/moneyWords';
-import { deleteRow } from '@pbm/shared/payments/rowEdits';
-import type { Transfer } from '@pbm/shared/payments/transfers';
+import { transferTotal } from '@pbm/shared/rules/payments/moneyWords';
+import { deleteRow } from '@pbm/shared/rules/payments/rowEdits';
+import type { Transfer } from '@pbm/shared/rules/payments/transfers';
 import { useAttempt } from '@/hooks/useAttempt';
 import { useConfirm } from '@/hooks/useConfirm';
 import { useMoney } from '@/hooks/useMoney';

@@ -2,7 +2,7 @@ import {
   splitTransfer,
   type Split,
   type SplitChoice,
-} from '@pbm/shared/payments/splitTransfer';
+} from '@pbm/shared/rules/payments/splitTransfer';
 import { useWatch } from 'react-hook-form';
 import { useMoney } from '@/hooks/useMoney';
 import { amountOrZero } from '../forms/typedValues';

@@ -1,8 +1,8 @@
 import {
   unpaidInvoices,
   type OpenInvoice,
-} from '@pbm/shared/payments/unpaidInvoices';
-import type { BillingDocument, Payment } from '@pbm/shared/records/types';
+} from '@pbm/shared/rules/payments/unpaidInvoices';
+import type { BillingDocument, Payment } from '@pbm/shared/model/records/types';
 import { useEffect, useState } from 'react';
 import { useSession } from '@/hooks/useSession';
 import type { Studio } from '@/sync/Studio';

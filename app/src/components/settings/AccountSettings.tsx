@@ -1,4 +1,4 @@
-import { formatInstant } from '@pbm/shared/dates/formatDate';
+import { formatInstant } from '@pbm/shared/helpers/dates/formatDate';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useSession } from '@/hooks/useSession';

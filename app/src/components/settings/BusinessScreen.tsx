@@ -1,4 +1,4 @@
-import { PATCH_BODIES } from '@pbm/shared/schemas/bodies';
+import { PATCH_BODIES } from '@pbm/shared/model/requests/bodies';
 import type { ReactNode } from 'react';
 import { useGoBack } from '@/hooks/useGoBack';
 import { useStudio } from '@/hooks/useStudio';

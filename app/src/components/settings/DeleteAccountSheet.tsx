@@ -1,5 +1,5 @@
-import { isUnmerged } from '@pbm/shared/people/survivorOf';
-import { countOf } from '@pbm/shared/text/countOf';
+import { isUnmerged } from '@pbm/shared/rules/people/survivorOf';
+import { countOf } from '@pbm/shared/helpers/countOf';
 import { useState, type ReactNode } from 'react';
 import { useAttempt } from '@/hooks/useAttempt';
 import { useSession } from '@/hooks/useSession';

@@ -1,5 +1,5 @@
-import { Refusal } from '@pbm/shared/errors/Refusal';
-import { verifyRequest } from '@pbm/shared/schemas/signIn';
+import { Refusal } from '@pbm/shared/helpers/errors/Refusal';
+import { verifyRequest } from '@pbm/shared/model/requests/signIn';
 import type { ReactNode } from 'react';
 import { FormProvider, useFormState } from 'react-hook-form';
 import { queueSignOut, sendSignOuts } from '@/hooks/unsentSignOuts';

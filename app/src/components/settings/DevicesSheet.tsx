@@ -1,5 +1,5 @@
-import { formatInstant } from '@pbm/shared/dates/formatDate';
-import { CODE_MINUTES, type Device } from '@pbm/shared/schemas/signIn';
+import { formatInstant } from '@pbm/shared/helpers/dates/formatDate';
+import { CODE_MINUTES, type Device } from '@pbm/shared/model/requests/signIn';
 import { useState, type ReactNode } from 'react';
 import { useAttempt } from '@/hooks/useAttempt';
 import { useConfirm } from '@/hooks/useConfirm';

@@ -1,4 +1,4 @@
-import { LIMITS } from '@pbm/shared/limits';
+import { LIMITS } from '@pbm/shared/helpers/limits';
 import type { ReactNode } from 'react';
 import { useFieldArray } from 'react-hook-form';
 import { z } from 'zod';

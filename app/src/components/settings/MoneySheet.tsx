@@ -1,6 +1,6 @@
-import { currencyDigits } from '@pbm/shared/money/currency';
-import { ERRORS } from '@pbm/shared/errors/registry';
-import { requiredName } from '@pbm/shared/schemas/fields';
+import { currencyDigits } from '@pbm/shared/helpers/money/currency';
+import { ERRORS } from '@pbm/shared/helpers/errors/registry';
+import { requiredName } from '@pbm/shared/helpers/input/fields';
 import { isCurrencyLocked } from '@pbm/shared/writes/settingsRules';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';

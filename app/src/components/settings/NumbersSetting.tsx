@@ -3,8 +3,8 @@ import {
   parseNumber,
   type DocumentNumber,
   type NextNumbers,
-} from '@pbm/shared/documents/documentNumber';
-import { toPlainCharacters } from '@pbm/shared/money/readTypedAmount';
+} from '@pbm/shared/rules/documents/documentNumber';
+import { toPlainCharacters } from '@pbm/shared/helpers/input/readTypedAmount';
 import { useState, type ReactNode } from 'react';
 import { z } from 'zod';
 import { useEditForm } from '@/hooks/useEditForm';

@@ -1,4 +1,4 @@
-import type { User } from '@pbm/shared/records/types';
+import type { User } from '@pbm/shared/model/records/types';
 import type { ReactNode } from 'react';
 import { Linking } from 'react-native';
 import { useAtomNow } from '@/hooks/useAtomNow';

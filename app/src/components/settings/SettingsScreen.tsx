@@ -1,5 +1,5 @@
-import { formatRate } from '@pbm/shared/money/formatMoney';
-import { joinDetails } from '@pbm/shared/text/joinDetails';
+import { formatRate } from '@pbm/shared/helpers/money/formatMoney';
+import { joinDetails } from '@pbm/shared/helpers/joinDetails';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useSheet } from '@/hooks/useSheet';

@@ -1,5 +1,5 @@
-import type { ThemeChoice } from '@pbm/shared/records/kinds';
-import type { User } from '@pbm/shared/records/types';
+import type { ThemeChoice } from '@pbm/shared/model/records/kinds';
+import type { User } from '@pbm/shared/model/records/types';
 import type { ReactNode } from 'react';
 import { useAttempt } from '@/hooks/useAttempt';
 import { useSession } from '@/hooks/useSession';

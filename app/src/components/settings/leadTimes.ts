@@ -1,5 +1,5 @@
-import { LIMITS } from '@pbm/shared/limits';
-import { countOf } from '@pbm/shared/text/countOf';
+import { LIMITS } from '@pbm/shared/helpers/limits';
+import { countOf } from '@pbm/shared/helpers/countOf';
 import { z } from 'zod';
 
 const MINUTES = { day: 24 * 60, hour: 60, minute: 1 };

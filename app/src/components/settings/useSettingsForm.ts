@@ -1,4 +1,4 @@
-import type { PatchBody } from '@pbm/shared/schemas/bodies';
+import type { PatchBody } from '@pbm/shared/model/requests/bodies';
 import { useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import {

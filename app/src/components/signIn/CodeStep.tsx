@@ -1,5 +1,5 @@
-import { recordFromWire } from '@pbm/shared/records/wire';
-import { verifyRequest } from '@pbm/shared/schemas/signIn';
+import { recordFromWire } from '@pbm/shared/model/records/wire';
+import { verifyRequest } from '@pbm/shared/model/requests/signIn';
 import type { ReactNode } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { userAtom } from '@/atoms/session';

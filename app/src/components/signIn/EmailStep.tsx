@@ -1,4 +1,4 @@
-import { signInEmail } from '@pbm/shared/schemas/signIn';
+import { signInEmail } from '@pbm/shared/model/requests/signIn';
 import type { ReactNode } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { z } from 'zod';

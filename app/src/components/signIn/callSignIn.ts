@@ -1,4 +1,4 @@
-import { invalid, Refusal } from '@pbm/shared/errors/Refusal';
+import { invalid, Refusal } from '@pbm/shared/helpers/errors/Refusal';
 import { callApi, Unreachable } from '@/sync/callApi';
 import { createTransport } from '@/sync/createTransport';
 import { WRONG_ADDRESS } from '@/sync/failureWords';

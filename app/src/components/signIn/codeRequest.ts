@@ -1,4 +1,4 @@
-import { CODE_MINUTES } from '@pbm/shared/schemas/signIn';
+import { CODE_MINUTES } from '@pbm/shared/model/requests/signIn';
 import { storage } from '@/platform/storage';
 import { callSignIn } from './callSignIn';
 

@@ -1,4 +1,4 @@
-import type { WireRecord } from '@pbm/shared/records/wire';
+import type { WireRecord } from '@pbm/shared/model/records/wire';
 import { deviceName } from '@/platform/deviceName';
 import { callSignIn } from './callSignIn';
 

@@ -1,6 +1,6 @@
-import { joinDetails } from '@pbm/shared/text/joinDetails';
-import { countOf } from '@pbm/shared/text/countOf';
-import type { Album } from '@pbm/shared/records/types';
+import { joinDetails } from '@pbm/shared/helpers/joinDetails';
+import { countOf } from '@pbm/shared/helpers/countOf';
+import type { Album } from '@pbm/shared/model/records/types';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useNow } from '@/hooks/useNow';

@@ -1,4 +1,4 @@
-import { countOf } from '@pbm/shared/text/countOf';
+import { countOf } from '@pbm/shared/helpers/countOf';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { namesOfClash } from '@/sync/clashEdits';

@@ -1,4 +1,4 @@
-import type { AnyRecord } from '@pbm/shared/records/resources';
+import type { AnyRecord } from '@pbm/shared/model/records/resources';
 import { useState, type ReactNode } from 'react';
 import { CorrectionContext } from '@/hooks/useCorrection';
 import { useSession } from '@/hooks/useSession';

@@ -1,4 +1,4 @@
-import type { Write } from '@pbm/shared/writes/write';
+import type { Write } from '@pbm/shared/model/requests/write';
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ComponentType, type ReactNode } from 'react';
 import { useSession } from '@/hooks/useSession';

@@ -1,8 +1,8 @@
-import { formatDay } from '@pbm/shared/dates/formatDate';
-import { sumBy } from '@pbm/shared/money/amount';
-import type { MoneyFormatter } from '@pbm/shared/money/formatMoney';
-import { transferOf } from '@pbm/shared/payments/transfers';
-import { joinDetails } from '@pbm/shared/text/joinDetails';
+import { formatDay } from '@pbm/shared/helpers/dates/formatDate';
+import { sumBy } from '@pbm/shared/helpers/money/amount';
+import type { MoneyFormatter } from '@pbm/shared/helpers/money/formatMoney';
+import { transferOf } from '@pbm/shared/rules/payments/transfers';
+import { joinDetails } from '@pbm/shared/helpers/joinDetails';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useAttempt } from '@/hooks/useAttempt';

@@ -1,7 +1,7 @@
 import { MODELS } from '@pbm/shared/model/models';
-import { RESOURCES, type Resource } from '@pbm/shared/records/resources';
-import { countOf } from '@pbm/shared/text/countOf';
-import type { Counted } from '@pbm/shared/writes/RecordEdit';
+import { RESOURCES, type Resource } from '@pbm/shared/model/records/resources';
+import { countOf } from '@pbm/shared/helpers/countOf';
+import type { Counted } from '@pbm/shared/model/requests/RecordEdit';
 import type { ReactNode } from 'react';
 import { useAttempt } from '@/hooks/useAttempt';
 import { useConfirm } from '@/hooks/useConfirm';

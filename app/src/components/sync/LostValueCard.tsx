@@ -1,8 +1,8 @@
-import type { Clash } from '@pbm/shared/merge/clashRecords';
-import type { Item } from '@pbm/shared/merge/Spot';
+import type { Clash } from '@pbm/shared/writes/merge/clashRecords';
+import type { Item } from '@pbm/shared/writes/merge/Spot';
 import { fieldsOf, type ModelName } from '@pbm/shared/model/models';
-import { fieldLabel } from '@pbm/shared/records/fieldLabel';
-import { joinDetails } from '@pbm/shared/text/joinDetails';
+import { fieldLabel } from '@pbm/shared/model/records/fieldLabel';
+import { joinDetails } from '@pbm/shared/helpers/joinDetails';
 import type { ReactNode } from 'react';
 import { useAttempt } from '@/hooks/useAttempt';
 import { useSession } from '@/hooks/useSession';

@@ -1,4 +1,4 @@
-import { joinDetails } from '@pbm/shared/text/joinDetails';
+import { joinDetails } from '@pbm/shared/helpers/joinDetails';
 import type { ReactNode } from 'react';
 import { useTheme } from '@/hooks/useTheme';
 import type { Named } from '@/sync/queue/QueuedSave';

@@ -1,4 +1,4 @@
-import { joinDetails } from '@pbm/shared/text/joinDetails';
+import { joinDetails } from '@pbm/shared/helpers/joinDetails';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useAttempt } from '@/hooks/useAttempt';

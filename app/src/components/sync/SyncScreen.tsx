@@ -1,5 +1,5 @@
-import { formatInstant } from '@pbm/shared/dates/formatDate';
-import type { Clash } from '@pbm/shared/merge/clashRecords';
+import { formatInstant } from '@pbm/shared/helpers/dates/formatDate';
+import type { Clash } from '@pbm/shared/writes/merge/clashRecords';
 import type { ReactNode } from 'react';
 import { useNow } from '@/hooks/useNow';
 import { useSession } from '@/hooks/useSession';

@@ -1,7 +1,7 @@
 import { fieldsOf } from '@pbm/shared/model/models';
-import { currencyDigits } from '@pbm/shared/money/currency';
-import type { Resource } from '@pbm/shared/records/resources';
-import { recordToWire } from '@pbm/shared/records/wire';
+import { currencyDigits } from '@pbm/shared/helpers/money/currency';
+import type { Resource } from '@pbm/shared/model/records/resources';
+import { recordToWire } from '@pbm/shared/model/records/wire';
 import type { Studio } from '@/sync/Studio';
 import { fieldLines, type Wording } from './describeValue';
 

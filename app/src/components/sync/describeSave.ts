@@ -3,12 +3,16 @@ import {
   pathOf,
   type Item,
   type Values,
-} from '@pbm/shared/merge/Spot';
+} from '@pbm/shared/writes/merge/Spot';
 import { fieldsOf, MODELS } from '@pbm/shared/model/models';
-import { parseDecimal, sumBy, toDecimal } from '@pbm/shared/money/amount';
-import { fieldLabel } from '@pbm/shared/records/fieldLabel';
-import { joinDetails } from '@pbm/shared/text/joinDetails';
-import type { Write } from '@pbm/shared/writes/write';
+import {
+  parseDecimal,
+  sumBy,
+  toDecimal,
+} from '@pbm/shared/helpers/money/amount';
+import { fieldLabel } from '@pbm/shared/model/records/fieldLabel';
+import { joinDetails } from '@pbm/shared/helpers/joinDetails';
+import type { Write } from '@pbm/shared/model/requests/write';
 import { getOrAdd } from '@/sync/getOrAdd';
 import type { NotSaved } from '@/sync/StudioSync';
 import { fieldLines, valueText, type Wording } from './describeValue';

@@ -1,11 +1,11 @@
-import { formatShoot } from '@pbm/shared/calendar/shootTimes';
-import { formatDay } from '@pbm/shared/dates/formatDate';
-import type { Values } from '@pbm/shared/merge/Spot';
+import { formatShoot } from '@pbm/shared/rules/orders/shootTimes';
+import { formatDay } from '@pbm/shared/helpers/dates/formatDate';
+import type { Values } from '@pbm/shared/writes/merge/Spot';
 import type { Field, Fields } from '@pbm/shared/model/Field';
-import { parseDecimal } from '@pbm/shared/money/amount';
-import type { MoneyFormatter } from '@pbm/shared/money/formatMoney';
-import { fieldLabel } from '@pbm/shared/records/fieldLabel';
-import { asWords } from '@pbm/shared/text/asWords';
+import { parseDecimal } from '@pbm/shared/helpers/money/amount';
+import type { MoneyFormatter } from '@pbm/shared/helpers/money/formatMoney';
+import { fieldLabel } from '@pbm/shared/model/records/fieldLabel';
+import { asWords } from '@pbm/shared/helpers/asWords';
 import { z } from 'zod';
 import { thisReader } from '@/platform/calendar';
 

@@ -1,7 +1,7 @@
-import type { Instant } from '@pbm/shared/dates/day';
-import { formatInstant } from '@pbm/shared/dates/formatDate';
-import { countOf } from '@pbm/shared/text/countOf';
-import { joinDetails } from '@pbm/shared/text/joinDetails';
+import type { Instant } from '@pbm/shared/helpers/dates/day';
+import { formatInstant } from '@pbm/shared/helpers/dates/formatDate';
+import { countOf } from '@pbm/shared/helpers/countOf';
+import { joinDetails } from '@pbm/shared/helpers/joinDetails';
 import { LOCALE } from '@/platform/locale';
 import type { LeftByRestore } from '@/sync/recovery/leftByRestore';
 import type { SyncStatus } from '@/sync/StudioSync';

@@ -1,7 +1,7 @@
-import { parseDecimal } from '@pbm/shared/money/amount';
-import type { AnyRecord, RecordOf } from '@pbm/shared/records/resources';
-import type { Payment } from '@pbm/shared/records/types';
-import type { Write } from '@pbm/shared/writes/write';
+import { parseDecimal } from '@pbm/shared/helpers/money/amount';
+import type { AnyRecord, RecordOf } from '@pbm/shared/model/records/resources';
+import type { Payment } from '@pbm/shared/model/records/types';
+import type { Write } from '@pbm/shared/model/requests/write';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useSheet } from '@/hooks/useSheet';

@@ -1,5 +1,5 @@
-import { moneyFormatter } from '@pbm/shared/money/formatMoney';
-import type { Resource } from '@pbm/shared/records/resources';
+import { moneyFormatter } from '@pbm/shared/helpers/money/formatMoney';
+import type { Resource } from '@pbm/shared/model/records/resources';
 import { LOCALE } from '@/platform/locale';
 import { nameOf } from '@/sync/queue/namesAround';
 import type { Named } from '@/sync/queue/QueuedSave';

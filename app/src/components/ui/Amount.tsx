@@ -1,4 +1,4 @@
-import type { Milli } from '@pbm/shared/money/amount';
+import type { Milli } from '@pbm/shared/helpers/money/amount';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useMoney } from '@/hooks/useMoney';

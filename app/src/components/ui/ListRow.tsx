@@ -1,4 +1,4 @@
-import { joinDetails } from '@pbm/shared/text/joinDetails';
+import { joinDetails } from '@pbm/shared/helpers/joinDetails';
 import { use, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useTheme } from '@/hooks/useTheme';

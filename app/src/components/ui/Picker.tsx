@@ -1,4 +1,4 @@
-import { foldText, wordMatcher } from '@pbm/shared/search/foldText';
+import { foldText, wordMatcher } from '@pbm/shared/helpers/foldText';
 import { useState, type ReactNode } from 'react';
 import { Modal, StyleSheet, View } from 'react-native';
 import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';

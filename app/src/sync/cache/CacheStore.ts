@@ -1,5 +1,5 @@
-import type { Instant } from '@pbm/shared/dates/day';
-import type { User } from '@pbm/shared/records/types';
+import type { Instant } from '@pbm/shared/helpers/dates/day';
+import type { User } from '@pbm/shared/model/records/types';
 import type { KeyValueStorage, Line } from '../KeyValueStorage';
 import {
   decodeBucket,

@@ -1,9 +1,13 @@
-import { revenueIn } from '@pbm/shared/dashboard/cashFlow';
-import type { DayRange } from '@pbm/shared/dashboard/period';
-import type { Milli } from '@pbm/shared/money/amount';
-import type { LinkOf, RecordOf, Resource } from '@pbm/shared/records/resources';
-import type { User } from '@pbm/shared/records/types';
-import type { Change } from '@pbm/shared/writes/write';
+import { revenueIn } from '@pbm/shared/views/dashboard/cashFlow';
+import type { DayRange } from '@pbm/shared/helpers/dates/period';
+import type { Milli } from '@pbm/shared/helpers/money/amount';
+import type {
+  LinkOf,
+  RecordOf,
+  Resource,
+} from '@pbm/shared/model/records/resources';
+import type { User } from '@pbm/shared/model/records/types';
+import type { Change } from '@pbm/shared/model/requests/write';
 import { getOrAdd } from '../getOrAdd';
 import { RecordIndex } from './RecordIndex';
 import { recordKey, type Records } from './Records';

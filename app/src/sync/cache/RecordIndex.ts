@@ -3,7 +3,7 @@ import type {
   LinkOf,
   RecordOf,
   Resource,
-} from '@pbm/shared/records/resources';
+} from '@pbm/shared/model/records/resources';
 import { getOrAdd } from '../getOrAdd';
 import { linkedId } from './Records';
 

@@ -3,11 +3,11 @@ import type {
   LinkOf,
   RecordOf,
   Resource,
-} from '@pbm/shared/records/resources';
-import type { DayRange } from '@pbm/shared/dashboard/period';
-import type { Milli } from '@pbm/shared/money/amount';
-import type { User } from '@pbm/shared/records/types';
-import type { Change } from '@pbm/shared/writes/write';
+} from '@pbm/shared/model/records/resources';
+import type { DayRange } from '@pbm/shared/helpers/dates/period';
+import type { Milli } from '@pbm/shared/helpers/money/amount';
+import type { User } from '@pbm/shared/model/records/types';
+import type { Change } from '@pbm/shared/model/requests/write';
 
 /** One account's records, read at once from memory. */
 export interface Records {

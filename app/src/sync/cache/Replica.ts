@@ -1,7 +1,7 @@
-import { revenueIn } from '@pbm/shared/dashboard/cashFlow';
-import type { DayRange } from '@pbm/shared/dashboard/period';
-import type { Milli } from '@pbm/shared/money/amount';
-import type { CustomerFigures } from '@pbm/shared/history/customerFigures';
+import { revenueIn } from '@pbm/shared/views/dashboard/cashFlow';
+import type { DayRange } from '@pbm/shared/helpers/dates/period';
+import type { Milli } from '@pbm/shared/helpers/money/amount';
+import type { CustomerFigures } from '@pbm/shared/rules/standing/customerFigures';
 import {
   LINKS,
   RESOURCES,
@@ -9,9 +9,9 @@ import {
   type LinkOf,
   type RecordOf,
   type Resource,
-} from '@pbm/shared/records/resources';
-import type { User } from '@pbm/shared/records/types';
-import type { Change } from '@pbm/shared/writes/write';
+} from '@pbm/shared/model/records/resources';
+import type { User } from '@pbm/shared/model/records/types';
+import type { Change } from '@pbm/shared/model/requests/write';
 import { getOrAdd } from '../getOrAdd';
 import type { Line } from '../KeyValueStorage';
 import {

@@ -1,14 +1,14 @@
-import { revenueByMonth } from '@pbm/shared/dashboard/cashFlow';
-import type { Milli } from '@pbm/shared/money/amount';
-import { compareText, type Day } from '@pbm/shared/dates/day';
-import type { CustomerFigures } from '@pbm/shared/history/customerFigures';
+import { revenueByMonth } from '@pbm/shared/views/dashboard/cashFlow';
+import type { Milli } from '@pbm/shared/helpers/money/amount';
+import { compareText, type Day } from '@pbm/shared/helpers/dates/day';
+import type { CustomerFigures } from '@pbm/shared/rules/standing/customerFigures';
 import {
   RESOURCES,
   type AnyRecord,
   type Resource,
-} from '@pbm/shared/records/resources';
-import type { User } from '@pbm/shared/records/types';
-import type { Change } from '@pbm/shared/writes/write';
+} from '@pbm/shared/model/records/resources';
+import type { User } from '@pbm/shared/model/records/types';
+import type { Change } from '@pbm/shared/model/requests/write';
 import type { Line } from '../KeyValueStorage';
 import { figuresOf, type FigureSource } from './figuresOf';
 import { hashText } from './hashText';

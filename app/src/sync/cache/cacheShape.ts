@@ -1,15 +1,15 @@
-import { upgradeDocument } from '@pbm/shared/documents/upgradeDocument';
+import { upgradeDocument } from '@pbm/shared/rules/documents/upgradeDocument';
 import type { Fields } from '@pbm/shared/model/Field';
 import { completeRecord } from '@pbm/shared/model/fillFields';
 import { MODELS, type ModelName } from '@pbm/shared/model/models';
-import { parseDecimal } from '@pbm/shared/money/amount';
+import { parseDecimal } from '@pbm/shared/helpers/money/amount';
 import {
   mapDecimals,
   RECORD_DECIMALS,
   type Decimals,
-} from '@pbm/shared/records/decimals';
-import { newUser } from '@pbm/shared/records/newUser';
-import { RULES_VERSION } from '@pbm/shared/records/rulesVersion';
+} from '@pbm/shared/model/records/decimals';
+import { newUser } from '@pbm/shared/model/records/newUser';
+import { RULES_VERSION } from '@pbm/shared/model/records/rulesVersion';
 import { figuresOf } from './figuresOf';
 import { hashText } from './hashText';
 

@@ -2,8 +2,8 @@ import {
   customerFigures,
   type CustomerFigures,
   type MoneyRecords,
-} from '@pbm/shared/history/customerFigures';
-import type { User } from '@pbm/shared/records/types';
+} from '@pbm/shared/rules/standing/customerFigures';
+import type { User } from '@pbm/shared/model/records/types';
 import type { Studio } from '../Studio';
 
 export type FigureSource = Pick<Studio, 'user' | 'list'>;

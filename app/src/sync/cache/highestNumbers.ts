@@ -1,4 +1,4 @@
-import { parseNumber } from '@pbm/shared/documents/documentNumber';
+import { parseNumber } from '@pbm/shared/rules/documents/documentNumber';
 
 /** The highest of each kind and year among document numbers. */
 export function highestNumbers(

@@ -1,4 +1,4 @@
-import type { AnyRecord } from '@pbm/shared/records/resources';
+import type { AnyRecord } from '@pbm/shared/model/records/resources';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { decodeShelf, encodeShelf } from './shelfFormat';

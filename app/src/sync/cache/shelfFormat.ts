@@ -1,4 +1,4 @@
-import type { AnyRecord } from '@pbm/shared/records/resources';
+import type { AnyRecord } from '@pbm/shared/model/records/resources';
 
 type Fields = AnyRecord & Record<string, unknown>;
 

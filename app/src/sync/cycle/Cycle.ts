@@ -1,4 +1,4 @@
-import { Refusal } from '@pbm/shared/errors/Refusal';
+import { Refusal } from '@pbm/shared/helpers/errors/Refusal';
 import { isOutdated } from '../cache/CacheStore';
 import { callApi } from '../callApi';
 import { isWaiting } from '../queue/QueuedSave';

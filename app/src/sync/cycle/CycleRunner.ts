@@ -1,4 +1,4 @@
-import { Refusal } from '@pbm/shared/errors/Refusal';
+import { Refusal } from '@pbm/shared/helpers/errors/Refusal';
 import { Unreachable } from '../callApi';
 import { OFFLINE, SIGN_IN_ENDED, STORAGE_FAILED } from '../failureWords';
 import { isWaiting } from '../queue/QueuedSave';

@@ -1,11 +1,11 @@
-import { RESOURCES, type AnyRecord } from '@pbm/shared/records/resources';
+import { RESOURCES, type AnyRecord } from '@pbm/shared/model/records/resources';
 import {
   SYNC_PAGE_DECIMALS,
   type SyncPage,
-} from '@pbm/shared/records/syncPage';
-import type { User } from '@pbm/shared/records/types';
-import { fromWire } from '@pbm/shared/records/wire';
-import type { Change } from '@pbm/shared/writes/write';
+} from '@pbm/shared/model/requests/syncPage';
+import type { User } from '@pbm/shared/model/records/types';
+import { fromWire } from '@pbm/shared/model/records/wire';
+import type { Change } from '@pbm/shared/model/requests/write';
 import { changeOf, recordKey } from '../cache/Records';
 import { requestApi, Unreachable } from '../callApi';
 import type { Transport } from '../Transport';

@@ -1,6 +1,6 @@
-import { toInstant } from '@pbm/shared/dates/day';
-import { Refusal } from '@pbm/shared/errors/Refusal';
-import { LIMITS } from '@pbm/shared/limits';
+import { toInstant } from '@pbm/shared/helpers/dates/day';
+import { Refusal } from '@pbm/shared/helpers/errors/Refusal';
+import { LIMITS } from '@pbm/shared/helpers/limits';
 import { Unreachable } from '../callApi';
 import { undoneSaves } from '../queue/groupNotSaved';
 import { isStuck, isWaiting, type QueuedSave } from '../queue/QueuedSave';

@@ -1,6 +1,6 @@
-import { toInstant } from '@pbm/shared/dates/day';
-import type { ErrorBody } from '@pbm/shared/errors/Refusal';
-import type { Save, SaveResult } from '@pbm/shared/records/saves';
+import { toInstant } from '@pbm/shared/helpers/dates/day';
+import type { ErrorBody } from '@pbm/shared/helpers/errors/Refusal';
+import type { Save, SaveResult } from '@pbm/shared/model/requests/saves';
 import { z } from 'zod';
 import { errorBody, requestApi, Unreachable } from '../callApi';
 import type { LocalStudio } from '../LocalStudio';

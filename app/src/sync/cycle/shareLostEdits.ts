@@ -1,4 +1,4 @@
-import { Refusal } from '@pbm/shared/errors/Refusal';
+import { Refusal } from '@pbm/shared/helpers/errors/Refusal';
 import { callApi } from '../callApi';
 import { clashIdOfSave, isWholeSave, lostEditOf } from '../queue/lostEdits';
 import { removeGroup } from '../queue/notSavedActions';

@@ -1,5 +1,5 @@
 import { dequal } from 'dequal';
-import { toInstant } from '@pbm/shared/dates/day';
+import { toInstant } from '@pbm/shared/helpers/dates/day';
 import type { BucketContents } from '../cache/bucketFormat';
 import { changesFigures } from '../cache/figuresOf';
 import { highestNumbers } from '../cache/highestNumbers';

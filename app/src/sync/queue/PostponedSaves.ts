@@ -1,4 +1,4 @@
-import { Refusal } from '@pbm/shared/errors/Refusal';
+import { Refusal } from '@pbm/shared/helpers/errors/Refusal';
 import type { KeyValueStorage } from '../KeyValueStorage';
 import type { Edit, PostponedSave, StudioSync } from '../StudioSync';
 

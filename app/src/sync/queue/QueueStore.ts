@@ -1,5 +1,5 @@
 import { dequal } from 'dequal';
-import { compareText } from '@pbm/shared/dates/day';
+import { compareText } from '@pbm/shared/helpers/dates/day';
 import type { KeyValueStorage } from '../KeyValueStorage';
 import type { QueuedSave } from './QueuedSave';
 import type { Format1Change } from './upgradeQueue';

@@ -1,8 +1,8 @@
-import type { Instant } from '@pbm/shared/dates/day';
-import type { ErrorBody } from '@pbm/shared/errors/Refusal';
-import type { AnyRecord, Resource } from '@pbm/shared/records/resources';
-import type { Save } from '@pbm/shared/records/saves';
-import type { Payment } from '@pbm/shared/records/types';
+import type { Instant } from '@pbm/shared/helpers/dates/day';
+import type { ErrorBody } from '@pbm/shared/helpers/errors/Refusal';
+import type { AnyRecord, Resource } from '@pbm/shared/model/records/resources';
+import type { Save } from '@pbm/shared/model/requests/saves';
+import type { Payment } from '@pbm/shared/model/records/types';
 
 /** The backend's acknowledgement. */
 export interface Receipt {

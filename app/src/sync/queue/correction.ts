@@ -1,13 +1,17 @@
-import { Refusal } from '@pbm/shared/errors/Refusal';
-import { seenItems } from '@pbm/shared/merge/seenValues';
-import { hasItems, type Item, type Values } from '@pbm/shared/merge/Spot';
-import { parsedBody } from '@pbm/shared/merge/withWhatWasSeen';
+import { Refusal } from '@pbm/shared/helpers/errors/Refusal';
+import { seenItems } from '@pbm/shared/writes/merge/seenValues';
+import {
+  hasItems,
+  type Item,
+  type Values,
+} from '@pbm/shared/writes/merge/Spot';
+import { parsedBody } from '@pbm/shared/writes/merge/withWhatWasSeen';
 import { DEFAULTS } from '@pbm/shared/model/fillFields';
 import { fieldsOf } from '@pbm/shared/model/models';
-import { currencyDigits } from '@pbm/shared/money/currency';
-import type { AnyRecord, Resource } from '@pbm/shared/records/resources';
-import { recordToWire } from '@pbm/shared/records/wire';
-import type { Write } from '@pbm/shared/writes/write';
+import { currencyDigits } from '@pbm/shared/helpers/money/currency';
+import type { AnyRecord, Resource } from '@pbm/shared/model/records/resources';
+import { recordToWire } from '@pbm/shared/model/records/wire';
+import type { Write } from '@pbm/shared/model/requests/write';
 import { dequal } from 'dequal';
 import type { Records } from '../cache/Records';
 import type { NotSaved } from '../StudioSync';

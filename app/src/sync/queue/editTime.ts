@@ -1,7 +1,7 @@
-import { toInstant, type Instant } from '@pbm/shared/dates/day';
-import type { AnyRecord } from '@pbm/shared/records/resources';
-import type { User } from '@pbm/shared/records/types';
-import type { Write } from '@pbm/shared/writes/write';
+import { toInstant, type Instant } from '@pbm/shared/helpers/dates/day';
+import type { AnyRecord } from '@pbm/shared/model/records/resources';
+import type { User } from '@pbm/shared/model/records/types';
+import type { Write } from '@pbm/shared/model/requests/write';
 import type { Records } from '../cache/Records';
 import type { LocalStudio } from '../LocalStudio';
 

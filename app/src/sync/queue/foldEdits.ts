@@ -1,5 +1,5 @@
 import { fieldsOf } from '@pbm/shared/model/models';
-import type { Write } from '@pbm/shared/writes/write';
+import type { Write } from '@pbm/shared/model/requests/write';
 import type { QueuedSave } from './QueuedSave';
 
 function canFold(create: Write, { op, id, resource, body }: Write): boolean {

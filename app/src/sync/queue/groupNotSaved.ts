@@ -1,4 +1,4 @@
-import { compareText } from '@pbm/shared/dates/day';
+import { compareText } from '@pbm/shared/helpers/dates/day';
 import { getOrAdd } from '../getOrAdd';
 import type { NotSaved } from '../StudioSync';
 import { foldEdits } from './foldEdits';

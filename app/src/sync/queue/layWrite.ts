@@ -1,12 +1,12 @@
-import { toInstant } from '@pbm/shared/dates/day';
-import { Refusal } from '@pbm/shared/errors/Refusal';
-import type { Save } from '@pbm/shared/records/saves';
+import { toInstant } from '@pbm/shared/helpers/dates/day';
+import { Refusal } from '@pbm/shared/helpers/errors/Refusal';
+import type { Save } from '@pbm/shared/model/requests/saves';
 import { planWrite } from '@pbm/shared/writes/planWrite';
 import type {
   RecordSource,
   Write,
   WriteContext,
-} from '@pbm/shared/writes/write';
+} from '@pbm/shared/model/requests/write';
 import { Layer } from '../cache/Layer';
 import type { Records } from '../cache/Records';
 import type { Clock } from '../Clock';

@@ -1,7 +1,7 @@
-import type { Clash } from '@pbm/shared/merge/clashRecords';
-import type { LostEdit } from '@pbm/shared/merge/LostEdit';
-import { derivedId } from '@pbm/shared/records/derivedId';
-import type { Payment } from '@pbm/shared/records/types';
+import type { Clash } from '@pbm/shared/writes/merge/clashRecords';
+import type { LostEdit } from '@pbm/shared/model/requests/LostEdit';
+import { derivedId } from '@pbm/shared/helpers/derivedId';
+import type { Payment } from '@pbm/shared/model/records/types';
 import type { Records } from '../cache/Records';
 import type { Studio } from '../Studio';
 import type { NotSaved } from '../StudioSync';

@@ -1,10 +1,10 @@
-import { sumBy } from '@pbm/shared/money/amount';
-import { currencyDigits } from '@pbm/shared/money/currency';
-import { transferOf } from '@pbm/shared/payments/transfers';
-import { derivedId } from '@pbm/shared/records/derivedId';
-import type { Payment } from '@pbm/shared/records/types';
-import { recordToWire } from '@pbm/shared/records/wire';
-import type { Write } from '@pbm/shared/writes/write';
+import { sumBy } from '@pbm/shared/helpers/money/amount';
+import { currencyDigits } from '@pbm/shared/helpers/money/currency';
+import { transferOf } from '@pbm/shared/rules/payments/transfers';
+import { derivedId } from '@pbm/shared/helpers/derivedId';
+import type { Payment } from '@pbm/shared/model/records/types';
+import { recordToWire } from '@pbm/shared/model/records/wire';
+import type { Write } from '@pbm/shared/model/requests/write';
 import type { Records } from '../cache/Records';
 import type { Studio } from '../Studio';
 import { idAgain } from './madeAgain';

@@ -1,6 +1,6 @@
 import { fieldsOf } from '@pbm/shared/model/models';
-import { derivedId } from '@pbm/shared/records/derivedId';
-import type { Resource } from '@pbm/shared/records/resources';
+import { derivedId } from '@pbm/shared/helpers/derivedId';
+import type { Resource } from '@pbm/shared/model/records/resources';
 import type { Records } from '../cache/Records';
 import type { QueuedSave } from './QueuedSave';
 import type { AnyEdit } from './queueEdits';

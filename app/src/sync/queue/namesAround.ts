@@ -1,6 +1,6 @@
 import { fieldsOf } from '@pbm/shared/model/models';
-import type { AnyRecord, Resource } from '@pbm/shared/records/resources';
-import type { Write } from '@pbm/shared/writes/write';
+import type { AnyRecord, Resource } from '@pbm/shared/model/records/resources';
+import type { Write } from '@pbm/shared/model/requests/write';
 import type { Records } from '../cache/Records';
 import type { Named } from './QueuedSave';
 

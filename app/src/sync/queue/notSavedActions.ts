@@ -1,5 +1,5 @@
-import type { Clash } from '@pbm/shared/merge/clashRecords';
-import type { Payment } from '@pbm/shared/records/types';
+import type { Clash } from '@pbm/shared/writes/merge/clashRecords';
+import type { Payment } from '@pbm/shared/model/records/types';
 import { dismissal } from '../clashEdits';
 import type { LocalStudio } from '../LocalStudio';
 import { correctedEdits, recordAgain } from './correction';

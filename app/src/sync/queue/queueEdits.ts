@@ -1,14 +1,14 @@
-import { Refusal } from '@pbm/shared/errors/Refusal';
-import { LIMITS } from '@pbm/shared/limits';
-import { lookAlikes } from '@pbm/shared/merge/lookAlikes';
-import { withPaperInSight } from '@pbm/shared/merge/paperInSight';
-import { withTransfersInSight } from '@pbm/shared/merge/transferInSight';
+import { Refusal } from '@pbm/shared/helpers/errors/Refusal';
+import { LIMITS } from '@pbm/shared/helpers/limits';
+import { lookAlikes } from '@pbm/shared/writes/merge/lookAlikes';
+import { withPaperInSight } from '@pbm/shared/writes/merge/paperInSight';
+import { withTransfersInSight } from '@pbm/shared/writes/merge/transferInSight';
 import {
   countDeletion,
   withWhatWasSeen,
-} from '@pbm/shared/merge/withWhatWasSeen';
-import { currencyDigits } from '@pbm/shared/money/currency';
-import type { Write } from '@pbm/shared/writes/write';
+} from '@pbm/shared/writes/merge/withWhatWasSeen';
+import { currencyDigits } from '@pbm/shared/helpers/money/currency';
+import type { Write } from '@pbm/shared/model/requests/write';
 import { Layer } from '../cache/Layer';
 import type { LocalStudio } from '../LocalStudio';
 import { editTime, targetOf } from './editTime';

@@ -1,4 +1,4 @@
-import type { Save } from '@pbm/shared/records/saves';
+import type { Save } from '@pbm/shared/model/requests/saves';
 
 /** Every id in a field such as `orderId`, at any depth. */
 function idsIn(value: unknown): string[] {

@@ -1,11 +1,11 @@
-import { compareText } from '@pbm/shared/dates/day';
-import { Refusal } from '@pbm/shared/errors/Refusal';
+import { compareText } from '@pbm/shared/helpers/dates/day';
+import { Refusal } from '@pbm/shared/helpers/errors/Refusal';
 import {
   countDeletion,
   withWhatWasSeen,
-} from '@pbm/shared/merge/withWhatWasSeen';
+} from '@pbm/shared/writes/merge/withWhatWasSeen';
 import { idOfPosition } from '@pbm/shared/model/fillFields';
-import type { Write } from '@pbm/shared/writes/write';
+import type { Write } from '@pbm/shared/model/requests/write';
 import { Layer } from '../cache/Layer';
 import type { Records } from '../cache/Records';
 import { getOrAdd } from '../getOrAdd';

@@ -1,6 +1,6 @@
-import type { Instant } from '@pbm/shared/dates/day';
-import { ALBUM_LOST } from '@pbm/shared/errors/registry';
-import type { Album, ShareLink } from '@pbm/shared/records/types';
+import type { Instant } from '@pbm/shared/helpers/dates/day';
+import { ALBUM_LOST } from '@pbm/shared/helpers/errors/registry';
+import type { Album, ShareLink } from '@pbm/shared/model/records/types';
 import type { Studio } from '../Studio';
 
 export interface LeftByRestore {

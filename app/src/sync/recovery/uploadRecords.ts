@@ -1,11 +1,11 @@
-import type { Values } from '@pbm/shared/merge/Spot';
+import type { Values } from '@pbm/shared/writes/merge/Spot';
 import type { ModelName } from '@pbm/shared/model/models';
 import {
   RECOVERY_DIGITS,
   type RecoveryReply,
   type RecoveryRequest,
-} from '@pbm/shared/records/recovery';
-import { recordToWire } from '@pbm/shared/records/wire';
+} from '@pbm/shared/model/requests/recovery';
+import { recordToWire } from '@pbm/shared/model/records/wire';
 import { dequal } from 'dequal';
 import { asStored, upgraded } from '../cache/cacheShape';
 import { isOutdated } from '../cache/CacheStore';

@@ -1,15 +1,15 @@
-import { compareText, type Day } from '@pbm/shared/dates/day';
-import type { CustomerFigures } from '@pbm/shared/history/customerFigures';
+import { compareText, type Day } from '@pbm/shared/helpers/dates/day';
+import type { CustomerFigures } from '@pbm/shared/rules/standing/customerFigures';
 import {
   outstandingIn,
   totalsOn,
   type CustomerTotals,
-} from '@pbm/shared/history/customerTotals';
-import { isUnmerged } from '@pbm/shared/people/survivorOf';
-import type { Customer } from '@pbm/shared/records/types';
-import { CustomerSearch } from '@pbm/shared/search/CustomerSearch';
-import { foldText } from '@pbm/shared/search/foldText';
-import { SearchKey } from '@pbm/shared/search/SearchKey';
+} from '@pbm/shared/views/history/customerTotals';
+import { isUnmerged } from '@pbm/shared/rules/people/survivorOf';
+import type { Customer } from '@pbm/shared/model/records/types';
+import { CustomerSearch } from '@pbm/shared/views/search/CustomerSearch';
+import { foldText } from '@pbm/shared/helpers/foldText';
+import { SearchKey } from '@pbm/shared/views/search/SearchKey';
 import {
   figuresOf,
   moneyRecordsOf,

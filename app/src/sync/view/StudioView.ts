@@ -5,10 +5,10 @@ import {
   type LinkOf,
   type RecordOf,
   type Resource,
-} from '@pbm/shared/records/resources';
-import type { CustomerRecords } from '@pbm/shared/history/customerHistory';
-import type { User } from '@pbm/shared/records/types';
-import type { Change } from '@pbm/shared/writes/write';
+} from '@pbm/shared/model/records/resources';
+import type { CustomerRecords } from '@pbm/shared/rules/standing/customerFigures';
+import type { User } from '@pbm/shared/model/records/types';
+import type { Change } from '@pbm/shared/model/requests/write';
 import { changesFigures } from '../cache/figuresOf';
 import { Layer } from '../cache/Layer';
 import { linkedId } from '../cache/Records';

@@ -1,0 +1,85 @@
+import { dequal } from 'dequal';
+import type { Day } from '../../helpers/dates/day';
+import {
+  addToPrice,
+  replacePrice,
+  type RatedOrder,
+} from '../orders/changePrice';
+import { agreedTotal, invoicesOf } from '../orders/orderBilling';
+import {
+  orderEdits,
+  ratedOrder,
+  toolsOf,
+  type OrderRecords,
+} from '../orders/OrderRecords';
+import type { BillingDocument, DocumentLine } from '../../model/records/types';
+import type { RecordEdit } from '../../model/requests/RecordEdit';
+import { orderAsLines } from './orderAsLines';
+
+/** What a quotation does to its order's price. */
+export type PriceEffect = 'replace' | 'add';
+
+export const isExpired = (
+  { kind, status, dueDate }: BillingDocument,
+  today: Day,
+): boolean =>
+  kind === 'quotation' &&
+  (status === 'draft' || status === 'sent') &&
+  dueDate < today;
+
+const wordingOf = (lines: readonly DocumentLine[]): string[] =>
+  lines.map(({ description }) => description);
+
+/** Whether the user must say what a quotation does to the price. An order without one simply takes it. */
+export function differsFromOrder(
+  { order, documents, user }: OrderRecords,
+  quotation: BillingDocument,
+): boolean {
+  const agreed = agreedTotal(order, documents, user);
+  if (agreed === null) return false;
+  const shown = orderAsLines(order.lines);
+  if (quotation.total === agreed) {
+    // After an invoice, the same price for something else is an addition.
+    return (
+      invoicesOf(order, documents).length > 0 &&
+      !dequal(wordingOf(shown), wordingOf(quotation.lines))
+    );
+  }
+  // An addition leaves its lines' ids in the order, so it is not added twice.
+  const wasAdded =
+    quotation.status === 'accepted' &&
+    quotation.total < agreed &&
+    !shown.every(({ id }) => quotation.lines.some((line) => line.id === id)) &&
+    shown.some(({ id }) => id === quotation.lines[0]?.id);
+  return !wasAdded;
+}
+
+export function orderWithQuotation(
+  records: OrderRecords,
+  quotation: BillingDocument,
+  effect: PriceEffect | undefined,
+): RatedOrder {
+  const order = ratedOrder(records);
+  const tools = toolsOf(records);
+  if (effect === 'replace' || order.lines.length === 0) {
+    return replacePrice(order, quotation, tools);
+  }
+  return effect === 'add' ? addToPrice(order, quotation, tools) : order;
+}
+
+/** Accepts a quotation, and changes its order's price in the same save. `records` is null once the order is deleted. */
+export const acceptQuotation = (
+  records: OrderRecords | null,
+  quotation: BillingDocument,
+  effect: PriceEffect | undefined,
+): RecordEdit[] => [
+  ...(records
+    ? orderEdits(records, orderWithQuotation(records, quotation, effect))
+    : []),
+  {
+    op: 'update',
+    resource: 'documents',
+    id: quotation.id,
+    body: { status: 'accepted' },
+  },
+];

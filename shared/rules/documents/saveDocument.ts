@@ -1,0 +1,156 @@
+import { dequal } from 'dequal';
+import { invalid } from '../../helpers/errors/Refusal';
+import type { Milli } from '../../helpers/money/amount';
+import type { Pricing } from '../orders/changePrice';
+import { orderEdits, toolsOf } from '../orders/OrderRecords';
+import { moveToHeld } from '../payments/heldEdits';
+import type { BillingDocument, Payment } from '../../model/records/types';
+import { recordToWire } from '../../model/records/wire';
+import { checkPricing } from '../checkAmounts';
+import { updatesTo, type RecordEdit } from '../../model/requests/RecordEdit';
+import {
+  amountOf,
+  composePricing,
+  type EnteredPricing,
+  type Share,
+} from './composeDocument';
+import {
+  withOrder,
+  type DocumentContent,
+  type DocumentDraft,
+  type DraftRecords,
+} from './documentDraft';
+import { DUE_TOO_EARLY, isDueTooEarly } from './documentDates';
+import { parseNumber } from './documentNumber';
+import { priceOf } from './documentTotal';
+import { checkInstalments } from './instalments';
+import { invoiceBalance } from './invoiceBalance';
+import type { Ask, SaveQuestion } from './SaveQuestion';
+import { settlePrice } from './settlePrice';
+
+export interface EnteredDocument
+  extends
+    EnteredPricing,
+    Pick<DocumentContent, 'issueDate' | 'dueDate' | 'notes' | 'billTo'> {
+  instalments: (Share & { id: string; dueDate: string })[];
+}
+
+interface SaveOptions {
+  /** For a new document, or a copy. */
+  id: string;
+  /** The payments, refunds and credits on the invoice that is edited. */
+  rows: readonly Payment[];
+  ask: Ask;
+}
+
+/** The question for a numbered draft whose issue date has left its number's year. */
+function yearQuestion(
+  existing: BillingDocument | undefined,
+  issueDate: string,
+): SaveQuestion | null {
+  if (existing?.status !== 'draft' || !existing.orderId) return null;
+  const { number } = existing;
+  const numbered = parseNumber(number ?? '');
+  const year = Number(issueDate.slice(0, 4));
+  const hasMoved = !existing.issueDate.startsWith(`${year}-`);
+  return number && numbered && hasMoved && numbered.year !== year
+    ? { about: 'year', number, year }
+    : null;
+}
+
+/** Refuses what the rules would, so that nobody answers questions about a document that cannot be saved. */
+function checkedContent(
+  { kind, existing }: DocumentDraft,
+  entered: EnteredDocument,
+  pricing: Pricing,
+  digits: number,
+): DocumentContent & { total: Milli } {
+  const { issueDate, dueDate, notes, billTo } = entered;
+  if (isDueTooEarly(entered, existing)) throw invalid('dueDate', DUE_TOO_EARLY);
+  checkPricing(pricing);
+  const { total } = priceOf(pricing, digits);
+  const instalments = entered.instalments.map((each) => ({
+    id: each.id,
+    dueDate: each.dueDate,
+    amount: amountOf(each, total, digits),
+  }));
+  if (!dequal(instalments, existing?.instalments)) {
+    checkInstalments({ kind, dueDate, total, instalments });
+  }
+  return { ...pricing, issueDate, dueDate, notes, billTo, instalments, total };
+}
+
+/**
+ * The edits that save the editor as a document, with what they do to its order.
+ * Null when the user goes back to the editor. The order comes first, so that a sent paper sees its new price.
+ */
+export async function saveDocument(
+  records: DraftRecords,
+  draft: DocumentDraft,
+  entered: EnteredDocument,
+  { id, rows, ask }: SaveOptions,
+): Promise<RecordEdit[] | null> {
+  const { kind, existing, quotation } = draft;
+  const { digits } = toolsOf(records);
+  const composed = composePricing(records, draft, entered);
+  const { total, ...content } = checkedContent(
+    draft,
+    entered,
+    composed.pricing,
+    digits,
+  );
+  const isInvoice = kind === 'invoice';
+  if (isInvoice && total === 0 && existing?.total !== 0) {
+    if (!(await ask({ about: 'zero' }))) return null;
+  }
+
+  const { paid, credited } = existing
+    ? invoiceBalance(existing, rows)
+    : { paid: 0, credited: 0 };
+  const overpaid = Math.min(paid, paid + credited - total);
+  if (overpaid > 0 && !(await ask({ about: 'held', amount: overpaid })))
+    return null;
+
+  const found = withOrder(records);
+  let { order } = composed;
+  if (
+    found &&
+    order?.lines.length &&
+    isInvoice &&
+    order.status !== 'cancelled'
+  ) {
+    const isPart = entered.part !== undefined;
+    order = await settlePrice(found, draft, composed, order, isPart, ask);
+    if (!order) return null;
+  }
+  if (order?.status === 'enquiry' && draft.books) {
+    order = { ...order, status: 'booked' };
+  }
+  const ofOrder = found && order ? orderEdits(found, order) : [];
+
+  const question = yearQuestion(existing, content.issueDate);
+  const isCopy = question ? await ask(question) : false;
+  if (isCopy === null) return null;
+  if (existing && !isCopy) {
+    const held = moveToHeld(rows, overpaid, { digits, idOf: records.newId });
+    return [
+      ...ofOrder,
+      ...held,
+      ...updatesTo('documents', existing, content, digits),
+    ];
+  }
+  const body = {
+    ...recordToWire('documents', content, digits),
+    kind,
+    orderId: records.order?.id ?? null,
+    sourceQuotationId: quotation?.id ?? existing?.sourceQuotationId ?? null,
+  };
+  const removal: RecordEdit[] = existing
+    ? [{ op: 'delete', resource: 'documents', id: existing.id }]
+    : [];
+  return [
+    ...ofOrder,
+    ...removal,
+    { op: 'create', resource: 'documents', id, body },
+  ];
+}

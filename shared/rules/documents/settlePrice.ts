@@ -1,0 +1,82 @@
+import { minorUnit, type Milli } from '../../helpers/money/amount';
+import {
+  addToPrice,
+  lowerPrice,
+  raisePrice,
+  replacePrice,
+  type Pricing,
+  type RatedOrder,
+} from '../orders/changePrice';
+import { invoicesOf, unbilled } from '../orders/orderBilling';
+import { toolsOf, type OrderRecords } from '../orders/OrderRecords';
+import type { Composed } from './composeDocument';
+import type { DocumentDraft } from './documentDraft';
+import { priceOf } from './documentTotal';
+import { shownAs } from './orderAsLines';
+import type { Ask } from './SaveQuestion';
+
+/** The order's price once the user has said what this invoice does to it. Null to keep editing. */
+export async function settlePrice(
+  records: OrderRecords,
+  draft: DocumentDraft,
+  { pricing, added }: Composed,
+  start: RatedOrder,
+  isPart: boolean,
+  ask: Ask,
+): Promise<RatedOrder | null> {
+  const tools = toolsOf(records);
+  const totalOf = (priced: Pricing | RatedOrder): Milli =>
+    priceOf(priced, tools.digits).total;
+  const others = records.documents.filter(
+    ({ id }) => id !== draft.existing?.id,
+  );
+  // A rate that the order has taken too is no change of price.
+  const opened =
+    start.taxRate === pricing.taxRate
+      ? { ...draft.content, taxRate: pricing.taxRate }
+      : draft.content;
+  const mirrorsOrder =
+    !isPart &&
+    invoicesOf(start, others).length === 0 &&
+    opened.taxIncluded === start.taxIncluded &&
+    totalOf(opened) === totalOf(start) &&
+    draft.content.lines.every(({ id }) =>
+      start.lines.some((line) => id === shownAs(line)),
+    );
+  const total = totalOf(pricing);
+  let order = start;
+  let isWithinPrice = isPart;
+
+  if (totalOf(added) > 0) {
+    const raised = addToPrice(start, added, tools);
+    const amount = totalOf(raised) - totalOf(start);
+    const onTop = await ask({ about: 'added', amount });
+    if (onTop === null) return null;
+    if (onTop) order = raised;
+    else isWithinPrice = true;
+  }
+
+  const fall = totalOf(opened) + totalOf(order) - totalOf(start) - total;
+  const rounding = order === start ? 0 : minorUnit(tools.digits);
+  if (fall > rounding && !isWithinPrice) {
+    const falls = await ask({ about: 'lowered', amount: fall });
+    if (falls === null) return null;
+    if (falls) {
+      order = mirrorsOrder
+        ? replacePrice(order, pricing, tools)
+        : lowerPrice(order, fall, tools.digits);
+    }
+  }
+
+  const excess = -unbilled(order, others, records.user, total);
+  if (excess > 0 && total > (draft.existing?.total ?? 0)) {
+    const rises = await ask({ about: 'over', amount: excess });
+    if (rises === null) return null;
+    if (rises) {
+      order = mirrorsOrder
+        ? replacePrice(order, pricing, tools)
+        : raisePrice(order, 'Addition', excess, tools);
+    }
+  }
+  return order;
+}

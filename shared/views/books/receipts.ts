@@ -1,0 +1,64 @@
+import { datedIn, type DayRange } from '../../helpers/dates/period';
+import { compareText } from '../../helpers/dates/day';
+import { taxShare } from '../../rules/documents/documentTotal';
+import type { RowsOf } from '../../rules/documents/invoiceDues';
+import { sortByDay } from '../../helpers/sortByDay';
+import type { Milli } from '../../helpers/money/amount';
+import { amountPaid } from '../../rules/payments/rowFigures';
+import type { BillingDocument, Payment } from '../../model/records/types';
+
+/** A row that moved cash or used held money, with the tax that it carries. */
+export interface Receipt {
+  row: Payment;
+  invoice: BillingDocument | undefined;
+  tax: Milli;
+}
+
+export interface InvoiceLookup {
+  invoiceOf: (id: string) => BillingDocument | undefined;
+  rowsOf: RowsOf;
+}
+
+const inPayingOrder = (a: Payment, b: Payment): number =>
+  compareText(a.date, b.date) ||
+  compareText(a.createdAt, b.createdAt) ||
+  compareText(a.id, b.id);
+
+/** Each row takes what it adds to the tax in all that is paid so far, so the rows of a paid invoice carry its tax exactly. */
+function taxByRow(
+  invoice: BillingDocument,
+  rows: readonly Payment[],
+  digits: number,
+): [string, Milli][] {
+  let paid = 0;
+  let taxSoFar = 0;
+  return [...rows].sort(inPayingOrder).map((row) => {
+    const before = taxSoFar;
+    paid += amountPaid(row);
+    const share = taxShare(invoice, Math.abs(paid), digits);
+    taxSoFar = paid < 0 ? 0 - share : share;
+    return [row.id, taxSoFar - before];
+  });
+}
+
+/** The money of a range, oldest first. Held money carries no tax until the day that it is used, and a tip none at all. */
+export function receiptsIn(
+  payments: readonly Payment[],
+  range: DayRange,
+  { invoiceOf, rowsOf }: InvoiceLookup,
+  digits: number,
+): Receipt[] {
+  const taxes = new Map<string, Milli>();
+  const rows = datedIn(payments, range).filter(
+    ({ kind, undated }) => kind !== 'credit' && !undated,
+  );
+  return sortByDay(rows, ({ date }) => date, inPayingOrder).map((row) => {
+    const invoice = row.documentId ? invoiceOf(row.documentId) : undefined;
+    if (invoice?.tax && !taxes.has(row.id)) {
+      for (const [id, tax] of taxByRow(invoice, rowsOf(invoice.id), digits)) {
+        taxes.set(id, tax);
+      }
+    }
+    return { row, invoice, tax: taxes.get(row.id) ?? 0 };
+  });
+}

@@ -1,0 +1,117 @@
+import { expect, test } from 'vitest';
+import type { Period } from '../history/customerStatement';
+import { paperText } from '../../testing/paperText';
+import { TestStudio, TODAY } from '../../testing/TestStudio';
+import { documentPaper } from './documentPaper';
+import { receiptPaper } from './receiptPaper';
+import { safeFileName } from './safeFileName';
+import { statementPaper } from './statementPaper';
+
+function papersOf(studio: TestStudio, id: string, period: Period = {}) {
+  const context = { user: studio.user, locale: 'en-US', today: TODAY };
+  const document = studio.read('documents', id);
+  const customer = studio.read('customers', document.customerId);
+  const rows = studio.rows('payments');
+  return {
+    document: documentPaper(context, document, rows),
+    receipts: rows.map((row) =>
+      receiptPaper(context, customer, [row], studio.records()),
+    ),
+    statement: statementPaper(context, customer, studio.records(), period),
+  };
+}
+
+async function changedWedding() {
+  const studio = new TestStudio();
+  await studio.settings({ paymentInstructions: 'Account 123' });
+  const invoice = await studio.sent(3000, { discount: 300, taxRate: 20 });
+  await studio.pay(invoice, 1000, { date: '2027-03-02' });
+  await studio.pay(invoice, 400, { kind: 'refund', credited: true });
+  await studio.pay(invoice, 240, { kind: 'credit' });
+  return { studio, id: invoice.id };
+}
+
+test('an invoice adds up from its lines to the amount due', async () => {
+  const { studio, id } = await changedWedding();
+  expect(paperText(papersOf(studio, id).document)).toContain(
+    'Subtotal $3,000.00 Discount -$300.00 Tax at 20% $540.00 Total $3,240.00 ' +
+      'Less payment, 2 Mar 2027 $1,000.00 Plus refund, 15 Mar 2027 $400.00 Less credit, 15 Mar 2027 $400.00 ' +
+      'Less credit, 15 Mar 2027 $240.00 Amount due $2,000.00 How to pay Account 123',
+  );
+});
+
+test('a receipt says which way the money went', async () => {
+  const { studio, id } = await changedWedding();
+  const [payment, refund, credit] = papersOf(studio, id).receipts.map(
+    paperText,
+  );
+  expect(payment).toContain('Received with thanks $1,000.00');
+  expect(payment).toContain('Left on this invoice $2,000.00');
+  expect(refund).toContain('Amount refunded $400.00');
+  expect(credit).toContain('Amount credited $240.00');
+  expect(credit).toContain(
+    'Before tax $200.00 Tax at 20% $40.00 Total credited $240.00',
+  );
+  expect(credit).toContain('Invoice Number pending of 1 Mar 2027');
+  expect(credit).not.toContain('Bank transfer');
+});
+
+test('a statement adds up from its opening balance, also with no entries', async () => {
+  const { studio, id } = await changedWedding();
+  expect(
+    paperText(papersOf(studio, id, { from: '2027-03-02' }).statement),
+  ).toContain(
+    'Brought forward $3,240.00 Billed -$640.00 Less paid $600.00 Closing balance $2,000.00',
+  );
+  expect(
+    paperText(papersOf(studio, id, { from: '2027-04-01' }).statement),
+  ).toContain('No invoices or payments in this period. $2,000.00');
+});
+
+test('a void invoice says so and asks for nothing, and a draft has no mark', async () => {
+  const studio = new TestStudio();
+  await studio.settings({ paymentInstructions: 'Account 123' });
+  const { id } = await studio.draft(100);
+  expect(paperText(papersOf(studio, id).document)).not.toMatch(/draft|void/i);
+
+  await studio.update('documents', id, { status: 'void' });
+  const text = paperText(papersOf(studio, id).document);
+  expect(text).toMatch(/Void .* Amount due \$0\.00/);
+  expect(text).not.toContain('Account 123');
+});
+
+test('typed text stays text, and nothing private is printed', async () => {
+  const typed = '</title><i>{{kind}}';
+  const studio = new TestStudio();
+  await studio.settings({
+    businessName: typed,
+    businessAddress: typed,
+    businessPhone: typed,
+    taxId: typed,
+    paymentInstructions: typed,
+  });
+  const { id: customerId } = await studio.create('customers', {
+    name: typed,
+    address: typed,
+    notes: 'SECRET',
+  });
+  const lines = [
+    { description: typed, qty: 1, unitPrice: 100, unitCost: '77.77' },
+  ];
+  await studio.order({ title: typed, notes: 'SECRET', lines });
+  await studio.create('notes', { customerId, date: TODAY, text: 'SECRET' });
+  const invoice = await studio.sent(0, { lines, notes: typed });
+  await studio.pay(invoice, 10, { reference: typed });
+
+  for (const { html } of Object.values(papersOf(studio, invoice.id)).flat()) {
+    expect(html).toContain('&lt;i&gt;{{kind}}');
+    expect(html).not.toMatch(/<i>|SECRET|77\.77|owner@example/);
+  }
+});
+
+test('a file name keeps its letters, and loses what a path gives a meaning to', () => {
+  expect(safeFileName('Invoice INV-1, ../Zoë O’Neil: 山田 #1 😀?')).toBe(
+    'Invoice-INV-1-Zoë-ONeil-山田-1',
+  );
+  expect(safeFileName('山'.repeat(200))).toHaveLength(60);
+});

@@ -1,0 +1,116 @@
+import { formatDay } from '../../helpers/dates/formatDate';
+import type { MoneyRecords } from '../../rules/standing/customerFigures';
+import {
+  customerStatement,
+  type Period,
+  type StatementScope,
+} from '../history/customerStatement';
+import {
+  statementStanding,
+  type StandingLine,
+} from '../history/statementStanding';
+import { sumBy, type Milli } from '../../helpers/money/amount';
+import { moneyFormatter } from '../../helpers/money/formatMoney';
+import type { Customer } from '../../model/records/types';
+import type { Paper, PaperContext } from './Paper';
+import type { Labelled, PaperRow } from './PaperContent';
+import { howToPay, titleForClient } from './paperWords';
+import { renderPaper } from './renderPaper';
+import { statementLines } from './statementLines';
+
+function describePeriod({ from, to }: Period): string {
+  if (from && to) return `${formatDay(from)} to ${formatDay(to)}`;
+  if (from) return `From ${formatDay(from)}`;
+  return to ? `Up to ${formatDay(to)}` : 'All time';
+}
+
+/** `records` are the customer's. */
+export function statementPaper(
+  { user, locale, today }: PaperContext,
+  customer: Customer,
+  records: MoneyRecords,
+  scope: StatementScope,
+): Paper {
+  const money = moneyFormatter(user.currency, locale);
+  const unlessZero = (amount: Milli): string => (amount ? money(amount) : '');
+  const asBalance = (amount: Milli): string =>
+    amount < 0 ? `${money(-amount)} CR` : money(amount);
+  const labelled = ({ label, amount }: StandingLine): Labelled => ({
+    label,
+    value: money(amount),
+  });
+
+  const statement = customerStatement(records, scope, user);
+  const { opening, closing } = statement;
+  const { parts, left, result, apart } = statementStanding(
+    statement,
+    scope,
+    today,
+  );
+  const lines = statementLines(statement.entries, records.payments, money);
+  const rows: PaperRow[] = lines.map((line) => ({
+    cells: [
+      formatDay(line.date),
+      line.text,
+      unlessZero(line.billed),
+      unlessZero(line.paid),
+      asBalance(line.balance),
+    ],
+    detail: line.detail,
+  }));
+  const balanceRow = (date: string, text: string): PaperRow => ({
+    cells: [date, text, '', '', asBalance(opening)],
+  });
+  if (rows.length === 0) {
+    rows.push(balanceRow('', 'No invoices or payments in this period.'));
+  }
+  if (scope.from) {
+    rows.unshift(balanceRow(formatDay(scope.from), 'Brought forward'));
+  }
+  const closingSum = { label: 'Closing balance', value: asBalance(closing) };
+  // A period that has ended is about its own balance, and says apart how things stand today.
+  const hasEnded = scope.to !== undefined && scope.to < today;
+  const order = records.orders.find(({ id }) => id === scope.orderId);
+
+  return renderPaper(user, {
+    kind: 'Statement',
+    reference: formatDay(today),
+    recipientLabel: 'Prepared for',
+    recipient: { name: customer.name, address: customer.address },
+    facts: [
+      {
+        label: 'For',
+        value: order ? titleForClient(order, records.documents) : '',
+      },
+      { label: 'Period', value: describePeriod(scope) },
+    ],
+    headline: hasEnded ? closingSum : labelled(result),
+    table: {
+      columns: [
+        { heading: 'Date', style: 'date' },
+        { heading: 'Details', style: 'text' },
+        { heading: 'Billed', style: 'figure' },
+        { heading: 'Paid', style: 'figure' },
+        { heading: 'Balance', style: 'figure' },
+      ],
+      rows,
+    },
+    sums: [
+      { label: 'Brought forward', value: scope.from ? asBalance(opening) : '' },
+      { label: 'Billed', value: money(sumBy(lines, ({ billed }) => billed)) },
+      { label: 'Less paid', value: money(sumBy(lines, ({ paid }) => paid)) },
+      { ...closingSum, strong: true },
+    ],
+    panels: [
+      {
+        heading: `As of ${formatDay(today)}`,
+        sums: [
+          ...parts.map(labelled),
+          { ...labelled(result), strong: true },
+          ...apart.map(labelled),
+        ],
+      },
+    ],
+    remarks: [howToPay(user, left)],
+  });
+}

@@ -1,0 +1,149 @@
+import type { Person } from '../../rules/people/findDuplicates';
+import {
+  numberMatcher,
+  type PhoneNumber,
+} from '../../rules/people/phoneNumbers';
+import { joinDetails } from '../../helpers/joinDetails';
+import { foldText, searchWords } from '../../helpers/foldText';
+import { CLUE_BREAK, type PersonKey, type SearchKey } from './SearchKey';
+
+/** A shorter text is in nearly everyone's records, and is not worth reading them for. */
+const RECORDS_FROM_LENGTH = 3;
+// Banks drop or swap these, so that INV-2027-0042 arrives as INV20270042.
+const SEPARATOR = '[-/._ ]';
+
+interface Word {
+  text: string;
+  asNumber: ((number: PhoneNumber) => boolean) | null;
+  /** Set for what may be a document's number or a reference. */
+  asCode: RegExp | null;
+}
+
+function codePattern(word: string): RegExp | null {
+  if (!/\d/.test(word)) return null;
+  const code = word.replace(/^#/, '').replace(new RegExp(SEPARATOR, 'g'), '');
+  // A few digits by themselves would fit across the parts of unrelated numbers.
+  const isCode = /^[a-z\d]{1,40}$/.test(code) && !/^\d{1,6}$/.test(word);
+  return isCode ? new RegExp([...code].join(`${SEPARATOR}?`)) : null;
+}
+
+const isInPerson = ({ text, asNumber }: Word, person: PersonKey): boolean =>
+  person.text.includes(text) ||
+  (asNumber !== null && person.numbers.some(asNumber));
+
+// These run for every customer at each keystroke, so they are plain loops that make no closures.
+
+function areInText(words: Word[], folded: string): boolean {
+  for (const { text, asCode } of words) {
+    if (!(asCode ? asCode.test(folded) : folded.includes(text))) return false;
+  }
+  return true;
+}
+
+function areInPerson(words: Word[], person: PersonKey): boolean {
+  for (const word of words) if (!isInPerson(word, person)) return false;
+  return true;
+}
+
+const areInOneClue = (words: Word[], clues: string): boolean =>
+  clues.split(CLUE_BREAK).some((clue) => areInText(words, clue));
+
+/**
+ * One text typed into the Customers box. Its words may come in any order. Those that are not in
+ * the customer's own details must all be in one contact, or in one clue from their records.
+ */
+export class CustomerSearch {
+  private readonly words: Word[];
+  private readonly asNumber: Word['asNumber'];
+  private readonly readsRecords: boolean;
+  /** A word that any match must have just as it was typed. */
+  private readonly plainWord: string | undefined;
+
+  constructor(query: string) {
+    const folded = foldText(query).trim();
+    this.asNumber = numberMatcher(folded);
+    this.readsRecords = folded.length >= RECORDS_FROM_LENGTH;
+    this.words = searchWords(query).map((text) => ({
+      text,
+      // The groups of one number count only together.
+      asNumber: this.asNumber ? null : numberMatcher(text),
+      asCode: codePattern(text),
+    }));
+    this.plainWord = this.asNumber
+      ? undefined
+      : this.words.find(({ asNumber, asCode }) => !asNumber && !asCode)?.text;
+  }
+
+  /** `directly` is by the customer's own name, phone or e-mail. */
+  finds(key: SearchKey): 'directly' | 'indirectly' | null {
+    if (this.plainWord !== undefined && key.lacks(this.plainWord)) return null;
+    if (this.fits(key.own, this.words)) return 'directly';
+    return this.findsIndirectly(key) ? 'indirectly' : null;
+  }
+
+  /** By a contact, or by something in their records. */
+  private findsIndirectly(key: SearchKey): boolean {
+    const words = this.wordsBeyond(key.own);
+    for (const contact of key.contacts)
+      if (this.fits(contact, words)) return true;
+    if (!this.readsRecords) return false;
+    const clues = key.clueText();
+    return (
+      areInText(words, clues) &&
+      (words.length === 1 || areInOneClue(words, clues))
+    );
+  }
+
+  /** What a customer was found by. Nothing, where their name says it. */
+  reasonFor(key: SearchKey): string | undefined {
+    const { customer, own, contacts } = key;
+    if (this.fits(own, this.words)) {
+      return this.detailBeyondName(own, customer, this.words);
+    }
+    const words = this.wordsBeyond(own);
+    const at = contacts.findIndex((contact) => this.fits(contact, words));
+    const [contact, contactKey] = [customer.contacts[at], contacts[at]];
+    if (contact && contactKey) {
+      return joinDetails(
+        `${contact.role ?? 'Contact'}: ${contact.name}`,
+        this.detailBeyondName(contactKey, contact, words),
+      );
+    }
+    return key
+      .allClues()
+      .find(([, text]) => areInText(words, foldText(text)))
+      ?.join(': ')
+      .replace(/\s*\n\s*/g, ', ');
+  }
+
+  private fits(person: PersonKey, words: Word[]): boolean {
+    return (
+      (this.asNumber !== null && person.numbers.some(this.asNumber)) ||
+      areInPerson(words, person)
+    );
+  }
+
+  private wordsBeyond(own: PersonKey): Word[] {
+    const { words } = this;
+    return words.length === 1
+      ? words
+      : words.filter((word) => !isInPerson(word, own));
+  }
+
+  private detailBeyondName(
+    key: PersonKey,
+    { name, phone, email }: Person,
+    words: Word[],
+  ): string | undefined {
+    const beyond = words.filter(({ text }) => !foldText(name).includes(text));
+    const isPhone = [
+      this.asNumber,
+      ...beyond.map((each) => each.asNumber),
+    ].some((asNumber) => asNumber && key.numbers.some(asNumber));
+    if (isPhone) return `Phone: ${phone}`;
+    const isEmail = beyond.some(({ text }) =>
+      foldText(email ?? '').includes(text),
+    );
+    return isEmail ? `E-mail: ${email}` : undefined;
+  }
+}

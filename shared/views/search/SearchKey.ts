@@ -1,0 +1,92 @@
+import type { MoneyRecords } from '../../rules/standing/customerFigures';
+import type { Person } from '../../rules/people/findDuplicates';
+import { numbersIn, type PhoneNumber } from '../../rules/people/phoneNumbers';
+import type { Customer } from '../../model/records/types';
+import { foldText } from '../../helpers/foldText';
+import { recordClues, type Clue } from './recordClues';
+
+/** Between two clues. It is a plain character, which `foldText` passes over quickly. */
+export const CLUE_BREAK = '|';
+
+const foldClues = (clues: Clue[]): string =>
+  foldText(
+    clues.map(([, text]) => text.replaceAll(CLUE_BREAK, ' ')).join(CLUE_BREAK),
+  );
+
+/** A sentence at a time, so that a row can quote the one that matched. */
+const pinnedClues = ({ notes }: Customer): Clue[] =>
+  notes
+    .split(/\n|\.\s/)
+    .filter(Boolean)
+    .map((text) => ['Pinned note', text]);
+
+/** A customer or a contact, prepared for searching. */
+export class PersonKey {
+  readonly text: string;
+  private readonly phone: string | null;
+  private read: PhoneNumber[] | undefined;
+
+  constructor({ name, phone, email }: Person, role?: string | null) {
+    this.text = foldText(`${name} ${email ?? ''} ${role ?? ''}`);
+    this.phone = phone;
+  }
+
+  get numbers(): PhoneNumber[] {
+    return (this.read ??= numbersIn(this.phone));
+  }
+}
+
+/** All that finds one customer. Each part is prepared when a search first needs it, and then kept. */
+export class SearchKey {
+  readonly customer: Customer;
+  readonly own: PersonKey;
+  readonly contacts: PersonKey[];
+  private readonly records: () => MoneyRecords;
+  private recordText: string | undefined;
+  /** The people's texts and then the clues. It is unset until the records have been read. */
+  private whole: string | undefined;
+  private cluesAt = 0;
+
+  constructor(customer: Customer, records: () => MoneyRecords) {
+    this.customer = customer;
+    this.own = new PersonKey(customer);
+    this.contacts = customer.contacts.map(
+      (contact) => new PersonKey(contact, contact.role),
+    );
+    this.records = records;
+  }
+
+  /** The key of the same customer with other details. Their records need not be read again. */
+  editedTo(customer: Customer): SearchKey {
+    const key = new SearchKey(customer, this.records);
+    key.recordText = this.recordText;
+    return key;
+  }
+
+  allClues(): Clue[] {
+    return recordClues(this.records()).concat(pinnedClues(this.customer));
+  }
+
+  /** Every clue in one folded text, which is much quicker to look through than a list. */
+  clueText(): string {
+    if (this.whole === undefined) {
+      const people = [this.own, ...this.contacts].map(({ text }) => text);
+      this.recordText ??= foldClues(recordClues(this.records()));
+      const clues =
+        this.recordText + CLUE_BREAK + foldClues(pinnedClues(this.customer));
+      this.whole = [...people, clues].join(CLUE_BREAK);
+      this.cluesAt = this.whole.length - clues.length;
+    }
+    return this.whole.slice(this.cluesAt);
+  }
+
+  /** True where it is known that nothing here has `word`. One look rules out most customers. */
+  lacks(word: string): boolean {
+    return this.whole !== undefined && !this.whole.includes(word);
+  }
+
+  recordsChanged(): void {
+    this.recordText = undefined;
+    this.whole = undefined;
+  }
+}
