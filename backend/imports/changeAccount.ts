@@ -2,9 +2,8 @@ import { Refusal } from '@pbm/shared/helpers/errors/Refusal';
 import type { Change } from '@pbm/shared/model/requests/write';
 import type { Owner } from '../db/models/users';
 import { AccountRecords } from '../records/AccountRecords';
-import { commitPieces, cutIntoPieces } from '../records/pieces';
 import {
-  settledOwner,
+  withOwnerSnapshot,
   withOwnerLock,
   type LockedAccount,
 } from '../records/withOwner';
@@ -42,23 +41,22 @@ export async function changeAccount<T>(
   workOut: (owner: Owner) => Promise<AccountChange<T>>,
 ): Promise<T> {
   for (let tries = 0; tries < TRIES; tries++) {
-    const seen = await settledOwner(services, ownerId);
+    const seen = await withOwnerSnapshot(services, ownerId, ({ owner }) =>
+      Promise.resolve(owner),
+    );
     const { changes, alongside, result } = await workOut(seen);
     if (changes.length === 0 && !alongside) return result;
-    const pieces = await cutIntoPieces(changes);
     const isDecided = await withOwnerLock(
       services,
       ownerId,
       async (account) => {
         if (account.owner.sequence !== seen.sequence) return false;
         await alongside?.(account);
-        await commitPieces(account, pieces);
+        await account.commit(changes);
         return true;
       },
     );
     if (!isDecided) continue;
-    // Opening the account stores the remaining pieces.
-    await settledOwner(services, ownerId);
     return result;
   }
   throw new Refusal('too_often');

@@ -8,7 +8,6 @@ import { desc, eq } from 'drizzle-orm';
 import { Router } from 'express';
 import { ownerOf } from '../auth/requireSignIn';
 import { imports } from '../db/models/imports';
-import { progressOfPieces } from '../records/pieces';
 import { present } from '../routes/present';
 import type { Services } from '../Services';
 import { ReaderProcess } from './ReaderProcess';
@@ -62,7 +61,7 @@ export function importRoutes(services: Services): Router {
         undo: 'whole',
         ...totals,
       })),
-      progress: await progressOfPieces(db, owner.id),
+      progress: null,
     };
     response.json(
       present(owner, list, { items: SUMMARY_DECIMALS, progress: 'count' }),
