@@ -45,7 +45,28 @@ export interface WriteContext {
   newId: () => string;
   /** When each path of the written record was last edited. Only the backend knows. Left out, the write is the later. */
   editTimes?: EditTimes;
+  /** Set by the importer alone. It is no part of a `Write`, so no phone or script can send it. */
+  imported?: ImportPermit;
 }
+
+/**
+ * The fields that only an import may give a record. With a permit, an invoice may also lack an
+ * order, be due before its issue, be deleted once sent, and take refunded money while it is void.
+ */
+export type ImportPermit = { importId?: string | null } & Partial<
+  | Pick<RecordOf['customers'], 'deletedAt'>
+  | Pick<RecordOf['orders'], 'status'>
+  | Pick<RecordOf['payments'], 'undated'>
+  | Pick<
+      RecordOf['documents'],
+      | 'customerId'
+      | 'number'
+      | 'orderTitle'
+      | 'status'
+      | 'sentAt'
+      | 'broughtForward'
+    >
+>;
 
 /** A record's new state. Null removes it. */
 export type Change = {
