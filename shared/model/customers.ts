@@ -20,6 +20,8 @@ export const customers = {
     phone: field.textOrNull(field.shortText),
     email: field.textOrNull(field.email),
     address: field.textOrNull(field.longText),
+    /** A company's tax number, which its new invoices and quotations bear. */
+    taxId: field.textOrNull(field.shortText),
     notes: { ...field.longText, default: '' },
     contacts: { ...contacts, default: [] },
     /** Set while the customer is hidden, and once they are merged. */

@@ -11,6 +11,7 @@ const LABELS: Partial<Record<string, string>> = {
   startsAt: 'Starts',
   endsAt: 'Ends',
   email: 'E-mail',
+  taxId: 'Tax number',
   deletedAt: 'Hidden',
   assignedLineIds: 'Lines covered',
 };

@@ -6,6 +6,7 @@ import { useGoBack } from '@/hooks/useGoBack';
 import { useRecordForm } from '@/hooks/useRecordForm';
 import { useSession } from '@/hooks/useSession';
 import type { Studio } from '@/sync/Studio';
+import { Fold } from '../forms/Fold';
 import { FormScreen } from '../forms/FormScreen';
 import { TextField } from '../forms/TextField';
 import { MissingRecord } from '../ui/MissingRecord';
@@ -40,6 +41,7 @@ function CustomerForm({
       phone: customer?.phone ?? '',
       email: customer?.email ?? '',
       address: customer?.address ?? '',
+      taxId: customer?.taxId ?? '',
       notes: customer?.notes ?? '',
       contacts: customer?.contacts.map(contactAsTyped) ?? [],
     },
@@ -56,7 +58,16 @@ function CustomerForm({
         hint="Pinned above their dated notes. Only you see them."
         multiline
       />
-      <ContactsEditor />
+      <Fold label="Contacts and tax number" names={['contacts', 'taxId']}>
+        <TextField
+          name="taxId"
+          label="Tax number"
+          hint="For a company. It is printed on their new invoices."
+          autoCapitalize="characters"
+          autoCorrect={false}
+        />
+        <ContactsEditor />
+      </Fold>
     </FormScreen>
   );
 }
