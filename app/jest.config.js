@@ -22,7 +22,7 @@ const project = ({ watchPlugins: _, ...preset }) => ({
     '^axios$': require.resolve('axios'),
   },
   transformIgnorePatterns: [
-    '/node_modules/(?!(react-native|@react-native|expo|@expo|@sentry|@gorhom|@shopify|standard-navigation|gifted-charts-core|dinero.js|uuid|country-to-currency))',
+    '/node_modules/(?!(react-native|@react-native|expo|@expo|@sentry|@gorhom|@shopify|standard-navigation|gifted-charts-core|dinero.js|uuid|image-dimensions|ibantools|country-to-currency))',
     '/node_modules/react-native-reanimated/plugin/',
     '/node_modules/@react-native/babel-preset/',
   ],

@@ -3,6 +3,7 @@ import { LIMITS } from '../helpers/limits';
 import { isCurrency } from '../helpers/money/currency';
 import { THEMES } from './records/kinds';
 import * as check from '../helpers/input/fields';
+import * as pay from '../helpers/input/payDetails';
 import type { Model } from './Field';
 import * as field from './fieldTypes';
 
@@ -46,6 +47,16 @@ export const account = {
     businessPhone: { ...field.shortText, default: '' },
     businessEmail: { ...field.email, default: '' },
     taxId: { ...field.shortText, default: '' },
+    /** Such as Tax invoice. While it is empty, an invoice is headed Invoice. */
+    invoiceHeading: { ...field.shortText, default: '' },
+    /** A new document takes these as its own terms. */
+    invoiceTerms: { ...field.longText, default: '' },
+    quotationTerms: { ...field.longText, default: '' },
+    /** `{amount}` and `{number}` in it are filled in for each invoice. */
+    payLink: { ...field.fieldOf('text', pay.payLink), default: '' },
+    iban: { ...field.fieldOf('text', pay.iban), default: '' },
+    bic: { ...field.fieldOf('text', pay.bic), default: '' },
+    upiId: { ...field.fieldOf('text', pay.upiId), default: '' },
     paymentInstructions: { ...field.longText, default: '' },
     currency: { ...currency, default: 'USD' },
     currencyConfirmed: { ...field.flag, default: false, setBy: 'rules' },

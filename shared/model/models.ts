@@ -7,6 +7,7 @@ import { customers } from './customers';
 import { documents } from './documents';
 import { expenses } from './expenses';
 import type { Fields } from './Field';
+import { logos } from './logos';
 import { notes } from './notes';
 import { orders } from './orders';
 import { packages } from './packages';
@@ -25,6 +26,7 @@ export const RESOURCE_MODELS = {
   payments,
   albums,
   'share-links': shareLinks,
+  logos,
   clashes,
   activity,
 };

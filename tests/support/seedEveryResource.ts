@@ -2,6 +2,7 @@ import type { Resource } from '@pbm/shared/model/records/resources';
 import { withOwnerLock } from '../../backend/records/withOwner';
 import type { Services } from '../../backend/Services';
 import { ISSUE_DATE, linesOf, paymentBody, type ApiClient } from './ApiClient';
+import { TINY_LOGO } from './tinyLogo';
 
 export type Seeded = Record<
   Resource,
@@ -109,5 +110,6 @@ export async function seedEveryResource(
     payments,
     albums,
     'share-links': links,
+    logos: await make('logos', { image: TINY_LOGO }),
   };
 }

@@ -29,6 +29,7 @@ export const orders = tableOf('orders');
 export const notes = tableOf('notes');
 export const expenses = tableOf('expenses');
 export const payments = tableOf('payments');
+export const logos = tableOf('logos');
 export const clashes = tableOf('clashes');
 export const activity = tableOf('activity');
 

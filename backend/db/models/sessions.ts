@@ -14,6 +14,8 @@ export const sessions = pgTable(
     lastSeenAt: instant().notNull(),
     /** When it showed a code from the mailbox or the terminal. Null if another device let it in. */
     provedAt: instant(),
+    /** The sign-in whose spare code let this one in, and all that let that one in. */
+    cameFrom: uuid().array().notNull().default([]),
   },
   (table) => [index().on(table.ownerId)],
 );
