@@ -43,8 +43,11 @@ export const newLine = (
 export const isDeletedDocument = ({ kind, subject }: ChangeLine): boolean =>
   kind === 'deleted' && (subject === 'invoice' || subject === 'quotation');
 
-/** What stays of a line once its customer is deleted: a document's number and date, and nothing that tells of them. */
+/** What stays of a line once its customer is deleted: a document's number and date, an order's last status, and nothing that tells of them. */
 export const withoutCustomer = (line: ChangeLine): ChangeLine | null =>
-  isDeletedDocument(line)
+  isDeletedDocument(line) ||
+  (line.kind === 'deleted' &&
+    line.subject === 'order' &&
+    line.differences.length > 0)
     ? { ...line, customerId: null, orderId: null, name: null, amount: null }
     : null;

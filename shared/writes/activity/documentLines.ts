@@ -5,6 +5,7 @@ import type { BillingDocument, DocumentLine } from '../../model/records/types';
 import type { RecordSource } from '../../model/requests/write';
 import type { Difference, LineFacts } from './ChangeLine';
 import { differenceOf, pairItems, type Pair } from './differences';
+import { lastStatusOf } from './lastStatus';
 import { amountText, documentSubject } from './subjects';
 
 type Money = (amount: Milli) => string;
@@ -110,7 +111,10 @@ export function documentLines(
 ): LineFacts[] {
   const subject = documentSubject(source, after ?? before);
   // A draft gets its number from the backend, which then makes the line.
-  if (!after) return before.number ? [{ ...subject, kind: 'deleted' }] : [];
+  if (!after)
+    return before.number
+      ? [{ ...subject, kind: 'deleted', differences: lastStatusOf(before) }]
+      : [];
 
   const versions: Versions = [before, after];
   const statuses = versions.map(({ status }) => DOCUMENT_STATUS_LABELS[status]);

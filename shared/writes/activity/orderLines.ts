@@ -5,6 +5,7 @@ import type { Order, OrderEvent } from '../../model/records/types';
 import type { RecordSource } from '../../model/requests/write';
 import type { Difference, LineFacts } from './ChangeLine';
 import { differenceOf, pairItems, type Pair } from './differences';
+import { lastStatusOf } from './lastStatus';
 import { amountText, orderSubject } from './subjects';
 
 type Versions = [before: Order, after: Order];
@@ -76,13 +77,19 @@ async function handoverLines(
   ];
 }
 
+export const deletedOrderLine = (order: Order): LineFacts => ({
+  ...orderSubject(order),
+  kind: 'deleted',
+  differences: lastStatusOf(order),
+});
+
 /** The lines that a write to an order leaves: its status and price, its shoots, and its customer. */
 export async function orderLines(
   source: RecordSource,
   before: Order,
   after: Order | null,
 ): Promise<LineFacts[]> {
-  if (!after) return [{ ...orderSubject(before), kind: 'deleted' }];
+  if (!after) return [deletedOrderLine(before)];
 
   const versions: Versions = [before, after];
   const statuses = versions.map(({ status }) => ORDER_STATUS_LABELS[status]);

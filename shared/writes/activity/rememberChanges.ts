@@ -12,7 +12,7 @@ import {
 } from './ChangeLine';
 import { documentLines } from './documentLines';
 import { lostValueLine } from './lostValueLine';
-import { orderLines } from './orderLines';
+import { deletedOrderLine, orderLines } from './orderLines';
 import { paymentLines } from './paymentLines';
 import { customerSubject } from './subjects';
 
@@ -72,8 +72,10 @@ function lineOf(
 async function keepNumbers(plan: WritePlan, write: Write): Promise<void> {
   const { source, outcome } = plan;
   const documents = await source.list('documents', 'customerId', write.id);
+  const orders = await source.list('orders', 'customerId', write.id);
   const kept = documents
     .flatMap((document) => documentLines(source, document, null))
+    .concat(orders.map(deletedOrderLine))
     .map((facts) => lineOf(plan, write, facts))
     .concat(await source.list('activity', 'customerId', write.id))
     .flatMap((line) => withoutCustomer(line) ?? []);
