@@ -13,7 +13,8 @@ async function requireOpenInvoice(
 ): Promise<BillingDocument> {
   const invoice = await plan.require('documents', documentId, 'documentId');
   if (invoice.kind !== 'invoice') throw new Refusal('not_an_invoice');
-  if (invoice.status === 'void') throw new Refusal('document_void');
+  if (invoice.status === 'void' && !plan.context.imported)
+    throw new Refusal('document_void');
   return invoice;
 }
 

@@ -122,10 +122,11 @@ async function planRecordWrite<R extends Resource>(
 ): Promise<void> {
   const rules: ResourceRules<R> = RULES[resource];
   const { id, updatedAt } = write;
+  const { imported } = plan.context;
 
   if (write.op === 'create') {
     const input = parseBody(plan, CREATE_BODIES[resource], write);
-    const base = { id, createdAt: updatedAt, updatedAt };
+    const base = { id, createdAt: updatedAt, updatedAt, ...imported };
     const values: object = { ...DEFAULTS[resource], ...input, ...base };
     return rules.create(plan, values as CreateInput<R>);
   }
@@ -136,7 +137,11 @@ async function planRecordWrite<R extends Resource>(
   checkFixedFields(write, current);
   const patch = await standingPatch(plan, resource, write, current);
   if (!patch) return;
-  const edited = { ...current, updatedAt: later(current.updatedAt, updatedAt) };
+  const edited = {
+    ...current,
+    ...imported,
+    updatedAt: later(current.updatedAt, updatedAt),
+  };
   await rules.update(plan, edited, patch);
   // A step already taken is no edit. Any other field keeps its new time, even with the same value.
   const onlySteps = Object.keys(patch).every((name) => isStep(write, name));

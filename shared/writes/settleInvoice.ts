@@ -48,7 +48,9 @@ export function settleInvoice(
 ): BillingDocument {
   const { paid, outstanding } = invoiceBalance(invoice, rows);
   if (paid < 0 || outstanding < 0) throw explain(plan, invoice, rows, cause);
-  if (invoice.status === 'void' && paid > 0) {
+  // An import writes a void invoice's payments before their refunds.
+  const awaitsRefund = plan.context.imported && cause !== 'invoice';
+  if (invoice.status === 'void' && paid > 0 && !awaitsRefund) {
     const detail = plan.money(paid);
     throw new Refusal('void_needs_refund', { field: 'status', detail });
   }
