@@ -1,7 +1,7 @@
 // Runs under plain Node: the backend cannot load in jest's React Native environment.
-import { startStandIn } from '../../../backend/startStandIn';
+import { startTestBackend } from '../../../tests/support/startTestBackend';
 
-const backend = await startStandIn();
+const backend = await startTestBackend();
 process.on('message', (email: string) =>
   process.send?.(backend.codeFor(email)),
 );

@@ -6,12 +6,13 @@ import {
   type Page,
 } from '@playwright/test';
 import { resolve } from 'node:path';
-import { startStandIn, type StandIn } from '../../../backend/startStandIn';
+import type { StandIn } from '../../../backend/startStandIn';
 import { webDir } from '../../../scripts/paths';
 import {
   signIn as signInOverApi,
   type ApiClient,
 } from '../../support/ApiClient';
+import { startTestBackend } from '../../support/startTestBackend';
 import { BrowserErrors } from './BrowserErrors';
 import { MovableClock } from './MovableClock';
 import { signInOnScreen } from './signInOnScreen';
@@ -44,7 +45,7 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
 
   backend: [
     async ({ backendClock }, use) => {
-      const backend = await startStandIn({
+      const backend = await startTestBackend({
         webDir: resolve(process.env.WEB_DIR ?? webDir),
         clock: backendClock.now,
       });
