@@ -4,7 +4,7 @@ import { CommandError } from './CommandError';
 import { intendedName, SETTING_NAMES } from './readSettings';
 
 // compose.yml reads the same file.
-const KNOWN_NAMES = [...SETTING_NAMES, 'POSTGRES_PASSWORD'];
+const KNOWN_NAMES = [...SETTING_NAMES, 'POSTGRES_PASSWORD', 'DOMAIN'];
 
 // A # ends an unquoted value. Only one with a space on each side is plainly a comment.
 const CUT_BY_HASH = /^[^=]*=\s*(?!["'`\s])(?:[^#]*[^#\s]#|[^#]*#\S)/;

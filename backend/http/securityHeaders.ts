@@ -13,6 +13,8 @@ export function securityHeaders(publicUrl: string): RequestHandler {
         upgradeInsecureRequests: null,
         // The sign-in screen can name another server.
         connectSrc: ['*', 'blob:', 'data:'],
+        // Papers are made into PDFs by WebAssembly.
+        scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
         imgSrc: ["'self'", 'blob:', 'data:'],
         fontSrc: ["'self'", 'data:'],
         frameSrc: ["'self'", 'blob:'],
