@@ -1,6 +1,4 @@
 // The web build runs a module when it is first used. These start listening or loading, which cannot wait.
 import './appUpdate';
-import './browserStorage/readAtLaunch';
-import './pressOnLift.web';
 import './useBackGuard';
 import './useFontsReady';

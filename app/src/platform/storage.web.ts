@@ -1,13 +1,12 @@
 import type { KeyValueStorage, Tabs } from '../sync/KeyValueStorage';
-import { database, NAME, readValues } from './browserStorage/database';
-import { takeReadAtLaunch } from './browserStorage/readAtLaunch';
+import { DATABASE_NAME, withStore } from './indexedDb';
 import type * as Native from './storage';
 
 let ownChannel: BroadcastChannel | undefined;
 
 // A channel does not hear itself, so a tab sends and listens on the same one.
 const channel = (): BroadcastChannel =>
-  (ownChannel ??= new BroadcastChannel(NAME));
+  (ownChannel ??= new BroadcastChannel(DATABASE_NAME));
 
 const tabs: Tabs = {
   // Browsers give locks only to HTTPS and localhost pages.
@@ -25,28 +24,21 @@ const tabs: Tabs = {
 
 export const storage: KeyValueStorage = {
   tabs,
-  keys: async (prefix) =>
-    (await database()).getAllKeys(
-      'values',
-      IDBKeyRange.bound(prefix, `${prefix}\uffff`),
+  keys: (prefix) =>
+    withStore('readonly', (store) =>
+      store.getAllKeys(IDBKeyRange.bound(prefix, `${prefix}\uffff`)),
     ),
-  read: readValues,
-  takeReadAtLaunch,
+  read: (keys) =>
+    withStore('readonly', (store) =>
+      Promise.all(keys.map(async (key) => (await store.get(key)) ?? null)),
+    ),
   async write(key, value) {
-    // By default a browser reports a write as done before it is on the disk.
-    const { store, done } = (await database()).transaction(
-      'values',
-      'readwrite',
-      { durability: 'strict' },
-    );
-    await Promise.all([store.put(value, key), done]);
+    await withStore('readwrite', (store) => store.put(value, key));
   },
   async remove(keys) {
-    const { store, done } = (await database()).transaction(
-      'values',
-      'readwrite',
+    await withStore('readwrite', (store) =>
+      Promise.all(keys.map((key) => store.delete(key))),
     );
-    await Promise.all([...keys.map((key) => store.delete(key)), done]);
   },
 };
 

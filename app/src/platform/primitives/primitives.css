@@ -48,11 +48,6 @@
   outline-offset: -2px;
 }
 
-/* Set by pressOnLift. */
-.press-target[data-by-touch] {
-  outline: none;
-}
-
 @media (hover: hover) {
   :where(.press-target:enabled:hover) {
     border-radius: 10px;

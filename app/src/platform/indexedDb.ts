@@ -1,0 +1,47 @@
+import {
+  openDB,
+  type DBSchema,
+  type IDBPDatabase,
+  type IDBPObjectStore,
+} from 'idb';
+
+export const DATABASE_NAME = 'photographer-business-manager';
+
+interface Schema extends DBSchema {
+  values: { key: string; value: string };
+}
+
+type Job<Mode extends IDBTransactionMode, T> = (
+  store: IDBPObjectStore<Schema, ['values'], 'values', Mode>,
+) => Promise<T>;
+
+let connection: Promise<IDBPDatabase<Schema>> | undefined;
+
+async function attempt<Mode extends IDBTransactionMode, T>(
+  mode: Mode,
+  job: Job<Mode, T>,
+): Promise<T> {
+  const used = (connection ??= openDB<Schema>(DATABASE_NAME, 1, {
+    upgrade: (created) => void created.createObjectStore('values'),
+  }));
+  try {
+    // By default a browser reports a write as done before it is on the disk.
+    const { store, done } = (await used).transaction('values', mode, {
+      durability: 'strict',
+    });
+    return (await Promise.all([job(store), done]))[0];
+  } catch (error) {
+    if (connection === used) connection = undefined;
+    (await used).close();
+    throw error;
+  }
+}
+
+/**
+ * Runs `job` in one transaction, and once more if that fails. WebKit can lose its storage process,
+ * as when an iPhone frees memory, and a connection from before then never works again.
+ */
+export const withStore = <Mode extends IDBTransactionMode, T>(
+  mode: Mode,
+  job: Job<Mode, T>,
+): Promise<T> => attempt(mode, job).catch(() => attempt(mode, job));
