@@ -33,6 +33,7 @@ import { checkDecimals } from '../rules/checkAmounts';
 import { customerRules } from './customerRules';
 import { documentRules } from './documentRules';
 import { expenseRules } from './expenseRules';
+import { logoRules } from './logoRules';
 import { noteRules } from './noteRules';
 import { orderRules } from './orderRules';
 import { paymentRules } from './paymentRules';
@@ -57,6 +58,7 @@ const RULES: { [R in Resource]: ResourceRules<R> } = {
   payments: paymentRules,
   albums: albumRules,
   'share-links': shareLinkRules,
+  logos: logoRules,
   clashes: clashRules,
   activity: activityRules,
 };

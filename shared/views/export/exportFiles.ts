@@ -114,6 +114,7 @@ const LAID_OUT: Resource[] = [
   'documents',
   'payments',
   'share-links',
+  'logos',
 ];
 
 function* allTables(account: WholeAccount): Generator<Table> {
@@ -122,6 +123,8 @@ function* allTables(account: WholeAccount): Generator<Table> {
   yield* tablesOf(account, 'share-links', {
     headings: { token: null, url: null },
   });
+  // A picture is too long for a spreadsheet's cell.
+  yield* tablesOf(account, 'logos', { headings: { image: null } });
   for (const resource of RESOURCES) {
     if (!LAID_OUT.includes(resource)) yield* tablesOf(account, resource);
   }
