@@ -23,7 +23,8 @@ export async function paymentLines(
   before: Payment,
   after: Payment | null,
 ): Promise<LineFacts[]> {
-  const was = await rowSubject(source, before);
+  // The books account for a credit note's number by this name, once the note has gone.
+  const was = { ...(await rowSubject(source, before)), name: before.number };
   if (!after) return [{ ...was, kind: 'deleted' }];
 
   const is = await rowSubject(source, after);
