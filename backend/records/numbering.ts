@@ -1,64 +1,68 @@
+import { invalid } from '@pbm/shared/helpers/errors/Refusal';
 import {
   formatNumber,
   type DocumentNumber,
-  type NextNumbers,
 } from '@pbm/shared/rules/documents/documentNumber';
 import { and, eq, sql } from 'drizzle-orm';
 import type { Database } from '../db/Database';
 import { numberCounters } from '../db/models/numberCounters';
-import { documents } from '../db/models/records';
+import { RECORD_TABLES } from './recordTables';
 
-const target = [
-  numberCounters.ownerId,
-  numberCounters.kind,
-  numberCounters.year,
-];
+const { ownerId: owner, kind, year, serial, skippedTo } = numberCounters;
+const target = [owner, kind, year];
+
+export type Counter = Pick<DocumentNumber, 'kind' | 'year'>;
+export type Numbered = 'documents' | 'payments';
 
 /** Names the counter that a number comes from. */
-export const counterOf = ({ kind, year }: DocumentNumber): string =>
-  kind + year;
+export const counterOf = ({ kind, year }: Counter): string => kind + year;
 
+/** For each counter, the last number that was given out or skipped. */
 export const readCounters = (
   db: Database,
   ownerId: string,
 ): Promise<DocumentNumber[]> =>
-  db.select().from(numberCounters).where(eq(numberCounters.ownerId, ownerId));
+  db
+    .select({
+      kind,
+      year,
+      serial: sql<number>`greatest(${serial}, ${skippedTo})`,
+    })
+    .from(numberCounters)
+    .where(eq(owner, ownerId))
+    .orderBy(kind, year);
 
-/** The ids of the documents that have a number. */
+/** The number that follows all of `taken` on one counter. */
+export function numberAfter(
+  taken: readonly DocumentNumber[],
+  counter: Counter,
+): DocumentNumber {
+  const serials = taken
+    .filter((each) => counterOf(each) === counterOf(counter))
+    .map(({ serial }) => serial);
+  return { ...counter, serial: Math.max(0, ...serials) + 1 };
+}
+
+/** The ids of the records that have a number. */
 export async function holdersOf(
   db: Database,
   ownerId: string,
+  resource: Numbered,
   number: string,
 ): Promise<string[]> {
+  const table = RECORD_TABLES[resource];
   const rows = await db
-    .select({ id: documents.id })
-    .from(documents)
-    .where(and(eq(documents.ownerId, ownerId), eq(documents.number, number)));
+    .select({ id: sql<string>`${table.id}` })
+    .from(table)
+    .where(and(eq(table.ownerId, ownerId), sql`number = ${number}`));
   return rows.map(({ id }) => id);
-}
-
-export async function nextNumbers(
-  db: Database,
-  ownerId: string,
-  year: number,
-): Promise<NextNumbers> {
-  const counters = (await readCounters(db, ownerId)).filter(
-    (each) => each.year === year,
-  );
-  const next = (kind: DocumentNumber['kind']): string =>
-    formatNumber({
-      kind,
-      year,
-      serial: (counters.find((each) => each.kind === kind)?.serial ?? 0) + 1,
-    });
-  return { invoice: next('invoice'), quotation: next('quotation') };
 }
 
 /** Makes sure that none of `numbers` is given out from now on. */
 export async function raiseCounters(
   tx: Database,
   ownerId: string,
-  numbers: readonly DocumentNumber[],
+  numbers: readonly (DocumentNumber & { skippedTo?: number })[],
 ): Promise<void> {
   const highest = new Map(
     numbers
@@ -71,6 +75,30 @@ export async function raiseCounters(
     .values([...highest.values()])
     .onConflictDoUpdate({
       target,
-      set: { serial: sql`greatest(${numberCounters.serial}, excluded.serial)` },
+      set: {
+        serial: sql`greatest(${serial}, excluded.serial)`,
+        skippedTo: sql`greatest(${skippedTo}, excluded."skippedTo")`,
+      },
     });
+}
+
+/** Makes `next` the next number. A skip can be taken back, but not below a number that was given out. Run it in a transaction. */
+export async function setNextNumber(
+  tx: Database,
+  ownerId: string,
+  next: DocumentNumber,
+): Promise<void> {
+  const skip = { skippedTo: next.serial - 1 };
+  const given = await tx
+    .insert(numberCounters)
+    .values({ ...next, ...skip, ownerId, serial: 0 })
+    .onConflictDoUpdate({ target, set: skip })
+    .returning();
+  const lowest = numberAfter(given, next);
+  if (next.serial < lowest.serial) {
+    throw invalid(
+      next.kind,
+      `No number is given out twice. Use ${formatNumber(lowest)} or a higher one.`,
+    );
+  }
 }

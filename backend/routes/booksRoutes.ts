@@ -13,6 +13,7 @@ import { Router } from 'express';
 import { ownerOf } from '../auth/requireSignIn';
 import { readAccount } from '../records/readAccount';
 import type { Services } from '../Services';
+import { numberingRoutes } from './numberingRoutes';
 import { present } from './present';
 import { periodQuery, queryOf, zoneQuery } from './requestInput';
 
@@ -32,7 +33,7 @@ const BOOK_DECIMALS: DecimalsIn<BookTotals> = {
 };
 
 export function booksRoutes(services: Services): Router {
-  const router = Router();
+  const router = Router().use(numberingRoutes(services));
 
   router.get('/reports/books', async (request, response) => {
     const clock = zoneClock(queryOf(request, zoneQuery).timeZone);

@@ -1,4 +1,4 @@
-import { parseNumber } from '@pbm/shared/rules/documents/documentNumber';
+import { formatNumber } from '@pbm/shared/rules/documents/documentNumber';
 import { RESOURCES, type Resource } from '@pbm/shared/model/records/resources';
 import {
   CURSOR_HEADER,
@@ -9,8 +9,8 @@ import { parseInput } from '@pbm/shared/helpers/input/parseInput';
 import { Router } from 'express';
 import { z } from 'zod';
 import { ownerOf } from '../auth/requireSignIn';
-import { nextNumbers, raiseCounters } from '../records/numbering';
-import { withOwnerLock, withOwnerSnapshot } from '../records/withOwner';
+import { readCounters } from '../records/numbering';
+import { withOwnerSnapshot } from '../records/withOwner';
 import type { Services } from '../Services';
 import {
   formatCursor,
@@ -21,30 +21,12 @@ import {
 } from '../sync/cursor';
 import { readChanges } from '../sync/readChanges';
 import { presentRecord, withReplyFields } from './present';
-import { bodyOf, queryOf } from './requestInput';
+import { queryOf } from './requestInput';
 
 const since = z.object({
   updatedSince: z.string('Give one cursor.').optional(),
 });
 const sinceInstant = z.object({ updatedSince: field.instant });
-
-const documentNumber = z
-  .string('This must be text.')
-  .transform((text, context) => {
-    const number = parseNumber(text.trim().toUpperCase());
-    if (!number) context.addIssue('Use a number such as INV-2027-0042.');
-    return number ?? z.NEVER;
-  });
-const inYear = z.object({
-  year: z
-    .string()
-    .regex(/^(19|2\d)\d\d$/, 'Use a year from 1900 to 2999.')
-    .transform(Number)
-    .optional(),
-});
-const seenNumbers = z.object({
-  numbers: field.listOf(documentNumber, 50_000, 'numbers'),
-});
 
 /** A list takes any instant as well as a cursor, and includes what changed at that instant. */
 function listPosition(updatedSince: string | undefined): Sequence {
@@ -79,12 +61,17 @@ export function syncRoutes(services: Services): Router {
     const page =
       updatedSince === formatCursor(arrived)
         ? await readChanges(services.db, arrived, { after: arrived.sequence })
-        : await withOwnerSnapshot(services, arrived.id, async ({ tx, owner }) =>
-            readChanges(tx, owner, {
-              after: updatedSince
-                ? await requireKnownCursor(tx, owner, updatedSince)
-                : 0,
-              countRemaining: !updatedSince,
+        : await withOwnerSnapshot(
+            services,
+            arrived.id,
+            async ({ tx, owner }) => ({
+              ...(await readChanges(tx, owner, {
+                after: updatedSince
+                  ? await requireKnownCursor(tx, owner, updatedSince)
+                  : 0,
+                countRemaining: !updatedSince,
+              })),
+              numbers: (await readCounters(tx, owner.id)).map(formatNumber),
             }),
           );
     const changes = Object.fromEntries(
@@ -109,22 +96,6 @@ export function syncRoutes(services: Services): Router {
       response.json({ ...changesOf(page, only), cursor, more });
     });
   }
-
-  router.get('/numbering', async (request, response) => {
-    const { year = new Date(services.clock()).getUTCFullYear() } = queryOf(
-      request,
-      inYear,
-    );
-    response.json(await nextNumbers(services.db, ownerOf(request).id, year));
-  });
-
-  router.post('/numbering', async (request, response) => {
-    const { numbers } = parseInput(seenNumbers, bodyOf(request));
-    await withOwnerLock(services, ownerOf(request).id, ({ tx, owner }) =>
-      raiseCounters(tx, owner.id, numbers),
-    );
-    response.status(204).end();
-  });
 
   return router;
 }

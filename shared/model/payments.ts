@@ -1,7 +1,22 @@
+import { z } from 'zod';
+import { parseDecimal } from '../helpers/money/amount';
 import { PAYMENT_KINDS, PAYMENT_METHODS } from './records/kinds';
 import * as check from '../helpers/input/fields';
 import type { Model } from './Field';
 import * as field from './fieldTypes';
+
+// The last of several credits can take back a cent of tax that rounding gave the others.
+const signedAmount = field.fieldOf(
+  'amount',
+  check.shortText.transform(parseDecimal).pipe(z.int()),
+);
+
+const business = field.objectOf({
+  businessName: field.shortText,
+  businessAddress: field.longText,
+  taxId: field.shortText,
+  taxName: field.shortText,
+});
 
 /** Money rows: payments, refunds, credits and tips. */
 export const payments = {
@@ -34,6 +49,12 @@ export const payments = {
     paidBy: field.textOrNull(field.shortText),
     /** Imported without a date of its own. `date` only places it in the history, so it counts in no period. */
     undated: { ...field.flag, default: false, setBy: 'rules' },
+    /** The number of its credit note. Null on other rows, on imported ones, and until the backend has stored it. */
+    number: { ...field.orNull(field.shortText), setBy: 'rules' },
+    /** On a credit note: the part of `amount` that is tax. */
+    tax: { ...field.orNull(signedAmount), setBy: 'rules' },
+    /** On a credit note: the business details of the day that it was made. */
+    issued: { ...field.orNull(business), setBy: 'rules' },
     importId: field.importId,
   },
 } as const satisfies Model;

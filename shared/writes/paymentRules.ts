@@ -3,6 +3,7 @@ import { invalid, Refusal } from '../helpers/errors/Refusal';
 import { amountHeld, heldIn } from '../rules/payments/rowFigures';
 import { transferOf } from '../rules/payments/transfers';
 import type { BillingDocument, Payment } from '../model/records/types';
+import { withCreditNote } from './creditNoteRules';
 import type { ResourceRules } from './ResourceRules';
 import { settleInvoice } from './settleInvoice';
 import type { WritePlan } from './WritePlan';
@@ -79,7 +80,7 @@ async function changeRow(plan: WritePlan, change: RowChange): Promise<void> {
     if (id) settled.push(...(await resettle(plan, id, change)));
   }
   await checkHeld(plan, change);
-  if (row) plan.put('payments', row);
+  if (row) plan.put('payments', await withCreditNote(plan, row, old));
   else if (old) await plan.remove('payments', old);
   for (const invoice of settled) plan.put('documents', invoice);
 }

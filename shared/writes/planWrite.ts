@@ -30,6 +30,7 @@ import { albumRules, shareLinkRules } from './albumRules';
 import { catalogRules, packageRules } from './catalogRules';
 import { checkCurrency } from './checkCurrency';
 import { checkDecimals } from '../rules/checkAmounts';
+import { retaxCredits } from './creditNoteRules';
 import { customerRules } from './customerRules';
 import { documentRules } from './documentRules';
 import { expenseRules } from './expenseRules';
@@ -181,8 +182,10 @@ export async function planWrite(
     if (patch) await updateSettings(plan, patch);
   } else {
     await planRecordWrite(plan, write.resource, write);
-    if (write.resource === 'documents' && write.op === 'update')
+    if (write.resource === 'documents' && write.op === 'update') {
       await settleDocument(plan, write);
+      await retaxCredits(plan, write.id);
+    }
     await rememberChanges(plan, given);
   }
   return plan.outcome;

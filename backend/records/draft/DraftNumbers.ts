@@ -3,21 +3,28 @@ import {
   parseNumber,
   type DocumentNumber,
 } from '@pbm/shared/rules/documents/documentNumber';
-import type { BillingDocument } from '@pbm/shared/model/records/types';
+import type { BillingDocument, Payment } from '@pbm/shared/model/records/types';
 import type { RecordSource } from '@pbm/shared/model/requests/write';
 import type { Database } from '../../db/Database';
-import { counterOf, holdersOf, readCounters } from '../numbering';
+import {
+  counterOf,
+  holdersOf,
+  numberAfter,
+  readCounters,
+  type Counter,
+  type Numbered,
+} from '../numbering';
 import { entryOf } from './entryOf';
 import type { UndoLog } from './UndoLog';
 
-/** Gives out document numbers in memory, from where the stored counters stand. */
+/** Gives out the numbers of documents and credit notes in memory, from where the stored counters stand. */
 export class DraftNumbers {
   private readonly db: Database;
   private readonly records: RecordSource;
   private readonly undo: UndoLog;
   private stored?: DocumentNumber[];
   private readonly highest = new Map<string, DocumentNumber>();
-  /** By number, the documents that got it here. They may have gone again. */
+  /** By number, the records that got it here. They may have gone again. */
   private readonly holders = new Map<string, string[]>();
 
   constructor(db: Database, records: RecordSource, undo: UndoLog) {
@@ -26,11 +33,16 @@ export class DraftNumbers {
     this.undo = undo;
   }
 
-  /** The number that a document had before a restore, unless another has it by now. Otherwise the next. */
-  async take(document: BillingDocument, earlier = ''): Promise<string> {
+  /** The number that a record had before a restore, unless another has it by now. Otherwise the next. */
+  async take(record: BillingDocument | Payment, earlier = ''): Promise<string> {
+    const [resource, kind, day] =
+      'issueDate' in record
+        ? (['documents', record.kind, record.issueDate] as const)
+        : (['payments', 'creditNote', record.date] as const);
     const text =
-      (await this.takeAgain(earlier)) ?? (await this.takeNext(document));
-    entryOf(this.holders, text, () => []).push(document.id);
+      (await this.takeAgain(resource, earlier)) ??
+      (await this.takeNext({ kind, year: Number(day.slice(0, 4)) }));
+    entryOf(this.holders, text, () => []).push(record.id);
     return text;
   }
 
@@ -39,27 +51,28 @@ export class DraftNumbers {
     return [...this.highest.values()];
   }
 
-  private async takeNext({
-    kind,
-    issueDate,
-  }: BillingDocument): Promise<string> {
+  private async takeNext(counter: Counter): Promise<string> {
     this.stored ??= await readCounters(this.db, this.records.user.id);
-    const year = Number(issueDate.slice(0, 4));
-    const serials = [...this.stored, ...this.taken()]
-      .filter((each) => each.kind === kind && each.year === year)
-      .map(({ serial }) => serial);
-    const number = { kind, year, serial: Math.max(0, ...serials) + 1 };
+    const number = numberAfter([...this.stored, ...this.taken()], counter);
     this.raise(number);
     return formatNumber(number);
   }
 
-  private async takeAgain(text: string): Promise<string | undefined> {
+  private async takeAgain(
+    resource: Numbered,
+    text: string,
+  ): Promise<string | undefined> {
     const number = parseNumber(text);
     if (!number) return undefined;
     this.raise(number);
-    const stored = await holdersOf(this.db, this.records.user.id, text);
+    const stored = await holdersOf(
+      this.db,
+      this.records.user.id,
+      resource,
+      text,
+    );
     for (const id of [...stored, ...(this.holders.get(text) ?? [])]) {
-      const holder = await this.records.get('documents', id);
+      const holder = await this.records.get(resource, id);
       if (holder?.number === text) return undefined;
     }
     return text;

@@ -1,4 +1,5 @@
 import { later } from '../../helpers/dates/day';
+import { DEFAULTS } from '../../model/fillFields';
 import type { BillingDocument, Payment } from '../../model/records/types';
 import { voidedOn, type BookTerms } from './BookRecords';
 
@@ -16,20 +17,15 @@ export function rowsBeforeVoid(
   if (!voided) return [];
   return paidBeforeVoid.flatMap((paid, place) => {
     const used: Payment = {
+      ...DEFAULTS.payments,
       ...paid,
       id: `${id} ${place}`,
       createdAt: updatedAt,
       updatedAt,
       customerId,
       documentId: id,
-      kind: 'payment',
       fromHeld: true,
       method: 'other',
-      reference: null,
-      credited: false,
-      transferId: null,
-      paidBy: null,
-      importId: null,
     };
     const date = later(paid.date, voided);
     return [

@@ -105,7 +105,11 @@ function* ledgerTables(account: WholeAccount): Generator<Table> {
       ...leading,
       { heading: 'Invoice number', cell: (row) => numbers.get(row.documentId) },
     ],
-    headings: { date: 'Payment date' },
+    headings: {
+      date: 'Payment date',
+      number: 'Credit note',
+      tax: 'Credit note tax',
+    },
   });
 }
 

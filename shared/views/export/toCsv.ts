@@ -47,7 +47,8 @@ export function* csvParts(
   rows: readonly Cell[][],
   currency: string,
 ): Generator<string> {
-  yield `${BYTE_ORDER_MARK}${Papa.unparse([headings])}\r\n`;
+  // A heading can be a user's text too, such as the name of the tax.
+  yield BYTE_ORDER_MARK + csvLines([[...headings]], currency);
   for (let at = 0; at < rows.length; at += ROWS_A_PART)
     yield csvLines(rows.slice(at, at + ROWS_A_PART), currency);
 }

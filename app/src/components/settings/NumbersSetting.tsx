@@ -1,12 +1,15 @@
 import {
-  formatNumber,
+  byNumberKind,
+  NUMBER_KINDS,
   parseNumber,
-  type DocumentNumber,
+  type NumberKind,
   type NextNumbers,
 } from '@pbm/shared/rules/documents/documentNumber';
 import { toPlainCharacters } from '@pbm/shared/helpers/input/readTypedAmount';
 import { useState, type ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
+import { useConfirm } from '@/hooks/useConfirm';
 import { useEditForm } from '@/hooks/useEditForm';
 import { useServerAnswer } from '@/hooks/useServerAnswer';
 import { useSession } from '@/hooks/useSession';
@@ -18,63 +21,90 @@ import { FormSheet } from '../forms/FormSheet';
 import { TextField } from '../forms/TextField';
 import { reachBackend } from '../sync/reachBackend';
 import { Sheet } from '../ui/Sheet';
+import { ThemedText } from '../ui/ThemedText';
 import { AwaitingServer } from './AwaitingServer';
 import { SettingRow } from './SettingRow';
 
-/** A serial alone, or a whole number as papers show it. It gives the number before that one. */
-const typedSerial = (next: DocumentNumber): z.ZodType<string, string> =>
+const NOUNS: Record<NumberKind, string> = {
+  invoice: 'invoice',
+  quotation: 'quotation',
+  creditNote: 'credit note',
+};
+
+/** Takes a serial alone, or a whole number of the same series as `now`. */
+const typedNumber = (now: string): z.ZodType<string, string> =>
   z.string().transform((typed, context) => {
-    const text = toPlainCharacters(typed).toUpperCase();
-    const digits = text.replace(
-      formatNumber(next).slice(0, 'INV-2027-'.length),
-      '',
-    );
-    if (!/^\d{1,8}$/.test(digits))
-      context.addIssue(`Type a whole number, such as ${next.serial + 100}.`);
-    else if (Number(digits) < next.serial)
-      context.addIssue(`Numbers only go up. Use ${next.serial} or more.`);
-    return formatNumber({ ...next, serial: Number(digits) - 1 });
+    const series = now.replace(/\d+$/, '');
+    const digits = toPlainCharacters(typed).toUpperCase().replace(series, '');
+    if (!/^0*[1-9]\d{0,7}$/.test(digits))
+      context.addIssue('Type a whole number, such as 200.');
+    return series + String(Number(digits)).padStart(4, '0');
   });
 
+const serialOf = (number: string): string =>
+  String(parseNumber(number)?.serial);
+
+function NumberField({
+  kind,
+  now,
+}: {
+  kind: NumberKind;
+  now: string;
+}): ReactNode {
+  const typed = useWatch<NextNumbers, NumberKind>({ name: kind });
+  const next = typedNumber(now).safeParse(typed).data ?? now;
+  return (
+    <TextField
+      name={kind}
+      label={`Next ${NOUNS[kind]} number`}
+      hint={next === now ? `Now ${now}` : `${next}, in place of ${now}`}
+      inputMode="numeric"
+    />
+  );
+}
+
 function NumbersForm({
-  invoice,
-  quotation,
-}: Record<keyof NextNumbers, DocumentNumber>): ReactNode {
-  const { transport } = useSession();
+  title,
+  now,
+}: {
+  title: string;
+  now: NextNumbers;
+}): ReactNode {
+  const { transport, sync } = useSession();
   const { close } = useSheet();
+  const confirm = useConfirm();
   const toast = useToast();
   const form = useEditForm({
-    schema: z.object({
-      invoice: typedSerial(invoice),
-      quotation: typedSerial(quotation),
-    }),
-    defaults: {
-      invoice: String(invoice.serial),
-      quotation: String(quotation.serial),
-    },
-    save: (_all, changed) =>
-      callApi(transport, 'POST', '/numbering', {
-        numbers: Object.values(changed),
-      }),
-    onSaved() {
-      close();
+    schema: z.object(byNumberKind((kind) => typedNumber(now[kind]))),
+    defaults: byNumberKind((kind) => serialOf(now[kind])),
+    async save(next, changed) {
+      const lines = NUMBER_KINDS.filter((kind) => changed[kind]).map(
+        (kind) => `The next ${NOUNS[kind]} will be ${next[kind]}.`,
+      );
+      if (lines.length === 0) return true;
+      const agreed = await confirm({
+        title: 'Set the next numbers?',
+        message: `${lines.join(' ')} You can change a number again until it is used.`,
+        confirm: 'Set them',
+        cancel: 'Keep editing',
+      });
+      if (!agreed) return false;
+      await callApi(transport, 'PATCH', '/numbering', changed);
+      // The pull brings the numbers to this device, which puts them back after a restore.
+      void sync.syncNow();
       toast({ message: 'The next numbers are set.' });
+      return true;
     },
+    onSaved: close,
   });
   return (
-    <FormSheet title={`Next numbers in ${invoice.year}`} form={form}>
-      <TextField
-        name="invoice"
-        label="Next invoice number"
-        hint={`Now ${formatNumber(invoice)}. It cannot be lowered again.`}
-        inputMode="numeric"
-      />
-      <TextField
-        name="quotation"
-        label="Next quotation number"
-        hint={`Now ${formatNumber(quotation)}. Each year starts at 1.`}
-        inputMode="numeric"
-      />
+    <FormSheet title={title} form={form}>
+      <ThemedText variant="small" color="muted">
+        Each year starts at 1, and no number is given out twice.
+      </ThemedText>
+      {NUMBER_KINDS.map((kind) => (
+        <NumberField key={kind} kind={kind} now={now[kind]} />
+      ))}
     </FormSheet>
   );
 }
@@ -91,12 +121,11 @@ function NumbersSheet(): ReactNode {
   const [next, setNext] = useState<NextNumbers>();
   if (asked.answer && !next) setNext(asked.answer);
 
-  const invoice = next && parseNumber(next.invoice);
-  const quotation = next && parseNumber(next.quotation);
-  return invoice && quotation ? (
-    <NumbersForm invoice={invoice} quotation={quotation} />
+  const title = `Next numbers in ${year}`;
+  return next ? (
+    <NumbersForm title={title} now={next} />
   ) : (
-    <Sheet title={`Next numbers in ${year}`}>
+    <Sheet title={title}>
       <AwaitingServer {...asked} />
     </Sheet>
   );

@@ -1,0 +1,47 @@
+import { sumBy, type Milli } from '../../helpers/money/amount';
+import { currencyDigits } from '../../helpers/money/currency';
+import type { BillingDocument, Payment, User } from '../../model/records/types';
+import { taxShare } from '../documents/documentTotal';
+import { amountCredited } from './rowFigures';
+
+/** True for a credit, and for a refund that is no longer owed either. */
+export const isCredit = (row: Payment): boolean => amountCredited(row) > 0;
+
+/** An imported credit was numbered by the books that it came from, and gets no number here. */
+export const awaitsNumber = (row: Payment): boolean =>
+  isCredit(row) && !row.number && !row.importId;
+
+/** An imported credit has no tax of its own, and takes its share of the invoice's. */
+export const creditTax = (
+  row: Payment,
+  invoice: BillingDocument,
+  digits: number,
+): Milli => row.tax ?? taxShare(invoice, amountCredited(row), digits);
+
+/** The invoice's tax on all these credits less the tax of the `others`, so that credits which add up to it add up to its tax. */
+export const taxBeside = (
+  row: Payment,
+  others: readonly Payment[],
+  invoice: BillingDocument,
+  digits: number,
+): Milli =>
+  taxShare(invoice, sumBy([row, ...others], amountCredited), digits) -
+  sumBy(others, (other) => creditTax(other, invoice, digits));
+
+type Business = NonNullable<Payment['issued']>;
+
+export const businessOf = (details: Business): Business => {
+  const { businessName, businessAddress, taxId, taxName } = details;
+  return { businessName, businessAddress, taxId, taxName };
+};
+
+/** A credit from before credit notes, as the database's upgrade leaves it: with the tax that it showed, and its invoice's business details. */
+export const upgradeCredit = (
+  row: Payment,
+  invoice: BillingDocument,
+  user: User,
+): Payment => ({
+  ...row,
+  tax: creditTax(row, invoice, currencyDigits(user.currency)),
+  issued: row.issued ?? businessOf(invoice.issued ?? user),
+});
