@@ -2,7 +2,6 @@ import { datedIn, type DayRange } from '../../helpers/dates/period';
 import { compareText } from '../../helpers/dates/day';
 import { taxShare } from '../../rules/documents/documentTotal';
 import type { RowsOf } from '../../rules/documents/invoiceDues';
-import { sortByDay } from '../../helpers/sortByDay';
 import type { Milli } from '../../helpers/money/amount';
 import { amountPaid } from '../../rules/payments/rowFigures';
 import type { BillingDocument, Payment } from '../../model/records/types';
@@ -52,7 +51,7 @@ export function receiptsIn(
   const rows = datedIn(payments, range).filter(
     ({ kind, undated }) => kind !== 'credit' && !undated,
   );
-  return sortByDay(rows, ({ date }) => date, inPayingOrder).map((row) => {
+  return rows.sort(inPayingOrder).map((row) => {
     const invoice = row.documentId ? invoiceOf(row.documentId) : undefined;
     if (invoice?.tax && !taxes.has(row.id)) {
       for (const [id, tax] of taxByRow(invoice, rowsOf(invoice.id), digits)) {
