@@ -4,6 +4,7 @@ import { startDumpService } from './backup/dumpService';
 import { endIdleness } from './backup/idleSinceBackup';
 import { createLogger } from './config/createLogger';
 import type { Settings } from './config/readSettings';
+import type { InMemory } from './db/embedded/openEmbeddedDatabase';
 import { startUpkeep } from './db/embedded/startUpkeep';
 import { openStorage } from './db/openStorage';
 import { loadSigningKey } from './files/loadSigningKey';
@@ -17,7 +18,7 @@ export interface BackendOptions {
   /** The app's web build. Left out, only the API is served. */
   webDir?: string;
   /** Without a PostgreSQL server, keep the database in memory. */
-  inMemory?: boolean;
+  inMemory?: InMemory;
   clock?: Clock;
   mailer?: Mailer;
   logger?: Logger;

@@ -6,6 +6,7 @@ import type { OpenDatabase } from './Database';
 import {
   openEmbeddedDatabase,
   openMemoryDatabase,
+  type InMemory,
 } from './embedded/openEmbeddedDatabase';
 import { markEngine, refuseStaleEmbedded } from './engineMarker';
 import { users } from './models/users';
@@ -16,7 +17,7 @@ export const embeddedFolder = (dataDir: string): string =>
 
 interface StorageOptions {
   /** Without a PostgreSQL server, keep the database in memory. */
-  inMemory?: boolean;
+  inMemory?: InMemory;
   /** For a restore: shut out other backends even on a PostgreSQL server, and accept a stale database. */
   alone?: boolean;
 }
@@ -25,14 +26,14 @@ interface StorageOptions {
 export async function openStorage(
   settings: Settings,
   logger: Logger,
-  { inMemory = false, alone = false }: StorageOptions = {},
+  { inMemory, alone = false }: StorageOptions = {},
 ): Promise<OpenDatabase> {
   const { dataDir, databaseUrl } = settings;
   if (!alone) refuseStaleEmbedded(settings);
   const open = (): Promise<OpenDatabase> => {
     if (databaseUrl) return openServerDatabase(databaseUrl, logger);
     return inMemory
-      ? openMemoryDatabase()
+      ? openMemoryDatabase(inMemory)
       : openEmbeddedDatabase(embeddedFolder(dataDir));
   };
   const unlock = lockDataDir(dataDir, { shared: !!databaseUrl && !alone });

@@ -3,6 +3,7 @@ import {
   type StandIn,
   type StandInOptions,
 } from '../../backend/startStandIn';
+import { databaseTemplate } from './databaseTemplate';
 import { createTestDatabase } from './testDatabase';
 
 /** The stand-in, on a fresh database of the TEST_DATABASE_URL server when that is set. One a test file. */
@@ -10,6 +11,10 @@ export async function startTestBackend(
   options: StandInOptions = {},
 ): Promise<StandIn> {
   const database = await createTestDatabase();
-  const backend = await startStandIn({ databaseUrl: database.url, ...options });
+  const backend = await startStandIn({
+    databaseUrl: database.url,
+    inMemory: { template: await databaseTemplate() },
+    ...options,
+  });
   return { ...backend, close: () => backend.close().finally(database.drop) };
 }
