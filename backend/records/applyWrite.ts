@@ -3,6 +3,7 @@ import { Refusal } from '@pbm/shared/helpers/errors/Refusal';
 import { MODELS } from '@pbm/shared/model/models';
 import type { AnyRecord, Resource } from '@pbm/shared/model/records/resources';
 import { lastEditWithin } from '@pbm/shared/writes/removal';
+import { awaitsNumber } from '@pbm/shared/rules/payments/creditNotes';
 import { planWrite } from '@pbm/shared/writes/planWrite';
 import type {
   Change,
@@ -58,6 +59,9 @@ async function completeRecord(
 ): Promise<void> {
   if (change.resource === 'documents' && change.record) {
     change.record.number ??= await numbers.take(change.record, seen?.number);
+  } else if (change.resource === 'payments' && change.record) {
+    if (awaitsNumber(change.record))
+      change.record.number = await numbers.take(change.record, seen?.number);
   } else if (change.resource === 'share-links' && change.record) {
     change.record.token ||= randomToken();
   }
