@@ -1,7 +1,5 @@
 import { compareText, type Day } from '../../helpers/dates/day';
 import { isLiveInvoice } from '../../rules/documents/invoiceBalance';
-import { dayRank } from '../../helpers/sortByDay';
-import { sortByRank } from '../../helpers/sortByRank';
 import type { Milli } from '../../helpers/money/amount';
 import {
   agreedTotal,
@@ -67,8 +65,8 @@ const MONEY_KINDS = new Set<string>(PAYMENT_KINDS);
 export const isMoneyEntry = (entry: HistoryEntry): entry is MoneyEntry =>
   MONEY_KINDS.has(entry.kind);
 
-const rankOf = ({ date, kind }: HistoryEntry): number =>
-  dayRank(date) * 10 + PLACE_IN_DAY[kind];
+const byDayAndKind = (a: HistoryEntry, b: HistoryEntry): number =>
+  compareText(a.date, b.date) || PLACE_IN_DAY[a.kind] - PLACE_IN_DAY[b.kind];
 
 /** Within a day and a kind, by creation. The rows of one transfer stay together, at the place of the first. */
 function byCreation(
@@ -145,7 +143,8 @@ export function customerHistory(
     entries.push(entry('note', note, null, note.date, 0, 0));
   }
 
-  const history = sortByRank(entries, rankOf, byCreation(records.payments));
+  const tieBreak = byCreation(records.payments);
+  const history = entries.sort((a, b) => byDayAndKind(a, b) || tieBreak(a, b));
   let balance = 0;
   for (const each of history) each.balance = balance += each.change;
   return history;
