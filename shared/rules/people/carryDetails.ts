@@ -77,7 +77,7 @@ export function carryDetails(
 ): Customer {
   const next = { ...survivor };
   if (survivor.name === before?.name) next.name = merged.name;
-  for (const field of ['phone', 'email', 'address'] as const) {
+  for (const field of ['phone', 'email', 'address', 'taxId'] as const) {
     const was = before?.[field] ?? null;
     if (merged[field] !== was && [null, was].includes(survivor[field]))
       next[field] = merged[field];
