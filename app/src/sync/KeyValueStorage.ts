@@ -7,16 +7,11 @@ export interface Tabs {
   watch(prefix: string, listener: () => void): () => void;
 }
 
-/** A line of stored text, which need not be a string until it is called for. */
-export type Line = () => string;
-
 /** Only a write to a single key is taken to be atomic. */
 export interface KeyValueStorage {
   keys(prefix: string): Promise<string[]>;
   /** The values in the order of `keys`, with null for a missing one. */
   read(keys: readonly string[]): Promise<(string | null)[]>;
-  /** The lines of each value as it stood at launch. They are given once, and then the map is empty. */
-  takeReadAtLaunch?(): Promise<Map<string, Line[]>>;
   write(key: string, value: string): Promise<void>;
   remove(keys: readonly string[]): Promise<void>;
   tabs?: Tabs;

@@ -1,6 +1,6 @@
 import type { Instant } from '@pbm/shared/helpers/dates/day';
 import type { User } from '@pbm/shared/model/records/types';
-import type { KeyValueStorage, Line } from '../KeyValueStorage';
+import type { KeyValueStorage } from '../KeyValueStorage';
 import {
   decodeBucket,
   encodeBucket,
@@ -81,7 +81,7 @@ export class CacheStore {
     const reading = isOutdated(manifest) ? ifOutdated : undefined;
     const user = (reading?.('me', manifest.user) ?? manifest.user) as User;
     try {
-      const stored = (await this.readLines(buckets)).map(decodeBucket);
+      const stored = (await this.readTexts(buckets)).map(decodeBucket);
       return new Replica(user, buckets.length, stored, reading);
     } catch {
       return Object.assign(new Replica(user), { damaged: true });
@@ -119,26 +119,11 @@ export class CacheStore {
     if (dead.length > 0) await this.storage.remove(dead);
   }
 
-  private async readLines(buckets: readonly BucketRef[]): Promise<Line[][]> {
-    // A bucket's key names its revision, so what was read earlier cannot be stale.
-    const early = await this.storage.takeReadAtLaunch?.();
-    const alreadyRead = ([key = '', ...more]: string[]): Line[] | undefined =>
-      more.length === 0 ? early?.get(key) : undefined;
-
+  private async readTexts(buckets: readonly BucketRef[]): Promise<string[]> {
     const groups = this.keysOf(buckets);
-    const parts = await this.storage.read(
-      groups.filter((keys) => !alreadyRead(keys)).flat(),
-    );
+    const parts = await this.storage.read(groups.flat());
     if (parts.includes(null)) throw new Error('A bucket is missing');
-    return groups.map(
-      (keys) =>
-        alreadyRead(keys) ??
-        parts
-          .splice(0, keys.length)
-          .join('')
-          .split('\n')
-          .map((line) => () => line),
-    );
+    return groups.map((keys) => parts.splice(0, keys.length).join(''));
   }
 
   private keysOf(buckets: readonly BucketRef[]): string[][] {

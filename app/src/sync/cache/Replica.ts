@@ -13,7 +13,6 @@ import {
 import type { User } from '@pbm/shared/model/records/types';
 import type { Change } from '@pbm/shared/model/requests/write';
 import { getOrAdd } from '../getOrAdd';
-import type { Line } from '../KeyValueStorage';
 import {
   bucketOf,
   filingKey,
@@ -39,7 +38,7 @@ export class Replica implements Records {
   private readonly storedRevenue: StoredBucket['revenue'][];
   private readonly index = new RecordIndex();
   private readonly contents = new Map<number, BucketContents>();
-  private readonly unparsed = new Map<Resource, Map<number, Line>>();
+  private readonly unparsed = new Map<Resource, Map<number, string>>();
   /** Parsed, and not yet in `contents`: only a pull needs them there. */
   private readonly parsed = new Map<number, [Resource, AnyRecord[]][]>();
   private searches = 0;
@@ -58,7 +57,7 @@ export class Replica implements Records {
     this.storedRevenue = reading ? [] : stored.map(({ revenue }) => revenue);
     stored.forEach(({ shelves, lines, figures, removed }, bucket) => {
       shelves.forEach((resource, line) =>
-        this.shelves(resource).set(bucket, lines[line] ?? (() => '')),
+        this.shelves(resource).set(bucket, lines[line] ?? ''),
       );
       for (const each of reading ? [] : figures)
         this.storedFigures.set(each[0], each[1]);
@@ -169,7 +168,7 @@ export class Replica implements Records {
     if (shelves.size === 0) return;
     const parseAll = ++this.searches > SEARCHES_BEFORE_PARSING;
     for (const [bucket, line] of shelves) {
-      if (parseAll || line().includes(id)) this.parse(resource, bucket);
+      if (parseAll || line.includes(id)) this.parse(resource, bucket);
     }
   }
 
@@ -180,7 +179,7 @@ export class Replica implements Records {
     shelves.delete(bucket);
     try {
       const { reading } = this;
-      const stored = decodeShelf(line());
+      const stored = decodeShelf(line);
       const records = reading
         ? stored.map((each) => reading(resource, each) as AnyRecord)
         : stored;
@@ -211,7 +210,7 @@ export class Replica implements Records {
     return getOrAdd(this.contents, bucket, (): BucketContents => new Map());
   }
 
-  private shelves(resource: Resource): Map<number, Line> {
-    return getOrAdd(this.unparsed, resource, () => new Map<number, Line>());
+  private shelves(resource: Resource): Map<number, string> {
+    return getOrAdd(this.unparsed, resource, () => new Map<number, string>());
   }
 }

@@ -9,7 +9,6 @@ import {
 } from '@pbm/shared/model/records/resources';
 import type { User } from '@pbm/shared/model/records/types';
 import type { Change } from '@pbm/shared/model/requests/write';
-import type { Line } from '../KeyValueStorage';
 import { figuresOf, type FigureSource } from './figuresOf';
 import { hashText } from './hashText';
 import { RecordIndex } from './RecordIndex';
@@ -28,7 +27,7 @@ interface BucketHead {
 }
 
 export interface StoredBucket extends BucketHead {
-  lines: Line[];
+  lines: string[];
 }
 
 /** A bucket's records and removals, by `recordKey`. */
@@ -58,8 +57,9 @@ export function encodeBucket(contents: BucketContents, user: User): string {
   return [JSON.stringify(head), ...lines].join('\n');
 }
 
-export function decodeBucket([head, ...lines]: Line[]): StoredBucket {
-  return { ...(JSON.parse(head?.() ?? '') as BucketHead), lines };
+export function decodeBucket(text: string): StoredBucket {
+  const [head = '', ...lines] = text.split('\n');
+  return { ...(JSON.parse(head) as BucketHead), lines };
 }
 
 export const bucketOf = (key: string, bucketCount: number): number =>
