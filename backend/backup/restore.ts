@@ -1,12 +1,13 @@
+import { randomUUID } from 'node:crypto';
 import { existsSync } from 'node:fs';
-import { mkdir, rename } from 'node:fs/promises';
-import { join } from 'node:path';
+import { mkdir } from 'node:fs/promises';
+import { basename, dirname, join } from 'node:path';
 import { extract, type ReadEntry } from 'tar';
 import type { Logger } from 'winston';
 import { CommandError, reasonOf } from '../config/CommandError';
 import type { Settings } from '../config/readSettings';
 import type { Database } from '../db/Database';
-import { markEngine } from '../db/engineMarker';
+import { committedRestores } from '../db/models/committedRestores';
 import { users } from '../db/models/users';
 import { openStorage } from '../db/openStorage';
 import { listFiles } from '../files/listFiles';
@@ -21,7 +22,7 @@ import {
   type Manifest,
 } from './manifest';
 import { migrateTables } from './migrateTables';
-import { withScratchFolder } from './withScratchFolder';
+import { restoresFolder, settleRestores } from './settleRestores';
 
 async function unpack(file: string, cwd: string): Promise<Manifest> {
   try {
@@ -56,39 +57,34 @@ export interface RestoreReport extends Manifest {
   leftOut: string[];
 }
 
-/** Replaces the database and the album files, or on any failure neither. */
-async function replaceAll(
+/** Its commit is the moment at which the whole restore stands. */
+async function replaceDatabase(
   db: Database,
   dataDir: string,
   folder: string,
   manifest: Manifest,
   rollsBack: boolean,
 ): Promise<RestoreReport> {
-  const live = join(dataDir, ALBUMS_FOLDER);
-  const incoming = join(folder, ALBUMS_FOLDER);
-  const undo: [string, string][] = [];
-  const move = async (from: string, to: string): Promise<void> => {
-    await rename(from, to);
-    undo.unshift([to, from]);
-  };
   try {
     const tables = await migrateTables(join(folder, TABLES_FOLDER), folder);
     const isMove = await isIdleSince(dataDir, manifest.createdAt);
+    if (manifest.withAlbums) {
+      await mkdir(join(folder, ALBUMS_FOLDER), { recursive: true });
+      syncTree(join(folder, ALBUMS_FOLDER));
+      for (const parent of [folder, dirname(folder), dataDir]) syncPath(parent);
+    }
     return await db.transaction(async (tx) => {
+      await tx.insert(committedRestores).values({ folder: basename(folder) });
       const leftOut = await loadDatabase(tx, tables);
-      if (manifest.withAlbums) {
-        await mkdir(incoming, { recursive: true });
-        syncTree(incoming);
-        if (existsSync(live)) await move(live, join(folder, 'replaced'));
-        await move(incoming, live);
-        syncPath(dataDir);
+      if (!isMove) {
+        await afterRestore(
+          { db: tx, clock: Date.now },
+          { dataDir: manifest.withAlbums ? folder : dataDir, rollsBack },
+        );
       }
-      if (!isMove)
-        await afterRestore({ db: tx, clock: Date.now }, { dataDir, rollsBack });
       return { ...manifest, isMove, leftOut };
     });
   } catch (error) {
-    for (const [from, to] of undo) await rename(from, to);
     if (error instanceof CommandError) throw error;
     throw new CommandError(
       `The restore failed (${reasonOf(error)}). Nothing was changed.`,
@@ -106,7 +102,9 @@ export async function restore(
   const { dataDir } = settings;
   if (!existsSync(file)) throw new CommandError(`There is no file ${file}.`);
   const storage = await openStorage(settings, logger, { alone: true });
-  return withScratchFolder(dataDir, async (folder) => {
+  const folder = join(restoresFolder(dataDir), randomUUID());
+  try {
+    await mkdir(folder, { recursive: true, mode: 0o700 });
     const manifest = await unpack(file, folder);
     const { withAlbums } = manifest;
     const occupied =
@@ -117,14 +115,14 @@ export async function restore(
         'There is already data here. To replace it with the backup, add --force.',
       );
     }
-    const report = await replaceAll(
+    return await replaceDatabase(
       storage.db,
       dataDir,
       folder,
       manifest,
       rollsBack,
     );
-    markEngine(settings);
-    return report;
-  }).finally(() => storage.close());
+  } finally {
+    await settleRestores(storage.db, settings).finally(() => storage.close());
+  }
 }

@@ -1,6 +1,7 @@
 import { sql } from 'drizzle-orm';
 import { readMigrationFiles, type MigrationConfig } from 'drizzle-orm/migrator';
 import type { Database } from './Database';
+import { finishLargeWrites } from './finishLargeWrites';
 import { migrationsFolder } from './migrationsFolder';
 import { selectRows } from './selectRows';
 
@@ -26,6 +27,7 @@ export async function migrateSchema<Db extends Database>(
     sql`select where to_regclass('drizzle.migrations') is not null`,
   );
   const hasMoved = moved.length > 0;
+  await finishLargeWrites(db);
   await migrate(db, {
     migrationsFolder,
     migrationsTable: hasMoved ? 'migrations' : undefined,

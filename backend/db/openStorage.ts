@@ -1,5 +1,6 @@
 import { join } from 'node:path';
 import type { Logger } from 'winston';
+import { settleRestores } from '../backup/settleRestores';
 import type { Settings } from '../config/readSettings';
 import { lockDataDir } from '../files/lockDataDir';
 import type { OpenDatabase } from './Database';
@@ -39,6 +40,12 @@ export async function openStorage(
   const unlock = lockDataDir(dataDir, { shared: !!databaseUrl && !alone });
   try {
     const database = await open();
+    await settleRestores(database.db, settings).catch(
+      async (error: unknown) => {
+        await database.close();
+        throw error;
+      },
+    );
     // An empty server may be a mistyped address, and a restore marks its own success.
     if (databaseUrl && !alone && (await database.db.$count(users)) > 0)
       markEngine(settings);

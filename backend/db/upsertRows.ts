@@ -1,5 +1,4 @@
 import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
-import type { PgTable } from 'drizzle-orm/pg-core';
 
 const names = (columns: readonly string[], prefix = ''): SQL =>
   sql.raw(columns.map((name) => `${prefix}"${name}"`).join(', '));
@@ -10,7 +9,7 @@ export const insertJson = (table: SQLWrapper, json: string): SQL =>
 
 /** Inserts `rows`. Where one's `key` is taken, overwrites just the `updated` columns. */
 export const upsertRows = (
-  table: PgTable,
+  table: SQLWrapper,
   rows: readonly object[],
   key: readonly string[],
   updated: readonly string[],

@@ -1,30 +1,23 @@
+import { Semaphore } from 'async-mutex';
 import type { RequestHandler } from 'express';
+import { once } from 'node:events';
 import { ownerOf } from '../auth/requireSignIn';
+import { entryOf } from '../records/draft/entryOf';
 
 const AT_ONCE = 3;
 
-/**
- * Runs a few of an account's requests at a time, and holds the rest back. Otherwise one account's
- * burst would fill the database's queue, and every other account would wait behind all of it.
- */
+/** Runs a few of an account's requests at a time, so that its burst cannot take every connection to the database. */
 export function takeTurns(): RequestHandler {
-  // Each account's requests in order of arrival. The first few are running.
-  const lines = new Map<string, (() => void)[]>();
-
-  return (request, response, next) => {
-    // Its close event has passed, so it would never give its turn back.
-    if (response.closed) return;
-    const { id } = ownerOf(request);
-    const line = lines.get(id) ?? [];
-    lines.set(id, line);
-    // The embedded database never yields by itself, so new requests are let in between turns.
-    const start = (): void => void setImmediate(next);
-    response.once('close', () => {
-      const place = line.indexOf(start);
-      line.splice(place, 1);
-      if (place < AT_ONCE) line[AT_ONCE - 1]?.();
-      if (line.length === 0) lines.delete(id);
+  const turns = new Map<string, Semaphore>();
+  return (request, response, next) =>
+    entryOf(
+      turns,
+      ownerOf(request).id,
+      () => new Semaphore(AT_ONCE),
+    ).runExclusive(async () => {
+      if (response.closed) return;
+      // The embedded database never yields by itself, so new requests are let in between turns.
+      setImmediate(next);
+      await once(response, 'close');
     });
-    if (line.push(start) <= AT_ONCE) start();
-  };
 }

@@ -1,7 +1,6 @@
 import { eq } from 'drizzle-orm';
 import { removedAccounts } from '../db/models/removedAccounts';
 import { users } from '../db/models/users';
-import { removeClosedAccount } from '../records/removeAccount';
 import type { Services } from '../Services';
 import { ownerFolder, removeFolder } from './albumFiles';
 
@@ -10,8 +9,6 @@ export async function removeAccountFiles(
   { db, settings }: Services,
   id: string,
 ): Promise<void> {
-  // A crash may have come while its rows were being removed.
-  await removeClosedAccount(db, id);
   const isBack = (await db.$count(users, eq(users.id, id))) > 0;
   if (isBack)
     await db.delete(removedAccounts).where(eq(removedAccounts.id, id));

@@ -5,19 +5,15 @@ import type {
 } from '@pbm/shared/model/records/resources';
 import type { User } from '@pbm/shared/model/records/types';
 import type { RecordSource } from '@pbm/shared/model/requests/write';
-import { and, eq, gt, sql, type SQL } from 'drizzle-orm';
-import type { PgSelect, PgTable } from 'drizzle-orm/pg-core';
+import { and, eq, sql, type SQL } from 'drizzle-orm';
+import type { PgTable } from 'drizzle-orm/pg-core';
 import type { Database } from '../db/Database';
 import type { Owner } from '../db/models/users';
-import {
-  pagesOf,
-  readForIds,
-  readInPages,
-  type PageQuery,
-} from '../db/readInPages';
-import { rowsAsJson, type Select } from '../db/rowsAsJson';
+import { rowsAsJson } from '../db/rowsAsJson';
 import { fieldColumns, RECORD_TABLES } from './recordTables';
 import { userOf } from './userOf';
+
+const FIRST_LOOK_ROWS = 1000;
 
 /** One account's records in the database. Every read here is scoped to that owner. */
 export class AccountRecords implements RecordSource {
@@ -38,7 +34,7 @@ export class AccountRecords implements RecordSource {
     resource: R,
     id: string,
   ): Promise<RecordOf[R] | undefined> {
-    const [record] = await this.select(
+    const [record] = await this.all(
       resource,
       eq(RECORD_TABLES[resource].id, id),
     );
@@ -62,7 +58,7 @@ export class AccountRecords implements RecordSource {
     link: LinkOf<R>,
     id: string,
   ): Promise<RecordOf[R][]> {
-    return this.select(resource, sql`${sql.identifier(link)} = ${id}`);
+    return this.all(resource, sql`${sql.identifier(link)} = ${id}`);
   }
 
   /** The records whose `key` is one of `ids`. */
@@ -72,68 +68,39 @@ export class AccountRecords implements RecordSource {
     ids: string[],
   ): Promise<RecordOf[R][]> {
     if (ids.length === 0) return [];
-    return this.select(
+    return this.all(
       resource,
       sql`${sql.identifier(key)} = any(${sql.param(ids)}::uuid[])`,
     );
   }
 
-  /** The same for any number of ids, read a few at a time. */
-  allWhere<R extends Resource>(
-    resource: R,
-    key: LinkOf<R> | 'id',
-    ids: Iterable<string | null>,
-  ): Promise<RecordOf[R][]> {
-    return readForIds(ids, (some) => this.where(resource, key, some));
-  }
-
-  all<R extends Resource>(resource: R, filter?: SQL): Promise<RecordOf[R][]> {
-    return readInPages(this.db, this.byId(resource, filter));
+  allWhere<R extends Resource>(resource: R, key: LinkOf<R> | 'id', ids: Iterable<string | null>): Promise<RecordOf[R][]> {
+    return this.where(resource, key, [...ids].filter((id) => id !== null));
   }
 
   async some<R extends Resource>(
     resource: R,
     test: (record: RecordOf[R]) => boolean,
   ): Promise<boolean> {
-    for await (const page of pagesOf(this.db, this.byId(resource)))
-      if (page.some(test)) return true;
-    return false;
+    // A match is nearly always among the first rows, which spares reading a large account.
+    const first = await this.all(resource, undefined, FIRST_LOOK_ROWS);
+    return first.some(test) || (await this.all(resource)).some(test);
   }
 
-  private byId<R extends Resource>(
+  async all<R extends Resource>(
     resource: R,
     filter?: SQL,
-  ): PageQuery<RecordOf[R]> {
-    const { id } = RECORD_TABLES[resource];
-    return (tx, count, last) => {
-      const page: Select<object> = this.query(
-        tx,
-        resource,
-        and(filter, last && gt(id, last.id)),
-      )
-        .orderBy(id)
-        .limit(count);
-      return page as Select<RecordOf[R]>;
-    };
-  }
-
-  private async select<R extends Resource>(
-    resource: R,
-    filter?: SQL,
+    limit?: number,
   ): Promise<RecordOf[R][]> {
-    const rows: object[] = await rowsAsJson(
-      this.db,
-      this.query(this.db, resource, filter),
-    );
-    return rows as RecordOf[R][];
-  }
-
-  private query(db: Database, resource: Resource, filter?: SQL): PgSelect {
     const table: PgTable = RECORD_TABLES[resource];
-    return db
+    const query = this.db
       .select(fieldColumns(resource))
       .from(table)
-      .where(and(eq(RECORD_TABLES[resource].ownerId, this.owner.id), filter))
-      .$dynamic();
+      .where(and(eq(RECORD_TABLES[resource].ownerId, this.owner.id), filter));
+    const rows: object[] = await rowsAsJson(
+      this.db,
+      limit ? query.limit(limit) : query,
+    );
+    return rows as RecordOf[R][];
   }
 }

@@ -16,7 +16,7 @@ import type { Services } from '../Services';
 import { requireKnownCursor } from '../sync/cursor';
 import { requireAccountRoom } from './accountRoom';
 import type { Draft } from './draft/Draft';
-import { withDraft, withLongDraft, type Stored } from './draft/withDraft';
+import { withDraft, type Stored } from './draft/withDraft';
 import { keyOf } from './storeChanges';
 
 export interface WriteRequest extends Omit<Write, 'updatedAt'> {
@@ -151,13 +151,6 @@ export async function draftWrite(
   };
 }
 
-const FEW_WRITES = 20;
-
-// A change of currency reads the whole account.
-const isLong = (writes: readonly WriteRequest[]): boolean =>
-  writes.length > FEW_WRITES ||
-  writes.some(({ resource, body }) => resource === 'me' && 'currency' in body);
-
 export interface Writing {
   ownerId: string;
   /** Every write that the job may put into the draft. */
@@ -172,15 +165,11 @@ export const applyWrites = <T>(
   { ownerId, writes, cursor }: Writing,
   job: (draft: Draft) => Promise<T>,
 ): Promise<Stored<T>> =>
-  (isLong(writes) ? withLongDraft : withDraft)(
-    services,
-    ownerId,
-    async (draft) => {
-      if (cursor) await requireKnownCursor(draft.db, draft.owner, cursor);
-      await draft.prepare(writes);
-      return job(draft);
-    },
-  );
+  withDraft(services, ownerId, async (draft) => {
+    if (cursor) await requireKnownCursor(draft.db, draft.owner, cursor);
+    await draft.prepare(writes);
+    return job(draft);
+  });
 
 /** One write, in a transaction of its own. */
 export const applyWrite = (

@@ -26,11 +26,11 @@ export async function readForReminders(
   // A quotation's order, and that order's invoices, tell whether it is still open.
   const quoted = due
     .filter(({ kind }) => kind === 'quotation')
-    .map(({ orderId }) => orderId);
-  const orders = await stored.allWhere('orders', 'id', quoted);
-  const siblings = await stored.allWhere('documents', 'orderId', quoted);
+    .flatMap(({ orderId }) => orderId ?? []);
+  const orders = await stored.where('orders', 'id', quoted);
+  const siblings = await stored.where('documents', 'orderId', quoted);
   const rows = rowsByInvoice(
-    await stored.allWhere(
+    await stored.where(
       'payments',
       'documentId',
       due.map(({ id }) => id),

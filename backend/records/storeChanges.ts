@@ -63,7 +63,7 @@ const changeLogStatement = (entries: (typeof changeLog.$inferInsert)[]): SQL =>
       "editTimes" = ${changeLog}."editTimes" || excluded."editTimes"`;
 
 /**
- * Stores changes, however many, in one round trip. Each record takes a sequence
+ * Stores changes in one round trip. Each record takes a sequence
  * number of its own, so that a page of a sync can end anywhere. Returns what changed in the owner's row.
  */
 export async function storeChanges(

@@ -3,7 +3,6 @@ import type { Owner } from '../db/models/users';
 
 /** An account's row without the backend's own bookkeeping. */
 export function userOf(owner: Owner): User {
-  const { editTimes, sequence, runTag, lastWriteAt, piecesLeft, ...user } =
-    owner;
+  const { editTimes, sequence, runTag, lastWriteAt, ...user } = owner;
   return user;
 }

@@ -2,7 +2,7 @@ import { toInstant } from '@pbm/shared/helpers/dates/day';
 import { Refusal } from '@pbm/shared/helpers/errors/Refusal';
 import { Router } from 'express';
 import { ownerOf, signInOf } from '../auth/requireSignIn';
-import { closeAccount, removeClosedAccount } from '../records/removeAccount';
+import { removeAccount } from '../records/removeAccount';
 import { userOf } from '../records/userOf';
 import type { Services } from '../Services';
 import { presentRecord } from './present';
@@ -34,8 +34,7 @@ export function accountRoutes(services: Services, hooks: RemovalHooks): Router {
     // Whoever finds a phone has its token, but not a fresh code.
     if (!provedAt || provedAt <= toInstant(services.clock() - RECENT_MS))
       throw new Refusal('fresh_code_needed');
-    await closeAccount(services.db, id);
-    await removeClosedAccount(services.db, id);
+    await removeAccount(services.db, id);
     await hooks.onAccountRemoved(id);
     response.status(204).end();
   });

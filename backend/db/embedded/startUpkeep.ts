@@ -1,4 +1,3 @@
-import { letOthersIn } from '@pbm/shared/helpers/letOthersIn';
 import { sql } from 'drizzle-orm';
 import { takeDailyBackup } from '../../backup/takeDailyBackup';
 import { reasonOf } from '../../config/CommandError';
@@ -9,18 +8,10 @@ import { selectRows } from '../selectRows';
 
 const INTERVAL_MS = 60 * 60_000;
 
-/** A table at a time, with room for requests between them. */
 export async function tidyDatabase(db: Database): Promise<void> {
-  const tables = await selectRows<{ name: string }>(
-    db,
-    sql`select oid::regclass::text as name from pg_class where relkind = 'r' and relpersistence = 'p'`,
-  );
   // The default samples ten times as many rows, which takes a large table a second.
   await db.execute(sql`set default_statistics_target = 10`);
-  for (const { name } of tables) {
-    await db.execute(sql`vacuum (analyze) ${sql.raw(name)}`);
-    await letOthersIn();
-  }
+  await db.execute(sql`vacuum (analyze)`);
   await db.execute(sql`checkpoint`);
 }
 
@@ -40,7 +31,7 @@ export function startUpkeep(services: Services): { close(): Promise<void> } {
     );
     const lack = lackOfRoom(
       settings.dataDir,
-      // A copy of the tables, and then their text.
+      // The tables as text, and then their archive.
       LOG_RESERVE_BYTES + 2 * (size?.bytes ?? 0),
     );
     if (lack) throw new Error(lack);

@@ -16,8 +16,6 @@ export const users = pgTable('users', {
   runTag: integer().notNull(),
   /** When the last write arrived. It rises even while the clock stands still. */
   lastWriteAt: instant().notNull(),
-  /** How many rows the account has in `pendingPieces`, kept here so that no request has to look. */
-  piecesLeft: integer().notNull().default(0),
 });
 
 export type Owner = typeof users.$inferSelect;

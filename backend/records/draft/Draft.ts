@@ -7,7 +7,6 @@ import { changeLog } from '../../db/models/changeLog';
 import type { Owner } from '../../db/models/users';
 import { AccountRecords } from '../AccountRecords';
 import { raiseCounters } from '../numbering';
-import { commitPieces, cutIntoPieces } from '../pieces';
 import { keyOf, type LoggedChange } from '../storeChanges';
 import type { LockedAccount } from '../withOwner';
 import { DraftNumbers } from './DraftNumbers';
@@ -103,19 +102,16 @@ export class Draft {
     this.steps.push(step);
   }
 
-  /** Packs the draft, which needs no lock, and gives the step that stores it. */
-  async pack(): Promise<StoreStep> {
+  async store(account: LockedAccount): Promise<void> {
     const changes = this.records.changes().map((change) => ({
       ...change,
       editTimes: this.editTimes.get(keyOf(change)),
     }));
-    const pieces = await cutIntoPieces(changes);
-    const columns = Object.fromEntries(this.ownerColumns);
-    return async (account) => {
-      if (changes.length > 0 || this.ownerColumns.size > 0)
-        await commitPieces(account, pieces, columns);
-      await raiseCounters(account.tx, this.owner.id, this.numbers.taken());
-      for (const step of this.steps) await step(account);
-    };
+    if (changes.length > 0 || this.ownerColumns.size > 0)
+      await account.commit(changes, {
+        owner: Object.fromEntries(this.ownerColumns),
+      });
+    await raiseCounters(account.tx, this.owner.id, this.numbers.taken());
+    for (const step of this.steps) await step(account);
   }
 }
