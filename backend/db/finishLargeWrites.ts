@@ -11,7 +11,10 @@ interface FiledChange {
   editTimes?: object;
 }
 
-const TABLE_NAMES: Record<string, string> = { catalog: 'catalogItems', 'share-links': 'shareLinks' };
+const TABLE_NAMES: Record<string, string> = {
+  catalog: 'catalogItems',
+  'share-links': 'shareLinks',
+};
 
 async function store(
   tx: Database,

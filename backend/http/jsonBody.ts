@@ -2,6 +2,7 @@ import { Refusal } from '@pbm/shared/helpers/errors/Refusal';
 import { LIMITS } from '@pbm/shared/helpers/limits';
 import express, { type RequestHandler } from 'express';
 import { isUtf8 } from 'node:buffer';
+import { limitPassedBy } from './limitPassedBy';
 
 const parserOf = (limit: number): RequestHandler =>
   express.json({
@@ -10,11 +11,21 @@ const parserOf = (limit: number): RequestHandler =>
     type: () => true,
     // Windows shells send their own code page, whose accents would be stored as U+FFFD.
     verify(_request, _response, bytes, charset) {
-      if (charset === 'utf-8' && !isUtf8(bytes)) throw new Error('Not UTF-8');
+      if (charset !== 'utf-8' || !isUtf8(bytes)) throw new Error('Not UTF-8');
+      const detail = limitPassedBy(bytes);
+      // The parser writes on whatever is thrown here, so the refusal travels as its cause.
+      if (detail)
+        throw new Error('Too large', {
+          cause: new Refusal('too_large', { detail }),
+        });
     },
   });
 
-function asRefusal({ type }: { type?: string }, limit: number): Refusal {
+function asRefusal(
+  { type, cause }: { type?: string; cause?: unknown },
+  limit: number,
+): Refusal {
+  if (cause instanceof Refusal) return cause;
   switch (type) {
     case 'entity.too.large':
       return new Refusal('too_large', { detail: `${limit / 2 ** 20} MB` });

@@ -28,14 +28,12 @@ import { removeAlbumFiles, type RemovalHooks } from './RemovalHooks';
 import { bodyOf } from './requestInput';
 import { editTimeOf } from './submitWrite';
 
-const values = z.record(z.string(), z.unknown(), 'This must be an object.');
-
 const write = z.object(
   {
     resource: field.oneOf([...RESOURCES, 'me']),
     op: field.oneOf(['create', 'update', 'delete']),
     id: field.id,
-    body: values.default({}),
+    body: field.values.default({}),
     updatedAt: field.instant.optional(),
   },
   'A write must be an object.',
@@ -56,8 +54,8 @@ const batchBody = z.object({
 
 const save = z.object({
   key: field.requiredName('A key'),
-  writes: z.array(deviceWrite),
-  alike: z.array(z.string()).optional(),
+  writes: field.listOf(deviceWrite, LIMITS.batchWrites, 'writes'),
+  alike: field.listOf(field.token(), LIMITS.listLength, 'ids').optional(),
 });
 
 const savesBody = z.object({

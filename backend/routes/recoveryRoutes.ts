@@ -14,16 +14,17 @@ import { parseCursor } from '../sync/cursor';
 import { removeAlbumFiles, type RemovalHooks } from './RemovalHooks';
 import { bodyOf } from './requestInput';
 
-const values = z.record(z.string(), z.unknown());
 const recoveryRequest = z.object({
-  cursor: z.string(),
-  user: values,
-  records: z.array(
+  cursor: field.token(),
+  user: field.values,
+  records: field.listOf(
     z.object({
       resource: field.oneOf(RESOURCES),
       id: field.id,
-      record: values.nullable(),
+      record: field.values.nullable(),
     }),
+    LIMITS.listLength,
+    'records',
   ),
 });
 

@@ -6,6 +6,10 @@ export const LIMITS = {
   /** An account's records as JSON. Albums have a quota of their own. */
   accountBytes: 2_000_000_000,
   recoveryBytes: 100 * MIB,
+  /** Of any JSON body: how deep it nests, the entries of one list or object, and all its entries. */
+  bodyDepth: 32,
+  listLength: 200_000,
+  bodyEntries: 4_000_000,
   batchWrites: 1000,
   nameLength: 200,
   textLength: 20_000,

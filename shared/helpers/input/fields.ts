@@ -19,6 +19,10 @@ const textUpTo = (max: number, missing = 'This must be text.'): z.ZodString =>
       'This holds a character that cannot be stored.',
     );
 
+/** Text that is read as something else and never stored, such as a number or a cursor. */
+export const token = (notText = 'This must be text.'): z.ZodString =>
+  z.string(notText).max(LIMITS.nameLength, { error: notText, abort: true });
+
 export const shortText = textUpTo(LIMITS.nameLength);
 export const longText = textUpTo(LIMITS.textLength);
 
@@ -54,6 +58,15 @@ export const oneOf = <const T extends readonly string[]>(
 ): z.ZodEnum<{ [V in T[number]]: V }> =>
   z.enum(values, `Use one of: ${values.join(', ')}.`);
 
+const FULLY_CHECKED_ITEMS = 50;
+
+/** Describing a fault costs far more than the item that has it, so a long list is checked up to its first. */
+function upToFirstFault<Item>(item: z.ZodType, list: Item[]): Item[] {
+  if (list.length <= FULLY_CHECKED_ITEMS) return list;
+  const fault = list.findIndex((each) => !item.validate(each));
+  return fault < 0 ? list : list.slice(0, fault + 1);
+}
+
 export const listOf = <T extends z.ZodType>(
   item: T,
   max: number,
@@ -63,7 +76,28 @@ export const listOf = <T extends z.ZodType>(
   z
     .custom<z.input<T>[]>(Array.isArray, 'This must be a list.')
     .refine((list) => list.length <= max, `Use at most ${count(max)} ${noun}.`)
+    .transform((list) => upToFirstFault(item, list))
     .pipe(z.array(item));
+
+/** An object whose keys are not known beforehand. */
+export const mapOf = <Value>(
+  value: z.ZodType<Value, Value>,
+  max: number,
+  noun: string,
+): z.ZodType<Record<string, Value>, Record<string, Value>> =>
+  z
+    .custom<Record<string, Value>>(
+      (given) => typeof given === 'object' && given && !Array.isArray(given),
+      'This must be an object.',
+    )
+    .refine(
+      (map) => Object.keys(map).length <= max,
+      `Use at most ${count(max)} ${noun}.`,
+    )
+    .pipe(z.record(token(), value));
+
+/** A record's fields, or its lists' by path. Their own schemas check them later. */
+export const values = mapOf(z.unknown(), 20_000, 'fields');
 
 const YEAR_RANGE = 'Use a year from 1900 to 2999.';
 const inYearRange = (text: string): boolean => /^(19|2\d)\d\d-/.test(text);
@@ -77,11 +111,12 @@ export const instant = z.iso
     offset: true,
     error: 'Enter a date and time, such as 2027-06-01T14:00:00Z.',
   })
+  .max(LIMITS.nameLength)
   .transform((text) => new Date(text).toISOString())
   .refine(inYearRange, YEAR_RANGE);
 
 const USE_ZONE = 'Use a time zone such as Europe/London.';
-export const timeZone = z.string(USE_ZONE).trim().refine(isTimeZone, USE_ZONE);
+export const timeZone = token(USE_ZONE).trim().refine(isTimeZone, USE_ZONE);
 
 const WHOLE_QUANTITY = `Use a whole number from 1 to ${count(LIMITS.quantity)}.`;
 export const quantity = z
@@ -90,7 +125,7 @@ export const quantity = z
   .max(LIMITS.quantity, WHOLE_QUANTITY);
 
 const decimal = z
-  .union([z.string(), z.number()], 'Enter a number.')
+  .union([token('Enter a number.'), z.number()], 'Enter a number.')
   .transform((value, context) => {
     const parsed = parseDecimal(String(value).trim());
     if (parsed !== null && parsed >= 0) return parsed;
