@@ -1,0 +1,3 @@
+CREATE TABLE "committedRestores" (
+	"folder" text PRIMARY KEY NOT NULL
+);
