@@ -80,12 +80,13 @@ export function historyRoutes(services: Services): Router {
     }
     const user = ownerOf(request);
     const statement = customerStatement(records, scope, user);
-    const { opening, closing, toInvoice } = statement;
+    const { opening, closing } = statement;
+    const { toInvoice, leftToPay } = statement.standing;
     const entries = statement.entries.map(flattenEntry);
     response.json(
       present(
         user,
-        { opening, entries, closing, toInvoice },
+        { opening, entries, closing, toInvoice, leftToPay },
         STATEMENT_DECIMALS,
       ),
     );

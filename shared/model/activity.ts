@@ -54,6 +54,13 @@ const differences = field.listOf(
   { max: 10_000, noun: 'differences' },
 );
 
+/** The same in the lines of all the rows that one save changed. `amount` is what had been sent before it. */
+const transfer = field.objectOf({
+  id: field.id,
+  amount: decimalText,
+  changedAt: field.instant,
+});
+
 /**
  * The change lines of a customer's history. Each holds all that it needs to be read,
  * since the records that it names may change or go. `createdAt` is when it happened.
@@ -92,6 +99,8 @@ export const activity = {
     date: { ...field.orNull(field.day), ...byRules },
     /** A total, a money row's amount, or what a reminder asked for. */
     amount: { ...field.orNull(decimalText), setBy: 'create' },
+    /** The transfer that a money row was part of. */
+    transfer: { ...field.orNull(transfer), ...byRules },
     currency: { ...field.shortText, ...byRules },
     differences: { ...differences, default: [], ...byRules },
   },

@@ -1,3 +1,4 @@
+import { z } from 'zod';
 import { LIMITS } from '../helpers/limits';
 import { DOCUMENT_KINDS, DOCUMENT_STATUSES } from './records/kinds';
 import * as check from '../helpers/input/fields';
@@ -5,9 +6,20 @@ import type { Model } from './Field';
 import * as field from './fieldTypes';
 import { lineFields } from './lineFields';
 
+const party = field.fieldOf(
+  'text',
+  z.union(
+    [z.enum(['customer', 'other']), check.id],
+    "Give customer, other, or a contact's id.",
+  ),
+);
+
 const billTo = field.objectOf({
   name: field.name('Name'),
   address: field.textOrNull(field.longText),
+  taxId: field.textOrNull(field.shortText),
+  /** Who that is, whatever they are called later. Older documents have none: read it with `partyOf`. */
+  party: field.orNull(party),
 });
 
 const lines = field.listOf(
@@ -31,38 +43,13 @@ const instalments = field.listOf(
   { max: 60, noun: 'instalments' },
 );
 
-const shoots = field.listOf(
-  {
-    type: field.shortText,
-    startsAt: field.instant,
-    timeZone: field.orNull(field.timeZone),
-    location: field.longText,
-  },
-  { max: LIMITS.events, noun: 'events' },
-);
-
-/** How an invoice that bills only some of its order stands to the whole. */
-const part = field.objectOf({
-  bought: field.longText,
-  agreed: field.amount,
-  earlier: field.listOf(
-    {
-      number: field.orNull(field.shortText),
-      issueDate: field.day,
-      total: field.amount,
-    },
-    { max: LIMITS.lines, noun: 'invoices' },
-  ),
-});
-
-/** What a paper takes from the settings and from its order. */
-const paperDetails = field.objectOf({
+/** What a sent paper keeps of the settings. */
+const letterhead = field.objectOf({
   businessName: field.shortText,
   businessAddress: field.longText,
   taxId: field.shortText,
   taxName: field.shortText,
-  shoots,
-  part: field.orNull(part),
+  invoiceHeading: { ...field.shortText, default: '' },
 });
 
 const paidBeforeVoid = field.listOf(
@@ -89,10 +76,8 @@ export const documents = {
       steps: true,
     },
     customerId: { ...field.linkTo('customers', 'remove'), setBy: 'rules' },
-    orderId: {
-      ...field.orNull(field.linkTo('orders', 'unlink')),
-      setBy: 'create',
-    },
+    /** An update can only give one to an invoice that has none. */
+    orderId: field.orNull(field.linkTo('orders', 'unlink')),
     orderTitle: { ...field.shortText, setBy: 'rules' },
     sourceQuotationId: { ...field.orNull(field.id), setBy: 'create' },
     issueDate: field.day,
@@ -108,12 +93,22 @@ export const documents = {
     /** What falls due early, by date. The rest is due on `dueDate`. */
     instalments: { ...instalments, optional: true, earlier: [] },
     notes: { ...field.longText, optional: true, earlier: '' },
+    /** Left out, it takes the account's terms for its kind. */
+    terms: { ...field.longText, optional: true, earlier: '' },
+    /** The client's own, such as a purchase order. */
+    reference: {
+      kind: 'text',
+      schema: check.orNull(check.shortText),
+      nullable: true,
+      optional: true,
+      earlier: null,
+    },
     sentAt: { ...field.orNull(field.instant), setBy: 'rules' },
     billTo: { ...billTo, optional: true },
     /** True once `billTo` no longer follows the customer. */
     billToFixed: { ...field.flag, setBy: 'rules' },
     /** The details as they were when the document was sent. From then on `orderTitle` stays too. */
-    issued: { ...field.orNull(paperDetails), setBy: 'rules' },
+    issued: { ...field.orNull(letterhead), setBy: 'rules' },
     /** Setting this takes `issued` and `orderTitle` afresh. */
     refreshedAt: { ...field.orNull(field.instant), setBy: 'update' },
     /** What voiding moved from this invoice to held money, so that earlier books still have it as paid. */

@@ -75,5 +75,6 @@ export const orders = {
     notes: { ...field.longText, default: '' },
     lines: { ...lines, default: [] },
     events: { ...events, default: [] },
+    importId: field.importId,
   },
 } as const satisfies Model;

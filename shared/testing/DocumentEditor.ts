@@ -1,10 +1,5 @@
 import type { EnteredPricing } from '../rules/documents/composeDocument';
-import {
-  draftForOrder,
-  draftFromQuotation,
-  draftOf,
-  type DocumentDraft,
-} from '../rules/documents/documentDraft';
+import { draftOf, type DocumentDraft } from '../rules/documents/documentDraft';
 import {
   acceptQuotation,
   type PriceEffect,
@@ -19,6 +14,12 @@ import type { OrderRecords } from '../rules/orders/OrderRecords';
 import type { DocumentKind } from '../model/records/kinds';
 import type { BillingDocument, DocumentLine } from '../model/records/types';
 import { TODAY, type TestStudio } from './TestStudio';
+import {
+  draftForOrder,
+  draftFromQuotation,
+  type Occasion,
+} from '../rules/documents/newDraft';
+import { fileOf } from './fileOf';
 
 type Typing =
   | Partial<EnteredDocument>
@@ -75,6 +76,13 @@ export class DocumentEditor {
     };
   }
 
+  private occasion(): Occasion {
+    return {
+      parties: fileOf(this.studio, this.records().order.customerId),
+      today: TODAY,
+    };
+  }
+
   billing(): OrderBilling {
     const { order, documents, user } = this.records();
     return orderBilling(order, documents, this.studio.rows('payments'), user);
@@ -85,9 +93,8 @@ export class DocumentEditor {
     typing: Typing = {},
     answers: Answers = {},
   ): Promise<BillingDocument> {
-    const billTo = { name: 'Ada Quinn', address: null };
     return this.save(
-      draftForOrder(this.records(), kind, billTo, TODAY),
+      draftForOrder(this.records(), kind, this.occasion()),
       typing,
       answers,
     );
@@ -119,7 +126,7 @@ export class DocumentEditor {
     typing: Typing = {},
   ): Promise<BillingDocument> {
     return this.save(
-      draftFromQuotation(this.records(), quotation, effect, TODAY),
+      draftFromQuotation(this.records(), quotation, effect, this.occasion()),
       typing,
       {},
     );

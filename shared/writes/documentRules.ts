@@ -9,21 +9,45 @@ import {
   checkInstalments,
   trimInstalments,
 } from '../rules/documents/instalments';
-import { paperDetailsOf } from '../rules/documents/paperDetails';
+import { letterheadOf, savedTerms } from '../rules/documents/letterhead';
 import { invalid, Refusal } from '../helpers/errors/Refusal';
-import { billToOf } from '../rules/people/payers';
+import {
+  billToOf,
+  haveSameName,
+  partyOf,
+  type Parties,
+} from '../rules/people/payers';
 import type { DocumentStatus } from '../model/records/kinds';
 import type { BillingDocument, BillTo } from '../model/records/types';
 import { checkPricing, checkTotal } from '../rules/checkAmounts';
 import { confirmSettledPrice } from './confirmPrice';
-import { findOrigin, isConverted } from './documentOrigin';
+import {
+  attachToOrder,
+  findOrigin,
+  isConverted,
+  partiesOf,
+} from './documentOrigin';
 import type { ResourceRules } from './ResourceRules';
 import { settleInvoice } from './settleInvoice';
 import type { WritePlan } from './WritePlan';
 
-const differs = (wanted: BillTo | undefined, current: BillTo): boolean =>
-  wanted !== undefined &&
-  (wanted.name !== current.name || wanted.address !== current.address);
+/** A payer whose party is left out is who they were if their name stays, and else whoever has that name. */
+function withParty(billTo: BillTo, parties: Parties, before?: BillTo): BillTo {
+  const stays = before && !billTo.party && haveSameName(billTo, before);
+  return { ...billTo, party: partyOf(stays ? before : billTo, parties) };
+}
+
+async function withPayer(
+  plan: WritePlan,
+  document: BillingDocument,
+  wanted: BillTo,
+): Promise<BillingDocument> {
+  const parties = await partiesOf(plan, document.customerId);
+  const before = withParty(document.billTo, parties);
+  const billTo = withParty(wanted, parties, before);
+  const billToFixed = document.billToFixed || !dequal(billTo, before);
+  return { ...document, billTo, billToFixed };
+}
 
 function checkDates(dates: DocumentDates, before?: DocumentDates): void {
   if (isDueTooEarly(dates, before)) throw invalid('dueDate', DUE_TOO_EARLY);
@@ -71,26 +95,16 @@ function withStatus(
 
 /** Takes a sent document's details when it is first sent, and again when the user asks. */
 async function withIssuedDetails(
-  plan: WritePlan,
+  { source }: WritePlan,
   document: BillingDocument,
   before: BillingDocument,
 ): Promise<BillingDocument> {
-  const { issued, sentAt, orderId, refreshedAt, total } = document;
-  const keeps = issued !== null && refreshedAt === before.refreshedAt;
-  if (!sentAt || (keeps && total === before.total)) return document;
-
-  const { source } = plan;
+  const { sentAt, orderId, refreshedAt } = document;
+  if (!sentAt || (before.sentAt && refreshedAt === before.refreshedAt))
+    return document;
   const order = orderId ? await source.get('orders', orderId) : undefined;
-  const siblings = order
-    ? await source.list('documents', 'orderId', order.id)
-    : [];
-  const details = paperDetailsOf(document, order, siblings, source.user);
-  if (!keeps) {
-    const orderTitle = order?.title ?? document.orderTitle;
-    return { ...document, orderTitle, issued: details };
-  }
-  // With a new total, the old account of the whole order would not add up.
-  return { ...document, issued: { ...issued, part: details.part } };
+  const orderTitle = order?.title ?? document.orderTitle;
+  return { ...document, orderTitle, issued: letterheadOf(source.user) };
 }
 
 const isRepricedOrDeclined = (
@@ -104,14 +118,15 @@ const isRepricedOrDeclined = (
 export const documentRules: ResourceRules<'documents'> = {
   async create(plan, input) {
     const { fixed, suggested } = await findOrigin(plan, input);
-    const customer = billToOf(
-      await plan.require('customers', fixed.customerId),
-    );
-    const draft = { billTo: customer, ...suggested, ...input, ...fixed };
-    checkDates(draft);
+    const parties = await partiesOf(plan, fixed.customerId);
+    const customer = billToOf(parties.customer);
+    const terms = savedTerms(plan.source.user, input.kind);
+    const draft = { billTo: customer, terms, ...suggested, ...input, ...fixed };
+    const billTo = withParty(draft.billTo, parties);
+    if (!plan.context.imported) checkDates(draft);
     const document = priced(
       plan,
-      { ...draft, billToFixed: differs(draft.billTo, customer) },
+      { ...draft, billTo, billToFixed: !dequal(billTo, customer) },
       input.instalments !== undefined,
     );
     if (document.kind === 'quotation') return plan.put('documents', document);
@@ -126,11 +141,12 @@ export const documentRules: ResourceRules<'documents'> = {
       if (isTaken && Object.keys(patch).length === 0) return;
       throw new Refusal('document_void');
     }
-    const edited = { ...current, ...patch };
+    const { billTo, orderId = current.orderId, ...values } = patch;
+    let edited = await attachToOrder(plan, { ...current, ...values }, orderId);
+    if (billTo) edited = await withPayer(plan, edited, billTo);
     if (status === 'void' && paidBeforeVoid)
       edited.paidBeforeVoid = paidBeforeVoid;
-    checkDates(edited, current);
-    edited.billToFixed ||= differs(patch.billTo, current.billTo);
+    if (!plan.context.imported) checkDates(edited, current);
     const document = await withIssuedDetails(
       plan,
       priced(
@@ -152,13 +168,18 @@ export const documentRules: ResourceRules<'documents'> = {
     }
     const rows = await plan.source.list('payments', 'documentId', current.id);
     plan.put('documents', settleInvoice(plan, document, rows, 'invoice'));
-    if (document.total !== current.total || status === 'void') {
+    if (
+      document.total !== current.total ||
+      orderId !== current.orderId ||
+      status === 'void'
+    ) {
       await confirmSettledPrice(plan, document.orderId);
     }
   },
 
   async remove(plan, document) {
-    if (document.status !== 'draft') throw new Refusal('not_a_draft');
+    if (document.status !== 'draft' && !plan.context.imported)
+      throw new Refusal('not_a_draft');
     await plan.remove('documents', document);
   },
 };

@@ -3,8 +3,8 @@ import { netAmount } from '../rules/documents/documentTotal';
 import { Refusal } from '../helpers/errors/Refusal';
 import { orderLinesCost } from '../rules/orders/orderFigures';
 import { moveStatus } from '../rules/orders/orderStatus';
-import { billToOf } from '../rules/people/payers';
-import type { Order } from '../model/records/types';
+import { billToOf, CUSTOMER } from '../rules/people/payers';
+import type { BillTo, Order } from '../model/records/types';
 import { checkPricing, checkTotal } from '../rules/checkAmounts';
 import { takeOrderFor } from './customerRules';
 import { isPriceBeyondDoubt } from './confirmPrice';
@@ -34,7 +34,9 @@ async function moveToCustomer(plan: WritePlan, order: Order): Promise<void> {
         throw new Refusal('order_billed', { field: 'customerId' });
       }
     }
-    const moved = { ...each, customerId };
+    // What was sent keeps its name, but the invoices that follow from it go to the new customer.
+    const billTo: BillTo = { ...each.billTo, party: CUSTOMER };
+    const moved = { ...each, customerId, billTo };
     if (!each.sentAt) {
       moved.orderTitle = orderTitle;
       // A correction that was meant for the former customer goes with their name.

@@ -51,6 +51,13 @@ export function invoiceStatus(
   return paid > 0 ? 'partially_paid' : 'sent';
 }
 
+/** A document as it will stand once its client has it. */
+export const asSent = (document: BillingDocument): BillingDocument => ({
+  ...document,
+  status: document.status === 'draft' ? 'sent' : document.status,
+  sentAt: document.sentAt ?? document.updatedAt,
+});
+
 export function documentStatusLabel(
   document: BillingDocument,
   { paid, credited }: InvoiceBalance,

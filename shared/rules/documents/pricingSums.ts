@@ -25,8 +25,10 @@ export function pricingSums(
   }: Priced & TaxTerms & Price,
   taxName: string,
   locale: string,
+  /** A paper with a tax number gives net, tax and total, also at 0%. */
+  hasTaxNumber = false,
 ): PricingSum[] {
-  const isTaxed = taxRate > 0;
+  const isTaxed = taxRate > 0 || hasTaxNumber;
   const withoutTax = `Without ${taxName === 'Tax' ? 'tax' : taxName}`;
   return [
     (discount > 0 || (isTaxed && !taxIncluded)) && {

@@ -5,7 +5,11 @@ import {
   replacePrice,
   type RatedOrder,
 } from '../orders/changePrice';
-import { agreedTotal, invoicesOf } from '../orders/orderBilling';
+import {
+  agreedTotal,
+  invoicesOf,
+  standingQuotations,
+} from '../orders/orderBilling';
 import {
   orderEdits,
   ratedOrder,
@@ -15,6 +19,7 @@ import {
 import type { BillingDocument, DocumentLine } from '../../model/records/types';
 import type { RecordEdit } from '../../model/requests/RecordEdit';
 import { orderAsLines } from './orderAsLines';
+import { asBooked } from '../orders/bookEnquiries';
 
 /** What a quotation does to its order's price. */
 export type PriceEffect = 'replace' | 'add';
@@ -54,6 +59,41 @@ export function differsFromOrder(
   return !wasAdded;
 }
 
+const latestOffer = (
+  { order, documents }: OrderRecords,
+  today: Day,
+): BillingDocument | undefined =>
+  standingQuotations(order, documents).findLast(
+    (each) => each.status !== 'draft' && !isExpired(each, today),
+  );
+
+/** The quotation that an order's first invoice would contradict, since the client was last offered another price. */
+export function contradictedQuotation(
+  records: OrderRecords,
+  today: Day,
+): BillingDocument | undefined {
+  if (invoicesOf(records.order, records.documents).length > 0) return undefined;
+  const offer = latestOffer(records, today);
+  return offer?.status === 'sent' && differsFromOrder(records, offer)
+    ? offer
+    : undefined;
+}
+
+/** The quotation that an order's invoices carry on from: the accepted one, else an open one at the order's price. */
+export function quotationInForce(
+  records: OrderRecords,
+  today: Day,
+): BillingDocument | undefined {
+  const accepted = standingQuotations(
+    records.order,
+    records.documents,
+  ).findLast(({ status }) => status === 'accepted');
+  const offer = latestOffer(records, today);
+  return (
+    accepted ?? (offer && !differsFromOrder(records, offer) ? offer : undefined)
+  );
+}
+
 export function orderWithQuotation(
   records: OrderRecords,
   quotation: BillingDocument,
@@ -67,14 +107,17 @@ export function orderWithQuotation(
   return effect === 'add' ? addToPrice(order, quotation, tools) : order;
 }
 
-/** Accepts a quotation, and changes its order's price in the same save. `records` is null once the order is deleted. */
+/** Accepts a quotation, and books and prices its order in the same save. `records` is null once the order is deleted. */
 export const acceptQuotation = (
   records: OrderRecords | null,
   quotation: BillingDocument,
   effect: PriceEffect | undefined,
 ): RecordEdit[] => [
   ...(records
-    ? orderEdits(records, orderWithQuotation(records, quotation, effect))
+    ? orderEdits(
+        records,
+        asBooked(orderWithQuotation(records, quotation, effect)),
+      )
     : []),
   {
     op: 'update',

@@ -27,11 +27,11 @@ import { checkInstalments } from './instalments';
 import { invoiceBalance } from './invoiceBalance';
 import type { Ask, SaveQuestion } from './SaveQuestion';
 import { settlePrice } from './settlePrice';
+import { later } from '../../helpers/dates/day';
+import { asBooked } from '../orders/bookEnquiries';
 
 export interface EnteredDocument
-  extends
-    EnteredPricing,
-    Pick<DocumentContent, 'issueDate' | 'dueDate' | 'notes' | 'billTo'> {
+  extends EnteredPricing, Omit<DocumentContent, keyof Pricing | 'instalments'> {
   instalments: (Share & { id: string; dueDate: string })[];
 }
 
@@ -65,24 +65,40 @@ function checkedContent(
   pricing: Pricing,
   digits: number,
 ): DocumentContent & { total: Milli } {
-  const { issueDate, dueDate, notes, billTo } = entered;
+  const { issueDate, dueDate, notes, terms, reference, billTo } = entered;
   if (isDueTooEarly(entered, existing)) throw invalid('dueDate', DUE_TOO_EARLY);
   checkPricing(pricing);
   const { total } = priceOf(pricing, digits);
+  const staysAsItWas = (each: { id: string; dueDate: string }): boolean =>
+    existing?.issueDate === issueDate &&
+    existing.instalments.some(
+      (was) => was.id === each.id && was.dueDate === each.dueDate,
+    );
   const instalments = entered.instalments.map((each) => ({
     id: each.id,
-    dueDate: each.dueDate,
+    // Nobody can be late with what they had not yet been asked for.
+    dueDate: staysAsItWas(each) ? each.dueDate : later(each.dueDate, issueDate),
     amount: amountOf(each, total, digits),
   }));
   if (!dequal(instalments, existing?.instalments)) {
     checkInstalments({ kind, dueDate, total, instalments });
   }
-  return { ...pricing, issueDate, dueDate, notes, billTo, instalments, total };
+  return {
+    ...pricing,
+    issueDate,
+    dueDate,
+    notes,
+    terms,
+    reference,
+    billTo,
+    instalments,
+    total,
+  };
 }
 
 /**
  * The edits that save the editor as a document, with what they do to its order.
- * Null when the user goes back to the editor. The order comes first, so that a sent paper sees its new price.
+ * Null when the user goes back to the editor.
  */
 export async function saveDocument(
   records: DraftRecords,
@@ -123,9 +139,7 @@ export async function saveDocument(
     order = await settlePrice(found, draft, composed, order, isPart, ask);
     if (!order) return null;
   }
-  if (order?.status === 'enquiry' && draft.books) {
-    order = { ...order, status: 'booked' };
-  }
+  if (order && quotation) order = asBooked(order);
   const ofOrder = found && order ? orderEdits(found, order) : [];
 
   const question = yearQuestion(existing, content.issueDate);

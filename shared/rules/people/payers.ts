@@ -1,13 +1,63 @@
+import { foldText } from '../../helpers/foldText';
 import type {
   BillingDocument,
   BillTo,
   Customer,
 } from '../../model/records/types';
 
-export const billToOf = ({ name, address }: Customer): BillTo => ({
+/** All who are known to pay for one customer. */
+export interface Parties {
+  customer: Customer;
+  /** The duplicates that were merged into the customer. */
+  merged: readonly Customer[];
+}
+
+/** A document's `billTo`, or a payment's `paidBy` as `{ name }`. */
+type Named = Pick<BillTo, 'name'> & Partial<Pick<BillTo, 'party'>>;
+
+export const CUSTOMER = 'customer';
+const OTHER = 'other';
+
+export const billToOf = ({ name, address, taxId }: Customer): BillTo => ({
   name,
   address,
+  taxId,
+  party: CUSTOMER,
 });
+
+/** A payer of whom only the name is known. */
+export const billToNamed = (name: string): BillTo => ({
+  name,
+  address: null,
+  taxId: null,
+  party: null,
+});
+
+const gistOf = ({ name }: Named): string =>
+  foldText(name).trim().replace(/\s+/g, ' ');
+
+export const haveSameName = (a: Named, b: Named): boolean =>
+  gistOf(a) === gistOf(b);
+
+/** `customer`, a contact's id, or `other`. Where the party is missing, or is a contact no more, the name tells. */
+export function partyOf(payer: Named, { customer, merged }: Parties): string {
+  const { party } = payer;
+  if (party === CUSTOMER || party === OTHER) return party;
+  if (party && customer.contacts.some(({ id }) => id === party)) return party;
+  const isNamed = (each: Named): boolean => haveSameName(each, payer);
+  if ([customer, ...merged].some(isNamed)) return CUSTOMER;
+  return customer.contacts.find(isNamed)?.id ?? OTHER;
+}
+
+/** The same for all that one payer is billed. Those who are `other` are told apart by name. */
+export function payerKey(payer: Named, parties: Parties): string {
+  const party = partyOf(payer, parties);
+  return party === OTHER ? `${OTHER} ${gistOf(payer)}` : party;
+}
+
+/** An earlier document's payer, for a new one. The customer is named as they are today. */
+export const payerToday = (billTo: BillTo, parties: Parties): BillTo =>
+  partyOf(billTo, parties) === CUSTOMER ? billToOf(parties.customer) : billTo;
 
 /** A document of `customer`. Its payer follows them until it is issued, or made out to someone else. */
 export const withPayerFollowing = (

@@ -8,13 +8,14 @@ import {
 import { openDues } from '../documents/invoiceDues';
 import { sumBy, type Milli } from '../../helpers/money/amount';
 import { stillToInvoice, type PricingDefaults } from '../orders/orderBilling';
-import { heldIn } from '../payments/rowFigures';
+import { amountCredited, heldIn } from '../payments/rowFigures';
 import type {
   BillingDocument,
   Note,
   Order,
   Payment,
 } from '../../model/records/types';
+import type { Parties } from '../people/payers';
 
 export interface MoneyRecords {
   orders: readonly Order[];
@@ -25,6 +26,9 @@ export interface MoneyRecords {
 export interface CustomerRecords extends MoneyRecords {
   notes: readonly Note[];
 }
+
+/** All that a paper or a reminder needs to know of one customer. */
+export type CustomerFile = MoneyRecords & Parties;
 
 /** The figures from which the totals of any day follow. A phone's cache stores this shape. */
 export interface CustomerFigures {
@@ -47,19 +51,41 @@ export const documentsByOrder = (
 ): Map<string | null, BillingDocument[]> =>
   groupBy(documents, ({ orderId }) => orderId);
 
-function toInvoiceOf(
-  { orders, documents }: MoneyRecords,
-  user: PricingDefaults,
-): Milli {
-  const byOrder = documentsByOrder(documents);
-  // An enquiry has a price, but nobody has agreed to it.
-  return sumBy(orders, (order) =>
-    order.status === 'enquiry'
+/**
+ * The ids of the enquiries that do not count yet. An enquiry has a price, but nobody has agreed to it
+ * until it has an invoice that is not a draft, void or credited in full.
+ */
+export function openEnquiries({
+  orders,
+  documents,
+  payments,
+}: MoneyRecords): Set<string | null> {
+  const enquiries = new Set<string | null>();
+  for (const { id, status } of orders)
+    if (status === 'enquiry') enquiries.add(id);
+  if (enquiries.size === 0) return enquiries;
+
+  const creditsOf = rowsByInvoice(payments.filter(amountCredited));
+  for (const invoice of documents) {
+    if (!isLiveInvoice(invoice) || invoice.status === 'draft') continue;
+    const credits = creditsOf.get(invoice.id);
+    if (!credits || sumBy(credits, amountCredited) < invoice.total)
+      enquiries.delete(invoice.orderId);
+  }
+  return enquiries;
+}
+
+function toInvoiceOf(records: MoneyRecords, user: PricingDefaults): Milli {
+  const byOrder = documentsByOrder(records.documents);
+  const enquiries = openEnquiries(records);
+  return sumBy(records.orders, (order) =>
+    enquiries.has(order.id)
       ? 0
       : stillToInvoice(order, byOrder.get(order.id) ?? [], user),
   );
 }
 
+/** The sums behind `standingOf`. */
 export function customerFigures(
   records: MoneyRecords,
   user: PricingDefaults,

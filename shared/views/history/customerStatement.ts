@@ -1,20 +1,19 @@
-import { compareText, type Day } from '../../helpers/dates/day';
+import { type Day } from '../../helpers/dates/day';
 import type { Milli } from '../../helpers/money/amount';
-import {
-  stillToInvoice,
-  type PricingDefaults,
-} from '../../rules/orders/orderBilling';
-import { amountHeld, heldIn } from '../../rules/payments/rowFigures';
-import {
-  customerFigures,
-  type MoneyRecords,
-} from '../../rules/standing/customerFigures';
+import { type PricingDefaults } from '../../rules/orders/orderBilling';
+import { amountHeld } from '../../rules/payments/rowFigures';
+import { type MoneyRecords } from '../../rules/standing/customerFigures';
 import {
   customerHistory,
   isMoneyEntry,
   isVoidEntry,
   type HistoryEntry,
 } from './customerHistory';
+import {
+  recordsWithin,
+  standingOf,
+  type Standing,
+} from '../../rules/standing/standing';
 
 /** Both days are included, and either may be left out. */
 export interface Period {
@@ -31,23 +30,8 @@ export interface Statement {
   opening: Milli;
   entries: HistoryEntry[];
   closing: Milli;
-  // The rest is as things stand, whatever the period.
-  /** What the client's invoices still need, earliest first. */
-  due: [Day, Milli][];
-  /** For the client, a draft is still to invoice. */
-  toInvoice: Milli;
-  /** The customer's, also on the statement of one order. */
-  held: Milli;
-}
-
-function recordsOfOrder(records: MoneyRecords, id: string): MoneyRecords {
-  const documents = records.documents.filter(({ orderId }) => orderId === id);
-  const ids = new Set<string | null>(documents.map((each) => each.id));
-  return {
-    orders: records.orders.filter((order) => order.id === id),
-    documents,
-    payments: records.payments.filter(({ documentId }) => ids.has(documentId)),
-  };
+  /** As things stand today, whatever the period. */
+  standing: Standing;
 }
 
 /** A void invoice is left out, but the money that moved on it is not. */
@@ -64,7 +48,8 @@ export function customerStatement(
   { from, to, orderId }: StatementScope,
   user: PricingDefaults,
 ): Statement {
-  const records = orderId ? recordsOfOrder(all, orderId) : all;
+  const only = orderId ? [orderId] : undefined;
+  const records = only ? recordsWithin(all, only) : all;
   const history = customerHistory(
     { ...records, orders: [], notes: [] },
     user,
@@ -82,18 +67,10 @@ export function customerStatement(
     .slice(before.length)
     .filter(({ date }) => !to || date <= to);
   const opening = before.at(-1)?.balance ?? 0;
-
-  const figures = customerFigures(records, user);
-  const [order] = orderId ? records.orders : [];
-  const toInvoice = order
-    ? stillToInvoice(order, records.documents, user)
-    : figures.toInvoice;
   return {
     opening,
     entries,
     closing: entries.at(-1)?.balance ?? opening,
-    due: figures.due.sort(([a], [b]) => compareText(a, b)),
-    toInvoice: toInvoice + figures.unsent,
-    held: heldIn(all.payments),
+    standing: standingOf(all, user, { only, forClient: true }),
   };
 }

@@ -6,19 +6,10 @@ import {
   type CustomerFigures,
   type MoneyRecords,
 } from '../../rules/standing/customerFigures';
+import { standingFrom, type Standing } from '../../rules/standing/standing';
 
-export interface CustomerTotals {
-  billed: Milli;
-  paid: Milli;
-  outstanding: Milli;
-  /** The part of outstanding that is in drafts. */
-  unsent: Milli;
-  /** Money that came with no invoice, and is not yet used or given back. */
-  held: Milli;
-  /** What is agreed and not yet invoiced, over the orders from Booked to Delivered. */
-  toInvoice: Milli;
-  /** Outstanding and still to invoice, less held. Never below 0: see `inCredit`. */
-  leftToPay: Milli;
+/** How a customer stands on a given day. */
+export interface CustomerTotals extends Omit<Standing, 'due' | 'heldApart'> {
   overdue: Milli;
   /** The earliest due date that has passed unpaid. */
   overdueSince: Day | null;
@@ -28,7 +19,16 @@ export const outstandingIn = ({ billed, paid }: CustomerFigures): Milli =>
   billed - paid;
 
 export function totalsOn(figures: CustomerFigures, today: Day): CustomerTotals {
-  const { billed, paid, unsent, held, toInvoice } = figures;
+  const {
+    billed,
+    paid,
+    outstanding,
+    unsent,
+    held,
+    toInvoice,
+    leftToPay,
+    inCredit,
+  } = standingFrom(figures);
   let overdue = 0;
   let overdueSince: Day | null = null;
   for (const [day, amount] of figures.due) {
@@ -36,8 +36,6 @@ export function totalsOn(figures: CustomerFigures, today: Day): CustomerTotals {
     overdue += amount;
     if (!overdueSince || day < overdueSince) overdueSince = day;
   }
-  const outstanding = outstandingIn(figures);
-  const leftToPay = Math.max(0, outstanding + toInvoice - held);
   return {
     billed,
     paid,
@@ -46,17 +44,13 @@ export function totalsOn(figures: CustomerFigures, today: Day): CustomerTotals {
     held,
     toInvoice,
     leftToPay,
+    inCredit,
     overdue,
     overdueSince,
   };
 }
 
-/** What is held beyond all that is left to pay. */
-export const inCredit = ({
-  outstanding,
-  toInvoice,
-  held,
-}: CustomerTotals): Milli => Math.max(0, held - outstanding - toInvoice);
+export const inCredit = (totals: CustomerTotals): Milli => totals.inCredit;
 
 export const customerTotals = (
   records: MoneyRecords,

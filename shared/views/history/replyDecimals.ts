@@ -15,6 +15,7 @@ export const HISTORY_DECIMALS = {
     held: 'amount',
     toInvoice: 'amount',
     leftToPay: 'amount',
+    inCredit: 'amount',
     overdue: 'amount',
   },
   entries,
@@ -25,4 +26,5 @@ export const STATEMENT_DECIMALS = {
   entries,
   closing: 'amount',
   toInvoice: 'amount',
+  leftToPay: 'amount',
 } as const;

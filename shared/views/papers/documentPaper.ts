@@ -1,18 +1,18 @@
 import { shootDay } from '../../rules/orders/shootTimes';
 import { compareText, type Day } from '../../helpers/dates/day';
 import { formatDay } from '../../helpers/dates/formatDate';
-import type { DraftRecords } from '../../rules/documents/documentDraft';
 import { lineTotal } from '../../rules/documents/documentTotal';
 import {
+  asSent,
   documentStatusLabel,
   invoiceBalance,
   isLiveInvoice,
 } from '../../rules/documents/invoiceBalance';
-import { invoiceDues, overdueOf } from '../../rules/documents/invoiceDues';
 import {
-  paperDetailsOf,
-  type PaperDetails,
-} from '../../rules/documents/paperDetails';
+  amountAskedFor,
+  openDues,
+  overdueOf,
+} from '../../rules/documents/invoiceDues';
 import { pricingSums } from '../../rules/documents/pricingSums';
 import {
   moneyFormatter,
@@ -20,28 +20,23 @@ import {
 } from '../../helpers/money/formatMoney';
 import type { PaymentKind } from '../../model/records/kinds';
 import { KIND_LABELS, numberLabel } from '../../model/records/labels';
-import type { BillingDocument, Payment, User } from '../../model/records/types';
+import type {
+  BillingDocument,
+  OrderEvent,
+  Payment,
+} from '../../model/records/types';
 import { joinDetails } from '../../helpers/joinDetails';
-import { instalmentsPanel, wholeOrderPanel } from './documentPanels';
+import { asSums } from './asSums';
+import { instalmentsPanel } from './instalmentsPanel';
+import { orderPanel } from './orderPanel';
 import type { Paper, PaperContext } from './Paper';
 import type { Labelled } from './PaperContent';
 import { howToPay } from './paperWords';
 import { renderPaper } from './renderPaper';
-
-type OrderAround = Pick<DraftRecords, 'order' | 'documents'>;
-
-/** A paper that was sent reads as it did then. One that was not follows the settings and its order. */
-function detailsOf(
-  document: BillingDocument,
-  user: User,
-  around?: OrderAround,
-): PaperDetails {
-  const order = document.sentAt ? undefined : around?.order;
-  return (
-    document.issued ??
-    paperDetailsOf(document, order, around?.documents ?? [], user)
-  );
-}
+import { businessOn } from '../../rules/documents/letterhead';
+import { byStart } from '../../rules/orders/firstShoot';
+import type { CustomerFile } from '../../rules/standing/customerFigures';
+import type { StandingLine } from '../history/standingLines';
 
 const paymentSums = (
   rows: readonly Payment[],
@@ -62,121 +57,133 @@ const paymentSums = (
       return credited ? [sum('refund'), sum('credit')] : [sum(name)];
     });
 
-/** With instalments, the client is asked only for what is late, or else for the next one. */
-function headlineOf(
+/** With instalments, the client is asked only for what has fallen due, or else for the next one. */
+function askedFor(
   document: BillingDocument,
   rows: readonly Payment[],
   today: Day,
-  money: MoneyFormatter,
-): Labelled {
-  if (document.kind === 'quotation') {
-    return { label: 'Quoted', value: money(document.total) };
-  }
-  const next = invoiceDues(document, rows).find(({ left }) => left > 0);
-  if (document.instalments.length === 0 || !next) {
-    const { outstanding } = invoiceBalance(document, rows);
-    return { label: 'Amount due', value: money(outstanding) };
-  }
-  const overdue = overdueOf(document, rows, today);
-  return overdue
-    ? { label: 'Due now', value: money(overdue.amount) }
-    : { label: `Due ${formatDay(next.dueDate)}`, value: money(next.left) };
+): StandingLine {
+  const dues = openDues(document, rows);
+  const next = dues[0]?.dueDate;
+  const amount = amountAskedFor(
+    dues.map(({ dueDate, left }) => [dueDate, left]),
+    today,
+  );
+  if (!next) return { label: 'Outstanding', amount };
+  return { label: next > today ? `Due ${formatDay(next)}` : 'Due now', amount };
 }
 
-/** An invoice or a quotation. `rows` are its own payments, refunds and credits. */
+function shootsFact(events: readonly OrderEvent[] = []): Labelled {
+  const shoots = [...events]
+    .sort(byStart)
+    .map((shoot) =>
+      joinDetails(formatDay(shootDay(shoot)), shoot.type, shoot.location),
+    );
+  return {
+    label: shoots.length > 1 ? 'Shoots' : 'Shoot',
+    value: shoots.join('\n'),
+  };
+}
+
+/** An invoice or a quotation. What was billed stays as it was issued, and how things stand is today's. */
 export function documentPaper(
-  { user, locale, today }: PaperContext,
-  document: BillingDocument,
-  rows: readonly Payment[],
-  around?: OrderAround,
+  context: PaperContext,
+  stored: BillingDocument,
+  file: CustomerFile,
 ): Paper {
+  const { user, locale, today } = context;
   const money = moneyFormatter(user.currency, locale);
+  // Whoever reads the paper has been sent it.
+  const document = asSent(stored);
+  const { id, kind, status, billTo, issueDate } = document;
+  const documents = [
+    document,
+    ...file.documents.filter((each) => each.id !== id),
+  ];
+  const order = file.orders.find((each) => each.id === document.orderId);
+  const rows = file.payments.filter(({ documentId }) => documentId === id);
   const balance = invoiceBalance(document, rows);
-  const { shoots, part, ...studio } = detailsOf(document, user, around);
-  const { kind, status, total } = document;
+  const business = businessOn(document.issued, user);
   const isInvoice = kind === 'invoice';
   const isVoid = status === 'void';
   const hasPlan = document.instalments.length > 0 && !isVoid;
   const overdue = overdueOf(document, rows, today) ? 'Overdue' : undefined;
+  const asked = askedFor(document, rows, today);
 
-  return renderPaper(
-    { ...user, ...studio },
-    {
-      kind: KIND_LABELS[kind],
-      reference: numberLabel(document),
-      stamp:
-        isVoid || status === 'paid'
-          ? documentStatusLabel(document, balance)
-          : overdue,
-      recipientLabel: isInvoice ? 'Billed to' : 'Prepared for',
-      recipient: document.billTo,
-      facts: [
-        { label: 'For', value: document.orderTitle },
-        {
-          label: shoots.length > 1 ? 'Shoots' : 'Shoot',
-          value: shoots
-            .map((shoot) =>
-              joinDetails(
-                formatDay(shootDay(shoot)),
-                shoot.type,
-                shoot.location,
-              ),
-            )
-            .join('\n'),
-        },
-        { label: 'Issued', value: formatDay(document.issueDate) },
-        {
-          label: !isInvoice ? 'Valid until' : hasPlan ? 'Due in full' : 'Due',
-          value: isVoid ? '' : formatDay(document.dueDate),
-        },
-      ],
-      headline: headlineOf(document, rows, today, money),
-      table: {
-        columns: [
-          { heading: 'Description', style: 'text' },
-          { heading: 'Qty', style: 'figure' },
-          { heading: 'Price', style: 'figure' },
-          { heading: 'Amount', style: 'figure' },
-        ],
-        rows: document.lines.map((line) => ({
-          cells: [
-            line.description,
-            line.qty.toLocaleString(locale),
-            money(line.unitPrice),
-            money(lineTotal(line)),
-          ],
-          detail: line.contents,
-        })),
+  return renderPaper(business, {
+    kind: (isInvoice && business.invoiceHeading) || KIND_LABELS[kind],
+    reference: numberLabel(document),
+    stamp:
+      isVoid || status === 'paid'
+        ? documentStatusLabel(document, balance)
+        : overdue,
+    recipientLabel: isInvoice ? 'Billed to' : 'Prepared for',
+    recipient: billTo,
+    facts: [
+      { label: 'For', value: document.orderTitle },
+      { label: 'Your reference', value: document.reference ?? '' },
+      shootsFact(order?.events),
+      { label: 'Issued', value: formatDay(issueDate) },
+      {
+        label: !isInvoice ? 'Valid until' : hasPlan ? 'Due in full' : 'Due',
+        value: isVoid ? '' : formatDay(document.dueDate),
       },
-      sums: [
-        ...pricingSums(document, studio.taxName, locale).map(
-          ({ amount, ...sum }) => ({ ...sum, value: money(amount) }),
-        ),
-        ...(isLiveInvoice(document) && rows.length > 0
-          ? [
-              ...paymentSums(rows, money),
-              {
-                label: hasPlan ? 'Outstanding' : 'Amount due',
-                value: money(balance.outstanding),
-                strong: true,
-              },
-            ]
-          : []),
+      { label: 'As of', value: today > issueDate ? formatDay(today) : '' },
+    ],
+    headline: isInvoice
+      ? { label: asked.label, value: money(asked.amount) }
+      : { label: 'Quoted', value: money(document.total) },
+    table: {
+      columns: [
+        { heading: 'Description', style: 'text' },
+        { heading: 'Qty', style: 'figure' },
+        { heading: 'Price', style: 'figure' },
+        { heading: 'Amount', style: 'figure' },
       ],
-      panels: [
-        ...(part && !isVoid ? [wholeOrderPanel(part, total, money)] : []),
-        ...(hasPlan ? [instalmentsPanel(document, rows, today, money)] : []),
-      ],
-      remarks: [
-        {
-          label: 'Void',
-          value: isVoid
-            ? `This ${kind} has been withdrawn. Nothing is owed on it.`
-            : '',
-        },
-        { label: 'Notes', value: document.notes },
-        howToPay(user, balance.outstanding),
-      ],
+      rows: document.lines.map((line) => ({
+        cells: [
+          line.description,
+          line.qty.toLocaleString(locale),
+          money(line.unitPrice),
+          money(lineTotal(line)),
+        ],
+        detail: line.contents,
+      })),
     },
-  );
+    sums: [
+      ...asSums(
+        pricingSums(
+          document,
+          business.taxName,
+          locale,
+          Boolean(business.taxId || billTo.taxId),
+        ),
+        money,
+      ),
+      ...(isLiveInvoice(document) && rows.length > 0
+        ? [
+            ...paymentSums(rows, money),
+            {
+              label: 'Outstanding',
+              value: money(balance.outstanding),
+              strong: true,
+            },
+          ]
+        : []),
+    ],
+    panels: [
+      order && orderPanel(context, document, order, { ...file, documents }),
+      hasPlan && instalmentsPanel(document, rows, today, money),
+    ].flatMap((panel) => panel || []),
+    remarks: [
+      {
+        label: 'Void',
+        value: isVoid
+          ? `This ${kind} has been withdrawn. Nothing is owed on it.`
+          : '',
+      },
+      { label: 'Notes', value: document.notes },
+      howToPay(user, balance.outstanding),
+    ],
+  });
 }

@@ -1,5 +1,5 @@
 import { formatDay } from '../../helpers/dates/formatDate';
-import type { MoneyRecords } from '../../rules/standing/customerFigures';
+import type { CustomerFile } from '../../rules/standing/customerFigures';
 import { moneyFormatter } from '../../helpers/money/formatMoney';
 import {
   rowDetail,
@@ -9,18 +9,21 @@ import {
 import type { Transfer } from '../../rules/payments/transfers';
 import type { PaymentKind } from '../../model/records/kinds';
 import { numberLabel } from '../../model/records/labels';
-import type {
-  BillingDocument,
-  BillTo,
-  Customer,
-  Payment,
-} from '../../model/records/types';
+import type { BillingDocument, Payment } from '../../model/records/types';
 import { joinDetails } from '../../helpers/joinDetails';
 import type { Paper, PaperContext } from './Paper';
 import type { Labelled } from './PaperContent';
 import { howToPay } from './paperWords';
-import { creditedTaxSums, receiptStanding } from './receiptSums';
+import { receiptSums } from './receiptSums';
 import { renderPaper } from './renderPaper';
+import { asSums } from './asSums';
+import { amountAskedFor } from '../../rules/documents/invoiceDues';
+import { CUSTOMER, partyOf } from '../../rules/people/payers';
+import {
+  invoicesPaidBy,
+  transferPayer,
+} from '../../rules/people/transferPayer';
+import { standingOf } from '../../rules/standing/standing';
 
 type Words = Record<'kind' | 'recipient' | 'amount', string>;
 
@@ -46,17 +49,6 @@ const WORDS: Record<PaymentKind | 'fromHeld', Words> = {
   },
 };
 
-function payerOf(
-  { paidBy }: Payment,
-  invoice: BillingDocument | undefined,
-  { name, address }: Customer,
-): BillTo {
-  const billed = invoice?.billTo ?? { name, address };
-  return paidBy && paidBy !== billed.name
-    ? { name: paidBy, address: null }
-    : billed;
-}
-
 function partName(row: Payment, invoice?: BillingDocument): string {
   if (invoice) return `${rowName(row)}, invoice ${numberLabel(invoice)}`;
   if (row.kind === 'payment') return 'Payment, held for you';
@@ -71,27 +63,30 @@ const invoiceFacts = (invoice: BillingDocument): Labelled[] => [
   },
 ];
 
-/** Proof of one transfer or credit, with its invoices as they stand today. `records` are the customer's. */
+/** Proof of one transfer or credit, with its invoices as they stand today. */
 export function receiptPaper(
   context: PaperContext,
-  customer: Customer,
   rows: Transfer,
-  records: MoneyRecords,
+  file: CustomerFile,
 ): Paper {
-  const { user, locale } = context;
+  const { user, locale, today } = context;
   const money = moneyFormatter(user.currency, locale);
   const [first] = rows;
   const words = WORDS[first.fromHeld ? 'fromHeld' : first.kind];
   const date = formatDay(first.date);
+  const invoices = invoicesPaidBy(rows, file);
   const parts = rows.map((row) => ({
     row,
-    invoice: records.documents.find(({ id }) => id === row.documentId),
+    invoice: invoices.find(({ id }) => id === row.documentId),
   }));
-  const invoices = [...new Set(parts.flatMap(({ invoice }) => invoice ?? []))];
   const [invoice] = invoices;
   const isSingle = invoice !== undefined && invoices.length === 1;
-  const recipient = payerOf(first, invoice, customer);
-  const standing = receiptStanding(context, rows, invoices, records);
+  const recipient = transferPayer(rows, file);
+  const sums = asSums(receiptSums(rows, file, user), money);
+  const { due } = standingOf(
+    { ...file, orders: [], documents: invoices },
+    user,
+  );
   const withdrawn = invoices.filter(({ status }) => status === 'void');
 
   return renderPaper(user, {
@@ -102,8 +97,7 @@ export function receiptPaper(
     facts: [
       {
         label: 'On behalf of',
-        value:
-          first.paidBy && first.paidBy !== customer.name ? customer.name : '',
+        value: partyOf(recipient, file) === CUSTOMER ? '' : file.customer.name,
       },
       ...(isSingle ? invoiceFacts(invoice) : []),
     ],
@@ -122,8 +116,9 @@ export function receiptPaper(
         ),
       })),
     },
-    sums: isSingle ? creditedTaxSums(context, rows, invoice) : [],
-    panels: standing.panels,
+    sums: [],
+    panels:
+      sums.length > 0 ? [{ heading: `As of ${formatDay(today)}`, sums }] : [],
     remarks: [
       {
         label: 'Void',
@@ -133,7 +128,7 @@ export function receiptPaper(
           )
           .join('\n'),
       },
-      howToPay(user, standing.outstanding),
+      howToPay(user, amountAskedFor(due, today)),
     ],
   });
 }

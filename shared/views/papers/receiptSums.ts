@@ -1,114 +1,98 @@
-import { formatDay } from '../../helpers/dates/formatDate';
-import { taxShare } from '../../rules/documents/documentTotal';
+import { sumBy, type Milli } from '../../helpers/money/amount';
+import { numberLabel } from '../../model/records/labels';
+import type { BillingDocument, User } from '../../model/records/types';
 import {
   invoiceBalance,
   isLiveInvoice,
 } from '../../rules/documents/invoiceBalance';
+import { amountHeld, heldIn } from '../../rules/payments/rowFigures';
+import type { Transfer } from '../../rules/payments/transfers';
+import { CUSTOMER, partyOf } from '../../rules/people/payers';
+import {
+  invoicesPaidBy,
+  transferPayer,
+} from '../../rules/people/transferPayer';
 import {
   rowsByInvoice,
-  type MoneyRecords,
+  type CustomerFile,
 } from '../../rules/standing/customerFigures';
-import { customerStatement } from '../history/customerStatement';
-import { sumBy, type Milli } from '../../helpers/money/amount';
-import { currencyDigits } from '../../helpers/money/currency';
-import { formatRate, moneyFormatter } from '../../helpers/money/formatMoney';
+import { standingOf } from '../../rules/standing/standing';
 import {
-  amountCredited,
-  amountHeld,
-  heldIn,
-} from '../../rules/payments/rowFigures';
-import type { Transfer } from '../../rules/payments/transfers';
-import { numberLabel } from '../../model/records/labels';
-import type { BillingDocument } from '../../model/records/types';
-import type { PaperContext } from './Paper';
-import type { PaperPanel, Sum } from './PaperContent';
+  closingLines,
+  unlessZero,
+  type StandingLine,
+} from '../history/standingLines';
 
-/** The tax within what was credited, which the client's books need as much as the studio's. */
-export function creditedTaxSums(
-  { user, locale }: PaperContext,
-  rows: Transfer,
-  invoice: BillingDocument,
-): Sum[] {
-  const credited = sumBy(rows, amountCredited);
-  if (credited === 0 || invoice.tax === 0) return [];
-  const money = moneyFormatter(user.currency, locale);
-  const tax = taxShare(invoice, credited, currencyDigits(user.currency));
-  const taxName = invoice.issued?.taxName || user.taxName || 'Tax';
-  return [
-    { label: 'Before tax', value: money(credited - tax) },
-    {
-      label: `${taxName} at ${formatRate(invoice.taxRate, locale)}`,
-      value: money(tax),
-    },
-    { label: 'Total credited', value: money(credited), strong: true },
-  ];
-}
-
-/**
- * Where a transfer's invoices and their orders stand today. The payer may not be the
- * customer, so it says nothing of other orders.
- */
-export function receiptStanding(
-  { user, locale, today }: PaperContext,
-  rows: Transfer,
+function invoiceLines(
   invoices: readonly BillingDocument[],
-  records: MoneyRecords,
-): { panels: PaperPanel[]; outstanding: Milli } {
-  const money = moneyFormatter(user.currency, locale);
-  const rowsOf = rowsByInvoice(records.payments);
+  { payments }: CustomerFile,
+): { lines: StandingLine[]; outstanding: Milli } {
+  const rowsOf = rowsByInvoice(payments);
   const live = invoices.filter(isLiveInvoice).map((invoice) => {
     const own = rowsOf.get(invoice.id) ?? [];
     return { invoice, own, ...invoiceBalance(invoice, own) };
   });
-  const outstanding = sumBy(live, (each) => each.outstanding);
+  const lines = live.flatMap(
+    ({ invoice, own, paid, credited, outstanding }): StandingLine[] => {
+      if (live.length > 1) {
+        return [
+          {
+            label: `Outstanding on ${numberLabel(invoice)}`,
+            amount: outstanding,
+          },
+        ];
+      }
+      const hasRefunds = own.some(({ kind }) => kind === 'refund');
+      return [
+        { label: 'Invoice total', amount: invoice.total },
+        ...unlessZero('Less credited', credited),
+        {
+          label: `Less paid to date${hasRefunds ? ', after refunds' : ''}`,
+          amount: paid,
+        },
+        {
+          label: 'Outstanding on this invoice',
+          amount: outstanding,
+          strong: true,
+        },
+      ];
+    },
+  );
+  return { lines, outstanding: sumBy(live, (each) => each.outstanding) };
+}
 
-  const sums: Sum[] = live.flatMap(({ invoice, own, ...balance }): Sum[] => {
-    const left = money(balance.outstanding);
-    if (live.length > 1) {
-      return [{ label: `Left on ${numberLabel(invoice)}`, value: left }];
-    }
+/**
+ * Where things stand after a transfer. The customer learns what is left on its invoices' orders.
+ * Anyone else learns only of the invoices that they paid, and of what they gave to be held.
+ */
+export function receiptSums(
+  rows: Transfer,
+  file: CustomerFile,
+  user: User,
+): StandingLine[] {
+  const invoices = invoicesPaidBy(rows, file);
+  const { lines, outstanding } = invoiceLines(invoices, file);
+  const held = heldIn(file.payments);
+  if (partyOf(transferPayer(rows, file), file) !== CUSTOMER) {
+    const given = Math.max(0, heldIn(rows));
     return [
-      { label: 'Invoice total', value: money(invoice.total) },
-      ...(balance.credited > 0
-        ? [{ label: 'Less credited', value: money(balance.credited) }]
-        : []),
-      {
-        label: own.some(({ kind }) => kind === 'refund')
-          ? 'Less paid to date, after refunds'
-          : 'Less paid to date',
-        value: money(balance.paid),
-      },
-      { label: 'Left on this invoice', value: left, strong: true },
+      ...lines,
+      ...unlessZero('Held, not yet used', Math.min(held, given)),
     ];
-  });
-
-  const orderIds = new Set(
-    live.flatMap(({ invoice }) => invoice.orderId ?? []),
-  );
-  const onOrders = sumBy([...orderIds], (orderId) => {
-    const { closing, toInvoice } = customerStatement(
-      records,
-      { orderId },
-      user,
-    );
-    return closing + toInvoice;
-  });
-  const onInvoices = sumBy(live, (each) =>
-    each.invoice.orderId ? each.outstanding : 0,
-  );
-  if (onOrders > onInvoices) {
-    sums.push({
-      label: `Left to pay on the whole ${orderIds.size > 1 ? 'of these orders' : 'order'}`,
-      value: money(onOrders),
-      strong: true,
-    });
   }
-  if (rows.some((row) => amountHeld(row) !== 0)) {
-    sums.push({
-      label: 'Held for you',
-      value: money(heldIn(records.payments)),
-    });
+  if (invoices.length === 0) {
+    return rows.some(amountHeld)
+      ? [{ label: 'Held for you', amount: held }]
+      : [];
   }
-  const heading = `As of ${formatDay(today)}`;
-  return { panels: sums.length > 0 ? [{ heading, sums }] : [], outstanding };
+  const only = invoices.map(({ id, orderId }) => orderId ?? id);
+  const standing = standingOf(file, user, { only, forClient: true });
+  return [
+    ...lines,
+    ...unlessZero(
+      'Outstanding on other invoices',
+      standing.outstanding - outstanding,
+    ),
+    ...closingLines(standing),
+  ];
 }

@@ -5,18 +5,17 @@ import {
   type Period,
   type StatementScope,
 } from '../history/customerStatement';
-import {
-  statementStanding,
-  type StandingLine,
-} from '../history/statementStanding';
 import { sumBy, type Milli } from '../../helpers/money/amount';
 import { moneyFormatter } from '../../helpers/money/formatMoney';
 import type { Customer } from '../../model/records/types';
 import type { Paper, PaperContext } from './Paper';
-import type { Labelled, PaperRow } from './PaperContent';
+import type { PaperRow } from './PaperContent';
 import { howToPay, titleForClient } from './paperWords';
 import { renderPaper } from './renderPaper';
 import { statementLines } from './statementLines';
+import { resultLine, standingByDate } from '../history/standingLines';
+import { asSums } from './asSums';
+import { billToOf } from '../../rules/people/payers';
 
 function describePeriod({ from, to }: Period): string {
   if (from && to) return `${formatDay(from)} to ${formatDay(to)}`;
@@ -35,18 +34,10 @@ export function statementPaper(
   const unlessZero = (amount: Milli): string => (amount ? money(amount) : '');
   const asBalance = (amount: Milli): string =>
     amount < 0 ? `${money(-amount)} CR` : money(amount);
-  const labelled = ({ label, amount }: StandingLine): Labelled => ({
-    label,
-    value: money(amount),
-  });
 
   const statement = customerStatement(records, scope, user);
-  const { opening, closing } = statement;
-  const { parts, left, result, apart } = statementStanding(
-    statement,
-    scope,
-    today,
-  );
+  const { opening, closing, standing } = statement;
+  const result = resultLine(standing);
   const lines = statementLines(statement.entries, records.payments, money);
   const rows: PaperRow[] = lines.map((line) => ({
     cells: [
@@ -76,7 +67,7 @@ export function statementPaper(
     kind: 'Statement',
     reference: formatDay(today),
     recipientLabel: 'Prepared for',
-    recipient: { name: customer.name, address: customer.address },
+    recipient: billToOf(customer),
     facts: [
       {
         label: 'For',
@@ -84,7 +75,9 @@ export function statementPaper(
       },
       { label: 'Period', value: describePeriod(scope) },
     ],
-    headline: hasEnded ? closingSum : labelled(result),
+    headline: hasEnded
+      ? closingSum
+      : { label: result.label, value: money(result.amount) },
     table: {
       columns: [
         { heading: 'Date', style: 'date' },
@@ -104,13 +97,9 @@ export function statementPaper(
     panels: [
       {
         heading: `As of ${formatDay(today)}`,
-        sums: [
-          ...parts.map(labelled),
-          { ...labelled(result), strong: true },
-          ...apart.map(labelled),
-        ],
+        sums: asSums(standingByDate(standing, today), money),
       },
     ],
-    remarks: [howToPay(user, left)],
+    remarks: [howToPay(user, standing.leftToPay)],
   });
 }

@@ -53,25 +53,15 @@ const taxTerms = ({ taxRate, taxIncluded }: BillingDocument): string =>
 
 /** The details that a refresh takes afresh. */
 const issuedDetails = ({ issued, orderTitle }: BillingDocument): string =>
-  [orderTitle, issued?.businessName, issued?.businessAddress, issued?.taxId]
+  [
+    issued?.invoiceHeading,
+    orderTitle,
+    issued?.businessName,
+    issued?.businessAddress,
+    issued?.taxId,
+  ]
     .filter(Boolean)
     .join(', ');
-
-function issuedDifferences(versions: Versions, money: Money): Difference[] {
-  const [was, is] = versions.map(({ issued }) => issued?.shoots[0]);
-  const zones = { fromZone: was?.timeZone, toZone: is?.timeZone };
-  const agreed = versions.flatMap(({ issued }) =>
-    issued?.part ? money(issued.part.agreed) : [],
-  );
-  return [
-    ...(agreed.length === 2
-      ? differenceOf('agreed total', 'amount', agreed)
-      : []),
-    ...differenceOf('heading', 'words', versions.map(issuedDetails)),
-    ...differenceOf('shoot', 'instant', [was?.startsAt, is?.startsAt], zones),
-    ...differenceOf('place', 'words', [was?.location, is?.location]),
-  ];
-}
 
 /** What a client who holds the first would see changed in the second. */
 function paperDifferences(versions: Versions, money: Money): Difference[] {
@@ -95,8 +85,13 @@ function paperDifferences(versions: Versions, money: Money): Difference[] {
       was.billTo.address,
       is.billTo.address,
     ]),
+    ...differenceOf('tax number', 'words', [was.billTo.taxId, is.billTo.taxId]),
+    ...differenceOf('reference', 'words', [was.reference, is.reference]),
     ...differenceOf('notes', 'words', [was.notes, is.notes]),
-    ...(was.issued ? issuedDifferences(versions, money) : []),
+    ...differenceOf('terms', 'words', [was.terms, is.terms]),
+    ...(was.issued
+      ? differenceOf('heading', 'words', versions.map(issuedDetails))
+      : []),
   ];
 }
 
@@ -120,7 +115,7 @@ export function documentLines(
   const statuses = versions.map(({ status }) => DOCUMENT_STATUS_LABELS[status]);
   const differences = [
     ...(isAnswered(after) ? differenceOf('status', 'text', statuses) : []),
-    ...(before.sentAt || isAnswered(before)
+    ...(before.status !== 'draft'
       ? paperDifferences(versions, (amount) => amountText(source, amount))
       : []),
   ];

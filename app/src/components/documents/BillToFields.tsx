@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { PayerButtons } from '../customers/PayerButtons';
 import { TextField } from '../forms/TextField';
-import type { TypedDocument } from './typedDocument';
+import { billToAsTyped, type TypedDocument } from './typedDocument';
 
 /** Who pays. The customer and their contacts are one tap each, and anyone else can be typed. */
 export function BillToFields({ customer }: { customer?: Customer }): ReactNode {
@@ -17,12 +17,8 @@ export function BillToFields({ customer }: { customer?: Customer }): ReactNode {
       <PayerButtons
         customer={customer}
         chosen={chosen}
-        onChoose={({ name, address }) =>
-          setValue(
-            'billTo',
-            { name, address: address ?? '' },
-            { shouldDirty: true },
-          )
+        onChoose={(payer) =>
+          setValue('billTo', billToAsTyped(payer), { shouldDirty: true })
         }
       />
       <TextField name="billTo.address" label="Billing address" multiline />

@@ -19,13 +19,10 @@ interface Props {
 
 export function DocumentActionBar(props: Props): ReactNode {
   const { document, studio, outstanding, canConvert, onShare } = props;
-  const { id, status, customerId, orderId } = document;
+  const { id, status, customerId } = document;
   const sheet = useSheet();
   const { convert } = useQuotationActions(document, studio);
   const nextKind = status === 'draft' ? 'secondary' : 'primary';
-  const books =
-    status === 'accepted' &&
-    studio.get('orders', orderId ?? '')?.status === 'enquiry';
   return (
     <ActionBar>
       <Row wrap>
@@ -51,7 +48,7 @@ export function DocumentActionBar(props: Props): ReactNode {
         {canConvert && (
           <Button
             grow
-            label={books ? 'Book and invoice' : 'Convert to invoice'}
+            label="Convert to invoice"
             kind={nextKind}
             onPress={convert}
           />

@@ -9,6 +9,7 @@ import { useMoney } from '@/hooks/useMoney';
 import { useSession } from '@/hooks/useSession';
 import { useToday } from '@/hooks/useToday';
 import { newId } from '@/platform/newId';
+import { Fold } from '../forms/Fold';
 import { FormScreen } from '../forms/FormScreen';
 import { TextField } from '../forms/TextField';
 import { Banner } from '../ui/Banner';
@@ -37,7 +38,7 @@ function noticeOf({ draft, records: { order } }: OpenedDraft): string | null {
   if (draft.covers === 'rest') {
     return 'This order has been invoiced before, so only what is left is filled in.';
   }
-  if (draft.books && order?.status === 'enquiry') {
+  if (draft.quotation && order?.status === 'enquiry') {
     return 'Saving this invoice also books the order.';
   }
   return draft.content.lines.length === 0 && order?.lines.length
@@ -46,7 +47,7 @@ function noticeOf({ draft, records: { order } }: OpenedDraft): string | null {
 }
 
 function DocumentForm({ opened }: { opened: OpenedDraft }): ReactNode {
-  const { draft, records, customerId } = opened;
+  const { draft, records, customer } = opened;
   const { kind, existing } = draft;
   const { sync } = useSession();
   const { digits } = useMoney();
@@ -54,14 +55,13 @@ function DocumentForm({ opened }: { opened: OpenedDraft }): ReactNode {
   const ask = useSaveQuestions();
   // Made as the form opens, so that saving twice cannot create two documents.
   const [id] = useState(newId);
-  const [customer] = useState(() => sync.studio().get('customers', customerId));
   const isCorrection = useCorrection() !== null;
   const isCreated = useRef(false);
   const shoot = records.order && firstShootDay(records.order);
   const anchors = { today: useToday(), shoot };
 
   const form = useEditForm({
-    schema: documentSchema(digits, anchors),
+    schema: documentSchema(digits, anchors, draft.content.billTo),
     defaults: documentAsTyped(draft, digits),
     async save(entered) {
       const studio = sync.studio();
@@ -104,6 +104,23 @@ function DocumentForm({ opened }: { opened: OpenedDraft }): ReactNode {
         multiline
       />
       <BillToFields customer={customer} />
+      <Fold
+        label="Reference, tax number and terms"
+        names={['reference', 'billTo.taxId', 'terms']}
+      >
+        <TextField
+          name="reference"
+          label="Their reference"
+          hint="Such as a purchase order."
+        />
+        <TextField name="billTo.taxId" label="Their tax number" />
+        <TextField
+          name="terms"
+          label="Terms"
+          hint="Your usual ones are in Settings."
+          multiline
+        />
+      </Fold>
     </FormScreen>
   );
 }

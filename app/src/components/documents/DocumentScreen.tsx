@@ -1,6 +1,7 @@
 import { compareText } from '@pbm/shared/helpers/dates/day';
 import { formatDay } from '@pbm/shared/helpers/dates/formatDate';
 import {
+  asSent,
   invoiceBalance,
   isLiveInvoice,
 } from '@pbm/shared/rules/documents/invoiceBalance';
@@ -42,12 +43,6 @@ import { LineRow } from './LineRow';
 import { PricingSums } from './PricingSums';
 import { useDocumentActions } from './useDocumentActions';
 import { useDocumentSharing } from './useDocumentSharing';
-
-const asSent = (document: BillingDocument): BillingDocument => ({
-  ...document,
-  status: document.status === 'draft' ? 'sent' : document.status,
-  sentAt: document.sentAt ?? document.updatedAt,
-});
 
 function DocumentDetail({
   stored,
@@ -105,6 +100,7 @@ function DocumentDetail({
               {joinDetails(
                 `Issued ${formatDay(document.issueDate)}`,
                 `${kind === 'invoice' ? 'Due' : 'Valid until'} ${formatDay(document.dueDate)}`,
+                document.reference && `Reference ${document.reference}`,
               )}
             </ThemedText>
             <BadgeRow
@@ -140,7 +136,7 @@ function DocumentDetail({
             outstanding={balance.outstanding}
             studio={studio}
           />
-          {!document.sentAt && <LetterheadHint studio={studio} />}
+          {!document.issued?.businessName && <LetterheadHint studio={studio} />}
         </Column>
         <View>
           <CustomerLink
@@ -202,7 +198,13 @@ function DocumentDetail({
             <ThemedText style={layout.padded}>{document.notes}</ThemedText>
           </Section>
         )}
-
+        {document.terms !== '' && (
+          <Section title="Terms">
+            <ThemedText variant="small" color="muted" style={layout.padded}>
+              {document.terms}
+            </ThemedText>
+          </Section>
+        )}
         <OwnChanges of={document} studio={studio} />
       </ScrollScreen>
       <DocumentActionBar

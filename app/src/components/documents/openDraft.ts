@@ -1,16 +1,21 @@
 import type { Day } from '@pbm/shared/helpers/dates/day';
 import {
-  draftForOrder,
-  draftFromQuotation,
   draftOf,
   type DocumentDraft,
   type DraftRecords,
 } from '@pbm/shared/rules/documents/documentDraft';
-import type { BillingDocument } from '@pbm/shared/model/records/types';
-import { billToOf } from '@pbm/shared/rules/people/payers';
+import type {
+  BillingDocument,
+  Customer,
+} from '@pbm/shared/model/records/types';
+import {
+  draftForOrder,
+  draftFromQuotation,
+} from '@pbm/shared/rules/documents/newDraft';
 import { newId } from '@/platform/newId';
 import type { Studio } from '@/sync/Studio';
 import { catalogueOf, orderRecords } from '../orders/orderRecords';
+import { customerFile } from './customerFile';
 
 /** The editor's address: a document to edit, a quotation and its effect on the price, or an order and a kind. */
 export type DocumentParams = Partial<
@@ -20,7 +25,8 @@ export type DocumentParams = Partial<
 export interface OpenedDraft {
   draft: DocumentDraft;
   records: DraftRecords;
-  customerId: string;
+  /** Missing while a refused save is corrected whose customer has gone. */
+  customer?: Customer;
 }
 
 export function recordsAround(
@@ -49,20 +55,24 @@ export function openDraft(
   const document = studio.get('documents', id ?? quotationId ?? '');
   if (document) {
     const records = recordsAround(studio, document);
+    const customer = studio.get('customers', document.customerId);
+    if (id) return { draft: draftOf(document), records, customer };
+    const parties = customerFile(studio, document.customerId);
     const known = effect === 'replace' || effect === 'add' ? effect : undefined;
-    const draft = id
-      ? draftOf(document)
-      : draftFromQuotation(records, document, known, today);
-    return { draft, records, customerId: document.customerId };
+    const draft = draftFromQuotation(records, document, known, {
+      parties,
+      today,
+    });
+    return { draft, records, customer };
   }
 
   const order = studio.get('orders', orderId);
-  const customer = studio.get('customers', order?.customerId ?? '');
-  if (!order || !customer) return undefined;
+  if (!order) return undefined;
   const records = orderRecords(studio, order);
+  const parties = customerFile(studio, order.customerId);
   const wanted = kind === 'quotation' ? kind : 'invoice';
-  const draft = draftForOrder(records, wanted, billToOf(customer), today);
-  return { draft, records, customerId: customer.id };
+  const draft = draftForOrder(records, wanted, { parties, today });
+  return { draft, records, customer: parties.customer };
 }
 
 /** With any invoice that another device has made since the editor opened, so that billing twice asks first. */

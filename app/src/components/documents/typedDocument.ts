@@ -6,7 +6,10 @@ import {
   longText,
   requiredName,
   requiredText,
+  shortText,
 } from '@pbm/shared/helpers/input/fields';
+import type { BillTo } from '@pbm/shared/model/records/types';
+import { haveSameName } from '@pbm/shared/rules/people/payers';
 import { z } from 'zod';
 import { newId } from '@/platform/newId';
 import {
@@ -47,7 +50,9 @@ export interface TypedDocument {
   dueDate: string;
   instalments: TypedInstalment[];
   notes: string;
-  billTo: { name: string; address: string };
+  terms: string;
+  reference: string;
+  billTo: { name: string; address: string; taxId: string };
 }
 
 const USUAL_RETAINER = '30';
@@ -55,6 +60,16 @@ const USUAL_RETAINER = '30';
 export const blankDocumentLine = (): TypedDocumentLine => ({
   ...blankLine(),
   contents: '',
+});
+
+export const billToAsTyped = ({
+  name,
+  address,
+  taxId,
+}: BillTo): TypedDocument['billTo'] => ({
+  name,
+  address: address ?? '',
+  taxId: taxId ?? '',
 });
 
 export function documentAsTyped(
@@ -79,17 +94,23 @@ export function documentAsTyped(
       instalmentAsTyped(each, digits),
     ),
     notes: content.notes,
-    billTo: { name: billTo.name, address: billTo.address ?? '' },
+    terms: content.terms,
+    reference: content.reference ?? '',
+    billTo: billToAsTyped(billTo),
   };
 }
 
 const inMilli = (typed: z.ZodType<string, string>): z.ZodType<number, string> =>
   typed.transform((decimal) => parseDecimal(decimal) ?? 0);
 
+const orNull = (text: z.ZodString): z.ZodType<string | null, string> =>
+  text.transform((value) => value || null);
+
 /** The fields that the chosen scope hides are not read. */
 export function documentSchema(
   digits: number,
   anchors: Anchors,
+  opened: BillTo,
 ): z.ZodType<EnteredDocument, TypedDocument> {
   const common = z.object({
     percent: z.string(),
@@ -99,10 +120,19 @@ export function documentSchema(
     dueDate: typedDay,
     instalments: z.array(typedInstalment(digits, anchors)),
     notes: longText,
-    billTo: z.object({
-      name: requiredName('Name'),
-      address: longText.transform((address) => address || null),
-    }),
+    terms: longText,
+    reference: orNull(shortText),
+    billTo: z
+      .object({
+        name: requiredName('Name'),
+        address: orNull(longText),
+        taxId: orNull(shortText),
+      })
+      // With another name it is another payer, and the rules work out who.
+      .transform((typed) => ({
+        ...typed,
+        party: haveSameName(typed, opened) ? opened.party : null,
+      })),
   });
   const byLines = common.extend({
     scope: z.literal('lines'),

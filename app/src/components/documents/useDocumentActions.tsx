@@ -7,7 +7,7 @@ import type { DocumentStatus } from '@pbm/shared/model/records/kinds';
 import { numberLabel } from '@pbm/shared/model/records/labels';
 import type { BillingDocument } from '@pbm/shared/model/records/types';
 import type { PatchBody } from '@pbm/shared/model/requests/bodies';
-import { billToOf } from '@pbm/shared/rules/people/payers';
+import { payerToday } from '@pbm/shared/rules/people/payers';
 import { dequal } from 'dequal';
 import { useAttempt } from '@/hooks/useAttempt';
 import { useConfirm } from '@/hooks/useConfirm';
@@ -23,6 +23,7 @@ import type { Edit } from '@/sync/StudioSync';
 import { PaymentFormSheet } from '../payments/PaymentFormSheet';
 import type { MenuItem } from '../ui/MenuSheet';
 import { useQuotationActions } from './useQuotationActions';
+import { customerFile } from './customerFile';
 
 const VOID_IS_FINAL =
   'This is final. It keeps its number and stays in the history, struck through.';
@@ -72,9 +73,11 @@ export function useDocumentActions(
   }
 
   async function refresh(): Promise<void> {
-    const customer = studio.get('customers', document.customerId);
-    const current = customer ? billToOf(customer) : billTo;
-    const payers = dequal(current, billTo)
+    const current = payerToday(
+      billTo,
+      customerFile(studio, document.customerId),
+    );
+    const payers = dequal(current, { ...billTo, party: current.party })
       ? [{ label: 'Refresh', billTo }]
       : [
           { label: 'Refresh, and keep its payer', billTo },
@@ -82,7 +85,7 @@ export function useDocumentActions(
         ];
     const choice = await dialog({
       title: 'Refresh its details?',
-      message: `This ${kind} reads as it did when you sent it. Refreshing takes today's business details, order title, shoots and agreed price.`,
+      message: `This ${kind} keeps the business details and order title that you sent it with. Refreshing takes today's.`,
       choices: payers,
     });
     if (choice === null) return;
@@ -136,7 +139,7 @@ export function useDocumentActions(
     document.issued !== null &&
       !isVoid && {
         label: 'Refresh details',
-        hint: "Print today's address, title and shoots",
+        hint: "Print today's business details and title",
         icon: 'refresh-outline',
         onPress: () => attempt(refresh),
       },
