@@ -5,6 +5,7 @@ import { useSession } from '@/hooks/useSession';
 import { useSharePaper } from '@/hooks/useSharePaper';
 import { useToast } from '@/hooks/useToast';
 import type { Payment } from '@pbm/shared/model/records/types';
+import { customerFile } from '../documents/customerFile';
 
 export const shareLabel = ({ kind }: Pick<Payment, 'kind'>): string =>
   kind === 'credit' ? 'Share credit note' : 'Share receipt';
@@ -32,7 +33,7 @@ export function useReceipts(): Receipts {
       sharePaper(
         rows.flatMap(({ documentId }) => documentId ?? []),
         (context, latest) =>
-          receiptPaper(context, customer, rows, latest.recordsOf(customer.id)),
+          receiptPaper(context, rows, customerFile(latest, customer.id)),
         { subject: 'receipt', recordId: rowId },
       ),
     );
