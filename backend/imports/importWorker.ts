@@ -1,20 +1,23 @@
-import { readFile, type FileToRead } from './read/readFile';
-import type { WorkerReply } from './ReaderProcess';
+import { Refusal, type ErrorBody } from '@pbm/shared/helpers/errors/Refusal';
+import { readFile } from './read/readFile';
+import { readSheet } from './read/readSheet';
 
-async function answer(file: FileToRead): Promise<void> {
-  const reading = await readFile(file);
-  const reply: WorkerReply =
-    'contents' in reading
-      ? reading
-      : {
-          ...reading,
-          refusal: {
-            status: reading.refusal.status,
-            body: reading.refusal.toBody(),
-          },
-        };
-  process.send?.(reply);
+const READERS = { readFile, readSheet };
+export type Readers = typeof READERS;
+
+export type WorkerReply =
+  { result: unknown } | { status: number; error: ErrorBody };
+
+async function answer(name: keyof Readers, file: never): Promise<WorkerReply> {
+  try {
+    return { result: await READERS[name](file) };
+  } catch (error) {
+    if (!(error instanceof Refusal)) throw error;
+    return { status: error.status, error: error.toBody() };
+  }
 }
 
-process.on('message', (file: FileToRead) => void answer(file));
+process.on('message', (job: Parameters<typeof answer>) => {
+  void answer(...job).then((reply) => process.send?.(reply));
+});
 process.once('disconnect', () => process.exit());

@@ -1,62 +1,44 @@
-import type { Day } from '@pbm/shared/helpers/dates/day';
 import { invalid, Refusal } from '@pbm/shared/helpers/errors/Refusal';
-import { MEANINGS } from '@pbm/shared/model/imports/columnMeanings';
+import * as field from '@pbm/shared/helpers/input/fields';
+import { parseInput } from '@pbm/shared/helpers/input/parseInput';
+import { LIMITS } from '@pbm/shared/helpers/limits';
 import {
   DATE_ORDERS,
   DECIMAL_MARKS,
-  FILE_KINDS,
-  type ImportChoices,
-} from '@pbm/shared/model/imports/ImportReport';
-import { LIMITS } from '@pbm/shared/helpers/limits';
-import * as field from '@pbm/shared/helpers/input/fields';
-import { parseInput } from '@pbm/shared/helpers/input/parseInput';
+} from '@pbm/shared/model/imports/FileChoices';
 import type { Request, Response } from 'express';
 import multer from 'multer';
 import { promisify } from 'node:util';
 import { z } from 'zod';
 import { bodyOf } from '../routes/requestInput';
-import { cleanText, cutTo } from './read/Sheet';
 
-export interface Upload {
-  bytes: Buffer;
-  name: string;
-  dryRun: boolean;
-  today: Day | undefined;
-  choices: ImportChoices;
-}
+const FIELD_BYTES = LIMITS.bodyBytes;
 
-const FIELD_BYTES = 200_000;
-
-const columns = z
-  .string()
-  .transform((text, context): unknown => {
-    try {
-      return JSON.parse(text);
-    } catch {
-      context.addIssue('This must be JSON, such as {"Client": "customer"}.');
-      return z.NEVER;
-    }
-  })
-  .pipe(
-    z.record(
-      z.string(),
-      field.oneOf(MEANINGS).nullable(),
-      'Give each heading its meaning, such as {"Client": "customer"}.',
-    ),
-  );
-
-const options = z
+/** The fields that may come with any file. */
+export const FILE_FIELDS = z
   .object({
-    dryRun: z.stringbool('Use 1 or 0.'),
-    fileName: z.string(),
-    today: field.day,
-    kind: field.oneOf(FILE_KINDS),
+    sheet: field.shortText,
+    encoding: field.shortText,
     dateOrder: field.oneOf(DATE_ORDERS),
     decimalMark: field.oneOf(DECIMAL_MARKS),
-    sheet: z.string(),
-    columns,
   })
   .partial();
+
+/** A field of a form that holds a JSON object, such as `example`. */
+export const jsonField = <T extends z.ZodType>(
+  value: T,
+  example: string,
+): z.ZodType<Record<string, z.output<T>>> =>
+  z.preprocess(
+    (text): unknown => {
+      try {
+        return JSON.parse(String(text));
+      } catch {
+        return text;
+      }
+    },
+    z.record(z.string(), value, `This must be JSON, such as ${example}.`),
+  );
 
 const tooLarge = (): Refusal =>
   new Refusal('too_large', {
@@ -72,42 +54,32 @@ const receive = promisify(
     limits: {
       fileSize: LIMITS.importBytes,
       files: 1,
-      fields: 10,
+      fields: 20,
       fieldSize: FIELD_BYTES,
     },
   }).single('file'),
 );
 
-/** The request's file with its options, from the form or the query string. */
-export async function receiveFile(
+/** The request's file, and the fields beside it in the form or the query string. */
+export async function receiveFile<T extends z.ZodObject>(
   request: Request,
   response: Response,
-): Promise<Upload> {
+  schema: T,
+): Promise<{ bytes: Buffer; name: string; fields: z.output<T> }> {
   if (Number(request.get('Content-Length')) > LIMITS.importBytes + FIELD_BYTES)
     throw tooLarge();
   if (request.destroyed) throw noFile();
   await receive(request, response).catch((error: unknown) => {
-    throw error instanceof multer.MulterError &&
-      error.code === 'LIMIT_FILE_SIZE'
-      ? tooLarge()
-      : noFile();
+    if (!(error instanceof multer.MulterError)) throw noFile();
+    if (error.code === 'LIMIT_FIELD_VALUE')
+      throw invalid(error.field ?? '', 'This field is too long.');
+    throw error.code === 'LIMIT_FILE_SIZE' ? tooLarge() : noFile();
   });
   const { file } = request;
   if (!file) throw noFile();
   const given = Object.entries({ ...request.query, ...bodyOf(request) }).filter(
     ([, value]) => value !== '',
   );
-  const {
-    dryRun = false,
-    today,
-    fileName = file.originalname,
-    ...choices
-  } = parseInput(options, Object.fromEntries(given));
-  return {
-    bytes: file.buffer,
-    name: cutTo(cleanText(fileName), LIMITS.nameLength),
-    dryRun,
-    today,
-    choices,
-  };
+  const fields = parseInput(schema, Object.fromEntries(given));
+  return { bytes: file.buffer, name: file.originalname, fields };
 }

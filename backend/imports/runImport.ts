@@ -45,7 +45,7 @@ function reportOf(
   file: FileContents,
   summary: ImportSummary,
 ): ImportReport {
-  const { columns, samples, sheets, sheet } = file;
+  const { columns, samples, sheets, sheet, encoding } = file;
   // A row that holds a payment and its tip is left out once.
   const skipped = new Map(
     [...file.skipped, ...plan.skipped].map((each) => [each.row, each]),
@@ -60,6 +60,7 @@ function reportOf(
     samples,
     sheets,
     sheet,
+    encoding,
   };
 }
 

@@ -1,3 +1,4 @@
+import { Refusal } from '@pbm/shared/helpers/errors/Refusal';
 import { customerTotals } from '@pbm/shared/views/history/customerTotals';
 import { newUser } from '@pbm/shared/model/records/newUser';
 import type { Change } from '@pbm/shared/model/requests/write';
@@ -35,7 +36,7 @@ export class Account {
       currency: 'USD',
       choices: {},
     });
-    if ('refusal' in reading) throw reading.refusal;
+    if ('error' in reading) throw Refusal.fromBody(400, reading.error);
     const memories = this.imports.map(({ memory }) => memory);
     const plan = await planImport(
       { user: USER, records: this.records, memories },

@@ -23,6 +23,13 @@ const NO_IDENTIFIER =
 const IN_SMALLEST_UNIT =
   /^(?:in )?(?:cents?|pence|pennies|paise|minor units?)$/i;
 
+const PRECISIONS: Partial<Record<Meaning, 'price' | 'quantity'>> = {
+  quantity: 'quantity',
+  unitPrice: 'price',
+  tax: 'price',
+  lineTax: 'price',
+};
+
 /** Reads a table's cells by what their columns mean. */
 export class CellReader {
   readonly headings: string[];
@@ -115,7 +122,7 @@ export class CellReader {
     const values = this.placesOf(meaning).flatMap((place) => {
       const cell = row.cells[place];
       if (!cell || (typeof cell === 'string' && NOTHING.test(cell))) return [];
-      const read = this.spelling.number(cell, row.number, meaning);
+      const read = this.spelling.number(cell, row.number, PRECISIONS[meaning]);
       if (!read || !(Math.abs(read.value) < LIMITS.amount)) {
         const heading = this.headings[place] ?? '';
         throw new LeftOut(

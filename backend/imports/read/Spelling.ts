@@ -1,42 +1,21 @@
 import type { Day } from '@pbm/shared/helpers/dates/day';
-import type { Meaning } from '@pbm/shared/model/imports/columnMeanings';
 import type {
   DateOrder,
   DecimalMark,
-  ImportChoices,
-} from '@pbm/shared/model/imports/ImportReport';
+  FileChoices,
+} from '@pbm/shared/model/imports/FileChoices';
 import { provenOrder, readDay } from './dates';
-import type { Table } from './findTable';
-import type { Column } from './describeColumns';
 import { provenMark, readNumber } from './numbers';
 import { needsChoice, quoted } from './problems';
 import type { Cell } from './Sheet';
 
-const AMOUNT_MEANING =
-  /total|tax$|discount$|^paid$|credited|balance|refunded|tip|unapplied|price/i;
-const FINER_THAN_CENTS: readonly Meaning[] = ['unitPrice', 'tax', 'lineTax'];
-const DATE_IN_DIGITS = /^\d{1,2}[-/. ]+\d{1,2}[-/. ]+\d{2,4}\b/;
+/** A third decimal is usual in a quantity, possible in a unit price or its tax, and odd in an amount. */
+type Precision = 'amount' | 'price' | 'quantity';
 
 interface SignedValue {
   value: number;
   /** The currency sign or code beside it, if any. */
   sign: string;
-}
-
-function textsUnder(
-  { rows }: Table,
-  columns: Column[],
-  isWanted: (column: Column) => boolean,
-): Set<string> {
-  const texts = new Set<string>();
-  columns.forEach((column, index) => {
-    if (!isWanted(column)) return;
-    for (const { cells } of rows) {
-      const cell = cells[index];
-      if (typeof cell === 'string') texts.add(cell);
-    }
-  });
-  return texts;
 }
 
 /** How one file writes dates and numbers. What a cell leaves open, the whole file may settle. */
@@ -50,23 +29,12 @@ export class Spelling {
   private readonly digits: number;
   private readonly days = new Map<string, Day | null>();
 
+  /** `digits` is how many decimals the currency has. */
   constructor(
-    table: Table,
-    columns: Column[],
-    choices: ImportChoices,
+    { dates, amounts }: { dates: string[]; amounts: string[] },
+    choices: FileChoices,
     digits: number,
   ) {
-    const dates = textsUnder(table, columns, ({ meaning, heading, values }) =>
-      meaning
-        ? /date$|^depositPaid$/i.test(meaning)
-        : /date|created/i.test(heading) &&
-          values.some((each) => DATE_IN_DIGITS.test(each)),
-    );
-    const amounts = [
-      ...textsUnder(table, columns, ({ meaning = '' }) =>
-        AMOUNT_MEANING.test(meaning),
-      ),
-    ];
     this.dateOrder = choices.dateOrder ?? provenOrder(dates);
     this.decimalMark = choices.decimalMark ?? provenMark(amounts);
     this.isMarkChosen = choices.decimalMark !== undefined;
@@ -95,7 +63,11 @@ export class Spelling {
     return day;
   }
 
-  number(cell: Cell, row: number, meaning: Meaning): SignedValue | null {
+  number(
+    cell: Cell,
+    row: number,
+    precision: Precision = 'amount',
+  ): SignedValue | null {
     if (typeof cell === 'object') {
       return { value: cell.value, sign: readNumber(cell.text)?.sign ?? '' };
     }
@@ -105,17 +77,16 @@ export class Spelling {
     const [point, comma] = [values['.'], values[',']];
     const isOpen = point !== null && comma !== null && point !== comma;
     const value = isOpen
-      ? values[this.markOf(cell, row, meaning)]
+      ? values[this.markOf(cell, row, precision)]
       : (point ?? comma);
     return value === null ? null : { value, sign };
   }
 
   /** For a number such as 1.250 or 1,250, whose one mark may start decimals or group thousands. */
-  private markOf(text: string, row: number, meaning: Meaning): DecimalMark {
+  private markOf(text: string, row: number, precision: Precision): DecimalMark {
     const grouping = text.includes(',') ? '.' : ',';
     const isFraction =
-      meaning === 'quantity' ||
-      (this.decimalMark && FINER_THAN_CENTS.includes(meaning));
+      precision === 'quantity' || (this.decimalMark && precision === 'price');
     const thirdDecimalIsOdd =
       this.digits < 3 && !this.hasLongFractions && !isFraction;
     if (this.decimalMark) {

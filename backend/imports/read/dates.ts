@@ -1,6 +1,7 @@
 import { addDays, type Day } from '@pbm/shared/helpers/dates/day';
-import type { DateOrder } from '@pbm/shared/model/imports/ImportReport';
+import type { DateOrder } from '@pbm/shared/model/imports/FileChoices';
 import { foldText } from '@pbm/shared/helpers/foldText';
+import { readNumber } from './numbers';
 
 /** One day, or for 03/04/2025 the day that each order gives. Null where that is no day. */
 export type DayReadings = Record<DateOrder, Day | null>;
@@ -77,6 +78,10 @@ export function readDay(written: string): DayReadings {
   const day = readPlain(text);
   return { dmy: day, mdy: day };
 }
+
+/** True for text that reads as a day and cannot be an amount. */
+export const isDate = (text: string): boolean =>
+  !readNumber(text) && Object.values(readDay(text)).some(Boolean);
 
 /** The order that these dates prove, if they prove one and only one. */
 export function provenOrder(texts: Iterable<string>): DateOrder | undefined {

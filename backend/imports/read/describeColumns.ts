@@ -3,7 +3,7 @@ import type {
   Meaning,
 } from '@pbm/shared/model/imports/columnMeanings';
 import { withAmountsCompared } from './compareAmounts';
-import { readDay } from './dates';
+import { isDate } from './dates';
 import type { Table } from './findTable';
 import { matchHeading, type HeadingMatch } from './headings';
 import { readNumber } from './numbers';
@@ -41,8 +41,9 @@ const hasGaps = ({ rows }: Table, index: number): boolean =>
 const mostly = (values: string[], fits: (text: string) => unknown): boolean =>
   values.filter(fits).length > values.length / 2;
 
-const isDate = (text: string): boolean =>
-  !readNumber(text) && Object.values(readDay(text)).some(Boolean);
+const AMOUNT_MEANING =
+  /total|tax$|discount$|^paid$|^deposit$|credited|balance$|refunded|tip|unapplied|price/i;
+const DATE_IN_DIGITS = /^\d{1,2}[-/. ]+\d{1,2}[-/. ]+\d{2,4}\b/;
 
 // Rows are matched by e-mail, so one that is not the customer's would join strangers.
 const SOMEONE_ELSE =
@@ -119,4 +120,26 @@ export function describeColumns(table: Table, chosen: Columns = {}): Column[] {
       : { ...seen, meaning: choice ?? undefined, chosen: true };
   });
   return withAmountsCompared(withNameColumn(columns, table), table);
+}
+
+/** The different texts that show how a table spells its dates and its amounts. */
+export function datesAndAmounts(
+  { rows }: Table,
+  columns: Column[],
+): { dates: string[]; amounts: string[] } {
+  const under = (isWanted: (column: Column) => boolean): string[] => {
+    const cells = columns.flatMap((column, index) =>
+      isWanted(column) ? rows.map((row) => row.cells[index]) : [],
+    );
+    return [...new Set(cells)].filter((cell) => typeof cell === 'string');
+  };
+  return {
+    dates: under(({ meaning, heading, values }) =>
+      meaning
+        ? /^date$|Date$|Paid$|Due$/.test(meaning)
+        : /date|created/i.test(heading) &&
+          values.some((each) => DATE_IN_DIGITS.test(each)),
+    ),
+    amounts: under(({ meaning = '' }) => AMOUNT_MEANING.test(meaning)),
+  };
 }

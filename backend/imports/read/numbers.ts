@@ -1,4 +1,4 @@
-import type { DecimalMark } from '@pbm/shared/model/imports/ImportReport';
+import type { DecimalMark } from '@pbm/shared/model/imports/FileChoices';
 import { isCurrency } from '@pbm/shared/helpers/money/currency';
 import {
   AROUND_NUMBER,

@@ -1,5 +1,7 @@
-import chardet from 'chardet';
-import iconv from 'iconv-lite';
+import { legacyHookDecode, normalizeEncoding } from '@exodus/bytes/encoding.js';
+import { invalid } from '@pbm/shared/helpers/errors/Refusal';
+import { LIMITS } from '@pbm/shared/helpers/limits';
+import { chardet } from 'jschardet';
 import Papa from 'papaparse';
 import {
   cleanText,
@@ -46,13 +48,30 @@ function parseRows(
   return { rows, brokenRow };
 }
 
+// A few names are too little text to tell the old code pages apart, so the user picks any other.
+const DETECTION = {
+  includeEncodings:
+    'utf-8 utf-8-sig utf-16 utf-16-le utf-16-be ascii windows-1252'.split(' '),
+  maxBytes: LIMITS.importBytes,
+};
+
+export function decodeText(
+  bytes: Buffer,
+  name = chardet.detect(bytes, DETECTION).encoding,
+): { text: string; encoding: string } {
+  if (!name) throw unreadableFile('This is not a CSV or Excel file.');
+  // The detector spells names as Python does.
+  const encoding = normalizeEncoding(name.replace(/-sig$|-(?=[lb]e$)/i, ''));
+  if (!encoding)
+    throw invalid('encoding', 'Use an encoding such as windows-1250.');
+  return {
+    text: legacyHookDecode(bytes, encoding),
+    encoding: name === 'ascii' ? 'utf-8' : encoding,
+  };
+}
+
 /** `rate` says how well rows read as a table. The separator that reads best is the file's. */
-export function readCsv(bytes: Buffer, rate: (rows: Row[]) => number): Sheet {
-  const encoding = chardet.detect(bytes) ?? '';
-  if (!iconv.encodingExists(encoding)) {
-    throw unreadableFile('Save this file as CSV in UTF-8, and try again.');
-  }
-  const text = iconv.decode(bytes, encoding);
+export function readCsv(text: string, rate: (rows: Row[]) => number): Sheet {
   const top = text.slice(0, TOP_CHARACTERS);
   const ratings = SEPARATORS.map((each) =>
     rate(parseRows(top, each, TOP_ROWS).rows),

@@ -1,3 +1,4 @@
+import { Refusal } from '@pbm/shared/helpers/errors/Refusal';
 import * as xlsx from '@e965/xlsx';
 import type { ImportChoices } from '@pbm/shared/model/imports/ImportReport';
 import { zipSync } from 'fflate';
@@ -13,7 +14,7 @@ const attempt = (
 
 async function read(...args: Parameters<typeof attempt>) {
   const reading = await attempt(...args);
-  if ('refusal' in reading) throw reading.refusal;
+  if ('error' in reading) throw Refusal.fromBody(400, reading.error);
   return reading.contents;
 }
 
@@ -205,7 +206,7 @@ describe('what the whole file leaves open is asked', () => {
     ],
   ])('%s', async (field, file, answer, invoice) => {
     expect(await attempt(file)).toMatchObject({
-      refusal: { code: 'choice_needed', field },
+      error: { code: 'choice_needed', field },
       layout: { columns: { Date: 'date' } },
     });
     expect(await invoicesOf(file, answer)).toEqual([invoice]);

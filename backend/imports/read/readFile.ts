@@ -1,4 +1,8 @@
-import { invalid, Refusal } from '@pbm/shared/helpers/errors/Refusal';
+import {
+  invalid,
+  Refusal,
+  type ErrorBody,
+} from '@pbm/shared/helpers/errors/Refusal';
 import type {
   FileLayout,
   ImportChoices,
@@ -8,11 +12,10 @@ import { findTable, rateRows } from './findTable';
 import { describeColumns } from './describeColumns';
 import { guessKind, otherRecordsIn } from './guessKind';
 import { needsChoice, quoted } from './problems';
-import { readCsv } from './readCsv';
+import { readSheet } from './readSheet';
 import { readTable } from './readTable';
-import { isWorkbook, readWorkbook } from './readWorkbook';
 import { settleColumns } from './settleColumns';
-import { unreadableFile, type Sheet } from './Sheet';
+import { unreadableFile } from './Sheet';
 
 export interface FileToRead {
   bytes: Uint8Array;
@@ -22,44 +25,19 @@ export interface FileToRead {
   choices: ImportChoices;
 }
 
-async function readSheets({
-  bytes: view,
-  choices,
-}: FileToRead): Promise<Sheet[]> {
-  const bytes = Buffer.from(view.buffer, view.byteOffset, view.byteLength);
-  const sheets = isWorkbook(bytes)
-    ? await readWorkbook(bytes)
-    : [readCsv(bytes, (rows) => rateRows(rows, choices.columns))];
-  return sheets.filter(({ rows }) => rows.length > 0);
-}
-
-function chooseSheet(
-  sheets: Sheet[],
-  { sheet: name, columns }: ImportChoices,
-): Sheet {
-  const ratings = sheets.map(({ rows }) =>
-    rows.length > 1 ? rateRows(rows, columns) : 0,
-  );
-  const sheet = name
-    ? sheets.find((each) => each.name === name)
-    : sheets[ratings.indexOf(Math.max(...ratings))];
-  if (sheet) return sheet;
-  throw unreadableFile(
-    name ? `This file has no sheet ${quoted(name)}.` : 'This file is empty.',
-  );
-}
-
 /** A file that was read, or why it was not. With a question comes the layout, from which to answer it. */
 export type FileReading =
-  { contents: FileContents } | { refusal: Refusal; layout?: FileLayout };
+  { contents: FileContents } | { error: ErrorBody; layout: FileLayout };
 
 /** From a file's bytes to what it says. It knows nothing of the account but its currency. */
 export async function readFile(file: FileToRead): Promise<FileReading> {
   const { choices } = file;
   let layout: FileLayout | undefined;
   try {
-    const sheets = await readSheets(file);
-    const sheet = chooseSheet(sheets, choices);
+    const { rows, ...source } = await readSheet(file, (top) =>
+      rateRows(top, choices.columns),
+    );
+    const sheet = { name: source.sheet, rows };
     const table = findTable(sheet, choices.columns);
     const stranger = Object.keys(choices.columns ?? {}).find(
       (each) => !table.headings.includes(each),
@@ -79,8 +57,7 @@ export async function readFile(file: FileToRead): Promise<FileReading> {
       samples: Object.fromEntries(
         columns.map(({ heading, values }) => [heading, values[0] ?? '']),
       ),
-      sheets: sheets.flatMap(({ name }) => name ?? []),
-      sheet: sheet.name,
+      ...source,
     };
     if (table.rows.length === 0)
       throw unreadableFile('This file has headings, and no rows under them.');
@@ -114,7 +91,8 @@ export async function readFile(file: FileToRead): Promise<FileReading> {
     }
     return { contents };
   } catch (error) {
-    if (error instanceof Refusal) return { refusal: error, layout };
+    if (error instanceof Refusal && layout)
+      return { error: error.toBody(), layout };
     throw error;
   }
 }

@@ -1,3 +1,4 @@
+import { Refusal } from '@pbm/shared/helpers/errors/Refusal';
 import { expect, test } from 'vitest';
 import { readFile } from './readFile';
 
@@ -9,7 +10,7 @@ async function read(...lines: string[]) {
     currency: 'USD',
     choices: {},
   });
-  if ('refusal' in reading) throw reading.refusal;
+  if ('error' in reading) throw Refusal.fromBody(400, reading.error);
   return reading.contents;
 }
 

@@ -11,7 +11,7 @@ import { readDay } from './dates';
 import type { FileContents } from './entries';
 import { entryRows, type EntryRow } from './entryRows';
 import type { Table } from './findTable';
-import type { Column } from './describeColumns';
+import { datesAndAmounts, type Column } from './describeColumns';
 import { LeftOutRows } from './LeftOutRows';
 import { readNumber } from './numbers';
 import { LeftOut, needsChoice, quoted } from './problems';
@@ -134,8 +134,7 @@ export function readTable(
   },
 ): Omit<FileContents, keyof FileLayout> {
   const spelling = new Spelling(
-    table,
-    columns,
+    datesAndAmounts(table, columns),
     choices,
     currencyDigits(currency),
   );

@@ -1,6 +1,7 @@
 import type { Instant } from '../../helpers/dates/day';
 import type { Milli } from '../../helpers/money/amount';
 import type { Columns } from './columnMeanings';
+import type { FileChoices, SheetLayout } from './FileChoices';
 
 export const FILE_KINDS = [
   'customers',
@@ -10,29 +11,17 @@ export const FILE_KINDS = [
 ] as const;
 export type FileKind = (typeof FILE_KINDS)[number];
 
-export const DATE_ORDERS = ['dmy', 'mdy'] as const;
-export type DateOrder = (typeof DATE_ORDERS)[number];
-
-export const DECIMAL_MARKS = ['.', ','] as const;
-export type DecimalMark = (typeof DECIMAL_MARKS)[number];
-
 /** What the user settles where the file does not, or corrects. */
-export interface ImportChoices {
+export interface ImportChoices extends FileChoices {
   kind?: FileKind;
-  dateOrder?: DateOrder;
-  decimalMark?: DecimalMark;
-  sheet?: string;
   columns?: Columns;
 }
 
 /** How a file's table was understood. */
-export interface FileLayout {
+export interface FileLayout extends SheetLayout {
   columns: Columns;
   /** The first value under each heading. */
   samples: Record<string, string>;
-  /** A workbook's sheets that hold anything, and the one that was read. */
-  sheets: string[];
-  sheet: string | null;
 }
 
 /** `row` counts as a spreadsheet does, from 1. */

@@ -1,6 +1,8 @@
 import type {
   DateOrder,
   DecimalMark,
+} from '@pbm/shared/model/imports/FileChoices';
+import type {
   FileKind,
   ImportSummary,
 } from '@pbm/shared/model/imports/ImportReport';

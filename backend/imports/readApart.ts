@@ -1,15 +1,10 @@
-import { Refusal, type ErrorBody } from '@pbm/shared/helpers/errors/Refusal';
-import type { FileLayout } from '@pbm/shared/model/imports/ImportReport';
+import { Refusal } from '@pbm/shared/helpers/errors/Refusal';
+import { Mutex } from 'async-mutex';
 import type { ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
 import type { Socket } from 'node:net';
 import { forkWorker } from '../workers/forkWorker';
-import type { FileContents } from './read/entries';
-import type { FileReading, FileToRead } from './read/readFile';
-
-export type WorkerReply =
-  | { contents: FileContents }
-  | { refusal: { status: number; body: ErrorBody }; layout?: FileLayout };
+import type { Readers, WorkerReply } from './importWorker';
 
 const TIME_LIMIT_MS = 120_000;
 const HEAP_MB = 700;
@@ -50,42 +45,37 @@ function startWorker(): Worker {
   return { child, ended };
 }
 
+type Reading<Name extends keyof Readers> = Awaited<ReturnType<Readers[Name]>>;
+
+const turns = new Mutex();
+let worker: Worker | undefined;
+let timer: NodeJS.Timeout | undefined;
+
+function stop(): void {
+  worker?.child.kill('SIGKILL');
+  worker = undefined;
+}
+
+function stopAfter(ms: number): void {
+  clearTimeout(timer);
+  timer = setTimeout(stop, ms).unref();
+}
+
 /** Reads files one at a time in a process of its own, so that a heavy workbook can neither hold up nor end the backend. */
-export class ReaderProcess {
-  private worker: Worker | undefined;
-  private timer: NodeJS.Timeout | undefined;
-  private turn: Promise<unknown> = Promise.resolve();
-
-  read(file: FileToRead): Promise<FileReading> {
-    const reading = this.turn.then(() => this.ask(file));
-    this.turn = reading.then(Boolean, Boolean);
-    return reading;
-  }
-
-  private async ask(file: FileToRead): Promise<FileReading> {
-    if (!this.worker?.child.connected) this.worker = startWorker();
-    const { child, ended } = this.worker;
-    this.stopAfter(TIME_LIMIT_MS);
-    child.send(file);
+export const readApart = <Name extends keyof Readers>(
+  name: Name,
+  file: Parameters<Readers[Name]>[0],
+): Promise<Reading<Name>> =>
+  turns.runExclusive<Reading<Name>>(async () => {
+    if (!worker?.child.connected) worker = startWorker();
+    const { child, ended } = worker;
+    stopAfter(TIME_LIMIT_MS);
+    child.send([name, file]);
     const [reply] = (await Promise.race([once(child, 'message'), ended])) as [
       WorkerReply,
     ];
-    if (file.bytes.length > LARGE_BYTES) this.stop();
-    else this.stopAfter(IDLE_MS);
-    if ('contents' in reply) return reply;
-    return {
-      ...reply,
-      refusal: Refusal.fromBody(reply.refusal.status, reply.refusal.body),
-    };
-  }
-
-  private stopAfter(ms: number): void {
-    clearTimeout(this.timer);
-    this.timer = setTimeout(() => this.stop(), ms).unref();
-  }
-
-  private stop(): void {
-    this.worker?.child.kill('SIGKILL');
-    this.worker = undefined;
-  }
-}
+    if (file.bytes.length > LARGE_BYTES) stop();
+    else stopAfter(IDLE_MS);
+    if ('error' in reply) throw Refusal.fromBody(reply.status, reply.error);
+    return reply.result as Reading<Name>;
+  });
