@@ -2,7 +2,7 @@ import { Refusal } from '@pbm/shared/helpers/errors/Refusal';
 import type { Request, RequestHandler } from 'express';
 import { ipKeyGenerator, rateLimit } from 'express-rate-limit';
 import type { Settings } from '../config/readSettings';
-import { hashToken } from './session';
+import { hashToken } from './signIns';
 import { RATE_WINDOW_MS } from './signInCode';
 
 const ORIGINS_PER_ADDRESS = 10;

@@ -2,18 +2,18 @@ import { toInstant } from '@pbm/shared/helpers/dates/day';
 import { Refusal } from '@pbm/shared/helpers/errors/Refusal';
 import { and, eq, gt, sql } from 'drizzle-orm';
 import type { Request, RequestHandler } from 'express';
-import { sessions, type Session } from '../db/models/sessions';
+import { signIns, type SignIn } from '../db/models/signIns';
 import { users, type Owner } from '../db/models/users';
 import type { Services } from '../Services';
 import { mayUse } from './admission';
-import { hashToken, lapsedBy } from './session';
+import { hashToken, lapsedBy } from './signIns';
 
 // Noting every request would make each read a write.
 const SEEN_EVERY_MS = 15 * 60_000;
 
 interface SignedIn {
   owner: Owner;
-  session: Session;
+  signIn: SignIn;
 }
 
 type AnyRequest = Pick<Request, 'headers'>;
@@ -37,13 +37,13 @@ export function requireSignIn({
   clock,
 }: Services): RequestHandler {
   const findSignIn = db
-    .select({ owner: users, session: sessions })
-    .from(sessions)
-    .innerJoin(users, eq(users.id, sessions.ownerId))
+    .select({ owner: users, signIn: signIns })
+    .from(signIns)
+    .innerJoin(users, eq(users.id, signIns.ownerId))
     .where(
       and(
-        eq(sessions.tokenHash, sql.placeholder('tokenHash')),
-        gt(sessions.lastSeenAt, sql.placeholder('lapsedBy')),
+        eq(signIns.tokenHash, sql.placeholder('tokenHash')),
+        gt(signIns.lastSeenAt, sql.placeholder('lapsedBy')),
       ),
     )
     .prepare('findSignIn');
@@ -57,11 +57,11 @@ export function requireSignIn({
     });
     if (!found || !mayUse(settings, found.owner.email))
       throw new Refusal('not_signed_in');
-    if (found.session.lastSeenAt <= toInstant(now - SEEN_EVERY_MS)) {
+    if (found.signIn.lastSeenAt <= toInstant(now - SEEN_EVERY_MS)) {
       await db
-        .update(sessions)
+        .update(signIns)
         .set({ lastSeenAt: toInstant(now) })
-        .where(eq(sessions.tokenHash, tokenHash));
+        .where(eq(signIns.tokenHash, tokenHash));
     }
     signedIn.set(request, found);
     response.set('Cache-Control', 'no-store');

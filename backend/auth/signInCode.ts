@@ -4,7 +4,7 @@ import { CODE_MINUTES } from '@pbm/shared/model/requests/signIn';
 import { eq, lte } from 'drizzle-orm';
 import { signInCodes, signInCounts } from '../db/models/signInCodes';
 import type { Services } from '../Services';
-import { randomToken } from './session';
+import { randomToken } from './signIns';
 import { signedDigits } from './signedDigits';
 import { SignInCounts, type Allowance } from './SignInCounts';
 

@@ -1,9 +1,9 @@
 import { CODE_MINUTES } from '@pbm/shared/model/requests/signIn';
 import { and, eq } from 'drizzle-orm';
-import { sessions } from '../db/models/sessions';
+import { signIns } from '../db/models/signIns';
 import { users } from '../db/models/users';
 import type { Services } from '../Services';
-import { hashToken, isLive } from './session';
+import { hashToken, isLive } from './signIns';
 import { signedDigits } from './signedDigits';
 import { SignInCounts } from './SignInCounts';
 
@@ -51,9 +51,9 @@ export async function redeemSpareCode(
   if (!(age < CODE_MINUTES * 60)) return undefined;
 
   const devices = await db
-    .select({ id: sessions.id })
-    .from(sessions)
-    .innerJoin(users, eq(users.id, sessions.ownerId))
+    .select({ id: signIns.id })
+    .from(signIns)
+    .innerJoin(users, eq(users.id, signIns.ownerId))
     .where(and(eq(users.email, email), isLive(now)));
   const issuer = [TERMINAL, ...devices.map(({ id }) => id)].find(
     (each) => sign(signingKey, email, each, second - age) === code,

@@ -1,58 +1,71 @@
 import { Refusal } from '@pbm/shared/helpers/errors/Refusal';
-import * as field from '@pbm/shared/helpers/input/fields';
 import type { Device } from '@pbm/shared/model/requests/signIn';
-import { and, desc, eq } from 'drizzle-orm';
+import { and, desc, eq, inArray } from 'drizzle-orm';
 import { Router } from 'express';
-import { bearerToken, ownerOf, signInOf } from '../auth/requireSignIn';
-import { endSession, isLive } from '../auth/session';
+import { bearerToken, signInOf } from '../auth/requireSignIn';
+import { endSignIn, isLive } from '../auth/signIns';
 import { spareCode } from '../auth/spareCode';
-import { sessions } from '../db/models/sessions';
+import type { Database } from '../db/Database';
+import { signIns, type SignIn } from '../db/models/signIns';
+import { withOwnerLock } from '../records/withOwner';
 import type { Services } from '../Services';
+
+/** The sign-ins that end along with `id`: those from its spare codes, and from theirs, but never the caller's. */
+const endingWith = (id: string, all: SignIn[], caller: SignIn): string[] =>
+  all
+    .filter((each) => each.cameFrom.includes(id) && each.id !== caller.id)
+    .map((each) => each.id);
 
 /** An account's sign-ins. They store nothing new, so they work on a full disk. */
 export function deviceRoutes(services: Services): Router {
-  const { db, clock, signingKey } = services;
+  const { clock, signingKey, settings } = services;
   const router = Router();
 
+  const liveSignIns = (db: Database, ownerId: string): Promise<SignIn[]> =>
+    db
+      .select()
+      .from(signIns)
+      .where(and(eq(signIns.ownerId, ownerId), isLive(clock())))
+      .orderBy(desc(signIns.lastSeenAt), signIns.id);
+
   router.post('/auth/sign-out', async (request, response) => {
-    await endSession(services, bearerToken(request));
+    await endSignIn(services, bearerToken(request));
     response.status(204).end();
   });
 
   router.post('/auth/spare-code', (request, response) => {
-    const { owner, session } = signInOf(request);
+    const { owner, signIn } = signInOf(request);
     response.json({
-      code: spareCode(signingKey, owner.email, session.id, clock()),
+      code: spareCode(signingKey, owner.email, signIn.id, clock()),
+      publicUrl: settings.publicUrl,
     });
   });
 
   router.get('/devices', async (request, response) => {
-    const { owner, session } = signInOf(request);
-    const rows = await db
-      .select()
-      .from(sessions)
-      .where(and(eq(sessions.ownerId, owner.id), isLive(clock())))
-      .orderBy(desc(sessions.lastSeenAt), sessions.id);
-    const items = rows.map(({ id, name, lastSeenAt }): Device => ({
+    const { owner, signIn } = signInOf(request);
+    const all = await liveSignIns(services.db, owner.id);
+    const items = all.map(({ id, name, lastSeenAt }): Device => ({
       id,
       name,
       lastSeenAt,
-      current: id === session.id,
+      current: id === signIn.id,
+      alsoEnds: endingWith(id, all, signIn),
     }));
     response.json({ items });
   });
 
   router.delete('/devices/:id', async (request, response) => {
-    const { data: id } = field.id.safeParse(request.params.id);
-    const ofOwner = eq(sessions.ownerId, ownerOf(request).id);
-    const ended = id
-      ? await db
-          .delete(sessions)
-          .where(and(ofOwner, eq(sessions.id, id)))
-          .returning()
-      : [];
-    if (ended.length === 0)
-      throw new Refusal('not_found', { detail: 'device' });
+    const { owner, signIn } = signInOf(request);
+    const id = request.params.id.toLowerCase();
+    // Under the lock, so that no sign-in slips in by a spare code meanwhile.
+    await withOwnerLock(services, owner.id, async ({ tx }) => {
+      const all = await liveSignIns(tx, owner.id);
+      if (!all.some((each) => each.id === id))
+        throw new Refusal('not_found', { detail: 'device' });
+      await tx
+        .delete(signIns)
+        .where(inArray(signIns.id, [id, ...endingWith(id, all, signIn)]));
+    });
     response.status(204).end();
   });
 

@@ -5,7 +5,7 @@ import { Router, type Request } from 'express';
 import { maySignIn } from '../auth/admission';
 import { callerLimits, callerOf } from '../auth/callerLimits';
 import type { Mailer } from '../auth/Mailer';
-import { openSession } from '../auth/session';
+import { openSignIn } from '../auth/signIns';
 import { issueCode, redeemCode } from '../auth/signInCode';
 import { isSpareCode, redeemSpareCode, TERMINAL } from '../auth/spareCode';
 import { reasonOf } from '../config/CommandError';
@@ -64,9 +64,9 @@ export function signInRoutes(services: Services, mailer: Mailer): Router {
     if (!isRight || !(await maySignIn(services, mailer, body.email)))
       throw new Refusal('wrong_code', { field: 'code' });
 
-    const { token, owner } = await openSession(services, body.email, {
+    const { token, owner } = await openSignIn(services, body.email, {
       name: body.deviceName || undefined,
-      isProved: !isSpare || issuer === TERMINAL,
+      letInBy: issuer === TERMINAL ? undefined : issuer,
     });
     response
       .set('Cache-Control', 'no-store')

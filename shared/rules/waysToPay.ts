@@ -1,4 +1,3 @@
-import { strToU8 } from 'fflate';
 import { friendlyFormatIBAN, isSEPACountry } from 'ibantools';
 import { toDecimal, type Milli } from '../helpers/money/amount';
 import { currencyDigits } from '../helpers/money/currency';
@@ -31,6 +30,9 @@ export const payLinkFor: Asking<string | undefined> = (user, amount, number) =>
     .replaceAll('{number}', encodeURIComponent(number))
     .replace(/[^!-~]|["<>\\^`|]/gu, encodeURIComponent) || undefined;
 
+const utf8Length = (text: string): number =>
+  encodeURIComponent(text).replace(/%../g, '.').length;
+
 const EPC_LIMITS = { amount: 999_999_999_990, bytes: 331 };
 
 /** A SEPA transfer as EPC069-12 describes it, in version 002 and UTF-8. */
@@ -52,7 +54,7 @@ const epcPayload: Asking<string | undefined> = (user, amount, number) => {
     name !== '' &&
     isSEPACountry(user.iban.slice(0, 2)) &&
     amount <= EPC_LIMITS.amount &&
-    strToU8(payload).length <= EPC_LIMITS.bytes;
+    utf8Length(payload) <= EPC_LIMITS.bytes;
   return isCovered ? payload : undefined;
 };
 

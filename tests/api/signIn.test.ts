@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
-import { sessions } from '../../backend/db/models/sessions';
+import { signIns } from '../../backend/db/models/signIns';
 import { signInCodes } from '../../backend/db/models/signInCodes';
 import { ApiClient, signIn } from '../support/ApiClient';
 import { outcome, useBackend } from './useBackend';
@@ -153,7 +153,7 @@ test('codes and tokens are stored hashed', async () => {
   await ask();
   const stored = JSON.stringify([
     await db.select().from(signInCodes),
-    await db.select().from(sessions),
+    await db.select().from(signIns),
   ]);
   expect(stored).toContain((await world.api.me()).id);
   expect(stored).not.toContain(`"${code()}"`);

@@ -37,4 +37,6 @@ export interface Device {
   lastSeenAt: Instant;
   /** It made this request. */
   current: boolean;
+  /** The other sign-ins that end if the caller ends this one. */
+  alsoEnds: string[];
 }
