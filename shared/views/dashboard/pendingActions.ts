@@ -9,7 +9,6 @@ import {
 import { isAwaitingPayment } from '../../rules/documents/invoiceBalance';
 import { openDueDates, type RowsOf } from '../../rules/documents/invoiceDues';
 import { openQuotations } from '../../rules/documents/openQuotations';
-import { sortByDay } from '../../helpers/sortByDay';
 import { isInProduction } from '../../rules/orders/orderStatus';
 import type {
   BillingDocument,
@@ -46,8 +45,7 @@ const byDueDate = (a: BillingDocument, b: BillingDocument): number =>
 
 export const earliestDueFirst = (
   documents: readonly BillingDocument[],
-): BillingDocument[] =>
-  sortByDay(documents, ({ dueDate }) => dueDate, byDueDate);
+): BillingDocument[] => [...documents].sort(byDueDate);
 
 function overdueInvoices(
   documents: readonly BillingDocument[],
@@ -58,11 +56,12 @@ function overdueInvoices(
     const dueDate = openDueDates(invoice, rowsOf)[0] ?? today;
     return dueDate < today ? { invoice, dueDate } : [];
   });
-  return sortByDay(
-    overdue,
-    ({ dueDate }) => dueDate,
-    (a, b) => byDueDate(a.invoice, b.invoice),
-  ).map(({ invoice }) => invoice);
+  return overdue
+    .sort(
+      (a, b) =>
+        compareText(a.dueDate, b.dueDate) || byDueDate(a.invoice, b.invoice),
+    )
+    .map(({ invoice }) => invoice);
 }
 
 function undelivered(
