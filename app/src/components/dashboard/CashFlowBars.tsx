@@ -1,7 +1,7 @@
-import { useState, type ComponentProps, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type * as Charts from 'react-native-gifted-charts/dist/BarChart';
 import { useTheme } from '@/hooks/useTheme';
+import { BarChart } from '@/platform/BarChart';
 import { SPACE } from '@/theme/tokens';
 import { ThemedText } from '../ui/ThemedText';
 
@@ -14,13 +14,6 @@ const STEPS = 12;
 const STEP_HEIGHT = 10;
 const MAX_BAR_WIDTH = 36;
 const LABEL_WIDTH = 44;
-
-// Loaded when first drawn, to spare the launch. The package's index would also load eight other charts.
-function BarChart(props: ComponentProps<typeof Charts.BarChart>): ReactNode {
-  const charts =
-    require('react-native-gifted-charts/dist/BarChart') as typeof Charts;
-  return <charts.BarChart {...props} />;
-}
 
 function Plot({ bars, width }: Props & { width: number }): ReactNode {
   const { colors } = useTheme();
