@@ -1,4 +1,5 @@
 import type { BillTo, Customer } from '@pbm/shared/model/records/types';
+import { billToNamed, billToOf } from '@pbm/shared/rules/people/payers';
 import type { ReactNode } from 'react';
 import { Button } from '../ui/Button';
 import { Row } from '../ui/layout';
@@ -13,7 +14,7 @@ interface Props {
 /** The customer and their contacts, each one tap from being the payer. */
 export function PayerButtons({ customer, chosen, onChoose }: Props): ReactNode {
   if (!customer) return null;
-  const { name, address, contacts } = customer;
+  const { name, contacts } = customer;
   const names = new Set([name, ...contacts.map((contact) => contact.name)]);
   names.delete(chosen);
   if (names.size === 0) return null;
@@ -27,7 +28,7 @@ export function PayerButtons({ customer, chosen, onChoose }: Props): ReactNode {
           icon="person-outline"
           label={each}
           onPress={() =>
-            onChoose({ name: each, address: each === name ? address : null })
+            onChoose(each === name ? billToOf(customer) : billToNamed(each))
           }
         />
       ))}
