@@ -4,7 +4,7 @@ import {
   customerStatement,
   type Period,
 } from '@pbm/shared/views/history/customerStatement';
-import { statementStanding } from '@pbm/shared/views/history/statementStanding';
+import { standingByDate } from '@pbm/shared/views/history/standingLines';
 import { statementPaper } from '@pbm/shared/views/papers/statementPaper';
 import { useState, type ReactNode } from 'react';
 import { FormProvider, useForm, useWatch } from 'react-hook-form';
@@ -72,7 +72,6 @@ export function StatementSheet({
   const scope = { ...period, orderId: orderId || undefined };
   const records = studio.recordsOf(customerId);
   const statement = customerStatement(records, scope, studio.user);
-  const { parts, result, apart } = statementStanding(statement, scope, today);
   const orders = [...records.orders]
     .sort((a, b) => compareText(b.date, a.date))
     .map(({ id, title, date }) => ({
@@ -138,12 +137,12 @@ export function StatementSheet({
           >
             As of today
           </ThemedText>
-          {[...parts, result, ...apart].map((line) => (
+          {standingByDate(statement.standing, today).map((line) => (
             <FigureRow
               key={line.label}
               label={line.label}
               value={line.amount}
-              strong={line === result}
+              strong={line.strong}
             />
           ))}
         </Column>
@@ -151,7 +150,7 @@ export function StatementSheet({
       {unsent > 0 && (
         <Banner
           tone="warning"
-          message={`${format(unsent)} is in drafts, which a statement shows as still to invoice.`}
+          message={`${format(unsent)} is in drafts, which a statement shows as still to invoice, unless their order is only an enquiry.`}
         />
       )}
       <LetterheadHint studio={studio} />

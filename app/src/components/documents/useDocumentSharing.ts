@@ -10,7 +10,7 @@ import { LOCALE } from '@/platform/locale';
 import { previewPaper } from '@/platform/shareFile';
 import type { Studio } from '@/sync/Studio';
 import { reportEdit } from '../activity/reportEdit';
-import { recordsAround } from './openDraft';
+import { customerFile } from './customerFile';
 
 interface DocumentSharing {
   share: () => void;
@@ -30,8 +30,11 @@ export function useDocumentSharing(document: BillingDocument): DocumentSharing {
 
   function makePaper(context: PaperContext, studio: Studio): Paper {
     const latest = studio.get('documents', id) ?? document;
-    const rows = studio.list('payments', 'documentId', id);
-    return documentPaper(context, latest, rows, recordsAround(studio, latest));
+    return documentPaper(
+      context,
+      latest,
+      customerFile(studio, latest.customerId),
+    );
   }
 
   async function share(): Promise<void> {
