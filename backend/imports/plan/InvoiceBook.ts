@@ -125,6 +125,8 @@ export class InvoiceBook {
     const { issueDate, dueDate, stage, broughtForward, notes } = facts;
     const invoice = plan.documents.put({
       instalments: [],
+      terms: '',
+      reference: null,
       ...DEFAULTS.documents,
       ...(current ?? plan.newRecord()),
       ...fitPrice(plan, facts),
