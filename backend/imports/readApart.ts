@@ -66,7 +66,7 @@ export const readApart = <Name extends keyof Readers>(
   name: Name,
   file: Parameters<Readers[Name]>[0],
 ): Promise<Reading<Name>> =>
-  turns.runExclusive<Reading<Name>>(async () => {
+  turns.runExclusive(async (): Promise<Reading<Name>> => {
     if (!worker?.child.connected) worker = startWorker();
     const { child, ended } = worker;
     stopAfter(TIME_LIMIT_MS);
