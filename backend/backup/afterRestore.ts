@@ -2,7 +2,8 @@ import { RESOURCES } from '@pbm/shared/model/records/resources';
 import type { Change } from '@pbm/shared/model/requests/write';
 import { and, eq, inArray } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
-import { sessions } from '../db/models/sessions';
+import { calendarFeeds } from '../db/models/calendarFeeds';
+import { signIns } from '../db/models/signIns';
 import { startingPoints } from '../db/models/startingPoints';
 import { users } from '../db/models/users';
 import { albumFolder, hasPageImages } from '../media/albumFiles';
@@ -76,14 +77,15 @@ async function keepCopy(
 
 /**
  * Makes a freshly loaded backup safe to serve. It cannot know what was ended after it was taken, so
- * every sign-in ends and every link pauses. It is also kept as it is, for devices to recover against.
+ * every sign-in and calendar feed ends and every link pauses. It is also kept as it is, for devices to recover against.
  */
 export async function afterRestore(
   services: Pick<Services, 'db' | 'clock'>,
   { dataDir, rollsBack }: RestoreChoices,
 ): Promise<void> {
   const { db } = services;
-  await db.delete(sessions);
+  await db.delete(signIns);
+  await db.delete(calendarFeeds);
   for (const { id } of await db.select({ id: users.id }).from(users)) {
     await withOwnerLock(services, id, async (account) => {
       const { restores, sequence } = account.owner;

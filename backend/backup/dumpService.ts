@@ -3,7 +3,7 @@ import { readFile, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { z } from 'zod';
 import { bearerToken } from '../auth/requireSignIn';
-import { hashToken, randomToken } from '../auth/session';
+import { hashToken, randomToken } from '../auth/signIns';
 import { CommandError, reasonOf } from '../config/CommandError';
 import { unlessMissing } from '../files/listFiles';
 import { DataDirInUse } from '../files/lockDataDir';

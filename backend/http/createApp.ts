@@ -10,6 +10,10 @@ import { accountRoutes } from '../routes/accountRoutes';
 import { batchRoutes } from '../routes/batchRoutes';
 import { billingRoutes } from '../routes/billingRoutes';
 import { booksRoutes } from '../routes/booksRoutes';
+import {
+  calendarFeedRoutes,
+  serveCalendarFeed,
+} from '../routes/calendarFeedRoutes';
 import { deletedAccountRoutes } from '../routes/deletedAccountRoutes';
 import { deviceRoutes } from '../routes/deviceRoutes';
 import { historyRoutes } from '../routes/historyRoutes';
@@ -51,12 +55,13 @@ export function createApp(
   app.get('/health', health(services));
   if (webDir) app.use(webAppRoutes(webDir));
   app.use(signInRoutes(services, mailer), albums.publicRouter);
-  app.use(deletedAccountRoutes(services));
+  app.use(deletedAccountRoutes(services), serveCalendarFeed(services));
 
   app.use(
     requireCurrentApp,
     requireSignIn(services),
     deviceRoutes(services),
+    calendarFeedRoutes(services),
     requireDiskRoom(services),
     albums.ownerRouter,
     importRoutes(services),

@@ -11,7 +11,7 @@ import type {
   Write,
 } from '@pbm/shared/model/requests/write';
 import { randomUUID } from 'node:crypto';
-import { randomToken } from '../auth/session';
+import { randomToken } from '../auth/signIns';
 import type { Services } from '../Services';
 import { requireKnownCursor } from '../sync/cursor';
 import { requireAccountRoom } from './accountRoom';

@@ -30,7 +30,7 @@ export function accountRoutes(services: Services, hooks: RemovalHooks): Router {
   });
 
   router.delete('/me', async (request, response) => {
-    const { ownerId: id, provedAt } = signInOf(request).session;
+    const { ownerId: id, provedAt } = signInOf(request).signIn;
     // Whoever finds a phone has its token, but not a fresh code.
     if (!provedAt || provedAt <= toInstant(services.clock() - RECENT_MS))
       throw new Refusal('fresh_code_needed');
