@@ -24,7 +24,7 @@ import { presentRecord, withReplyFields } from './present';
 import { queryOf } from './requestInput';
 
 const since = z.object({
-  updatedSince: z.string('Give one cursor.').optional(),
+  updatedSince: field.token('Give one cursor.').optional(),
 });
 const sinceInstant = z.object({ updatedSince: field.instant });
 

@@ -1,3 +1,4 @@
+import { id, listOf } from '@pbm/shared/helpers/input/fields';
 import { LIMITS } from '@pbm/shared/helpers/limits';
 import { MODELS } from '@pbm/shared/model/models';
 import { CREATE_BODIES } from '@pbm/shared/model/requests/bodies';
@@ -21,8 +22,7 @@ vi.mock('@pbm/shared/helpers/input/parseInput', async (original) => {
 const routes = vi.spyOn(express.Router.prototype, 'route');
 const world = useBackend();
 
-const LONG = 100_000;
-const LONG_TEXTS = ['x', '0'].map((sign) => sign.repeat(LONG));
+const LONG_TEXTS = ['x', '0'].map((sign) => sign.repeat(LIMITS.bodyBytes + 1));
 const refusesUnread = (schema, oversized) =>
   schema.safeParse(oversized).error?.issues.every(({ path }) => !path.length);
 
@@ -41,15 +41,12 @@ function unlimited(schema, path: string, gate = schema): string[] {
       return [def.in, def.out].flatMap((end) => unlimited(end, path, gate));
     case 'array':
       return [
-        ...unless(
-          gate.def.type !== 'array' &&
-            refusesUnread(gate, Array(LIMITS.listLength + 1)),
-        ),
+        ...unless(refusesUnread(gate, Array(LIMITS.listLength + 1).fill(Symbol()))),
         ...unlimited(def.element, `${path}[]`),
       ];
     case 'record':
       return [
-        ...unless(refusesUnread(gate, { ...Array(LONG + 1).fill(Symbol()) })),
+        ...unless(refusesUnread(gate, { ...Array(100_000).fill(Symbol()) })),
         ...unlimited(def.valueType, `${path}{}`),
       ];
     case 'string':
@@ -122,5 +119,8 @@ test('a long list of bad items is refused at its first', async () => {
     user: {},
     records,
   });
-  expect(body.error?.issues).toMatchObject([{ field: 'records.1.id' }]);
+  expect(body.error?.field).toBe('records.1.id');
+
+  const ids = listOf(id, LIMITS.listLength, 'ids');
+  expect(ids.safeParse(Array(1000).fill(1)).error?.issues).toHaveLength(1);
 });

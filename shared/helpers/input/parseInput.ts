@@ -1,8 +1,6 @@
 import type { z } from 'zod';
 import { Refusal } from '../errors/Refusal';
 
-const ISSUES_SHOWN = 100;
-
 /** Parses outside input, or refuses it with the fields at fault. */
 export function parseInput<S extends z.ZodType>(
   schema: S,
@@ -10,12 +8,10 @@ export function parseInput<S extends z.ZodType>(
 ): z.output<S> {
   const result = schema.safeParse(input);
   if (result.success) return result.data;
-  const issues = result.error.issues
-    .slice(0, ISSUES_SHOWN)
-    .map(({ path, message }) => ({
-      field: path.join('.'),
-      message,
-    }));
+  const issues = result.error.issues.map(({ path, message }) => ({
+    field: path.join('.'),
+    message,
+  }));
   throw new Refusal('invalid', {
     field: issues[0]?.field || undefined,
     detail: issues[0]?.message,
