@@ -1,4 +1,4 @@
-import { inOrder } from '@pbm/shared/views/history/inOrder';
+import { readableLines } from '@pbm/shared/views/history/readableLines';
 import { lineText } from '@pbm/shared/views/history/lineText';
 import { toInstant, utcDay } from '@pbm/shared/helpers/dates/day';
 import { customerHistory } from '@pbm/shared/views/history/customerHistory';
@@ -97,7 +97,7 @@ export function historyRoutes(services: Services): Router {
     const lines = await withCustomer(services, request, (records, id) =>
       records.list('activity', 'customerId', id),
     );
-    const items = inOrder(lines).map((line) => ({
+    const items = readableLines(lines).map((line) => ({
       at: line.createdAt,
       kind: line.kind,
       recordId: line.recordId,

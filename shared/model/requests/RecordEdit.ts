@@ -2,6 +2,7 @@ import { dequal } from 'dequal';
 import type { RecordOf, Resource } from '../records/resources';
 import { recordToWire } from '../records/wire';
 import type { CreateBody, PatchBody } from './bodies';
+import type { Seen } from './Seen';
 
 /** By id, a digest of each record that a deletion would take. */
 export type Counted = Record<string, string>;
@@ -17,6 +18,7 @@ export type RecordEdit = {
         body: PatchBody<R>;
         /** The record as the form opened it. Left out, as it is at the moment of saving. */
         opened?: RecordOf[R];
+        seen?: Pick<Seen, 'isPart'>;
       }
     | {
         op: 'delete';

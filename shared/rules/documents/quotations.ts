@@ -74,9 +74,9 @@ export function contradictedQuotation(
 ): BillingDocument | undefined {
   if (invoicesOf(records.order, records.documents).length > 0) return undefined;
   const offer = latestOffer(records, today);
-  return offer?.status === 'sent' && differsFromOrder(records, offer)
-    ? offer
-    : undefined;
+  if (offer?.status !== 'sent') return undefined;
+  const hasPrice = records.order.lines.length > 0;
+  return !hasPrice || differsFromOrder(records, offer) ? offer : undefined;
 }
 
 /** The quotation that an order's invoices carry on from: the accepted one, else an open one at the order's price. */

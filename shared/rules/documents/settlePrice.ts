@@ -9,11 +9,30 @@ import {
 } from '../orders/changePrice';
 import { invoicesOf, unbilled } from '../orders/orderBilling';
 import { toolsOf, type OrderRecords } from '../orders/OrderRecords';
+import type { DocumentLine } from '../../model/records/types';
 import type { Composed } from './composeDocument';
 import type { DocumentDraft } from './documentDraft';
 import { priceOf } from './documentTotal';
 import { shownAs } from './orderAsLines';
 import type { Ask } from './SaveQuestion';
+
+/** The order at `fall` less. Lines that were taken off its invoice go too, and the rest is a discount. */
+function lowered(
+  order: RatedOrder,
+  removed: readonly DocumentLine[],
+  fall: Milli,
+  digits: number,
+): RatedOrder {
+  const lines = order.lines.filter(
+    (line) => !removed.some(({ id }) => id === shownAs(line)),
+  );
+  const trimmed = { ...order, lines };
+  const rest =
+    fall - priceOf(order, digits).total + priceOf(trimmed, digits).total;
+  return lines.length > 0 && rest >= -minorUnit(digits)
+    ? lowerPrice(trimmed, Math.max(0, rest), digits)
+    : lowerPrice(order, fall, digits);
+}
 
 /** The order's price once the user has said what this invoice does to it. Null to keep editing. */
 export async function settlePrice(
@@ -44,6 +63,9 @@ export async function settlePrice(
       start.lines.some((line) => id === shownAs(line)),
     );
   const total = totalOf(pricing);
+  const removed = opened.lines.filter(
+    ({ id }) => !pricing.lines.some((line) => line.id === id),
+  );
   let order = start;
   let isWithinPrice = isPart;
 
@@ -53,7 +75,11 @@ export async function settlePrice(
     const onTop = await ask({ about: 'added', amount });
     if (onTop === null) return null;
     if (onTop) order = raised;
-    else isWithinPrice = true;
+    // A line of the user's own in the place of all that was filled in is a part of the price.
+    else
+      isWithinPrice =
+        removed.length === 0 ||
+        (!draft.existing && removed.length === opened.lines.length);
   }
 
   const fall = totalOf(opened) + totalOf(order) - totalOf(start) - total;
@@ -64,7 +90,7 @@ export async function settlePrice(
     if (falls) {
       order = mirrorsOrder
         ? replacePrice(order, pricing, tools)
-        : lowerPrice(order, fall, tools.digits);
+        : lowered(order, removed, fall, tools.digits);
     }
   }
 

@@ -8,11 +8,13 @@ const isEnquiry = ({ status }: Order): boolean => status === 'enquiry';
 export const asBooked = <O extends Order>(order: O): O =>
   isEnquiry(order) ? { ...order, status: 'booked' } : order;
 
+/** Books an order as a part of a save of money. */
 export const bookEdit = ({ id }: Order): RecordEdit => ({
   op: 'update',
   resource: 'orders',
   id,
   body: { status: 'booked' },
+  seen: { isPart: true },
 });
 
 /** A save that records money, with the booking of each enquiry on whose invoice it puts a payment. */

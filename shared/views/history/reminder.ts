@@ -1,79 +1,136 @@
-import { later, type Day, type Instant } from '../../helpers/dates/day';
+import { later, type Instant } from '../../helpers/dates/day';
 import { formatDay } from '../../helpers/dates/formatDate';
-import { invoiceBalance } from '../../rules/documents/invoiceBalance';
-import { openDues } from '../../rules/documents/invoiceDues';
-import { sumBy, type Milli } from '../../helpers/money/amount';
-import { moneyFormatter } from '../../helpers/money/formatMoney';
-import type { PaperContext } from '../papers/Paper';
+import { groupBy } from '../../helpers/groupBy';
+import type { Milli } from '../../helpers/money/amount';
+import {
+  moneyFormatter,
+  type MoneyFormatter,
+} from '../../helpers/money/formatMoney';
 import type {
   BillingDocument,
+  BillTo,
   Customer,
-  Payment,
 } from '../../model/records/types';
-import { foldText } from '../../helpers/foldText';
+import { isAwaitingPayment } from '../../rules/documents/invoiceBalance';
+import { overdueOf, type Overdue } from '../../rules/documents/invoiceDues';
+import { byIssue } from '../../rules/orders/orderBilling';
+import {
+  CUSTOMER,
+  partyOf,
+  payerKey,
+  type Parties,
+} from '../../rules/people/payers';
+import {
+  rowsByInvoice,
+  type CustomerFile,
+} from '../../rules/standing/customerFigures';
+import { waysToPay } from '../../rules/waysToPay';
 import type { ChangeLine } from '../../writes/activity/ChangeLine';
+import type { PaperContext } from '../papers/Paper';
+import { customerTotals } from './customerTotals';
+
+type Person = Pick<Customer, 'name' | 'email'>;
+type LateInvoice = Overdue & { invoice: BillingDocument };
 
 export interface PaymentReminder {
+  /** The payer's name, as it is today. */
+  payer: string;
   /** The payer's e-mail address, or else the customer's, where one is known. */
   to: string | null;
   subject: string;
   message: string;
-  /** What has fallen due up to today, and is not covered. */
-  dueNow: Milli;
+  late: LateInvoice[];
+  overdue: Milli;
+  saysHowToPay: boolean;
 }
 
-/** A contact who is the payer is written to. No other contact is told what the customer owes. */
-function recipientOf(
-  { billTo }: BillingDocument,
-  customer: Customer,
-): Pick<Customer, 'name' | 'email'> {
-  const payer = customer.contacts.find(
-    ({ name, email }) => email && foldText(name) === foldText(billTo.name),
+function personBehind(billTo: BillTo, parties: Parties): Person {
+  const { customer } = parties;
+  const party = partyOf(billTo, parties);
+  if (party === CUSTOMER) return customer;
+  return (
+    customer.contacts.find(({ id }) => id === party) ?? {
+      name: billTo.name,
+      email: null,
+    }
   );
-  // With no address at all, the user hands the message to the payer.
-  return payer ?? (customer.email ? customer : { ...billTo, email: null });
 }
 
-/** The message that chases an invoice, or null when nothing on it is due. `rows` are the invoice's own. */
-export function paymentReminder(
+const nameOf = ({ number }: BillingDocument): string =>
+  number ? `invoice ${number}` : 'an invoice';
+
+function lateWords(late: LateInvoice[], money: MoneyFormatter): string {
+  const titleOf = ({ orderTitle }: BillingDocument): string =>
+    orderTitle && ` (${orderTitle})`;
+  const lines = late.map(({ invoice, amount, since }) =>
+    late.length === 1
+      ? `${titleOf(invoice)}, since ${formatDay(since)}.`
+      : `\n- ${money(amount)} on ${nameOf(invoice)}${titleOf(invoice)}, since ${formatDay(since)}`,
+  );
+  return (late.length > 1 ? ':' : '') + lines.join('');
+}
+
+/** `invoices` are all that one payer has open. */
+function reminderOf(
   { user, locale, today }: PaperContext,
-  invoice: BillingDocument,
-  rows: readonly Payment[],
-  customer: Customer,
+  invoices: readonly BillingDocument[],
+  file: CustomerFile,
 ): PaymentReminder | null {
-  const dues = openDues(invoice, rows).filter(
-    ({ dueDate }) => dueDate <= today,
-  );
-  const since: Day | undefined = dues[0]?.dueDate;
-  if (!since) return null;
+  const rowsOf = rowsByInvoice(file.payments);
+  const late = invoices.flatMap((invoice) => {
+    const overdue = overdueOf(invoice, rowsOf.get(invoice.id) ?? [], today);
+    return overdue ? { ...overdue, invoice } : [];
+  });
+  const latest = late.at(-1)?.invoice;
+  if (!latest) return null;
 
   const money = moneyFormatter(user.currency, locale);
-  const dueNow = sumBy(dues, ({ left }) => left);
-  const { paid, outstanding } = invoiceBalance(invoice, rows);
-  const name = invoice.number ? `invoice ${invoice.number}` : 'your invoice';
-  const title = invoice.orderTitle && ` (${invoice.orderTitle})`;
-  const when = dues.length > 1 ? 'The earliest part was' : 'It was';
+  const own = { ...file, orders: [], documents: invoices };
+  const { overdue, paid, outstanding } = customerTotals(own, user, today);
+  const payer = personBehind(latest.billTo, file);
+  // No other contact is told what is owed. With no address at all, the user hands the message to the payer.
+  const reader = payer.email || !file.customer.email ? payer : file.customer;
+  const about = late.length > 1 ? `${late.length} invoices` : nameOf(latest);
+  const numbers = late.flatMap(({ invoice }) => invoice.number ?? []);
+  const howToPay = [
+    ...waysToPay(user, overdue, numbers.join(' ')),
+    { label: 'How to pay', text: user.paymentInstructions },
+  ].flatMap(({ label, text }) => (text ? `${label}:\n${text}` : []));
   const facts = [
-    `This is a reminder that ${money(dueNow)} is now due on ${name}${title}.`,
-    `${when} due on ${formatDay(since)}.`,
+    reader !== payer && `This was billed to ${payer.name}.`,
     paid > 0 && `Thank you for the ${money(paid)} paid so far.`,
-    outstanding > dueNow &&
-      `A further ${money(outstanding - dueNow)} falls due later.`,
+    outstanding > overdue &&
+      `A further ${money(outstanding - overdue)} is outstanding, and not yet overdue.`,
   ];
-  const recipient = recipientOf(invoice, customer);
   const paragraphs = [
-    `Hello ${recipient.name},`,
+    `Hello ${reader.name},`,
+    `This is a reminder that ${money(overdue)} is overdue on ${about}${lateWords(late, money)}`,
     facts.filter(Boolean).join(' '),
-    user.paymentInstructions && `How to pay:\n${user.paymentInstructions}`,
+    ...howToPay,
     'If you have already paid, please ignore this message.',
     ['Thank you', user.businessName].filter(Boolean).join(',\n'),
   ];
   return {
-    to: recipient.email,
-    subject: `Reminder: ${money(dueNow)} due on ${name}`,
+    payer: payer.name,
+    to: reader.email,
+    subject: `Reminder: ${money(overdue)} overdue on ${about}`,
     message: paragraphs.filter(Boolean).join('\n\n'),
-    dueNow,
+    late,
+    overdue,
+    saysHowToPay: howToPay.length > 0,
   };
+}
+
+/** One message for each payer who has something overdue with this customer. */
+export function paymentReminders(
+  context: PaperContext,
+  file: CustomerFile,
+): PaymentReminder[] {
+  const open = file.documents.filter(isAwaitingPayment).sort(byIssue);
+  const byPayer = groupBy(open, ({ billTo }) => payerKey(billTo, file));
+  return [...byPayer.values()].flatMap(
+    (invoices) => reminderOf(context, invoices, file) ?? [],
+  );
 }
 
 /** When the latest reminder among `lines` was sent, for one invoice or for any. */

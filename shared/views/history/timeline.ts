@@ -1,5 +1,5 @@
 import type { ChangeLine } from '../../writes/activity/ChangeLine';
-import { inOrder } from './inOrder';
+import { concernsCustomer, readableLines } from './readableLines';
 import { shootDay } from '../../rules/orders/shootTimes';
 import {
   addDays,
@@ -40,11 +40,13 @@ export function timelineOf(
   // No zone is a whole day from UTC.
   const earliest = from ? addDays(from, -1) : '';
   const recentLines = lines.filter(({ createdAt }) => createdAt >= earliest);
-  const changes = inOrder(recentLines).map((record): Happening => ({
-    kind: 'change',
-    date: localDay(record.createdAt),
-    record,
-  }));
+  const changes = readableLines(recentLines, concernsCustomer).map(
+    (record): Happening => ({
+      kind: 'change',
+      date: localDay(record.createdAt),
+      record,
+    }),
+  );
   const shoots: ShootEntry[] = [];
   for (const { kind, record: order } of history) {
     if (kind !== 'order') continue;

@@ -17,7 +17,7 @@ export type Subject = Pick<ChangeLine, 'subject' | 'recordId' | 'customerId'> &
 
 export type LineFacts = Subject &
   Pick<ChangeLine, 'kind'> &
-  Partial<Pick<ChangeLine, 'differences' | 'formerDocumentId'>>;
+  Partial<Pick<ChangeLine, 'differences' | 'formerDocumentId' | 'transfer'>>;
 
 /** A record is deleted, voided or merged only once, so that line's id follows from the record alone. */
 export const finalLineId = (

@@ -34,7 +34,7 @@ async function linesOf(
   }
   if (resource === 'payments') {
     const before = await source.get(resource, id);
-    return before ? paymentLines(source, before, record) : [];
+    return before ? paymentLines(source, before, record, write.updatedAt) : [];
   }
   if (resource === 'orders') {
     const before = await source.get(resource, id);

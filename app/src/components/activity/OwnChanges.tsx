@@ -1,4 +1,4 @@
-import { inOrder } from '@pbm/shared/views/history/inOrder';
+import { readableLines } from '@pbm/shared/views/history/readableLines';
 import type { BillingDocument, Order } from '@pbm/shared/model/records/types';
 import type { ReactNode } from 'react';
 import type { Studio } from '@/sync/Studio';
@@ -16,15 +16,15 @@ export function OwnChanges({
   of: { id, customerId },
   studio,
 }: Props): ReactNode {
-  const lines = studio
-    .list('activity', 'customerId', customerId)
-    .filter(({ orderId, documentId, formerDocumentId }) =>
+  const lines = readableLines(
+    studio.list('activity', 'customerId', customerId),
+    ({ orderId, documentId, formerDocumentId }) =>
       [orderId, documentId, formerDocumentId].includes(id),
-    );
+  ).reverse();
   if (lines.length === 0) return null;
   return (
     <Section title="Changes">
-      <FirstRowsFirst rows={inOrder(lines).reverse()} screenful={4}>
+      <FirstRowsFirst rows={lines} screenful={4}>
         {(line) => <ChangeRow key={line.id} line={line} withYear />}
       </FirstRowsFirst>
     </Section>

@@ -31,7 +31,9 @@ export function RemindLine({ invoice, studio }: Props): ReactNode {
         icon="notifications-outline"
         label="Remind"
         spoken={`Remind about ${numberLabel(invoice)}`}
-        onPress={() => sheet.open(<RemindSheet invoiceId={id} />)}
+        onPress={() =>
+          sheet.open(<RemindSheet customerId={customerId} invoiceId={id} />)
+        }
       />
     </Row>
   );

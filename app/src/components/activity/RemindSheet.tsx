@@ -1,11 +1,11 @@
 import {
-  paymentReminder,
+  paymentReminders,
   type PaymentReminder,
 } from '@pbm/shared/views/history/reminder';
 import { toDecimal } from '@pbm/shared/helpers/money/amount';
 import { setStringAsync } from 'expo-clipboard';
 import { openURL } from 'expo-linking';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useAttempt } from '@/hooks/useAttempt';
 import { useMoney } from '@/hooks/useMoney';
 import { useSession } from '@/hooks/useSession';
@@ -18,9 +18,11 @@ import { CAN_SHARE_LINKS, shareMessage } from '@/platform/linkSharing';
 import { LOCALE } from '@/platform/locale';
 import { RADIUS, SPACE } from '@/theme/tokens';
 import { mailLink } from '../customers/contactLinks';
+import { customerFile } from '../documents/customerFile';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { Row } from '../ui/layout';
+import { Segments, type Option } from '../ui/Segments';
 import { Sheet } from '../ui/Sheet';
 import { ThemedText } from '../ui/ThemedText';
 import { reportEdit } from './reportEdit';
@@ -36,8 +38,22 @@ const byShareSheet: HandOver = ({ subject, message }) =>
   shareMessage(subject, message);
 const byClipboard: HandOver = ({ message }) => setStringAsync(message);
 
-/** A ready message for an overdue invoice. Handing it to another app logs it. */
-export function RemindSheet({ invoiceId }: { invoiceId: string }): ReactNode {
+const invoiceIdsOf = ({ late }: PaymentReminder): string[] =>
+  late.map(({ invoice }) => invoice.id);
+
+const asOption = (reminder: PaymentReminder): Option<string> => ({
+  value: invoiceIdsOf(reminder)[0] ?? '',
+  label: reminder.payer,
+});
+
+interface Props {
+  customerId: string;
+  /** It opens on this invoice's payer. */
+  invoiceId?: string;
+}
+
+/** A ready message for all that one payer has overdue. Handing it to another app logs it. */
+export function RemindSheet({ customerId, invoiceId }: Props): ReactNode {
   const studio = useStudio();
   const today = useToday();
   const { sync } = useSession();
@@ -46,45 +62,60 @@ export function RemindSheet({ invoiceId }: { invoiceId: string }): ReactNode {
   const sheet = useSheet();
   const toast = useToast();
   const attempt = useAttempt();
+  const [chosenId, choose] = useState(invoiceId);
 
   const { user } = studio;
-  const invoice = studio.get('documents', invoiceId);
-  const customer = invoice && studio.get('customers', invoice.customerId);
-  const rows = studio.list('payments', 'documentId', invoiceId);
+  const reminders = studio.get('customers', customerId)
+    ? paymentReminders(
+        { user, locale: LOCALE, today },
+        customerFile(studio, customerId),
+      )
+    : [];
   const reminder =
-    customer &&
-    paymentReminder({ user, locale: LOCALE, today }, invoice, rows, customer);
+    reminders.find((each) => invoiceIdsOf(each).includes(chosenId ?? '')) ??
+    reminders[0];
   if (!reminder) {
     return (
       <Sheet title="Reminder">
-        <ThemedText>Nothing is due on this invoice any more.</ThemedText>
+        <ThemedText>Nothing is overdue any more.</ThemedText>
       </Sheet>
     );
   }
-  const { held } = studio.totalsOf(customer.id, today);
+  const { held } = studio.totalsOf(customerId, today);
 
-  const send = (handOver: HandOver, done = 'Reminder logged.'): void =>
-    attempt(async () => {
-      if (!(await handOver(reminder))) return;
-      sheet.close();
-      const amount = toDecimal(reminder.dueNow, digits);
-      const line = reportEdit({
+  const log = (done = 'Reminder logged.'): void => {
+    sheet.close();
+    const lines = reminder.late.map(({ invoice, amount }) =>
+      reportEdit({
         kind: 'reminded',
         subject: 'invoice',
-        recordId: invoiceId,
-        amount,
-      });
-      // A Retry of its own, which does not send the message again.
-      attempt(() => sync.save(line).then(() => toast({ message: done })));
+        recordId: invoice.id,
+        amount: toDecimal(amount, digits),
+      }),
+    );
+    // A Retry of its own, which does not send the message again.
+    attempt(() => sync.save(...lines).then(() => toast({ message: done })));
+  };
+  const send = (handOver: HandOver, done?: string): void =>
+    attempt(async () => {
+      if (await handOver(reminder)) log(done);
     });
   const otherKind = reminder.to ? 'secondary' : 'primary';
 
   return (
     <Sheet title="Reminder">
+      {reminders.length > 1 && (
+        <Segments
+          label="Payer"
+          options={reminders.map(asOption)}
+          value={asOption(reminder).value}
+          onChange={choose}
+        />
+      )}
       <ThemedText variant="small" color="muted">
         {reminder.to
           ? `To ${reminder.to}`
-          : `${customer.name} has no e-mail address here.`}
+          : `${reminder.payer} has no e-mail address here.`}
       </ThemedText>
       <ThemedText
         selectable
@@ -103,10 +134,10 @@ export function RemindSheet({ invoiceId }: { invoiceId: string }): ReactNode {
           message={`You hold ${format(held)} of theirs. Use it on the invoice first, to ask only for the rest.`}
         />
       )}
-      {user.paymentInstructions === '' && (
+      {!reminder.saysHowToPay && (
         <Banner
           tone="muted"
-          message="To say how to pay, add payment instructions to your business details in Settings."
+          message="To say how to pay, add a pay link or payment instructions in Settings."
         />
       )}
       <Row wrap>

@@ -21,7 +21,7 @@ export function DocumentActionBar(props: Props): ReactNode {
   const { document, studio, outstanding, canConvert, onShare } = props;
   const { id, status, customerId } = document;
   const sheet = useSheet();
-  const { convert } = useQuotationActions(document, studio);
+  const { convert } = useQuotationActions(studio);
   const nextKind = status === 'draft' ? 'secondary' : 'primary';
   return (
     <ActionBar>
@@ -50,7 +50,7 @@ export function DocumentActionBar(props: Props): ReactNode {
             grow
             label="Convert to invoice"
             kind={nextKind}
-            onPress={convert}
+            onPress={() => convert(document)}
           />
         )}
       </Row>

@@ -43,7 +43,7 @@ export function useDocumentActions(
   const remove = useDelete();
   const goBack = useGoBack();
   const sheet = useSheet();
-  const { accept } = useQuotationActions(document, studio);
+  const { accept } = useQuotationActions(studio);
   const rows = studio.list('payments', 'documentId', id);
   const { paid, outstanding } = invoiceBalance(document, rows);
   const isVoid = status === 'void';
@@ -104,7 +104,7 @@ export function useDocumentActions(
       status !== 'accepted' && {
         label: 'Mark as accepted',
         icon: 'checkmark-circle-outline',
-        onPress: accept,
+        onPress: () => accept(document),
       },
     openQuotation &&
       status !== 'declined' && {

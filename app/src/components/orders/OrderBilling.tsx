@@ -3,6 +3,8 @@ import type { Milli } from '@pbm/shared/helpers/money/amount';
 import { invoicesOf } from '@pbm/shared/rules/orders/orderBilling';
 import { ratedOrder } from '@pbm/shared/rules/orders/OrderRecords';
 import type { Order } from '@pbm/shared/model/records/types';
+import { standingOf } from '@pbm/shared/rules/standing/standing';
+import { resultLine } from '@pbm/shared/views/history/standingLines';
 import type { ReactNode } from 'react';
 import { useMoney } from '@/hooks/useMoney';
 import { useSheet } from '@/hooks/useSheet';
@@ -37,10 +39,10 @@ export function OrderSums({ order, studio }: Props): ReactNode {
 
 /** What is left of an order that is paid in parts. One with a single invoice for its price has no need of it. */
 export function OrderPanel({ order, studio }: Props): ReactNode {
-  const { invoiced, credited, paid, outstanding, toInvoice } = billingOf(
-    studio,
-    order,
-  );
+  const standing = standingOf(studio.recordsOf(order.customerId), studio.user, {
+    only: [order.id],
+  });
+  const { toInvoice, held } = standing;
   const invoices = invoicesOf(
     order,
     studio.list('documents', 'orderId', order.id),
@@ -49,14 +51,17 @@ export function OrderPanel({ order, studio }: Props): ReactNode {
     invoices.length > 1 ||
     invoices.some(({ instalments }) => toInvoice > 0 || instalments.length > 0);
   if (!isInParts) return null;
+  const { label, amount } = resultLine(standing);
+  const figures = [
+    { label: 'Still to invoice', value: toInvoice },
+    { label: 'Held', value: held },
+  ].filter(({ value }) => value > 0);
   return (
     <TotalsPanel
-      label="Left to pay"
-      value={outstanding + toInvoice}
-      progress={{ billed: invoiced - credited, paid, toInvoice }}
-      figures={
-        toInvoice > 0 ? [{ label: 'Still to invoice', value: toInvoice }] : []
-      }
+      label={label}
+      value={amount}
+      progress={standing}
+      figures={figures}
     />
   );
 }
@@ -80,7 +85,7 @@ export function OrderBilling({ order, studio }: Props): ReactNode {
   );
 }
 
-/** Held money is the customer's, so it stands apart from the order's figures. */
+/** Held money is the customer's, and is used or refunded from its own sheet. */
 export function HeldLine({ order: { customerId }, studio }: Props): ReactNode {
   const sheet = useSheet();
   const { held } = studio.totalsOf(customerId, useToday());

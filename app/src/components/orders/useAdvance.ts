@@ -2,14 +2,11 @@ import { nextStatus } from '@pbm/shared/rules/orders/orderStatus';
 import { ORDER_STEPS, type OrderStatus } from '@pbm/shared/model/records/kinds';
 import { ORDER_STATUS_LABELS } from '@pbm/shared/model/records/labels';
 import type { Order } from '@pbm/shared/model/records/types';
-import { countOf } from '@pbm/shared/helpers/countOf';
 import { useAttempt } from '@/hooks/useAttempt';
-import { useConfirm } from '@/hooks/useConfirm';
-import { useMoney } from '@/hooks/useMoney';
 import { useSession } from '@/hooks/useSession';
 import { useUndoableStep, useWaitingKey } from '@/hooks/useUndoableStep';
 import type { Studio } from '@/sync/Studio';
-import { billingOf } from './orderRecords';
+import { useMayComplete } from './useMayComplete';
 
 interface Advance {
   /** The order's status, or the step that can still be undone. */
@@ -20,41 +17,16 @@ interface Advance {
 
 /** Steps go forward only, so each is taken a few seconds after its tap. */
 export function useAdvance(order: Order, studio: Studio): Advance {
-  const { id, lines } = order;
+  const { id } = order;
   const { sync } = useSession();
-  const { format } = useMoney();
   const attempt = useAttempt();
-  const confirm = useConfirm();
+  const mayComplete = useMayComplete(order, studio);
   const takeUndoably = useUndoableStep();
   const waitingKey = useWaitingKey();
   const keyOf = (step: OrderStatus): string => `order ${id} ${step}`;
   const waiting = ORDER_STEPS.find((step) => keyOf(step) === waitingKey);
   const status =
     order.status === 'cancelled' ? order.status : (waiting ?? order.status);
-
-  async function mayComplete(): Promise<boolean> {
-    const { outstanding, toInvoice } = billingOf(studio, order);
-    const undelivered = lines.filter(({ delivered }) => !delivered).length;
-    const message = [
-      undelivered > 0
-        ? `${countOf(undelivered, 'line')} not yet delivered.`
-        : '',
-      outstanding > 0 ? `${format(outstanding)} is still outstanding.` : '',
-      toInvoice > 0
-        ? `${format(toInvoice)} is not invoiced, and completing gives it up.`
-        : '',
-    ]
-      .filter(Boolean)
-      .join(' ');
-    return (
-      !message ||
-      confirm({
-        title: 'Complete this order?',
-        message,
-        confirm: 'Complete anyway',
-      })
-    );
-  }
 
   function isOvertaken(): boolean {
     const latest = sync.studio().get('orders', id);
