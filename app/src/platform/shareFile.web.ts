@@ -1,37 +1,12 @@
 import type * as Native from './shareFile';
 
-const FRAME_ID = 'paper';
+export const PRINT_FRAME_ID = 'paper';
 
 export const clearSharedFiles: typeof Native.clearSharedFiles = () => {
-  document.getElementById(FRAME_ID)?.remove();
+  document.getElementById(PRINT_FRAME_ID)?.remove();
 };
 
-// expo-print's web version prints the app itself, so the paper gets a frame of its own.
-export const sharePaper: typeof Native.sharePaper = async (paper) => {
-  clearSharedFiles();
-  const frame = Object.assign(document.createElement('iframe'), {
-    id: FRAME_ID,
-    title: paper.title,
-    srcdoc: paper.html,
-    inert: true,
-  });
-  frame.style.cssText = 'position:fixed;width:0;height:0;border:0';
-  await new Promise((loaded) => {
-    // Asked during the load event, Chrome prints later, and pauses whatever the app does next.
-    frame.onload = () => setTimeout(loaded);
-    document.body.append(frame);
-  });
-  // Chrome names the PDF after the top page.
-  const { title } = document;
-  document.title = paper.fileName;
-  frame.contentWindow?.print();
-  document.title = title;
-};
-
-/** A browser's print dialog is its preview too. */
-export const previewPaper: typeof Native.previewPaper = sharePaper;
-
-function download(
+export function download(
   name: string,
   parts: BlobPart[],
   type: string,

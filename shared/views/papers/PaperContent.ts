@@ -1,4 +1,4 @@
-import type { BillTo } from '../../model/records/types';
+import type { Milli } from '../../helpers/money/amount';
 
 export interface Labelled {
   label: string;
@@ -32,16 +32,21 @@ export interface PaperPanel {
  * private can reach a client unless it is named here. An empty value is left out.
  */
 export interface PaperContent {
+  /** The heading, such as `Receipt` or `Tax invoice`. */
   kind: string;
   /** What tells this paper from others of its kind, such as its number. */
   reference: string;
   stamp?: string;
   recipientLabel: string;
-  recipient: BillTo;
+  recipient: { name: string; address?: string | null; taxId?: string | null };
   facts: Labelled[];
   headline: Labelled;
   table: PaperTable;
   sums: Sum[];
   panels?: PaperPanel[];
   remarks: Labelled[];
+  /** What the client is asked to pay now, and the number to quote. Nothing is asked for 0, so that nobody pays twice. */
+  pay?: { amount: Milli; number: string };
+  /** The small print at the end. */
+  terms?: string;
 }

@@ -13,8 +13,8 @@ const split = (texts: string[], above: string[] = []) =>
 test('rows stay in order, with fewer under a longer letterhead', () => {
   const texts = Array.from({ length: 60 }, (_, index) => `Line ${index}`);
   expect(split(texts).flat()).toEqual(texts);
-  expect(split(texts).map((page) => page.length)).toEqual([18, 22, 20]);
-  expect(split(texts, ['Street\n'.repeat(9)])[0]).toHaveLength(12);
+  expect(split(texts).map((page) => page.length)).toEqual([15, 22, 22, 1]);
+  expect(split(texts, ['Street\n'.repeat(9)])[0]).toHaveLength(10);
 });
 
 test('a row that is longer than a page leaves no page empty', () => {

@@ -7,7 +7,7 @@ const LINE = 14;
 const PADDING = 13;
 const CHARACTER = 5.5;
 const MIN_COLUMN_CHARACTERS = 9;
-const LETTERHEAD = { height: 120, textWidth: 220 };
+const LETTERHEAD = { height: 190, textWidth: 220 };
 
 // From U+1100 on, most characters are twice as wide.
 const widthOf = (text: string): number =>

@@ -1,14 +1,7 @@
-import { localDay } from '@pbm/shared/helpers/dates/day';
 import { documentPaper } from '@pbm/shared/views/papers/documentPaper';
-import type { Paper, PaperContext } from '@pbm/shared/views/papers/Paper';
 import type { BillingDocument } from '@pbm/shared/model/records/types';
-import { useAttempt } from '@/hooks/useAttempt';
-import { useSession } from '@/hooks/useSession';
-import { useSharePaper } from '@/hooks/useSharePaper';
+import { usePapers, type PaperJob } from '@/hooks/usePapers';
 import { useIsStepWaiting, useUndoableStep } from '@/hooks/useUndoableStep';
-import { LOCALE } from '@/platform/locale';
-import { previewPaper } from '@/platform/shareFile';
-import type { Studio } from '@/sync/Studio';
 import { reportEdit } from '../activity/reportEdit';
 import { customerFile } from './customerFile';
 
@@ -22,53 +15,38 @@ interface DocumentSharing {
 export function useDocumentSharing(document: BillingDocument): DocumentSharing {
   const { id } = document;
   const key = `send ${id}`;
-  const { sync } = useSession();
-  const attempt = useAttempt();
-  const sharePaper = useSharePaper();
+  const papers = usePapers();
   const takeUndoably = useUndoableStep();
   const isBeingSent = useIsStepWaiting(key);
 
-  function makePaper(context: PaperContext, studio: Studio): Paper {
-    const latest = studio.get('documents', id) ?? document;
-    return documentPaper(
-      context,
-      latest,
-      customerFile(studio, latest.customerId),
-    );
-  }
+  const job: PaperJob = {
+    make(context, studio) {
+      const latest = studio.get('documents', id) ?? document;
+      return [
+        documentPaper(context, latest, customerFile(studio, latest.customerId)),
+      ];
+    },
+    waitsFor: (studio) => !studio.get('documents', id)?.number,
+  };
+  const logged = { subject: document.kind, recordId: id };
 
-  async function share(): Promise<void> {
-    const paper = { subject: document.kind, recordId: id };
-    const sendsIt = !document.sentAt && document.status !== 'void';
-    const shared = await sharePaper(
-      [id],
-      makePaper,
-      sendsIt ? undefined : paper,
-    );
-    if (!shared || !sendsIt) return;
-    const line = reportEdit({ kind: 'shared', ...paper });
-    // The share sheet reports the same whether the paper was sent or the sheet was dismissed.
+  // It can be undone, since neither a download nor a phone's share sheet tells whether the file went anywhere.
+  const markAsSent = (): void =>
     takeUndoably({
       key,
       message: 'Marked as sent.',
       edits: [
         { op: 'update', resource: 'documents', id, body: { status: 'sent' } },
-        line,
+        reportEdit({ kind: 'shared', ...logged }),
       ],
     });
-  }
 
-  function preview(): Promise<void> {
-    const studio = sync.studio();
-    const today = localDay(Date.now());
-    return previewPaper(
-      makePaper({ user: studio.user, locale: LOCALE, today }, studio),
+  function share(): void {
+    const sendsIt = !document.sentAt && document.status !== 'void';
+    papers.share(
+      sendsIt ? { ...job, onShared: markAsSent } : { ...job, logged },
     );
   }
 
-  return {
-    share: () => attempt(share),
-    preview: () => attempt(preview),
-    isBeingSent,
-  };
+  return { share, preview: () => papers.print(job), isBeingSent };
 }
