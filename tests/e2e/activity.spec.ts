@@ -11,10 +11,10 @@ import {
   goBack,
   openCustomer,
   openTab,
-  paper,
   shown,
   tap,
 } from './support/screens';
+import { sharePaper } from './support/sharePaper';
 import { expect, test } from './support/test';
 
 const daysAgo = (days: number) =>
@@ -73,9 +73,9 @@ test('case 38: an edit and two deletions made offline show at once, once, and mo
   await page.context().setOffline(false);
   await expect.poll(() => activityOf(account, customerId)).toEqual(lines);
   await tap(page, 'Statement');
-  await tap(page, 'Share statement');
-  await expect(paper(page)).toContainText('$700.00');
-  await expect(paper(page)).not.toContainText(/\$900|\$200|deleted/);
+  const { text } = await sharePaper(page, 'Share statement');
+  expect(text).toContain('$700.00');
+  expect(text).not.toMatch(/\$900|\$200|deleted/);
   await expect(shown(page, CHANGE)).toHaveText([
     'Statement shared',
     ...lines.toReversed(),

@@ -11,6 +11,7 @@ import {
   shown,
   tap,
 } from './support/screens';
+import { downloadedPdf, sharePaper } from './support/sharePaper';
 import { expect, test } from './support/test';
 
 const money = (amount: number) =>
@@ -93,16 +94,12 @@ test('one wedding reads the same in the header, the order and the statement, fro
     ).toHaveCount(overdue ? 1 : 0);
 
     await tap(page, 'Statement');
-    await tap(page, 'Share statement');
-    const statement = paper(page);
-    await expect(statement).toContainText(`Billed${money(invoiced)}`);
-    await expect(statement).toContainText(`${answer}${money(Math.abs(left))}`);
+    const { text } = await sharePaper(page, 'Share statement');
+    expect(text).toContain(`Billed ${money(invoiced)}`);
+    expect(text).toContain(`${answer} ${money(Math.abs(left))}`);
     if (toInvoice)
-      await expect(statement).toContainText(
-        `Still to invoice${money(toInvoice)}`,
-      );
-    if (overdue)
-      await expect(statement).toContainText(`Due now${money(overdue)}`);
+      expect(text).toContain(`Still to invoice ${money(toInvoice)}`);
+    if (overdue) expect(text).toContain(`Due now ${money(overdue)}`);
 
     await openRecord(page, 'orders', orderId);
     await expect(figure(page, 'Total')).toContainText(money(agreed));
@@ -144,9 +141,8 @@ test('one wedding reads the same in the header, the order and the statement, fro
     await tap(page, 'Book and invoice');
     await pick(page, 'Percentage');
     await tap(page, 'Save');
-    await tap(page, 'Share');
-    await expect(paper(page)).toContainText(
-      /Agreed total\$3,600\.00.*Still to be invoiced\$2,520\.00/s,
+    expect((await sharePaper(page)).text).toMatch(
+      /Agreed total \$3,600\.00.*Still to be invoiced \$2,520\.00/s,
     );
     await tap(page, 'Use it');
     Object.assign(books, {
@@ -168,10 +164,8 @@ test('one wedding reads the same in the header, the order and the statement, fro
     await expect(field(page, 'The rest is due')).toHaveValue('2027-08-10');
     await tap(page, 'Dev Rao');
     await tap(page, 'Save');
-    await share(page);
-    await expect(paper(page)).toContainText(
-      /Dev Rao.*Due 1 May 2027\$1,260\.00.*INV-2027-0001/s,
-    );
+    const { text } = await downloadedPdf(page, () => share(page));
+    expect(text).toMatch(/Dev Rao.*Due 1 May 2027 \$1,260\.00.*INV-2027-0001/s);
     books.invoiced = 3600;
     await expectAgreement();
   });

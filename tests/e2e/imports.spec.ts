@@ -10,11 +10,11 @@ import {
   goBack,
   openCustomer,
   openTab,
-  paper,
   recordPayment,
   shown,
   tap,
 } from './support/screens';
+import { sharePaper } from './support/sharePaper';
 import { expect, test } from './support/test';
 
 const INVOICES = `Invoices 2025
@@ -75,8 +75,7 @@ test('an empty account moves in, takes a payment and prints a statement, and a s
     await expect(shown(page, /^Due before its issue/)).toBeVisible();
     await goBack(page);
     await tap(page, 'Statement');
-    await tap(page, 'Share statement');
-    await expect(paper(page)).toContainText(
+    expect((await sharePaper(page, 'Share statement')).text).toMatch(
       /3 Apr 2025\s*Invoice HR-0412.*\$1,200\.00.*Exact date unknown.*\$400\.00.*Invoice HR-0413.*\$500\.00\s*\$300\.00/s,
     );
   });

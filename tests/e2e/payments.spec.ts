@@ -8,11 +8,11 @@ import {
   openCustomer,
   openRecord,
   openTab,
-  paper,
   recordPayment,
   shown,
   tap,
 } from './support/screens';
+import { sharePaper } from './support/sharePaper';
 import { expect, test } from './support/test';
 
 test('check 5: a part payment leaves the rest outstanding, and too much is refused', async ({
@@ -94,8 +94,9 @@ test('a payment has a receipt, and can be corrected and deleted', async ({
   await openTab(page, 'Payments');
 
   await tap(page, /From her father/);
-  await tap(page, 'Share receipt');
-  await expect(paper(page)).toContainText(/Receipt.*\$400\.00/s);
+  expect((await sharePaper(page, 'Share receipt')).text).toMatch(
+    /Receipt.*\$400\.00/s,
+  );
 
   await tap(page, /From her father/);
   await tap(page, 'Edit payment');

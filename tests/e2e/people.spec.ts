@@ -11,10 +11,10 @@ import {
   openCustomer,
   openRecord,
   openTab,
-  paper,
   shown,
   tap,
 } from './support/screens';
+import { sharePaper } from './support/sharePaper';
 import { expect, test } from './support/test';
 
 async function billed(
@@ -67,10 +67,9 @@ test('the bride’s father pays: his name is on the receipt, and finds the coupl
   await fill(page, { Amount: '1000', Reference: 'FPS 8831' });
   await expectAccessible(page);
   await tap(page, 'Save payment');
-  await tap(page.getByRole('status'), 'Share receipt');
-  await expect(paper(page)).toContainText(
-    /Received from\s*Ravi Mehta.*On behalf of\s*Priya & Arjun/s,
-  );
+  expect(
+    (await sharePaper(page.getByRole('status'), 'Share receipt')).text,
+  ).toMatch(/Received from\s*Ravi Mehta.*On behalf of\s*Priya & Arjun/s);
   await expectTotals(page, '3,000 / 1,000 / 2,000');
   await expectAccessible(page);
 

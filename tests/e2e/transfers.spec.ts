@@ -11,11 +11,11 @@ import {
   openCustomer,
   openRecord,
   openTab,
-  paper,
   recordPayment,
   shown,
   tap,
 } from './support/screens';
+import { sharePaper } from './support/sharePaper';
 import { expect, test } from './support/test';
 
 const total = (page: Page, label: string) =>
@@ -46,8 +46,9 @@ test('case 31: too much is refused, then held, and is one entry with one receipt
     'more than the $1,260.00 outstanding',
   );
   await tap(page, 'Hold the rest');
-  await tap(page.getByRole('status'), 'Share receipt');
-  await expect(paper(page)).toContainText(
+  expect(
+    (await sharePaper(page.getByRole('status'), 'Share receipt')).text,
+  ).toMatch(
     /Received from\s*Vikram Rao.*On behalf of\s*Asha Rao.*\$1,300\.00.*\$1,260\.00.*held for you\s*\$40\.00/s,
   );
   await expectTotals(page, '1,260 / 1,260 / 0');

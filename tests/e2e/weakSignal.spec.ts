@@ -10,10 +10,10 @@ import {
   openCustomer,
   openRecord,
   openTab,
-  paper,
   shown,
   tap,
 } from './support/screens';
+import { downloadedPdf } from './support/sharePaper';
 import { expect, test } from './support/test';
 
 const API = /^(?!.*\/app\/)/;
@@ -82,19 +82,11 @@ test('Share says that it waits for a new invoice’s number, and shares once how
   await expect(page.getByRole('status')).toContainText('to number this');
   await tap(page, 'Share');
 
-  await page.evaluate(() =>
-    new MutationObserver((changes) => {
-      for (const { addedNodes } of changes)
-        for (const node of addedNodes)
-          if (node instanceof HTMLIFrameElement)
-            document.body.dataset.papers =
-              (document.body.dataset.papers ?? '') + 'paper ';
-    }).observe(document.body, { childList: true }),
-  );
-  answer();
-  await expect(paper(page)).toContainText(/INV-\d{4}-0001/);
+  let downloads = 0;
+  page.on('download', () => downloads++);
+  expect((await downloadedPdf(page, answer)).text).toMatch(/INV-\d{4}-0001/);
   await expect(page.getByRole('status')).toContainText('Marked as sent.');
-  await expect(page.locator('body')).toHaveAttribute('data-papers', 'paper ');
+  expect(downloads).toBe(1);
 });
 
 test.describe('by touch', () => {
@@ -119,8 +111,10 @@ test.describe('by touch', () => {
     await expect(shown(page, /^INV-/).first()).toBeVisible();
 
     const answer = await stall(page, API);
-    await button(page, 'Share').tap();
-    await expect(paper(page)).toContainText('$1,100.00');
+    const { text } = await downloadedPdf(page, () =>
+      button(page, 'Share').tap(),
+    );
+    expect(text).toContain('$1,100.00');
     await button(page, 'Record payment').tap();
     await fill(page, { Amount: '400' });
     // A tap leaves nothing with the focus.

@@ -8,11 +8,11 @@ import {
   goBack,
   openCustomer,
   openTab,
-  paper,
   recordPayment,
   shown,
   tap,
 } from './support/screens';
+import { sharePaper } from './support/sharePaper';
 import { expect, test } from './support/test';
 
 test("a wedding's whole life, from quotation to refund", async ({
@@ -43,8 +43,7 @@ test("a wedding's whole life, from quotation to refund", async ({
   await test.step('quotation', async () => {
     await tap(page, 'Create quotation');
     await tap(page, 'Save');
-    await tap(page, 'Share');
-    await expect(paper(page)).toContainText('QUO-2027-0001');
+    expect((await sharePaper(page)).text).toContain('QUO-2027-0001');
     await expect(shown(page, /^Sent$/)).toBeVisible();
     await goBack(page);
   });
@@ -66,8 +65,7 @@ test("a wedding's whole life, from quotation to refund", async ({
     await tap(page, 'Convert to invoice');
     await expect(field(page, 'Price')).toHaveValue('2100.00');
     await tap(page, 'Save');
-    await tap(page, 'Share');
-    await expect(paper(page)).toContainText('INV-2027-0002');
+    expect((await sharePaper(page)).text).toContain('INV-2027-0002');
     await recordPayment(page, '600');
     await tap(page, /^Asha Rao/);
     await expectTotals(page, '3,000 / 1,500 / 1,500');
@@ -81,11 +79,11 @@ test("a wedding's whole life, from quotation to refund", async ({
       shown(page, '$1,500.00 overdue, the oldest for 10 days'),
     ).toBeVisible();
     await tap(page, 'Statement');
-    await tap(page, 'Share statement');
-    await expect(paper(page)).toContainText(
+    const { text } = await sharePaper(page, 'Share statement');
+    expect(text).toMatch(
       /North Light Studio.*INV-2027-0001.*INV-2027-0002.*\$1,500\.00.*Sort code/s,
     );
-    await expect(paper(page)).not.toContainText(/Haggles|777|QUO-/);
+    expect(text).not.toMatch(/Haggles|777|QUO-/);
   });
 
   await test.step('cancellation', async () => {
