@@ -1,5 +1,5 @@
 import { compareText } from '@pbm/shared/helpers/dates/day';
-import { paperDetailsOf } from '@pbm/shared/rules/documents/paperDetails';
+import { letterheadOf } from '@pbm/shared/rules/documents/letterhead';
 import { Refusal } from '@pbm/shared/helpers/errors/Refusal';
 import { trimmedUnseen } from '@pbm/shared/writes/merge/trimmedUnseen';
 import { heldIn } from '@pbm/shared/rules/payments/rowFigures';
@@ -32,10 +32,7 @@ function withPaper(
 ): BillingDocument {
   const { sentAt, issued, importId } = document;
   if (!sentAt || issued || importId) return document;
-  return {
-    ...document,
-    issued: paperDetailsOf(document, undefined, [], source.user),
-  };
+  return { ...document, issued: letterheadOf(source.user) };
 }
 
 function reprice(

@@ -47,15 +47,10 @@ export function sentAsPrinted({ seen }: Write, versions: Versions): Versions {
     ...after,
     ...parseInput(sharedPaper, seen.paper),
   });
-  // Only the backend can give an earlier invoice its number, or account for another total.
-  const isPartSound =
-    paper.total === after.total &&
-    (paper.issued?.part?.earlier ?? []).every(({ number }) => number);
-  const { part = null } = (isPartSound ? paper : after).issued ?? {};
   const stands = {
     ...after,
     orderTitle: paper.orderTitle,
-    issued: paper.issued ? { ...paper.issued, part } : after.issued,
+    issued: paper.issued ?? after.issued,
     // A payer that someone chose is an edit, where one that followed the customer is not.
     billTo: before.billToFixed ? after.billTo : paper.billTo,
   };
