@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { afterRestore } from '../../../backend/backup/afterRestore';
 import { dumpDatabase } from '../../../backend/backup/dumpDatabase';
 import { loadDatabase } from '../../../backend/backup/loadDatabase';
-import { sessions } from '../../../backend/db/models/sessions';
+import { signIns } from '../../../backend/db/models/signIns';
 import { users } from '../../../backend/db/models/users';
 import type { Services } from '../../../backend/Services';
 
@@ -24,12 +24,12 @@ export async function backUp({ db, clock, settings: { dataDir } }: Services) {
   return {
     restore: ({ rollsBack = false, byHand = false }: RestoreOptions = {}) =>
       db.transaction(async (tx) => {
-        const signIns = await tx.delete(sessions).returning();
+        const ended = await tx.delete(signIns).returning();
         await tx.delete(users);
         await loadDatabase(tx, folder);
         if (!byHand)
           await afterRestore({ db: tx, clock }, { dataDir, rollsBack });
-        await tx.insert(sessions).values(signIns).onConflictDoNothing();
+        await tx.insert(signIns).values(ended).onConflictDoNothing();
       }),
     remove: () => rm(folder, { recursive: true }),
   };
