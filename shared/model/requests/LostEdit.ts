@@ -1,9 +1,9 @@
 import { z } from 'zod';
 import { RESOURCES } from '../records/resources';
 import * as field from '../../helpers/input/fields';
+import { LIMITS } from '../../helpers/limits';
 import { seenSchema } from './Seen';
 
-const values = z.record(z.string(), z.unknown());
 const resource = field.oneOf(RESOURCES);
 
 export const lostEditSchema = z.object({
@@ -11,15 +11,23 @@ export const lostEditSchema = z.object({
     op: z.literal('update'),
     resource,
     id: field.id,
-    body: values,
+    body: field.values,
     updatedAt: field.instant,
     seen: seenSchema.optional(),
   }),
   /** As the editing device last showed it, since the backend keeps nothing of a deleted record. */
-  record: values.optional(),
+  record: field.values.optional(),
   /** In its place, every row of a split transfer as the edit left it. They come back together. */
-  transfer: z.array(values).optional(),
-  about: z.array(z.object({ resource, id: field.id, name: z.string() })),
+  transfer: field.listOf(field.values, 1000, 'rows').optional(),
+  about: field.listOf(
+    z.object({
+      resource,
+      id: field.id,
+      name: z.string().max(LIMITS.textLength),
+    }),
+    5000,
+    'names',
+  ),
   currency: field.shortText,
 });
 

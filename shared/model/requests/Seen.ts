@@ -1,14 +1,12 @@
 import { z } from 'zod';
 import * as field from '../../helpers/input/fields';
 
-const values = z.record(z.string(), z.unknown());
-
 export const seenSchema = z
   .object({
     /** For an update, what it replaces, as records store it: see `seenValues`. A field that is left out was not in sight. */
-    values,
+    values: field.values,
     /** For a deletion, what its question counted: see `countRemovals`. */
-    removes: z.record(z.string(), z.string()),
+    removes: field.mapOf(field.token(), 50_000, 'records'),
     /** The deletion is one of several writes that stand or fall together. */
     isPart: field.flag,
     /** Set where the write holds an amount. */
@@ -16,14 +14,14 @@ export const seenSchema = z
     /** The number that a document got from this very write, before a restore undid it. */
     number: field.shortText,
     /** For an update of a document, a digest of each instalment, since the rules may trim them. */
-    instalments: z.array(z.string()),
+    instalments: field.listOf(field.token(), 1000, 'instalments'),
     /** For the write that sends a document, what its paper said: see `withPaperInSight`. */
-    paper: values,
+    paper: field.values,
     /** Digests of a transfer's amounts before and after the save: see `withTransfersInSight`. */
     transfer: z.object({
       rowId: field.id,
-      before: z.string(),
-      after: z.string(),
+      before: field.token(),
+      after: field.token(),
       isSplit: field.flag,
     }),
   })
