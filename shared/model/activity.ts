@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { DOCUMENT_KINDS, PAYMENT_KINDS } from './records/kinds';
 import * as check from '../helpers/input/fields';
+import { LIMITS } from '../helpers/limits';
 import type { Model } from './Field';
 import * as field from './fieldTypes';
 
@@ -28,7 +29,10 @@ const SUBJECTS = [
 
 const byRules = { setBy: 'rules' } as const;
 const idOrNull = { ...field.orNull(field.id), ...byRules } as const;
-const anyText = field.orNull(field.fieldOf('text', z.string()));
+// It can join several of a record's texts.
+const anyText = field.orNull(
+  field.fieldOf('text', z.string().max(LIMITS.bodyBytes)),
+);
 
 // Not an amount field, which would be rounded and relabelled when the account changes its currency.
 const decimalText = field.fieldOf(
