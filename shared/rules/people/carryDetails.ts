@@ -1,10 +1,26 @@
 import { dequal } from 'dequal';
 import { derivedId } from '../../helpers/derivedId';
+import { customers } from '../../model/customers';
+import type { NamesWith } from '../../model/Field';
+import { fieldsOf, type FieldsOf } from '../../model/models';
+import { fieldLabel } from '../../model/records/fieldLabel';
 import type { Contact, Customer } from '../../model/records/types';
 import { foldText } from '../../helpers/foldText';
 
 const BREAK = '\n\n';
 const PERSON_FIELDS = ['name', 'phone', 'email'] as const;
+
+/** What a user types about a customer, apart from contacts and notes. A new field that is not text fails to compile here. */
+type Detail = Exclude<
+  keyof Customer,
+  NamesWith<FieldsOf<'customers'>, { setBy: string }> | 'contacts' | 'notes'
+>;
+
+const DETAILS = Object.entries(fieldsOf('customers'))
+  .filter(
+    ([name, { setBy }]) => !setBy && !['contacts', 'notes'].includes(name),
+  )
+  .map(([name]) => name as Detail);
 
 /** A text less what only its spelling adds, so that "07911 123456" and "07911-123456" are one detail. */
 const gist = (text: string | null): string =>
@@ -62,12 +78,20 @@ function withContacts(
   return contacts;
 }
 
-const otherAddress = ({ address }: Customer, survivor: Customer): string =>
-  isCoveredBy(survivor.address, address) ? '' : `Other address: ${address}`;
+/** A detail for the notes, where the survivor has another and a contact has no place for it. */
+const asNote = (
+  detail: Detail,
+  merged: Customer,
+  survivor: Customer,
+): string =>
+  detail in customers.fields.contacts.parts ||
+  isCoveredBy(survivor[detail], merged[detail])
+    ? ''
+    : `Other ${fieldLabel(detail).toLowerCase()}: ${merged[detail]}`;
 
 /**
  * The survivor with all that a merged customer's record says. Empty fields are filled, another name,
- * phone or e-mail becomes a contact, and another address joins the pinned notes. With `before`, it
+ * phone or e-mail becomes a contact, and any other detail joins the pinned notes. With `before`, it
  * carries over an edit that reached the merged customer after the merge.
  */
 export function carryDetails(
@@ -76,21 +100,21 @@ export function carryDetails(
   before?: Customer,
 ): Customer {
   const next = { ...survivor };
-  if (survivor.name === before?.name) next.name = merged.name;
-  for (const field of ['phone', 'email', 'address', 'taxId'] as const) {
-    const was = before?.[field] ?? null;
-    if (merged[field] !== was && [null, was].includes(survivor[field]))
-      next[field] = merged[field];
+  next.notes = withParagraphs(survivor.notes, merged.notes, before?.notes);
+  for (const detail of DETAILS) {
+    const was = before?.[detail] ?? null;
+    if (merged[detail] !== was && [null, '', was].includes(survivor[detail]))
+      Object.assign(next, { [detail]: merged[detail] });
+    next.notes = withParagraphs(
+      next.notes,
+      asNote(detail, merged, next),
+      before && asNote(detail, before, survivor),
+    );
   }
   next.contacts = withContacts(
     survivor.contacts,
     contactsOf(merged, next),
     before ? contactsOf(before, survivor) : [],
-  );
-  next.notes = withParagraphs(
-    withParagraphs(survivor.notes, merged.notes, before?.notes),
-    otherAddress(merged, next),
-    before && otherAddress(before, survivor),
   );
   return next;
 }
