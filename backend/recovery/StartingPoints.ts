@@ -1,20 +1,16 @@
-import { groupBy } from '@pbm/shared/helpers/groupBy';
 import { completeRecord } from '@pbm/shared/model/fillFields';
 import type { ModelName } from '@pbm/shared/model/models';
 import type { User } from '@pbm/shared/model/records/types';
 import type { Values } from '@pbm/shared/writes/merge/Spot';
-import { UNSEEN } from '@pbm/shared/writes/merge/mergeItems';
-import { and, eq, gt, or, sql, type SQL } from 'drizzle-orm';
-import type { Database } from '../db/Database';
+import { and, eq, gt, or, sql } from 'drizzle-orm';
 import { changeLog } from '../db/models/changeLog';
 import { startingPoints } from '../db/models/startingPoints';
-import { readForIds, readInPages } from '../db/readInPages';
 import { rowsAsJson } from '../db/rowsAsJson';
 import { upsertRows } from '../db/upsertRows';
 import type { Draft } from '../records/draft/Draft';
+import { keyOf } from '../records/storeChanges';
 import type { OpenAccount } from '../records/withOwner';
 import type { Sequence } from '../sync/cursor';
-import { findFork } from './findFork';
 
 export interface Version {
   resource: ModelName;
@@ -22,12 +18,10 @@ export interface Version {
   record: object | null;
 }
 
-/** Null where the record did not exist, and UNSEEN where there is no telling. */
-export type StartingPoint = Values | null | typeof UNSEEN;
+type Named = Pick<Version, 'resource' | 'id'>;
+type Restore = User['restores'][number];
 
 const ROWS_A_STATEMENT = 2000;
-
-const keyOf = (resource: ModelName, id: string): string => `${resource}/${id}`;
 
 export async function keepStartingPoints(
   { tx, owner }: OpenAccount,
@@ -53,178 +47,101 @@ export async function keepStartingPoints(
   }
 }
 
-type Row = typeof startingPoints.$inferSelect;
-
-type Named = Pick<Version, 'resource' | 'id'>;
-
-const inSource = (ownerId: string, source: string): SQL | undefined =>
-  and(eq(startingPoints.ownerId, ownerId), eq(startingPoints.source, source));
-
-/** The rows that a source has for these records. */
-async function readNamed(
-  db: Database,
-  ownerId: string,
-  source: string,
-  named: Named[],
-): Promise<Row[]> {
-  const found: Row[][] = [];
-  for (const [resource, records] of groupBy(named, (each) => each.resource)) {
-    const read = (ids: string[]): Promise<Row[]> =>
-      rowsAsJson(
-        db,
-        db
-          .select()
-          .from(startingPoints)
-          .where(
-            and(
-              inSource(ownerId, source),
-              eq(startingPoints.resource, resource),
-              sql`${startingPoints.id} = any(${sql.param(ids)}::uuid[])`,
-            ),
-          ),
-      );
-    found.push(
-      await readForIds(
-        records.map(({ id }) => id),
-        read,
-      ),
-    );
-  }
-  return found.flat();
-}
-
-function readSource(
-  db: Database,
-  ownerId: string,
-  source: string,
-): Promise<Row[]> {
-  const { resource, id } = startingPoints;
-  return readInPages<Row>(db, (tx, count, last) =>
-    tx
-      .select()
-      .from(startingPoints)
-      .where(
-        and(
-          inSource(ownerId, source),
-          last && sql`(${resource}, ${id}) > (${last.resource}, ${last.id})`,
-        ),
-      )
-      .orderBy(resource, id)
-      .limit(count),
+/** Where a device's history and the backend's part: both have every write up to `sequence`. */
+function findFork(
+  ofDevice: Restore[],
+  ofBackend: Restore[],
+  lastSeen: Sequence,
+): { sequence: Sequence; missed: Restore[] } {
+  const onlyIn = (own: Restore[], other: Restore[]): Restore[] =>
+    own.filter(({ id }) => !other.some((each) => each.id === id));
+  const missed = onlyIn(ofBackend, ofDevice);
+  const partings = [...missed, ...onlyIn(ofDevice, ofBackend)].map(
+    ({ backupSequence }) => backupSequence,
   );
+  return { sequence: Math.min(lastSeen, ...partings), missed };
 }
 
-type LogEntry = Pick<
-  typeof changeLog.$inferSelect,
-  'resource' | 'id' | 'sequence' | 'removed'
->;
+/** For each uploaded record, the last state that one device's history and the backend's had in common. */
+export interface StartingPoints {
+  /** Shared by the devices whose lost history this is. */
+  history: string;
+  /** The owner chose to drop that history, or a device that saw more of it has uploaded it. */
+  isSettled: boolean;
+  /** The stored records that were made after the two histories parted. */
+  madeSince: Named[];
+  /** `current` is the record as the backend has it now. Undefined where they had none in common, or there is no telling. */
+  of(named: Named, current: Values | undefined): Values | undefined;
+  wasRemoved(named: Named): boolean;
+}
 
-/** The entries of the records that were removed at any time, or changed after `fork`. */
-function readLog(
-  db: Database,
-  ownerId: string,
-  fork: Sequence,
-): Promise<LogEntry[]> {
-  const { resource, id, sequence, removed } = changeLog;
-  return readInPages<LogEntry>(db, (tx, count, last) =>
-    tx
+export async function readStartingPoints(
+  { db, owner }: Draft,
+  device: User,
+  lastSeen: Sequence,
+  uploaded: Named[],
+): Promise<StartingPoints> {
+  const history = `after ${device.restores.at(-1)?.id ?? 'none'}`;
+  const fork = findFork(device.restores, owner.restores, lastSeen);
+  const backup = fork.missed.find(
+    (each) => each.backupSequence === fork.sequence,
+  );
+
+  const { resource, id, sequence, removed, ownerId } = changeLog;
+  const log = await rowsAsJson(
+    db,
+    db
       .select({ resource, id, sequence, removed })
       .from(changeLog)
       .where(
-        and(
-          eq(changeLog.ownerId, ownerId),
-          or(removed, gt(sequence, fork)),
-          last && gt(sequence, last.sequence),
-        ),
-      )
-      .orderBy(sequence)
-      .limit(count),
+        and(eq(ownerId, owner.id), or(removed, gt(sequence, fork.sequence))),
+      ),
   );
-}
+  const gone = new Set(log.filter((each) => each.removed).map(keyOf));
+  const changed = new Set(log.map(keyOf));
+  // Settings have no entry of their own, so any later write may have changed them.
+  if (owner.sequence > fork.sequence)
+    changed.add(keyOf({ resource: 'me', id: owner.id }));
 
-/** For each record that was uploaded or has changed, the last state that one device's history and the backend's had in common. */
-export class StartingPoints {
-  /** Shared by the devices whose lost history this is. */
-  readonly history: string;
-  /** The owner chose to drop that history, or a device that saw more of it has uploaded it. */
-  isSettled = false;
-  private readonly kept = new Map<string, object | null>();
-  private readonly log = new Map<
-    string,
-    { isChanged: boolean; removed: boolean }
-  >();
-  private hasBackup = false;
+  // Every copy and upload holds the settings, so their row tells that there is one.
+  const ids = [owner, ...uploaded, ...log].map((each) => each.id);
+  const read = (
+    source: string,
+  ): Promise<(typeof startingPoints.$inferSelect)[]> =>
+    rowsAsJson(
+      db,
+      db
+        .select()
+        .from(startingPoints)
+        .where(
+          and(
+            eq(startingPoints.ownerId, owner.id),
+            eq(startingPoints.source, source),
+            sql`${startingPoints.id} = any(${sql.param(ids)}::uuid[])`,
+          ),
+        ),
+    );
+  const inBackup = backup ? await read(backup.id) : [];
+  const uploadedBefore = await read(history);
+  const kept = new Map(
+    [...inBackup, ...uploadedBefore].map((row) => [keyOf(row), row.record]),
+  );
 
-  private constructor(device: User) {
-    this.history = `after ${device.restores.at(-1)?.id ?? 'none'}`;
-  }
-
-  static async read(
-    { db, owner }: Draft,
-    device: User,
-    lastSeen: Sequence,
-    uploaded: Named[],
-  ): Promise<StartingPoints> {
-    const points = new StartingPoints(device);
-    const fork = findFork(device.restores, owner.restores, lastSeen);
-    points.isSettled = fork.rollsBack;
-
-    const log = await readLog(db, owner.id, fork.sequence);
-    // A restore's copy always holds the settings, so that row tells whether there is one.
-    const named: Named[] = [
-      { resource: 'me', id: owner.id },
-      ...uploaded,
-      ...log,
-    ];
-    const rows = [
-      ...(fork.restoreId
-        ? await readNamed(db, owner.id, fork.restoreId, named)
-        : []),
-      ...(await readSource(db, owner.id, points.history)),
-    ];
-    for (const { source, resource, id, sequence, record } of rows) {
-      const key = keyOf(resource, id);
-      const isUpload = source === points.history;
-      if (isUpload || !points.kept.has(key)) points.kept.set(key, record);
-      if (!isUpload) points.hasBackup = true;
-      else if (sequence > lastSeen) points.isSettled = true;
-    }
-
-    for (const entry of log) {
-      points.log.set(keyOf(entry.resource, entry.id), {
-        isChanged: entry.sequence > fork.sequence,
-        removed: entry.removed,
-      });
-    }
-    // Settings have no entry of their own, so any later write may have changed them.
-    points.log.set(keyOf('me', owner.id), {
-      isChanged: owner.sequence > fork.sequence,
-      removed: false,
-    });
-    return points;
-  }
-
-  /** `current` is the record as the backend has it now. */
-  of(
-    resource: ModelName,
-    id: string,
-    current: Values | undefined,
-  ): StartingPoint {
-    const key = keyOf(resource, id);
-    const kept = this.kept.get(key);
-    if (kept) return completeRecord(resource, kept);
-    if (kept === null || this.hasBackup) return null;
-    // No copy was kept, as when a data folder is put back by hand. The log still tells what is untouched.
-    return this.log.get(key)?.isChanged ? UNSEEN : (current ?? null);
-  }
-
-  /** Whether a stored record was made after the two histories parted. */
-  isNew(resource: ModelName, id: string): boolean {
-    const key = keyOf(resource, id);
-    return !this.kept.has(key) && (this.log.get(key)?.isChanged ?? false);
-  }
-
-  wasRemoved(resource: ModelName, id: string): boolean {
-    return this.log.get(keyOf(resource, id))?.removed ?? false;
-  }
+  return {
+    history,
+    isSettled:
+      fork.missed.some(({ rollsBack }) => rollsBack) ||
+      uploadedBefore.some((row) => row.sequence > lastSeen),
+    madeSince: log.filter((each) => !each.removed && !kept.has(keyOf(each))),
+    of(named, current) {
+      const key = keyOf(named);
+      const record = kept.get(key);
+      if (record) return completeRecord(named.resource, record);
+      // No copy is kept when a data folder is put back by hand. The log then still tells what is untouched.
+      const isUntouched =
+        inBackup.length === 0 && !kept.has(key) && !changed.has(key);
+      return isUntouched ? current : undefined;
+    },
+    wasRemoved: (named) => gone.has(keyOf(named)),
+  };
 }

@@ -1,55 +1,38 @@
+import { groupBy } from '@pbm/shared/helpers/groupBy';
 import type { ClashFacts } from '@pbm/shared/writes/merge/clashRecords';
-import { lookAlikes } from '@pbm/shared/writes/merge/lookAlikes';
-import type { BillingDocument } from '@pbm/shared/model/records/types';
+import { asDuplicate, lookAlikes } from '@pbm/shared/writes/merge/lookAlikes';
 import type { RecordSource } from '@pbm/shared/model/requests/write';
 import type { EndState } from './EndState';
-import type { StartingPoints } from './StartingPoints';
+import type { Recovery } from './takeUpload';
 
-/** Both documents keep the number, since clients hold both. */
-export function numbersGivenTwice(state: EndState): ClashFacts[] {
-  const holders = new Map<string | null, string>();
-  const arriving: BillingDocument[] = [];
-  for (const document of state.all('documents')) {
-    const [before] = state.versionsOf('documents', document.id);
-    if (
-      state.stored.documents.has(document.id) &&
-      before?.number === document.number
-    )
-      holders.set(document.number, document.id);
-    else arriving.push(document);
-  }
-  return arriving.flatMap(({ id: otherId, number }) => {
-    const recordId = holders.get(number);
-    return recordId
-      ? {
-          kind: 'duplicate',
-          resource: 'documents',
-          field: 'number',
-          recordId,
-          otherId,
-        }
-      : [];
+export const NUMBERED = ['documents'] as const;
+
+/** Both records keep the number, since customers hold both. */
+export const numbersGivenTwice = (state: EndState): ClashFacts[] =>
+  NUMBERED.flatMap((resource) => {
+    const numbered = state.all(resource).filter(({ number }) => number);
+    const isAsStored = groupBy(
+      numbered,
+      ({ id, number }) => state.stored(resource, id)?.number === number,
+    );
+    const holders = new Map(
+      isAsStored.get(true)?.map(({ id, number }) => [number, id]),
+    );
+    return (isAsStored.get(false) ?? []).flatMap(({ id: otherId, number }) => {
+      const recordId = holders.get(number);
+      return recordId
+        ? { kind: 'duplicate', resource, field: 'number', recordId, otherId }
+        : [];
+    });
   });
-}
 
-/** What may have been entered again by hand since the restore. `stored` already holds the recovery. */
+/** What may have been entered again by hand since the restore. `records` already hold the recovery. */
 export async function enteredTwice(
-  state: EndState,
-  points: StartingPoints,
-  stored: RecordSource,
+  { state, points }: Recovery,
+  records: RecordSource,
 ): Promise<ClashFacts[]> {
-  const found: ClashFacts[] = [];
-  for (const resource of ['documents', 'payments'] as const) {
-    const added = new Set(state.added(resource).map(({ id }) => id));
-    if (added.size === 0) continue;
-    for (const id of state.stored[resource].keys()) {
-      if (!points.isNew(resource, id)) continue;
-      for (const pair of await lookAlikes(stored, [
-        { op: 'create', resource, id },
-      ])) {
-        if (added.has(pair.otherId)) found.push({ kind: 'duplicate', ...pair });
-      }
-    }
-  }
-  return found;
+  const pairs = await lookAlikes(records, points.madeSince);
+  return pairs
+    .filter(({ resource, otherId }) => !state.stored(resource, otherId))
+    .map(asDuplicate);
 }

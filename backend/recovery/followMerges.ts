@@ -1,103 +1,49 @@
-import type { Values } from '@pbm/shared/writes/merge/Spot';
-import { carryDetails } from '@pbm/shared/rules/people/carryDetails';
-import {
-  dependantsOf,
-  type AnyRecord,
-} from '@pbm/shared/model/records/resources';
 import type { Customer } from '@pbm/shared/model/records/types';
-import type { Change } from '@pbm/shared/model/requests/write';
+import { carryDetails } from '@pbm/shared/rules/people/carryDetails';
 import type { EndState } from './EndState';
+import type { Uploads } from './readUpload';
 
 /** The customers that `id` leads through, ending at the survivor or where the way comes back on itself. */
-function wayFrom(state: EndState, id: string): string[] {
-  const way = new Set<string>();
-  let next: string | null | undefined = id;
-  while (next && !way.has(next) && state.get('customers', next)) {
+function wayFrom(state: EndState, id: string | null): Customer[] {
+  const way = new Set<Customer>();
+  let next = state.get('customers', id ?? '');
+  while (next && !way.has(next)) {
     way.add(next);
-    next = state.get('customers', next)?.mergedInto;
+    next = state.get('customers', next.mergedInto ?? '');
   }
   return [...way];
 }
 
-const survivorOf = (
-  state: EndState,
-  { id, mergedInto }: Customer,
-): Customer | undefined =>
-  mergedInto
-    ? state.get('customers', wayFrom(state, id).at(-1) ?? id)
-    : undefined;
+/** Leads each merged customer straight to a survivor, who gets what the history without the merge has added to them. */
+export function followMerges(state: EndState, uploads: Uploads): void {
+  const mergedCustomers = (): Customer[] =>
+    state.all('customers').filter(({ mergedInto }) => mergedInto);
 
-/** Where the two histories merged a customer differently, or each into the other, the backend's merge stands. */
-function settleMerges(state: EndState): void {
-  const isMerged = ({ mergedInto }: Customer): boolean => mergedInto !== null;
-  const storedOf = (id: string): Customer | undefined =>
-    state.stored.customers.get(id) as Customer | undefined;
-
-  for (const customer of state.all('customers')) {
-    const { mergedInto, deletedAt = null } = storedOf(customer.id) ?? {};
-    if (mergedInto)
-      state.set('customers', customer.id, {
-        ...customer,
-        mergedInto,
-        deletedAt,
-      });
+  // Where the two histories merged each into the other, the backend's merge stands.
+  for (const merged of mergedCustomers()) {
+    const way = wayFrom(state, merged.mergedInto);
+    if (way.length > 0 && !way.includes(merged)) continue;
+    const { mergedInto = null, deletedAt = null } =
+      state.stored('customers', merged.id) ?? {};
+    state.set('customers', merged.id, { ...merged, mergedInto, deletedAt });
   }
-  for (const customer of state.all('customers').filter(isMerged)) {
-    const { id } = customer;
-    const stored = storedOf(id);
-    if (stored?.mergedInto) continue;
-    const last = state.get('customers', wayFrom(state, id).at(-1) ?? id);
-    const leadsNowhere = last?.id === id || last?.mergedInto === id;
-    state.set('customers', id, {
-      ...customer,
-      ...(leadsNowhere
-        ? { mergedInto: null, deletedAt: stored?.deletedAt ?? null }
-        : { deletedAt: customer.deletedAt ?? customer.updatedAt }),
-    });
-  }
-}
 
-/** Gives each survivor what the history without the merge has added to the merged customer. */
-export function followMerges(
-  state: EndState,
-  uploads: readonly Change[],
-): void {
-  settleMerges(state);
-  const uploaded = new Map(
-    uploads.flatMap(({ resource, id, record }) =>
-      resource === 'customers' ? [[id, record] as const] : [],
-    ),
-  );
-  for (const merged of state.all('customers')) {
-    const { id } = merged;
-    const survivor = survivorOf(state, merged);
-    if (!survivor) continue;
+  for (const merged of mergedCustomers()) {
+    const { id, deletedAt, updatedAt } = merged;
+    const survivor = wayFrom(state, id).at(-1) ?? merged;
     const carried = [
-      state.versionsOf('customers', id)[0],
-      uploaded.get(id),
+      state.stored('customers', id),
+      uploads('customers', id),
     ].find((version) => version?.mergedInto);
     state.set(
       'customers',
       survivor.id,
-      carryDetails(survivor, merged, carried ?? undefined),
+      carryDetails(survivor, merged, carried),
     );
-  }
-  moveToSurvivors(state);
-}
-
-export function moveToSurvivors(state: EndState): void {
-  const survivors = new Map<unknown, string>();
-  for (const merged of state.all('customers')) {
-    const survivor = survivorOf(state, merged);
-    if (survivor) survivors.set(merged.id, survivor.id);
-  }
-  if (survivors.size === 0) return;
-
-  for (const { resource, link } of dependantsOf('customers')) {
-    for (const record of state.all(resource)) {
-      const to = survivors.get((record as Values)[link]);
-      if (to)
-        state.set(resource, record.id, { ...record, [link]: to } as AnyRecord);
-    }
+    state.set('customers', id, {
+      ...merged,
+      mergedInto: survivor.id,
+      deletedAt: deletedAt ?? updatedAt,
+    });
   }
 }

@@ -1,3 +1,5 @@
+import type { Resource, RecordOf } from '@pbm/shared/model/records/resources';
+import type { Change } from '@pbm/shared/model/requests/write';
 import type { Values } from '@pbm/shared/writes/merge/Spot';
 import type { Field, Fields } from '@pbm/shared/model/Field';
 import { completeRecord } from '@pbm/shared/model/fillFields';
@@ -6,6 +8,7 @@ import { RECOVERY_DIGITS } from '@pbm/shared/model/requests/recovery';
 import { recordToWire } from '@pbm/shared/model/records/wire';
 import { parseInput } from '@pbm/shared/helpers/input/parseInput';
 import { z } from 'zod';
+import { keyOf } from '../records/storeChanges';
 
 function wholeValue({ schema, parts, list, nullable }: Field): z.ZodType {
   if (!parts) return schema;
@@ -40,3 +43,16 @@ export const readUpload = (
     ...uploaded,
     id,
   });
+
+/** Finds the device's copy of a record, if it uploaded one. */
+export type Uploads = <R extends Resource>(
+  resource: R,
+  id: string,
+) => RecordOf[R] | undefined;
+
+export function uploadsIn(changes: readonly Change[]): Uploads {
+  const records = new Map(
+    changes.map((each) => [keyOf(each), each.record ?? undefined]),
+  );
+  return ((resource, id) => records.get(keyOf({ resource, id }))) as Uploads;
+}

@@ -5,17 +5,20 @@ import {
   newClash,
   type ClashFacts,
 } from '@pbm/shared/writes/merge/clashRecords';
-import { UNSEEN } from '@pbm/shared/writes/merge/mergeItems';
 import { sumBy } from '@pbm/shared/helpers/money/amount';
-import { currencyDigits } from '@pbm/shared/helpers/money/currency';
 import { RECORD_DECIMALS } from '@pbm/shared/model/records/decimals';
 import type {
   RecoveryReply,
   RecoveryRequest,
 } from '@pbm/shared/model/requests/recovery';
-import { isTrace } from '@pbm/shared/model/records/resources';
+import {
+  isTrace,
+  type Resource,
+  type RecordOf,
+} from '@pbm/shared/model/records/resources';
 import type { User } from '@pbm/shared/model/records/types';
 import { checkCurrency } from '@pbm/shared/writes/checkCurrency';
+import { mergeVersions } from '@pbm/shared/writes/merge/mergeVersions';
 import { isCurrencyLocked } from '@pbm/shared/writes/settingsRules';
 import type { Change } from '@pbm/shared/model/requests/write';
 import { WritePlan } from '@pbm/shared/writes/WritePlan';
@@ -28,91 +31,90 @@ import { bytesOf } from '../records/storeChanges';
 import { isKnownHead, type Head } from '../sync/cursor';
 import { checkEndState } from './checkEndState';
 import { EndState } from './EndState';
-import { enteredTwice, numbersGivenTwice } from './findDoubles';
+import { NUMBERED, enteredTwice, numbersGivenTwice } from './findDoubles';
 import { followMerges } from './followMerges';
 import { keepImports } from './keepImports';
-import { mergeRecord } from './mergeRecord';
-import { readUpload } from './readUpload';
-import { followParents, keepParents } from './repairLinks';
-import { settleChangeLines } from './settleChangeLines';
-import { keepStartingPoints, StartingPoints } from './StartingPoints';
-import { takeUpload } from './takeUpload';
+import { uploadsIn, readUpload } from './readUpload';
+import { keepParents } from './repairLinks';
+import { keepLastStatuses, settleChangeLines } from './settleChangeLines';
+import { readStartingPoints, keepStartingPoints } from './StartingPoints';
+import { takeUpload, type Recovery } from './takeUpload';
 
-/** The uploaded records that can be read. The rest are left out. */
-async function readRecords(
-  { pace }: Draft,
-  state: EndState,
+/** Takes the uploaded records that can be read, and returns them. The rest are left out. */
+async function takeUploads(
+  { pace, owner }: Draft,
+  recovery: Recovery,
   { records }: RecoveryRequest,
   device: User,
-  user: User,
 ): Promise<Change[]> {
-  const changes: Change[] = [];
+  const { state } = recovery;
+  const taken: Change[] = [];
   for (const { resource, id, record } of records) {
     await pace();
     try {
       if (record && Object.keys(RECORD_DECIMALS[resource]).length > 0)
-        checkCurrency({ currency: device.currency }, user);
+        checkCurrency(device, owner);
       const read =
         record && readUpload(resource, id, record, state.get(resource, id));
-      changes.push({ resource, id, record: read } as Change);
+      const upload = { resource, id, record: read } as Change;
+      await takeUpload(recovery, upload);
+      taken.push(upload);
     } catch (error) {
       if (!(error instanceof Refusal)) throw error;
       state.leaveOut(resource, id, error);
     }
   }
-  return changes;
+  return taken;
 }
 
 async function mergeSettings(
-  state: EndState,
-  points: StartingPoints,
+  { state, points, context }: Recovery,
   mine: User,
-  theirs: User,
 ): Promise<User> {
-  if (points.isSettled) return theirs;
-  const was = points.of('me', theirs.id, theirs) ?? UNSEEN;
-  const { record, clashes } = await mergeRecord(
-    'me',
-    { was, mine, theirs },
-    currencyDigits(theirs.currency),
-  );
+  const theirs = context.source.user;
+  const was = points.of({ resource: 'me', id: theirs.id }, theirs);
+  const { merged, clashes } = await mergeVersions(context, 'me', {
+    was,
+    mine,
+    theirs,
+  });
   state.clashes.push(...clashes);
-  const { email, createdAt, restores } = theirs;
+  const madeSince = <R extends Resource>(resource: R): RecordOf[R][] =>
+    points.madeSince.flatMap(({ id }) => state.get(resource, id) ?? []);
   // Money that was entered since the restore must not turn into another currency.
   const isLocked = isCurrencyLocked(
-    state.all('documents').filter(({ id }) => points.isNew('documents', id)),
-    state.all('payments').filter(({ id }) => points.isNew('payments', id)),
+    madeSince('documents'),
+    madeSince('payments'),
   );
-  const { currency } = isLocked ? theirs : (record as User);
-  return { ...(record as User), email, createdAt, restores, currency };
+  const { currency } = isLocked ? theirs : merged;
+  const { email, createdAt, restores } = theirs;
+  return { ...merged, email, createdAt, restores, currency };
 }
 
 async function keepClashes(draft: Draft, facts: ClashFacts[]): Promise<void> {
   const { now, records } = draft;
-  const changes: Change[] = [];
   for (const each of facts.filter(({ resource }) => resource !== 'clashes')) {
     const clash = newClash(each, now);
-    changes.push({ resource: 'clashes', id: clash.id, record: clash });
+    draft.apply([{ resource: 'clashes', id: clash.id, record: clash }]);
     const line = await lostValueLine(records, clash);
     if (line && !(await records.get('activity', line.id)))
-      changes.push({ resource: 'activity', id: line.id, record: line });
+      draft.apply([{ resource: 'activity', id: line.id, record: line }]);
   }
-  draft.apply(changes);
 }
 
-/** What `changes` add to the account, less what they replace or remove. */
-function growthOf(
-  { stored }: EndState,
-  changes: Change[],
-): { records: number; bytes: number } {
-  const replaced = changes.flatMap((each) => {
-    const record = stored[each.resource].get(each.id);
-    return record ? ({ ...each, record } as Change) : [];
-  });
-  const live = changes.filter(({ record }) => record);
+/** What the end state adds to the account, less what it replaces or removes. */
+function growthOf(state: EndState): { records: number; bytes: number } {
+  const changes = state.changes();
+  const before = changes.map(
+    (each) =>
+      ({ ...each, record: state.stored(each.resource, each.id) }) as Change,
+  );
+  const [is = [], was = []] = [changes, before].map((all) =>
+    all.filter(({ record }) => record),
+  );
   return {
-    records: Math.max(0, live.length - replaced.length),
-    bytes: Math.max(0, sumBy(live, bytesOf) - sumBy(replaced, bytesOf)),
+    records: Math.max(0, is.length - was.length),
+    bytes: Math.max(0, sumBy(is, bytesOf) - sumBy(was, bytesOf)),
   };
 }
 
@@ -132,47 +134,37 @@ export async function recover(
     return { putBack: 0, leftOut: [], changes: [] };
 
   const device = readUpload('me', owner.id, request.user) as User;
-  const points = await StartingPoints.read(
+  const points = await readStartingPoints(
     draft,
     device,
     lastSeen.sequence,
     request.records,
   );
   const state = await EndState.read(records);
-  const user = await mergeSettings(state, points, device, records.user);
-  draft.apply([], user);
-  const plan = new WritePlan({ source: records, now, newId: randomUUID }, now);
+  const context = { source: records, now, newId: randomUUID };
+  const albums = ownerFolder(dataDir, owner.id);
+  const recovery = { db, state, points, context, albums };
+  if (!points.isSettled) draft.apply([], await mergeSettings(recovery, device));
 
-  const uploads = await readRecords(draft, state, request, device, user);
-  const merge = {
-    db,
-    state,
-    points,
-    digits: plan.digits,
-    albums: ownerFolder(dataDir, owner.id),
-  };
-  for (const upload of uploads) {
+  const taken = await takeUploads(draft, recovery, request, device);
+  const uploads = uploadsIn(taken);
+  // What is left out is as it was stored again, which may in turn need a parent or follow a merge.
+  for (let round = 0, fits = false; !fits; round++) {
+    keepParents(state, uploads);
+    keepLastStatuses(state, uploads);
+    if (round === 0) followMerges(state, uploads);
     await pace();
-    await takeUpload(merge, upload);
-  }
-  // Each of these goes through the whole account.
-  for (const step of [
-    () => keepParents(state, uploads),
-    () => followMerges(state, uploads),
-    () => followParents(state),
-    () => checkEndState(state, plan),
-    () => settleChangeLines(state),
-  ]) {
-    step();
+    fits = checkEndState(state, new WritePlan(context, now), round);
     await pace();
   }
+  settleChangeLines(state);
 
   const changes = state.changes();
-  await requireAccountRoom({ db, id: owner.id }, growthOf(state, changes));
+  await requireAccountRoom({ db, id: owner.id }, growthOf(state));
   draft.apply(changes);
-  const numbers = state
-    .added('documents')
-    .flatMap(({ number }) => parseNumber(number ?? '') ?? []);
+  const numbers = NUMBERED.flatMap((resource) => state.added(resource)).flatMap(
+    ({ number }) => parseNumber(number ?? '') ?? [],
+  );
   draft.alsoStore(({ tx }) => raiseCounters(tx, owner.id, numbers));
   await keepImports(draft, state);
   await keepClashes(draft, [
@@ -180,22 +172,22 @@ export async function recover(
       ({ recordId, field }) => !state.isLeftOut(recordId, field),
     ),
     ...numbersGivenTwice(state),
-    ...(await enteredTwice(state, points, records)),
+    ...(await enteredTwice(recovery, records)),
   ]);
   if (!points.isSettled) {
     draft.alsoStore((account) =>
       keepStartingPoints(account, points.history, lastSeen.sequence, [
         { resource: 'me', id: owner.id, record: device },
-        ...uploads.filter(({ id }) => !state.isLeftOut(id)),
+        ...taken.filter(({ id }) => !state.isLeftOut(id)),
       ]),
     );
   }
   return {
     putBack: changes.filter(
       ({ resource, id, record }) =>
-        !isTrace(resource) && (record ?? state.stored[resource].has(id)),
+        !isTrace(resource) && (record ?? state.stored(resource, id)),
     ).length,
-    leftOut: points.isSettled ? [] : state.leftOut,
+    leftOut: points.isSettled ? [] : [...state.leftOut.values()],
     changes,
   };
 }

@@ -1,13 +1,59 @@
+import type { AnyRecord } from '@pbm/shared/model/records/resources';
+import { survivorIdOf } from '@pbm/shared/rules/people/survivorOf';
 import {
+  finalLineId,
+  isDeletedDocument,
   withoutCustomer,
   type ChangeLine,
 } from '@pbm/shared/writes/activity/ChangeLine';
+import {
+  lastStatusIn,
+  furthestOf,
+  lastStatusOf,
+} from '@pbm/shared/writes/activity/lastStatus';
 import type { EndState } from './EndState';
+import type { Uploads } from './readUpload';
 
-/** A line that a device has and the backend lacks is added, and none is ever merged or taken away by itself. */
-export function takeChangeLine(state: EndState, line: ChangeLine | null): void {
-  if (line && !state.get('activity', line.id)?.customerId)
-    state.set('activity', line.id, line);
+/**
+ * A deleted order or document may come back from an older copy. It then takes the furthest status that
+ * either history knows. While it stays deleted, the line of its deletion keeps that status for it.
+ */
+export function keepLastStatuses(state: EndState, uploads: Uploads): void {
+  for (const line of state.all('activity')) {
+    const { id, kind, subject, recordId } = line;
+    if (
+      !isDeletedDocument(line) &&
+      !(kind === 'deleted' && subject === 'order')
+    )
+      continue;
+    const resource = subject === 'order' ? 'orders' : 'documents';
+    const record = state.get(resource, recordId);
+    const noted = [
+      ...[record, uploads(resource, recordId)].map(
+        (each) => each && lastStatusOf(each),
+      ),
+      ...[state.stored('activity', id), uploads('activity', id)].map(
+        (each) => each?.differences,
+      ),
+    ];
+    const differences = furthestOf(
+      resource,
+      noted.flatMap((each) => each ?? []),
+    );
+    state.set('activity', id, { ...line, differences });
+    if (!record) continue;
+    const last = lastStatusIn(differences);
+    state.set(resource, recordId, { ...record, ...last } as AnyRecord);
+    // The line of its voiding went with its customer.
+    const voided = finalLineId('voided', recordId);
+    if (last.status === 'void' && !state.get('activity', voided))
+      state.set('activity', voided, {
+        ...line,
+        id: voided,
+        kind: 'voided',
+        customerId: record.customerId,
+      });
+  }
 }
 
 /** Whether the end state has undone what a line tells of. */
@@ -20,7 +66,7 @@ function isUndone(
     return resources.some((resource) => state.get(resource, recordId));
   }
   if (kind === 'merged') return !state.get('customers', recordId)?.mergedInto;
-  if (state.stored.activity.has(id)) return false;
+  if (state.stored('activity', id)) return false;
   if (kind === 'voided') return state.isLeftOut(recordId, 'status');
   return kind === 'edited' && state.isLeftOut(recordId, 'lines');
 }
@@ -29,14 +75,19 @@ function isUndone(
 export function settleChangeLines(state: EndState): void {
   for (const line of state.all('activity')) {
     const order = line.orderId ? state.get('orders', line.orderId) : undefined;
-    const customerId = order?.customerId ?? line.customerId;
-    const settled =
-      customerId && state.get('customers', customerId)
-        ? { ...line, customerId }
-        : withoutCustomer(line);
+    const customer = state.get(
+      'customers',
+      order?.customerId ?? line.customerId ?? '',
+    );
+    const settled = customer
+      ? { ...line, customerId: survivorIdOf(customer) }
+      : withoutCustomer(line);
     const stands = isUndone(state, line) ? null : settled;
-    if (stands || state.stored.activity.has(line.id))
-      state.set('activity', line.id, stands);
-    else state.changed.activity.delete(line.id);
+    // One that was never stored needs no removal.
+    state.set(
+      'activity',
+      line.id,
+      stands ?? (state.stored('activity', line.id) && null),
+    );
   }
 }

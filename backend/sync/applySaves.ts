@@ -1,6 +1,10 @@
 import { Refusal } from '@pbm/shared/helpers/errors/Refusal';
 import { newClash } from '@pbm/shared/writes/merge/clashRecords';
-import { lookAlikes } from '@pbm/shared/writes/merge/lookAlikes';
+import {
+  asDuplicate,
+  idsOfOther,
+  lookAlikes,
+} from '@pbm/shared/writes/merge/lookAlikes';
 import type { Save, SaveResult } from '@pbm/shared/model/requests/saves';
 import type { Change } from '@pbm/shared/model/requests/write';
 import { applyBatch } from '../records/applyBatch';
@@ -14,13 +18,13 @@ export interface SaveRequest extends Omit<Save, 'writes'> {
 
 async function flagDuplicates(
   draft: Draft,
-  created: WriteRequest[],
+  arrived: Pick<WriteRequest, 'resource' | 'id'>[],
   inSight: string[],
 ): Promise<void> {
   const seen = new Set(inSight);
-  const changes = (await lookAlikes(draft.records, created))
-    .filter(({ otherId }) => !seen.has(otherId))
-    .map((pair) => newClash({ kind: 'duplicate', ...pair }, draft.now))
+  const changes = (await lookAlikes(draft.records, arrived))
+    .filter((pair) => !idsOfOther(pair).some((id) => seen.has(id)))
+    .map((pair) => newClash(asDuplicate(pair), draft.now))
     .map((record): Change => ({ resource: 'clashes', id: record.id, record }));
   draft.apply(changes);
 }
@@ -30,8 +34,14 @@ async function applySave(
   { writes, alike }: SaveRequest,
 ): Promise<Change[]> {
   const results = await applyBatch(draft, writes);
-  const effective = writes.filter((_, at) => results[at]?.changes.length);
-  if (alike) await flagDuplicates(draft, effective, alike);
+  const arrived = writes.flatMap((write, at): (WriteRequest | Change)[] => {
+    const changes = results[at]?.changes ?? [];
+    // Two devices that each added a customer may each have recorded their deposit too.
+    if (write.body.mergedInto)
+      return changes.filter(({ resource }) => resource === 'payments');
+    return write.op === 'create' && changes.length > 0 ? [write] : [];
+  });
+  if (alike) await flagDuplicates(draft, arrived, alike);
   return results.flatMap(({ changes }) => changes);
 }
 

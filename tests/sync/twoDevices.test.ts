@@ -329,7 +329,7 @@ describe('a possible duplicate', () => {
         transferId,
       }),
     );
-    await b.save(paymentOn(invoice, 200, { date: '2027-03-14' }));
+    await b.save(paymentOn(invoice, 200, { date: '2027-03-11' }));
     await syncInTurn(a, b);
     expect(openClashes(a.studio)).toMatchObject([
       { kind: 'duplicate', resource: 'payments', otherId: first.id },

@@ -1,13 +1,14 @@
 import { compareText } from '@pbm/shared/helpers/dates/day';
 import type { Clash } from '@pbm/shared/writes/merge/clashRecords';
 import type { Resource } from '@pbm/shared/model/records/resources';
+import type { Values } from '@pbm/shared/writes/merge/Spot';
 import { clashIdOfSave } from './queue/lostEdits';
 import type { Studio } from './Studio';
 import type { NotSaved } from './StudioSync';
 
 function stands(studio: Studio, { resource }: Clash, id: string): boolean {
-  const record = studio.get(resource as Resource, id);
-  return Boolean(record && !('status' in record && record.status === 'void'));
+  const record: Values | undefined = studio.get(resource as Resource, id);
+  return record !== undefined && record.status !== 'void' && !record.mergedInto;
 }
 
 /** A value or an edit that lost is shown until it is dismissed. The others also end once their records have been dealt with. */

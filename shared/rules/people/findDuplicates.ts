@@ -1,6 +1,6 @@
 import type { Customer } from '../../model/records/types';
 import { searchWords } from '../../helpers/foldText';
-import { isSameNumber, numbersIn } from './phoneNumbers';
+import { isSameNumber, numbersIn, type PhoneNumber } from './phoneNumbers';
 import { isUnmerged } from './survivorOf';
 
 export type PersonField = 'name' | 'phone' | 'email';
@@ -56,6 +56,35 @@ export function likeness(
   const numbers = numbersIn(typed);
   return (stored) =>
     numbersIn(stored).some((a) => numbers.some((b) => isSameNumber(a, b)));
+}
+
+interface Marks {
+  name: string;
+  email?: string;
+  numbers: PhoneNumber[];
+}
+
+// Each new customer is compared with all the others.
+const knownMarks = new WeakMap<Person, Marks>();
+
+function marksOf(person: Person): Marks {
+  const marks = knownMarks.get(person) ?? {
+    name: nameWords(person.name).sort().join(' '),
+    email: person.email?.toLowerCase(),
+    numbers: numbersIn(person.phone),
+  };
+  knownMarks.set(person, marks);
+  return marks;
+}
+
+/** Whether two have one name, e-mail or phone, however it is written. */
+export function areTwins(one: Person, other: Person): boolean {
+  const [a, b] = [marksOf(one), marksOf(other)];
+  return (
+    a.name === b.name ||
+    (a.email !== undefined && a.email === b.email) ||
+    a.numbers.some((each) => b.numbers.some((its) => isSameNumber(each, its)))
+  );
 }
 
 export interface Duplicate {

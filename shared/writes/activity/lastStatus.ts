@@ -1,6 +1,10 @@
 import type { Instant } from '../../helpers/dates/day';
+import { groupBy } from '../../helpers/groupBy';
+import { fieldsOf } from '../../model/models';
+import type { Resource } from '../../model/records/resources';
 import type { Order, BillingDocument } from '../../model/records/types';
-import type { Difference, ChangeLine } from './ChangeLine';
+import { furthest } from '../merge/mergeVersions';
+import type { Difference } from './ChangeLine';
 import { differenceOf } from './differences';
 
 // A deleted record can come back after a restore, from an older copy. So the line of its deletion
@@ -19,6 +23,21 @@ export const lastStatusOf = ({ status, sentAt }: Progress): Difference[] =>
         ...differenceOf('sentAt', 'instant', [sentAt]),
       ];
 
-/** The reverse: the fields that the line of a deletion has noted. */
-export const lastStatusIn = (line: ChangeLine): Partial<Progress> =>
-  Object.fromEntries(line.differences.map(({ label, from }) => [label, from]));
+/** What several have noted of one record, as one note. */
+export function furthestOf(
+  resource: Resource,
+  noted: Difference[],
+): Difference[] {
+  return Array.from(
+    groupBy(noted, ({ label }) => label),
+    ([name, values]) =>
+      values.reduce((a, b) => ({
+        ...a,
+        from: furthest(fieldsOf(resource)[name], b.from, a.from),
+      })),
+  );
+}
+
+/** A note as the fields of its record. */
+export const lastStatusIn = (noted: Difference[]): Partial<Progress> =>
+  Object.fromEntries(noted.map(({ label, from }) => [label, from]));

@@ -1,74 +1,93 @@
 import { isLiveInvoice } from '../../rules/documents/invoiceBalance';
-import { sumBy } from '../../helpers/money/amount';
-import { cashMoved } from '../../rules/payments/rowFigures';
-import { groupByTransfer, type Transfer } from '../../rules/payments/transfers';
 import type { RecordSource, Write } from '../../model/requests/write';
+import {
+  moneyMovedBy,
+  alikeTransfers,
+} from '../../rules/payments/alikeTransfers';
+import { transferOf } from '../../rules/payments/transfers';
+import { areTwins } from '../../rules/people/findDuplicates';
+import { isUnmerged } from '../../rules/people/survivorOf';
+import type { ClashFacts } from './clashRecords';
 
 export interface LookAlike {
-  resource: 'payments' | 'documents';
+  resource: 'payments' | 'documents' | 'customers';
   recordId: string;
   otherId: string;
+  /** Every row of the other, where it is a transfer. */
+  otherRows?: string[];
 }
 
-const cashOf = (transfer: Transfer): number => sumBy(transfer, cashMoved);
+export const asDuplicate = ({
+  resource,
+  recordId,
+  otherId,
+}: LookAlike): ClashFacts => ({
+  kind: 'duplicate',
+  resource,
+  recordId,
+  otherId,
+});
 
-const isSameMoney = (a: Transfer, b: Transfer): boolean =>
-  a[0].date === b[0].date && cashOf(a) === cashOf(b) && cashOf(a) !== 0;
+export const idsOfOther = ({ otherId, otherRows }: LookAlike): string[] =>
+  otherRows ?? [otherId];
 
 async function likePayments(
   source: RecordSource,
-  ids: string[],
+  recordId: string,
 ): Promise<LookAlike[]> {
-  const row = ids[0] && (await source.get('payments', ids[0]));
+  const row = await source.get('payments', recordId);
   if (!row) return [];
-  const transfers = groupByTransfer(
-    await source.list('payments', 'customerId', row.customerId),
-  );
-  const isNew = (rows: Transfer): boolean =>
-    rows.some(({ id }) => ids.includes(id));
-  const others = transfers.filter((each) => !isNew(each));
-  return transfers.filter(isNew).flatMap((own) =>
-    others
-      .filter((other) => isSameMoney(own, other))
-      .map(([other]) => ({
-        resource: 'payments' as const,
-        recordId: own[0].id,
-        otherId: other.id,
-      })),
-  );
+  const rows = await source.list('payments', 'customerId', row.customerId);
+  const own = transferOf(row, rows);
+  // A transfer goes by its first row.
+  if (own[0].id !== recordId) return [];
+  return alikeTransfers(moneyMovedBy(own), rows).map((other) => ({
+    resource: 'payments',
+    recordId,
+    otherId: other[0].id,
+    otherRows: other.map(({ id }) => id),
+  }));
 }
 
 async function likeInvoices(
   source: RecordSource,
-  ids: string[],
+  recordId: string,
 ): Promise<LookAlike[]> {
-  const found: LookAlike[] = [];
-  for (const recordId of ids) {
-    const invoice = await source.get('documents', recordId);
-    if (!invoice?.orderId || !isLiveInvoice(invoice)) continue;
-    const siblings = await source.list('documents', 'orderId', invoice.orderId);
-    for (const { id: otherId } of siblings.filter(isLiveInvoice)) {
-      if (ids.includes(otherId)) continue;
-      found.push({ resource: 'documents', recordId, otherId });
-    }
-  }
-  return found;
+  const invoice = await source.get('documents', recordId);
+  if (!invoice?.orderId || !isLiveInvoice(invoice)) return [];
+  return (await source.list('documents', 'orderId', invoice.orderId))
+    .filter(isLiveInvoice)
+    .map(({ id }) => ({ resource: 'documents', recordId, otherId: id }));
 }
 
+async function likeCustomers(
+  source: RecordSource,
+  recordId: string,
+): Promise<LookAlike[]> {
+  const customer = await source.get('customers', recordId);
+  if (!customer) return [];
+  return (await source.all('customers'))
+    .filter((other) => isUnmerged(other) && areTwins(customer, other))
+    .map(({ id }) => ({ resource: 'customers', recordId, otherId: id }));
+}
+
+const FINDERS: Partial<Record<string, typeof likePayments>> = {
+  payments: likePayments,
+  documents: likeInvoices,
+  customers: likeCustomers,
+};
+
 /**
- * The records that a save, which `source` already holds, may have entered a second time: money of
- * the same amount, customer and day, and other invoices of the order that it bills.
+ * What the `arrived` records, which `source` already holds, may have entered a second time: an alike
+ * transfer, another invoice of the same order, or the same customer.
  */
 export async function lookAlikes(
   source: RecordSource,
-  writes: readonly Pick<Write, 'op' | 'resource' | 'id'>[],
+  arrived: readonly Pick<Write, 'resource' | 'id'>[],
 ): Promise<LookAlike[]> {
-  const created = (wanted: LookAlike['resource']): string[] =>
-    writes
-      .filter(({ op, resource }) => op === 'create' && resource === wanted)
-      .map(({ id }) => id);
-  return [
-    ...(await likePayments(source, created('payments'))),
-    ...(await likeInvoices(source, created('documents'))),
-  ];
+  const own = new Set(arrived.map(({ id }) => id));
+  const found: LookAlike[][] = [];
+  for (const { resource, id } of arrived)
+    found.push((await FINDERS[resource]?.(source, id)) ?? []);
+  return found.flat().filter(({ otherId }) => !own.has(otherId));
 }

@@ -1,6 +1,6 @@
 import { Refusal } from '@pbm/shared/helpers/errors/Refusal';
 import { LIMITS } from '@pbm/shared/helpers/limits';
-import { lookAlikes } from '@pbm/shared/writes/merge/lookAlikes';
+import { idsOfOther, lookAlikes } from '@pbm/shared/writes/merge/lookAlikes';
 import { withPaperInSight } from '@pbm/shared/writes/merge/paperInSight';
 import { withTransfersInSight } from '@pbm/shared/writes/merge/transferInSight';
 import {
@@ -94,7 +94,8 @@ export async function queueEdits(
   }
   if (writes.length === 0) return;
 
-  const alike = await lookAlikes(sourceOf(layer), writes);
+  const created = writes.filter(({ op }) => op === 'create');
+  const alike = await lookAlikes(sourceOf(layer), created);
   const save: QueuedSave = {
     key,
     writes: await withTransfersInSight(
@@ -102,7 +103,7 @@ export async function queueEdits(
       sourceOf(overlay),
       sourceOf(layer),
     ),
-    alike: alike.map(({ otherId }) => otherId),
+    alike: [...new Set(alike.flatMap(idsOfOther))],
     place: local.queue.nextPlace(local.clock.now()),
     about: namesAround(writes, layer, overlay),
   };
