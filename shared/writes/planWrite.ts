@@ -8,6 +8,7 @@ import {
   takesLaterEdit,
   takesUnseen,
 } from './merge/deletionLoses';
+import { isOvertakenBooking } from './merge/overtakenBooking';
 import { PatchMerge } from './merge/PatchMerge';
 import { settleDocument } from './merge/settleDocument';
 import type { Values } from './merge/Spot';
@@ -173,6 +174,7 @@ export async function planWrite(
     body: Object.fromEntries(sent),
   });
   if (write.seen) {
+    if (await isOvertakenBooking(source, write)) return plan.outcome;
     checkCurrency(write.seen, source.user);
     if (write.seen.transfer) await checkTransfer(source, write.seen.transfer);
     write = await withoutGoneLinks(source, write);
