@@ -4,6 +4,7 @@ import { join } from 'node:path';
 import { runExpo } from '../runExpo';
 import { addManifest } from './addManifest';
 import { addOfflineShell } from './addOfflineShell';
+import { addPdfMaker } from './addPdfMaker';
 
 /** Replaces `outputDir` with the app's web build, and leaves it alone if the build fails. */
 export async function exportWeb(
@@ -17,6 +18,7 @@ export async function exportWeb(
       { WEB_BASE_URL: '/app' },
     );
     await addManifest(draftDir);
+    await addPdfMaker(draftDir);
     await addOfflineShell(draftDir);
     await rm(outputDir, { recursive: true, force: true });
     await cp(draftDir, outputDir, { recursive: true });

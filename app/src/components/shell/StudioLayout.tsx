@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { sheetAtom } from '@/atoms/overlays';
 import { userAtom } from '@/atoms/session';
 import { useAtomNow } from '@/hooks/useAtomNow';
+import { usePdfReadiness } from '@/platform/papers';
 import { Reminders } from '@/reminders/Reminders';
 import { layout } from '../ui/layout';
 import { ScreenStack } from './ScreenStack';
@@ -26,6 +27,7 @@ function UnderSheet({ children }: { children: ReactNode }): ReactNode {
 
 export function StudioLayout(): ReactNode {
   const user = useAtomNow(userAtom);
+  usePdfReadiness();
   if (!user) return null;
   return (
     <UnderSheet>
