@@ -1,13 +1,4 @@
-// The one function that the web twins take from each library, neither of which ships types.
-declare module 'react-native-web' {
-  import type { HTMLAttributes, ReactElement } from 'react';
-
-  export function unstable_createElement(
-    tag: string,
-    props: { style: unknown },
-  ): ReactElement<HTMLAttributes<HTMLElement>>;
-}
-
+// The one function that the web twins take from it. It ships no types.
 declare module 'react-dom' {
   import type { ReactNode, ReactPortal } from 'react';
 

@@ -1,19 +1,20 @@
-import { Navigator, router } from 'expo-router';
+import { router } from 'expo-router';
 import { CommonActions } from 'expo-router/react-navigation';
 import type { ReactNode } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { View } from '@/platform/primitives';
 import { useIsWide } from '@/platform/useIsWide';
 import { layout } from '../ui/layout';
 import { DeskContext, type Desk } from './deskContext';
 import type * as Native from './ScreenStack';
+import { BareNavigator, useRoutes } from './web/BareNavigator';
 import { HeaderFrame } from './web/HeaderFrame';
-import { NavigatorContent } from './web/NavigatorContent';
 import { Pane } from './web/Pane';
 
 const goBack = (): void => router.back();
 
 function useDesk(): Desk | null {
-  const { state, navigation } = Navigator.useContext();
+  const { state, navigation } = useRoutes();
   if (!useIsWide()) return null;
   const first = state.routes[1];
   const keepsList = first?.name.startsWith('customers/') ?? false;
@@ -39,11 +40,12 @@ function useDesk(): Desk | null {
 }
 
 function Panes(): ReactNode {
-  const { state, descriptors } = Navigator.useContext();
+  const { state, descriptors } = useRoutes();
   const desk = useDesk();
+  const { top } = useSafeAreaInsets();
   const place = desk?.keepsList ? 'beside-list' : 'beside-tabs';
   return (
-    <View style={[layout.fill, layout.anchor]}>
+    <View style={[layout.fill, layout.anchor, { marginTop: top }]}>
       {state.routes.map(({ key, name }, index) => {
         const screen = descriptors[key]?.render();
         const covered = index !== state.index;
@@ -68,12 +70,8 @@ function Panes(): ReactNode {
   );
 }
 
-// The router's own web stack measures and animates its header, which costs more than most screens.
 export const ScreenStack: typeof Native.ScreenStack = () => (
-  <Navigator>
-    <Navigator.Screen name="(tabs)" />
-    <NavigatorContent>
-      <Panes />
-    </NavigatorContent>
-  </Navigator>
+  <BareNavigator routes={[{ name: '(tabs)' }]}>
+    <Panes />
+  </BareNavigator>
 );

@@ -1,4 +1,4 @@
-import { Navigator, router, TabRouter, type Href } from 'expo-router';
+import { router, type Href } from 'expo-router';
 import { use, useState, type ReactNode } from 'react';
 import { StaysInSightContext } from '@/hooks/useStudio';
 import { View } from '@/platform/primitives';
@@ -8,14 +8,14 @@ import { layout } from '../ui/layout';
 import { DeskContext } from './deskContext';
 import { TABS } from './tabs';
 import type * as Native from './TabsLayout';
+import { BareNavigator, useRoutes } from './web/BareNavigator';
 import { HeaderFrame } from './web/HeaderFrame';
-import { NavigatorContent } from './web/NavigatorContent';
 import { Pane } from './web/Pane';
 import { SideBar } from './web/SideBar';
 import { TabBar } from './web/TabBar';
 
 function Panes(): ReactNode {
-  const { state, descriptors, navigation } = Navigator.useContext();
+  const { state, descriptors, navigation } = useRoutes();
   const desk = use(DeskContext);
   // The list joins a customer who was opened from elsewhere, and Back still leads there.
   const current = desk?.keepsList
@@ -76,12 +76,7 @@ function Panes(): ReactNode {
 }
 
 export const TabsLayout: typeof Native.TabsLayout = () => (
-  <Navigator router={TabRouter}>
-    {TABS.map(({ name }) => (
-      <Navigator.Screen key={name} name={name} />
-    ))}
-    <NavigatorContent>
-      <Panes />
-    </NavigatorContent>
-  </Navigator>
+  <BareNavigator tabs routes={TABS}>
+    <Panes />
+  </BareNavigator>
 );

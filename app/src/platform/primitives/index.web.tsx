@@ -4,6 +4,7 @@
  */
 import { createElement, type MouseEvent, type ReactNode } from 'react';
 import {
+  Pressable,
   Text as FullText,
   View as FullView,
   type TextProps,
@@ -17,10 +18,11 @@ type Attributes = Record<string, unknown>;
 
 const PHONE_ONLY = new Set(['accessible', 'allowFontScaling', 'collapsable']);
 
-/** Null if a prop is more than an attribute. */
-function attributesOf(props: ViewProps, base: string): Attributes | null {
-  const { className, style } = resolveStyle(props.style);
-  const attributes: Attributes = { className: `${base} ${className}`, style };
+/** Null if a prop or a style is more than an attribute. */
+function attributesOf(props: ViewProps, className: string): Attributes | null {
+  const style = resolveStyle(props.style);
+  if (!style) return null;
+  const attributes: Attributes = { className, style };
   for (const name in props) {
     const value = props[name as keyof ViewProps];
     if (name === 'style' || value === undefined) continue;
@@ -56,8 +58,11 @@ export const PressTarget: typeof Native.PressTarget = ({
   ...props
 }) => {
   'use no memo';
+  const attributes = attributesOf(props, 'view press-target');
+  if (!attributes)
+    return <Pressable {...props} disabled={disabled} onPress={onPress} />;
   return createElement('button', {
-    ...attributesOf(props, 'view press-target'),
+    ...attributes,
     type: 'button',
     disabled,
     onClick(event: MouseEvent) {

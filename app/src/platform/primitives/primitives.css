@@ -63,3 +63,14 @@
 .press-target:disabled {
   cursor: default;
 }
+
+/* An iPhone draws these as centred buttons of its own width, and with no height while they are empty. */
+input:is([type='date'], [type='time']) {
+  appearance: none;
+  min-width: 0;
+  margin: 0;
+}
+
+::-webkit-date-and-time-value {
+  text-align: start;
+}

@@ -24,6 +24,13 @@
   z-index: -1;
 }
 
+/* Before iOS 18. This hides it as well, but restyles all that is in it. */
+@supports not (content-visibility: hidden) {
+  .pane[aria-hidden] {
+    visibility: hidden;
+  }
+}
+
 .side-bar {
   position: absolute;
   inset: 0 auto 0 0;
