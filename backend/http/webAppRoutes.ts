@@ -1,8 +1,7 @@
-import express, { Router } from 'express';
-import { basename } from 'node:path';
+import { Router } from 'express';
+import serveCompressed from 'express-static-gzip';
+import { hasHashedName } from './hasHashedName';
 import { unknownAddress } from './replyWithError';
-
-const HASHED_NAME = /[.-][0-9a-f]{32}[.@]/;
 
 /** The app's web build under /app/. */
 export function webAppRoutes(webDir: string): Router {
@@ -10,14 +9,17 @@ export function webAppRoutes(webDir: string): Router {
   router.get('/', (_request, response) => response.redirect('/app/'));
   router.use(
     '/app',
-    express.static(webDir, {
-      setHeaders: (response, path) =>
-        response.setHeader(
-          'Cache-Control',
-          HASHED_NAME.test(basename(path))
-            ? 'public, max-age=31536000, immutable'
-            : 'no-cache',
-        ),
+    serveCompressed(webDir, {
+      enableBrotli: true,
+      serveStatic: {
+        setHeaders: (response, path) =>
+          response.setHeader(
+            'Cache-Control',
+            hasHashedName(path)
+              ? 'public, max-age=31536000, immutable'
+              : 'no-cache',
+          ),
+      },
     }),
   );
   router.get('/app/{*screen}', (request, response) => {

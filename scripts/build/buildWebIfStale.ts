@@ -1,6 +1,7 @@
 import { existsSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { rootDir, webDir } from '../paths';
+import { addCompressedCopies } from './addCompressedCopies';
 import { exportWeb } from './exportWeb';
 import { hashFiles } from './hashFiles';
 import { listFiles } from './listFiles';
@@ -10,6 +11,7 @@ const inputs = [
   'app/assets',
   'app/babel.config.js',
   'app/metro.config.js',
+  'app/public',
   'app/src',
   'package-lock.json',
   'scripts/build',
@@ -36,5 +38,6 @@ export async function buildWebIfStale(): Promise<void> {
 
   console.log('▶ Building the web app (a minute or two the first time)');
   await exportWeb(webDir);
+  await addCompressedCopies(webDir);
   writeFileSync(stampFile, stamp);
 }

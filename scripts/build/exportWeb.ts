@@ -2,6 +2,7 @@ import { cp, mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { runExpo } from '../runExpo';
+import { addFonts } from './addFonts';
 import { addManifest } from './addManifest';
 import { addOfflineShell } from './addOfflineShell';
 import { addPdfMaker } from './addPdfMaker';
@@ -17,6 +18,7 @@ export async function exportWeb(
       ['export', '--platform', 'web', '--output-dir', draftDir, ...expoArgs],
       { WEB_BASE_URL: '/app' },
     );
+    await addFonts(draftDir);
     await addManifest(draftDir);
     await addPdfMaker(draftDir);
     await addOfflineShell(draftDir);

@@ -22,3 +22,20 @@ export const useIsUpdateReady: typeof Native.useIsUpdateReady = () =>
   );
 
 export const restartApp: typeof Native.restartApp = () => location.reload();
+
+// A browser looks for a new build only when a page loads, and an installed app stays open for days.
+function storeNewestBuild(): void {
+  if (__DEV__ || document.hidden) return;
+  workers
+    ?.register('/app/serviceWorker.js')
+    .then((registration) => registration.active && registration.update())
+    // With no connection it fails, and the next time will do.
+    .catch(() => undefined);
+}
+
+export const keepAppOffline: typeof Native.keepAppOffline = () => {
+  storeNewestBuild();
+  document.addEventListener('visibilitychange', storeNewestBuild);
+  return () =>
+    document.removeEventListener('visibilitychange', storeNewestBuild);
+};

@@ -1,6 +1,10 @@
 import type * as Native from './nativeScheme';
 
-export const applyNativeScheme: typeof Native.applyNativeScheme = (choice) => {
+export const applyNativeScheme: typeof Native.applyNativeScheme = (
+  choice,
+  ground,
+) => {
+  document.documentElement.style.background = ground;
   document.documentElement.style.colorScheme =
     choice === 'system' ? 'light dark' : choice;
 };

@@ -1,14 +1,13 @@
+import { loadAsync } from 'expo-font';
 import { useEffect, useState } from 'react';
 import { FONTS } from '@/theme/fonts';
 import type * as Native from './useFontsReady';
 
-// Started as the script loads, and with no polling, where expo-font would wait for the first render.
-const loading = Promise.allSettled(
-  Object.entries(FONTS).map(([family, file]) => {
-    const face = new FontFace(family, `url("${file}")`);
-    document.fonts.add(face);
-    return face.load();
-  }),
+// A build's page declares small cuts of the fonts. The development server has only the whole files.
+const loading = Promise.allSettled<unknown>(
+  __DEV__
+    ? [loadAsync(FONTS)]
+    : Array.from(document.fonts, (face) => face.load()),
 );
 
 export const useFontsReady: typeof Native.useFontsReady = () => {

@@ -1,9 +1,9 @@
-import { SplashScreen } from 'expo-router';
 import type { ReactNode } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { View } from 'react-native';
 import { useTheme } from '@/hooks/useTheme';
 import { reportCrash, startCrashReports } from '@/platform/crashReports';
+import { hideSplash } from '@/platform/splash';
 import { EmptyState } from '../ui/EmptyState';
 import { Themed } from './Themed';
 
@@ -42,7 +42,7 @@ export const CrashBoundary = ({
     )}
     onError={(error) => {
       reportCrash(error);
-      SplashScreen.hide();
+      hideSplash();
     }}
   >
     {children}

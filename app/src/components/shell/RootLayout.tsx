@@ -1,7 +1,6 @@
-import { SplashScreen } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { Provider, useStore } from 'jotai';
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useLayoutEffect, type ReactNode } from 'react';
 import { useErrorBoundary } from 'react-error-boundary';
 import { sessionAtom, stageAtom } from '@/atoms/session';
 import { useAtomNow } from '@/hooks/useAtomNow';
@@ -11,6 +10,7 @@ import { useRunningSync } from '@/hooks/useRunningSync';
 import { useTheme } from '@/hooks/useTheme';
 import { useFontsReady } from '@/platform/useFontsReady';
 import { GestureRoot } from '@/platform/GestureRoot';
+import { hideSplash } from '@/platform/splash';
 import '@/platform/startAtLaunch';
 import { layout } from '../ui/layout';
 import { CrashBoundary } from './CrashBoundary';
@@ -19,8 +19,6 @@ import { StageStack } from './StageStack';
 import { TapShield } from './TapShield';
 import { Themed } from './Themed';
 import { ToastHost } from './ToastHost';
-
-void SplashScreen.preventAutoHideAsync();
 
 function useResumeSession(): void {
   const store = useStore();
@@ -47,8 +45,8 @@ function Routes(): ReactNode {
   const { scheme } = useTheme();
   const ready = stage !== 'starting' && fontsReady;
 
-  useEffect(() => {
-    if (ready) SplashScreen.hide();
+  useLayoutEffect(() => {
+    if (ready) hideSplash();
   }, [ready]);
   if (!ready) return null;
 

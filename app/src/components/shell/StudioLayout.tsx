@@ -1,9 +1,10 @@
-import { useDeferredValue, type ReactNode } from 'react';
+import { useDeferredValue, useEffect, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { sheetAtom } from '@/atoms/overlays';
 import { userAtom } from '@/atoms/session';
 import { useAtomNow } from '@/hooks/useAtomNow';
 import { usePdfReadiness } from '@/platform/papers';
+import { keepAppOffline } from '@/platform/appUpdate';
 import { Reminders } from '@/reminders/Reminders';
 import { layout } from '../ui/layout';
 import { ScreenStack } from './ScreenStack';
@@ -28,6 +29,8 @@ function UnderSheet({ children }: { children: ReactNode }): ReactNode {
 export function StudioLayout(): ReactNode {
   const user = useAtomNow(userAtom);
   usePdfReadiness();
+  // Not before, so that signing in has the line to itself.
+  useEffect(() => keepAppOffline(), []);
   if (!user) return null;
   return (
     <UnderSheet>

@@ -21,7 +21,7 @@ export function Themed({ children }: { children: ReactNode }): ReactNode {
   const system = useSyncExternalStore(onSystemChange, systemScheme);
   const theme = THEMES[choice === 'system' ? system : choice];
   const { colors } = theme;
-  useEffect(() => applyNativeScheme(choice), [choice]);
+  useEffect(() => applyNativeScheme(choice, colors.ground), [choice, colors]);
 
   const navigationTheme = {
     ...DefaultTheme,
