@@ -41,7 +41,7 @@ test('a preview that is closed, and a share that is undone, leave a draft', asyn
     }),
   );
 
-  await tap('Preview');
+  await tap('Preview and print');
   await waitFor(() => expect(printAsync).toHaveBeenCalledTimes(1));
   const [{ uri = '' }] = jest.mocked(printAsync).mock.calls[0];
   expect(await new File(uri).text()).toContain('$1,100.00');

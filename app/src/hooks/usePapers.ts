@@ -41,6 +41,12 @@ export const paperContext = (studio: Studio): PaperContext => ({
   logo: logoOf(studio.all('logos')),
 });
 
+/** For a job that `waitsFor` the numbers of these documents. */
+export const numbersOf =
+  (documents: readonly { id: string }[]) =>
+  (studio: Studio): boolean =>
+    documents.some(({ id }) => !studio.get('documents', id)?.number);
+
 /** Shares or prints papers that are made on the device. A failure shows in a toast. */
 export function usePapers(): Record<
   'share' | 'print',

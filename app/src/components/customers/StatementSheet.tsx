@@ -5,24 +5,28 @@ import {
   type Period,
 } from '@pbm/shared/views/history/customerStatement';
 import { standingByDate } from '@pbm/shared/views/history/standingLines';
+import { countOf } from '@pbm/shared/helpers/countOf';
+import { openInvoicesOf } from '@pbm/shared/rules/documents/openInvoicesOf';
+import { documentPaper } from '@pbm/shared/views/papers/documentPaper';
 import { statementPaper } from '@pbm/shared/views/papers/statementPaper';
 import { useState, type ReactNode } from 'react';
 import { FormProvider, useForm, useWatch } from 'react-hook-form';
-import { useAttempt } from '@/hooks/useAttempt';
 import { useMoney } from '@/hooks/useMoney';
-import { useSharePaper } from '@/hooks/useSharePaper';
+import { numbersOf, usePapers, type PaperJob } from '@/hooks/usePapers';
 import { useSheet } from '@/hooks/useSheet';
 import { useStudio } from '@/hooks/useStudio';
 import { useToday } from '@/hooks/useToday';
 import { SPACE } from '@/theme/tokens';
+import { customerFile } from '../documents/customerFile';
 import { LetterheadHint } from '../documents/LetterheadHint';
 import { DateField } from '../forms/DateField';
 import { FieldRow } from '../forms/FieldFrame';
 import { PickerField } from '../forms/PickerField';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
+import { Checkbox } from '../ui/Checkbox';
 import { FigureRow } from '../ui/FigureRow';
-import { Column } from '../ui/layout';
+import { Column, Row } from '../ui/layout';
 import { optionsOf, Segments } from '../ui/Segments';
 import { Sheet } from '../ui/Sheet';
 import { ThemedText } from '../ui/ThemedText';
@@ -51,8 +55,8 @@ export function StatementSheet({
   const today = useToday();
   const { format } = useMoney();
   const sheet = useSheet();
-  const attempt = useAttempt();
-  const sharePaper = useSharePaper();
+  const papers = usePapers();
+  const [takesInvoices, setTakesInvoices] = useState(false);
   const year = Number(today.slice(0, 4));
   const [span, setSpan] = useState<keyof typeof SPANS>('all');
   const form = useForm({
@@ -80,19 +84,33 @@ export function StatementSheet({
       detail: formatDay(date),
     }));
   const { unsent } = studio.totalsOf(customerId, today);
-  const customer = studio.get('customers', customerId);
+  const theirOwn = studio.get('customers', customerId)
+    ? openInvoicesOf(customerFile(studio, customerId))
+    : [];
+  const invoices = theirOwn.filter(
+    (invoice) => !orderId || invoice.orderId === orderId,
+  );
+  const takenAlong = takesInvoices ? invoices : [];
 
-  async function share(): Promise<void> {
-    if (!customer) return;
-    // It waits for no number: a client who asks what they owe gets an answer with no signal.
-    await sharePaper(
-      [],
-      (context, latest) =>
-        statementPaper(context, customer, latest.recordsOf(customerId), scope),
-      { subject: 'statement', recordId: scope.orderId ?? customerId },
-    );
-    sheet.close();
-  }
+  const job: PaperJob = {
+    make(context, latest) {
+      const file = customerFile(latest, customerId);
+      return [
+        statementPaper(context, file.customer, file, scope),
+        ...takenAlong.map((invoice) =>
+          documentPaper(
+            context,
+            latest.get('documents', invoice.id) ?? invoice,
+            file,
+          ),
+        ),
+      ];
+    },
+    // Alone, it waits for no number: a client who asks what they owe gets an answer with no signal.
+    waitsFor: numbersOf(takenAlong),
+    logged: { subject: 'statement', recordId: scope.orderId ?? customerId },
+    onShared: sheet.close,
+  };
 
   return (
     <Sheet title="Statement">
@@ -154,12 +172,29 @@ export function StatementSheet({
         />
       )}
       <LetterheadHint studio={studio} />
-      <Button
-        label="Share statement"
-        icon="share-outline"
-        disabled={backwards}
-        onPress={() => attempt(share)}
-      />
+      {invoices.length > 0 && (
+        <Checkbox
+          label={`Add the ${countOf(invoices.length, 'open invoice')} billed to them`}
+          checked={takesInvoices}
+          onChange={setTakesInvoices}
+        />
+      )}
+      <Row wrap>
+        <Button
+          kind="secondary"
+          label="Print"
+          icon="print-outline"
+          disabled={backwards}
+          onPress={() => papers.print(job)}
+        />
+        <Button
+          grow
+          label="Share statement"
+          icon="share-outline"
+          disabled={backwards}
+          onPress={() => papers.share(job)}
+        />
+      </Row>
     </Sheet>
   );
 }

@@ -1,13 +1,15 @@
 import { documentPaper } from '@pbm/shared/views/papers/documentPaper';
 import type { BillingDocument } from '@pbm/shared/model/records/types';
-import { usePapers, type PaperJob } from '@/hooks/usePapers';
+import { useAttempt } from '@/hooks/useAttempt';
+import { numbersOf, usePapers, type PaperJob } from '@/hooks/usePapers';
 import { useIsStepWaiting, useUndoableStep } from '@/hooks/useUndoableStep';
 import { reportEdit } from '../activity/reportEdit';
 import { customerFile } from './customerFile';
+import { useOfferHeld } from './useOfferHeld';
 
 interface DocumentSharing {
   share: () => void;
-  preview: () => void;
+  print: () => void;
   /** True for the few seconds in which marking it as sent can be undone. */
   isBeingSent: boolean;
 }
@@ -15,6 +17,8 @@ interface DocumentSharing {
 export function useDocumentSharing(document: BillingDocument): DocumentSharing {
   const { id } = document;
   const key = `send ${id}`;
+  const attempt = useAttempt();
+  const offerHeld = useOfferHeld();
   const papers = usePapers();
   const takeUndoably = useUndoableStep();
   const isBeingSent = useIsStepWaiting(key);
@@ -26,7 +30,7 @@ export function useDocumentSharing(document: BillingDocument): DocumentSharing {
         documentPaper(context, latest, customerFile(studio, latest.customerId)),
       ];
     },
-    waitsFor: (studio) => !studio.get('documents', id)?.number,
+    waitsFor: numbersOf([document]),
   };
   const logged = { subject: document.kind, recordId: id };
 
@@ -41,12 +45,16 @@ export function useDocumentSharing(document: BillingDocument): DocumentSharing {
       ],
     });
 
-  function share(): void {
-    const sendsIt = !document.sentAt && document.status !== 'void';
-    papers.share(
-      sendsIt ? { ...job, onShared: markAsSent } : { ...job, logged },
-    );
+  async function share(): Promise<void> {
+    if (document.sentAt || document.status === 'void')
+      papers.share({ ...job, logged });
+    else if (await offerHeld(document))
+      papers.share({ ...job, onShared: markAsSent });
   }
 
-  return { share, preview: () => papers.print(job), isBeingSent };
+  return {
+    share: () => attempt(share),
+    print: () => papers.print(job),
+    isBeingSent,
+  };
 }
