@@ -1,5 +1,8 @@
 import type { KeyValueStorage } from './KeyValueStorage';
 
+/** How the keys of every account's cache and queue start. */
+export const STUDIOS = 'studio/';
+
 /** Holds the prefix of an account's keys. */
 export const prefixKey = (userId: string): string => `prefix/${userId}`;
 
@@ -15,7 +18,7 @@ export async function storagePrefix(
   const [known] = await storage.read([prefixKey(userId)]);
   if (known) return known;
   const server = encodeURIComponent(serverUrl.replace(/\/+$/, ''));
-  const prefix = `studio/${server}/${userId}/`;
+  const prefix = `${STUDIOS}${server}/${userId}/`;
   // A full device must still open. The next launch tries again.
   await storage.write(prefixKey(userId), prefix).catch(() => undefined);
   return prefix;
