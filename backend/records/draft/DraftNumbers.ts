@@ -78,7 +78,8 @@ export class DraftNumbers {
     return text;
   }
 
-  private raise(number: DocumentNumber): void {
+  /** Makes sure that the next number is above this one. */
+  raise(number: DocumentNumber): void {
     const counter = counterOf(number);
     if (number.serial > (this.highest.get(counter)?.serial ?? 0))
       this.undo.set(this.highest, counter, number);
