@@ -9,6 +9,7 @@ import { exportZip } from '@pbm/shared/views/export/exportZip';
 import { currencyDigits } from '@pbm/shared/helpers/money/currency';
 import type { DecimalsIn } from '@pbm/shared/model/records/decimals';
 import { RESOURCES } from '@pbm/shared/model/records/resources';
+import { bookRecords } from '@pbm/shared/views/books/BookRecords';
 import { Router } from 'express';
 import { ownerOf } from '../auth/requireSignIn';
 import { readAccount } from '../records/readAccount';
@@ -23,6 +24,7 @@ const BOOK_DECIMALS: DecimalsIn<BookTotals> = {
   credited: taxed,
   received: { total: 'amount', tax: 'amount' },
   expenses: 'amount',
+  held: 'amount',
   aged: {
     current: 'amount',
     days30: 'amount',
@@ -47,11 +49,7 @@ export function booksRoutes(services: Services): Router {
       'expenses',
     ]);
     const books = booksFor(
-      {
-        documents: all('documents'),
-        payments: all('payments'),
-        expenses: all('expenses'),
-      },
+      bookRecords({ all }),
       { from, to },
       { digits: currencyDigits(user.currency), dayOf },
     );

@@ -53,6 +53,7 @@ test('the books of a period, with a voiding on the day that it was in the studio
     credited: { net: '0.00', tax: '0.00', total: '0.00' },
     received: { total: '300.00', tax: '50.00' },
     expenses: '0.00',
+    held: '0.00',
     aged: {
       current: '1000.00',
       days30: '0.00',

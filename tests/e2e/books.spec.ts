@@ -39,7 +39,7 @@ test('the books show any dates and share their lists, and everything exports wit
   const figure = (list: string, label: string) =>
     page.getByTestId(`books-${list}`).getByTestId(`figure-${label}`);
   await expect(figure('invoices', 'VAT')).toContainText('$200.00');
-  await expect(figure('receipts', 'Tips')).toContainText('$40.00');
+  await expect(figure('money', 'Tips')).toContainText('$40.00');
   await expect(figure('debts', 'Not yet due')).toContainText('$900.00');
   await expectAccessible(page);
   await page.emulateMedia({ colorScheme: 'dark' });

@@ -36,7 +36,7 @@ export const KIND_LABELS: Record<
   invoice: 'Invoice',
   payment: 'Payment',
   refund: 'Refund',
-  credit: 'Credit',
+  credit: 'Credit note',
   tip: 'Tip',
   note: 'Note',
 };

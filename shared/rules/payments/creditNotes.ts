@@ -11,7 +11,10 @@ export const isCredit = (row: Payment): boolean => amountCredited(row) > 0;
 export const awaitsNumber = (row: Payment): boolean =>
   isCredit(row) && !row.number && !row.importId;
 
-/** An imported credit has no tax of its own, and takes its share of the invoice's. */
+export const creditNoteLabel = (row: Payment): string | null =>
+  awaitsNumber(row) ? 'Number pending' : row.number;
+
+/** A credit that an earlier release imported has no tax of its own, and takes its share of the invoice's. */
 export const creditTax = (
   row: Payment,
   invoice: BillingDocument,

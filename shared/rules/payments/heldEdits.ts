@@ -4,7 +4,7 @@ import { derivedId } from '../../helpers/derivedId';
 import type { Payment } from '../../model/records/types';
 import type { RecordEdit } from '../../model/requests/RecordEdit';
 import { createRow, deleteRow, updateRow, type EditContext } from './rowEdits';
-import { amountHeld, amountPaid, heldIn } from './rowFigures';
+import { amountPaid, heldIn } from './rowFigures';
 
 // Held money goes back first, since that leaves every receipt as it was.
 const inReleasingOrder = (a: Payment, b: Payment): number =>
@@ -26,18 +26,30 @@ export const payFromHeld = (
     date,
   });
 
-/** Gives back all that is held, the way that it last came. `rows` are the customer's. */
+/** The payment that a refund most likely gives back: the latest on its invoice, or else the latest that was held. `rows` are the customer's. */
+export function returnedPayment(
+  rows: readonly Payment[],
+  documentId: string | null,
+): Payment | undefined {
+  const received = rows
+    .filter(({ kind, fromHeld }) => kind === 'payment' && !fromHeld)
+    .sort(inReleasingOrder);
+  return (
+    received.find((row) => row.documentId === documentId) ??
+    received.find((row) => !row.documentId)
+  );
+}
+
+/** Gives back all that is held, to whoever last sent any and the way that it came. `rows` are the customer's. */
 export function refundHeld(
   rows: readonly Payment[],
   date: Day,
   { digits, idOf }: EditContext,
 ): RecordEdit[] {
   const held = heldIn(rows);
-  const [last] = rows
-    .filter((row) => amountHeld(row) > 0)
-    .sort(inReleasingOrder);
+  const last = returnedPayment(rows, null);
   if (!last || held <= 0) return [];
-  const { customerId, method } = last;
+  const { customerId, method, paidBy } = last;
   const amount = toDecimal(held, digits);
   return [
     createRow(idOf('held refund'), {
@@ -46,6 +58,7 @@ export function refundHeld(
       amount,
       date,
       method,
+      paidBy,
     }),
   ];
 }

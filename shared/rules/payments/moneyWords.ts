@@ -3,6 +3,7 @@ import type { MoneyFormatter } from '../../helpers/money/formatMoney';
 import { KIND_LABELS, METHOD_LABELS } from '../../model/records/labels';
 import type { Payment } from '../../model/records/types';
 import { joinDetails } from '../../helpers/joinDetails';
+import { creditNoteLabel } from './creditNotes';
 import { amountHeld, amountTipped } from './rowFigures';
 import type { Transfer } from './transfers';
 
@@ -27,7 +28,7 @@ export const rowName = ({ kind, credited, fromHeld }: Payment): string =>
       : KIND_LABELS[kind];
 
 /** How the money moved, who sent it and its reference. "Other" tells nobody anything. */
-export const rowDetail = (row: Payment): string =>
+export const howItMoved = (row: Payment): string =>
   joinDetails(
     row.kind !== 'credit' &&
       !row.fromHeld &&
@@ -37,6 +38,9 @@ export const rowDetail = (row: Payment): string =>
     row.reference,
     row.undated && 'Exact date unknown',
   );
+
+export const rowDetail = (row: Payment): string =>
+  joinDetails(creditNoteLabel(row), howItMoved(row));
 
 /** What of a transfer belongs to no invoice. */
 export function besideInvoices(rows: Transfer, money: MoneyFormatter): string {

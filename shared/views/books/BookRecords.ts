@@ -1,8 +1,10 @@
 import { later, type Day, type Instant } from '../../helpers/dates/day';
+import type { RecordOf, Resource } from '../../model/records/resources';
 import type {
   BillingDocument,
   Expense,
   Payment,
+  User,
 } from '../../model/records/types';
 
 export interface BookRecords {
@@ -10,6 +12,24 @@ export interface BookRecords {
   payments: readonly Payment[];
   expenses: readonly Expense[];
 }
+
+/** An account's records, in memory. */
+export interface BookSource {
+  user: User;
+  get<R extends Resource>(resource: R, id: string): RecordOf[R] | undefined;
+  list(
+    resource: 'payments',
+    link: 'documentId',
+    id: string,
+  ): readonly Payment[];
+  all<R extends Resource>(resource: R): readonly RecordOf[R][];
+}
+
+export const bookRecords = (source: Pick<BookSource, 'all'>): BookRecords => ({
+  documents: source.all('documents'),
+  payments: source.all('payments'),
+  expenses: source.all('expenses'),
+});
 
 export interface BookTerms {
   digits: number;

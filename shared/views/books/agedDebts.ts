@@ -1,7 +1,9 @@
 import { addDays, type Day } from '../../helpers/dates/day';
 import { invoiceDues, type RowsOf } from '../../rules/documents/invoiceDues';
-import type { Milli } from '../../helpers/money/amount';
-import type { BillingDocument } from '../../model/records/types';
+import { groupBy } from '../../helpers/groupBy';
+import { heldIn } from '../../rules/payments/rowFigures';
+import { sumBy, type Milli } from '../../helpers/money/amount';
+import type { BillingDocument, Payment } from '../../model/records/types';
 import { voidedOn, type BookTerms } from './BookRecords';
 
 export const AGE_LABELS = {
@@ -51,6 +53,38 @@ export function debtsOn(
     }
   }
   return debts;
+}
+
+/** One customer's debts beside what was held for them. */
+export interface Debtor {
+  customerId: string;
+  debts: Debt[];
+  held: Milli;
+  /** Never below 0, since one customer's deposit pays nobody else's debt. */
+  lessHeld: Milli;
+}
+
+/** The customers who had a debt or held money at the end of `day`. */
+export function debtorsOn(
+  day: Day,
+  allDebts: readonly Debt[],
+  payments: readonly Payment[],
+): Debtor[] {
+  const debtsOf = groupBy(allDebts, ({ invoice }) => invoice.customerId);
+  const rowsOf = groupBy(
+    payments.filter(({ date }) => date <= day),
+    ({ customerId }) => customerId,
+  );
+  return [...new Set([...debtsOf.keys(), ...rowsOf.keys()])].flatMap(
+    (customerId) => {
+      const debts = debtsOf.get(customerId) ?? [];
+      const held = heldIn(rowsOf.get(customerId) ?? []);
+      const lessHeld = Math.max(0, sumBy(debts, ({ amount }) => amount) - held);
+      return debts.length > 0 || held !== 0
+        ? { customerId, debts, held, lessHeld }
+        : [];
+    },
+  );
 }
 
 export function sumByAge(debts: readonly Debt[]): Record<Age, Milli> {

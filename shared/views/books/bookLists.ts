@@ -1,4 +1,5 @@
 import { compareText, type Day } from '../../helpers/dates/day';
+import { datedIn } from '../../helpers/dates/period';
 import { toCsv, type Cell } from '../export/toCsv';
 import { rowName } from '../../rules/payments/moneyWords';
 import {
@@ -8,32 +9,29 @@ import {
   cashMoved,
 } from '../../rules/payments/rowFigures';
 import { METHOD_LABELS, numberLabel } from '../../model/records/labels';
-import type { BillingDocument, User } from '../../model/records/types';
+import type { BillingDocument } from '../../model/records/types';
 import { AGE_LABELS, AGES } from './agedDebts';
+import type { BookSource } from './BookRecords';
 import type { Books } from './books';
-import { numberGaps, type DeletedDraft } from './numberGaps';
+import { numberGaps } from './numberGaps';
 import { isHandedBack } from './rowsBeforeVoid';
 import type { SalesEntry } from './salesEntries';
 
-/** What the lists take from outside their period. */
-export interface ListContext {
-  user: User;
-  documents: readonly BillingDocument[];
-  deletedDrafts: readonly DeletedDraft[];
-  customerName: (id: string) => string | undefined;
-  orderTitle: (id: string) => string | undefined;
-}
-
 type Table = [headings: string[], rows: Cell[][]];
-type MakeTable = (books: Books, context: ListContext) => Table;
+type MakeTable = (books: Books, source: BookSource) => Table;
 
 const byDate = (a: { date: Day }, b: { date: Day }): number =>
   compareText(a.date, b.date);
 
-const salesHeadings = ({ user }: ListContext): string[] => [
+const byFirstCell = ([a]: Cell[], [b]: Cell[]): number =>
+  compareText(a as string, b as string);
+
+const salesHeadings = ({ user }: BookSource): string[] => [
   ...['Invoice', 'Date', 'Customer', 'Title', 'Remark'],
   ...['Net', user.taxName, 'Total'],
 ];
+
+const NO_SUMS = ['', '', ''];
 
 const invoiceCells = (invoice: BillingDocument, date: Day): Cell[] => [
   numberLabel(invoice),
@@ -50,50 +48,60 @@ const salesRow = (entry: SalesEntry): Cell[] => [
   entry.total,
 ];
 
-const invoices: MakeTable = ({ invoices, drafts, range }, context) => {
-  const isInPeriod = (day: Day): boolean =>
-    day >= range.from && day <= range.to;
-  const listed = invoices.map(({ invoice }) => invoice);
-  const gaps = numberGaps(
-    [...listed.filter(({ issueDate }) => isInPeriod(issueDate)), ...drafts],
-    context.documents,
-    context.deletedDrafts,
-    isInPeriod,
-  );
-  const uncounted = (cells: Cell[], remark: string): Cell[] => [
-    ...cells,
-    remark,
-    ...['', '', ''],
-  ];
+const invoices: MakeTable = ({ invoices, drafts, range }, source) => {
+  const papers = source
+    .all('documents')
+    .map(({ number, issueDate }) => ({ number, date: issueDate }));
+  const gaps = numberGaps('invoice', papers, source.all('activity'), range);
   const rows = [
     ...invoices.map(salesRow),
-    ...drafts.map((draft) =>
-      uncounted(
-        invoiceCells(draft, draft.issueDate),
-        draft.status === 'void' ? 'Voided as a draft' : 'A draft, not sent',
-      ),
-    ),
-    ...gaps.map(({ number, reason }) =>
-      uncounted([number, '', '', ''], reason),
-    ),
+    ...drafts.map((draft) => [
+      ...invoiceCells(draft, draft.issueDate),
+      draft.status === 'void' ? 'Voided as a draft' : 'A draft, not sent',
+      ...NO_SUMS,
+    ]),
+    ...gaps.map(({ number, reason }) => [
+      number,
+      '',
+      '',
+      '',
+      reason,
+      ...NO_SUMS,
+    ]),
   ];
-  rows.sort(([a], [b]) => compareText(a as string, b as string));
-  return [salesHeadings(context), rows];
+  return [salesHeadings(source), rows.sort(byFirstCell)];
 };
 
-const credits: MakeTable = (books, context) => [
-  salesHeadings(context),
-  [...books.credits].sort(byDate).map(salesRow),
-];
+const credits: MakeTable = ({ credits, range }, source) => {
+  const notes = source.all('payments').filter(({ number }) => number);
+  const onOpeningBalances = datedIn(notes, range)
+    .filter(
+      (row) => source.get('documents', row.documentId ?? '')?.broughtForward,
+    )
+    .map(({ number }) => ({
+      number,
+      reason: 'On an opening balance, which is no sale',
+    }));
+  const gaps = numberGaps('creditNote', notes, source.all('activity'), range);
+  const rows = [
+    ...[...credits]
+      .sort(byDate)
+      .map((entry) => [entry.number ?? '', ...salesRow(entry)]),
+    ...[...onOpeningBalances, ...gaps].map(({ number, reason }) =>
+      [number, '', '', '', '', reason].concat(NO_SUMS),
+    ),
+  ];
+  return [['Credit note', ...salesHeadings(source)], rows.sort(byFirstCell)];
+};
 
-const receipts: MakeTable = (books, { user, customerName }) => [
+const money: MakeTable = (books, source) => [
   [
     ...['Date', 'Customer', 'Kind', 'Invoice', 'Method', 'Reference'],
-    ...['Received', 'On the invoice', 'Held', 'Tip', user.taxName],
+    ...['Received', 'On the invoice', 'Held', 'Tip', source.user.taxName],
   ],
-  books.receipts.map(({ row, invoice, tax }) => [
+  books.money.map(({ row, invoice, tax }) => [
     row.date,
-    customerName(row.customerId),
+    source.get('customers', row.customerId)?.name,
     isHandedBack(row) ? 'Held again: the invoice was voided' : rowName(row),
     invoice && numberLabel(invoice),
     row.fromHeld ? '' : METHOD_LABELS[row.method],
@@ -106,40 +114,51 @@ const receipts: MakeTable = (books, { user, customerName }) => [
   ]),
 ];
 
-const expenses: MakeTable = (books, { orderTitle }) => [
+const expenses: MakeTable = (books, source) => [
   ['Date', 'Category', 'Order', 'Note', 'Amount'],
   [...books.expenses]
     .sort(byDate)
     .map(({ date, category, orderId, note, amount }) => [
       date,
       category,
-      orderId && orderTitle(orderId),
+      orderId && source.get('orders', orderId)?.title,
       note,
       amount,
     ]),
 ];
 
-const debts: MakeTable = (books, { customerName }) => [
-  ['Customer', 'Invoice', 'Issued', 'Due', ...Object.values(AGE_LABELS)],
-  [...books.debts]
-    .sort((a, b) => compareText(a.dueDate, b.dueDate))
-    .map(({ invoice, dueDate, age, amount }) => [
-      customerName(invoice.customerId),
-      numberLabel(invoice),
-      invoice.issueDate,
-      dueDate,
-      ...AGES.map((each) => (each === age ? amount : null)),
-    ]),
+/** What is held stands on a customer's first row, which is their only one if they have no debt. */
+const debts: MakeTable = ({ debtors }, source) => [
+  [
+    ...['Customer', 'Invoice', 'Issued', 'Due'],
+    ...Object.values(AGE_LABELS),
+    ...['Held', 'Debt less held'],
+  ],
+  debtors
+    .flatMap(({ customerId, debts, held, lessHeld }) => {
+      const byDue = [...debts].sort((a, b) =>
+        compareText(a.dueDate, b.dueDate),
+      );
+      return [byDue[0], ...byDue.slice(1)].map((debt, place) => [
+        source.get('customers', customerId)?.name ?? '',
+        debt && numberLabel(debt.invoice),
+        debt?.invoice.issueDate,
+        debt?.dueDate,
+        ...AGES.map((age) => (age === debt?.age ? debt.amount : null)),
+        ...(place === 0 ? [held, lessHeld] : [null, null]),
+      ]);
+    })
+    .sort(byFirstCell),
 ];
 
-const TABLES = { invoices, credits, receipts, expenses, debts };
+const TABLES = { invoices, credits, money, expenses, debts };
 
 export type BookList = keyof typeof TABLES;
 
 export const LIST_TITLES: Record<BookList, string> = {
   invoices: 'Invoices',
-  credits: 'Credits',
-  receipts: 'Money received',
+  credits: 'Credit notes',
+  money: 'Money received',
   expenses: 'Expenses',
   debts: 'Debts by age',
 };
@@ -148,5 +167,5 @@ export const LIST_TITLES: Record<BookList, string> = {
 export const bookListCsv = (
   list: BookList,
   books: Books,
-  context: ListContext,
-): string => toCsv(...TABLES[list](books, context), context.user.currency);
+  source: BookSource,
+): string => toCsv(...TABLES[list](books, source), source.user.currency);

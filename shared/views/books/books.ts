@@ -7,9 +7,15 @@ import type {
   Expense,
   Payment,
 } from '../../model/records/types';
-import { debtsOn, sumByAge, type Age, type Debt } from './agedDebts';
+import {
+  debtorsOn,
+  debtsOn,
+  sumByAge,
+  type Age,
+  type Debtor,
+} from './agedDebts';
 import { wasIssued, type BookRecords, type BookTerms } from './BookRecords';
-import { receiptsIn, type Receipt } from './receipts';
+import { moneyEntries, type MoneyEntry } from './moneyEntries';
 import { rowsBeforeVoid } from './rowsBeforeVoid';
 import {
   creditEntries,
@@ -26,10 +32,10 @@ export interface Books {
   /** Invoices of the period that were never issued. They have a number, and count for nothing. */
   drafts: BillingDocument[];
   credits: SalesEntry[];
-  receipts: Receipt[];
+  money: MoneyEntry[];
   expenses: Expense[];
   /** As of the period's last day. */
-  debts: Debt[];
+  debtors: Debtor[];
 }
 
 export interface BookTotals {
@@ -39,6 +45,7 @@ export interface BookTotals {
   received: { total: Milli; tax: Milli };
   expenses: Milli;
   aged: Record<Age, Milli>;
+  held: Milli;
 }
 
 export function booksFor(
@@ -72,14 +79,18 @@ export function booksFor(
       sales.flatMap((each) => creditEntries(each, rowsOf(each.id), terms)),
       range,
     ),
-    receipts: receiptsIn(
+    money: moneyEntries(
       payments,
       range,
       { invoiceOf: (id) => byId.get(id), rowsOf },
       terms.digits,
     ),
     expenses: datedIn(expenses, range),
-    debts: debtsOn(range.to, issued, rowsOf, terms),
+    debtors: debtorsOn(
+      range.to,
+      debtsOn(range.to, issued, rowsOf, terms),
+      payments,
+    ),
   };
 }
 
@@ -87,9 +98,10 @@ export const bookTotals = (books: Books): BookTotals => ({
   invoiced: sumOf(books.invoices),
   credited: sumOf(books.credits),
   received: {
-    total: sumBy(books.receipts, ({ row }) => cashMoved(row)),
-    tax: sumBy(books.receipts, ({ tax }) => tax),
+    total: sumBy(books.money, ({ row }) => cashMoved(row)),
+    tax: sumBy(books.money, ({ tax }) => tax),
   },
   expenses: sumBy(books.expenses, ({ amount }) => amount),
-  aged: sumByAge(books.debts),
+  aged: sumByAge(books.debtors.flatMap(({ debts }) => debts)),
+  held: sumBy(books.debtors, ({ held }) => held),
 });

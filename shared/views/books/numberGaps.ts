@@ -1,90 +1,86 @@
-import type { Day } from '../../helpers/dates/day';
+import { compareText, localDay, type Day } from '../../helpers/dates/day';
+import { datedIn, type DayRange } from '../../helpers/dates/period';
+import { groupBy } from '../../helpers/groupBy';
 import {
   formatNumber,
   parseNumber,
   type DocumentNumber,
+  type NumberKind,
 } from '../../rules/documents/documentNumber';
-import type { BillingDocument } from '../../model/records/types';
+import type { ChangeLine } from '../../writes/activity/ChangeLine';
 
-/** A numbered draft that is no longer there. */
-export interface DeletedDraft {
-  number: string;
-  issueDate: Day;
-  deletedOn: Day;
-}
-
-/** A number, or a run of them, that a list of invoices would otherwise pass over. */
+/** A number, or a run of them, that a list would otherwise pass over. */
 export interface Gap {
   number: string;
   reason: string;
 }
 
-const invoiceNumbers = (numbers: Iterable<string | null>): DocumentNumber[] =>
-  Array.from(numbers).flatMap((text) => {
-    const number = parseNumber(text ?? '');
-    return number?.kind === 'invoice' ? number : [];
-  });
+interface Numbered {
+  number: string | null;
+  date: Day;
+  /** Why the period's list lacks it. */
+  reason?: string;
+}
 
-const inOrder = (a: DocumentNumber, b: DocumentNumber): number =>
-  a.year - b.year || a.serial - b.serial;
-
-/** The lowest and highest serial that is listed for each year. */
-function spansOf(listed: DocumentNumber[]): Map<number, [number, number]> {
-  const spans = new Map<number, [number, number]>();
-  for (const { year, serial } of listed.sort(inOrder)) {
-    spans.set(year, [spans.get(year)?.[0] ?? serial, serial]);
-  }
-  return spans;
+/** The paper that a change line names, in case it has gone since. */
+function paperOf(line: ChangeLine): Numbered {
+  const { kind, subject, number, name } = line;
+  const [date, day] = [line.date ?? '', localDay(line.createdAt)];
+  if (subject === 'invoice')
+    return { number, date, reason: `A draft that was deleted on ${day}` };
+  const how = kind === 'deleted' ? 'Deleted on' : 'No longer a credit since';
+  return { number: name, date, reason: `${how} ${day}` };
 }
 
 function unusedRun(before: DocumentNumber, after: DocumentNumber): Gap[] {
-  if (before.year !== after.year || after.serial - before.serial < 2) return [];
+  if (after.serial - before.serial < 2) return [];
   const first = formatNumber({ ...before, serial: before.serial + 1 });
   const last = formatNumber({ ...after, serial: after.serial - 1 });
-  return [
-    {
-      number: first === last ? first : `${first} to ${last}`,
-      reason: 'On no invoice: skipped, or its draft was deleted',
-    },
-  ];
+  const number = first === last ? first : `${first} to ${last}`;
+  return [{ number, reason: 'Not in use: skipped, or deleted' }];
 }
 
-/** Accounts for each number between those that are `listed`, and for each draft of the period that was deleted. */
+/** Accounts for each number between the period's first and last that none of its `papers` has. */
 export function numberGaps(
-  listed: readonly BillingDocument[],
-  all: readonly BillingDocument[],
-  deleted: readonly DeletedDraft[],
-  isInPeriod: (day: Day) => boolean,
+  kind: NumberKind,
+  papers: readonly Numbered[],
+  lines: readonly ChangeLine[],
+  range: DayRange,
 ): Gap[] {
-  const reasons = new Map<string | null, string>();
-  for (const { number, deletedOn } of deleted) {
-    reasons.set(number, `A draft that was deleted on ${deletedOn}`);
-  }
-  for (const { number, issueDate } of all) {
-    reasons.set(number, `Dated ${issueDate}, outside this period`);
-  }
-  const shown = new Set(listed.map(({ number }) => number));
-  const spans = spansOf(
-    invoiceNumbers([
-      ...shown,
-      ...deleted.flatMap((each) =>
-        isInPeriod(each.issueDate) ? each.number : [],
-      ),
-    ]),
-  );
-  const known = invoiceNumbers(reasons.keys())
-    .filter(({ year, serial }) => {
-      const [first, last] = spans.get(year) ?? [1, 0];
-      return serial >= first && serial <= last;
+  const listed = new Set(datedIn(papers, range));
+  // Of several accounts of one number, the last stands.
+  const accounts = [
+    ...lines
+      .filter(
+        (line) =>
+          line.kind === 'deleted' ||
+          (line.kind === 'edited' && line.amount && line.name),
+      )
+      .sort((a, b) => compareText(a.createdAt, b.createdAt))
+      .map(paperOf),
+    ...papers.map((paper) => ({
+      ...paper,
+      reason: `Dated ${paper.date}, outside this period`,
+    })),
+    ...listed,
+  ];
+  const known = [
+    ...new Map(accounts.map((each) => [each.number, each])).values(),
+  ]
+    .flatMap((each) => {
+      const parsed = parseNumber(each.number ?? '');
+      return parsed?.kind === kind ? { ...each, ...parsed } : [];
     })
-    .sort(inOrder);
+    .sort((a, b) => a.serial - b.serial);
 
-  return known.flatMap((each, place) => {
-    const number = formatNumber(each);
-    const reason = reasons.get(number);
-    return [
-      ...unusedRun(known[place - 1] ?? each, each),
-      ...(reason && !shown.has(number) ? [{ number, reason }] : []),
-    ];
+  return [...groupBy(known, ({ year }) => year).values()].flatMap((ofYear) => {
+    const own = datedIn(ofYear, range).map(({ serial }) => serial);
+    const [first = 1, last = 0] = [own[0], own.at(-1)];
+    return ofYear
+      .filter(({ serial }) => serial >= first && serial <= last)
+      .flatMap(({ reason, ...each }, place, span) => [
+        ...unusedRun(span[place - 1] ?? each, each),
+        ...(reason ? [{ number: formatNumber(each), reason }] : []),
+      ]);
   });
 }

@@ -1,5 +1,5 @@
 import { later, type Day } from '../../helpers/dates/day';
-import { taxShare } from '../../rules/documents/documentTotal';
+import { creditTax } from '../../rules/payments/creditNotes';
 import { sumBy, type Milli } from '../../helpers/money/amount';
 import { amountCredited } from '../../rules/payments/rowFigures';
 import type { BillingDocument, Payment } from '../../model/records/types';
@@ -14,6 +14,8 @@ export interface TaxedSum {
 /** An invoice or a credit on its day, or the reversal of one when the invoice was voided. */
 export interface SalesEntry extends TaxedSum {
   date: Day;
+  /** The invoice's, or the credit note's. */
+  number: string | null;
   invoice: BillingDocument;
   reversal: boolean;
 }
@@ -27,11 +29,12 @@ export const sumOf = (entries: readonly TaxedSum[]): TaxedSum => ({
 function entriesOf(
   invoice: BillingDocument,
   date: Day,
-  { total, tax }: Omit<TaxedSum, 'net'>,
+  { number, total, tax }: Pick<SalesEntry, 'number' | 'total' | 'tax'>,
   terms: BookTerms,
 ): SalesEntry[] {
   const entry = {
     date,
+    number,
     invoice,
     reversal: false,
     net: total - tax,
@@ -43,7 +46,7 @@ function entriesOf(
   const reversed = { net: tax - total, tax: 0 - tax, total: 0 - total };
   return [
     entry,
-    { ...reversed, date: later(date, voided), invoice, reversal: true },
+    { ...entry, ...reversed, date: later(date, voided), reversal: true },
   ];
 }
 
@@ -61,6 +64,11 @@ export const creditEntries = (
   rows.flatMap((row) => {
     const total = amountCredited(row);
     if (total === 0 || row.undated) return [];
-    const tax = taxShare(invoice, total, terms.digits);
-    return entriesOf(invoice, row.date, { total, tax }, terms);
+    const tax = creditTax(row, invoice, terms.digits);
+    return entriesOf(
+      invoice,
+      row.date,
+      { number: row.number, total, tax },
+      terms,
+    );
   });

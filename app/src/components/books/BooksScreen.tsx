@@ -5,6 +5,8 @@ import {
   type BookList,
 } from '@pbm/shared/views/books/bookLists';
 import { booksFor, bookTotals } from '@pbm/shared/views/books/books';
+import { bookRecords } from '@pbm/shared/views/books/BookRecords';
+import { correctionsOf } from '@pbm/shared/views/books/corrections';
 import type { TaxedSum } from '@pbm/shared/views/books/salesEntries';
 import type { DayRange } from '@pbm/shared/helpers/dates/period';
 import { localDay } from '@pbm/shared/helpers/dates/day';
@@ -23,17 +25,18 @@ import { useMoney } from '@/hooks/useMoney';
 import { useStudio } from '@/hooks/useStudio';
 import { useToday } from '@/hooks/useToday';
 import { shareCsv } from '@/platform/shareFile';
+import { ChangeRow } from '../activity/ChangeRow';
 import { usePeriod } from '../dashboard/usePeriod';
 import { DateField } from '../forms/DateField';
 import { FieldRow } from '../forms/FieldFrame';
 import { Banner } from '../ui/Banner';
 import { FigureRow } from '../ui/FigureRow';
-import { Column } from '../ui/layout';
+import { FirstRowsFirst } from '../ui/FirstRowsFirst';
+import { Column, layout } from '../ui/layout';
 import { ScreenHeader } from '../ui/ScreenHeader';
 import { ScrollScreen } from '../ui/ScrollScreen';
 import { Section } from '../ui/Section';
 import { ThemedText } from '../ui/ThemedText';
-import { listContext } from './listContext';
 
 type Figure = [label: string, value: Milli, strong?: boolean];
 
@@ -43,16 +46,11 @@ function BookSections({ range }: { range: DayRange }): ReactNode {
   const { digits } = useMoney();
   const attempt = useAttempt();
   const { taxName } = studio.user;
-  const books = booksFor(
-    {
-      documents: studio.all('documents'),
-      payments: studio.all('payments'),
-      expenses: studio.all('expenses'),
-    },
-    range,
-    { digits, dayOf: localDay },
-  );
-  const { invoiced, credited, received, expenses, aged } = bookTotals(books);
+  const terms = { digits, dayOf: localDay };
+  const books = booksFor(bookRecords(studio), range, terms);
+  const { invoiced, credited, received, expenses, aged, held } =
+    bookTotals(books);
+  const corrections = correctionsOf(studio, range, terms);
 
   const taxed = ({ net, tax, total }: TaxedSum): Figure[] => [
     ['Net', net],
@@ -61,7 +59,7 @@ function BookSections({ range }: { range: DayRange }): ReactNode {
   ];
   const part = (label: string, of: (row: Payment) => Milli): Figure => [
     label,
-    sumBy(books.receipts, ({ row }) => of(row)),
+    sumBy(books.money, ({ row }) => of(row)),
   ];
   const apart = [
     part('Change in held money', amountHeld),
@@ -83,7 +81,7 @@ function BookSections({ range }: { range: DayRange }): ReactNode {
           attempt(() =>
             shareCsv(
               `${LIST_TITLES[list]} ${range.from} to ${range.to}`,
-              bookListCsv(list, books, listContext(studio)),
+              bookListCsv(list, books, studio),
             ),
           ),
       }}
@@ -103,9 +101,20 @@ function BookSections({ range }: { range: DayRange }): ReactNode {
 
   return (
     <>
+      {corrections.length > 0 && (
+        <Section title="Corrected since">
+          <ThemedText variant="small" color="muted" style={layout.padded}>
+            These were changed after the period ended. The figures below include
+            them.
+          </ThemedText>
+          <FirstRowsFirst rows={corrections}>
+            {(line) => <ChangeRow key={line.id} line={line} withYear />}
+          </FirstRowsFirst>
+        </Section>
+      )}
       {section('invoices', taxed(invoiced))}
-      {books.credits.length > 0 && section('credits', taxed(credited))}
-      {section('receipts', [
+      {section('credits', taxed(credited))}
+      {section('money', [
         part('On invoices', amountPaid),
         ...apart.filter(([, value]) => value !== 0),
         ['Total', received.total, true],
@@ -117,6 +126,12 @@ function BookSections({ range }: { range: DayRange }): ReactNode {
         [
           ...AGES.map((age): Figure => [AGE_LABELS[age], aged[age]]),
           ['Total', sumBy(AGES, (age) => aged[age]), true],
+          ['Held', held],
+          [
+            'Debt less held',
+            sumBy(books.debtors, (each) => each.lessHeld),
+            true,
+          ],
         ],
         range.to > today
           ? `On ${formatDay(range.to)}, if nothing more is paid`

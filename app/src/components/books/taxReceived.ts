@@ -1,4 +1,4 @@
-import { receiptsIn } from '@pbm/shared/views/books/receipts';
+import { moneyEntries } from '@pbm/shared/views/books/moneyEntries';
 import { rowsBeforeVoid } from '@pbm/shared/views/books/rowsBeforeVoid';
 import type { DayRange } from '@pbm/shared/helpers/dates/period';
 import { localDay } from '@pbm/shared/helpers/dates/day';
@@ -14,7 +14,7 @@ export function taxReceived(studio: Studio, range: DayRange): Milli {
     .all('documents')
     .flatMap((each) => rowsBeforeVoid(each, { digits, dayOf: localDay }));
   const byInvoice = rowsByInvoice(beforeVoid);
-  const receipts = receiptsIn(
+  const entries = moneyEntries(
     studio.all('payments').concat(beforeVoid),
     range,
     {
@@ -26,5 +26,5 @@ export function taxReceived(studio: Studio, range: DayRange): Milli {
     },
     digits,
   );
-  return sumBy(receipts, ({ tax }) => tax);
+  return sumBy(entries, ({ tax }) => tax);
 }

@@ -6,8 +6,13 @@ import { NAME_INPUT, TextField } from '../forms/TextField';
 import { Button } from '../ui/Button';
 import { Row } from '../ui/layout';
 
-/** Most clients pay for themselves, so the field waits behind a button. */
-export function PaidByField({ customerId }: { customerId: string }): ReactNode {
+interface Props {
+  customerId: string;
+  isRefund?: boolean;
+}
+
+/** Most customers pay for themselves, so the field waits behind a button. */
+export function PaidByField({ customerId, isRefund }: Props): ReactNode {
   const { sync } = useSession();
   const [customer] = useState(() => sync.studio().get('customers', customerId));
   const { getValues, setValue } = useFormContext<{ paidBy: string }>();
@@ -18,7 +23,7 @@ export function PaidByField({ customerId }: { customerId: string }): ReactNode {
     <>
       <TextField
         name="paidBy"
-        label="Paid by"
+        label={isRefund ? 'Refunded to' : 'Paid by'}
         placeholder="The name for the receipt"
         {...NAME_INPUT}
         // The keyboard would cover the contacts, one of whom is likely to be meant.
@@ -36,7 +41,7 @@ export function PaidByField({ customerId }: { customerId: string }): ReactNode {
         small
         kind="plain"
         icon="person-outline"
-        label="Someone else paid"
+        label={isRefund ? 'Refund someone else' : 'Someone else paid'}
         onPress={() => setAsked(true)}
       />
     </Row>

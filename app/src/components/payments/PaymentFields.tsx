@@ -28,15 +28,21 @@ export const paymentShape = (
 interface Props {
   /** Leaves out the method. */
   movesNoCash?: boolean;
+  /** Leaves out the date. Held money is used on the day that the user says so. */
+  keepsDate?: boolean;
   underAmount?: ReactNode;
 }
 
-export function PaymentFields({ movesNoCash, underAmount }: Props): ReactNode {
+export function PaymentFields({
+  movesNoCash,
+  keepsDate,
+  underAmount,
+}: Props): ReactNode {
   return (
     <>
       <FieldRow>
         <AmountField name="amount" label="Amount" basis={150} />
-        <DateField name="date" label="Date" basis={150} />
+        {!keepsDate && <DateField name="date" label="Date" basis={150} />}
       </FieldRow>
       {underAmount}
       {!movesNoCash && (

@@ -1,10 +1,11 @@
-import type { Day } from '@pbm/shared/helpers/dates/day';
+import { shortText } from '@pbm/shared/helpers/input/fields';
+import { returnedPayment } from '@pbm/shared/rules/payments/heldEdits';
 import type { Milli } from '@pbm/shared/helpers/money/amount';
 import { firstPaidOn } from '@pbm/shared/rules/payments/firstPaidOn';
 import type { PaymentKind } from '@pbm/shared/model/records/kinds';
 import { KIND_LABELS } from '@pbm/shared/model/records/labels';
 import type { Payment } from '@pbm/shared/model/records/types';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { z } from 'zod';
 import { useMoney } from '@/hooks/useMoney';
 import { useRecordForm } from '@/hooks/useRecordForm';
@@ -15,6 +16,7 @@ import { FormSheet } from '../forms/FormSheet';
 import { SegmentField } from '../forms/SegmentField';
 import { amountText } from '../forms/typedValues';
 import { ThemedText } from '../ui/ThemedText';
+import { PaidByField } from './PaidByField';
 import { PaymentFields, paymentShape } from './PaymentFields';
 import { useConfirmDate } from './useConfirmDate';
 import { useReceipts } from './useReceipts';
@@ -24,7 +26,9 @@ interface Props {
   /** Null for a refund of held money, which then needs `customerId`. */
   invoiceId: string | null;
   customerId?: string;
-  suggested: Milli;
+  suggested?: Milli;
+  /** For a new refund whose amount is known to be no longer owed. */
+  credited?: boolean;
   /** The row to correct. Left out, a new one is made. */
   payment?: Payment;
 }
@@ -40,6 +44,7 @@ export function PaymentFormSheet({
   invoiceId,
   customerId,
   suggested,
+  credited,
   payment,
 }: Props): ReactNode {
   const { digits } = useMoney();
@@ -48,15 +53,17 @@ export function PaymentFormSheet({
   const confirmDate = useConfirmDate();
   const { sync } = useSession();
   const receipts = useReceipts();
-  const isInvoiceRefund = kind === 'refund' && invoiceId !== null;
+  const isRefund = kind === 'refund';
+  const asksIfOwed = isRefund && invoiceId !== null && !credited;
+  const noun = KIND_LABELS[kind].toLowerCase();
 
-  function firstPaid(): Day | undefined {
+  const [rows] = useState(() => {
     const studio = sync.studio();
-    const rows = invoiceId
-      ? studio.list('payments', 'documentId', invoiceId)
-      : studio.list('payments', 'customerId', customerId ?? '');
-    return kind === 'refund' ? firstPaidOn(rows, invoiceId) : undefined;
-  }
+    const invoice = studio.get('documents', invoiceId ?? '');
+    return studio.recordsOf(invoice?.customerId ?? customerId ?? '').payments;
+  });
+  const start =
+    payment ?? (isRefund ? returnedPayment(rows, invoiceId) : undefined);
 
   const form = useRecordForm({
     resource: 'payments',
@@ -64,20 +71,26 @@ export function PaymentFormSheet({
     origin: { documentId: invoiceId, customerId, kind },
     schema: z.object({
       ...paymentShape(digits),
+      paidBy: shortText,
       credited: z.stringbool('Choose one of the two.'),
     }),
     defaults: {
-      amount: amountText(suggested, digits),
+      amount: suggested ? amountText(suggested, digits) : '',
       date: payment?.date ?? today,
-      method:
-        payment?.method ?? (kind === 'credit' ? 'other' : 'bank_transfer'),
+      method: start?.method ?? 'other',
+      paidBy: start?.paidBy ?? '',
       reference: payment?.reference ?? '',
       // A new refund has no default, since either guess would misstate what is owed.
       credited:
-        !payment && isInvoiceRefund ? '' : String(payment?.credited ?? false),
+        !payment && asksIfOwed
+          ? ''
+          : String(payment?.credited ?? credited ?? false),
     },
     approve: (body, changed) =>
-      confirmDate((payment ? changed : body).date, firstPaid()),
+      confirmDate(
+        (payment ? changed : body).date,
+        isRefund ? firstPaidOn(rows, invoiceId) : undefined,
+      ),
     onSaved(id) {
       sheet.close();
       if (!payment) receipts.offer(id, `${KIND_LABELS[kind]} saved.`);
@@ -86,22 +99,31 @@ export function PaymentFormSheet({
 
   return (
     <FormSheet
-      title={`${payment ? 'Edit' : 'New'} ${kind}`}
-      submitLabel={`Save ${kind}`}
+      title={`${payment ? 'Edit' : 'New'} ${noun}`}
+      submitLabel={`Save ${noun}`}
       form={form}
     >
-      {kind === 'credit' && (
+      {(kind === 'credit' || credited) && (
         <ThemedText variant="small" color="muted">
-          The client no longer owes this amount. No money moves.
+          The customer no longer owes this amount, tax included.{' '}
+          {isRefund
+            ? 'They have paid it, so you give it back.'
+            : 'No money moves.'}
         </ThemedText>
       )}
-      <PaymentFields movesNoCash={kind === 'credit' || payment?.fromHeld} />
-      {isInvoiceRefund && (
+      <PaymentFields
+        movesNoCash={kind === 'credit' || payment?.fromHeld}
+        keepsDate={payment?.fromHeld}
+      />
+      {isRefund && start && (
+        <PaidByField customerId={start.customerId} isRefund />
+      )}
+      {asksIfOwed && (
         <SegmentField
           name="credited"
           label="After the refund, this amount is"
           options={AFTER_REFUND}
-          hint="A payment that bounced or was mistyped is not a refund: edit or delete that payment instead."
+          hint="If a payment bounced or was mistyped, open that payment and delete or edit it instead."
         />
       )}
     </FormSheet>

@@ -4,6 +4,7 @@ import {
   rowName,
   transferTotal,
 } from '@pbm/shared/rules/payments/moneyWords';
+import { isCredit } from '@pbm/shared/rules/payments/creditNotes';
 import { destinationOf } from '@pbm/shared/rules/payments/splitTransfer';
 import {
   transferOf,
@@ -22,7 +23,7 @@ import { MenuSheet, type MenuItem } from '../ui/MenuSheet';
 import { ThemedText } from '../ui/ThemedText';
 import { invoicesOf } from './describePayment';
 import { destinationLabel } from './SplitPreview';
-import { shareLabel, useReceipts } from './useReceipts';
+import { paperName, useReceipts } from './useReceipts';
 import { useTransferChanges } from './useTransferChanges';
 
 function TransferMenu({
@@ -43,10 +44,24 @@ function TransferMenu({
       title={rowName(first)}
       items={[
         {
-          label: shareLabel(first),
+          label: `Share ${paperName(first)}`,
           icon: 'share-outline',
           onPress: () => receipts.share(first.id),
         },
+        {
+          label: `Print ${paperName(first)}`,
+          icon: 'print-outline',
+          onPress: () => receipts.print(first.id),
+        },
+        // A script can put several credits into one transfer.
+        ...rows
+          .slice(1)
+          .filter(isCredit)
+          .map((row): MenuItem => ({
+            label: `Share ${row.number ?? 'credit note'}`,
+            icon: 'share-outline',
+            onPress: () => receipts.share(row.id),
+          })),
         ...invoices.map(
           (invoice): MenuItem | false =>
             pathname !== `/documents/${invoice.id}` && {

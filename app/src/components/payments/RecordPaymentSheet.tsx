@@ -1,4 +1,6 @@
 import { compareText } from '@pbm/shared/helpers/dates/day';
+import { parseDecimal } from '@pbm/shared/helpers/money/amount';
+import { withBookings } from '@pbm/shared/rules/orders/bookEnquiries';
 import { transferTotal } from '@pbm/shared/rules/payments/moneyWords';
 import { planTransfer } from '@pbm/shared/rules/payments/planTransfer';
 import { cashMoved } from '@pbm/shared/rules/payments/rowFigures';
@@ -30,6 +32,7 @@ import { PaidByField } from './PaidByField';
 import { PaymentFields, paymentShape } from './PaymentFields';
 import { SplitPreview } from './SplitPreview';
 import { useConfirmDate } from './useConfirmDate';
+import { usePaymentQuestions } from './usePaymentQuestions';
 import { useReceipts } from './useReceipts';
 import { findUnpaid, useUnpaid } from './useUnpaid';
 
@@ -65,6 +68,7 @@ export function RecordPaymentSheet({
   const sheet = useSheet();
   const receipts = useReceipts();
   const confirmDate = useConfirmDate();
+  const { confirmAnother, offerToBook } = usePaymentQuestions(customerId);
   const idOf = useIdsByKey();
   const { unpaid, whileSaving } = useUnpaid((studio) =>
     findUnpaid(
@@ -118,7 +122,13 @@ export function RecordPaymentSheet({
       if (!(await confirmDate((stored ? changed : body).date))) return false;
       const [edit] = edits;
       if (!edit) return;
-      await whileSaving(() => sync.save(...edits));
+      if (!stored) {
+        const cash = parseDecimal(body.amount) ?? 0;
+        if (!(await confirmAnother({ ...body, cash }))) return false;
+        if (to === HELD) edits.push(...(await offerToBook()));
+      }
+      const records = sync.studio().recordsOf(customerId);
+      await whileSaving(() => sync.save(...withBookings(edits, records)));
       if (!stored) receipts.offer(edit.id, 'Payment saved.');
     },
     onSaved: sheet.close,

@@ -1,4 +1,5 @@
 import type { Milli } from '@pbm/shared/helpers/money/amount';
+import { withBookings } from '@pbm/shared/rules/orders/bookEnquiries';
 import { payFromHeld } from '@pbm/shared/rules/payments/heldEdits';
 import { useAttempt } from '@/hooks/useAttempt';
 import { useMoney } from '@/hooks/useMoney';
@@ -12,6 +13,12 @@ export function usePayFromHeld(): (invoiceId: string, amount: Milli) => void {
   const today = useToday();
   const attempt = useAttempt();
   const context = { digits, idOf: () => newId() };
-  return (invoiceId, amount) =>
-    attempt(() => sync.save(payFromHeld(invoiceId, amount, today, context)));
+  return (invoiceId, amount) => {
+    const studio = sync.studio();
+    const { customerId = '' } = studio.get('documents', invoiceId) ?? {};
+    const use = payFromHeld(invoiceId, amount, today, context);
+    attempt(() =>
+      sync.save(...withBookings([use], studio.recordsOf(customerId))),
+    );
+  };
 }

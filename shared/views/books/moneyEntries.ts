@@ -7,7 +7,7 @@ import { amountPaid } from '../../rules/payments/rowFigures';
 import type { BillingDocument, Payment } from '../../model/records/types';
 
 /** A row that moved cash or used held money, with the tax that it carries. */
-export interface Receipt {
+export interface MoneyEntry {
   row: Payment;
   invoice: BillingDocument | undefined;
   tax: Milli;
@@ -41,12 +41,12 @@ function taxByRow(
 }
 
 /** The money of a range, oldest first. Held money carries no tax until the day that it is used, and a tip none at all. */
-export function receiptsIn(
+export function moneyEntries(
   payments: readonly Payment[],
   range: DayRange,
   { invoiceOf, rowsOf }: InvoiceLookup,
   digits: number,
-): Receipt[] {
+): MoneyEntry[] {
   const taxes = new Map<string, Milli>();
   const rows = datedIn(payments, range).filter(
     ({ kind, undated }) => kind !== 'credit' && !undated,

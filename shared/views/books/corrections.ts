@@ -1,0 +1,55 @@
+import type { DayRange } from '../../helpers/dates/period';
+import { PAYMENT_KINDS } from '../../model/records/kinds';
+import type { ChangeLine } from '../../writes/activity/ChangeLine';
+import { inOrder } from '../history/inOrder';
+import { voidedOn, type BookSource, type BookTerms } from './BookRecords';
+
+// The labels of the differences that can move a figure. A new address or due date cannot.
+const MOVES_A_FIGURE = /^(total|tax|issue date|amount.*|moved|kind|date)$/;
+
+function movesAFigure({ kind, subject, differences }: ChangeLine): boolean {
+  const isMoney = PAYMENT_KINDS.some((each) => each === subject);
+  if (kind === 'deleted') return isMoney;
+  return (
+    kind === 'edited' &&
+    (isMoney || subject === 'invoice') &&
+    differences.some(({ label }) => MOVES_A_FIGURE.test(label))
+  );
+}
+
+/** The record's date, and where the line changed that, the other one too. */
+const daysOf = ({ date, differences }: ChangeLine): (string | null)[] => [
+  date,
+  ...differences.flatMap(({ label, from, to }) =>
+    label === 'date' || label === 'issue date' ? [from, to] : [],
+  ),
+];
+
+/** The change lines that have corrected a period since it ended, oldest first. */
+export function correctionsOf(
+  source: BookSource,
+  { from, to }: DayRange,
+  terms: BookTerms,
+): ChangeLine[] {
+  // A voiding takes payments off its invoice, but the books keep them there until that day.
+  function isPartOfVoiding(line: ChangeLine): boolean {
+    const id = line.formerDocumentId ?? line.documentId;
+    const invoice = source.get('documents', id ?? '');
+    return (
+      line.subject === 'payment' &&
+      invoice?.paidBeforeVoid.some(({ date }) => date === line.date) === true &&
+      voidedOn(invoice, terms) === terms.dayOf(line.createdAt)
+    );
+  }
+  return inOrder(
+    source
+      .all('activity')
+      .filter(
+        (line) =>
+          movesAFigure(line) &&
+          daysOf(line).some((day) => day && day >= from && day <= to) &&
+          terms.dayOf(line.createdAt) > to &&
+          !isPartOfVoiding(line),
+      ),
+  );
+}

@@ -1,0 +1,98 @@
+import { formatDay } from '../../helpers/dates/formatDate';
+import { currencyDigits } from '../../helpers/money/currency';
+import { moneyFormatter } from '../../helpers/money/formatMoney';
+import { numberLabel } from '../../model/records/labels';
+import type { BillingDocument, Payment } from '../../model/records/types';
+import { amountAskedFor } from '../../rules/documents/invoiceDues';
+import { pricingSums } from '../../rules/documents/pricingSums';
+import { businessOn } from '../../rules/documents/letterhead';
+import { creditNoteLabel, creditTax } from '../../rules/payments/creditNotes';
+import { howItMoved, rowName } from '../../rules/payments/moneyWords';
+import type { CustomerFile } from '../../rules/standing/customerFigures';
+import { standingOf } from '../../rules/standing/standing';
+import { asSums } from './asSums';
+import type { Paper, PaperContext } from './Paper';
+import { receiptSums } from './receiptSums';
+
+/** The paper of a credit or a credited refund. It goes to its invoice's payer, under the business details of the day that it was made. */
+export function creditNotePaper(
+  { user, locale, today }: PaperContext,
+  row: Payment,
+  invoice: BillingDocument,
+  file: CustomerFile,
+): Paper {
+  const money = moneyFormatter(user.currency, locale);
+  const business = businessOn(row.issued ?? invoice.issued, user);
+  const tax = creditTax(row, invoice, currencyDigits(user.currency));
+  const date = formatDay(row.date);
+  const standing = asSums(
+    receiptSums([{ ...row, paidBy: null }], file, user),
+    money,
+  );
+  const { due } = standingOf(
+    { ...file, orders: [], documents: [invoice] },
+    user,
+  );
+  const price = {
+    ...invoice,
+    discount: 0,
+    taxIncluded: true,
+    total: row.amount,
+    tax,
+  };
+
+  return {
+    business,
+    kind: 'Credit note',
+    reference: creditNoteLabel(row) ?? date,
+    stamp: invoice.status === 'void' ? 'Void' : undefined,
+    recipientLabel: 'Credited to',
+    recipient: invoice.billTo,
+    facts: [
+      { label: 'Issued', value: date },
+      { label: 'For', value: invoice.orderTitle },
+      {
+        label: 'Invoice',
+        value: `${numberLabel(invoice)} of ${formatDay(invoice.issueDate)}`,
+      },
+      { label: 'Your reference', value: invoice.reference ?? '' },
+    ],
+    headline: {
+      label: row.credited ? 'Written off and refunded' : 'Written off',
+      value: money(row.amount),
+    },
+    table: {
+      columns: [
+        { heading: 'Details', style: 'text' },
+        { heading: 'Amount', style: 'figure' },
+      ],
+      rows: [
+        {
+          cells: [
+            `${rowName(row)}, invoice ${numberLabel(invoice)}`,
+            money(row.amount),
+          ],
+          detail: howItMoved(row),
+        },
+      ],
+    },
+    sums: asSums(
+      pricingSums(price, business.taxName, locale, business.taxId !== ''),
+      money,
+    ),
+    panels:
+      standing.length > 0
+        ? [{ heading: `As of ${formatDay(today)}`, sums: standing }]
+        : [],
+    remarks: [
+      {
+        label: 'Void',
+        value:
+          invoice.status === 'void'
+            ? `Invoice ${numberLabel(invoice)} has since been withdrawn.`
+            : '',
+      },
+    ],
+    pay: { amount: amountAskedFor(due, today), number: numberLabel(invoice) },
+  };
+}
