@@ -1,3 +1,4 @@
+import { chromium } from '@playwright/test';
 import { execFileSync, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { mkdtempSync, readdirSync, rmSync, writeFileSync } from 'node:fs';
@@ -6,7 +7,11 @@ import { join } from 'node:path';
 import { afterAll, beforeAll, expect, onTestFinished, test, vi } from 'vitest';
 import { name, version } from '../../package.json';
 import { rootDir } from '../../scripts/paths';
+import { browserOptions } from '../../scripts/testing/browserOptions';
 import { dayLink, readyAlbum } from '../albums/albumApi';
+import { openRecord } from '../e2e/support/screens';
+import { sharePaper } from '../e2e/support/sharePaper';
+import { signInOnScreen } from '../e2e/support/signInOnScreen';
 import { signIn } from '../support/ApiClient';
 
 const folder = mkdtempSync(join(tmpdir(), 'pbm-package-'));
@@ -38,7 +43,12 @@ async function serve(data: string) {
     vi.waitUntil(() => pattern.exec(output)?.[1], { timeout: 90_000 });
   return {
     url: await printed(/(http:\S+)\/app\//),
-    codeFor: (email: string) => printed(new RegExp(`${email}\\D+(\\d{6})`)),
+    async codeFor(email: string) {
+      const code = await printed(new RegExp(`${email}\\D+(\\d{6})`));
+      // The next sign-in must not find this one.
+      output = '';
+      return code;
+    },
     stop,
   };
 }
@@ -85,6 +95,23 @@ test('it serves the app with every file that the app needs offline', async () =>
     const reply = await fetch(`${url}/app/${file}`, { method: 'HEAD' });
     expect(reply.status, file).toBe(200);
   }
+});
+
+test('its web app makes an invoice’s PDF, with a font that it serves', async () => {
+  const server = await serve('papers');
+  const account = await signIn(server);
+  await account.ok('PATCH', '/me', { currency: 'USD' });
+  const invoice = await account.invoice(1000, { billTo: { name: '山田' } });
+  const browser = await chromium.launch(browserOptions());
+  onTestFinished(() => browser.close());
+  const page = await browser.newPage({ locale: 'en-US' });
+  await signInOnScreen(page, server, (await account.me()).email);
+  await page.getByRole('tab', { name: 'Dashboard' }).waitFor();
+  await openRecord(page, 'documents', invoice.id);
+
+  const { text } = await sharePaper(page);
+
+  expect(text).toMatch(/Billed to 山田 .*Total \$1,000\.00/);
 });
 
 test('it renders an album and serves the viewer', async () => {
