@@ -116,7 +116,7 @@ test('one wedding reads the same in the header, the order and the statement, fro
     await expectAgreement();
     await tap(page, 'Create quotation');
     await tap(page, 'Save');
-    await tap(page, 'Preview');
+    await tap(page, 'Preview and print');
     await expect(paper(page)).toContainText(
       /24 Aug 2027 · The Mill.*\$3,600\.00/s,
     );

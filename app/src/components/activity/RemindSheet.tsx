@@ -26,6 +26,7 @@ import { Segments, type Option } from '../ui/Segments';
 import { Sheet } from '../ui/Sheet';
 import { ThemedText } from '../ui/ThemedText';
 import { reportEdit } from './reportEdit';
+import { ShareInvoicesButton } from './ShareInvoicesButton';
 
 /** Resolves to false where the message went nowhere. */
 type HandOver = (reminder: PaymentReminder) => Promise<boolean>;
@@ -167,6 +168,11 @@ export function RemindSheet({ customerId, invoiceId }: Props): ReactNode {
           />
         )}
       </Row>
+      <ShareInvoicesButton
+        customerId={customerId}
+        reminder={reminder}
+        onShared={log}
+      />
     </Sheet>
   );
 }

@@ -51,7 +51,7 @@ function DocumentDetail({
   stored: BillingDocument;
   studio: Studio;
 }): ReactNode {
-  const { share, preview, isBeingSent } = useDocumentSharing(stored);
+  const { share, print, isBeingSent } = useDocumentSharing(stored);
   const document = isBeingSent ? asSent(stored) : stored;
   const { id, kind, status, customerId, orderId, total } = document;
   const today = useToday();
@@ -74,7 +74,11 @@ function DocumentDetail({
   return (
     <>
       <ScreenHeader title={KIND_LABELS[kind]}>
-        <IconButton icon="eye-outline" label="Preview" onPress={preview} />
+        <IconButton
+          icon="print-outline"
+          label="Preview and print"
+          onPress={print}
+        />
         {status !== 'void' && (
           <IconButton
             icon="create-outline"
