@@ -18,6 +18,7 @@ import { View } from '@/platform/primitives';
 import type { Studio } from '@/sync/Studio';
 import { OwnChanges } from '../activity/OwnChanges';
 import { RemindLine } from '../activity/RemindLine';
+import { useEditDocument } from '../books/useEditDocument';
 import { CustomerLink } from '../customers/CustomerLink';
 import { HeldOffer } from '../payments/HeldOffer';
 import { PaymentRow } from '../payments/PaymentRow';
@@ -67,6 +68,7 @@ function DocumentDetail({
         each.sourceQuotationId === id || each.id === document.sourceQuotationId,
     );
   const isConverted = kind === 'quotation' && related.some(isLiveInvoice);
+  const edit = useEditDocument(document);
   const menu = useDocumentActions(document, studio, isConverted);
   const overdue = overdueOf(document, rows, today);
   const { format } = useMoney();
@@ -80,13 +82,7 @@ function DocumentDetail({
           onPress={print}
         />
         {status !== 'void' && (
-          <IconButton
-            icon="create-outline"
-            label="Edit"
-            onPress={() =>
-              router.push({ pathname: '/documents/form', params: { id } })
-            }
-          />
+          <IconButton icon="create-outline" label="Edit" onPress={edit} />
         )}
         <MenuButton title={numberLabel(document)} items={menu} />
       </ScreenHeader>
