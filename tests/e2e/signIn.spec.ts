@@ -11,7 +11,7 @@ import {
   shown,
   tap,
 } from './support/screens';
-import { signInOnScreen } from './support/signInOnScreen';
+import { fillSignIn, signInOnScreen } from './support/signInOnScreen';
 import { expect, test } from './support/test';
 
 test('a wrong code gets an inline error, and the right one then works', async ({
@@ -22,9 +22,9 @@ test('a wrong code gets an inline error, and the right one then works', async ({
   expectError(/401/);
   await page.goto('/');
   await fill(page, {
-    'Server address': ` ${backend.url.replace('http://', '')}/app/ `,
     'E-mail address': ' Wrong.Code@Example.com ',
   });
+  await expect(field(page, 'Server address')).toHaveCount(0);
   await tap(page, 'Send code');
   await expect(shown(page, /terminal where the server runs/)).toBeVisible();
   const code = backend.codeFor('wrong.code@example.com');
@@ -53,13 +53,18 @@ test('an unreachable server gives a retry toast and keeps the e-mail address', a
   await expect(field(page, 'Code')).toBeVisible();
 });
 
-test("a new account's currency is pre-filled from the phone's region", async ({
+test("a new account is asked for its business name, and offered its region's currency", async ({
   newPhone,
   backend,
 }) => {
   const page = await newPhone({ locale: 'ja-JP' });
   await signInOnScreen(page, backend, 'tokyo@example.com');
-  await expect(button(page, 'Currency: JPY')).toBeVisible();
+  await fill(page, { 'Business name': 'Hikari Photo' });
+  await tap(page, 'Open my studio');
+  const account = await signInOverApi(backend, 'tokyo@example.com');
+  await expect
+    .poll(account.me)
+    .toMatchObject({ businessName: 'Hikari Photo', currency: 'JPY' });
 });
 
 test('an ended sign-in keeps the waiting change, and sends it after signing in again', async ({
@@ -126,7 +131,7 @@ test('signing out counts the unsent changes, and the next account sees nothing o
   expect((await other.sync()).changes.customers.items).toEqual([]);
 });
 
-test('signing in again to a server that has lost the account asks before leaving its records behind', async ({
+test('signing in again to a server that has lost the account asks before removing its records', async ({
   page,
   backend,
   account,
@@ -148,4 +153,30 @@ test('signing in again to a server that has lost the account asks before leaving
   await tap(page, 'Close');
   await openTab(page, 'Customers');
   await expect(button(page, /^Asha Rao/)).toBeVisible();
+});
+
+test('Switch account counts the unsent changes, and leaves no record of the first account in storage', async ({
+  page,
+  backend,
+  account,
+  signIn,
+  expectError,
+}) => {
+  expectError(/ERR_FAILED|401/);
+  const stored = async () =>
+    JSON.stringify(await page.context().storageState({ indexedDB: true }));
+  const other = await signInOverApi(backend);
+  await account.customer();
+  await signIn(page);
+  await page.route('**/sync*', (route) => route.abort());
+  await openTab(page, 'Settings');
+  await page.getByRole('radio', { name: 'Dark' }).click();
+  expect(await stored()).toContain('Asha Rao');
+
+  await tap(page, /^Server address/);
+  await fillSignIn(page, backend, (await other.me()).email);
+  const question = dialog(page, 'This is a different account');
+  await expect(question).toContainText('1 unsent change will be lost');
+  await tap(question, 'Switch account');
+  await expect.poll(stored).not.toMatch(/Asha Rao|\/queue\//);
 });

@@ -14,6 +14,7 @@ import { keepStorage, storage } from '@/platform/storage';
 import { reminderKeeperAtom } from '@/reminders/reminderAtoms';
 import { createTransport } from '@/sync/createTransport';
 import { openStudioSync } from '@/sync/openStudioSync';
+import { keysOfOtherAccounts } from './keysOfOtherAccounts';
 import { queueSignOut } from './unsentSignOuts';
 
 const SIGN_IN_KEY = 'sign-in.v1';
@@ -40,6 +41,7 @@ const forgetSignIn = (serverUrl: string): Promise<void> =>
 export interface SessionControls {
   /** Opens the stored sign-in, if there is one. */
   resume: () => Promise<void>;
+  /** Opens an account. If another one is open, its records leave this device. */
   start: (serverUrl: string, token: string, user: User) => Promise<void>;
   /** Forgets the token, and wipes the account's cache, queue, reminders and shared files. */
   end: () => Promise<void>;
@@ -90,12 +92,17 @@ function sessionControls(store: ReturnType<typeof useStore>): SessionControls {
         email: user.email,
       });
       const replaced = store.get(sessionAtom);
+      const isSameAccount = replaced?.sync.studio().user.id === user.id;
       if (replaced && !replaced.sync.status().signInEnded) {
         // The same account at a new address is a server that has moved, with its sign-ins.
-        const isSameAccount = replaced.sync.studio().user.id === user.id;
         await queueSignOut(
           isSameAccount ? { ...replaced, serverUrl } : replaced,
         );
+      }
+      if (replaced && !isSameAccount) {
+        await replaced.sync.wipe();
+        await storage.remove(await keysOfOtherAccounts(user.id));
+        clearSharedFiles();
       }
       await open(serverUrl, token, user);
     },

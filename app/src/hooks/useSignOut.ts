@@ -1,5 +1,7 @@
 import { countOf } from '@pbm/shared/helpers/countOf';
-import type { SyncStatus } from '@/sync/StudioSync';
+import { storage } from '@/platform/storage';
+import type { StudioSync } from '@/sync/StudioSync';
+import { keysOfOtherAccounts } from './keysOfOtherAccounts';
 import { queueSignOut } from './unsentSignOuts';
 import { useAttempt } from './useAttempt';
 import { useConfirm, type Question } from './useConfirm';
@@ -9,13 +11,23 @@ import { useSessionControls } from './useSessionControls';
 const UNCONFIRMED =
   'This device cannot check that the server still has your records, and signing out removes its own copy. If the server has moved or was restored, sign in there first under Server address.';
 
+/** Counts what leaving would lose, including changes that an earlier account left in storage. */
+export async function unsentWarning(sync: StudioSync): Promise<string | false> {
+  const { pendingCount, notSaved } = sync.status();
+  const { id } = sync.studio().user;
+  const leftOver = (await keysOfOtherAccounts(id)).filter((key) =>
+    key.includes('/queue/'),
+  );
+  const unsent = pendingCount + notSaved.length + leftOver.length;
+  return unsent > 0 && `${countOf(unsent, 'unsent change')} will be lost.`;
+}
+
 /** It promises that the server has everything only after a sync that worked. */
-function signOutQuestion(status: SyncStatus): Question {
-  const { pendingCount, notSaved, online, failing, signInEnded } = status;
-  const unsent = pendingCount + notSaved.length;
+async function signOutQuestion(sync: StudioSync): Promise<Question> {
+  const { online, failing, signInEnded } = sync.status();
+  const unsent = await unsentWarning(sync);
   const warnings = [
-    unsent > 0 &&
-      `${countOf(unsent, 'unsent change')} will be lost. Connect and sync first to keep everything.`,
+    unsent && `${unsent} Connect and sync first to keep everything.`,
     (!online || failing || signInEnded) && UNCONFIRMED,
   ].filter(Boolean);
   return {
@@ -35,9 +47,11 @@ export function useSignOut(): () => void {
   const attempt = useAttempt();
 
   async function signOut(): Promise<void> {
-    const agreed = await confirm(signOutQuestion(session.sync.status()));
+    const agreed = await confirm(await signOutQuestion(session.sync));
     if (!agreed) return;
     await queueSignOut(session);
+    const { id } = session.sync.studio().user;
+    await storage.remove(await keysOfOtherAccounts(id));
     await end();
   }
 

@@ -1,6 +1,6 @@
 import { formatInstant } from '@pbm/shared/helpers/dates/formatDate';
-import { CODE_MINUTES, type Device } from '@pbm/shared/model/requests/signIn';
-import { useState, type ReactNode } from 'react';
+import type { Device } from '@pbm/shared/model/requests/signIn';
+import type { ReactNode } from 'react';
 import { useAttempt } from '@/hooks/useAttempt';
 import { useConfirm } from '@/hooks/useConfirm';
 import { useServerAnswer } from '@/hooks/useServerAnswer';
@@ -8,9 +8,8 @@ import { useSession } from '@/hooks/useSession';
 import { LOCALE } from '@/platform/locale';
 import { View } from '@/platform/primitives';
 import { callApi } from '@/sync/callApi';
-import { Button } from '../ui/Button';
 import { IconButton } from '../ui/IconButton';
-import { Column, layout } from '../ui/layout';
+import { layout } from '../ui/layout';
 import { Sheet } from '../ui/Sheet';
 import { ThemedText } from '../ui/ThemedText';
 import { AwaitingServer } from './AwaitingServer';
@@ -26,29 +25,23 @@ export function DevicesSheet(): ReactNode {
     return items.sort((a, b) => Number(b.current) - Number(a.current));
   });
   const { answer: devices, askAgain } = asked;
-  const [spareCode, setSpareCode] = useState<string>();
   const attempt = useAttempt();
   const confirm = useConfirm();
 
-  async function signOut({ id, name }: Device): Promise<void> {
+  async function signOut({ id, name, alsoEnds }: Device): Promise<void> {
+    const others = devices?.filter((each) => alsoEnds.includes(each.id)) ?? [];
+    const along =
+      others.length > 0
+        ? `This also signs out what came in by its spare codes: ${others.map((each) => each.name).join(', ')}. Each`
+        : 'It';
     const agreed = await confirm({
       title: `Sign out ${name}?`,
-      message:
-        'It needs a new code before it can read or change anything on the server. The records that it already holds stay on it.',
+      message: `${along} needs a new code before it can read or change anything on the server. The records that it already holds stay on it.`,
       confirm: 'Sign out',
       destructive: true,
     });
     if (agreed)
       await callApi(transport, 'DELETE', `/devices/${id}`).finally(askAgain);
-  }
-
-  async function getSpareCode(): Promise<void> {
-    const { code } = await callApi<{ code: string }>(
-      transport,
-      'POST',
-      '/auth/spare-code',
-    );
-    setSpareCode(code);
   }
 
   return (
@@ -73,22 +66,6 @@ export function DevicesSheet(): ReactNode {
           )}
         </View>
       ))}
-      {spareCode ? (
-        <Column gap="sm">
-          <ThemedText variant="heading" selectable>
-            {spareCode}
-          </ThemedText>
-          <ThemedText variant="small" color="muted">
-            On the other device, choose “I have a code”. It works once, within{' '}
-            {CODE_MINUTES} minutes.
-          </ThemedText>
-        </Column>
-      ) : null}
-      <Button
-        label="Get a code for another device"
-        kind="plain"
-        onPress={() => attempt(getSpareCode)}
-      />
     </Sheet>
   );
 }

@@ -10,6 +10,7 @@ import { Banner } from '../ui/Banner';
 import type { IconName } from '../ui/Icon';
 import { layout } from '../ui/layout';
 import { Section } from '../ui/Section';
+import { CalendarFeedSheet } from './CalendarFeedSheet';
 import { describeLeads } from './leadTimes';
 import {
   LEAD_SETTINGS,
@@ -52,12 +53,18 @@ export function ReminderSettings({ user }: { user: User }): ReactNode {
           <Banner
             tone="muted"
             icon="phone-portrait-outline"
-            message="Reminders come on your phone, in the app. A browser does not show them."
+            message="A browser shows no reminders, but your calendar can remind you of shoots."
           />
         )}
       </View>
       {leadRow('reminderLeads', 'alarm-outline')}
       {leadRow('dueReminderLeads', 'hourglass-outline')}
+      <SettingRow
+        icon="calendar-outline"
+        title="Shoots in your calendar"
+        subtitle="Apple, Google or Outlook"
+        onPress={() => sheet.open(<CalendarFeedSheet />)}
+      />
     </Section>
   );
 }

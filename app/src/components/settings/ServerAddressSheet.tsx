@@ -14,7 +14,11 @@ export function ServerAddressSheet(): ReactNode {
         waiting changes stay on this device, and whatever the server lacks is
         sent to it.
       </ThemedText>
-      <SignInSteps serverUrl={serverUrl} email={sync.studio().user.email} />
+      <SignInSteps
+        isMoving
+        serverUrl={serverUrl}
+        email={sync.studio().user.email}
+      />
     </Sheet>
   );
 }

@@ -5,7 +5,6 @@ import type { ReactNode } from 'react';
 import { useSheet } from '@/hooks/useSheet';
 import { useStudio } from '@/hooks/useStudio';
 import { LOCALE } from '@/platform/locale';
-import { ExportSetting } from '../books/ExportSetting';
 import { ScrollScreen } from '../ui/ScrollScreen';
 import { Section } from '../ui/Section';
 import { AccountSettings } from './AccountSettings';
@@ -24,8 +23,14 @@ export function SettingsScreen(): ReactNode {
         <SettingRow
           icon="storefront-outline"
           title="Business details"
-          subtitle={user.businessName || 'Your name, address and how to pay'}
+          subtitle={user.businessName || 'Name, logo, address and terms'}
           onPress={() => router.push('/settings/business')}
+        />
+        <SettingRow
+          icon="card-outline"
+          title="How to pay"
+          subtitle="The link and QR code on your invoices"
+          onPress={() => router.push('/settings/pay')}
         />
         <SettingRow
           icon="pricetags-outline"
@@ -44,7 +49,6 @@ export function SettingsScreen(): ReactNode {
           onPress={() => sheet.open(<MoneySheet />)}
         />
         <NumbersSetting />
-        <ExportSetting />
       </Section>
       <Section title="Theme">
         <ThemeSwitch user={user} />

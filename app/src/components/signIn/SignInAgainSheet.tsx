@@ -10,8 +10,8 @@ export function SignInAgain(): ReactNode {
     <>
       <ThemedText color="muted" variant="small">
         Your sign-in has ended. Waiting changes stay on this device, and are
-        sent once you are back in. If the server has moved, give its new
-        address.
+        sent once you are back in. If the server has moved, give its new address
+        under Server address in Settings.
       </ThemedText>
       <SignInSteps serverUrl={serverUrl} email={sync.studio().user.email} />
     </>

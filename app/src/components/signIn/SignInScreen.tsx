@@ -1,16 +1,21 @@
+import { router, useLocalSearchParams } from 'expo-router';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useErrorBoundary } from 'react-error-boundary';
 import { deletedAccountAtom } from '@/atoms/session';
 import { useAtomNow } from '@/hooks/useAtomNow';
 import { readSignIn } from '@/hooks/useSessionControls';
-import { DEFAULT_SERVER } from '@/platform/defaultServer';
+import { DEFAULT_SERVER, IS_SERVED } from '@/platform/defaultServer';
 import { Banner } from '../ui/Banner';
+import { readInvitation } from './invitation';
+import { InvitationStep } from './InvitationStep';
 import { SignInSteps } from './SignInSteps';
 import { WelcomeFrame } from './WelcomeFrame';
 
 export function SignInScreen(): ReactNode {
   const [serverUrl, setServerUrl] = useState<string>();
   const deletedAccount = useAtomNow(deletedAccountAtom);
+  const { '#': fragment } = useLocalSearchParams<{ '#'?: string }>();
+  const invitation = IS_SERVED && readInvitation(fragment);
   const { showBoundary } = useErrorBoundary();
   useEffect(() => {
     readSignIn()
@@ -26,7 +31,14 @@ export function SignInScreen(): ReactNode {
           message={`The account of ${deletedAccount} was deleted, so its records have been removed from this device.`}
         />
       )}
-      {serverUrl !== undefined && (
+      {invitation && (
+        <InvitationStep
+          key={fragment}
+          invitation={invitation}
+          onDecline={() => router.replace('/sign-in')}
+        />
+      )}
+      {!invitation && serverUrl !== undefined && (
         <SignInSteps serverUrl={serverUrl} email="" />
       )}
     </WelcomeFrame>

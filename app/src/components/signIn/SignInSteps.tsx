@@ -12,9 +12,10 @@ import { EmailStep } from './EmailStep';
 interface Props {
   serverUrl: string;
   email: string;
+  isMoving?: boolean;
 }
 
-export function SignInSteps({ serverUrl, email }: Props): ReactNode {
+export function SignInSteps({ serverUrl, email, isMoving }: Props): ReactNode {
   const [request, setRequest] = useState<CodeRequest>();
   useEffect(() => {
     void recallRequest()
@@ -36,6 +37,6 @@ export function SignInSteps({ serverUrl, email }: Props): ReactNode {
       onBack={() => show({ ...request, delivery: null })}
     />
   ) : (
-    <EmailStep defaults={request} onSent={show} />
+    <EmailStep defaults={request} isMoving={isMoving} onSent={show} />
   );
 }

@@ -2,11 +2,11 @@ import type { ReactNode } from 'react';
 import { stageAtom } from '@/atoms/session';
 import { useAtomNow } from '@/hooks/useAtomNow';
 import { FirstSync } from '../sync/FirstSync';
-import { ConfirmCurrency } from './ConfirmCurrency';
+import { SetUpStudio } from './SetUpStudio';
 
 /** The steps between signing in and the studio. */
 export function WelcomeScreen(): ReactNode {
   const stage = useAtomNow(stageAtom);
   if (stage === 'firstSync') return <FirstSync />;
-  return stage === 'currency' ? <ConfirmCurrency /> : null;
+  return stage === 'currency' ? <SetUpStudio /> : null;
 }

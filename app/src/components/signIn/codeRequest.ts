@@ -21,7 +21,7 @@ export async function requestCode(
 
 export function whereToLook({ email, delivery }: CodeRequest): string {
   if (delivery === 'spare')
-    return `Enter a spare code for ${email}. A signed-in device gives one under Settings, Signed-in devices. So does the server's "code" command.`;
+    return `Enter a spare code for ${email}. A signed-in device gives one under Settings, Add a phone. So does the server's "code" command.`;
   return delivery === 'email'
     ? `If ${email} may sign in here, a six-digit code is on its way. It lasts ${CODE_MINUTES} minutes.`
     : `This server sends no e-mail. Look for the code for ${email} in the terminal where the server runs.`;

@@ -1,0 +1,1 @@
+export { HowToPayScreen as default } from '@/components/settings/HowToPayScreen';

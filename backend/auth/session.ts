@@ -1,6 +1,0 @@
-export {
-  hashToken,
-  randomToken,
-  openSignIn as openSession,
-  endSignIn as endSession,
-} from './signIns';

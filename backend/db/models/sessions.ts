@@ -1,1 +1,0 @@
-export { signIns as sessions } from './signIns';
