@@ -19,7 +19,7 @@ const sheetClosed = (field: string) =>
 
 test('a new account takes a customer from order to invoice, payment and note', async () => {
   await signIn('ines@example.com');
-  await tap('Confirm currency');
+  await tap('Open my studio');
   await tap('Customers', Platform.select({ ios: 'button', android: 'tab' }));
   await screen.findByText('No customers yet');
 

@@ -9,7 +9,7 @@ import {
 import { expect, test } from './support/test';
 
 test('a wrong server address is named beside its field', async ({
-  page,
+  app: page,
   backend,
   expectError,
 }) => {
@@ -17,7 +17,8 @@ test('a wrong server address is named beside its field', async ({
   await page.route('**/blog/**', (route) =>
     route.fulfill({ status: 404, body: '<h1>Not found</h1>' }),
   );
-  await page.goto('/app/');
+  await page.goto('/app/settings');
+  await tap(page, /^Server address/);
   const tryAt = async (path: string) => {
     await fill(page, {
       'Server address': backend.url + path,

@@ -54,7 +54,7 @@ test('lead times are changed in Settings, which says that reminders come on the 
   account,
 }) => {
   await openTab(app, 'Settings');
-  await expect(app.getByText(/^Reminders come on your phone/)).toBeVisible();
+  await expect(app.getByText(/^A browser shows no reminders/)).toBeVisible();
   await tap(app, /^Before an event 1 day before · 2 hours before/);
   await tap(app, 'Remove reminder 1');
   await tap(app, 'Add a reminder');
