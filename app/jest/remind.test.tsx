@@ -23,7 +23,7 @@ test('a reminder goes to the share sheet, and is logged unless the sheet is dism
 
   await screen.findByText('Last reminded today');
   expect(share.mock.calls[1][0].message).toContain(
-    '$700.00 is now due on invoice INV-2020-0001',
+    '$700.00 is overdue on invoice INV-2020-0001',
   );
   await waitFor(async () =>
     expect(

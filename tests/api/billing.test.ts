@@ -96,3 +96,73 @@ test('a sent document that is read and sent back whole keeps its paper', async (
     issued: { businessAddress: '' },
   });
 });
+
+test('a script books nothing, and its enquiry with a paid retainer still has the rest left to pay', async () => {
+  const { api } = world;
+  const order = await api.order({
+    lines: linesOf(3000),
+    discount: 300,
+    taxRate: 20,
+  });
+  await api.payment((await api.invoice(810, { orderId: order.id })).id, 972);
+  const left = { toInvoice: '2268.00', leftToPay: '2268.00' };
+  expect((await api.read('orders', order.id)).status).toBe('enquiry');
+  expect((await api.history(order.customerId)).totals).toMatchObject(left);
+  for (const query of ['', `?orderId=${order.id}`])
+    expect(
+      await api.ok('GET', `/customers/${order.customerId}/statement${query}`),
+    ).toMatchObject(left);
+});
+
+test('a document takes the saved terms for its kind, and its payer’s party from the name', async () => {
+  const { api } = world;
+  await api.ok('PATCH', '/me', {
+    invoiceTerms: 'Pay soon',
+    quotationTerms: 'Reply soon',
+  });
+  const { id: customerId, contacts } = await api.customer({
+    taxId: 'DE99',
+    contacts: [{ name: 'Dev Rao' }],
+  });
+  const { id: orderId } = await api.order({ customerId });
+  const quotation = await api.invoice(100, {
+    orderId,
+    kind: 'quotation',
+    reference: ' PO 77 ',
+  });
+  expect(quotation).toMatchObject({
+    terms: 'Reply soon',
+    billTo: { party: 'customer', taxId: 'DE99' },
+  });
+  const invoice = await api.invoice(100, {
+    orderId,
+    sourceQuotationId: quotation.id,
+    billTo: { name: 'dev rao' },
+  });
+  expect(invoice).toMatchObject({
+    terms: 'Pay soon',
+    reference: 'PO 77',
+    billTo: { party: contacts[0]?.id, taxId: null },
+  });
+  const billTo = { name: 'Dev Rao', party: 'father' };
+  expect(
+    await outcome(api.patch(`/documents/${invoice.id}`, { billTo })),
+  ).toMatch(/^400 invalid/);
+});
+
+test('only an invoice without an order is attached, and only to one of its customer’s', async () => {
+  const { api } = world;
+  const { id, orderId, customerId } = await api.invoice(900);
+  const own = await api.order({ customerId, lines: linesOf(3000) });
+  const attach = (to: string | null) =>
+    outcome(api.patch(`/documents/${id}`, { orderId: to }));
+  expect(await attach(own.id)).toContain('field_fixed');
+  expect(await attach(null)).toContain('field_fixed');
+
+  await api.ok('DELETE', `/orders/${orderId}`);
+  expect(await attach((await api.order()).id)).toMatch(/^400 invalid/);
+  await api.edit('documents', id, { orderId: own.id });
+  expect(await api.ok('GET', `/orders/${own.id}/billing`)).toMatchObject({
+    toInvoice: '2100.00',
+  });
+});

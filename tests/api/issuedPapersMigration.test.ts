@@ -30,7 +30,7 @@ test(
     for (const sql of MIGRATIONS.slice(2)) await db.exec(sql);
 
     const { rows } = await db.query(
-      'SELECT tax, issued, lines FROM documents ORDER BY number',
+      'SELECT tax, issued, "billTo", lines FROM documents ORDER BY number',
     );
     expect(rows).toMatchObject([
       {
@@ -40,9 +40,9 @@ test(
           businessAddress: '1 Old Street',
           taxId: 'GB1',
           taxName: 'Tax',
-          shoots: [],
-          part: null,
+          invoiceHeading: '',
         },
+        billTo: { name: 'Asha Rao', taxId: null, party: null },
         lines: [{ description: 'Day', contents: '' }],
       },
       { tax: 540_000, issued: null },

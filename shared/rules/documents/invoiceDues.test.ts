@@ -111,7 +111,10 @@ test('a quotation proposes instalments past its own date, and converting keeps t
     notes: 'Thank you',
     dueDate: '2027-04-24',
   });
-  expect(planned(invoice)).toEqual(planned(quotation));
+  expect(planned(invoice)).toEqual([
+    ['2027-03-15', 1080],
+    ['2027-04-10', 1260],
+  ]);
 });
 
 test('moving a shoot moves only the unpaid dates', async () => {

@@ -1,4 +1,4 @@
-import { later, type Day } from '../../helpers/dates/day';
+import type { Day } from '../../helpers/dates/day';
 import { formatDay } from '../../helpers/dates/formatDate';
 import { sumBy, type Milli } from '../../helpers/money/amount';
 import type { BillingDocument, Payment } from '../../model/records/types';
@@ -80,16 +80,6 @@ export function overdueOf(
   return missed[0]
     ? { amount: sumBy(missed, ({ left }) => left), since: missed[0].dueDate }
     : null;
-}
-
-/** What a paper asks to be paid: all that has fallen due, or else what falls due next. */
-export function amountAskedFor(
-  due: readonly [Day, Milli][],
-  today: Day,
-): Milli {
-  const [first = today] = due.map(([day]) => day).sort();
-  const until = later(first, today);
-  return sumBy(due, ([day, amount]) => (day <= until ? amount : 0));
 }
 
 /** A quotation gives no date for the rest. */

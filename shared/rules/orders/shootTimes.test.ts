@@ -1,9 +1,9 @@
 import { afterEach, expect, test, vi } from 'vitest';
 import { daysMoved } from '../documents/moveDueDates';
 import { firstShootDay } from './firstShoot';
-import { documentPaper } from '../../views/papers/documentPaper';
-import { TestStudio, TODAY } from '../../testing/TestStudio';
+import { TestStudio } from '../../testing/TestStudio';
 import { formatShoot } from './shootTimes';
+import { PaperReader } from '../../testing/PaperReader';
 
 afterEach(() => vi.unstubAllEnvs());
 
@@ -35,8 +35,7 @@ test('papers and payment dates take the shoot’s own day', async () => {
     ],
   });
   const invoice = await studio.sent(100);
-  const context = { user: studio.user, locale: 'en-GB', today: TODAY };
-  expect(documentPaper(context, invoice, []).html).toContain('12 Jun 2027');
+  expect(new PaperReader(studio).document(invoice)).toContain('12 Jun 2027');
   expect(firstShootDay(order)).toBe('2027-06-12');
   const evening = order.events.map((event) => ({
     ...event,

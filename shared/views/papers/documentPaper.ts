@@ -1,18 +1,13 @@
 import { shootDay } from '../../rules/orders/shootTimes';
-import { compareText, type Day } from '../../helpers/dates/day';
+import { compareText } from '../../helpers/dates/day';
 import { formatDay } from '../../helpers/dates/formatDate';
-import { lineTotal } from '../../rules/documents/documentTotal';
 import {
   asSent,
   documentStatusLabel,
   invoiceBalance,
   isLiveInvoice,
 } from '../../rules/documents/invoiceBalance';
-import {
-  amountAskedFor,
-  openDues,
-  overdueOf,
-} from '../../rules/documents/invoiceDues';
+import { overdueOf } from '../../rules/documents/invoiceDues';
 import { pricingSums } from '../../rules/documents/pricingSums';
 import {
   moneyFormatter,
@@ -31,12 +26,11 @@ import { instalmentsPanel } from './instalmentsPanel';
 import { orderPanel } from './orderPanel';
 import type { Paper, PaperContext } from './Paper';
 import type { Labelled } from './PaperContent';
-import { howToPay } from './paperWords';
-import { renderPaper } from './renderPaper';
 import { businessOn } from '../../rules/documents/letterhead';
 import { byStart } from '../../rules/orders/firstShoot';
 import type { CustomerFile } from '../../rules/standing/customerFigures';
-import type { StandingLine } from '../history/standingLines';
+import { lineTable } from './lineTable';
+import { paymentAskedFor } from './paymentAskedFor';
 
 const paymentSums = (
   rows: readonly Payment[],
@@ -56,22 +50,6 @@ const paymentSums = (
       // A credited refund shows as both, so that the column adds up.
       return credited ? [sum('refund'), sum('credit')] : [sum(name)];
     });
-
-/** With instalments, the client is asked only for what has fallen due, or else for the next one. */
-function askedFor(
-  document: BillingDocument,
-  rows: readonly Payment[],
-  today: Day,
-): StandingLine {
-  const dues = openDues(document, rows);
-  const next = dues[0]?.dueDate;
-  const amount = amountAskedFor(
-    dues.map(({ dueDate, left }) => [dueDate, left]),
-    today,
-  );
-  if (!next) return { label: 'Outstanding', amount };
-  return { label: next > today ? `Due ${formatDay(next)}` : 'Due now', amount };
-}
 
 function shootsFact(events: readonly OrderEvent[] = []): Labelled {
   const shoots = [...events]
@@ -108,9 +86,11 @@ export function documentPaper(
   const isVoid = status === 'void';
   const hasPlan = document.instalments.length > 0 && !isVoid;
   const overdue = overdueOf(document, rows, today) ? 'Overdue' : undefined;
-  const asked = askedFor(document, rows, today);
+  const pay = paymentAskedFor([document], rows, today);
+  const due = pay.by > today ? `Due ${formatDay(pay.by)}` : 'Due now';
 
-  return renderPaper(business, {
+  return {
+    business,
     kind: (isInvoice && business.invoiceHeading) || KIND_LABELS[kind],
     reference: numberLabel(document),
     stamp:
@@ -131,25 +111,12 @@ export function documentPaper(
       { label: 'As of', value: today > issueDate ? formatDay(today) : '' },
     ],
     headline: isInvoice
-      ? { label: asked.label, value: money(asked.amount) }
+      ? {
+          label: pay.amount > 0 ? due : 'Outstanding',
+          value: money(pay.amount),
+        }
       : { label: 'Quoted', value: money(document.total) },
-    table: {
-      columns: [
-        { heading: 'Description', style: 'text' },
-        { heading: 'Qty', style: 'figure' },
-        { heading: 'Price', style: 'figure' },
-        { heading: 'Amount', style: 'figure' },
-      ],
-      rows: document.lines.map((line) => ({
-        cells: [
-          line.description,
-          line.qty.toLocaleString(locale),
-          money(line.unitPrice),
-          money(lineTotal(line)),
-        ],
-        detail: line.contents,
-      })),
-    },
+    table: lineTable(context, document),
     sums: [
       ...asSums(
         pricingSums(
@@ -183,7 +150,8 @@ export function documentPaper(
           : '',
       },
       { label: 'Notes', value: document.notes },
-      howToPay(user, balance.outstanding),
     ],
-  });
+    pay,
+    terms: document.terms,
+  };
 }

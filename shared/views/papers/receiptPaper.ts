@@ -7,23 +7,19 @@ import {
   transferTotal,
 } from '../../rules/payments/moneyWords';
 import type { Transfer } from '../../rules/payments/transfers';
-import type { PaymentKind } from '../../model/records/kinds';
 import { numberLabel } from '../../model/records/labels';
 import type { BillingDocument, Payment } from '../../model/records/types';
 import { joinDetails } from '../../helpers/joinDetails';
 import type { Paper, PaperContext } from './Paper';
 import type { Labelled } from './PaperContent';
-import { howToPay } from './paperWords';
 import { receiptSums } from './receiptSums';
-import { renderPaper } from './renderPaper';
 import { asSums } from './asSums';
-import { amountAskedFor } from '../../rules/documents/invoiceDues';
 import { CUSTOMER, partyOf } from '../../rules/people/payers';
 import {
   invoicesPaidBy,
   transferPayer,
 } from '../../rules/people/transferPayer';
-import { standingOf } from '../../rules/standing/standing';
+import { paymentAskedFor } from './paymentAskedFor';
 
 type Words = Record<'kind' | 'recipient' | 'amount', string>;
 
@@ -33,21 +29,16 @@ const RECEIVED: Words = {
   amount: 'Received with thanks',
 };
 
-const WORDS: Record<PaymentKind | 'fromHeld', Words> = {
-  payment: RECEIVED,
-  tip: RECEIVED,
-  fromHeld: { ...RECEIVED, amount: 'Paid from held money' },
-  refund: {
-    kind: 'Refund receipt',
-    recipient: 'Refunded to',
-    amount: 'Amount refunded',
-  },
-  credit: {
-    kind: 'Credit note',
-    recipient: 'Credited to',
-    amount: 'Amount credited',
-  },
+const REFUNDED: Words = {
+  kind: 'Refund receipt',
+  recipient: 'Refunded to',
+  amount: 'Amount refunded',
 };
+
+function wordsFor({ kind, fromHeld }: Payment): Words {
+  if (fromHeld) return { ...RECEIVED, amount: 'Paid from held money' };
+  return kind === 'refund' ? REFUNDED : RECEIVED;
+}
 
 function partName(row: Payment, invoice?: BillingDocument): string {
   if (invoice) return `${rowName(row)}, invoice ${numberLabel(invoice)}`;
@@ -63,7 +54,7 @@ const invoiceFacts = (invoice: BillingDocument): Labelled[] => [
   },
 ];
 
-/** Proof of one transfer or credit, with its invoices as they stand today. */
+/** Proof of one transfer, with its invoices as they stand today. */
 export function receiptPaper(
   context: PaperContext,
   rows: Transfer,
@@ -72,7 +63,7 @@ export function receiptPaper(
   const { user, locale, today } = context;
   const money = moneyFormatter(user.currency, locale);
   const [first] = rows;
-  const words = WORDS[first.fromHeld ? 'fromHeld' : first.kind];
+  const words = wordsFor(first);
   const date = formatDay(first.date);
   const invoices = invoicesPaidBy(rows, file);
   const parts = rows.map((row) => ({
@@ -83,13 +74,10 @@ export function receiptPaper(
   const isSingle = invoice !== undefined && invoices.length === 1;
   const recipient = transferPayer(rows, file);
   const sums = asSums(receiptSums(rows, file, user), money);
-  const { due } = standingOf(
-    { ...file, orders: [], documents: invoices },
-    user,
-  );
   const withdrawn = invoices.filter(({ status }) => status === 'void');
 
-  return renderPaper(user, {
+  return {
+    business: user,
     kind: words.kind,
     reference: date,
     recipientLabel: words.recipient,
@@ -128,7 +116,7 @@ export function receiptPaper(
           )
           .join('\n'),
       },
-      howToPay(user, amountAskedFor(due, today)),
     ],
-  });
+    pay: paymentAskedFor(invoices, file.payments, today),
+  };
 }

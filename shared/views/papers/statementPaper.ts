@@ -7,21 +7,36 @@ import {
 } from '../history/customerStatement';
 import { sumBy, type Milli } from '../../helpers/money/amount';
 import { moneyFormatter } from '../../helpers/money/formatMoney';
-import type { Customer } from '../../model/records/types';
+import type {
+  BillingDocument,
+  Customer,
+  Order,
+} from '../../model/records/types';
 import type { Paper, PaperContext } from './Paper';
 import type { PaperRow } from './PaperContent';
-import { howToPay, titleForClient } from './paperWords';
-import { renderPaper } from './renderPaper';
 import { statementLines } from './statementLines';
 import { resultLine, standingByDate } from '../history/standingLines';
 import { asSums } from './asSums';
 import { billToOf } from '../../rules/people/payers';
+import { byIssue } from '../../rules/orders/orderBilling';
+import { recordsWithin } from '../../rules/standing/standing';
+import { paymentAskedFor } from './paymentAskedFor';
 
 function describePeriod({ from, to }: Period): string {
   if (from && to) return `${formatDay(from)} to ${formatDay(to)}`;
   if (from) return `From ${formatDay(from)}`;
   return to ? `Up to ${formatDay(to)}` : 'All time';
 }
+
+/** An order's title as its client last saw it on `documents`, since it may have been renamed in private. */
+const titleForClient = (
+  order: Order,
+  documents: readonly BillingDocument[],
+): string =>
+  documents
+    .filter(({ issued }) => issued)
+    .sort(byIssue)
+    .at(-1)?.orderTitle ?? order.title;
 
 /** `records` are the customer's. */
 export function statementPaper(
@@ -62,8 +77,11 @@ export function statementPaper(
   // A period that has ended is about its own balance, and says apart how things stand today.
   const hasEnded = scope.to !== undefined && scope.to < today;
   const order = records.orders.find(({ id }) => id === scope.orderId);
+  const { documents } = order ? recordsWithin(records, [order.id]) : records;
+  const asked = paymentAskedFor(documents, records.payments, today);
 
-  return renderPaper(user, {
+  return {
+    business: user,
     kind: 'Statement',
     reference: formatDay(today),
     recipientLabel: 'Prepared for',
@@ -71,7 +89,7 @@ export function statementPaper(
     facts: [
       {
         label: 'For',
-        value: order ? titleForClient(order, records.documents) : '',
+        value: order ? titleForClient(order, documents) : '',
       },
       { label: 'Period', value: describePeriod(scope) },
     ],
@@ -100,6 +118,13 @@ export function statementPaper(
         sums: asSums(standingByDate(standing, today), money),
       },
     ],
-    remarks: [howToPay(user, standing.leftToPay)],
-  });
+    remarks: [],
+    pay: {
+      number: asked.number,
+      amount:
+        asked.amount > 0
+          ? Math.max(0, asked.amount - standing.held)
+          : standing.leftToPay,
+    },
+  };
 }

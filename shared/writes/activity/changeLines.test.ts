@@ -2,9 +2,11 @@ import { beforeEach, describe, expect, test } from 'vitest';
 import { countDeletion } from '../merge/withWhatWasSeen';
 import { moveToHeld } from '../../rules/payments/heldEdits';
 import { oneLine, TestStudio } from '../../testing/TestStudio';
-import { EDIT_CONTEXT } from '../../testing/transferSteps';
-import { inOrder } from '../../views/history/inOrder';
+import { EDIT_CONTEXT, receive } from '../../testing/transferSteps';
+import { readableLines } from '../../views/history/readableLines';
 import { lineText } from '../../views/history/lineText';
+import { timelineOf } from '../../views/history/timeline';
+import { TIP } from '../../rules/payments/splitTransfer';
 
 let studio: TestStudio;
 beforeEach(() => {
@@ -13,7 +15,7 @@ beforeEach(() => {
 
 const reader = { locale: 'en-US', timeZone: 'America/New_York' };
 const texts = (customerId?: string | null) =>
-  inOrder(studio.rows('activity'))
+  readableLines(studio.rows('activity'))
     .filter(
       (line) => customerId === undefined || line.customerId === customerId,
     )
@@ -169,7 +171,7 @@ describe('deleting a customer', () => {
     const draft = numbered(await studio.draft(900), 'INV-2027-0001');
     numbered(await studio.sent(500, { kind: 'quotation' }), 'QUO-2027-0001');
     await studio.remove('documents', draft.id);
-    await studio.update('orders', String(draft.orderId), { status: 'booked' });
+    await studio.update('orders', String(draft.orderId), { lines: oneLine(5) });
     await studio.remove('customers', draft.customerId);
     expect(texts(null)).toEqual([
       'Invoice INV-2027-0001 deleted',
@@ -261,10 +263,58 @@ test('a payment that is partly moved to held does not read as a smaller payment'
   ]);
 });
 
-test('refreshing a part invoice tells of its new agreed total', async () => {
-  const order = await studio.order({ lines: oneLine(3000) });
+test('refreshing an invoice tells of its new details', async () => {
   const { id } = numbered(await studio.sent(900), 'INV-2027-0001');
-  await studio.update('orders', order.id, { discount: 300 });
+  await studio.settings({ taxId: 'GB1' });
   await studio.update('documents', id, { refreshedAt: '2027-03-16T00:00:00Z' });
-  expect(texts().at(-1)).toContain('agreed total from $3,000.00 to $2,700.00');
+  expect(texts().at(-1)).toContain('heading from “Wedding” to “Wedding, GB1”');
+});
+
+test('the rows of a transfer that one save changes read as one line, at the amount that was sent', async () => {
+  numbered(await studio.sent(1000), 'INV-2027-0001');
+  numbered(await studio.sent(800), 'INV-2027-0002');
+  await receive(studio, 1500);
+  await receive(
+    studio,
+    1400,
+    { stored: studio.rows('payments') },
+    { date: '2027-03-14' },
+  );
+  await studio.save(
+    studio
+      .rows('payments')
+      .map(({ id }) => ({ op: 'delete', resource: 'payments', id })),
+  );
+  expect(texts()).toEqual([
+    'Payment of $1,500.00 (15 Mar 2027, INV-2027-0001, INV-2027-0002) edited: date from 15 Mar 2027 to 14 Mar 2027; amount on INV-2027-0002 from $500.00 to $400.00',
+    'Payment of $1,400.00 (14 Mar 2027, INV-2027-0001, INV-2027-0002) deleted',
+  ]);
+});
+
+test('deleting one row of a transfer does not read as deleting the transfer', async () => {
+  numbered(await studio.sent(1000), 'INV-2027-0001');
+  await receive(studio, 1040, { excessTo: TIP });
+  await studio.remove('payments', studio.rows('payments')[1].id);
+  expect(texts()).toEqual([
+    'Payment of $1,040.00 (15 Mar 2027) edited: tip removed ($40.00)',
+  ]);
+});
+
+test('a customer’s timeline has an order’s booking and its end, and not the steps between', async () => {
+  const { id } = await studio.order();
+  for (const status of [
+    'booked',
+    'shot',
+    'editing',
+    'delivered',
+    'completed',
+    'cancelled',
+  ])
+    await studio.update('orders', id, { status });
+  expect(texts()).toHaveLength(6);
+  expect(
+    timelineOf([], studio.rows('activity')).map(
+      ({ record }) => record.differences[0].to,
+    ),
+  ).toEqual(['Booked', 'Completed', 'Cancelled']);
 });

@@ -16,6 +16,10 @@ const placeOf = ({ documentId, number, subject }: Subject): string =>
       ? 'tips'
       : 'held money';
 
+/** A part of a transfer can change while the amount that was sent does not. */
+const amountLabel = ({ transferId, documentId }: Payment): string =>
+  transferId && documentId ? 'amount on that invoice' : 'amount';
+
 // A save's writes are planned one by one, and all that ties them together is that they come in one moment.
 const SAME_SAVE_MS = 1000;
 
@@ -62,7 +66,7 @@ export async function paymentLines(
   const is = await rowSubject(source, after);
   const methods = [before, after].map(({ method }) => METHOD_LABELS[method]);
   const differences = [
-    ...differenceOf('amount', 'amount', [was.amount, is.amount]),
+    ...differenceOf(amountLabel(after), 'amount', [was.amount, is.amount]),
     ...differenceOf('moved', 'text', [was, is].map(placeOf)),
     ...differenceOf('kind', 'text', [before, after].map(rowName)),
     ...differenceOf('date', 'day', [was.date, is.date]),

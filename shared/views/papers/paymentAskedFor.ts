@@ -1,0 +1,29 @@
+import { later, type Day } from '../../helpers/dates/day';
+import { sumBy, type Milli } from '../../helpers/money/amount';
+import type { BillingDocument, Payment } from '../../model/records/types';
+import { openDues } from '../../rules/documents/invoiceDues';
+import { rowsByInvoice } from '../../rules/standing/customerFigures';
+
+/** What a paper asks to be paid on `invoices`: all that has fallen due, or else what falls due next. */
+export function paymentAskedFor(
+  invoices: readonly BillingDocument[],
+  payments: readonly Payment[],
+  today: Day,
+): { amount: Milli; number: string; by: Day } {
+  const rowsOf = rowsByInvoice(payments);
+  const dues = invoices.flatMap((invoice) =>
+    openDues(invoice, rowsOf.get(invoice.id) ?? []).map((due) => ({
+      ...due,
+      invoice,
+    })),
+  );
+  const [first = today] = dues.map(({ dueDate }) => dueDate).sort();
+  const by = later(first, today);
+  const asked = dues.filter(({ dueDate }) => dueDate <= by);
+  const numbers = new Set(asked.flatMap(({ invoice }) => invoice.number ?? []));
+  return {
+    amount: sumBy(asked, ({ left }) => left),
+    number: [...numbers].join(' '),
+    by,
+  };
+}
