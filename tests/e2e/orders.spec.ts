@@ -12,10 +12,10 @@ import {
   openCustomer,
   openRecord,
   openTab,
-  paper,
   shown,
   tap,
 } from './support/screens';
+import { sharePaper } from './support/sharePaper';
 import { expect, test } from './support/test';
 
 async function startOrder(page: Page, title: string, fromCatalogue: RegExp) {
@@ -141,8 +141,7 @@ test('check 6: sharing a draft opens its paper and marks it sent', async ({
   const invoice = await account.invoice(1000);
   await signIn(page);
   await openRecord(page, 'documents', invoice.id);
-  await tap(page, 'Share');
-  await expect(paper(page)).toContainText(`${invoice.number}`);
+  expect((await sharePaper(page)).text).toContain(`${invoice.number}`);
   await expect(shown(page, /^Sent$/)).toBeVisible();
   await expect
     .poll(async () => (await account.read('documents', invoice.id)).status)
