@@ -14,6 +14,7 @@ import { useSession } from '@/hooks/useSession';
 import { useSheet } from '@/hooks/useSheet';
 import type { Studio } from '@/sync/Studio';
 import { describeLinksEnd } from '../albums/describeLinksEnd';
+import { useQuotationActions } from '../documents/useQuotationActions';
 import { CANCEL_IS_FINAL, CancelOrderSheet } from './CancelOrderSheet';
 import { billingOf } from './orderRecords';
 
@@ -34,6 +35,7 @@ export function useOrderActions(order: Order, studio: Studio): OrderActions {
   const remove = useDelete();
   const goBack = useGoBack();
   const sheet = useSheet();
+  const { createDocument } = useQuotationActions(studio);
   const { outstanding } = billingOf(studio, order);
 
   const update = (body: PatchBody<'orders'>): Promise<void> =>
@@ -66,11 +68,7 @@ export function useOrderActions(order: Order, studio: Studio): OrderActions {
     edit: () => router.push({ pathname: '/orders/form', params: { id } }),
     setDelivered: (lineId, delivered) =>
       attempt(() => setDelivered(lineId, delivered)),
-    createDocument: (kind) =>
-      router.push({
-        pathname: '/documents/form',
-        params: { orderId: id, kind },
-      }),
+    createDocument: (kind) => createDocument(order, kind),
     cancel: () => attempt(cancel),
     remove: () =>
       remove({
