@@ -1,11 +1,10 @@
 import { toInstant } from '@pbm/shared/helpers/dates/day';
 import type { ShareLink } from '@pbm/shared/model/records/types';
-import { setStringAsync } from 'expo-clipboard';
 import type { ReactNode } from 'react';
 import { useAttempt } from '@/hooks/useAttempt';
 import { useConfirm } from '@/hooks/useConfirm';
+import { useCopy } from '@/hooks/useCopy';
 import { useSession } from '@/hooks/useSession';
-import { useToast } from '@/hooks/useToast';
 import { CAN_SHARE_LINKS, shareLink } from '@/platform/linkSharing';
 import { Button } from '../ui/Button';
 import { Row } from '../ui/layout';
@@ -19,14 +18,7 @@ export function LinkActions({ link, albumTitle }: Props): ReactNode {
   const { sync } = useSession();
   const attempt = useAttempt();
   const confirm = useConfirm();
-  const toast = useToast();
-
-  async function copy(): Promise<void> {
-    if (!(await setStringAsync(link.url))) {
-      throw new Error('Select the link and copy it by hand.');
-    }
-    toast({ message: 'Link copied' });
-  }
+  const copy = useCopy();
 
   async function revoke(): Promise<void> {
     const agreed = await confirm({
@@ -54,7 +46,7 @@ export function LinkActions({ link, albumTitle }: Props): ReactNode {
         kind="secondary"
         small
         grow
-        onPress={() => attempt(copy)}
+        onPress={() => copy('Link', link.url)}
       />
       {CAN_SHARE_LINKS && (
         <Button

@@ -5,15 +5,15 @@ import {
 } from 'expo-router/react-navigation';
 import type { ReactNode } from 'react';
 import { FormProvider, useFormState, type FieldValues } from 'react-hook-form';
-import { KeyboardAvoidingView, ScrollView } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native';
 import { DISCARD_QUESTION, useConfirm } from '@/hooks/useConfirm';
 import type { EditForm } from '@/hooks/useEditForm';
 import { useGoBack } from '@/hooks/useGoBack';
 import { useBackGuard } from '@/platform/useBackGuard';
-import { SPACE } from '@/theme/tokens';
 import { ActionBar } from '../ui/ActionBar';
-import { Column, layout } from '../ui/layout';
+import { layout } from '../ui/layout';
 import { ScreenHeader } from '../ui/ScreenHeader';
+import { FormBody, type FormBodyProps } from './FormBody';
 import { SubmitButton } from './SubmitButton';
 import { UnseenError } from './UnseenError';
 
@@ -41,7 +41,7 @@ function LeaveGuard({ isSaved }: { isSaved: () => boolean }): ReactNode {
 
 /** A form as a whole screen. It keeps clear of the keyboard, and asks before typed text is lost. */
 export function FormScreen<Typed extends FieldValues, Body>(
-  props: FormProps<Typed, Body>,
+  props: FormProps<Typed, Body> & FormBodyProps,
 ): ReactNode {
   const { title, form, submitLabel = 'Save', summary, children } = props;
   const headerHeight = useHeaderHeight();
@@ -54,14 +54,7 @@ export function FormScreen<Typed extends FieldValues, Body>(
         behavior="padding"
         keyboardVerticalOffset={headerHeight}
       >
-        <ScrollView keyboardShouldPersistTaps="handled">
-          <Column
-            padded
-            style={[layout.content, { paddingVertical: SPACE.md }]}
-          >
-            {children}
-          </Column>
-        </ScrollView>
+        <FormBody aside={props.aside}>{children}</FormBody>
         <ActionBar>
           {summary}
           <UnseenError />
