@@ -139,7 +139,7 @@ test('case 40: the overdue list leads with who and how much, and a reminder take
   await expectAccessible(page);
   await tap(dialog(page, 'Reminder'), 'Send by e-mail');
   await expect(shown(page, /reminded/)).toHaveText([
-    'Not reminded yet',
+    'Last reminded today',
     'Last reminded today',
   ]);
   const mail = new URL(
@@ -148,13 +148,16 @@ test('case 40: the overdue list leads with who and how much, and a reminder take
   expect(mail.pathname).toBe('asha@example.com');
   expect(mail.searchParams.get('body')).toMatch(
     new RegExp(
-      `\\$3,000\\.00 is now due on invoice ${invoice.number}.*further \\$2,500\\.00.*\r\nIBAN GB00 & ref #1\r\n`,
+      `\\$3,020\\.00 is overdue.*\\$3,000\\.00 on invoice ${invoice.number}.*further \\$2,500\\.00.*\r\nIBAN GB00 & ref #1\r\n`,
       's',
     ),
   );
   await expect
     .poll(() => activityOf(account, customerId))
-    .toEqual([`Reminder sent for $3,000.00 on ${invoice.number}`]);
+    .toEqual([
+      expect.stringContaining('Reminder sent for $20.00'),
+      `Reminder sent for $3,000.00 on ${invoice.number}`,
+    ]);
 });
 
 test('the filter finds what a row shows, and the tabs count what they name', async ({

@@ -126,6 +126,7 @@ test('one wedding reads the same in the header, the order and the statement, fro
     await share(page);
     await choose(page, 'Mark as accepted');
     await expect(shown(page, /^Accepted$/)).toBeVisible();
+    books.isBooked = true;
     await expectAgreement();
   });
 
@@ -136,17 +137,17 @@ test('one wedding reads the same in the header, the order and the statement, fro
     await expectAgreement();
   });
 
-  await test.step('four taps lead from the quotation to a shared retainer', async () => {
+  await test.step('sharing the retainer offers that money', async () => {
     await tap(page, /^QUO-2027-0001/);
-    await tap(page, 'Book and invoice');
+    await tap(page, 'Convert to invoice');
     await pick(page, 'Percentage');
     await tap(page, 'Save');
-    expect((await sharePaper(page)).text).toMatch(
-      /Agreed total \$3,600\.00.*Still to be invoiced \$2,520\.00/s,
+    await tap(page, 'Share');
+    const offer = dialog(page, 'Use held money first?');
+    expect((await sharePaper(offer, 'Use $1,080.00')).text).toMatch(
+      /Agreed total \$3,600\.00.*Left to pay \$2,520\.00/s,
     );
-    await tap(page, 'Use it');
     Object.assign(books, {
-      isBooked: true,
       invoiced: 1080,
       paid: 1080,
       held: 0,
@@ -177,6 +178,9 @@ test('one wedding reads the same in the header, the order and the statement, fro
     await tap(page, 'Someone else paid');
     await fill(page, { 'Paid by': 'Dev Rao' });
     await savePayment(page);
+    const { text } = await sharePaper(page, 'Share receipt');
+    expect(text).toContain('Dev Rao');
+    expect(text).not.toContain('Left to pay');
     books.paid += 1260;
     await expectAgreement();
   });
@@ -305,4 +309,47 @@ test('a paid invoice is voided into held money, which cancelling then bills as a
     .poll(async () => (await account.history(customerId)).totals)
     .toMatchObject({ billed: '400.00', paid: '400.00', held: '0.00' });
   expect((await account.read('orders', orderId)).status).toBe('cancelled');
+});
+
+test('a first invoice offers the quotation that differs, and completing counts held money', async ({
+  page,
+  account,
+  signIn,
+}) => {
+  const { id: orderId, customerId } = await account.order({
+    lines: [{ description: 'Full day', qty: 1, unitPrice: 3000 }],
+    taxRate: 20,
+  });
+  const { id } = await account.invoice(3000, {
+    kind: 'quotation',
+    orderId,
+    discount: 300,
+    dueDate: '2099-01-01',
+  });
+  await account.edit('documents', id, { status: 'sent' });
+  await account.ok('POST', '/payments', {
+    customerId,
+    amount: 500,
+    date: '2027-01-02',
+    method: 'cash',
+  });
+  await signIn(page);
+  await openRecord(page, 'orders', orderId);
+  await tap(page, 'Create invoice');
+  await tap(page, 'Convert the quotation');
+  await tap(page, 'Replace the price');
+  await pick(page, 'Percentage');
+  await tap(page, 'Save');
+  await expect(total(page, 'Outstanding')).toContainText('$972.00');
+
+  await tap(page, /^Wedding/);
+  await expect(total(page, 'Left to pay')).toContainText('$2,740.00');
+  for (const status of ['Shot', 'Editing', 'Delivered', 'Completed']) {
+    await tap(page, `Advance to ${status}`);
+  }
+  await expect(dialog(page, 'Complete this order?')).toContainText(
+    'You hold $500.00 of theirs, not yet used. With that, $2,740.00 is left to pay.',
+  );
+  await tap(page, 'Invoice it first');
+  await expect(figure(page, 'Total')).toContainText('$2,268.00');
 });

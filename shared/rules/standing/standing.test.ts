@@ -150,7 +150,7 @@ test('a receipt goes to who paid, and tells anyone but the customer only of the 
   for (const { id } of studio.rows('payments').slice(-2))
     await studio.update('payments', id, { paidBy: 'Aunt May' });
   expect(read.receipt()).toMatch(
-    /Received from Aunt May .*Wedding \$800\.00 .*Portraits \$200\.00/,
+    /Received from Aunt May .*Wedding .*\$800\.00 .*Portraits \$200\.00/,
   );
   expect(read.receipt()).not.toMatch(/Left to pay|to invoice|held/i);
 });

@@ -112,7 +112,13 @@ test.each(['customer', null])(
     });
     const order = await studio.order({ customerId: duplicate.id });
     (await late(360, { orderId: order.id })).billTo.party = party;
-    await studio.update('customers', duplicate.id, { mergedInto: customer.id });
+    await studio.write({
+      op: 'update',
+      resource: 'customers',
+      id: duplicate.id,
+      body: { mergedInto: customer.id },
+      seen: {},
+    });
     expect(reminders()).toMatchObject([
       { to: 'ada@example.com', payer: 'Ada Quinn' },
     ]);
