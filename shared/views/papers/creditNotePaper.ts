@@ -3,15 +3,14 @@ import { currencyDigits } from '../../helpers/money/currency';
 import { moneyFormatter } from '../../helpers/money/formatMoney';
 import { numberLabel } from '../../model/records/labels';
 import type { BillingDocument, Payment } from '../../model/records/types';
-import { amountAskedFor } from '../../rules/documents/invoiceDues';
 import { pricingSums } from '../../rules/documents/pricingSums';
 import { businessOn } from '../../rules/documents/letterhead';
 import { creditNoteLabel, creditTax } from '../../rules/payments/creditNotes';
 import { howItMoved, rowName } from '../../rules/payments/moneyWords';
 import type { CustomerFile } from '../../rules/standing/customerFigures';
-import { standingOf } from '../../rules/standing/standing';
 import { asSums } from './asSums';
 import type { Paper, PaperContext } from './Paper';
+import { paymentAskedFor } from './paymentAskedFor';
 import { receiptSums } from './receiptSums';
 
 /** The paper of a credit or a credited refund. It goes to its invoice's payer, under the business details of the day that it was made. */
@@ -28,10 +27,6 @@ export function creditNotePaper(
   const standing = asSums(
     receiptSums([{ ...row, paidBy: null }], file, user),
     money,
-  );
-  const { due } = standingOf(
-    { ...file, orders: [], documents: [invoice] },
-    user,
   );
   const price = {
     ...invoice,
@@ -77,7 +72,12 @@ export function creditNotePaper(
       ],
     },
     sums: asSums(
-      pricingSums(price, business.taxName, locale, business.taxId !== ''),
+      pricingSums(
+        price,
+        business.taxName,
+        locale,
+        Boolean(business.taxId || invoice.billTo.taxId),
+      ),
       money,
     ),
     panels:
@@ -93,6 +93,6 @@ export function creditNotePaper(
             : '',
       },
     ],
-    pay: { amount: amountAskedFor(due, today), number: numberLabel(invoice) },
+    pay: paymentAskedFor([invoice], file.payments, today),
   };
 }
