@@ -2,7 +2,7 @@ import { Refusal } from '@pbm/shared/helpers/errors/Refusal';
 import { LIMITS } from '@pbm/shared/helpers/limits';
 import express, { type RequestHandler } from 'express';
 import { isUtf8 } from 'node:buffer';
-import { limitPassedBy } from './limitPassedBy';
+import { refuseOversized } from './refuseOversized';
 
 const parserOf = (limit: number): RequestHandler =>
   express.json({
@@ -12,12 +12,9 @@ const parserOf = (limit: number): RequestHandler =>
     // Windows shells send their own code page, whose accents would be stored as U+FFFD.
     verify(_request, _response, bytes, charset) {
       if (charset !== 'utf-8' || !isUtf8(bytes)) throw new Error('Not UTF-8');
-      const detail = limitPassedBy(bytes);
+      const cause = refuseOversized(bytes);
       // The parser writes on whatever is thrown here, so the refusal travels as its cause.
-      if (detail)
-        throw new Error('Too large', {
-          cause: new Refusal('too_large', { detail }),
-        });
+      if (cause) throw new Error('Past a limit', { cause });
     },
   });
 

@@ -1,3 +1,4 @@
+import { Refusal } from '@pbm/shared/helpers/errors/Refusal';
 import { LIMITS } from '@pbm/shared/helpers/limits';
 
 const byteOf = (sign: string): number => sign.charCodeAt(0);
@@ -5,14 +6,14 @@ const [QUOTE, BACKSLASH, COMMA] = ['"', '\\', ','].map(byteOf);
 const [OPEN_LIST, OPEN_OBJECT] = ['[', '{'].map(byteOf);
 const [CLOSE_LIST, CLOSE_OBJECT] = [']', '}'].map(byteOf);
 
-const entries = (limit: number): string =>
-  `${limit.toLocaleString('en-US')} entries`;
+const tooMany = (limit: number, noun: string): Refusal =>
+  new Refusal('too_large', { detail: `${limit.toLocaleString('en-US')} ${noun}` });
 
 /**
- * The limit that a JSON text is past, if any. It runs before the text is parsed, since three bytes
+ * The refusal of a JSON text that is past a limit. It runs before the text is parsed, since three bytes
  * of a list can take a hundred in memory, and deep nesting overflows whatever walks it.
  */
-export function limitPassedBy(json: Buffer): string | undefined {
+export function refuseOversized(json: Buffer): Refusal | undefined {
   const outerCounts: number[] = [];
   let count = 0;
   let total = 0;
@@ -23,15 +24,15 @@ export function limitPassedBy(json: Buffer): string | undefined {
         if (json[at] === BACKSLASH) at++;
     } else if (byte === OPEN_LIST || byte === OPEN_OBJECT) {
       if (outerCounts.push(count) > LIMITS.bodyDepth)
-        return `${LIMITS.bodyDepth} levels of nesting`;
+        return new Refusal('invalid', { detail: `Nest the body at most ${LIMITS.bodyDepth} deep.` });
       count = 1;
       total++;
     } else if (byte === CLOSE_LIST || byte === CLOSE_OBJECT) {
       count = outerCounts.pop() ?? 0;
     } else if (byte === COMMA) {
       if (++count > LIMITS.listLength)
-        return `${entries(LIMITS.listLength)} in one list`;
-      if (++total > LIMITS.bodyEntries) return entries(LIMITS.bodyEntries);
+        return tooMany(LIMITS.listLength, 'entries in one list');
+      if (++total > LIMITS.bodyEntries) return tooMany(LIMITS.bodyEntries, 'entries');
     }
   }
   return undefined;
