@@ -5,6 +5,7 @@ import cors from 'cors';
 import express, { type Express, type Router } from 'express';
 import type { Mailer } from '../auth/Mailer';
 import { requireSignIn } from '../auth/requireSignIn';
+import { bankRoutes } from '../bank/bankRoutes';
 import { importRoutes } from '../imports/importRoutes';
 import { accountRoutes } from '../routes/accountRoutes';
 import { batchRoutes } from '../routes/batchRoutes';
@@ -65,6 +66,7 @@ export function createApp(
     requireDiskRoom(services),
     albums.ownerRouter,
     importRoutes(services),
+    bankRoutes(services),
     recoveryRoutes(services, albums),
     jsonBody,
     takeTurns(),
