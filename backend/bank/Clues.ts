@@ -1,13 +1,17 @@
 import { foldText } from '@pbm/shared/helpers/foldText';
 import { groupBy } from '@pbm/shared/helpers/groupBy';
-import type { BillingDocument, Customer, Payment } from '@pbm/shared/model/records/types';
+import type {
+  BillingDocument,
+  Customer,
+  Payment,
+} from '@pbm/shared/model/records/types';
 import { isLiveInvoice } from '@pbm/shared/rules/documents/invoiceBalance';
 import { NOT_NAMES } from './bankWords';
 
 export interface Ledger {
-  customers: Customer[];
-  documents: BillingDocument[];
-  payments: Payment[];
+  customers: readonly Customer[];
+  documents: readonly BillingDocument[];
+  payments: readonly Payment[];
 }
 
 interface Name {
@@ -17,30 +21,58 @@ interface Name {
 
 /** A number is looked for in up to this many words in a row, as in `inv 2027 0042`. */
 const NUMBER_WORDS = 5;
-const WRITTEN_OUT: Record<string, string> = { ä: 'ae', ö: 'oe', ü: 'ue', ø: 'oe', å: 'aa' };
+const WRITTEN_OUT: Record<string, string> = {
+  ä: 'ae',
+  ö: 'oe',
+  ü: 'ue',
+  ø: 'oe',
+  å: 'aa',
+};
 
-const wordsOf = (text: string): string[] => foldText(text).match(/[\p{L}\p{M}]+|\d+/gu) ?? [];
+const wordsOf = (text: string): string[] =>
+  foldText(text).match(/[\p{L}\p{M}]+|\d+/gu) ?? [];
 
 /** A name as a bank may write it: with Müller as MUELLER, and each of a couple who have a surname of their own. */
 function spellingsOf(name: string): string[][] {
   const lower = name.normalize().toLowerCase();
-  const spelt = lower.replace(/[äöüøå]/g, (letter) => WRITTEN_OUT[letter] ?? letter);
-  const telling = (text: string): string[] => wordsOf(text).filter((word) => !NOT_NAMES.has(word));
+  const spelt = lower.replace(
+    /[äöüøå]/g,
+    (letter) => WRITTEN_OUT[letter] ?? letter,
+  );
+  const telling = (text: string): string[] =>
+    wordsOf(text).filter((word) => !NOT_NAMES.has(word));
   return [...new Set([lower, spelt])].flatMap((text) => [
     telling(text),
-    ...text.split(/&|\+| and /).slice(0, -1).map(telling).filter(({ length }) => length > 1),
+    ...text
+      .split(/&|\+| and /)
+      .slice(0, -1)
+      .map(telling)
+      .filter(({ length }) => length > 1),
   ]);
 }
 
 function namesIn({ customers, documents, payments }: Ledger): Name[] {
   const all = [
     ...customers.flatMap(({ id, mergedInto, name, contacts }) =>
-      mergedInto ? [] : [{ name }, ...contacts].map((each) => ({ customerId: id, name: each.name })),
+      mergedInto
+        ? []
+        : [{ name }, ...contacts].map((each) => ({
+            customerId: id,
+            name: each.name,
+          })),
     ),
-    ...documents.map(({ customerId, billTo }) => ({ customerId, name: billTo.name })),
-    ...payments.map(({ customerId, paidBy }) => ({ customerId, name: paidBy ?? '' })),
+    ...documents.map(({ customerId, billTo }) => ({
+      customerId,
+      name: billTo.name,
+    })),
+    ...payments.map(({ customerId, paidBy }) => ({
+      customerId,
+      name: paidBy ?? '',
+    })),
   ];
-  const distinct = new Map(all.map((each) => [each.customerId + each.name, each]));
+  const distinct = new Map(
+    all.map((each) => [each.customerId + each.name, each]),
+  );
   return [...distinct.values()].flatMap(({ customerId, name }) =>
     spellingsOf(name).map((words) => ({ customerId, words })),
   );
@@ -53,7 +85,10 @@ export class Clues {
 
   constructor(ledger: Ledger) {
     this.byLastWord = groupBy(namesIn(ledger), ({ words }) => words.at(-1));
-    this.byNumber = groupBy(ledger.documents.filter(isLiveInvoice), ({ number }) => wordsOf(number ?? '').join(''));
+    this.byNumber = groupBy(
+      ledger.documents.filter(isLiveInvoice),
+      ({ number }) => wordsOf(number ?? '').join(''),
+    );
   }
 
   in(text: string): { named: string[]; invoices: BillingDocument[] } {
@@ -66,7 +101,8 @@ export class Clues {
         number += word;
         // Digits alone could be anything, such as a card's or a date's.
         for (const invoice of this.byNumber.get(number) ?? [])
-          if (/\D/.test(number) || named.includes(invoice.customerId)) invoices.add(invoice);
+          if (/\D/.test(number) || named.includes(invoice.customerId))
+            invoices.add(invoice);
       }
     }
     return { named, invoices: [...invoices] };
@@ -78,7 +114,10 @@ export class Clues {
       .flatMap((word) => this.byLastWord.get(word) ?? [])
       .filter(
         ({ words }) =>
-          words.length === 1 || words.slice(0, -1).some((word) => text.has(word) || text.has(word.charAt(0))),
+          words.length === 1 ||
+          words
+            .slice(0, -1)
+            .some((word) => text.has(word) || text.has(word.charAt(0))),
       );
     return [...new Set(names.map(({ customerId }) => customerId))];
   }

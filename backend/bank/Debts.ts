@@ -3,13 +3,19 @@ import { sumBy, type Milli } from '@pbm/shared/helpers/money/amount';
 import { completeRecord } from '@pbm/shared/model/fillFields';
 import type { BillingDocument, Payment } from '@pbm/shared/model/records/types';
 import type { Share } from '@pbm/shared/rules/payments/splitTransfer';
-import { unpaidInvoices, type OpenInvoice } from '@pbm/shared/rules/payments/unpaidInvoices';
+import {
+  unpaidInvoices,
+  type OpenInvoice,
+} from '@pbm/shared/rules/payments/unpaidInvoices';
 import { entryOf } from '../records/draft/entryOf';
 import type { Ledger } from './Clues';
 
 /** What a client is likely to send: an instalment, an invoice's rest, or their whole balance. */
 const likelyAmounts = (open: OpenInvoice[]): Milli[] => [
-  ...open.flatMap(({ dues, outstanding }) => [outstanding, ...dues.map(({ left }) => left)]),
+  ...open.flatMap(({ dues, outstanding }) => [
+    outstanding,
+    ...dues.map(({ left }) => left),
+  ]),
   sumBy(open, ({ outstanding }) => outstanding),
 ];
 
@@ -37,16 +43,20 @@ export class Debts {
 
   /** An imported amount paid has no date, so this money may be counted in it. */
   mayHaveCounted(customerId: string, amount: Milli): boolean {
-    return (this.payments.get(customerId) ?? []).some((row) => row.undated && row.amount >= amount);
+    return (this.payments.get(customerId) ?? []).some(
+      (row) => row.undated && row.amount >= amount,
+    );
   }
 
   lower(customerId: string, shares: Share[]): void {
     const rows = entryOf(this.payments, customerId, () => []);
     for (const { to, amount } of shares)
       rows.push(completeRecord('payments', { documentId: to, amount }));
-    for (const amount of likelyAmounts(this.of(customerId))) this.owing(amount).delete(customerId);
+    for (const amount of likelyAmounts(this.of(customerId)))
+      this.owing(amount).delete(customerId);
     const open = unpaidInvoices(this.documents.get(customerId) ?? [], rows);
     this.open.set(customerId, open);
-    for (const amount of likelyAmounts(open)) this.owing(amount).add(customerId);
+    for (const amount of likelyAmounts(open))
+      this.owing(amount).add(customerId);
   }
 }

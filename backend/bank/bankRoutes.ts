@@ -11,27 +11,50 @@ import type { Services } from '../Services';
 import { matchRows } from './matchRows';
 
 const statementFields = FILE_FIELDS.extend({
-  columns: jsonField(field.oneOf(BANK_MEANINGS).nullable(), '{"Paid": "moneyIn"}'),
+  columns: jsonField(
+    field.oneOf(BANK_MEANINGS).nullable(),
+    '{"Paid": "moneyIn"}',
+  ),
   moneyIn: field.shortText,
 }).partial();
 
 export const bankRoutes = (services: Services): Router =>
   Router().post('/bank-statements', async (request, response) => {
     const { id, currency } = ownerOf(request);
-    const { bytes, fields: choices } = await receiveFile(request, response, statementFields);
+    const { bytes, fields: choices } = await receiveFile(
+      request,
+      response,
+      statementFields,
+    );
     const read = await readApart('readStatement', { bytes, choices, currency });
     if ('options' in read) {
-      const question = new Refusal('choice_needed', { field: 'moneyIn', detail: 'Which of these is money in?' });
-      response.status(question.status).json({ error: question.toBody(), ...read });
+      const question = new Refusal('choice_needed', {
+        field: 'moneyIn',
+        detail: 'Which of these is money in?',
+      });
+      response
+        .status(question.status)
+        .json({ error: question.toBody(), ...read });
       return;
     }
-    const { user, all } = await readAccount(services, id, ['customers', 'documents', 'payments']);
+    const { user, all } = await readAccount(services, id, [
+      'customers',
+      'documents',
+      'payments',
+    ]);
     const received = await matchRows(read.received, {
       customers: all('customers'),
       documents: all('documents'),
       payments: all('payments'),
     });
     response.json(
-      present(user, { ...read, received }, { received: { row: 'count', amount: 'amount' }, skipped: { row: 'count' } }),
+      present(
+        user,
+        { ...read, received },
+        {
+          received: { row: 'count', amount: 'amount' },
+          skipped: { row: 'count' },
+        },
+      ),
     );
   });

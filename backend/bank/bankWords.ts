@@ -1,6 +1,7 @@
 // How banks head their columns and mark their rows, as `foldText` leaves them.
 
-export const BALANCE = /balance|saldo|solde|kontostand|zustatek|egyenleg|остаток|残高/;
+export const BALANCE =
+  /balance|saldo|solde|kontostand|zustatek|egyenleg|остаток|残高/;
 export const MONEY_IN =
   /credit|deposit|\bin\b(?! [a-z])|inflow|received|haben|gutschrift|eingang|\bbij\b|abono|ingreso|haber|entrat|uznani|wplyw|insattning|приход|入金/;
 export const MONEY_OUT =
@@ -17,5 +18,7 @@ export const NEVER_ARRIVED = /^(failed|declined|denied|reverted|cancell?ed)$/;
 
 /** They are in many names, and so tell none apart. */
 export const NOT_NAMES = new Set(
-  'and und et mr mrs ms miss mx dr prof herr frau mme the ltd limited llc llp plc inc co gmbh ag bv sarl pty pvt'.split(' '),
+  'and und et mr mrs ms miss mx dr prof herr frau mme the ltd limited llc llp plc inc co gmbh ag bv sarl pty pvt'.split(
+    ' ',
+  ),
 );

@@ -1,11 +1,19 @@
 import { invalid } from '@pbm/shared/helpers/errors/Refusal';
 import { foldText } from '@pbm/shared/helpers/foldText';
 import { isCurrency } from '@pbm/shared/helpers/money/currency';
-import type { BankColumns, BankMeaning } from '@pbm/shared/model/imports/BankStatement';
+import type {
+  BankColumns,
+  BankMeaning,
+} from '@pbm/shared/model/imports/BankStatement';
 import { isDate, readDay } from '../imports/read/dates';
 import { readNumber } from '../imports/read/numbers';
 import { quoted } from '../imports/read/problems';
-import { filledTexts, textOf, unreadableFile, type Row } from '../imports/read/Sheet';
+import {
+  filledTexts,
+  textOf,
+  unreadableFile,
+  type Row,
+} from '../imports/read/Sheet';
 import * as words from './bankWords';
 
 const SAMPLE_ROWS = 300;
@@ -38,9 +46,21 @@ function mostly(sample: string[], test: (text: string) => boolean): boolean {
 function meaningOf({ heading, sample }: Column): BankMeaning | null {
   const name = foldText(heading);
   const filled = sample.filter(Boolean).map(foldText);
-  if (filled.length === 0) return words.MONEY_IN.test(name) && !/creditor/.test(name) ? 'moneyIn' : null;
-  if (mostly(sample, isDay) || mostly(sample, (text) => /^\d\d?:\d\d/.test(text))) return null;
-  if (filled.every((text) => words.MARK_IN.test(text) || words.MARK_OUT.test(text))) return 'mark';
+  if (filled.length === 0)
+    return words.MONEY_IN.test(name) && !/creditor/.test(name)
+      ? 'moneyIn'
+      : null;
+  if (
+    mostly(sample, isDay) ||
+    mostly(sample, (text) => /^\d\d?:\d\d/.test(text))
+  )
+    return null;
+  if (
+    filled.every(
+      (text) => words.MARK_IN.test(text) || words.MARK_OUT.test(text),
+    )
+  )
+    return 'mark';
   if (filled.every((text) => isCurrency(text.toUpperCase())))
     return words.ASIDE.test(name) ? null : 'currency';
   if (!mostly(sample, isNumber)) return 'text';
@@ -55,13 +75,16 @@ function meaningOf({ heading, sample }: Column): BankMeaning | null {
 
 /** From row to row it moves by what another column holds, whichever way the file is sorted. */
 function isRunningBalance(column: Column, amounts: Column[]): boolean {
-  const valueAt = ({ sample }: Column, at: number): number => roughValue(sample[at] ?? '') ?? NaN;
+  const valueAt = ({ sample }: Column, at: number): number =>
+    roughValue(sample[at] ?? '') ?? NaN;
   const steps = column.sample.slice(1).filter((_, at) => {
     const step = Math.abs(valueAt(column, at + 1) - valueAt(column, at));
     return amounts.some(
       (other) =>
         other !== column &&
-        [at, at + 1].some((row) => Math.abs(Math.abs(valueAt(other, row)) - step) < 0.001),
+        [at, at + 1].some(
+          (row) => Math.abs(Math.abs(valueAt(other, row)) - step) < 0.001,
+        ),
     );
   });
   return steps.length > (column.sample.length - 1) / 2;
@@ -81,30 +104,42 @@ function settleAmounts(columns: Column[]): void {
     if (isRunningBalance(column, money())) column.meaning = 'balance';
   const [named] = [
     ...having('moneyIn').filter(({ sample }) => sample.some(Boolean)),
-    ...having('amount').filter(({ heading }) => words.AMOUNT.test(foldText(heading))),
+    ...having('amount').filter(({ heading }) =>
+      words.AMOUNT.test(foldText(heading)),
+    ),
   ];
   for (const column of having('amount', 'moneyIn')) {
-    const isIdle = column.meaning === 'moneyIn' && having('moneyOut').length === 0;
+    const isIdle =
+      column.meaning === 'moneyIn' && having('moneyOut').length === 0;
     if (named ? column !== named : isIdle) column.meaning = null;
   }
 }
 
 function headingsOf(row: Row | undefined, width: number): string[] {
   const texts = row ? filledTexts(row) : [];
-  const isHeading = texts.length > 1 && !texts.some((text) => isDay(text) || isNumber(text));
+  const isHeading =
+    texts.length > 1 && !texts.some((text) => isDay(text) || isNumber(text));
   const headings: string[] = [];
   for (let index = 0; index < width; index++) {
     const text = isHeading ? textOf(row?.cells[index]) : '';
-    headings.push(text && !headings.includes(text) ? text : `Column ${index + 1}`);
+    headings.push(
+      text && !headings.includes(text) ? text : `Column ${index + 1}`,
+    );
   }
   return headings;
 }
 
 /** A statement's table and what each column holds, from their contents as well as their headings. */
-export function findColumns(all: Row[], chosen: BankColumns = {}): { rows: Row[]; columns: Column[] } {
+export function findColumns(
+  all: Row[],
+  chosen: BankColumns = {},
+): { rows: Row[]; columns: Column[] } {
   const top = all.slice(0, SAMPLE_ROWS);
   const width = Math.max(...top.map(({ cells }) => cells.length));
-  if (width > MOST_COLUMNS) throw unreadableFile(`A statement can have at most ${MOST_COLUMNS} columns.`);
+  if (width > MOST_COLUMNS)
+    throw unreadableFile(
+      `A statement can have at most ${MOST_COLUMNS} columns.`,
+    );
   const datedBy = Array.from({ length: width }, (_, index) =>
     top.filter(
       ({ cells }) =>
@@ -115,27 +150,37 @@ export function findColumns(all: Row[], chosen: BankColumns = {}): { rows: Row[]
   const counts = datedBy.map(({ length }) => length);
   const dateIndex = counts.indexOf(Math.max(...counts));
   const dated = datedBy[dateIndex] ?? [];
-  if (!dated[0]) throw unreadableFile('This is not a bank statement: no row has a date and an amount.');
+  if (!dated[0])
+    throw unreadableFile(
+      'This is not a bank statement: no row has a date and an amount.',
+    );
 
   // Rows without a date, such as an opening balance, may stand between the headings and the first that has one.
   const above = top.slice(0, top.indexOf(dated[0]));
   const headingAt = above.findLastIndex(
     (row) => filledTexts(row).length > 1 && !filledTexts(row).some(isNumber),
   );
-  const columns = headingsOf(above[headingAt], width).map((heading, index): Column => {
-    const sample = dated.map(({ cells }) => textOf(cells[index]));
-    const column = { index, heading, sample, meaning: null };
-    return { ...column, meaning: index === dateIndex ? 'date' : meaningOf(column) };
-  });
+  const columns = headingsOf(above[headingAt], width).map(
+    (heading, index): Column => {
+      const sample = dated.map(({ cells }) => textOf(cells[index]));
+      const column = { index, heading, sample, meaning: null };
+      return {
+        ...column,
+        meaning: index === dateIndex ? 'date' : meaningOf(column),
+      };
+    },
+  );
   settleAmounts(columns);
 
   const kindOf = (meaning: BankMeaning | null): BankMeaning | null =>
     meaning === 'moneyIn' ? 'amount' : meaning;
   for (const [heading, meaning] of Object.entries(chosen)) {
     const column = columns.find((each) => each.heading === heading);
-    if (!column) throw invalid('columns', `This file has no column ${quoted(heading)}.`);
+    if (!column)
+      throw invalid('columns', `This file has no column ${quoted(heading)}.`);
     for (const other of columns)
-      if (meaning !== 'text' && kindOf(other.meaning) === kindOf(meaning)) other.meaning = null;
+      if (meaning !== 'text' && kindOf(other.meaning) === kindOf(meaning))
+        other.meaning = null;
     column.meaning = meaning;
   }
   return { rows: all.slice(headingAt + 1), columns };

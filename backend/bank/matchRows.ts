@@ -3,10 +3,18 @@ import { groupBy } from '@pbm/shared/helpers/groupBy';
 import { pacer } from '@pbm/shared/helpers/letOthersIn';
 import { LIMITS } from '@pbm/shared/helpers/limits';
 import { sumBy, type Milli } from '@pbm/shared/helpers/money/amount';
-import type { BankRow, MatchedRow, Suggestion } from '@pbm/shared/model/imports/BankStatement';
+import type {
+  BankRow,
+  MatchedRow,
+  Suggestion,
+} from '@pbm/shared/model/imports/BankStatement';
 import type { Payment } from '@pbm/shared/model/records/types';
 import { cashMoved } from '@pbm/shared/rules/payments/rowFigures';
-import { EARLIEST_DUE, splitTransfer, type Share } from '@pbm/shared/rules/payments/splitTransfer';
+import {
+  EARLIEST_DUE,
+  splitTransfer,
+  type Share,
+} from '@pbm/shared/rules/payments/splitTransfer';
 import { groupByTransfer } from '@pbm/shared/rules/payments/transfers';
 import { Clues, type Ledger } from './Clues';
 import { Debts } from './Debts';
@@ -23,31 +31,52 @@ const asReference = (text: string): string =>
     : text;
 
 /** Who a row points to, and any reason not to be sure. */
-function pointsTo(amount: Milli, { named, invoices }: Found, debts: Debts): { customerId?: string; doubt?: string } {
+function pointsTo(
+  amount: Milli,
+  { named, invoices }: Found,
+  debts: Debts,
+): { customerId?: string; doubt?: string } {
   const owing = debts.owing(amount);
   if (invoices[0]) {
     const { customerId } = invoices[0];
     const isAgreed =
       invoices.every((each) => each.customerId === customerId) &&
       (named.length === 0 || named.includes(customerId));
-    return { customerId, doubt: isAgreed ? undefined : 'It also names another customer' };
+    return {
+      customerId,
+      doubt: isAgreed ? undefined : 'It also names another customer',
+    };
   }
   if (!named[0]) {
     const [customerId] = owing.size === 1 ? owing : [];
     return { customerId, doubt: 'Only the amount matches' };
   }
   const customerId = named.find((id) => owing.has(id));
-  if (!customerId) return { customerId: named[0], doubt: 'Only the name matches' };
-  return { customerId, doubt: named.length > 1 ? 'The name also fits another customer' : undefined };
+  if (!customerId)
+    return { customerId: named[0], doubt: 'Only the name matches' };
+  return {
+    customerId,
+    doubt: named.length > 1 ? 'The name also fits another customer' : undefined,
+  };
 }
 
-function suggest(amount: Milli, found: Found, debts: Debts): (Suggestion & { shares: Share[] }) | undefined {
+function suggest(
+  amount: Milli,
+  found: Found,
+  debts: Debts,
+): (Suggestion & { shares: Share[] }) | undefined {
   const { customerId, doubt } = pointsTo(amount, found, debts);
   if (!customerId) return undefined;
   const open = debts.of(customerId);
-  const numbered = open.filter(({ invoice }) => found.invoices.includes(invoice));
-  const exact = open.find(({ outstanding, dues }) => outstanding === amount || dues.some(({ left }) => left === amount));
-  const fitsNumbered = amount <= sumBy(numbered, ({ outstanding }) => outstanding);
+  const numbered = open.filter(({ invoice }) =>
+    found.invoices.includes(invoice),
+  );
+  const exact = open.find(
+    ({ outstanding, dues }) =>
+      outstanding === amount || dues.some(({ left }) => left === amount),
+  );
+  const fitsNumbered =
+    amount <= sumBy(numbered, ({ outstanding }) => outstanding);
   const { shares, excess } = splitTransfer(amount, {
     to: numbered[0]?.invoice.id ?? exact?.invoice.id ?? EARLIEST_DUE,
     unpaid: fitsNumbered ? numbered : open,
@@ -57,28 +86,43 @@ function suggest(amount: Milli, found: Found, debts: Debts): (Suggestion & { sha
     doubt,
     excess > 0 && 'It is more than is outstanding',
     isByNumber && numbered.length === 0 && 'The invoice that it names is paid',
-    debts.mayHaveCounted(customerId, amount) && 'It may be part of an imported amount paid',
+    debts.mayHaveCounted(customerId, amount) &&
+      'It may be part of an imported amount paid',
   ].find(Boolean);
   return {
     customerId,
     shares,
     documentIds: shares.map(({ to }) => to),
     sure: !unsure,
-    why: unsure || (isByNumber ? 'It has the invoice’s number' : 'The name and the amount match'),
+    why:
+      unsure ||
+      (isByNumber
+        ? 'It has the invoice’s number'
+        : 'The name and the amount match'),
   };
 }
 
 /** For each row of money in, the payment that it is already, or whose it seems to be. It changes no record. */
-export async function matchRows(rows: BankRow[], ledger: Ledger): Promise<MatchedRow[]> {
+export async function matchRows(
+  rows: BankRow[],
+  ledger: Ledger,
+): Promise<MatchedRow[]> {
   const [clues, debts, pace] = [new Clues(ledger), new Debts(ledger), pacer()];
   const transfers = groupByTransfer(ledger.payments)
     .map((parts): Received => ({ ...parts[0], cash: sumBy(parts, cashMoved) }))
     .filter(({ cash, undated }) => cash > 0 && !undated);
-  const byText = groupBy(transfers, ({ date, reference }) => date + (reference ?? ''));
-  const byCustomer = groupBy(transfers, ({ customerId, cash }) => `${customerId} ${cash}`);
+  const byText = groupBy(
+    transfers,
+    ({ date, reference }) => date + (reference ?? ''),
+  );
+  const byCustomer = groupBy(
+    transfers,
+    ({ customerId, cash }) => `${customerId} ${cash}`,
+  );
   const answered = new Set<string>();
   function answer(row: MatchedRow, candidates: Received[] = []): boolean {
-    row.recordedAs ??= candidates.find(({ id }) => !answered.has(id))?.id ?? null;
+    row.recordedAs ??=
+      candidates.find(({ id }) => !answered.has(id))?.id ?? null;
     if (row.recordedAs) answered.add(row.recordedAs);
     return row.recordedAs !== null;
   }
@@ -88,12 +132,22 @@ export async function matchRows(rows: BankRow[], ledger: Ledger): Promise<Matche
     row.text,
   ]);
   for (const [row] of matched)
-    answer(row, byText.get(row.date + row.text)?.filter(({ cash }) => cash === row.amount));
+    answer(
+      row,
+      byText
+        .get(row.date + row.text)
+        ?.filter(({ cash }) => cash === row.amount),
+    );
   // Where a card fee was taken off, the payment that was saved from a row is the larger.
   for (const [row] of matched.filter(([, text]) => text))
-    answer(row, byText.get(row.date + row.text)?.filter(({ cash }) => cash > row.amount));
+    answer(
+      row,
+      byText.get(row.date + row.text)?.filter(({ cash }) => cash > row.amount),
+    );
 
-  const oldestFirst = [...matched].sort(([a], [b]) => compareText(a.date, b.date));
+  const oldestFirst = [...matched].sort(([a], [b]) =>
+    compareText(a.date, b.date),
+  );
   for (const [row, text] of oldestFirst) {
     await pace();
     if (row.recordedAs) continue;
@@ -105,7 +159,9 @@ export async function matchRows(rows: BankRow[], ledger: Ledger): Promise<Matche
       row,
       [suggestion.customerId, ...found.named]
         .flatMap((id) => byCustomer.get(`${id} ${row.amount}`) ?? [])
-        .filter(({ date }) => Math.abs(daysBetween(date, row.date)) <= DAYS_APART),
+        .filter(
+          ({ date }) => Math.abs(daysBetween(date, row.date)) <= DAYS_APART,
+        ),
     );
     if (isRecorded) continue;
     row.suggestion = suggestion;

@@ -7,7 +7,9 @@ const [OPEN_LIST, OPEN_OBJECT] = ['[', '{'].map(byteOf);
 const [CLOSE_LIST, CLOSE_OBJECT] = [']', '}'].map(byteOf);
 
 const tooMany = (limit: number, noun: string): Refusal =>
-  new Refusal('too_large', { detail: `${limit.toLocaleString('en-US')} ${noun}` });
+  new Refusal('too_large', {
+    detail: `${limit.toLocaleString('en-US')} ${noun}`,
+  });
 
 /**
  * The refusal of a JSON text that is past a limit. It runs before the text is parsed, since three bytes
@@ -24,7 +26,9 @@ export function refuseOversized(json: Buffer): Refusal | undefined {
         if (json[at] === BACKSLASH) at++;
     } else if (byte === OPEN_LIST || byte === OPEN_OBJECT) {
       if (outerCounts.push(count) > LIMITS.bodyDepth)
-        return new Refusal('invalid', { detail: `Nest the body at most ${LIMITS.bodyDepth} deep.` });
+        return new Refusal('invalid', {
+          detail: `Nest the body at most ${LIMITS.bodyDepth} deep.`,
+        });
       count = 1;
       total++;
     } else if (byte === CLOSE_LIST || byte === CLOSE_OBJECT) {
@@ -32,7 +36,8 @@ export function refuseOversized(json: Buffer): Refusal | undefined {
     } else if (byte === COMMA) {
       if (++count > LIMITS.listLength)
         return tooMany(LIMITS.listLength, 'entries in one list');
-      if (++total > LIMITS.bodyEntries) return tooMany(LIMITS.bodyEntries, 'entries');
+      if (++total > LIMITS.bodyEntries)
+        return tooMany(LIMITS.bodyEntries, 'entries');
     }
   }
   return undefined;

@@ -41,7 +41,9 @@ function unlimited(schema, path: string, gate = schema): string[] {
       return [def.in, def.out].flatMap((end) => unlimited(end, path, gate));
     case 'array':
       return [
-        ...unless(refusesUnread(gate, Array(LIMITS.listLength + 1).fill(Symbol()))),
+        ...unless(
+          refusesUnread(gate, Array(LIMITS.listLength + 1).fill(Symbol())),
+        ),
         ...unlimited(def.element, `${path}[]`),
       ];
     case 'record':
@@ -59,7 +61,10 @@ function unlimited(schema, path: string, gate = schema): string[] {
 test('the search for unlimited input finds each kind', () => {
   const open = z.object({
     text: z.string().optional(),
-    checkedLate: z.array(z.int()).refine((list) => list.length < 3).optional(),
+    checkedLate: z
+      .array(z.int())
+      .refine((list) => list.length < 3)
+      .optional(),
     map: z.record(z.string(), z.unknown()),
   });
   expect(unlimited(open, '')).toEqual(['.text', '.checkedLate', '.map']);

@@ -3,7 +3,16 @@ import type { Milli } from '../../helpers/money/amount';
 import type { FileChoices, SheetLayout } from './FileChoices';
 
 /** `amount` holds money in and out, which its signs or a `mark` tell apart. */
-export const BANK_MEANINGS = ['date', 'amount', 'moneyIn', 'moneyOut', 'mark', 'currency', 'balance', 'text'] as const;
+export const BANK_MEANINGS = [
+  'date',
+  'amount',
+  'moneyIn',
+  'moneyOut',
+  'mark',
+  'currency',
+  'balance',
+  'text',
+] as const;
 export type BankMeaning = (typeof BANK_MEANINGS)[number];
 
 /** By heading. Null is a column that is not used. */
