@@ -25,6 +25,7 @@ const SUBJECTS = [
   'shoot',
   'customer',
   'note',
+  'expense',
 ] as const;
 
 const byRules = { setBy: 'rules' } as const;
@@ -86,7 +87,7 @@ export const activity = {
     },
     /** A receipt's is its money row, a statement's its customer or order, and a shoot's its order. */
     recordId: { ...field.id, setBy: 'create' },
-    /** Null where the line only accounts for the number of a deleted customer's document. */
+    /** Null for an expense, and where the line only accounts for the number of a deleted customer's document. */
     customerId: {
       ...field.orNull(field.linkTo('customers', 'remove')),
       ...byRules,
@@ -97,7 +98,7 @@ export const activity = {
     formerDocumentId: idOrNull,
     /** The document's, or that of the money row's invoice. */
     number: { ...anyText, ...byRules },
-    /** An order's title, or a customer's name. */
+    /** An order's title, a customer's name, an expense's category or a credit note's number. */
     name: { ...anyText, ...byRules },
     /** A document's issue date, or a money row's date. */
     date: { ...field.orNull(field.day), ...byRules },

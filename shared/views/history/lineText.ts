@@ -58,7 +58,7 @@ function subjectText(line: ChangeLine, amount: string): string {
     case 'refund':
     case 'credit':
     case 'tip':
-      return `${KIND_LABELS[subject]} of ${amount} (${[day, number].filter(Boolean).join(', ')})`;
+      return `${KIND_LABELS[subject]} of ${amount} (${[name, day, number].filter(Boolean).join(', ')})`;
     case 'receipt':
       return `Receipt for ${amount} (${day})`;
     case 'statement':
@@ -68,6 +68,8 @@ function subjectText(line: ChangeLine, amount: string): string {
       return `Order “${name}”`;
     case 'customer':
       return `Customer “${name}”`;
+    case 'expense':
+      return `Expense of ${amount} (${day}, ${name})`;
     case 'note':
       return `Note of ${day}`;
   }

@@ -50,4 +50,6 @@ export const withoutCustomer = (line: ChangeLine): ChangeLine | null =>
     line.subject === 'order' &&
     line.differences.length > 0)
     ? { ...line, customerId: null, orderId: null, name: null, amount: null }
-    : null;
+    : line.subject === 'expense'
+      ? line
+      : null;
