@@ -1,20 +1,12 @@
 import { expect, test } from 'vitest';
 import { monthOfPayments } from '../support/monthOfPayments';
+import { sendStatement } from '../support/sendStatement';
 import { useBackend } from './useBackend';
 
 const world = useBackend();
 
-async function send(csv: string, fields = {}) {
-  const body = new FormData();
-  for (const [name, value] of Object.entries(fields))
-    body.append(name, String(value));
-  body.append('file', new Blob([csv]), 'statement.csv');
-  const { url, token } = world.api;
-  const headers = { Authorization: `Bearer ${token}` };
-  return (
-    await fetch(`${url}/bank-statements`, { method: 'POST', headers, body })
-  ).json();
-}
+const send = (csv: string, fields = {}) =>
+  sendStatement(world.api, csv, fields);
 
 const match = async (...rows: string[]) =>
   (await send(['Date,Text,Paid in', ...rows].join('\n'))).received;

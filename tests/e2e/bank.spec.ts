@@ -37,7 +37,7 @@ test('a month’s fourteen payments are recorded in at most twenty taps, and nev
   await expectAccessible(page);
   await page.getByRole('checkbox', { name: /PAYPAL/ }).click();
   await tap(page, /STRIPE/);
-  await dialog(page).getByText('Ida Nyström').click();
+  await dialog(page, 'Whose payment is it?').getByText('Ida Nyström').click();
   await fill(page, { Amount: '800' });
   await tap(page, 'Save payment');
   await button(page, /^Record 13 payments/).dblclick();
