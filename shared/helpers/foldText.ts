@@ -32,6 +32,29 @@ export const foldText = (text: string): string =>
         .replace(/[łøđðħıßæœþς]/g, (letter) => STROKED[letter] ?? letter)
     : text.toLowerCase();
 
+const SPELT_OUT: Record<string, string> = {
+  ä: 'ae',
+  ö: 'oe',
+  ü: 'ue',
+  ø: 'oe',
+  å: 'aa',
+};
+
+/** As someone writes it who lacks the letters: Mueller for Müller. */
+export const spellOut = (text: string): string =>
+  text
+    .normalize()
+    .replace(
+      /[äöüøå]/gi,
+      (letter) => SPELT_OUT[letter.toLowerCase()] ?? letter,
+    );
+
+/** Folded text to search in, which holds both muller and mueller for Müller. */
+export function searchableText(text: string): string {
+  const spelt = spellOut(text);
+  return foldText(spelt === text ? text : `${text} ${spelt}`);
+}
+
 /** The words that must each be found. A comma between digits is part of its number. */
 export function searchWords(query: string): string[] {
   const words = foldText(query).match(/(?:\d,(?=\d)|[^\s,&])+/g) ?? [];
@@ -41,6 +64,7 @@ export function searchWords(query: string): string[] {
 
 /** Matches folded text that holds every word of `query`, in any order. */
 export function wordMatcher(query: string): (folded: string) => boolean {
-  const words = searchWords(query);
-  return (folded) => words.every((word) => folded.includes(word));
+  const spellings = [...new Set([query, spellOut(query)])].map(searchWords);
+  return (folded) =>
+    spellings.some((words) => words.every((word) => folded.includes(word)));
 }

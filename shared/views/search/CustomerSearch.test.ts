@@ -16,6 +16,7 @@ beforeAll(async () => {
   const { id } = await studio.create('customers', {
     name: COUPLE,
     phone: '07911 123456',
+    taxId: 'GB 987 6543 21',
     notes: 'Prefers mornings. Golden retriever as ring bearer',
     contacts: [
       {
@@ -28,16 +29,22 @@ beforeAll(async () => {
     ],
   });
   await studio.order({
+    title: 'Sangeet in Köln',
     events: [
       { startsAt: '2027-06-01T12:00:00Z', location: 'Tithe Barn\nPetersfield' },
     ],
   });
-  const invoice = await studio.sent(900, { billTo: { name: 'Lotus Events' } });
+  const invoice = await studio.sent(900, {
+    billTo: { name: 'Lotus Events', taxId: 'DE811569869' },
+    reference: 'PO-7731',
+  });
   await studio.pay(invoice, 100, {
     reference: 'FPS 88/31-K',
     paidBy: 'Uncle Dev',
   });
   studio.read('documents', invoice.id).number = 'INV-2027-0042';
+  const credit = await studio.pay(invoice, 50, { kind: 'credit' });
+  studio.read('payments', credit.id).number = 'CN-2027-0003';
 
   await studio.create('customers', { name: ZOE, phone: '+44 20 7946 0958' });
   await studio.create('customers', {
@@ -47,6 +54,7 @@ beforeAll(async () => {
   });
   await studio.create('customers', {
     name: OFFICE,
+    contacts: [{ name: 'Joerg' }],
     phone: '(202) 555-0177 ext 12, mobile 202 555 0388',
   });
   await studio.create('customers', { name: AGENT, phone: '+1 415 555 0007' });
@@ -71,10 +79,13 @@ const names = (query: string) => find(query).map(({ name }) => name);
 test.each([
   ['zoe', ZOE],
   ['muller zoe', ZOE],
+  ['Mueller', ZOE],
+  ['Mu\u0308ller', ZOE],
+  ['Jörg', OFFICE],
   ['79460958', ZOE],
   ['020 7946', ZOE],
   ["lukasz o'neil", LUKASZ],
-])('case 14: %s finds %s', (query, name) => {
+])('%s finds %s', (query, name) => {
   expect(names(query)).toEqual([name]);
 });
 
@@ -128,12 +139,35 @@ test.each([
   ['INV20270042', 'Invoice: INV-2027-0042'],
   ['inv 2027 0042', 'Invoice: INV-2027-0042'],
   ['#0042', 'Invoice: INV-2027-0042'],
+  ['invoice 42', 'Invoice: INV-2027-0042'],
+  [' Invoice No. 42 ', 'Invoice: INV-2027-0042'],
+  ['inv #042', 'Invoice: INV-2027-0042'],
+  ['invoice 2027/42', 'Invoice: INV-2027-0042'],
+  ['invoice INV-2027-0042', 'Invoice: INV-2027-0042'],
+  ['credit note 3', 'Credit note: CN-2027-0003'],
+  ['cn20270003', 'Credit note: CN-2027-0003'],
+  ['sangeet koeln', 'Order: Sangeet in Köln'],
+  ['gb987654321', 'Tax number: GB 987 6543 21'],
+  ['DE 811 569 869', 'Tax number: DE811569869'],
+  ['po 7731', 'Reference: PO-7731'],
   ['fps8831k', 'Reference: FPS 88/31-K'],
   ['uncle dev', 'Paid by: Uncle Dev'],
   ['lotus', 'Billed to: Lotus Events'],
   ['arjun barn', 'Venue: Tithe Barn, Petersfield'],
 ])('%s finds the couple by: %s', (query, why) => {
   expect(find(query)).toEqual([{ name: COUPLE, why }]);
+});
+
+test.each([
+  'invoice 4',
+  'invoice 2',
+  'invoice 142',
+  'invoice 2026-42',
+  'quotation 42',
+  'invoice 3',
+  'joe bond',
+])('%s is near a match, and finds nobody', (query) => {
+  expect(names(query)).toEqual([]);
 });
 
 test('words from two different contacts or records find nobody', () => {

@@ -4,8 +4,15 @@ import {
   type PhoneNumber,
 } from '../../rules/people/phoneNumbers';
 import { joinDetails } from '../../helpers/joinDetails';
-import { foldText, searchWords } from '../../helpers/foldText';
+import {
+  foldText,
+  searchableText,
+  searchWords,
+  spellOut,
+} from '../../helpers/foldText';
+import type { Clue } from './recordClues';
 import { CLUE_BREAK, type PersonKey, type SearchKey } from './SearchKey';
+import { spokenNumber, type SpokenNumber } from './spokenNumber';
 
 /** A shorter text is in nearly everyone's records, and is not worth reading them for. */
 const RECORDS_FROM_LENGTH = 3;
@@ -14,6 +21,8 @@ const SEPARATOR = '[-/._ ]';
 
 interface Word {
   text: string;
+  /** Set where it has another spelling: mueller for a typed Müller. */
+  spelt: string | undefined;
   asNumber: ((number: PhoneNumber) => boolean) | null;
   /** Set for what may be a document's number or a reference. */
   asCode: RegExp | null;
@@ -27,16 +36,18 @@ function codePattern(word: string): RegExp | null {
   return isCode ? new RegExp([...code].join(`${SEPARATOR}?`)) : null;
 }
 
-const isInPerson = ({ text, asNumber }: Word, person: PersonKey): boolean =>
-  person.text.includes(text) ||
-  (asNumber !== null && person.numbers.some(asNumber));
+const isInText = ({ text, spelt }: Word, folded: string): boolean =>
+  folded.includes(text) || (spelt !== undefined && folded.includes(spelt));
+
+const isInPerson = (word: Word, person: PersonKey): boolean =>
+  isInText(word, person.text) ||
+  (word.asNumber !== null && person.numbers.some(word.asNumber));
 
 // These run for every customer at each keystroke, so they are plain loops that make no closures.
 
 function areInText(words: Word[], folded: string): boolean {
-  for (const { text, asCode } of words) {
-    if (!(asCode ? asCode.test(folded) : folded.includes(text))) return false;
-  }
+  for (const word of words)
+    if (!(word.asCode?.test(folded) ?? isInText(word, folded))) return false;
   return true;
 }
 
@@ -55,6 +66,7 @@ const areInOneClue = (words: Word[], clues: string): boolean =>
 export class CustomerSearch {
   private readonly words: Word[];
   private readonly asNumber: Word['asNumber'];
+  private readonly spoken: SpokenNumber | null;
   private readonly readsRecords: boolean;
   /** A word that any match must have just as it was typed. */
   private readonly plainWord: string | undefined;
@@ -63,22 +75,38 @@ export class CustomerSearch {
     const folded = foldText(query).trim();
     this.asNumber = numberMatcher(folded);
     this.readsRecords = folded.length >= RECORDS_FROM_LENGTH;
-    this.words = searchWords(query).map((text) => ({
+    this.spoken = spokenNumber(query);
+    const spelt = searchWords(spellOut(query));
+    this.words = searchWords(query).map((text, at) => ({
       text,
+      spelt: spelt[at] === text ? undefined : spelt[at],
       // The groups of one number count only together.
       asNumber: this.asNumber ? null : numberMatcher(text),
       asCode: codePattern(text),
     }));
-    this.plainWord = this.asNumber
-      ? undefined
-      : this.words.find(({ asNumber, asCode }) => !asNumber && !asCode)?.text;
+    this.plainWord =
+      this.asNumber || this.spoken
+        ? undefined
+        : this.words.find(
+            (word) => !word.asNumber && !word.asCode && !word.spelt,
+          )?.text;
   }
 
   /** `directly` is by the customer's own name, phone or e-mail. */
   finds(key: SearchKey): 'directly' | 'indirectly' | null {
     if (this.plainWord !== undefined && key.lacks(this.plainWord)) return null;
     if (this.fits(key.own, this.words)) return 'directly';
-    return this.findsIndirectly(key) ? 'indirectly' : null;
+    return this.spokenClue(key) || this.findsIndirectly(key)
+      ? 'indirectly'
+      : null;
+  }
+
+  private spokenClue(key: SearchKey): Clue | undefined {
+    const { spoken } = this;
+    if (!spoken || key.lacks(spoken.serial)) return undefined;
+    return key
+      .allClues()
+      .find(([label, text]) => label === spoken.label && spoken.fits(text));
   }
 
   /** By a contact, or by something in their records. */
@@ -109,11 +137,10 @@ export class CustomerSearch {
         this.detailBeyondName(contactKey, contact, words),
       );
     }
-    return key
-      .allClues()
-      .find(([, text]) => areInText(words, foldText(text)))
-      ?.join(': ')
-      .replace(/\s*\n\s*/g, ', ');
+    const clue =
+      this.spokenClue(key) ??
+      key.allClues().find(([, text]) => areInText(words, searchableText(text)));
+    return clue?.join(': ').replace(/\s*\n\s*/g, ', ');
   }
 
   private fits(person: PersonKey, words: Word[]): boolean {
@@ -135,7 +162,9 @@ export class CustomerSearch {
     { name, phone, email }: Person,
     words: Word[],
   ): string | undefined {
-    const beyond = words.filter(({ text }) => !foldText(name).includes(text));
+    const beyond = words.filter(
+      (word) => !isInText(word, searchableText(name)),
+    );
     const isPhone = [
       this.asNumber,
       ...beyond.map((each) => each.asNumber),

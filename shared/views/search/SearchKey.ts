@@ -2,23 +2,22 @@ import type { MoneyRecords } from '../../rules/standing/customerFigures';
 import type { Person } from '../../rules/people/findDuplicates';
 import { numbersIn, type PhoneNumber } from '../../rules/people/phoneNumbers';
 import type { Customer } from '../../model/records/types';
-import { foldText } from '../../helpers/foldText';
+import { searchableText } from '../../helpers/foldText';
 import { recordClues, type Clue } from './recordClues';
 
 /** Between two clues. It is a plain character, which `foldText` passes over quickly. */
 export const CLUE_BREAK = '|';
 
 const foldClues = (clues: Clue[]): string =>
-  foldText(
-    clues.map(([, text]) => text.replaceAll(CLUE_BREAK, ' ')).join(CLUE_BREAK),
-  );
+  clues
+    .map(([, text]) => searchableText(text).replaceAll(CLUE_BREAK, ' '))
+    .join(CLUE_BREAK);
 
-/** A sentence at a time, so that a row can quote the one that matched. */
-const pinnedClues = ({ notes }: Customer): Clue[] =>
-  notes
-    .split(/\n|\.\s/)
-    .filter(Boolean)
-    .map((text) => ['Pinned note', text]);
+/** The pinned note comes a sentence at a time, so that a row can quote the one that matched. */
+const ownClues = ({ taxId, notes }: Customer): Clue[] => [
+  ['Tax number', taxId ?? ''],
+  ...notes.split(/\n|\.\s/).map((text): Clue => ['Pinned note', text]),
+];
 
 /** A customer or a contact, prepared for searching. */
 export class PersonKey {
@@ -27,7 +26,7 @@ export class PersonKey {
   private read: PhoneNumber[] | undefined;
 
   constructor({ name, phone, email }: Person, role?: string | null) {
-    this.text = foldText(`${name} ${email ?? ''} ${role ?? ''}`);
+    this.text = searchableText(`${name} ${email ?? ''} ${role ?? ''}`);
     this.phone = phone;
   }
 
@@ -64,7 +63,7 @@ export class SearchKey {
   }
 
   allClues(): Clue[] {
-    return recordClues(this.records()).concat(pinnedClues(this.customer));
+    return recordClues(this.records()).concat(ownClues(this.customer));
   }
 
   /** Every clue in one folded text, which is much quicker to look through than a list. */
@@ -73,7 +72,7 @@ export class SearchKey {
       const people = [this.own, ...this.contacts].map(({ text }) => text);
       this.recordText ??= foldClues(recordClues(this.records()));
       const clues =
-        this.recordText + CLUE_BREAK + foldClues(pinnedClues(this.customer));
+        this.recordText + CLUE_BREAK + foldClues(ownClues(this.customer));
       this.whole = [...people, clues].join(CLUE_BREAK);
       this.cluesAt = this.whole.length - clues.length;
     }

@@ -10,7 +10,7 @@ import {
   numberLabel,
   ORDER_STATUS_LABELS,
 } from '@pbm/shared/model/records/labels';
-import { foldText } from '@pbm/shared/helpers/foldText';
+import { foldText, searchableText } from '@pbm/shared/helpers/foldText';
 import { joinDetails } from '@pbm/shared/helpers/joinDetails';
 import type { Studio } from '@/sync/Studio';
 import { documentBadges } from '../documents/documentBadges';
@@ -100,10 +100,11 @@ function contentsOf(
           KIND_LABELS[entry.kind],
           numberLabel(record),
           record.orderTitle,
+          record.reference,
           ...badges,
           ...descriptionsOf(record.lines),
         ],
-        codes: [record.number],
+        codes: [record.number, record.reference],
         amounts: [entry.amount],
       };
     }
@@ -122,6 +123,7 @@ function contentsOf(
         ],
         codes: [
           entry.record.reference,
+          entry.record.number,
           ...parts.map(({ document }) => document?.number),
         ],
         amounts: [entry, ...parts].map(({ amount }) => amount),
@@ -138,7 +140,7 @@ export function findableOf(entry: Listed, around: Surroundings): Findable {
       ? []
       : [formatDay(entry.date), formatMonth(entry.date)];
   return {
-    text: foldText(joinDetails(...words, ...dates)),
+    text: searchableText(joinDetails(...words, ...dates)),
     codes: foldText(joinDetails(...codes)),
     amounts,
   };
