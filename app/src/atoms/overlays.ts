@@ -4,8 +4,11 @@ import type { SyncStatus } from '@/sync/StudioSync';
 
 export interface Toast {
   message: string;
+  /** It belongs to the screen that it was offered on, and its toast goes with that. */
   action?: { label: string; onPress: () => void };
-  /** The toast goes as soon as this is false. */
+  /** A failure's message outlasts its screen, without the action. */
+  isFailure?: boolean;
+  /** For news of syncing, which belongs to no screen. The toast goes as soon as this is false. */
   holds?: (status: SyncStatus) => boolean;
 }
 

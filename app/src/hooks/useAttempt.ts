@@ -23,6 +23,7 @@ function attempt(
     if (error instanceof Refusal) return toast({ message: error.message });
     toast({
       message: describeFailure(error),
+      isFailure: true,
       action: { label: 'Retry', onPress: () => attempt(action, toast) },
     });
   });

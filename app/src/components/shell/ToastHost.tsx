@@ -1,12 +1,17 @@
+import { usePathname } from 'expo-router';
 import { useSetAtom } from 'jotai';
 import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import {
+  AccessibilityInfo,
+  KeyboardAvoidingView,
+  StyleSheet,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { toastAtom } from '@/atoms/overlays';
+import { toastAtom, type Toast } from '@/atoms/overlays';
 import { useAtomNow } from '@/hooks/useAtomNow';
 import { useTheme } from '@/hooks/useTheme';
 import { View } from '@/platform/primitives';
-import { RADIUS, SPACE } from '@/theme/tokens';
+import { DIALOG_WIDTH, RADIUS, SPACE } from '@/theme/tokens';
 import { IconButton } from '../ui/IconButton';
 import { layout } from '../ui/layout';
 import { Tappable } from '../ui/Tappable';
@@ -14,14 +19,22 @@ import { ThemedText } from '../ui/ThemedText';
 
 const SHOWN_MS = 4000;
 const SHOWN_WITH_ACTION_MS = 10_000;
-const HEADER_HEIGHT = 64;
+// Clears the tabs, a screen's pinned buttons and a sheet's last one.
+const ABOVE_BUTTONS = 72;
 
-/** Toasts show under the header, where neither the keyboard nor the pinned buttons are. */
+function afterItsScreen(toast: Toast | null): Toast | null {
+  if (!toast?.action || toast.holds) return toast;
+  return toast.isFailure ? { message: toast.message } : null;
+}
+
+/** Toasts show at the bottom, clear of the figures that lead a screen. */
 export function ToastHost(): ReactNode {
   const toast = useAtomNow(toastAtom);
   const setToast = useSetAtom(toastAtom);
   const { colors } = useTheme();
-  const { top } = useSafeAreaInsets();
+  const { bottom } = useSafeAreaInsets();
+  const pathname = usePathname();
+  useEffect(() => () => setToast(afterItsScreen), [pathname, setToast]);
 
   useEffect(() => {
     if (!toast) return;
@@ -36,14 +49,17 @@ export function ToastHost(): ReactNode {
 
   const { message, action } = toast;
   return (
-    <View style={[styles.host, { top: top + HEADER_HEIGHT }]}>
+    <KeyboardAvoidingView behavior="padding" style={styles.host}>
       <View
         role="status"
         style={[
           layout.row,
           layout.content,
           styles.toast,
-          { backgroundColor: colors.text },
+          {
+            backgroundColor: colors.text,
+            marginBottom: bottom + ABOVE_BUTTONS,
+          },
         ]}
       >
         <ThemedText variant="small" color="ground" style={styles.message}>
@@ -69,18 +85,25 @@ export function ToastHost(): ReactNode {
           onPress={() => setToast(null)}
         />
       </View>
-    </View>
+    </KeyboardAvoidingView>
   );
 }
 
 const styles = StyleSheet.create({
   host: {
     position: 'absolute',
+    top: 0,
+    bottom: 0,
+    justifyContent: 'flex-end',
     left: SPACE.sm,
     right: SPACE.sm,
     pointerEvents: 'box-none',
   },
-  toast: { paddingLeft: SPACE.md, borderRadius: RADIUS.control },
+  toast: {
+    maxWidth: DIALOG_WIDTH,
+    paddingLeft: SPACE.md,
+    borderRadius: RADIUS.control,
+  },
   message: { flex: 1, paddingVertical: SPACE.sm },
   action: { justifyContent: 'center', paddingHorizontal: SPACE.sm },
 });
