@@ -26,10 +26,10 @@ export function CalendarScreen(): ReactNode {
   const sheet = useSheet();
   const [picked, setPicked] = useState<Day | null>(null);
   const [hideCancelled, setHideCancelled] = useHideCancelled();
-  const day = picked ?? today;
+  const [turnedTo, turnTo] = useState<Day | null>(null);
 
   const orders = studio.all('orders');
-  const { from, to } = periodRange('month', day);
+  const { from, to } = periodRange('month', turnedTo ?? today);
   const shoots = useMemo(
     () =>
       eventsByDay(
@@ -40,35 +40,45 @@ export function CalendarScreen(): ReactNode {
       ),
     [orders, hideCancelled, from, to],
   );
-  const agenda = shoots.get(day) ?? [];
+  // An event of several days is under each of them.
+  const agenda = picked
+    ? (shoots.get(picked) ?? [])
+    : [...new Set([...shoots.values()].flat())];
 
-  function showMonth(of: Day, steps = 0): void {
-    const month = periodRange('month', of, steps);
-    setPicked(today >= month.from && today <= month.to ? null : month.from);
+  function showMonth(of: Day | null): void {
+    turnTo(of);
+    setPicked(null);
   }
 
   return (
     <>
       <ScreenHeader title="Calendar">
-        <Button label="Today" kind="plain" onPress={() => setPicked(null)} />
+        <Button label="Today" kind="plain" onPress={() => showMonth(null)} />
       </ScreenHeader>
       <RecordList
         data={agenda}
         keyExtractor={({ order, event }) => `${order.id} ${event.id}`}
         renderItem={({ item }) => (
-          <ShootRow {...item} studio={studio} day={day} />
+          <ShootRow {...item} studio={studio} day={picked ?? undefined} />
         )}
         ListHeaderComponent={
           <>
             <Stepper
-              title={formatMonth(day)}
+              title={formatMonth(from)}
               unit="month"
-              onStep={(steps) => showMonth(day, steps)}
+              onStep={(steps) =>
+                showMonth(periodRange('month', from, steps).from)
+              }
               onChoose={() =>
-                sheet.open(<MonthSheet shown={day} onPick={showMonth} />)
+                sheet.open(<MonthSheet shown={from} onPick={showMonth} />)
               }
             />
-            <MonthGrid selected={day} shoots={shoots} onSelect={setPicked} />
+            <MonthGrid
+              month={from}
+              selected={picked}
+              shoots={shoots}
+              onSelect={(day) => setPicked(day === picked ? null : day)}
+            />
             <View style={layout.padded}>
               <Checkbox
                 label="Hide cancelled orders"
@@ -77,10 +87,19 @@ export function CalendarScreen(): ReactNode {
               />
             </View>
             <Section
-              title={dayjs(day).format('dddd D MMMM')}
+              title={
+                picked
+                  ? dayjs(picked).format('dddd D MMMM')
+                  : `Events in ${dayjs(from).format('MMMM')}`
+              }
+              action={
+                picked
+                  ? { label: 'Whole month', onPress: () => setPicked(null) }
+                  : undefined
+              }
               empty={
                 agenda.length === 0 &&
-                'Nothing on this day. Events that you add to an order show here.'
+                `Nothing ${picked ? 'on this day' : 'in this month'}. Events that you add to an order show here.`
               }
             />
           </>

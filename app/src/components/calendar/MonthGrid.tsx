@@ -18,7 +18,9 @@ import { Tappable } from '../ui/Tappable';
 import { ThemedText } from '../ui/ThemedText';
 
 interface Props {
-  selected: Day;
+  /** Any day of it. */
+  month: Day;
+  selected: Day | null;
   shoots: ReadonlyMap<Day, readonly Shoot[]>;
   onSelect: (day: Day) => void;
 }
@@ -100,9 +102,9 @@ const Weekdays = (): ReactNode => (
   </View>
 );
 
-/** The selected day's month, with a dot for each event: hollow when its order is cancelled. */
+/** A month, with a dot for each event: hollow when its order is cancelled. */
 export function MonthGrid(props: Props): ReactNode {
-  const month = props.selected.slice(0, 7);
+  const month = props.month.slice(0, 7);
   return (
     <GridContext value={props}>
       <Calendar

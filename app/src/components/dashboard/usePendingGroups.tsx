@@ -85,7 +85,7 @@ export function usePendingGroups(studio: Studio): PendingGroup[] {
     )),
     group(
       'needsInvoicing',
-      'Needs invoicing',
+      'Still to invoice',
       pending.needsInvoicing,
       amountRow,
     ),
