@@ -28,11 +28,16 @@ interface RecordFormOptions<R extends Resource, Typed, Body> extends Pick<
   onSaved: (id: string) => void;
 }
 
+/** A form's body may name records that it links to and that must be made first, in the same save. */
+interface Needs {
+  needs?: Edit[];
+}
+
 /** A form that creates or edits one record. An edit sends only the fields that changed. */
 export function useRecordForm<
   R extends Resource,
   Typed extends FieldValues,
-  Body extends PatchBody<R>,
+  Body extends PatchBody<R> & Needs,
 >(options: RecordFormOptions<R, Typed, Body>): EditForm<Typed, Body> {
   const { resource, schema, defaults, origin, approve, onSaved } = options;
   const { sync } = useSession();
@@ -46,13 +51,14 @@ export function useRecordForm<
     if (approve && !(await approve(body, changed))) return false;
     const others = options.alsoSave ? await options.alsoSave(body) : [];
     if (!others) return false;
+    const { needs = [], ...fields } = options.id ? changed : body;
     const edit = options.id
-      ? { op: 'update', body: changed, opened }
+      ? { op: 'update', body: fields, opened }
       : sync.studio().get(resource, id)
-        ? { op: 'update', body }
-        : { op: 'create', body: { ...origin, ...body } };
+        ? { op: 'update', body: fields }
+        : { op: 'create', body: { ...origin, ...fields } };
     if (isCorrection || Object.keys(edit.body).length > 0) {
-      await sync.save({ ...edit, resource, id } as Edit, ...others);
+      await sync.save(...needs, { ...edit, resource, id } as Edit, ...others);
     }
     return true;
   }

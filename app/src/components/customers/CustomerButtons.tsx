@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
+import { MainActions } from '../ui/ActionBar';
 import { Button } from '../ui/Button';
 import { IconButton } from '../ui/IconButton';
-import { Row } from '../ui/layout';
-import type { useCustomerActions } from './useCustomerActions';
+import type { CustomerActions } from './useCustomerActions';
 
 interface Props {
-  actions: ReturnType<typeof useCustomerActions>;
+  actions: CustomerActions;
   owes: boolean;
   /** On the Notes tab, adding one takes the place of New order. */
   onNotes: boolean;
@@ -14,7 +14,7 @@ interface Props {
 /** What is done most. The small buttons share one line on the narrowest phone. */
 export function CustomerButtons({ actions, owes, onNotes }: Props): ReactNode {
   return (
-    <Row wrap>
+    <MainActions>
       {onNotes ? (
         <Button
           small
@@ -46,6 +46,6 @@ export function CustomerButtons({ actions, owes, onNotes }: Props): ReactNode {
         label="Record payment"
         onPress={actions.recordPayment}
       />
-    </Row>
+    </MainActions>
   );
 }

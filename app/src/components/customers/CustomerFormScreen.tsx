@@ -50,7 +50,7 @@ function CustomerForm({
   });
   return (
     <FormScreen title={id ? 'Edit customer' : 'New customer'} form={form}>
-      <PersonFields customers={others} offer={OPEN} />
+      <PersonFields autoFocus={!id} customers={others} offer={OPEN} />
       <TextField name="address" label="Address" multiline />
       <TextField
         name="notes"

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { use, type ReactNode } from 'react';
 import type { CustomerRow } from '@/sync/Studio';
 import { DeskContext } from '../shell/deskContext';
@@ -6,6 +5,7 @@ import { Amount } from '../ui/Amount';
 import { Avatar } from '../ui/Avatar';
 import { PENDING_BADGE } from '../ui/Badge';
 import { ListRow } from '../ui/ListRow';
+import { useOpenCustomer } from './customerListActions';
 
 export function CustomerListRow({
   row,
@@ -26,6 +26,7 @@ export function CustomerListRow({
   const { id, name, phone, email } = row.customer;
   const { outstanding, overdue } = row.totals;
   const desk = use(DeskContext);
+  const openCustomer = useOpenCustomer();
   return (
     <ListRow
       leading={<Avatar name={name} size={desk ? 32 : 40} />}
@@ -43,9 +44,7 @@ export function CustomerListRow({
           color={overdue > 0 ? 'danger' : outstanding > 0 ? 'text' : 'muted'}
         />
       }
-      onPress={() =>
-        desk ? desk.showCustomer(id) : router.push(`/customers/${id}`)
-      }
+      onPress={() => openCustomer(id)}
     />
   );
 }

@@ -1,39 +1,41 @@
+import type { CustomerTotals } from '@pbm/shared/views/history/customerTotals';
 import type { ReactNode } from 'react';
 import { useMoney } from '@/hooks/useMoney';
-import { useSheet } from '@/hooks/useSheet';
 import { useToday } from '@/hooks/useToday';
-import { useIsWide } from '@/platform/useIsWide';
-import type { Studio } from '@/sync/Studio';
 import { daysLate } from '../documents/documentBadges';
-import { HeldSheet } from '../payments/HeldSheet';
-import { PanelNote, TotalsPanel } from '../ui/TotalsPanel';
-import { customerPanelProps } from './customerPanelProps';
+import { PanelLine, PanelNote, TotalsPanel } from '../ui/TotalsPanel';
+import { resultOf } from './LeftToPaySheet';
 
 interface Props {
-  customerId: string;
-  studio: Studio;
+  totals: CustomerTotals;
+  onRemind?: () => void;
+  onBreakdown?: () => void;
 }
 
-export function CustomerPanel({ customerId, studio }: Props): ReactNode {
+/** Billed, paid and outstanding. Left to pay joins them only where it is another figure. */
+export function CustomerPanel({
+  totals,
+  onRemind,
+  onBreakdown,
+}: Props): ReactNode {
   const today = useToday();
-  const sheet = useSheet();
   const { format } = useMoney();
-  const isWide = useIsWide();
-  const totals = studio.totalsOf(customerId, today);
-  const { unsent, overdue, overdueSince } = totals;
-  const showHeld = (): void =>
-    sheet.open(<HeldSheet customerId={customerId} />);
-
+  const { outstanding, toInvoice, held, unsent, overdue, overdueSince } =
+    totals;
   return (
-    <TotalsPanel across={isWide} {...customerPanelProps(totals, showHeld)}>
+    <TotalsPanel label="Outstanding" value={outstanding} progress={totals}>
       {overdueSince && (
         <PanelNote
           urgent
           text={`${format(overdue)} overdue, the oldest for ${daysLate(overdueSince, today)}`}
+          action={onRemind && { label: 'Remind', onPress: onRemind }}
         />
       )}
       {unsent > 0 && (
         <PanelNote text={`Includes ${format(unsent)} in drafts`} />
+      )}
+      {toInvoice + held > 0 && (
+        <PanelLine {...resultOf(totals)} onPress={onBreakdown} />
       )}
     </TotalsPanel>
   );

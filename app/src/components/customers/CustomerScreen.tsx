@@ -10,7 +10,6 @@ import { useToday } from '@/hooks/useToday';
 import { useIsWide } from '@/platform/useIsWide';
 import type { Studio } from '@/sync/Studio';
 import { SPACE, WIDE_CONTENT_WIDTH } from '@/theme/tokens';
-import { ActionBar } from '../ui/ActionBar';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { IconButton } from '../ui/IconButton';
@@ -60,9 +59,6 @@ function CustomerHistory({
   const columns =
     isWide && tab === 'all' ? historyColumns(history, format) : null;
 
-  const buttons = (
-    <CustomerButtons actions={actions} owes={owes} onNotes={tab === 'notes'} />
-  );
   const header = (
     <Column padded gap="sm" style={isWide && { paddingVertical: SPACE.xs }}>
       <CustomerSummary customer={customer} studio={studio} />
@@ -132,7 +128,6 @@ function CustomerHistory({
             },
           ]}
         />
-        {isWide && buttons}
       </ScreenHeader>
       <TableContext value={columns}>
         <RecordList
@@ -174,7 +169,11 @@ function CustomerHistory({
           }
         />
       </TableContext>
-      {!isWide && <ActionBar>{buttons}</ActionBar>}
+      <CustomerButtons
+        actions={actions}
+        owes={owes}
+        onNotes={tab === 'notes'}
+      />
     </>
   );
 }

@@ -2,11 +2,15 @@ import type { Customer } from '@pbm/shared/model/records/types';
 import type { ReactNode } from 'react';
 import { useAttempt } from '@/hooks/useAttempt';
 import { useSession } from '@/hooks/useSession';
+import { useSheet } from '@/hooks/useSheet';
+import { useToday } from '@/hooks/useToday';
 import type { Studio } from '@/sync/Studio';
+import { RemindSheet } from '../activity/RemindSheet';
 import { ClashBanner } from '../sync/ClashBanner';
 import { Banner } from '../ui/Banner';
 import { ContactCard } from './ContactCard';
 import { CustomerPanel } from './CustomerPanel';
+import { LeftToPaySheet } from './LeftToPaySheet';
 
 /** Who this is, and what they owe. */
 export function CustomerSummary({
@@ -19,6 +23,8 @@ export function CustomerSummary({
   const { id } = customer;
   const { sync } = useSession();
   const attempt = useAttempt();
+  const sheet = useSheet();
+  const totals = studio.totalsOf(id, useToday());
   const restore = (): Promise<void> =>
     sync.save({
       op: 'update',
@@ -39,7 +45,11 @@ export function CustomerSummary({
       )}
       <ClashBanner id={id} studio={studio} />
       <ContactCard customer={customer} pending={studio.isPending(id)} />
-      <CustomerPanel customerId={id} studio={studio} />
+      <CustomerPanel
+        totals={totals}
+        onRemind={() => sheet.open(<RemindSheet customerId={id} />)}
+        onBreakdown={() => sheet.open(<LeftToPaySheet customerId={id} />)}
+      />
     </>
   );
 }

@@ -24,6 +24,7 @@ import {
   addCustomer,
   FILTER_LABELS,
   importFile,
+  useOpenCustomer,
   useShowFilter,
 } from './customerListActions';
 import { CustomerListRow } from './CustomerListRow';
@@ -51,9 +52,9 @@ export function CustomersScreen(): ReactNode {
   const rows = studio.customerRows(query);
   const notice = hiddenNotice(studio, query, rows.length === 0, format);
   const overdueOnly = filter === 'overdue';
-  const owed = sumBy(rows, ({ totals }) =>
-    overdueOnly ? totals.overdue : totals.outstanding,
-  );
+  const figure = overdueOnly ? 'overdue' : 'outstanding';
+  const owed = sumBy(rows, ({ totals }) => totals[figure]);
+  const openCustomer = useOpenCustomer();
 
   function exportBalances(): Promise<void> {
     return shareCsv(
@@ -80,9 +81,10 @@ export function CustomersScreen(): ReactNode {
       <Column padded gap="sm" style={layout.content}>
         <SearchBox
           label="Search customers"
-          placeholder="Name, phone, invoice, venue"
+          placeholder="Name, phone, invoice, order"
           value={typed}
           onChange={setTyped}
+          onEnter={() => rows[0] && openCustomer(rows[0].customer.id)}
         />
         <Segments
           label="Show"
@@ -131,8 +133,7 @@ export function CustomersScreen(): ReactNode {
               <ThemedText variant="small" color="muted" style={layout.fill}>
                 {joinDetails(
                   countOf(rows.length, 'customer'),
-                  owed > 0 &&
-                    `${format(owed)} ${overdueOnly ? 'overdue' : 'owed'}`,
+                  owed > 0 && `${format(owed)} ${figure}`,
                 )}
               </ThemedText>
               <Button

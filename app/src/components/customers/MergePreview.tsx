@@ -14,9 +14,8 @@ import type { Studio } from '@/sync/Studio';
 import { Button } from '../ui/Button';
 import { RadioRow } from '../ui/RadioRow';
 import { ThemedText } from '../ui/ThemedText';
-import { TotalsPanel } from '../ui/TotalsPanel';
 import { detailsOf } from './customerOptions';
-import { customerPanelProps } from './customerPanelProps';
+import { CustomerPanel } from './CustomerPanel';
 
 /** The two customers' totals together, the choice of which one stays, and the merge itself. */
 export function MergePreview({
@@ -61,7 +60,7 @@ export function MergePreview({
   return (
     <>
       <ThemedText strong>Together</ThemedText>
-      <TotalsPanel {...customerPanelProps(together)} />
+      <CustomerPanel totals={together} />
       <ThemedText strong>Whose name stays?</ThemedText>
       <View role="radiogroup" aria-label="Whose name stays?">
         {[customer, other].map((each) => (

@@ -71,7 +71,7 @@ function ChooseDuplicate({
           title="Merge with"
           options={others()}
           find={others}
-          empty="You have no other customer."
+          empty="No other customer fits."
           onPick={onChoose}
           onClose={() => setPicking(false)}
         />

@@ -64,7 +64,7 @@ export function NoCustomerRows({
     <EmptyState
       icon="search-outline"
       title="No customer matches"
-      message="Try part of a name, phone number, e-mail address, invoice number, payment reference or venue."
+      message="Try part of a name, phone number, e-mail address, order, venue, reference or tax number, or “invoice 57”."
     />
   );
 }

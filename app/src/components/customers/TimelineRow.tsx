@@ -133,8 +133,8 @@ export function TimelineRow({
           />
           {onAccount && (
             <Amount
-              value={Math.abs(balance)}
-              prefix={balance < 0 ? 'Paid ahead' : 'Balance'}
+              value={balance}
+              prefix="Balance"
               variant="caption"
               color="muted"
             />

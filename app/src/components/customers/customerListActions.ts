@@ -1,5 +1,7 @@
 import { router, useNavigation } from 'expo-router';
+import { use } from 'react';
 import type { CustomerQuery } from '@/sync/Studio';
+import { DeskContext } from '../shell/deskContext';
 
 export type Filter = NonNullable<CustomerQuery['filter']>;
 
@@ -14,6 +16,12 @@ export const FILTER_LABELS: Record<Filter, string> = {
 export function useShowFilter(): (filter: Filter) => void {
   const navigation = useNavigation<{ setParams(params: object): void }>();
   return (filter) => navigation.setParams({ filter });
+}
+
+export function useOpenCustomer(): (id: string) => void {
+  return (
+    use(DeskContext)?.showCustomer ?? ((id) => router.push(`/customers/${id}`))
+  );
 }
 
 export const addCustomer = (): void => router.push('/customers/form');

@@ -5,7 +5,7 @@ import { IconButton } from '../ui/IconButton';
 import { layout, Row } from '../ui/layout';
 import { ThemedText } from '../ui/ThemedText';
 
-const PER_PAGE = 20;
+export const PER_PAGE = 20;
 const SCREENFUL = 4;
 
 const pageOf = (index: number): number =>

@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 import { FormProvider, useFormState, type FieldValues } from 'react-hook-form';
-import { useIsWide } from '@/platform/useIsWide';
 import { Sheet } from '../ui/Sheet';
-import { EnterContext } from './enterContext';
+import { FormKeys } from './FormKeys';
 import type { FormProps } from './FormScreen';
 import { SubmitButton } from './SubmitButton';
 
@@ -12,11 +11,10 @@ export function FormSheet<Typed extends FieldValues, Body>(
 ): ReactNode {
   const { title, form, submitLabel = 'Save', summary, after, children } = props;
   const { isDirty } = useFormState({ control: form.methods.control });
-  const onEnter = useIsWide() ? () => form.submit() : undefined;
   return (
     <FormProvider {...form.methods}>
       <Sheet title={title} dirty={isDirty}>
-        <EnterContext value={onEnter}>{children}</EnterContext>
+        <FormKeys onSubmit={form.submit}>{children}</FormKeys>
         {summary}
         <SubmitButton label={submitLabel} onPress={form.submit} />
         {after}

@@ -15,6 +15,7 @@ interface Props extends FieldProps {
   everyOption?: () => readonly PickerOption[];
   empty?: string;
   find?: (search: string) => readonly PickerOption[];
+  onOpen?: () => void;
   onPicked?: (value: string) => void;
 }
 
@@ -24,6 +25,7 @@ export function PickerField({
   everyOption,
   empty,
   find,
+  onOpen,
   onPicked,
   ...frame
 }: Props): ReactNode {
@@ -39,7 +41,10 @@ export function PickerField({
     <FieldFrame {...frame} error={fieldState.error?.message}>
       <Tappable
         aria-label={`${frame.label}: ${text}`}
-        onPress={() => setOpen(true)}
+        onPress={() => {
+          setOpen(true);
+          onOpen?.();
+        }}
         style={[box, layout.row, { paddingVertical: SPACE.sm }]}
       >
         <ThemedText color={chosen ? 'text' : 'muted'} style={layout.fill}>

@@ -5,7 +5,6 @@ import { useTheme } from '@/hooks/useTheme';
 import { SheetTextInput } from '@/platform/SheetTextInput';
 import { SPACE } from '@/theme/tokens';
 import { InSheetContext } from '../ui/Sheet';
-import { EnterContext } from './enterContext';
 import { FieldFrame, type FieldProps } from './FieldFrame';
 import { useInputStyle } from './useInputStyle';
 import { useTextValue } from './useTextValue';
@@ -44,7 +43,6 @@ export function TextField({
   const { box, text } = useInputStyle(error !== undefined);
   const { colors } = useTheme();
   const Input = use(InSheetContext) ? SheetTextInput : TextInput;
-  const onEnter = use(EnterContext);
 
   function leave(): void {
     if (!tidy || value.trim() === '') return;
@@ -62,8 +60,6 @@ export function TextField({
         value={value}
         placeholderTextColor={colors.muted}
         onBlur={leave}
-        onSubmitEditing={onEnter}
-        blurOnSubmit={onEnter ? false : undefined}
         onChangeText={(typed) => {
           if (error) clearErrors(name);
           onChange(typed);

@@ -5,7 +5,12 @@ import {
   shootDay,
   type ShootSpan,
 } from '@pbm/shared/rules/orders/shootTimes';
-import { addDays, daysBetween, type Day } from '@pbm/shared/helpers/dates/day';
+import {
+  addDays,
+  daysBetween,
+  toInstant,
+  type Day,
+} from '@pbm/shared/helpers/dates/day';
 import { countOf } from '@pbm/shared/helpers/countOf';
 import type { ReactNode } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
@@ -15,7 +20,6 @@ import { thisReader } from '@/platform/calendar';
 import { DateField } from '../forms/DateField';
 import { FieldRow } from '../forms/FieldFrame';
 import { Banner } from '../ui/Banner';
-import { TimeZoneField } from './TimeZoneField';
 import { typedTimes, type TypedEvent } from './typedEvents';
 
 interface Values {
@@ -65,29 +69,30 @@ function OverlapNotice({
   );
 }
 
-/** When one event of the surrounding order form starts and ends. */
-export function EventTimes({ index, orderId }: Props): ReactNode {
+const momentOf = (time: string): number => Date.parse(`2001-01-15T${time}Z`);
+
+const useSpan = (index: number): ShootSpan | undefined =>
+  typedTimes.safeParse(useWatch({ name: `events.${index}` })).data;
+
+/** When one event of the surrounding order form starts. */
+export function EventStart({ index, orderId }: Props): ReactNode {
   const path = `events.${index}` as const;
   const { getValues, setValue } = useFormContext<Values>();
-  const [startDay, startsAt, endDay, endsAt, timeZone] = useWatch({
-    name: ['startDay', 'startsAt', 'endDay', 'endsAt', 'timeZone'].map(
-      (field) => `${path}.${field}`,
-    ),
-  }) as string[];
-  const span = typedTimes.safeParse({
-    startDay,
-    startsAt,
-    endDay,
-    endsAt,
-    timeZone,
-  }).data;
+  const span = useSpan(index);
   const painted = useAfterPaint();
 
-  // An event of several days keeps its length when it moves to another day.
-  function moveEnd(from: Day, to: Day): void {
+  // An event keeps its length when it moves to another day or time.
+  function moveEndDay(from: Day, to: Day): void {
     const last = getValues(`${path}.endDay`);
     if (from && to && last)
       setValue(`${path}.endDay`, addDays(last, daysBetween(from, to)));
+  }
+
+  function moveEndTime(from: string, to: string): void {
+    const { endsAt, endDay } = getValues(path);
+    if (!from || !to || !endsAt || endDay) return;
+    const moved = toInstant(momentOf(endsAt) + momentOf(to) - momentOf(from));
+    setValue(`${path}.endsAt`, moved.slice(11, 16));
   }
 
   return (
@@ -96,36 +101,44 @@ export function EventTimes({ index, orderId }: Props): ReactNode {
         <DateField
           name={`${path}.startDay`}
           label="Date"
-          onMoved={moveEnd}
+          onMoved={moveEndDay}
           basis={160}
         />
         <DateField
           name={`${path}.startsAt`}
           label="Start time"
+          onMoved={moveEndTime}
           mode="time"
           basis={130}
         />
       </FieldRow>
-      <FieldRow>
-        <DateField
-          name={`${path}.endsAt`}
-          label="End time"
-          hint={span && describeLength(span)}
-          mode="time"
-          optional
-          basis={180}
-        />
-        {endsAt !== '' && (
-          <DateField
-            name={`${path}.endDay`}
-            label="End date, if a later day"
-            optional
-            basis={200}
-          />
-        )}
-      </FieldRow>
       {painted && span && <OverlapNotice span={span} orderId={orderId} />}
-      <TimeZoneField name={`${path}.timeZone`} />
     </>
+  );
+}
+
+export function EventEnd({ index }: Pick<Props, 'index'>): ReactNode {
+  const path = `events.${index}` as const;
+  const span = useSpan(index);
+  const hasEnd = useWatch({ name: `${path}.endsAt` }) !== '';
+  return (
+    <FieldRow>
+      <DateField
+        name={`${path}.endsAt`}
+        label="End time"
+        hint={span && describeLength(span)}
+        mode="time"
+        optional
+        basis={180}
+      />
+      {hasEnd && (
+        <DateField
+          name={`${path}.endDay`}
+          label="End date, if a later day"
+          optional
+          basis={200}
+        />
+      )}
+    </FieldRow>
   );
 }

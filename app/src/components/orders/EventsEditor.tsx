@@ -1,3 +1,4 @@
+import { orderItems } from '@pbm/shared/rules/orders/orderItems';
 import type { ReactNode } from 'react';
 import {
   useController,
@@ -10,11 +11,14 @@ import { newId } from '@/platform/newId';
 import { View } from '@/platform/primitives';
 import { FieldFrame } from '../forms/FieldFrame';
 import { FieldGroup } from '../forms/FieldGroup';
+import { Fold } from '../forms/Fold';
 import { TextField } from '../forms/TextField';
 import { Button } from '../ui/Button';
 import { Checkbox } from '../ui/Checkbox';
 import { FirstRowsFirst } from '../ui/FirstRowsFirst';
-import { EventTimes } from './EventTimes';
+import { EventEnd, EventStart } from './EventTimes';
+import { TimeZoneField } from './TimeZoneField';
+import { presentName } from './timeZones';
 import { blankEvent, type TypedEvent } from './typedEvents';
 import type { TypedOrderLine } from './typedOrderLines';
 
@@ -24,13 +28,16 @@ interface Values {
 }
 
 function AssignedServices({ index }: { index: number }): ReactNode {
-  const lines = useWatch({
+  const services = useWatch({
     control: useFormContext<Values>().control,
     name: 'lines',
     // Typing a price then redraws none of these.
-    compute: (all) =>
-      all.flatMap(({ id, description }) =>
-        description.trim() ? { id, description } : [],
+    compute: (lines) =>
+      orderItems(lines.filter(({ description }) => description.trim())).map(
+        (item) => ({
+          ids: item.map(({ id }) => id),
+          description: item[0].description,
+        }),
       ),
   });
   const { value, onChange } = useController<
@@ -39,21 +46,21 @@ function AssignedServices({ index }: { index: number }): ReactNode {
   >({
     name: `events.${index}.assignedLineIds`,
   }).field;
-  if (lines.length === 0) return null;
+  if (services.length === 0) return null;
   return (
     <FieldFrame label="Services at this event">
       <View>
-        <FirstRowsFirst rows={lines}>
-          {({ id, description }) => (
+        <FirstRowsFirst rows={services}>
+          {({ ids, description }) => (
             <Checkbox
-              key={id}
+              key={ids[0]}
               label={description}
-              checked={value.includes(id)}
+              checked={ids.some((id) => value.includes(id))}
               onChange={(checked) =>
                 onChange(
                   checked
-                    ? [...value, id]
-                    : value.filter((each) => each !== id),
+                    ? [...value, ...ids]
+                    : value.filter((id) => !ids.includes(id)),
                 )
               }
             />
@@ -63,6 +70,20 @@ function AssignedServices({ index }: { index: number }): ReactNode {
     </FieldFrame>
   );
 }
+
+const FOLDED = ['type', 'endsAt', 'endDay', 'timeZone'];
+
+const ownZone = (): string => presentName(currentTimeZone());
+
+const hasDetails = ({
+  type,
+  endsAt,
+  timeZone,
+  assignedLineIds,
+}: TypedEvent): boolean =>
+  Boolean(type || endsAt) ||
+  assignedLineIds.length > 0 ||
+  (timeZone !== '' && presentName(timeZone) !== ownZone());
 
 export function EventsEditor({ orderId }: { orderId?: string }): ReactNode {
   const events = useFieldArray<Values, 'events'>({ name: 'events' });
@@ -74,14 +95,22 @@ export function EventsEditor({ orderId }: { orderId?: string }): ReactNode {
           title={`Event ${index + 1}`}
           onRemove={() => events.remove(index)}
         >
-          <TextField
-            name={`events.${index}.type`}
-            label="Event type"
-            placeholder="Ceremony, portraits…"
-          />
-          <EventTimes index={index} orderId={orderId} />
+          <EventStart index={index} orderId={orderId} />
           <TextField name={`events.${index}.location`} label="Location" />
-          <AssignedServices index={index} />
+          <Fold
+            label="Type, end, time zone and services"
+            names={FOLDED.map((field) => `events.${index}.${field}`)}
+            startsOpen={index > 0 || hasDetails(event)}
+          >
+            <TextField
+              name={`events.${index}.type`}
+              label="Event type"
+              placeholder="Ceremony, portraits…"
+            />
+            <EventEnd index={index} />
+            <TimeZoneField name={`events.${index}.timeZone`} />
+            <AssignedServices index={index} />
+          </Fold>
         </FieldGroup>
       ))}
       <Button
@@ -90,7 +119,7 @@ export function EventsEditor({ orderId }: { orderId?: string }): ReactNode {
         icon="add"
         label="Add event"
         onPress={() =>
-          events.append(blankEvent(newId(), currentTimeZone()), {
+          events.append(blankEvent(newId(), ownZone()), {
             shouldFocus: false,
           })
         }

@@ -1,48 +1,33 @@
-import {
-  priceOf,
-  type TaxTerms,
-} from '@pbm/shared/rules/documents/documentTotal';
+import { priceOf } from '@pbm/shared/rules/documents/documentTotal';
+import { copyOrder } from '@pbm/shared/rules/orders/copyOrder';
 import { ratedOrder } from '@pbm/shared/rules/orders/OrderRecords';
-import type { Order, OrderLine } from '@pbm/shared/model/records/types';
-import { longText, requiredName } from '@pbm/shared/helpers/input/fields';
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
-import { z } from 'zod';
-import { useGoBack } from '@/hooks/useGoBack';
 import { useMoney } from '@/hooks/useMoney';
-import { useRecordForm } from '@/hooks/useRecordForm';
 import { useStudio } from '@/hooks/useStudio';
-import { useToday } from '@/hooks/useToday';
+import { newId } from '@/platform/newId';
 import type { Studio } from '@/sync/Studio';
 import { CustomerField } from '../customers/CustomerField';
 import { LiveTotal } from '../documents/LiveTotal';
-import {
-  readPricing,
-  typedLineShape,
-  type TypedLine,
-} from '../documents/typedLines';
+import { readPricing, type TypedLine } from '../documents/typedLines';
 import { AmountField } from '../forms/AmountField';
 import { DateField } from '../forms/DateField';
 import { FieldRow } from '../forms/FieldFrame';
+import { Fold } from '../forms/Fold';
 import { FormScreen } from '../forms/FormScreen';
 import { SegmentField } from '../forms/SegmentField';
 import { TextField } from '../forms/TextField';
-import {
-  amountText,
-  optionalAmount,
-  typedDay,
-  typedRate,
-} from '../forms/typedValues';
 import { MissingRecord } from '../ui/MissingRecord';
 import { optionsOf } from '../ui/Segments';
 import { ThemedText } from '../ui/ThemedText';
 import { EventsEditor } from './EventsEditor';
 import { OrderLinesEditor } from './OrderLinesEditor';
 import { orderRecords } from './orderRecords';
-import { eventAsTyped, typedEvent } from './typedEvents';
-import { orderLineAsTyped } from './typedOrderLines';
-import { useMovedShoot } from './useMovedShoot';
+import { useOrderForm, type OrderStart } from './useOrderForm';
+
+/** The form's address: an order to edit, one to copy, or the customer of a new one. */
+type Params = Partial<Record<'id' | 'copyOf' | 'customerId', string>>;
 
 const FIRST_STATUSES = optionsOf({ enquiry: 'Enquiry', booked: 'Booked' });
 
@@ -59,128 +44,109 @@ function OrderTotal({ taxIncluded }: { taxIncluded: boolean }): ReactNode {
 }
 
 function OrderForm({
-  order,
-  customerId,
+  start,
   studio,
 }: {
-  order?: Order;
-  customerId: string;
+  start: OrderStart;
   studio: Studio;
 }): ReactNode {
-  const { digits } = useMoney();
-  const today = useToday();
-  const goBack = useGoBack();
-  const askAboutDates = useMovedShoot(order);
-  const { user } = studio;
-  const [{ taxRate, taxIncluded }] = useState((): TaxTerms =>
-    order
-      ? ratedOrder(orderRecords(studio, order))
-      : { taxRate: user.defaultTaxRate, taxIncluded: user.pricesIncludeTax },
-  );
-  const form = useRecordForm({
-    resource: 'orders',
-    id: order?.id,
-    origin: { taxIncluded },
-    schema: z.object({
-      customerId: z.string().min(1, 'Choose a customer.'),
-      title: requiredName('Title'),
-      status: z.enum(['enquiry', 'booked']).optional(),
-      date: typedDay,
-      lines: z.array(
-        z.object({
-          ...typedLineShape(digits),
-          catalogItemId: z.string().nullable(),
-          unitCost: optionalAmount(digits),
-          delivered: z.boolean(),
-          fromPackage: z.custom<OrderLine['fromPackage']>(),
-        }),
-      ),
-      discount: optionalAmount(digits),
-      taxRate: typedRate,
-      events: z.array(typedEvent),
-      notes: longText,
-    }),
-    defaults: {
-      customerId,
-      title: order?.title ?? '',
-      ...(!order && { status: 'enquiry' as const }),
-      date: order?.date ?? today,
-      lines: order?.lines.map((line) => orderLineAsTyped(line, digits)) ?? [],
-      discount: order?.discount ? amountText(order.discount, digits) : '',
-      taxRate: amountText(taxRate, 0),
-      events: order?.events.map(eventAsTyped) ?? [],
-      notes: order?.notes ?? '',
-    },
-    alsoSave: ({ events }) => askAboutDates(events),
-    onSaved: (id) => (order ? goBack() : router.replace(`/orders/${id}`)),
-  });
-
+  const { order, copy, who, taxRate, taxIncluded } = start;
+  const { defaultTaxRate } = studio.user;
+  const form = useOrderForm(start);
+  const hasTax = taxRate > 0 || defaultTaxRate > 0;
+  const isUnusual =
+    taxRate !== defaultTaxRate ||
+    Boolean((order ?? copy)?.discount || order?.notes);
   return (
     <FormScreen
-      title={order ? 'Edit order' : 'New order'}
+      title={order ? 'Edit order' : copy ? 'Copy order' : 'New order'}
       form={form}
       summary={<OrderTotal taxIncluded={taxIncluded} />}
     >
-      <CustomerField studio={studio} />
+      <CustomerField
+        studio={studio}
+        offersNew={who === 'new' || order !== undefined}
+      />
       <TextField
         name="title"
         label="Title"
         placeholder="Wedding at the old mill"
       />
-      <FieldRow>
-        {!order && (
-          <SegmentField
-            name="status"
-            label="Status"
-            options={FIRST_STATUSES}
-            basis={150}
-          />
-        )}
-        <DateField name="date" label="Order taken" basis={150} />
-      </FieldRow>
-      <ThemedText role="heading" variant="heading">
-        Lines
-      </ThemedText>
-      <OrderLinesEditor studio={studio} />
-      <FieldRow>
-        <AmountField name="discount" label="Discount" basis={160} />
-        {(taxRate > 0 || user.defaultTaxRate > 0) && (
-          <AmountField
-            rate
-            name="taxRate"
-            label="Tax rate (%)"
-            hint={taxIncluded ? 'In the prices' : 'On top'}
-            basis={100}
-          />
-        )}
-      </FieldRow>
+      {!order && (
+        <SegmentField name="status" label="Status" options={FIRST_STATUSES} />
+      )}
       <ThemedText role="heading" variant="heading">
         Events
       </ThemedText>
       <EventsEditor orderId={order?.id} />
-      <TextField
-        name="notes"
-        label="Notes"
-        hint="Only you see them."
-        multiline
-      />
+      <ThemedText role="heading" variant="heading">
+        Lines
+      </ThemedText>
+      <OrderLinesEditor studio={studio} />
+      <Fold
+        label={`Discount, ${hasTax ? 'tax, ' : ''}notes and day taken`}
+        names={['discount', 'taxRate', 'notes', 'date']}
+        startsOpen={isUnusual}
+      >
+        <FieldRow>
+          <AmountField name="discount" label="Discount" basis={160} />
+          {hasTax && (
+            <AmountField
+              rate
+              name="taxRate"
+              label="Tax rate (%)"
+              hint={taxIncluded ? 'In the prices' : 'On top'}
+              basis={100}
+            />
+          )}
+        </FieldRow>
+        <TextField
+          name="notes"
+          label="Notes"
+          hint="Only you see them."
+          multiline
+        />
+        <DateField name="date" label="Order taken" />
+      </Fold>
     </FormScreen>
   );
 }
 
+function startOf(
+  studio: Studio,
+  { id, copyOf, customerId = '' }: Params,
+): OrderStart | undefined {
+  const sourceId = id ?? copyOf;
+  if (!sourceId) {
+    const { defaultTaxRate: taxRate, pricesIncludeTax: taxIncluded } =
+      studio.user;
+    return {
+      who: customerId ? 'known' : 'new',
+      customerId,
+      taxRate,
+      taxIncluded,
+    };
+  }
+  const order = studio.get('orders', sourceId);
+  if (!order) return undefined;
+  const rated = ratedOrder(orderRecords(studio, order));
+  return {
+    customerId: order.customerId,
+    taxRate: rated.taxRate,
+    taxIncluded: rated.taxIncluded,
+    ...(id
+      ? { who: 'known', order }
+      : { who: 'new', copy: copyOrder(rated, newId) }),
+  };
+}
+
 export function OrderFormScreen(): ReactNode {
-  const { id, customerId = '' } = useLocalSearchParams<{
-    id?: string;
-    customerId?: string;
-  }>();
+  const params = useLocalSearchParams<Params>();
   const studio = useStudio();
-  const [order] = useState(() => (id ? studio.get('orders', id) : undefined));
-  if (id && !order) return <MissingRecord noun="order" />;
-  return (
-    <OrderForm
-      order={order}
-      customerId={order?.customerId ?? customerId}
-      studio={studio}
-    />
+  const [start] = useState(() => startOf(studio, params));
+  return start ? (
+    <OrderForm start={start} studio={studio} />
+  ) : (
+    <MissingRecord noun="order" />
   );
 }

@@ -29,6 +29,11 @@ export function OrderHeader({ order, status, actions }: Props): ReactNode {
           sheet.open(<NoteSheet customerId={order.customerId} orderId={id} />)
         }
       />
+      <IconButton
+        icon="copy-outline"
+        label="Copy order"
+        onPress={actions.copy}
+      />
       <IconButton icon="create-outline" label="Edit" onPress={actions.edit} />
       <MenuButton
         title={order.title}

@@ -12,11 +12,11 @@ import { newId } from '@/platform/newId';
 import type { Studio } from '@/sync/Studio';
 import { inCatalogOrder } from '../catalog/inCatalogOrder';
 import { LineFields } from '../documents/LineFields';
-import { FieldPages } from '../forms/FieldPages';
+import { FieldPages, PER_PAGE } from '../forms/FieldPages';
 import { Button } from '../ui/Button';
 import { Row } from '../ui/layout';
 import { Picker } from '../ui/Picker';
-import { ThemedText } from '../ui/ThemedText';
+import { PackageCard } from './PackageCard';
 import {
   blankOrderLine,
   orderLineAsTyped,
@@ -56,6 +56,7 @@ export function OrderLinesEditor({ studio }: { studio: Studio }): ReactNode {
   const { digits, format } = useMoney();
   const lines = useFieldArray<{ lines: TypedOrderLine[] }>({ name: 'lines' });
   const [picking, setPicking] = useState(false);
+  const [opened, setOpened] = useState<string[]>([]);
 
   const options = [studio.all('packages'), studio.all('catalog')].flatMap(
     (records) =>
@@ -75,23 +76,38 @@ export function OrderLinesEditor({ studio }: { studio: Studio }): ReactNode {
         })),
   );
 
+  // A package is one card until its lines are asked for. On several pages, a card could leave one empty.
+  function fieldsAt(index: number): ReactNode {
+    const all = lines.fields;
+    const bundle = all[index]?.fromPackage;
+    if (!bundle || opened.includes(bundle.lineId) || all.length > PER_PAGE)
+      return (
+        <LineFields
+          index={index}
+          withCost
+          onRemove={() => lines.remove(index)}
+        />
+      );
+    const own = all.filter(
+      (line) => line.fromPackage?.lineId === bundle.lineId,
+    );
+    return (
+      all[index] === own[0] && (
+        <PackageCard
+          name={bundle.name}
+          lines={own}
+          onOpen={() => setOpened([...opened, bundle.lineId])}
+          onRemove={() => lines.remove(own.map((line) => all.indexOf(line)))}
+        />
+      )
+    );
+  }
+
   return (
     <>
       <FieldPages name="lines" items={lines.fields}>
-        {(index) => (
-          <LineFields
-            index={index}
-            withCost
-            onRemove={() => lines.remove(index)}
-          />
-        )}
+        {fieldsAt}
       </FieldPages>
-      {lines.fields.length > 0 && (
-        <ThemedText variant="small" color="muted">
-          Your cost and the order’s expenses both count against its profit, so
-          enter each cost once.
-        </ThemedText>
-      )}
       <Row wrap>
         <Button
           grow

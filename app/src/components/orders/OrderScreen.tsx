@@ -1,5 +1,7 @@
 import { compareText } from '@pbm/shared/helpers/dates/day';
 import { byStart } from '@pbm/shared/rules/orders/firstShoot';
+import { findPackages } from '@pbm/shared/rules/orders/findPackages';
+import { orderItems } from '@pbm/shared/rules/orders/orderItems';
 import { orderFigures } from '@pbm/shared/rules/orders/orderFigures';
 import { ORDER_STATUS_LABELS } from '@pbm/shared/model/records/labels';
 import type { Order } from '@pbm/shared/model/records/types';
@@ -13,18 +15,16 @@ import { OwnChanges } from '../activity/OwnChanges';
 import { OrderAlbums } from '../albums/OrderAlbums';
 import { CustomerLink } from '../customers/CustomerLink';
 import { DocumentRow } from '../documents/DocumentRow';
-import { LineRow } from '../documents/LineRow';
 import { ExpenseRow } from '../expenses/ExpenseRow';
 import { ExpenseSheet } from '../expenses/ExpenseSheet';
 import { NoteRow } from '../notes/NoteRow';
 import { ClashBanner } from '../sync/ClashBanner';
-import { ActionBar } from '../ui/ActionBar';
+import { MainActions } from '../ui/ActionBar';
 import { BadgeRow, PENDING_BADGE } from '../ui/Badge';
 import { Button } from '../ui/Button';
-import { Checkbox } from '../ui/Checkbox';
 import { FigureRow } from '../ui/FigureRow';
 import { FirstRowsFirst } from '../ui/FirstRowsFirst';
-import { Column, layout, Row } from '../ui/layout';
+import { Column, layout } from '../ui/layout';
 import { MissingRecord } from '../ui/MissingRecord';
 import { ScrollScreen } from '../ui/ScrollScreen';
 import { Section } from '../ui/Section';
@@ -34,6 +34,8 @@ import { OldPriceQuestion } from './OldPriceQuestion';
 import { orderBadge } from './orderBadge';
 import { HeldLine, OrderBilling, OrderPanel, OrderSums } from './OrderBilling';
 import { OrderHeader } from './OrderHeader';
+import { OrderItemRow } from './OrderItemRow';
+import { catalogueOf } from './orderRecords';
 import { StatusSteps } from './StatusSteps';
 import { useAdvance } from './useAdvance';
 import { useOrderActions } from './useOrderActions';
@@ -53,6 +55,7 @@ function OrderDetail({
   const { status, next, advanceTo } = useAdvance(order, studio);
   const sheet = useSheet();
   const actions = useOrderActions(order, studio);
+  const items = orderItems(findPackages(lines, catalogueOf(studio)));
   const documents = oldestFirst(studio.list('documents', 'orderId', id));
   const expenses = oldestFirst(studio.list('expenses', 'orderId', id));
   const notes = oldestFirst(studio.list('notes', 'orderId', id));
@@ -92,7 +95,7 @@ function OrderDetail({
           }
         >
           {[...events].sort(byStart).map((event) => (
-            <EventRow key={event.id} event={event} lines={lines} />
+            <EventRow key={event.id} event={event} items={items} />
           ))}
         </Section>
         <Section
@@ -103,27 +106,26 @@ function OrderDetail({
             'Nothing is priced yet. Edit the order to add lines.'
           }
         >
-          <FirstRowsFirst rows={lines}>
-            {(line) => (
-              <LineRow
-                key={line.id}
-                line={line}
-                leading={
-                  <Checkbox
-                    hideLabel
-                    label={`${line.description} delivered`}
-                    checked={line.delivered}
-                    onChange={(delivered) =>
-                      actions.setDelivered(line.id, delivered)
-                    }
-                  />
-                }
+          <FirstRowsFirst rows={items}>
+            {(item) => (
+              <OrderItemRow
+                key={item[0].id}
+                item={item}
+                onTick={actions.setDelivered}
               />
             )}
           </FirstRowsFirst>
         </Section>
         <OrderSums order={order} studio={studio} />
-        <Section title="Quotations and invoices">
+        <Section
+          title="Quotations and invoices"
+          action={{
+            label: 'Quotation',
+            spoken: 'Create quotation',
+            icon: 'add',
+            onPress: () => actions.createDocument('quotation'),
+          }}
+        >
           {documents.map((document) => (
             <DocumentRow
               key={document.id}
@@ -135,22 +137,6 @@ function OrderDetail({
         <Column padded>
           <OrderBilling order={order} studio={studio} />
           <HeldLine order={order} studio={studio} />
-          <Row wrap>
-            <Button
-              grow
-              small
-              kind="secondary"
-              label="Create quotation"
-              onPress={() => actions.createDocument('quotation')}
-            />
-            <Button
-              grow
-              small
-              kind="secondary"
-              label="Create invoice"
-              onPress={() => actions.createDocument('invoice')}
-            />
-          </Row>
         </Column>
         <Section
           title="Expenses"
@@ -195,14 +181,23 @@ function OrderDetail({
 
         <OwnChanges of={order} studio={studio} />
       </ScrollScreen>
-      {next && (
-        <ActionBar>
+      <MainActions>
+        <Button
+          small
+          grow
+          kind="secondary"
+          label="Create invoice"
+          onPress={() => actions.createDocument('invoice')}
+        />
+        {next && (
           <Button
+            small
+            grow
             label={`Advance to ${ORDER_STATUS_LABELS[next]}`}
             onPress={() => advanceTo(next)}
           />
-        </ActionBar>
-      )}
+        )}
+      </MainActions>
     </>
   );
 }

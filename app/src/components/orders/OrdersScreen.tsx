@@ -2,7 +2,7 @@ import { newestFirst } from '@pbm/shared/helpers/newestFirst';
 import { isClosed } from '@pbm/shared/rules/orders/orderBilling';
 import { ORDER_STATUS_LABELS } from '@pbm/shared/model/records/labels';
 import type { Order } from '@pbm/shared/model/records/types';
-import { foldText, wordMatcher } from '@pbm/shared/helpers/foldText';
+import { searchableText, wordMatcher } from '@pbm/shared/helpers/foldText';
 import { router } from 'expo-router';
 import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
 import { useStudio } from '@/hooks/useStudio';
@@ -42,7 +42,7 @@ function findOrders(
   return inFilter.filter(({ title, customerId, events }) => {
     const customer = studio.get('customers', customerId)?.name ?? '';
     const shoots = events.map(({ type, location }) => `${type} ${location}`);
-    return matches(foldText([title, customer, ...shoots].join(' ')));
+    return matches(searchableText([title, customer, ...shoots].join(' ')));
   });
 }
 
@@ -57,6 +57,11 @@ export function OrdersScreen(): ReactNode {
     () => newestFirst(unsorted, (order) => order),
     [unsorted],
   );
+
+  function openFirst(): void {
+    const [first] = findOrders(studio, orders, filter, typed);
+    if (first) router.push(`/orders/${first.id}`);
+  }
 
   return (
     <>
@@ -73,6 +78,7 @@ export function OrdersScreen(): ReactNode {
           placeholder="Title, customer or venue"
           value={typed}
           onChange={setTyped}
+          onEnter={openFirst}
         />
         <Row>
           <Button

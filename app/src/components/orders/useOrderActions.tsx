@@ -4,6 +4,7 @@ import type { DocumentKind } from '@pbm/shared/model/records/kinds';
 import type { Order } from '@pbm/shared/model/records/types';
 import { recordToWire } from '@pbm/shared/model/records/wire';
 import type { PatchBody } from '@pbm/shared/model/requests/bodies';
+import type { OrderItem } from '@pbm/shared/rules/orders/orderItems';
 import { router } from 'expo-router';
 import { useAttempt } from '@/hooks/useAttempt';
 import { useConfirm } from '@/hooks/useConfirm';
@@ -20,7 +21,8 @@ import { billingOf } from './orderRecords';
 
 export interface OrderActions {
   edit: () => void;
-  setDelivered: (lineId: string, delivered: boolean) => void;
+  copy: () => void;
+  setDelivered: (item: OrderItem, delivered: boolean) => void;
   createDocument: (kind: DocumentKind) => void;
   cancel: () => void;
   remove: () => void;
@@ -41,9 +43,9 @@ export function useOrderActions(order: Order, studio: Studio): OrderActions {
   const update = (body: PatchBody<'orders'>): Promise<void> =>
     sync.save({ op: 'update', resource: 'orders', id, body, opened: order });
 
-  function setDelivered(lineId: string, delivered: boolean): Promise<void> {
+  function setDelivered(item: OrderItem, delivered: boolean): Promise<void> {
     const ticked = lines.map((line) =>
-      line.id === lineId ? { ...line, delivered } : line,
+      item.some((each) => each.id === line.id) ? { ...line, delivered } : line,
     );
     return update(recordToWire('orders', { lines: ticked }, digits));
   }
@@ -66,8 +68,10 @@ export function useOrderActions(order: Order, studio: Studio): OrderActions {
 
   return {
     edit: () => router.push({ pathname: '/orders/form', params: { id } }),
-    setDelivered: (lineId, delivered) =>
-      attempt(() => setDelivered(lineId, delivered)),
+    copy: () =>
+      router.push({ pathname: '/orders/form', params: { copyOf: id } }),
+    setDelivered: (item, delivered) =>
+      attempt(() => setDelivered(item, delivered)),
     createDocument: (kind) => createDocument(order, kind),
     cancel: () => attempt(cancel),
     remove: () =>

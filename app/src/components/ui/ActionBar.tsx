@@ -3,10 +3,12 @@ import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '@/hooks/useTheme';
 import { View } from '@/platform/primitives';
+import { useIsWide } from '@/platform/useIsWide';
 import { SPACE } from '@/theme/tokens';
-import { Column, layout } from './layout';
+import { Column, layout, Row } from './layout';
+import { ScreenHeader } from './ScreenHeader';
 
-/** A screen's main actions, pinned under its content and clear of the home bar. */
+/** Pinned under a screen's content, clear of the home bar. */
 export function ActionBar({ children }: { children: ReactNode }): ReactNode {
   const { colors } = useTheme();
   const { bottom } = useSafeAreaInsets();
@@ -21,6 +23,16 @@ export function ActionBar({ children }: { children: ReactNode }): ReactNode {
         {children}
       </Column>
     </View>
+  );
+}
+
+/** A record's main buttons: under the thumb on a phone, and at a desk in the header, which the Tab key reaches first. */
+export function MainActions({ children }: { children: ReactNode }): ReactNode {
+  const buttons = <Row wrap>{children}</Row>;
+  return useIsWide() ? (
+    <ScreenHeader title="">{buttons}</ScreenHeader>
+  ) : (
+    <ActionBar>{buttons}</ActionBar>
   );
 }
 

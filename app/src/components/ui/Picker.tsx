@@ -22,7 +22,7 @@ interface Props {
   title: string;
   options: readonly PickerOption[];
   value?: string;
-  /** What to say when there are no options at all. */
+  /** What to say when there is nothing to choose. */
   empty?: string;
   /** The options for a search, where their text is not all that finds them. */
   find?: (search: string) => readonly PickerOption[];
@@ -52,6 +52,11 @@ export function Picker({
         matches(foldText(`${label} ${detail}`)),
       ))
     : options;
+
+  function pick(option: PickerOption): void {
+    onClose();
+    onPick(option.value);
+  }
 
   return (
     <Modal
@@ -83,7 +88,13 @@ export function Picker({
             <Column padded gap="sm" style={{ paddingVertical: SPACE.sm }}>
               <ClosableHeading title={title} onClose={onClose} />
               {options.length >= SEARCH_FROM && (
-                <SearchBox label="Search" value={search} onChange={setSearch} />
+                <SearchBox
+                  label="Search"
+                  autoFocus={isWide}
+                  value={search}
+                  onChange={setSearch}
+                  onEnter={() => shown[0] && pick(shown[0])}
+                />
               )}
             </Column>
             <LongList
@@ -95,7 +106,7 @@ export function Picker({
                 <EmptyState
                   icon="search-outline"
                   title="Nothing to choose"
-                  message={search ? undefined : empty}
+                  message={empty}
                 />
               }
               renderItem={({ item }) => (
@@ -107,10 +118,7 @@ export function Picker({
                       <Icon name="checkmark" color="brand" />
                     )
                   }
-                  onPress={() => {
-                    onClose();
-                    onPick(item.value);
-                  }}
+                  onPress={() => pick(item)}
                 />
               )}
             />

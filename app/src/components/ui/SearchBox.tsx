@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, TextInput } from 'react-native';
 import { useTheme } from '@/hooks/useTheme';
 import { View } from '@/platform/primitives';
+import { useIsWide } from '@/platform/useIsWide';
 import { FONT_SIZE, RADIUS, SPACE, TOUCH_TARGET } from '@/theme/tokens';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
@@ -13,6 +14,8 @@ interface Props {
   value: string;
   autoFocus?: boolean;
   onChange: (value: string) => void;
+  /** At a desk, Enter takes the first match. */
+  onEnter?: () => void;
 }
 
 export function SearchBox({
@@ -21,8 +24,10 @@ export function SearchBox({
   value,
   autoFocus,
   onChange,
+  onEnter,
 }: Props): ReactNode {
   const { colors } = useTheme();
+  const isWide = useIsWide();
   return (
     <View style={[layout.row, styles.box, { backgroundColor: colors.surface }]}>
       <Icon name="search-outline" size={18} />
@@ -32,6 +37,7 @@ export function SearchBox({
         placeholderTextColor={colors.muted}
         value={value}
         onChangeText={onChange}
+        onSubmitEditing={isWide && value !== '' ? onEnter : undefined}
         autoFocus={autoFocus}
         autoCapitalize="none"
         autoCorrect={false}

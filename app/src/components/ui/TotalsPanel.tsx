@@ -1,7 +1,6 @@
 import type { Milli } from '@pbm/shared/helpers/money/amount';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { useMoney } from '@/hooks/useMoney';
 import { useTheme } from '@/hooks/useTheme';
 import { View } from '@/platform/primitives';
 import { RADIUS, SPACE } from '@/theme/tokens';
@@ -12,51 +11,37 @@ import { ProgressBar } from './ProgressBar';
 import { Tappable } from './Tappable';
 import { ThemedText } from './ThemedText';
 
-export interface PanelFigure {
+interface PanelFigure {
   label: string;
   value: Milli;
-  onPress?: () => void;
 }
 
-interface Props {
-  label: string;
-  value: Milli;
-  /** Adds a bar that is full once all is paid, also what is not yet invoiced. */
+interface Props extends PanelFigure {
+  /** Adds Billed, Paid and a bar that is full once all is paid, also what is not yet invoiced. */
   progress?: { billed: Milli; paid: Milli; toInvoice?: Milli };
-  /** Further figures, after Paid and Billed. */
+  /** Further figures, after Billed and Paid. */
   figures?: readonly PanelFigure[];
-  /** On a desk, the figures stand in one line, each under its label. */
-  across?: boolean;
-  /** `PanelNote`s. */
+  /** `PanelNote`s, and a `PanelLine`. */
   children?: ReactNode;
 }
 
-// Longer figures would not fit the narrowest phone at full size.
-const LONG_FIGURE = 14;
-
-function SmallTotal(
-  props: PanelFigure & { size: 'body' | 'small' | 'caption' },
-): ReactNode {
-  const { label, value, onPress, size } = props;
-  const isStacked = size === 'body';
-  const Frame = onPress ? Tappable : View;
+function Total({
+  label,
+  value,
+  leads,
+}: PanelFigure & { leads?: boolean }): ReactNode {
   return (
-    <Frame
-      style={[
-        !isStacked && [layout.row, layout.wrap, styles.small],
-        !isStacked && onPress && styles.tappable,
-      ]}
-      testID={`total-${label}`}
-      onPress={onPress}
-    >
-      <ThemedText variant={isStacked ? 'caption' : size} color="onPanelMuted">
+    <View style={styles.total} testID={`total-${label}`}>
+      <ThemedText variant="caption" color="onPanelMuted">
         {label}
       </ThemedText>
-      <View style={layout.row}>
-        <Amount value={value} variant={size} color="onPanel" strong />
-        {onPress && <Icon name="chevron-forward" color="onPanel" size={14} />}
-      </View>
-    </Frame>
+      <Amount
+        value={value}
+        variant={leads ? 'title' : 'body'}
+        color="onPanel"
+        style={styles.amount}
+      />
+    </View>
   );
 }
 
@@ -64,13 +49,15 @@ function SmallTotal(
 export function PanelNote({
   text,
   urgent,
+  action,
 }: {
   text: string;
   urgent?: boolean;
+  action?: { label: string; onPress: () => void };
 }): ReactNode {
   const color = urgent ? 'panelAlert' : 'onPanelMuted';
   return (
-    <Row gap="xs" style={styles.note}>
+    <Row gap="xs">
       <Icon
         name={urgent ? 'alert-circle' : 'create-outline'}
         color={color}
@@ -80,98 +67,105 @@ export function PanelNote({
         variant="caption"
         strong={urgent}
         color={color}
-        style={styles.noteText}
+        style={layout.fill}
       >
         {text}
       </ThemedText>
+      {action && (
+        <Tappable onPress={action.onPress} style={styles.noteAction}>
+          <ThemedText variant="small" strong color="onPanel">
+            {action.label}
+          </ThemedText>
+        </Tappable>
+      )}
     </Row>
   );
 }
 
-/** The figure that a screen exists to show. */
+/** One more figure, under a rule at the panel's foot. */
+export function PanelLine({
+  label,
+  value,
+  onPress,
+}: PanelFigure & { onPress?: () => void }): ReactNode {
+  const { colors } = useTheme();
+  const Frame = onPress ? Tappable : View;
+  return (
+    <Frame
+      testID={`total-${label}`}
+      onPress={onPress}
+      style={[
+        layout.row,
+        layout.wrap,
+        styles.line,
+        { borderColor: colors.ground },
+      ]}
+    >
+      <ThemedText strong color="onPanel">
+        {label}
+      </ThemedText>
+      <Row gap="xs" style={styles.lineEnd}>
+        <Amount value={value} variant="title" color="onPanel" />
+        {onPress && <Icon name="chevron-forward" color="onPanel" size={16} />}
+      </Row>
+    </Frame>
+  );
+}
+
+/** The figures that a screen exists to show. They read from left to right as a sum, and end with its result. */
 export function TotalsPanel({
   label,
   value,
   progress,
   figures = [],
-  across,
   children,
 }: Props): ReactNode {
   const { colors } = useTheme();
   const whole = progress ? progress.billed + (progress.toInvoice ?? 0) : 0;
-  const long = useMoney().format(value).length > LONG_FIGURE;
-  const size = across ? 'body' : figures.length > 0 ? 'caption' : 'small';
-
-  const lead = (
-    <View
-      style={across ? styles.lead : [layout.row, layout.wrap]}
-      testID={`total-${label}`}
-    >
-      <ThemedText variant={across ? 'caption' : 'body'} color="onPanelMuted">
-        {label}
-      </ThemedText>
-      <Amount
-        value={value}
-        variant={long ? 'title' : 'figure'}
-        color="onPanel"
-        style={!across && layout.trailing}
-      />
-    </View>
-  );
-  const bar = progress && (
-    <ProgressBar
-      onPanel
-      label="Share that is paid"
-      fraction={whole ? progress.paid / whole : 0}
-    />
-  );
-  const others = progress && (
-    <View
-      style={[layout.row, layout.wrap, across ? styles.columns : styles.spread]}
-    >
-      <SmallTotal size={size} label="Paid" value={progress.paid} />
-      <SmallTotal size={size} label="Billed" value={progress.billed} />
-      {figures.map((figure) => (
-        <SmallTotal key={figure.label} size={size} {...figure} />
-      ))}
-    </View>
-  );
   return (
     <View style={[styles.panel, { backgroundColor: colors.panel }]}>
-      {across ? (
-        <View style={[layout.row, layout.wrap, styles.spread]}>
-          {lead}
-          {others}
-        </View>
-      ) : (
-        lead
+      <View style={[layout.row, layout.wrap, styles.totals]}>
+        {progress && <Total label="Billed" value={progress.billed} />}
+        {progress && <Total label="Paid" value={progress.paid} />}
+        {figures.map((figure) => (
+          <Total key={figure.label} {...figure} />
+        ))}
+        <Total leads label={label} value={value} />
+      </View>
+      {progress && (
+        <ProgressBar
+          onPanel
+          label="Share that is paid"
+          fraction={whole ? progress.paid / whole : 0}
+        />
       )}
-      {bar}
-      {!across && others}
-      <View style={[layout.row, layout.wrap, styles.notes]}>{children}</View>
+      {children}
     </View>
   );
 }
+
+const PADDING = SPACE.sm + SPACE.xs;
 
 const styles = StyleSheet.create({
   panel: {
     gap: SPACE.xs + 2,
     paddingHorizontal: SPACE.md,
-    paddingTop: SPACE.sm,
-    paddingBottom: SPACE.sm,
+    paddingVertical: PADDING,
     borderRadius: RADIUS.panel,
   },
-  spread: {
-    justifyContent: 'space-between',
-    columnGap: SPACE.md,
-    rowGap: 2,
-  },
-  lead: { alignItems: 'flex-start' },
-  columns: { flexShrink: 1, alignItems: 'flex-start', columnGap: SPACE.lg },
-  notes: { columnGap: SPACE.md, rowGap: 2 },
-  note: { maxWidth: '100%' },
-  noteText: { flexShrink: 1 },
-  small: { columnGap: SPACE.xs, maxWidth: '100%' },
+  totals: { justifyContent: 'space-between', columnGap: SPACE.sm, rowGap: 2 },
+  total: { alignItems: 'flex-start', maxWidth: '100%' },
+  amount: { lineHeight: 28 },
   // The target keeps its full height, and takes a line's room.
-  tappable: { marginVertical: 2 - SPACE.md, alignContent: 'center' },
+  noteAction: { justifyContent: 'center', marginVertical: -PADDING },
+  line: {
+    alignContent: 'center',
+    marginTop: SPACE.xs,
+    marginBottom: -PADDING,
+    marginHorizontal: -SPACE.md,
+    paddingHorizontal: SPACE.md,
+    borderTopWidth: 1,
+    borderRadius: 0,
+  },
+  lineEnd: { marginLeft: 'auto' },
 });

@@ -1,0 +1,4 @@
+import type { ReactNode } from 'react';
+
+/** A phone has no key that goes to search. */
+export const SearchShortcut = (): ReactNode => null;
