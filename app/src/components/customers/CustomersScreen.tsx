@@ -2,7 +2,7 @@ import { balancesCsv } from '@pbm/shared/views/export/balancesCsv';
 import { sumBy } from '@pbm/shared/helpers/money/amount';
 import { countOf } from '@pbm/shared/helpers/countOf';
 import { joinDetails } from '@pbm/shared/helpers/joinDetails';
-import { useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useAttempt } from '@/hooks/useAttempt';
 import { useMoney } from '@/hooks/useMoney';
@@ -71,10 +71,22 @@ export function CustomersScreen(): ReactNode {
           label="Import"
           onPress={importFile}
         />
-        <IconButton
-          icon="download-outline"
-          label="Export balances as CSV"
-          onPress={() => attempt(exportBalances)}
+        <MenuButton
+          title="All customers"
+          label="More for all customers"
+          items={[
+            {
+              label: 'Bank statement',
+              hint: 'Record the payments in a file from your bank',
+              icon: 'business-outline',
+              onPress: () => router.push('/bank'),
+            },
+            {
+              label: 'Export balances as CSV',
+              icon: 'download-outline',
+              onPress: () => attempt(exportBalances),
+            },
+          ]}
         />
         <IconButton icon="add" label="Add customer" onPress={addCustomer} />
       </ScreenHeader>

@@ -14,6 +14,7 @@ import { ActionBar } from '../ui/ActionBar';
 import { layout } from '../ui/layout';
 import { ScreenHeader } from '../ui/ScreenHeader';
 import { FormBody, type FormBodyProps } from './FormBody';
+import { FormKeys } from './FormKeys';
 import { SubmitButton } from './SubmitButton';
 import { UnseenError } from './UnseenError';
 
@@ -54,7 +55,9 @@ export function FormScreen<Typed extends FieldValues, Body>(
         behavior="padding"
         keyboardVerticalOffset={headerHeight}
       >
-        <FormBody aside={props.aside}>{children}</FormBody>
+        <FormBody aside={props.aside}>
+          <FormKeys onSubmit={form.submit}>{children}</FormKeys>
+        </FormBody>
         <ActionBar>
           {summary}
           <UnseenError />

@@ -5,17 +5,23 @@ import { MenuSheet, type MenuItem } from './MenuSheet';
 
 interface Props {
   title: string;
+  /** Tells the button from another that is in sight. */
+  label?: string;
   items: readonly (MenuItem | false)[];
 }
 
 /** A header's "more" button, with the actions that are needed less often. */
-export function MenuButton({ title, items }: Props): ReactNode {
+export function MenuButton({
+  title,
+  label = 'More actions',
+  items,
+}: Props): ReactNode {
   const sheet = useSheet();
   if (!items.some(Boolean)) return null;
   return (
     <IconButton
       icon="ellipsis-horizontal"
-      label="More actions"
+      label={label}
       onPress={() => sheet.open(<MenuSheet title={title} items={items} />)}
     />
   );
