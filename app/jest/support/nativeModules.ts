@@ -128,6 +128,11 @@ jest.mock('expo-print', () => ({
     return { ...printed, uri: file.uri };
   }),
 }));
+jest.mock('expo-image-manipulator', () => ({
+  SaveFormat: { JPEG: 'jpeg', PNG: 'png' },
+  ImageManipulator: require('./mockManipulator'),
+}));
+jest.mock('react-native-webview', () => ({ WebView: () => null }));
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 
 // Android's dialogs. `pickDate` answers for them.
