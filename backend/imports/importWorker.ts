@@ -1,8 +1,8 @@
 import { Refusal, type ErrorBody } from '@pbm/shared/helpers/errors/Refusal';
 import { readFile } from './read/readFile';
-import { readSheet } from './read/readSheet';
+import { readStatement } from '../bank/readStatement';
 
-const READERS = { readFile, readSheet };
+const READERS = { readFile, readStatement };
 export type Readers = typeof READERS;
 
 export type WorkerReply =
