@@ -97,6 +97,7 @@ test('an imported number is never given out, even after an undo, and one that wa
   expect((await api.get('/numbering?year=2027')).body).toEqual({
     invoice: 'INV-2027-0043',
     quotation: 'QUO-2027-0001',
+    creditNote: 'CN-2027-0001',
   });
   expect((await api.invoice(50)).number).toBe('INV-2027-0043');
 });
