@@ -24,8 +24,10 @@ import { useMoney } from '@/hooks/useMoney';
 import { useSession } from '@/hooks/useSession';
 import { useSheet } from '@/hooks/useSheet';
 import { useToday } from '@/hooks/useToday';
+import type { StudioSync } from '@/sync/StudioSync';
 import { FormSheet } from '../forms/FormSheet';
 import { amountText } from '../forms/typedValues';
+import { ThemedText } from '../ui/ThemedText';
 import { DestinationField } from './DestinationField';
 import { ExcessOffer } from './ExcessOffer';
 import { PaidByField } from './PaidByField';
@@ -46,6 +48,9 @@ interface Props {
   stored?: Transfer;
   /** What a new payment starts with, such as one that was not saved. */
   draft?: TransferDetails & Pick<Payment, 'amount'>;
+  hint?: string;
+  /** In place of the plain save, for a caller that adds to it. */
+  store?: StudioSync['save'];
 }
 
 const lastMethod = (payments: readonly Payment[]): PaymentMethod =>
@@ -61,6 +66,8 @@ export function RecordPaymentSheet({
   orderId,
   stored,
   draft,
+  hint,
+  store,
 }: Props): ReactNode {
   const { sync } = useSession();
   const { digits, format } = useMoney();
@@ -128,7 +135,8 @@ export function RecordPaymentSheet({
         if (to === HELD) edits.push(...(await offerToBook()));
       }
       const records = sync.studio().recordsOf(customerId);
-      await whileSaving(() => sync.save(...withBookings(edits, records)));
+      const all = withBookings(edits, records);
+      await whileSaving(() => store?.(...all) ?? sync.save(...all));
       if (!stored) receipts.offer(edit.id, 'Payment saved.');
     },
     onSaved: sheet.close,
@@ -162,6 +170,11 @@ export function RecordPaymentSheet({
         isCorrection={stored !== undefined}
         onPicked={suggestAmount}
       />
+      {hint ? (
+        <ThemedText variant="small" color="muted">
+          {hint}
+        </ThemedText>
+      ) : null}
       <PaymentFields
         underAmount={
           <ExcessOffer
