@@ -54,10 +54,11 @@ test('case 31: too much is refused, then held, and is one entry with one receipt
   await expectTotals(page, '1,260 / 1,260 / 0');
   await expect(total(page, 'In credit')).toContainText('$40.00');
   await expect(button(page, /^Payment/)).toHaveText([
-    /\$40\.00 held.*\$1,300\.00Paid ahead \$40\.00/,
+    /\$40\.00 held.*\$1,300\.00Balance -\$40\.00/,
   ]);
 
-  await tap(page, /^Held/);
+  await tap(page, /^In credit/);
+  await tap(page, 'Use it, or refund it');
   await tap(page, /^Refund/);
   await fill(page, { Amount: '41', Date: '2020-01-01' });
   await tap(page, 'Save refund');
@@ -68,7 +69,7 @@ test('case 31: too much is refused, then held, and is one entry with one receipt
   await fill(page, { Amount: '40' });
   await tap(page, 'Save refund');
   await tap(page, 'Keep this date');
-  await expect(total(page, 'Held')).toHaveCount(0);
+  await expect(total(page, 'In credit')).toHaveCount(0);
   await expect
     .poll(async () =>
       (await account.history(customerId)).entries
@@ -143,7 +144,7 @@ test('cases 32 and 40: a deposit is used on a later invoice, and Overdue shows o
   await openCustomer(page, 'Asha Rao');
   await recordPayment(page, '300');
   await tap(page, 'Dismiss');
-  await expect(total(page, 'Held')).toContainText('$300.00');
+  await expect(total(page, 'In credit')).toContainText('$300.00');
 
   const due = (amount: number, dueDate: string) =>
     sent(account, amount, { orderId, dueDate });
@@ -152,7 +153,8 @@ test('cases 32 and 40: a deposit is used on a later invoice, and Overdue shows o
   await due(2500, '2027-06-01');
   await page.reload();
   await expect(total(page, 'Left to pay')).toContainText('$5,520.00');
-  await tap(page, /^Held/);
+  await tap(page, /^Left to pay/);
+  await tap(page, 'Use it, or refund it');
   await tap(page, /^Use \$300\.00 on INV-2026-0001/);
   await expectTotals(page, '5,820 / 300 / 5,520');
   await expect(
