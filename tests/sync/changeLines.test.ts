@@ -1,4 +1,3 @@
-import { deletedDrafts } from '@pbm/shared/views/books/deletedDrafts';
 import { inOrder } from '@pbm/shared/views/history/inOrder';
 import { lineText } from '@pbm/shared/views/history/lineText';
 import { numberGaps } from '@pbm/shared/views/books/numberGaps';
@@ -78,12 +77,7 @@ test('case 38: the lines that a phone shows offline are the backend’s, and exp
     })),
   });
   expect(
-    numberGaps(
-      stored.documents,
-      stored.documents,
-      deletedDrafts(stored.activity),
-      () => true,
-    ),
+    numberGaps('invoice', [], stored.activity, { from: '', to: '2999-12-31' }),
   ).toMatchObject([
     {
       number: offline[2]?.number,
