@@ -62,7 +62,7 @@ function isUndone(
   { id, kind, recordId }: ChangeLine,
 ): boolean {
   if (kind === 'deleted') {
-    const resources = ['documents', 'payments', 'orders'] as const;
+    const resources = ['documents', 'payments', 'orders', 'expenses'] as const;
     return resources.some((resource) => state.get(resource, recordId));
   }
   if (kind === 'merged') return !state.get('customers', recordId)?.mergedInto;
