@@ -25,6 +25,7 @@ export async function keepImports(
 
   const records = {
     customers: state.all('customers'),
+    orders: state.all('orders'),
     documents: state.all('documents'),
     payments: state.all('payments'),
   };

@@ -1,8 +1,10 @@
 import type { Customer } from '../../model/records/types';
 
 /** The id under which a customer's records are kept. A merge re-points earlier merges, so one step is enough. */
-export const survivorIdOf = ({ id, mergedInto }: Customer): string =>
-  mergedInto ?? id;
+export const survivorIdOf = ({
+  id,
+  mergedInto,
+}: Pick<Customer, 'id' | 'mergedInto'>): string => mergedInto ?? id;
 
 /** The customer whom `id` leads to. */
 export function survivorOf(
