@@ -1,11 +1,39 @@
+import { compareText } from '@pbm/shared/helpers/dates/day';
 import { groupBy } from '@pbm/shared/helpers/groupBy';
+import { parseNumber } from '@pbm/shared/rules/documents/documentNumber';
+import {
+  upgradeCredit,
+  awaitsNumber,
+} from '@pbm/shared/rules/payments/creditNotes';
 import type { ClashFacts } from '@pbm/shared/writes/merge/clashRecords';
 import { asDuplicate, lookAlikes } from '@pbm/shared/writes/merge/lookAlikes';
 import type { RecordSource } from '@pbm/shared/model/requests/write';
+import type { Draft } from '../records/draft/Draft';
 import type { EndState } from './EndState';
 import type { Recovery } from './takeUpload';
 
-export const NUMBERED = ['documents'] as const;
+const NUMBERED = ['documents', 'payments'] as const;
+
+/** No number that has come back is given again. A credit from before credit notes gets one, by date. */
+export async function settleNumbers(
+  { numbers, records }: Draft,
+  state: EndState,
+): Promise<void> {
+  for (const { number } of NUMBERED.flatMap((each) => state.added(each))) {
+    const parsed = parseNumber(number ?? '');
+    if (parsed) numbers.raise(parsed);
+  }
+  const credits = state.all('payments').filter(awaitsNumber);
+  for (const row of credits.sort((a, b) => compareText(a.date, b.date))) {
+    const invoice = state.get('documents', row.documentId ?? '');
+    if (!invoice) continue;
+    const number = await numbers.take(row);
+    state.set('payments', row.id, {
+      ...upgradeCredit(row, invoice, records.user),
+      number,
+    });
+  }
+}
 
 /** Both records keep the number, since customers hold both. */
 export const numbersGivenTwice = (state: EndState): ClashFacts[] =>

@@ -1,5 +1,4 @@
 import { lostValueLine } from '@pbm/shared/writes/activity/lostValueLine';
-import { parseNumber } from '@pbm/shared/rules/documents/documentNumber';
 import { Refusal } from '@pbm/shared/helpers/errors/Refusal';
 import {
   newClash,
@@ -26,12 +25,11 @@ import { randomUUID } from 'node:crypto';
 import { ownerFolder } from '../media/albumFiles';
 import type { Draft } from '../records/draft/Draft';
 import { requireAccountRoom } from '../records/accountRoom';
-import { raiseCounters } from '../records/numbering';
 import { bytesOf } from '../records/storeChanges';
 import { isKnownHead, type Head } from '../sync/cursor';
 import { checkEndState } from './checkEndState';
 import { EndState } from './EndState';
-import { NUMBERED, enteredTwice, numbersGivenTwice } from './findDoubles';
+import { settleNumbers, enteredTwice, numbersGivenTwice } from './findDoubles';
 import { followMerges } from './followMerges';
 import { keepImports } from './keepImports';
 import { uploadsIn, readUpload } from './readUpload';
@@ -158,14 +156,11 @@ export async function recover(
     await pace();
   }
   settleChangeLines(state);
+  await settleNumbers(draft, state);
 
   const changes = state.changes();
   await requireAccountRoom({ db, id: owner.id }, growthOf(state));
   draft.apply(changes);
-  const numbers = NUMBERED.flatMap((resource) => state.added(resource)).flatMap(
-    ({ number }) => parseNumber(number ?? '') ?? [],
-  );
-  draft.alsoStore(({ tx }) => raiseCounters(tx, owner.id, numbers));
   await keepImports(draft, state);
   await keepClashes(draft, [
     ...state.clashes.filter(

@@ -51,9 +51,14 @@ async function numbersOf(
 ): Promise<SaveResult> {
   const numbers: Record<string, string> = {};
   for (const { op, resource, id } of writes) {
-    if (op !== 'create' || resource !== 'documents') continue;
-    const document = await records.get(resource, id);
-    if (document) numbers[id] = document.number ?? '';
+    // A refund can become a credit note by an update.
+    if (
+      resource !== 'payments' &&
+      !(resource === 'documents' && op === 'create')
+    )
+      continue;
+    const number = (await records.get(resource, id))?.number;
+    if (number) numbers[id] = number;
   }
   return Object.keys(numbers).length > 0 ? { numbers } : {};
 }

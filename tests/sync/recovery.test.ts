@@ -51,7 +51,7 @@ test('case 47: a sent invoice comes back with its number and its payment', async
   expect(numberOf(phone, invoice)).toBe('INV-2027-0042');
   expect(phone.header(customer.id)).toEqual([1500, 200, 1300]);
   expect(phone.status).toMatchObject(SETTLED);
-  expect(phone.notices).toMatchObject([{ type: 'restored' }]);
+  expect(phone.status.restored).toEqual({ putBack: 2 });
 
   const next = invoiceFor(order, 1);
   await phone.save(next);
@@ -515,5 +515,77 @@ test('a payment whose lost edit is left out still follows a lost merge', async (
   expect(phone.header(survivor.id)).toEqual([1000, 900, 100]);
   expect(phone.status.notSaved).toMatchObject([
     { writes: [{ id: deposit.id }] },
+  ]);
+});
+
+test('each device tells of a restore until its user has looked, also one that lost nothing', async () => {
+  const { phone, invoice, restore, other } = await backedUpJob();
+  const lostNothing = await other();
+  await phone.save(paymentOn(invoice, 400));
+  expect(phone.status.restored).toBeUndefined();
+  await restore();
+
+  for (const each of [lostNothing, phone, await other()]) {
+    await each.connect();
+    await each.restart();
+    await each.connect();
+    expect(each.status.restored).toEqual({ putBack: each === phone ? 2 : 0 });
+    await each.sync.noteRestoreSeen();
+    await each.restart();
+    await each.connect();
+    expect(each.status.restored).toBeUndefined();
+  }
+});
+
+test.each(['before', 'after'])(
+  'what was deleted %s the restore, and comes back from an older copy, keeps its last status',
+  async (when) => {
+    const { account, phone, customer, order, invoice, other } =
+      await backedUpJob();
+    const quotation = invoiceFor(order, 900, { kind: 'quotation' });
+    await phone.save(remove(invoice), quotation);
+    const restore = await backend.backUp();
+    const ending = [
+      update(quotation, { status: 'sent' }),
+      update(quotation, { status: 'void' }),
+      update(order, { status: 'cancelled' }),
+      remove(customer),
+    ];
+    const editing = [update(quotation, { notes: 'Two shooters' })];
+    const [lost, since] =
+      when === 'before' ? [ending, editing] : [editing, ending];
+    for (const edit of lost) await phone.save(edit);
+    await restore();
+    const second = await other();
+    for (const edit of since) await second.save(edit);
+
+    await phone.connect();
+    expect(await readBackend(account.transport)).toMatchObject({
+      orders: [{ status: 'cancelled' }],
+      documents: [
+        { status: 'void', sentAt: expect.any(String), notes: 'Two shooters' },
+      ],
+    });
+  },
+);
+
+test('a credit note comes back with its number, and one that got the same since is named', async () => {
+  const { phone, invoice, restore, other } = await backedUpJob();
+  const [lost, later, next] = [10, 20, 30].map((amount) =>
+    paymentOn(invoice, amount, { kind: 'credit' }),
+  );
+  await phone.save(lost);
+  await restore();
+  await (await other()).save(later);
+
+  await phone.connect();
+  await phone.save(next);
+  expect(
+    [lost, later, next].map(
+      ({ id }) => phone.studio.get('payments', id)?.number,
+    ),
+  ).toEqual(['CN-2027-0001', 'CN-2027-0001', 'CN-2027-0002']);
+  expect(phone.studio.all('clashes')).toMatchObject([
+    { field: 'number', recordId: later.id, otherId: lost.id },
   ]);
 });

@@ -2,7 +2,8 @@ import { countOf } from '@pbm/shared/helpers/countOf';
 import { router } from 'expo-router';
 import { useEffect } from 'react';
 import type { Toast } from '@/atoms/overlays';
-import { STORAGE_FAILED } from '@/sync/failureWords';
+import { RECORDED_ALREADY, STORAGE_FAILED } from '@/sync/failureWords';
+import { recordedAlready } from '@/sync/queue/refusedMoney';
 import type { StudioSync, SyncNotice } from '@/sync/StudioSync';
 import { useToast } from './useToast';
 
@@ -15,7 +16,7 @@ function toastFor(notice: SyncNotice, sync: StudioSync): Toast {
         message:
           notice.count > 1
             ? `${countOf(notice.count, 'change')} were not saved.`
-            : `Not saved. ${notice.notSaved.reason.message}`,
+            : `Not saved. ${recordedAlready(sync.studio(), notice.notSaved) ? RECORDED_ALREADY : notice.notSaved.reason.message}`,
         action: review,
         holds: ({ notSaved }) => notSaved.length > 0,
       };
@@ -34,12 +35,6 @@ function toastFor(notice: SyncNotice, sync: StudioSync): Toast {
         message: `${notice.reason} Your changes are kept on this device.`,
         action: retry,
         holds: ({ failing, pendingCount }) => failing && pendingCount > 0,
-      };
-    case 'restored':
-      return {
-        message: notice.putBack
-          ? `The server was restored from a backup. This device put back ${countOf(notice.putBack, 'record')}.`
-          : 'The server was restored from a backup.',
       };
     case 'storage_failed':
       return {

@@ -81,14 +81,24 @@ export class LocalStudio {
     });
   }
 
-  /** The saves that the replica does not hold yet, in order. */
+  noteRestoreSeen(): Promise<void> {
+    return this.change(async () => {
+      // Another tab may have stored a newer pull.
+      const stored = await this.cache.readManifest();
+      if (stored)
+        await this.cache.writeManifest({ ...stored, restored: undefined });
+      this.manifest &&= { ...this.manifest, restored: undefined };
+      this.onChange();
+    });
+  }
+
+  /** Whether a save shows, and the replica does not hold it yet. */
+  isPending({ sent, refused }: QueuedSave): boolean {
+    return !refused && (!sent || sent.revision === this.revision);
+  }
+
   pending(): QueuedSave[] {
-    return this.queue
-      .inOrder()
-      .filter(
-        ({ sent, refused }) =>
-          !refused && (!sent || sent.revision === this.revision),
-      );
+    return this.queue.inOrder().filter((save) => this.isPending(save));
   }
 
   /** From the last acknowledged save, or else from the last pull. */

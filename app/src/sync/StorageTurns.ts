@@ -1,3 +1,4 @@
+import { Mutex } from 'async-mutex';
 import type { Tabs } from './KeyValueStorage';
 
 /** Lets one job at a time use an account's storage, among this tab's and the others'. No job waits for the network. */
@@ -5,7 +6,7 @@ export class StorageTurns {
   closed = false;
   private readonly prefix: string;
   private readonly tabs: Tabs | undefined;
-  private lastTurn: Promise<unknown> = Promise.resolve();
+  private readonly mutex = new Mutex();
 
   constructor(prefix: string, tabs: Tabs | undefined) {
     this.prefix = prefix;
@@ -13,13 +14,10 @@ export class StorageTurns {
   }
 
   read<T>(job: () => Promise<T>): Promise<T> {
-    const turn = this.lastTurn.then(() => {
+    return this.mutex.runExclusive(() => {
       if (this.closed) throw new Error('This sign-in has been closed.');
       return this.tabs?.exclusive(`${this.prefix}storage`, job) ?? job();
     });
-    // The caller hears of a failure. The next in line only waits.
-    this.lastTurn = turn.catch(() => undefined);
-    return turn;
   }
 
   /** Like `read`, and then tells the other tabs. */
@@ -30,6 +28,6 @@ export class StorageTurns {
   /** Resolves once nothing more will be written. */
   async close(): Promise<void> {
     this.closed = true;
-    await this.lastTurn;
+    await this.mutex.waitForUnlock();
   }
 }

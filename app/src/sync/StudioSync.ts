@@ -1,5 +1,6 @@
 import type { Instant } from '@pbm/shared/helpers/dates/day';
 import type { ErrorBody } from '@pbm/shared/helpers/errors/Refusal';
+import type { Transfer } from '@pbm/shared/rules/payments/transfers';
 import type { Clash } from '@pbm/shared/writes/merge/clashRecords';
 import type { AnyRecord, Resource } from '@pbm/shared/model/records/resources';
 import type { Payment, User } from '@pbm/shared/model/records/types';
@@ -10,6 +11,7 @@ import type {
 } from '@pbm/shared/model/requests/RecordEdit';
 import type { Write } from '@pbm/shared/model/requests/write';
 import type { Named } from './queue/QueuedSave';
+import type { RestoreNews } from './recovery/restoreNews';
 import type { Studio } from './Studio';
 
 /** A change as a screen asks for it. A list is given whole, with its items' ids. */
@@ -33,6 +35,10 @@ export interface NotSaved {
   record?: AnyRecord;
   /** Where that record is part of a split transfer, all its rows. */
   transfer?: Payment[];
+  /** The new transfer that the refused save would have recorded. */
+  recorded?: Transfer;
+  /** The look-alikes that its user had in sight. */
+  inSight?: string[];
   about: Named[];
   reason: ErrorBody;
   at: Instant;
@@ -58,6 +64,7 @@ export interface SyncStatus {
   notSaved: readonly NotSaved[];
   /** How many clashes between devices wait to be reviewed. */
   clashCount: number;
+  restored?: RestoreNews;
 }
 
 /** Something to tell the user once, in a toast. */
@@ -68,7 +75,6 @@ export type SyncNotice =
   | { type: 'clash' }
   /** A waiting change could not be sent although there is a connection. */
   | { type: 'unsent'; reason: string }
-  | { type: 'restored'; putBack: number }
   | { type: 'storage_failed' };
 
 export interface PostponedSave {
@@ -104,6 +110,10 @@ export interface StudioSync {
   discardNotSaved(key: string): Promise<void>;
   /** Like `save`: makes a deleted record again, with the edit that `clash` holds. */
   takeLostEdit(clash: Clash): Promise<void>;
+  /** Like `save`: makes a deleted customer again by name, once however many devices do. Resolves to their new id. */
+  addCustomerAgain(id: string, name: string): Promise<string>;
+  /** The user has looked at Sync, so the restore is no longer news. */
+  noteRestoreSeen(): Promise<void>;
   /** Stops all work. Storage stays as it is. */
   close(): Promise<void>;
   /** Stops all work, and removes this account's cache and queue. */

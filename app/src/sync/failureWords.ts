@@ -24,3 +24,5 @@ export function wordsForStatus(status?: number): string {
     return `A proxy or firewall in front of the server refused this (${status}).`;
   return WRONG_ADDRESS;
 }
+
+export const RECORDED_ALREADY = 'Already recorded on another device.';

@@ -8,6 +8,7 @@ import type { CycleParts } from './cycle/CycleParts';
 import type { KeyValueStorage } from './KeyValueStorage';
 import { LocalStudio } from './LocalStudio';
 import { contextOf } from './queue/layWrite';
+import { idAgain } from './queue/madeAgain';
 import {
   correctGroup,
   discardGroup,
@@ -152,6 +153,14 @@ export async function openStudioSync(
     discardNotSaved: (key) => changeAndSend(() => discardGroup(local, key)),
 
     takeLostEdit: (clash) => changeAndSend(() => takeLostEdit(local, clash)),
+
+    async addCustomerAgain(formerId, name) {
+      const id = idAgain(local.view.overlay, 'customers', formerId);
+      await save({ op: 'create', resource: 'customers', id, body: { name } });
+      return id;
+    },
+
+    noteRestoreSeen: () => local.noteRestoreSeen(),
 
     close,
 

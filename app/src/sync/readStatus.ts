@@ -25,6 +25,7 @@ export function readStatus(
       ? null
       : { done: download?.changes.size ?? 0, total: download?.total ?? null },
     notSaved: local.summary.notSaved,
+    restored: local.manifest?.restored,
     clashCount: openClashes(local.studio, local.summary.notSaved).length,
   };
   const isSame =

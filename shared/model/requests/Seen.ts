@@ -7,7 +7,7 @@ export const seenSchema = z
     values: field.values,
     /** For a deletion, what its question counted: see `countRemovals`. */
     removes: field.mapOf(field.token(), 50_000, 'records'),
-    /** The deletion is one of several writes that stand or fall together. */
+    /** The deletion or booking is one of several writes in a save. */
     isPart: field.flag,
     /** Set where the write holds an amount. */
     currency: field.shortText,

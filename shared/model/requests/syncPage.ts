@@ -15,6 +15,8 @@ export interface SyncPage {
   more: boolean;
   /** How many changes follow this page. Given on the first page of a first sync, for its progress. */
   remaining?: number;
+  /** The highest number given out or skipped to, of each kind and year. Left out when nothing is new. */
+  numbers?: string[];
 }
 
 export const SYNC_PAGE_DECIMALS: Decimals = {

@@ -2,6 +2,7 @@ import { dequal } from 'dequal';
 import { z } from 'zod';
 import { later, type Instant } from '../../helpers/dates/day';
 import type { Field } from '../../model/Field';
+import { completeRecord } from '../../model/fillFields';
 import { fieldsOf } from '../../model/models';
 import { parseInput } from '../../helpers/input/parseInput';
 import type { Write } from '../../model/requests/write';
@@ -77,7 +78,11 @@ export class PatchMerge {
   ): Promise<unknown> {
     const theirs = this.current[name];
     if (!hasItems(field)) {
-      const was = name in seen ? seen[name] : UNSEEN;
+      // An earlier release saw an object without the parts that were added since.
+      const whole: Values = field.list
+        ? seen
+        : completeRecord(this.write.resource, { [name]: seen[name] });
+      const was = name in seen ? whole[name] : UNSEEN;
       return this.settle({ field: name }, { was, mine, theirs });
     }
     const own = mine as Item[];

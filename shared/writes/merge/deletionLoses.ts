@@ -4,25 +4,23 @@ import { lastEditWithin } from '../removal';
 import type { RecordSource, Write } from '../../model/requests/write';
 import type { WritePlan } from '../WritePlan';
 import { keepClash } from './clashRecords';
-import { countRemovals, digestOf } from './countRemovals';
+import { formerDigestOf, countRemovals, digestOf } from './countRemovals';
 import type { Values } from './Spot';
 
 /** A merge edits no record that it moves, so whoever saw one under its former customer has seen it. */
-async function digestsBeforeMerges(
+async function formerDigests(
   source: RecordSource,
   resource: Resource,
   id: string,
 ): Promise<(string | null)[]> {
-  const record: Values | undefined = await source.get(resource, id);
-  if (typeof record?.customerId !== 'string') return [];
-  const former = await source.list(
-    'customers',
-    'mergedInto',
-    record.customerId,
-  );
-  return former.map((each) =>
-    digestOf(resource, { ...record, customerId: each.id }),
-  );
+  const record: Values = { ...(await source.get(resource, id)) };
+  const former =
+    typeof record.customerId === 'string'
+      ? await source.list('customers', 'mergedInto', record.customerId)
+      : [];
+  return former
+    .map((each) => digestOf(resource, { ...record, customerId: each.id }))
+    .concat(formerDigestOf(resource, record));
 }
 
 /** Whether the deletion that `plan` holds would take something that its user did not have in sight. */
@@ -33,7 +31,7 @@ export async function takesUnseen(
   const taken = await countRemovals(source, outcome.changes);
   for (const { resource, id } of outcome.changes) {
     if (!taken[id] || taken[id] === counted[id]) continue;
-    const digests = await digestsBeforeMerges(source, resource, id);
+    const digests = await formerDigests(source, resource, id);
     if (!digests.includes(counted[id] ?? '')) return true;
   }
   return false;

@@ -10,6 +10,8 @@ export async function withoutGoneLinks(
   source: RecordSource,
   write: Write,
 ): Promise<Write> {
+  // A document cannot be made without its order, though it outlives it.
+  if (write.resource === 'documents') return write;
   const body = { ...write.body };
   const fields = Object.entries(fieldsOf(write.resource));
   for (const [name, { link, setBy }] of fields) {

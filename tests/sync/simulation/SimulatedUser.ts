@@ -10,6 +10,7 @@ import { readPhone } from '../support/readBackend';
 import type { Random } from '../support/seededRandom';
 import type { TestPhone } from '../support/TestPhone';
 import { grandTotals, mergeIn } from './checkMerges';
+import { numberedIn } from './checkNumbers';
 import type { FaultyNetwork } from './FaultyNetwork';
 import type { Journal } from './Journal';
 import { randomItemEdit } from './randomItemEdit';
@@ -61,7 +62,7 @@ export class SimulatedUser {
     }
     await this.rest();
     if (phone.storage.crashed) await this.reopen();
-    for (const { number, id } of phone.studio.all('documents')) {
+    for (const { number, id } of numberedIn(readPhone(phone.studio))) {
       this.journal.noteNumber(number, id);
     }
   }

@@ -70,6 +70,7 @@ export function checkChangeLines(journal: Journal, backend: Snapshot): void {
     for (const [id, number] of Object.entries(numbers)) {
       const holders = [
         ...documents,
+        ...payments,
         ...activity.filter(({ kind }) => kind === 'deleted'),
       ].filter(
         (each) =>

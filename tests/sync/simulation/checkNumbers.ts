@@ -4,13 +4,18 @@ import type { Journal } from './Journal';
 
 type Numbered = readonly [number: string, id: string];
 
+export const numberedIn = ({ documents, payments }: Snapshot) => [
+  ...documents,
+  ...payments.filter(({ kind, credited }) => kind === 'credit' || credited),
+];
+
 /** Each number went to one document, each document got one, and none was skipped. */
 function checkSeries(given: Numbered[]): void {
   const idOf = new Map(given);
   for (const [number, id] of given)
     assert.equal(idOf.get(number), id, `${number} names two`);
   assert.equal(new Set(idOf.values()).size, idOf.size, 'Numbered twice');
-  for (const series of ['INV', 'QUO']) {
+  for (const series of ['INV', 'QUO', 'CN']) {
     const serials = [...idOf.keys()]
       .filter((number) => number.startsWith(series))
       .map((number) => Number(number.slice(-4)))
@@ -22,11 +27,10 @@ function checkSeries(given: Numbered[]): void {
   }
 }
 
-/** Every number that a device has seen still names the same document. Where a restore made that impossible, the user is told. */
-export function checkNumbers(
-  journal: Journal,
-  { documents, clashes }: Snapshot,
-): void {
+/** Every number that a device has seen still names the same document or credit note. Where a restore made that impossible, the user is told. */
+export function checkNumbers(journal: Journal, backend: Snapshot): void {
+  const documents = numberedIn(backend);
+  for (const { id, number } of documents) assert(number, `No number: ${id}`);
   const stored = documents.map(({ number, id }): Numbered => [
     number ?? '',
     id,
@@ -38,7 +42,7 @@ export function checkNumbers(
     return checkSeries([...journal.numbers.values(), ...answered, ...stored]);
   }
 
-  const told = [...clashes, ...journal.dismissed].filter(
+  const told = [...backend.clashes, ...journal.dismissed].filter(
     ({ field }) => field === 'number',
   );
   for (const [number, id] of journal.numbers.values()) {

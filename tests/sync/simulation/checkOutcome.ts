@@ -50,19 +50,6 @@ function checkOrder(
   }
 }
 
-/** A record that one user deleted, and a recovery needed, comes back from the only copy left. That may be an older one. */
-const wasBroughtBack = (
-  journal: Journal,
-  backend: Snapshot,
-  id: string,
-): boolean =>
-  journal.accepted.some(({ writes }) =>
-    writes.some((write) => write.op === 'delete' && write.id === id),
-  ) &&
-  [...backend.clashes, ...journal.dismissed].some(
-    ({ kind, recordId }) => kind === 'deletion' && recordId === id,
-  );
-
 /** No step of a status is undone. After a restore, money recorded since may rule out a voiding, which is then under Not saved. */
 function checkSteps(
   journal: Journal,
@@ -76,10 +63,7 @@ function checkSteps(
     const isListed = [...listed, ...journal.discarded].some(
       ({ id, body }) => id === write.id && body.status === status,
     );
-    const isExcused =
-      (status === 'void' && isListed) ||
-      wasBroughtBack(journal, backend, write.id);
-    if (journal.restores > 0 && isExcused) continue;
+    if (journal.restores > 0 && status === 'void' && isListed) continue;
     if ('sentAt' in record) {
       const stands =
         status === 'sent' ? record.sentAt : record.status === status;

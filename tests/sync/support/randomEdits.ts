@@ -92,7 +92,7 @@ export function randomEdits(studio: Studio, random: Random): Edit[] {
     [8, () => row(900)],
     [1, () => [row(500), row(500)]],
     [3, () => row(300, { kind: 'refund', credited: chance(0.5) })],
-    [1, () => row(500, { kind: 'credit' })],
+    [4, () => row(300, { kind: 'credit' })],
     [2, () => update(any('payments'), { amount: money(900) })],
     [2, () => remove(any('payments'))],
     [

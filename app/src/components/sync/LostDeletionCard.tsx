@@ -3,14 +3,11 @@ import { RESOURCES, type Resource } from '@pbm/shared/model/records/resources';
 import { countOf } from '@pbm/shared/helpers/countOf';
 import type { Counted } from '@pbm/shared/model/requests/RecordEdit';
 import type { ReactNode } from 'react';
-import { useAttempt } from '@/hooks/useAttempt';
 import { useConfirm } from '@/hooks/useConfirm';
 import { useSession } from '@/hooks/useSession';
-import { dismissal, namesOfClash } from '@/sync/clashEdits';
+import { recordOfClash, dismissal, namesOfClash } from '@/sync/clashEdits';
 import type { Studio } from '@/sync/Studio';
-import { Button } from '../ui/Button';
-import { Row } from '../ui/layout';
-import { describeRecord } from './describeRecord';
+import { describeRecord } from './describeValue';
 import type { ClashProps } from './LostValueCard';
 import { CardDetail, ReviewCard } from './ReviewCard';
 import { useWording } from './useWording';
@@ -28,7 +25,6 @@ function whatGoes(studio: Studio, counted: Counted): string {
 /** A deletion that did not happen, since it would have taken work that its user had not seen. */
 export function LostDeletionCard({ clash, studio }: ClashProps): ReactNode {
   const { sync } = useSession();
-  const attempt = useAttempt();
   const confirm = useConfirm();
   const about = namesOfClash(studio, clash);
   const wording = useWording(studio, about);
@@ -50,28 +46,21 @@ export function LostDeletionCard({ clash, studio }: ClashProps): ReactNode {
 
   return (
     <ReviewCard
-      tone="warning"
       about={about}
       message={`One device deleted this ${noun} while another changed it or added to it, so it was kept.`}
+      actions={[
+        { label: 'Delete anyway', kind: 'danger', run: deleteAfterAll },
+        { label: 'Keep it', run: () => sync.save(dismissal(clash)) },
+      ]}
     >
       <CardDetail
         title="Kept"
-        contents={describeRecord(studio, resource, id, wording)}
+        contents={describeRecord(
+          resource,
+          { ...recordOfClash(studio, clash) },
+          wording,
+        )}
       />
-      <Row wrap>
-        <Button
-          grow
-          kind="danger"
-          label="Delete anyway"
-          onPress={() => attempt(deleteAfterAll)}
-        />
-        <Button
-          grow
-          kind="secondary"
-          label="Keep it"
-          onPress={() => attempt(() => sync.save(dismissal(clash)))}
-        />
-      </Row>
     </ReviewCard>
   );
 }

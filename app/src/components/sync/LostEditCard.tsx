@@ -1,11 +1,8 @@
 import { MODELS } from '@pbm/shared/model/models';
 import type { ReactNode } from 'react';
-import { useAttempt } from '@/hooks/useAttempt';
 import { useSession } from '@/hooks/useSession';
 import { dismissal } from '@/sync/clashEdits';
 import { canComeBack, lostEditIn } from '@/sync/queue/lostEdits';
-import { Button } from '../ui/Button';
-import { Row } from '../ui/layout';
 import { describeSave } from './describeSave';
 import type { ClashProps } from './LostValueCard';
 import { CardDetail, ReviewCard } from './ReviewCard';
@@ -18,7 +15,6 @@ export function LostEditCard({
   saveKey,
 }: ClashProps & { saveKey?: string }): ReactNode {
   const { sync } = useSession();
-  const attempt = useAttempt();
   const lost = lostEditIn(clash);
   const { write, record, about, currency } = lost;
   const details = describeSave(
@@ -37,28 +33,20 @@ export function LostEditCard({
 
   return (
     <ReviewCard
-      tone="warning"
       about={about}
       message={`One device changed this ${MODELS[write.resource].noun} after another had deleted it.`}
+      actions={[
+        { label: isOffered ? 'Leave deleted' : 'Dismiss', run: dismiss },
+        isOffered && {
+          label: 'Bring it back',
+          kind: 'primary',
+          run: bringBack,
+        },
+      ]}
     >
       {details.map((detail) => (
         <CardDetail key={detail.title} {...detail} />
       ))}
-      <Row wrap>
-        <Button
-          grow
-          kind="secondary"
-          label={isOffered ? 'Leave deleted' : 'Dismiss'}
-          onPress={() => attempt(dismiss)}
-        />
-        {isOffered && (
-          <Button
-            grow
-            label="Bring it back"
-            onPress={() => attempt(bringBack)}
-          />
-        )}
-      </Row>
     </ReviewCard>
   );
 }

@@ -1,15 +1,15 @@
 import { useState, type ReactNode } from 'react';
-import { useAttempt } from '@/hooks/useAttempt';
 import { useConfirm } from '@/hooks/useConfirm';
 import { useSession } from '@/hooks/useSession';
 import { targetOf } from '@/sync/queue/editTime';
 import { clashIdOfSave, isWholeSave, lostEditIn } from '@/sync/queue/lostEdits';
+import { recordedAlready } from '@/sync/queue/refusedMoney';
 import type { Studio } from '@/sync/Studio';
 import type { NotSaved } from '@/sync/StudioSync';
 import { Button } from '../ui/Button';
-import { Row } from '../ui/layout';
 import { describeSave } from './describeSave';
 import { LostEditCard } from './LostEditCard';
+import { RecordedTwiceCard } from './RecordedTwiceCard';
 import { CardDetail, ReviewCard } from './ReviewCard';
 import { useOpenInForm } from './useOpenInForm';
 import { useWording } from './useWording';
@@ -41,9 +41,8 @@ export function NotSavedCard({
   notSaved: NotSaved;
   studio: Studio;
 }): ReactNode {
-  const { key, reason, about, isStuck, writes } = notSaved;
+  const { key, reason, about, isStuck, writes, recorded } = notSaved;
   const { sync } = useSession();
-  const attempt = useAttempt();
   const confirm = useConfirm();
   const openInForm = useOpenInForm(notSaved, studio);
   const [shown, setShown] = useState(FIRST_SHOWN);
@@ -59,6 +58,17 @@ export function NotSavedCard({
     };
     if (await confirm(question)) await sync.discardNotSaved(key);
   }
+
+  const standing = recordedAlready(studio, notSaved);
+  if (recorded && standing)
+    return (
+      <RecordedTwiceCard
+        notSaved={notSaved}
+        refused={recorded}
+        standing={standing}
+        openInForm={openInForm}
+      />
+    );
 
   // No form can correct a deleted transfer, so its own device offers what the others do.
   const clash =
@@ -79,6 +89,15 @@ export function NotSavedCard({
           ? 'The server keeps failing on this change. It is sent again at every sync, and later changes to the same records wait for it.'
           : reason.message
       }
+      actions={[
+        { label: 'Discard', kind: 'danger', run: discard },
+        mayRetry(notSaved, studio) && {
+          label: 'Retry',
+          kind: openInForm ? 'secondary' : 'primary',
+          run: () => sync.retryNotSaved(key),
+        },
+        openInForm && { label: 'Correct', kind: 'primary', run: openInForm },
+      ]}
     >
       {details.slice(0, shown).map((detail, index) => (
         <CardDetail key={index} {...detail} />
@@ -91,23 +110,6 @@ export function NotSavedCard({
           onPress={() => setShown(shown * 3)}
         />
       )}
-      <Row wrap>
-        <Button
-          grow
-          kind="danger"
-          label="Discard"
-          onPress={() => attempt(discard)}
-        />
-        {mayRetry(notSaved, studio) && (
-          <Button
-            grow
-            kind={openInForm ? 'secondary' : 'primary'}
-            label="Retry"
-            onPress={() => attempt(() => sync.retryNotSaved(key))}
-          />
-        )}
-        {openInForm && <Button grow label="Correct" onPress={openInForm} />}
-      </Row>
     </ReviewCard>
   );
 }

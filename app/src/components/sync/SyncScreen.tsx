@@ -25,7 +25,6 @@ import { LostDeletionCard } from './LostDeletionCard';
 import { LostEditCard } from './LostEditCard';
 import { LostValueCard } from './LostValueCard';
 import { NotSavedCard } from './NotSavedCard';
-import { SharedNumberCard } from './SharedNumberCard';
 import { headline } from './syncSummary';
 
 const CLASH_CARDS = {
@@ -44,8 +43,7 @@ const keyOf = (entry: Entry): string =>
 function Card({ entry, studio }: { entry: Entry; studio: Studio }): ReactNode {
   if (entry === 'clashes') return <Section title="Two devices" />;
   if ('key' in entry) return <NotSavedCard notSaved={entry} studio={studio} />;
-  const isSharedNumber = entry.kind === 'duplicate' && entry.field === 'number';
-  const ClashCard = isSharedNumber ? SharedNumberCard : CLASH_CARDS[entry.kind];
+  const ClashCard = CLASH_CARDS[entry.kind];
   return <ClashCard clash={entry} studio={studio} />;
 }
 

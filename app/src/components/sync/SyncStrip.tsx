@@ -21,6 +21,12 @@ const UPDATE_READY: Summary = {
   icon: 'download-outline',
 };
 
+const RESTORED: Summary = {
+  title: 'The server was restored from a backup',
+  tone: 'warning',
+  icon: 'time-outline',
+};
+
 interface Props {
   /** For the side bar, where a line has no room. */
   stacked?: boolean;
@@ -76,6 +82,13 @@ export function SyncStrip({ stacked }: Props): ReactNode {
     <>
       {isUpdateReady && (
         <Strip stacked={stacked} {...UPDATE_READY} onPress={restartApp} />
+      )}
+      {status.restored && (
+        <Strip
+          stacked={stacked}
+          {...RESTORED}
+          onPress={() => router.navigate('/sync')}
+        />
       )}
       {summary && (
         <Strip

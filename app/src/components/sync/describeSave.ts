@@ -10,12 +10,19 @@ import {
   sumBy,
   toDecimal,
 } from '@pbm/shared/helpers/money/amount';
-import { fieldLabel } from '@pbm/shared/model/records/fieldLabel';
 import { joinDetails } from '@pbm/shared/helpers/joinDetails';
 import type { Write } from '@pbm/shared/model/requests/write';
 import { getOrAdd } from '@/sync/getOrAdd';
 import type { NotSaved } from '@/sync/StudioSync';
-import { fieldLines, valueText, type Wording } from './describeValue';
+import {
+  within,
+  placesIn,
+  itemName,
+  fieldLines,
+  valueText,
+  type Wording,
+} from './describeValue';
+import { labelAt } from './fieldWords';
 
 type Described = Pick<NotSaved, 'writes'> & { record?: Values };
 
@@ -26,7 +33,7 @@ const VERBS: Record<Write['op'], string> = {
 };
 
 /** `writes` with the new rows of each transfer as one write, at the amount that the client sent. */
-export function withWholeTransfers(writes: readonly Write[]): Write[] {
+function withWholeTransfers(writes: readonly Write[]): Write[] {
   const groups = new Map<unknown, Write[]>();
   for (const write of writes) {
     const transferId = write.op === 'create' && write.body.transferId;
@@ -62,27 +69,18 @@ function removedItems({ seen }: Write, field: string): Values[] {
     .map(([, item]) => item as Values);
 }
 
-/** What a list's item is called: the first text in it. */
-export function itemName(item: unknown): string {
-  const { description, name, type } = { ...(item as Values | null) };
-  return (
-    [description, name, type]
-      .map((each) => (typeof each === 'string' ? each : ''))
-      .find(Boolean) ?? ''
-  );
-}
-
 function updateLines(write: Write, wording: Wording): string[] {
   return Object.entries(fieldsOf(write.resource)).flatMap(([name, field]) => {
-    if (!(name in write.body)) return [];
-    const label = fieldLabel(name);
+    const place = { path: [write.resource, name], field };
+    const label = labelAt(place.path);
+    if (!label || !(name in write.body)) return [];
     if (!hasItems(field)) {
-      return `${label}: ${valueText(field, write.body[name], wording) || 'None'}`;
+      return `${label}: ${valueText(place, write.body[name], wording) || 'None'}`;
     }
     const removed = removedItems(write, name).map(
       (item) => `• Removed ${itemName(item) || 'one'}`,
     );
-    const touched = valueText(field, touchedItems(write, name), wording);
+    const touched = valueText(place, touchedItems(write, name), wording);
     return [`${label}:`, touched, ...removed].filter(Boolean);
   });
 }
@@ -113,8 +111,12 @@ export const describeSave = (
     const { customerId, orderId, documentId, kind, ...entered } = write.body;
     const lines =
       write.op === 'create'
-        ? fieldLines(fieldsOf(write.resource), entered, wording)
-        : updateLines(write, wording);
+        ? fieldLines(
+            placesIn(fieldsOf(write.resource), write.resource),
+            entered,
+            wording,
+          )
+        : updateLines(write, within(write.body, wording));
     return {
       title: joinDetails(
         `${VERBS[write.op]} ${nounOf(write, notSaved)}`,

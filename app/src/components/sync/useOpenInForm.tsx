@@ -1,7 +1,7 @@
-import { parseDecimal } from '@pbm/shared/helpers/money/amount';
 import type { AnyRecord, RecordOf } from '@pbm/shared/model/records/resources';
 import type { Payment } from '@pbm/shared/model/records/types';
 import type { Write } from '@pbm/shared/model/requests/write';
+import { moneyMovedBy } from '@pbm/shared/rules/payments/alikeTransfers';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useSheet } from '@/hooks/useSheet';
@@ -12,31 +12,14 @@ import { ItemSheet } from '../catalog/ItemSheet';
 import { ExpenseSheet } from '../expenses/ExpenseSheet';
 import { NoteSheet } from '../notes/NoteSheet';
 import { PaymentFormSheet } from '../payments/PaymentFormSheet';
-import { RecordPaymentSheet } from '../payments/RecordPaymentSheet';
 import { Correcting } from './Correcting';
 import { FORM_SCREENS } from './CorrectionScreen';
-import { withWholeTransfers } from './describeSave';
+import { KeepMoneySheet } from './KeepMoneySheet';
 
-/** Money that was received is recorded afresh, since its invoice may be what has changed. */
-function paymentSheet(
-  row: Payment,
-  { writes, atFault }: NotSaved,
-  studio: Studio,
-): ReactElement | undefined {
-  const { id, kind, customerId, documentId, transferId, fromHeld } = row;
-  if (!studio.get('customers', customerId) || fromHeld) return undefined;
-  if (atFault?.op === 'create' && (kind === 'payment' || kind === 'tip')) {
-    const whole = withWholeTransfers(writes).find(
-      (write) =>
-        write.op === 'create' &&
-        (transferId ? write.body.transferId === transferId : write.id === id),
-    );
-    const amount = parseDecimal(String(whole?.body.amount)) ?? row.amount;
-    return (
-      <RecordPaymentSheet customerId={customerId} draft={{ ...row, amount }} />
-    );
-  }
-  if (!documentId || !studio.get('documents', documentId)) return undefined;
+function paymentSheet(row: Payment, studio: Studio): ReactElement | undefined {
+  const { kind, documentId, fromHeld } = row;
+  if (fromHeld || !documentId || !studio.get('documents', documentId))
+    return undefined;
   return (
     <PaymentFormSheet
       kind={kind}
@@ -69,8 +52,12 @@ export function useOpenInForm(
   studio: Studio,
 ): (() => void) | undefined {
   const sheet = useSheet();
-  const { key, atFault, isStuck } = notSaved;
+  const { key, atFault, isStuck, recorded } = notSaved;
   const record = isStuck ? undefined : refusedRecord(studio, notSaved);
+  const isReceived = recorded && moneyMovedBy(recorded).cash > 0;
+  if (isReceived && (!record || atFault?.resource === 'payments'))
+    return () =>
+      sheet.open(<KeepMoneySheet notSaved={notSaved} received={recorded} />);
   if (!atFault || !record) return undefined;
 
   const { resource, id } = atFault;
@@ -80,7 +67,7 @@ export function useOpenInForm(
   }
   const form =
     resource === 'payments'
-      ? paymentSheet(record as Payment, notSaved, studio)
+      ? paymentSheet(record as Payment, studio)
       : sheetFor(resource, record);
   return (
     form &&

@@ -14,6 +14,7 @@ export function useWording(
 ): Wording {
   return {
     format: moneyFormatter(currency, LOCALE),
+    lines: about.flatMap(({ id }) => studio.get('orders', id)?.lines ?? []),
     nameOf({ link }, id) {
       const record = studio.get((link?.to ?? 'catalog') as Resource, id);
       return (

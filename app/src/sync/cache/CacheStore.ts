@@ -1,6 +1,7 @@
 import type { Instant } from '@pbm/shared/helpers/dates/day';
 import type { User } from '@pbm/shared/model/records/types';
 import type { KeyValueStorage } from '../KeyValueStorage';
+import type { RestoreNews } from '../recovery/restoreNews';
 import {
   decodeBucket,
   encodeBucket,
@@ -22,8 +23,9 @@ export interface CacheState {
   user: User;
   syncedAt: Instant;
   recordCount: number;
-  /** The highest number ever seen, of each kind and year. */
+  /** The highest number given out or skipped to, of each kind and year. */
   numbers: string[];
+  restored?: RestoreNews;
 }
 
 /** Writing this one key commits a pull: until then, nothing refers to its buckets. */
@@ -72,6 +74,10 @@ export class CacheStore {
     }
   }
 
+  writeManifest(manifest: Manifest): Promise<void> {
+    return this.storage.write(this.manifestKey, JSON.stringify(manifest));
+  }
+
   /** `ifOutdated` says how to read a cache that another release wrote. */
   async readReplica(
     manifest: Manifest,
@@ -107,7 +113,7 @@ export class CacheStore {
         await this.storage.write(this.key(bucket, state.revision, part), text);
       }
     }
-    await this.storage.write(this.manifestKey, JSON.stringify(manifest));
+    await this.writeManifest(manifest);
     return manifest;
   }
 

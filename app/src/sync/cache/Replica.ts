@@ -144,13 +144,11 @@ export class Replica implements Records {
     }
   }
 
-  /** The same records, spread over another number of buckets. */
-  spreadOver(bucketCount: number): Replica {
-    const spread = new Replica(this.user, bucketCount);
-    for (let bucket = 0; bucket < this.bucketCount; bucket++) {
-      spread.apply(this.contentsOf(bucket).values());
-    }
-    return spread;
+  /** Every record and removal. */
+  everything(): Change[] {
+    return Array.from({ length: this.bucketCount }, (_, bucket) =>
+      Array.from(this.contentsOf(bucket).values()),
+    ).flat();
   }
 
   private file(change: Change, open: (bucket: number) => BucketContents): void {

@@ -1,14 +1,13 @@
 import { Refusal } from '@pbm/shared/helpers/errors/Refusal';
+import { parseNumber } from '@pbm/shared/rules/documents/documentNumber';
 import { isOutdated } from '../cache/CacheStore';
 import { callApi } from '../callApi';
 import { isWaiting } from '../queue/QueuedSave';
-import { listLeftOut } from '../recovery/listLeftOut';
-import { uploadRecords } from '../recovery/uploadRecords';
-import { waitingAgain } from '../recovery/waitingAgain';
+import { waitingAgain, listLeftOut, uploadRecords } from '../recovery/putBack';
 import { Download, type Pulled } from './Download';
 import type { CycleParts } from './CycleParts';
 import { shareLostEdits } from './shareLostEdits';
-import { numbersSeen, recordsAfter, storePull } from './storePull';
+import { recordsAfter, storePull } from './storePull';
 import { Upload } from './Upload';
 
 const isRestored = (error: unknown): boolean =>
@@ -34,8 +33,13 @@ export class Cycle {
 
   private async pushThenPull(): Promise<void> {
     const upload = new Upload(this.parts);
-    await upload.run(() => this.pull());
-    await this.pull();
+    try {
+      await upload.run(() => this.pull());
+      await this.pull();
+    } finally {
+      // Only the pull shows whether a refused payment was recorded elsewhere.
+      upload.tell();
+    }
     if (upload.fault) throw upload.fault;
     if (await shareLostEdits(this.parts)) await this.pull();
   }
@@ -54,7 +58,14 @@ export class Cycle {
 
   /** The old cursor is replaced last, so until then a restored backend refuses every write. */
   private async recover(): Promise<void> {
-    const { local, notify, transport } = this.parts;
+    const { local, transport } = this.parts;
+    const given = local
+      .pending()
+      .flatMap(({ sent }) => Object.values(sent?.numbers ?? {}));
+    const numbers = given
+      .concat(local.manifest?.numbers ?? [])
+      .filter(parseNumber);
+    await callApi(transport, 'POST', '/numbering', { numbers });
     const found = await this.fetch(null);
     const { putBack, leftOut } = await uploadRecords(
       this.parts,
@@ -66,22 +77,18 @@ export class Cycle {
       () => {},
     );
     const changes = new Map([...found.changes, ...since.changes]);
-    const pulled = { ...since, since: null, changes };
+    const pulled = { ...since, since: null, changes, putBack };
+    pulled.numbers ??= found.numbers;
     await local.change(async () => {
       await listLeftOut(local, leftOut, recordsAfter(local, pulled));
       await local.queue.revise(local.pending(), waitingAgain);
       await storePull(local, pulled);
-      notify({ type: 'restored', putBack });
     });
     if (local.pending().some(isWaiting)) await this.pushThenPull();
   }
 
   private async fetch(since: string | null, known?: string): Promise<Pulled> {
     const { local, transport } = this.parts;
-    const numbers = since ? [] : numbersSeen(local);
-    if (numbers.length > 0) {
-      await callApi(transport, 'POST', '/numbering', { numbers });
-    }
     const download =
       this.download?.since === since ? this.download : new Download(since);
     this.download = download;

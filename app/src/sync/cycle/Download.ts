@@ -3,19 +3,18 @@ import {
   SYNC_PAGE_DECIMALS,
   type SyncPage,
 } from '@pbm/shared/model/requests/syncPage';
-import type { User } from '@pbm/shared/model/records/types';
 import { fromWire } from '@pbm/shared/model/records/wire';
 import type { Change } from '@pbm/shared/model/requests/write';
 import { changeOf, recordKey } from '../cache/Records';
 import { requestApi, Unreachable } from '../callApi';
 import type { Transport } from '../Transport';
 
-export interface Pulled {
+export interface Pulled extends Pick<SyncPage, 'user' | 'cursor' | 'numbers'> {
   /** Where the pull began. Null means that `changes` is everything. */
   since: string | null;
   changes: Map<string, Change>;
-  user: User;
-  cursor: string;
+  /** Set where the pull ends a recovery. */
+  putBack?: number;
 }
 
 async function fetchPage(
@@ -69,9 +68,9 @@ export class Download {
           changes.set(recordKey(resource, id), changeOf(resource, id, null));
         }
       }
-      const { cursor, user, remaining, more } = page;
+      const { cursor, user, numbers, remaining, more } = page;
       this.cursor = cursor;
-      if (!more) return { since, changes, user, cursor };
+      if (!more) return { since, changes, user, cursor, numbers };
       if (remaining !== undefined) this.total = changes.size + remaining;
       onPage();
     }

@@ -64,7 +64,7 @@ export class Upload {
         }
       }
     } finally {
-      if (this.listed.size > 0) await this.tell();
+      if (this.listed.size > 0) await this.layOutAgain();
     }
   }
 
@@ -131,13 +131,18 @@ export class Upload {
     for (const { id } of writes) this.held.add(id);
   }
 
-  /** The queue is laid out again once, and the user told once, however many saves were refused. */
-  private async tell(): Promise<void> {
-    const { local, notify } = this.parts;
+  /** It happens once, however many saves were refused. */
+  private async layOutAgain(): Promise<void> {
+    const { local } = this.parts;
     await local.change(async () => {
       await local.queue.remove(undoneSaves(local.queue.inOrder()));
       await local.show();
     });
+  }
+
+  /** Tells the user once of all that was refused. */
+  tell(): void {
+    const { local, notify } = this.parts;
     const fresh = local.summary.notSaved.filter(({ key }) =>
       this.listed.has(key),
     );

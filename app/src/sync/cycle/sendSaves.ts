@@ -4,7 +4,8 @@ import type { Save, SaveResult } from '@pbm/shared/model/requests/saves';
 import { z } from 'zod';
 import { errorBody, requestApi, Unreachable } from '../callApi';
 import type { LocalStudio } from '../LocalStudio';
-import { splitTransferOf } from '../queue/lostTransfers';
+import { recordOf } from '../queue/editTime';
+import { splitTransferOf } from '../queue/lostEdits';
 import type { QueuedSave, Rejection } from '../queue/QueuedSave';
 import type { CycleParts } from './CycleParts';
 
@@ -30,8 +31,7 @@ function rejectionOf(
   reason: ErrorBody,
 ): Rejection {
   const atFault = writes[reason.index ?? 0];
-  const { resource = 'me', id = '' } = atFault ?? {};
-  const record = resource === 'me' ? undefined : view.overlay.get(resource, id);
+  const record = atFault && recordOf(view.overlay, atFault);
   const transfer = atFault && splitTransferOf(view.overlay, atFault);
   return { reason, at: toInstant(clock.now()), record, transfer };
 }

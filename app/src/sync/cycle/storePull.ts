@@ -2,11 +2,13 @@ import { dequal } from 'dequal';
 import { toInstant } from '@pbm/shared/helpers/dates/day';
 import type { BucketContents } from '../cache/bucketFormat';
 import { changesFigures } from '../cache/figuresOf';
-import { highestNumbers } from '../cache/highestNumbers';
 import { Layer } from '../cache/Layer';
+import type { Records } from '../cache/Records';
 import { Replica } from '../cache/Replica';
 import type { LocalStudio } from '../LocalStudio';
-import { standingSaves } from '../recovery/standingSaves';
+import { targetOf } from '../queue/editTime';
+import type { QueuedSave } from '../queue/QueuedSave';
+import { restoreNews } from '../recovery/restoreNews';
 import type { Pulled } from './Download';
 
 // Buckets double in number as a studio grows, so a small pull always writes about as much.
@@ -14,15 +16,6 @@ const RECORDS_PER_BUCKET = 400;
 
 const bucketsFor = (recordCount: number): number =>
   2 ** Math.max(0, Math.ceil(Math.log2(recordCount / RECORDS_PER_BUCKET)));
-
-/** The highest numbers in the cache's past and in the backend's replies since. */
-export const numbersSeen = (local: LocalStudio): string[] =>
-  highestNumbers([
-    ...(local.manifest?.numbers ?? []),
-    ...local.queue
-      .inOrder()
-      .flatMap(({ sent }) => Object.values(sent?.numbers ?? {})),
-  ]);
 
 /** The backend's records as they stand after `pulled`. */
 export function recordsAfter(local: LocalStudio, pulled: Pulled): Layer {
@@ -47,11 +40,9 @@ function rebuilt(old: Replica, pulled: Pulled, count: number): Replica | null {
   const stillFits =
     bucketCount <= old.bucketCount && !changesFigures(old.user, pulled.user);
   if (pulled.since && stillFits) return null;
-  const replica = pulled.since
-    ? old.spreadOver(bucketCount)
-    : new Replica(pulled.user, bucketCount);
+  const replica = new Replica(pulled.user, bucketCount);
+  if (pulled.since) replica.apply(old.everything());
   replica.apply(pulled.changes.values());
-  replica.user = pulled.user;
   return replica;
 }
 
@@ -62,6 +53,14 @@ const everyBucket = (replica: Replica): Map<number, BucketContents> =>
       replica.contentsOf(bucket),
     ]),
   );
+
+/** A refused save that another device has put back after a restore. Left under Not saved, it would be entered twice. */
+const isPutBack = (
+  { refused, writes }: QueuedSave,
+  records: Records,
+): boolean =>
+  refused !== undefined &&
+  writes.some((write) => write.op === 'create' && targetOf(records, write));
 
 /** Stores a pull in this order: records, cursor, then the removal of acknowledged saves. */
 export async function storePull(
@@ -86,16 +85,14 @@ export async function storePull(
   // Working out the buckets may have come upon damage, which must not be stored as the truth.
   if (since && old.damaged) return;
 
-  const numbers = Array.from(changes.values(), ({ resource, record }) =>
-    resource === 'documents' ? record?.number : null,
-  );
   const state = {
     revision: isNews ? local.newId().slice(-12) : local.revision,
     cursor,
     user,
     syncedAt: toInstant(local.clock.now()),
     recordCount,
-    numbers: highestNumbers(numbers.concat(numbersSeen(local))),
+    numbers: pulled.numbers ?? manifest?.numbers ?? [],
+    restored: restoreNews(manifest, pulled, local.clock.now()),
   };
   const kept = fresh ? [] : (manifest?.buckets ?? []);
   try {
@@ -108,7 +105,10 @@ export async function storePull(
   if (!isNews) return;
 
   const after = fresh ?? recordsAfter(local, pulled);
-  await queue.remove(standingSaves(queue.inOrder(), after));
+  if (user.restores.length > 0)
+    await queue.remove(
+      queue.inOrder().filter((save) => isPutBack(save, after)),
+    );
   if (after instanceof Layer) await local.show(old, after);
   else await local.show(after);
   await queue.remove(acknowledged);

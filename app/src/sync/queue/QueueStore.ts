@@ -1,7 +1,6 @@
 import { dequal } from 'dequal';
-import { compareText } from '@pbm/shared/helpers/dates/day';
 import type { KeyValueStorage } from '../KeyValueStorage';
-import type { QueuedSave } from './QueuedSave';
+import { inQueueOrder, type QueuedSave } from './QueuedSave';
 import type { Format1Change } from './upgradeQueue';
 
 const FORMAT = 2;
@@ -52,9 +51,7 @@ export class QueueStore {
   }
 
   inOrder(): QueuedSave[] {
-    return Array.from(this.saves.values()).sort(
-      (a, b) => a.place - b.place || compareText(a.key, b.key),
-    );
+    return Array.from(this.saves.values()).sort(inQueueOrder);
   }
 
   get(key: string): QueuedSave | undefined {

@@ -1,16 +1,15 @@
-import type { Instant } from '@pbm/shared/helpers/dates/day';
+import { compareText, type Instant } from '@pbm/shared/helpers/dates/day';
 import type { ErrorBody } from '@pbm/shared/helpers/errors/Refusal';
 import type { AnyRecord, Resource } from '@pbm/shared/model/records/resources';
 import type { Save } from '@pbm/shared/model/requests/saves';
 import type { Payment } from '@pbm/shared/model/records/types';
 
-/** The backend's acknowledgement. */
-export interface Receipt {
+export interface Acknowledgement {
   /** The cache's revision at the time. Any other revision was pulled later, and holds the save. */
   revision: string;
   /** The backend's state just after the save. A backup from before it does not know this cursor. */
   cursor?: string;
-  /** The numbers of the documents that it created, by id. */
+  /** The numbers of its new documents and credit notes, by id. */
   numbers?: Record<string, string>;
 }
 
@@ -37,11 +36,16 @@ export interface QueuedSave extends Save {
   /** Saves are sent in this order. */
   place: number;
   about: Named[];
-  sent?: Receipt;
+  sent?: Acknowledgement;
   refused?: Rejection;
   /** The backend fails on this save while it answers otherwise. */
   failed?: Rejection & { times: number };
 }
+
+type Placed = Pick<QueuedSave, 'place' | 'key'>;
+
+export const inQueueOrder = (a: Placed, b: Placed): number =>
+  a.place - b.place || compareText(a.key, b.key);
 
 export const isWaiting = ({ sent, refused }: QueuedSave): boolean =>
   !sent && !refused;

@@ -7,6 +7,12 @@ import type { LocalStudio } from '../LocalStudio';
 
 type Target = Pick<Write, 'resource' | 'id'>;
 
+export const recordOf = (
+  records: Pick<Records, 'get'>,
+  { resource, id }: Target,
+): AnyRecord | undefined =>
+  resource === 'me' ? undefined : records.get(resource, id);
+
 export const targetOf = (
   records: Pick<Records, 'user' | 'get'>,
   { resource, id }: Target,

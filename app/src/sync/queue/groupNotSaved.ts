@@ -4,6 +4,7 @@ import type { NotSaved } from '../StudioSync';
 import { foldEdits } from './foldEdits';
 import { isStuck, type QueuedSave } from './QueuedSave';
 import { recordsNeededBy } from './recordsNeededBy';
+import { transferRecordedBy } from './refusedMoney';
 
 /** By the key of the first: each refused save, with those that need a record which it would have created. */
 export function groupSaves(
@@ -48,6 +49,8 @@ function asNotSaved(key: string, saves: QueuedSave[]): NotSaved[] {
       atFault: first.writes[reason.index ?? 0],
       record,
       transfer,
+      recorded: first.refused && transferRecordedBy(first),
+      inSight: first.alike,
     },
   ];
 }

@@ -1,15 +1,17 @@
+import { sumBy } from '@pbm/shared/helpers/money/amount';
+import { currencyDigits } from '@pbm/shared/helpers/money/currency';
+import { recordToWire } from '@pbm/shared/model/records/wire';
+import type { Write } from '@pbm/shared/model/requests/write';
+import { transferOf } from '@pbm/shared/rules/payments/transfers';
 import type { Clash } from '@pbm/shared/writes/merge/clashRecords';
 import type { LostEdit } from '@pbm/shared/model/requests/LostEdit';
 import { derivedId } from '@pbm/shared/helpers/derivedId';
 import type { Payment } from '@pbm/shared/model/records/types';
+import type { Values } from '@pbm/shared/writes/merge/Spot';
 import type { Records } from '../cache/Records';
 import type { Studio } from '../Studio';
 import type { NotSaved } from '../StudioSync';
-import {
-  isTransferBack,
-  isTransferDeleted,
-  wholeTransferBody,
-} from './lostTransfers';
+import { transferIdAgain } from './madeAgain';
 import type { AnyEdit } from './queueEdits';
 
 export const lostEditIn = ({ values }: Clash): LostEdit =>
@@ -19,7 +21,38 @@ export const lostEditIn = ({ values }: Clash): LostEdit =>
 export const clashIdOfSave = ({ key, atFault }: NotSaved): string =>
   derivedId('edit', key, atFault?.id);
 
-/** Undefined unless the save was refused for editing a record that another device had deleted. */
+/** The rows of the transfer that `write` is to, if that is split or was before the write. */
+export function splitTransferOf(
+  source: Records,
+  { resource, id, seen }: Write,
+): Payment[] | undefined {
+  const row = resource === 'payments' && source.get(resource, id);
+  if (!row || !row.transferId) return undefined;
+  const rows = transferOf(
+    row,
+    source.list('payments', 'customerId', row.customerId),
+  );
+  return rows.length > 1 || seen?.transfer?.isSplit ? rows : undefined;
+}
+
+const hasTransfer = (
+  source: Pick<Studio, 'list'>,
+  { customerId, transferId }: Values,
+): boolean =>
+  source
+    .list('payments', 'customerId', String(customerId))
+    .some((row) => row.transferId === transferId);
+
+/** What an edited transfer came to, and the details that its rows share. */
+function wholeTransferBody(rows: Payment[], currency: string): Write['body'] {
+  const { date, method, reference, paidBy } = rows[0] ?? {};
+  const amount = sumBy(rows, (row) => row.amount);
+  const named = { ...(reference && { reference }), ...(paidBy && { paidBy }) };
+  const whole = { amount, date, method, ...named };
+  return recordToWire('payments', whole, currencyDigits(currency));
+}
+
+/** Undefined unless the save was refused for editing a record, or a whole transfer, that another device had deleted. */
 export function lostEditOf(
   source: Records,
   { atFault, reason, record, transfer, about }: NotSaved,
@@ -28,7 +61,13 @@ export function lostEditOf(
   const { op, resource, id, seen } = atFault;
   const write = { ...atFault, op: 'update' as const, resource };
   const currency = seen?.currency ?? source.user.currency;
-  if (transfer && isTransferDeleted(source, atFault, transfer)) {
+  // A row may also have gone because another device split the transfer differently.
+  const isGone = (row: Payment): boolean =>
+    !source.get('payments', row.id) && !hasTransfer(source, row);
+  if (
+    transfer?.every(isGone) &&
+    source.wasRemoved(resource, seen?.transfer?.rowId ?? id)
+  ) {
     const body = wholeTransferBody(transfer, currency);
     return { write: { ...write, body }, transfer, about, currency };
   }
@@ -62,8 +101,12 @@ export function canComeBack(
   { write, record, transfer, currency }: LostEdit,
 ): boolean {
   if (currency !== studio.user.currency) return false;
-  return transfer
-    ? !isTransferBack(studio, transfer as Payment[])
+  // Another edit of the same transfer may have brought it back, split in its own way.
+  return transfer?.[0]
+    ? !hasTransfer(studio, {
+        ...transfer[0],
+        transferId: transferIdAgain(transfer[0]),
+      })
     : record !== undefined && !NEED_A_FILE.includes(write.resource);
 }
 

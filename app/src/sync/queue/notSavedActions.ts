@@ -1,16 +1,15 @@
 import type { Clash } from '@pbm/shared/writes/merge/clashRecords';
-import type { Payment } from '@pbm/shared/model/records/types';
 import { dismissal } from '../clashEdits';
 import type { LocalStudio } from '../LocalStudio';
-import { correctedEdits, recordAgain } from './correction';
+import { correctedEdits } from './correction';
 import { editTime } from './editTime';
 import { foldEdits } from './foldEdits';
 import { groupNotSaved, groupSaves } from './groupNotSaved';
 import { dismissalElsewhere, lostEditIn } from './lostEdits';
-import { transferAgain } from './lostTransfers';
-import { withParentsAgain } from './madeAgain';
+import { bringingBack } from './madeAgain';
 import type { QueuedSave } from './QueuedSave';
 import { queueEdits, type AnyEdit } from './queueEdits';
+import { transferRecordedBy } from './refusedMoney';
 
 const savesOf = (local: LocalStudio, key: string): QueuedSave[] =>
   groupSaves(local.queue.inOrder()).get(key) ?? [];
@@ -66,10 +65,17 @@ export const removeGroup = (local: LocalStudio, key: string): Promise<void> =>
 const settling = (local: LocalStudio, saves: QueuedSave[]): AnyEdit[] =>
   dismissalElsewhere(local.view.overlay, groupNotSaved(saves)[0]);
 
+/** Money that was refused only because it needs the discarded record stays, and is then listed by itself. */
 export const discardGroup = (local: LocalStudio, key: string): Promise<void> =>
   changeGroup(local, key, async (saves) => {
     await queueEdits(local, settling(local, saves));
-    await local.queue.remove(saves);
+    const rows = foldEdits(saves)
+      .slice(1)
+      .flatMap((save) => transferRecordedBy(save) ?? []);
+    const spared = new Set(rows.map(({ id }) => id));
+    await local.queue.remove(
+      saves.filter(({ writes }) => !writes.some(({ id }) => spared.has(id))),
+    );
   });
 
 export async function takeLostEdit(
@@ -79,11 +85,7 @@ export async function takeLostEdit(
   const { overlay } = local.view;
   // A second tap finds it settled.
   if (!overlay.get('clashes', clash.id)) return;
-  const { write, record, transfer, about } = lostEditIn(clash);
-  const again = transfer
-    ? transferAgain(overlay, transfer as Payment[])
-    : recordAgain(overlay, write, { ...record });
-  const edits = withParentsAgain(overlay, { about, writes: [] }, again);
+  const edits = bringingBack(overlay, lostEditIn(clash));
   await queueEdits(local, [...edits, dismissal(clash)]);
 }
 

@@ -1,4 +1,3 @@
-import { compareText } from '@pbm/shared/helpers/dates/day';
 import { Refusal } from '@pbm/shared/helpers/errors/Refusal';
 import {
   countDeletion,
@@ -8,12 +7,11 @@ import { idOfPosition } from '@pbm/shared/model/fillFields';
 import type { Write } from '@pbm/shared/model/requests/write';
 import { Layer } from '../cache/Layer';
 import type { Records } from '../cache/Records';
-import { getOrAdd } from '../getOrAdd';
 import type { LocalStudio } from '../LocalStudio';
-import { targetOf } from './editTime';
-import { contextOf, laySave } from './layWrite';
+import { recordOf, targetOf } from './editTime';
+import { replay, contextOf } from './layWrite';
 import { namesAround } from './namesAround';
-import type { QueuedSave, Rejection } from './QueuedSave';
+import { inQueueOrder, type QueuedSave, type Rejection } from './QueuedSave';
 
 /** One write as release 0.1 stored it. The writes of one save share an `item`, which is their storage key. */
 export interface Format1Change {
@@ -54,68 +52,34 @@ async function upgradeWrite(
   return wasInSight ? upgraded : { ...upgraded, seen: {} };
 }
 
-/** The writes of one save went one by one, so those that were taken, refused and not yet sent become a save each. */
-function splitIntoSaves(changes: readonly Format1Change[]): Format1Change[][] {
-  const saves = new Map<string, Format1Change[]>();
-  const inOrder = [...changes].sort(
-    (a, b) => a.place - b.place || compareText(a.key, b.key),
-  );
-  for (const change of inOrder) {
-    const { item, sent, refused } = change;
-    const fate = JSON.stringify([item, sent?.revision, refused?.group]);
-    getOrAdd(saves, fate, () => []).push(change);
-  }
-  return Array.from(saves.values());
-}
-
-async function upgradeSave(
-  local: LocalStudio,
-  shown: Layer,
-  changes: readonly Format1Change[],
-): Promise<QueuedSave[]> {
-  const [first, last] = [changes[0], changes.at(-1)];
-  if (!first || !last) return [];
-  const after = new Layer(shown);
-  const writes: Write[] = [];
-  const numbers: Record<string, string> = {};
-  for (const change of changes) {
-    const write = await upgradeWrite(local, after, change).catch(
-      (error: unknown) => {
-        if (error instanceof Refusal) return { ...change.write, seen: {} };
-        throw error;
-      },
-    );
-    writes.push(write);
-    await laySave(after, { writes: [write] }, local);
-    if (change.sent?.number) numbers[write.id] = change.sent.number;
-  }
-  const { sent, refused } = last;
-  const about = namesAround(writes, after, shown);
-  const save = { key: `${first.key}.2`, place: first.place, writes, about };
-  const { resource, id } = first.write;
-  if (refused) {
-    const record = resource === 'me' ? undefined : after.get(resource, id);
-    return [{ ...save, refused: { ...refused, record } }];
-  }
-  if (!sent || sent.revision === local.revision) {
-    shown.apply(after.changes.values(), after.changedUser);
-  }
-  if (!sent) return [save];
-  const { revision, cursor } = sent;
-  return [{ ...save, sent: { revision, cursor, numbers } }];
-}
-
-/** Stores a format 1 queue as saves. The old keys go last, and a crash before that repeats the work under the same new keys. */
+/**
+ * Stores a format 1 queue as saves, of one write each, as that release sent them. The old keys go last,
+ * and a crash before that repeats the work under the same new keys.
+ */
 export async function upgradeQueue(
   local: LocalStudio,
   replica: Records,
 ): Promise<void> {
   const { queue } = local;
   const shown = new Layer(replica);
-  for (const changes of splitIntoSaves(queue.format1)) {
-    for (const save of await upgradeSave(local, shown, changes)) {
-      if (!queue.get(save.key)) await queue.put(save);
-    }
+  for (const change of queue.format1.sort(inQueueOrder)) {
+    const { key, place, sent, refused } = change;
+    const write = await upgradeWrite(local, shown, change).catch(
+      (error: unknown) => {
+        if (error instanceof Refusal) return { ...change.write, seen: {} };
+        throw error;
+      },
+    );
+    const writes = [write];
+    const after = await replay(shown, [{ writes }], local);
+    const about = namesAround(writes, after, shown);
+    const save: QueuedSave = { key: `${key}.2`, place, writes, about };
+    const numbers = sent?.number ? { [write.id]: sent.number } : {};
+    if (refused) save.refused = { ...refused, record: recordOf(after, write) };
+    else if (sent) save.sent = { ...sent, numbers };
+    if (local.isPending(save))
+      shown.apply(after.changes.values(), after.changedUser);
+    if (!queue.get(save.key)) await queue.put(save);
   }
   await queue.remove(queue.format1.map(({ item }) => ({ key: item })));
   queue.format1 = [];
