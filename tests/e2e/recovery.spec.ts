@@ -21,7 +21,7 @@ import { expect, test } from './support/test';
 
 const logger = winston.createLogger({ silent: true });
 
-test('case 47: after a lost disk, a restore on another computer gets the invoice back as it was', async ({
+test('after a lost disk, a restore on another computer gets the invoice back as it was', async ({
   page,
   expectError,
 }) => {

@@ -20,7 +20,7 @@ async function reconnect(phone: Page) {
   await pulled;
 }
 
-test('case 41: a tick made offline leaves the lines that another device added and raised', async ({
+test('a tick made offline leaves the lines that another device added and raised', async ({
   page,
   account,
   signIn,
@@ -60,7 +60,7 @@ test('case 41: a tick made offline leaves the lines that another device added an
   ]);
 });
 
-test('case 44: of two offline notes the later stands, and both devices show the other', async ({
+test('of two offline notes the later stands, and both devices show the other', async ({
   page,
   account,
   signIn,
@@ -99,7 +99,7 @@ test('case 44: of two offline notes the later stands, and both devices show the 
   await expect(shown(page, 'Two devices changed this')).toHaveCount(0);
 });
 
-test('case 46: a refused transfer is one card, and is corrected in its form', async ({
+test('a refused transfer is one card, and is corrected in its form', async ({
   page,
   account,
   signIn,

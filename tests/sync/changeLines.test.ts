@@ -39,7 +39,7 @@ async function setUp() {
   return { ...job, account, phone, save, other };
 }
 
-test('case 38: the lines that a phone shows offline are the backend’s, and explain the gap in the books', async () => {
+test('the lines that a phone shows offline are the backend’s, and explain the gap in the books', async () => {
   const { account, phone, save, customer, order, invoice } = await setUp();
   const [payment, draft, last] = [
     paymentOn(invoice, 200),

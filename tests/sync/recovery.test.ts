@@ -35,7 +35,7 @@ async function backedUpJob(price = 1000) {
 const numberOf = (phone: TestPhone, { id }: { id: string }) =>
   phone.studio.get('documents', id)?.number;
 
-test('case 47: a sent invoice comes back with its number and its payment', async () => {
+test('a sent invoice comes back with its number and its payment', async () => {
   const { account, phone, order, customer, restore } = await backedUpJob();
   await callApi(account.transport, 'POST', '/numbering', {
     numbers: ['INV-2027-0041'],

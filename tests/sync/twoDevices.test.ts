@@ -44,7 +44,7 @@ async function orderOfThree() {
 }
 
 describe('lists merge', () => {
-  test('case 41: a tick made offline changes that tick and nothing else', async () => {
+  test('a tick made offline changes that tick and nothing else', async () => {
     const { a, b, order, lines } = await orderOfThree();
     const raised = withChange(lines, 1, { unitPrice: 250 });
     await b.save(update(order, { lines: [...raised, line('Film', 800)] }));
@@ -68,7 +68,7 @@ describe('lists merge', () => {
     }
   });
 
-  test('case 42: two events added offline both stand', async () => {
+  test('two events added offline both stand', async () => {
     const { a, b, order } = await orderOfThree();
     const startsAt = '2027-06-01T10:00:00Z';
     await a.save(update(order, { events: [{ type: 'Ceremony', startsAt }] }));
@@ -82,7 +82,7 @@ describe('lists merge', () => {
     }
   });
 
-  test('case 43: a raised and paid invoice takes later wording that arrived first', async () => {
+  test('a raised and paid invoice takes later wording that arrived first', async () => {
     const { a, b, invoice, customer } = await setUp(1000);
     goOffline(a, b);
     const lines = linesOn(a, invoice.id);
@@ -160,7 +160,7 @@ describe('lists merge', () => {
 
 describe('a value that lost', () => {
   test.each(['first', 'second'])(
-    'case 44: is shown on both devices until one dismisses it, when the later arrives %s',
+    'is shown on both devices until one dismisses it, when the later arrives %s',
     async (arrival) => {
       const { a, b, customer } = await setUp();
       goOffline(a, b);
@@ -226,7 +226,7 @@ describe('a deletion', () => {
     return { ...phones, customer, order };
   }
 
-  test('case 45: takes no order that its user had not heard of', async () => {
+  test('takes no order that its user had not heard of', async () => {
     const { a, b, customer, order } = await customerAlone();
     goOffline(a);
     await b.save(order);
@@ -289,7 +289,7 @@ describe('a deletion', () => {
   });
 });
 
-test('case 46: no row of a transfer stands when one is refused', async () => {
+test('no row of a transfer stands when one is refused', async () => {
   const { account, a, b, order, invoice, customer } = await setUp(1000);
   const second = invoiceFor(order, 500);
   await a.save(second);

@@ -1,11 +1,13 @@
 import { fieldsOf } from '@pbm/shared/model/models';
+import { numberLabel } from '@pbm/shared/model/records/labels';
 import type { AnyRecord, Resource } from '@pbm/shared/model/records/resources';
 import type { Write } from '@pbm/shared/model/requests/write';
 import type { Records } from '../cache/Records';
 import type { Named } from './QueuedSave';
 
 export function nameOf(record: AnyRecord): string {
-  if ('number' in record) return record.number ?? 'Number pending';
+  if ('issueDate' in record) return numberLabel(record);
+  if ('number' in record) return record.number ?? '';
   return 'name' in record ? record.name : 'title' in record ? record.title : '';
 }
 
