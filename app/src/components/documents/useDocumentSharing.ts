@@ -4,6 +4,7 @@ import { useAttempt } from '@/hooks/useAttempt';
 import { numbersOf, usePapers, type PaperJob } from '@/hooks/usePapers';
 import { useIsStepWaiting, useUndoableStep } from '@/hooks/useUndoableStep';
 import { reportEdit } from '../activity/reportEdit';
+import { useDateToday } from '../books/useDateToday';
 import { customerFile } from './customerFile';
 import { useOfferHeld } from './useOfferHeld';
 
@@ -18,6 +19,7 @@ export function useDocumentSharing(document: BillingDocument): DocumentSharing {
   const { id } = document;
   const key = `send ${id}`;
   const attempt = useAttempt();
+  const dateToday = useDateToday();
   const offerHeld = useOfferHeld();
   const papers = usePapers();
   const takeUndoably = useUndoableStep();
@@ -48,7 +50,7 @@ export function useDocumentSharing(document: BillingDocument): DocumentSharing {
   async function share(): Promise<void> {
     if (document.sentAt || document.status === 'void')
       papers.share({ ...job, logged });
-    else if (await offerHeld(document))
+    else if ((await dateToday(document)) && (await offerHeld(document)))
       papers.share({ ...job, onShared: markAsSent });
   }
 
