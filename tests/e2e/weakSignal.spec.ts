@@ -59,10 +59,12 @@ test('Next numbers opens before the server answers, and keeps what is typed as t
 
   await context.setOffline(true);
   await button(sheet, 'Save').press('Enter');
+  await button(page, 'Set them').press('Enter');
   await expect(button(page.getByRole('status'), 'Retry')).toBeVisible();
   await expect(invoice).toHaveValue('413');
   await context.setOffline(false);
   await button(sheet, 'Save').press('Enter');
+  await button(page, 'Set them').press('Enter');
   await expect(shown(page, 'The next numbers are set.')).toBeVisible();
   expect((await account.ok('GET', '/numbering')).invoice).toMatch(/-0413$/);
 });
