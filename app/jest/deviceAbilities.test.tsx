@@ -88,6 +88,7 @@ test('the system picker sets an event’s day and times in the phone’s zone', 
   await signInAs(account);
   await goTo(`/orders/form?id=${order.id}`);
   await tap('Add event');
+  await tap(/^Type, end/);
   await type('Event type', 'Ceremony');
 
   await pickDate('Date', new Date(2027, 5, 12));
