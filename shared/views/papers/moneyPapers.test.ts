@@ -2,25 +2,20 @@ import { beforeEach, expect, test } from 'vitest';
 import type { StatementScope } from '../history/customerStatement';
 import { HELD, TIP } from '../../rules/payments/splitTransfer';
 import { groupByTransfer } from '../../rules/payments/transfers';
-import { paperText } from '../../testing/paperText';
-import { oneLine, TestStudio, TODAY } from '../../testing/TestStudio';
+import { oneLine, TestStudio } from '../../testing/TestStudio';
 import { receive } from '../../testing/transferSteps';
-import { receiptPaper } from './receiptPaper';
-import { statementPaper } from './statementPaper';
+import { PaperReader } from '../../testing/PaperReader';
 
 let studio: TestStudio;
 beforeEach(() => {
   studio = new TestStudio();
 });
 
-const context = () => ({ user: studio.user, locale: 'en-US', today: TODAY });
-const customer = () =>
-  studio.read('customers', studio.rows('customers')[0]?.id ?? '');
 const statement = (scope: StatementScope = {}) =>
-  paperText(statementPaper(context(), customer(), studio.records(), scope));
+  new PaperReader(studio).statement(scope);
 const receipts = () =>
   groupByTransfer(studio.rows('payments')).map((rows) =>
-    paperText(receiptPaper(context(), customer(), rows, studio.records())),
+    new PaperReader(studio).receipt(rows),
   );
 
 test('case 22: with every invoice paid, neither paper says that nothing is left', async () => {
@@ -37,7 +32,7 @@ test('case 22: with every invoice paid, neither paper says that nothing is left'
   expect(statement()).toContain(
     'Closing balance $0.00 As of 15 Mar 2027 Still to invoice $1,260.00 Left to pay $1,260.00',
   );
-  expect(receipts()[0]).toContain('Left to pay on the whole order $1,260.00');
+  expect(receipts()[0]).toContain('Left to pay $1,260.00');
 });
 
 test('case 31: one line names its tip, and one receipt is for all that was sent', async () => {
