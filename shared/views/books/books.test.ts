@@ -223,6 +223,14 @@ test('an ended period lists what has corrected it since, and no everyday change'
   await studio.update('documents', invoice.id, { lines: oneLine(900) });
   await studio.remove('payments', deleted.id);
   await studio.update('payments', movedIn.id, { date: '2027-01-31' });
+  const expense = await studio.create('expenses', {
+    amount: 45,
+    category: 'Travel',
+    date: '2027-02-03',
+  });
+  await studio.update('expenses', expense.id, { note: 'Train' });
+  await studio.update('expenses', expense.id, { amount: 54 });
+  await studio.remove('expenses', expense.id);
 
   const corrected = ([from, to]: readonly string[]) =>
     correctionsOf(
@@ -232,7 +240,7 @@ test('an ended period lists what has corrected it since, and no everyday change'
     ).map(({ recordId }) => recordId);
   expect([JANUARY, FEBRUARY, MARCH].map(corrected)).toEqual([
     [invoice.id, deleted.id, movedIn.id],
-    [movedIn.id],
+    [movedIn.id, expense.id, expense.id],
     [],
   ]);
 });

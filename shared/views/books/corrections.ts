@@ -1,14 +1,14 @@
 import type { DayRange } from '../../helpers/dates/period';
 import { PAYMENT_KINDS } from '../../model/records/kinds';
 import type { ChangeLine } from '../../writes/activity/ChangeLine';
-import { inOrder } from '../history/inOrder';
+import { readableLines } from '../history/readableLines';
 import { voidedOn, type BookSource, type BookTerms } from './BookRecords';
 
 // The labels of the differences that can move a figure. A new address or due date cannot.
 const MOVES_A_FIGURE = /^(total|tax|issue date|amount.*|moved|kind|date)$/;
 
 function movesAFigure({ kind, subject, differences }: ChangeLine): boolean {
-  const isMoney = PAYMENT_KINDS.some((each) => each === subject);
+  const isMoney = [...PAYMENT_KINDS, 'expense'].includes(subject);
   if (kind === 'deleted') return isMoney;
   return (
     kind === 'edited' &&
@@ -41,15 +41,12 @@ export function correctionsOf(
       voidedOn(invoice, terms) === terms.dayOf(line.createdAt)
     );
   }
-  return inOrder(
+  return readableLines(
     source
       .all('activity')
-      .filter(
-        (line) =>
-          movesAFigure(line) &&
-          daysOf(line).some((day) => day && day >= from && day <= to) &&
-          terms.dayOf(line.createdAt) > to &&
-          !isPartOfVoiding(line),
-      ),
+      .filter((line) => movesAFigure(line) && terms.dayOf(line.createdAt) > to),
+    (line) =>
+      daysOf(line).some((day) => day && day >= from && day <= to) &&
+      !isPartOfVoiding(line),
   );
 }
