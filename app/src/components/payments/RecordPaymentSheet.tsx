@@ -15,6 +15,7 @@ import type { Transfer } from '@pbm/shared/rules/payments/transfers';
 import { likelyAmount } from '@pbm/shared/rules/payments/unpaidInvoices';
 import type { PaymentMethod } from '@pbm/shared/model/records/kinds';
 import type { Payment } from '@pbm/shared/model/records/types';
+import type { RecordEdit } from '@pbm/shared/model/requests/RecordEdit';
 import { shortText } from '@pbm/shared/helpers/input/fields';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { z } from 'zod';
@@ -24,7 +25,6 @@ import { useMoney } from '@/hooks/useMoney';
 import { useSession } from '@/hooks/useSession';
 import { useSheet } from '@/hooks/useSheet';
 import { useToday } from '@/hooks/useToday';
-import type { StudioSync } from '@/sync/StudioSync';
 import { FormSheet } from '../forms/FormSheet';
 import { amountText } from '../forms/typedValues';
 import { ThemedText } from '../ui/ThemedText';
@@ -50,7 +50,7 @@ interface Props {
   draft?: TransferDetails & Pick<Payment, 'amount'>;
   hint?: string;
   /** In place of the plain save, for a caller that adds to it. */
-  store?: StudioSync['save'];
+  store?: (...edits: RecordEdit[]) => Promise<void>;
 }
 
 const lastMethod = (payments: readonly Payment[]): PaymentMethod =>
