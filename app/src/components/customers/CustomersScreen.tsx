@@ -15,6 +15,7 @@ import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { IconButton } from '../ui/IconButton';
 import { Column, layout, Row } from '../ui/layout';
+import { MenuButton } from '../ui/MenuButton';
 import { RecordList } from '../ui/RecordList';
 import { ScreenHeader } from '../ui/ScreenHeader';
 import { SearchBox } from '../ui/SearchBox';
