@@ -133,7 +133,7 @@ test('too much is refused, then kept as a tip, and a deposit is held', async () 
   await type('Amount', '300');
   await tap('Save payment');
   await sheetClosed('Amount');
-  expect(await screen.findByTestId('total-Held')).toHaveTextContent(
+  expect(await screen.findByTestId('total-In credit')).toHaveTextContent(
     /\$300\.00/,
   );
   await expectTotals({

@@ -123,6 +123,7 @@ test('the list filters, sorts by amount and exports every balance', async ({
   await expect(customerRows(page)).toHaveCount(2);
   await openTab(page, 'Overdue');
   await expect(customerRows(page)).toHaveText([/Ann.*Overdue/]);
+  await tap(page, 'More for all customers');
   const csv = await download(page, () => tap(page, 'Export balances as CSV'));
   expect(csv).toMatch(/'=Bo\(\).*900\.00/);
   expect(csv).toContain('Aaron');

@@ -155,6 +155,12 @@ test('each kind of pending action, and a booking, opens its record', async ({
     await page.goBack();
   }
 
+  // Six lists share the room, so each shows two.
+  await expect(
+    page
+      .getByRole('group', { name: 'Overdue invoices' })
+      .getByText(/overdue ·/),
+  ).toHaveCount(2);
   await tap(page, 'See all 4');
   await expect(button(page, /^Asha Rao.*INV-/)).toHaveCount(4);
   await page.goBack();

@@ -139,7 +139,7 @@ test('on a phone the history starts high, whatever the panel shows', async ({
 }) => {
   await openRecord(page, 'customers', (await seed(account)).id);
   await expect(shown(page, /overdue, the oldest/)).toBeVisible();
-  await expect(button(page, /^Held/)).toBeVisible();
+  await expect(button(page, /^Left to pay/)).toBeVisible();
   const tabs = await page
     .getByRole('tablist', { name: 'History' })
     .boundingBox();

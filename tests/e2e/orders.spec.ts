@@ -21,6 +21,7 @@ import { expect, test } from './support/test';
 async function startOrder(page: Page, title: string, fromCatalogue: RegExp) {
   await openTab(page, 'Orders');
   await tap(page, 'New order');
+  await page.getByRole('radio', { name: 'Existing customer' }).click();
   await tap(page, 'Customer: Choose');
   await tap(dialog(page, 'Customer'), 'Asha Rao');
   await fill(page, { Title: title });
@@ -57,7 +58,7 @@ test('check 2: a package sets revenue and cost, and an expense comes off the pro
   await expect(figure(page, 'Profit')).toContainText('$500.00');
 });
 
-test('case 19: three prints in a package of 1,000 add up exactly, and an event keeps its services', async ({
+test('case 19: three prints in a package of 1,000 are shown, assigned and ticked as one, and copied to another day', async ({
   page,
   account,
   signIn,
@@ -78,7 +79,9 @@ test('case 19: three prints in a package of 1,000 add up exactly, and an event k
   await startOrder(page, 'Hallway', /^Wall set/);
   await expect(figure(page, 'Total')).toContainText('$1,000.00');
 
+  await expect(shown(page, '3 × Print')).toBeVisible();
   await tap(page, 'Add event');
+  await tap(page, /^Type, end/);
   await fill(page, {
     'Event type': 'Party',
     Date: '2099-06-06',
@@ -86,7 +89,7 @@ test('case 19: three prints in a package of 1,000 add up exactly, and an event k
     'End time': '01:00',
     Location: 'Old mill',
   });
-  await page.getByRole('checkbox', { name: 'Print' }).first().click();
+  await page.getByRole('checkbox', { name: 'Print' }).click();
   await expect(shown(page, '5 hours, ending the next day')).toBeVisible();
   await tap(page, 'Save');
 
@@ -97,7 +100,34 @@ test('case 19: three prints in a package of 1,000 add up exactly, and an event k
   const stored = async () => (await account.sync()).changes.orders.items;
   await expect.poll(stored).toHaveLength(1);
   const [order] = await stored();
-  expect(order?.events[0]?.assignedLineIds).toEqual([order?.lines[0]?.id]);
+  expect(order?.events[0]?.assignedLineIds).toEqual([
+    order?.lines[0]?.id,
+    order?.lines[1]?.id,
+  ]);
+  await expect(shown(page, '3 × about $333.33 · Wall set')).toBeVisible();
+  await page.getByRole('checkbox', { name: 'Print delivered' }).click();
+  await expect
+    .poll(stored)
+    .toMatchObject([{ lines: [{ delivered: true }, { delivered: true }] }]);
+
+  await tap(page, 'Copy order');
+  await page.getByRole('radio', { name: 'Existing customer' }).click();
+  await expect(shown(page, /^This overlaps Hallway/)).toBeVisible();
+  await fill(page, { Date: '2099-07-04', 'Start time': '18:30' });
+  await tap(page, 'Change its lines');
+  await expect(field(page, 'Price')).toHaveCount(2);
+  await tap(page, /^Discount/);
+  await fill(page, { Discount: '2000' });
+  await tap(page, /^Discount/);
+  await tap(page, 'Save');
+  await expect(shown(page, /^The discount cannot be more/)).toBeVisible();
+  await fill(page, { Discount: '100' });
+  await tap(page, 'Save');
+  await expect(
+    shown(page, /4 Jul 2099, 6:30.PM to 11:30.PM\s+Old mill/),
+  ).toBeVisible();
+  await expect(figure(page, 'Revenue')).toContainText('$900.00');
+  await expect(page.getByRole('checkbox')).not.toBeChecked();
   await tap(page, /^Asha Rao/);
   await expect(button(page, /6 Jun 2099.*Old mill/)).toBeVisible();
 });

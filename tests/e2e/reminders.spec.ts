@@ -29,6 +29,7 @@ for (const [time, expected] of [
 
     await openTab(page, 'Orders');
     await button(page, 'New order').first().click();
+    await page.getByRole('radio', { name: 'Existing customer' }).click();
     await tap(page, 'Customer: Choose');
     await tap(page, customer.name);
     await tap(page, 'Add event');

@@ -34,8 +34,9 @@ test('case 39: a wedding in Rome is at 3 PM in New York and in Rome', async ({
   await expect(shown(page, /^The clocks go forward/)).toBeVisible();
 
   await fill(page, { Date: '2099-06-12', 'Start time': '15:00' });
+  await tap(page, /^Type, end/);
   await tap(page, 'Time zone: New York');
-  await fill(page, { Search: 'italy' });
+  await fill(page, { Search: 'tuscany' });
   await tap(page, /^Rome/);
   await expect(
     shown(page, /^This overlaps Tuscan portraits .*3:30.PM Rome time/),

@@ -70,6 +70,7 @@ export function useReminders(sync: StudioSync): void {
           store.set(toastAtom, {
             message: 'This phone could not set your reminders.',
             action: { label: 'Retry', onPress: update },
+            isFailure: true,
           });
         });
     }
