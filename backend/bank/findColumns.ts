@@ -55,7 +55,10 @@ function meaningOf({ heading, sample }: Column): BankMeaning | null {
     mostly(sample, (text) => /^\d\d?:\d\d/.test(text))
   )
     return null;
+  // A card's kind is credit or debit too.
   if (
+    !name.includes('card') &&
+    filled.some((text) => words.MARK_IN.test(text)) &&
     filled.every(
       (text) => words.MARK_IN.test(text) || words.MARK_OUT.test(text),
     )
