@@ -11,6 +11,7 @@ import {
   type LineFacts,
 } from './ChangeLine';
 import { documentLines } from './documentLines';
+import { expenseLines } from './expenseLines';
 import { lostValueLine } from './lostValueLine';
 import { deletedOrderLine, orderLines } from './orderLines';
 import { paymentLines } from './paymentLines';
@@ -35,6 +36,10 @@ async function linesOf(
   if (resource === 'payments') {
     const before = await source.get(resource, id);
     return before ? paymentLines(source, before, record, write.updatedAt) : [];
+  }
+  if (resource === 'expenses') {
+    const before = await source.get(resource, id);
+    return before ? expenseLines(source, before, record) : [];
   }
   if (resource === 'orders') {
     const before = await source.get(resource, id);
