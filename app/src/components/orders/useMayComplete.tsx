@@ -1,3 +1,4 @@
+import { isDelivered, orderItems } from '@pbm/shared/rules/orders/orderItems';
 import { countOf } from '@pbm/shared/helpers/countOf';
 import type { Order } from '@pbm/shared/model/records/types';
 import { standingOf } from '@pbm/shared/rules/standing/standing';
@@ -26,7 +27,9 @@ export function useMayComplete(
     const { outstanding, toInvoice, leftToPay } = standing;
     // Money that may be meant for another order matters here only while this one needs some.
     const held = standing.held || (leftToPay > 0 ? standing.heldApart : 0);
-    const undelivered = lines.filter(({ delivered }) => !delivered).length;
+    const undelivered = orderItems(lines).filter(
+      (item) => !isDelivered(item),
+    ).length;
     const message = [
       undelivered > 0 && `${countOf(undelivered, 'line')} not yet delivered.`,
       outstanding > 0 && `${format(outstanding)} is still outstanding.`,
