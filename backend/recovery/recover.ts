@@ -38,6 +38,9 @@ import { keepLastStatuses, settleChangeLines } from './settleChangeLines';
 import { readStartingPoints, keepStartingPoints } from './StartingPoints';
 import { takeUpload, type Recovery } from './takeUpload';
 
+/** A device sends what the backend once sent it. More faults than this are not worth the time that describing each takes. */
+const MOST_UNREADABLE = 200;
+
 /** Takes the uploaded records that can be read, and returns them. The rest are left out. */
 async function takeUploads(
   { pace, owner }: Draft,
@@ -47,6 +50,7 @@ async function takeUploads(
 ): Promise<Change[]> {
   const { state } = recovery;
   const taken: Change[] = [];
+  let unreadable = 0;
   for (const { resource, id, record } of records) {
     await pace();
     try {
@@ -59,6 +63,8 @@ async function takeUploads(
       taken.push(upload);
     } catch (error) {
       if (!(error instanceof Refusal)) throw error;
+      if (error.code === 'invalid' && ++unreadable > MOST_UNREADABLE)
+        throw error;
       state.leaveOut(resource, id, error);
     }
   }
