@@ -2,20 +2,24 @@ import { toInstant } from '@pbm/shared/helpers/dates/day';
 import { newUser } from '@pbm/shared/model/records/newUser';
 import type { User } from '@pbm/shared/model/records/types';
 import { useStore } from 'jotai';
-import { useMemo } from 'react';
+import { useState } from 'react';
 import { sheetAtom } from '@/atoms/overlays';
 import { publishSyncAtom, sessionAtom, type Session } from '@/atoms/session';
 import { isConnected } from '@/platform/connection';
 import { reportCrash } from '@/platform/crashReports';
+import { LOCALE } from '@/platform/locale';
 import { newId } from '@/platform/newId';
 import { secrets } from '@/platform/secrets';
 import { clearSharedFiles } from '@/platform/shareFile';
 import { keepStorage, storage } from '@/platform/storage';
 import { reminderKeeperAtom } from '@/reminders/reminderAtoms';
+import { systemClock } from '@/sync/Clock';
 import { createTransport } from '@/sync/createTransport';
+import { guardEndedMonths } from '@/sync/guardEndedMonths';
 import { openStudioSync } from '@/sync/openStudioSync';
 import { keysOfOtherAccounts } from './keysOfOtherAccounts';
 import { queueSignOut } from './unsentSignOuts';
+import { useConfirm } from './useConfirm';
 
 const SIGN_IN_KEY = 'sign-in.v1';
 
@@ -47,7 +51,10 @@ export interface SessionControls {
   end: () => Promise<void>;
 }
 
-function sessionControls(store: ReturnType<typeof useStore>): SessionControls {
+function sessionControls(
+  store: ReturnType<typeof useStore>,
+  confirm: ReturnType<typeof useConfirm>,
+): SessionControls {
   function show(session: Session | null): void {
     store.set(sheetAtom, null);
     store.set(publishSyncAtom, session?.sync ?? null);
@@ -67,7 +74,9 @@ function sessionControls(store: ReturnType<typeof useStore>): SessionControls {
     const transport = createTransport(serverUrl, token);
     const online = await isConnected();
     const options = { storage, transport, newId, serverUrl, user, online };
-    show({ serverUrl, token, transport, sync: await openStudioSync(options) });
+    const asking = { confirm, locale: LOCALE, clock: systemClock, newId };
+    const sync = guardEndedMonths(await openStudioSync(options), asking);
+    show({ serverUrl, token, transport, sync });
   }
 
   return {
@@ -120,6 +129,7 @@ function sessionControls(store: ReturnType<typeof useStore>): SessionControls {
 
 export function useSessionControls(): SessionControls {
   const store = useStore();
+  const confirm = useConfirm();
   // An effect depends on `resume`, so its identity must hold.
-  return useMemo(() => sessionControls(store), [store]);
+  return useState(() => sessionControls(store, confirm))[0];
 }
