@@ -249,7 +249,7 @@ test('dates follow their invoice and its shoot, and a retainer alone does not co
   await page.clock.setSystemTime(new Date('2027-01-20T12:00:00Z'));
   await signIn(page);
   await expect(
-    page.getByRole('group', { name: 'Needs invoicing' }),
+    page.getByRole('group', { name: 'Still to invoice' }),
   ).toContainText('$2,500.00');
 
   await openRecord(page, 'documents', quotation.id);

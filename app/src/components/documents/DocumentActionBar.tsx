@@ -4,9 +4,8 @@ import type { ReactNode } from 'react';
 import { useSheet } from '@/hooks/useSheet';
 import type { Studio } from '@/sync/Studio';
 import { RecordPaymentSheet } from '../payments/RecordPaymentSheet';
-import { ActionBar } from '../ui/ActionBar';
+import { MainActions } from '../ui/ActionBar';
 import { Button } from '../ui/Button';
-import { Row } from '../ui/layout';
 import { useQuotationActions } from './useQuotationActions';
 
 interface Props {
@@ -24,36 +23,34 @@ export function DocumentActionBar(props: Props): ReactNode {
   const { convert } = useQuotationActions(studio);
   const nextKind = status === 'draft' ? 'secondary' : 'primary';
   return (
-    <ActionBar>
-      <Row wrap>
+    <MainActions>
+      <Button
+        grow
+        label="Share"
+        icon="share-outline"
+        kind={status === 'draft' ? 'primary' : 'secondary'}
+        onPress={onShare}
+      />
+      {outstanding > 0 && (
         <Button
           grow
-          label="Share"
-          icon="share-outline"
-          kind={status === 'draft' ? 'primary' : 'secondary'}
-          onPress={onShare}
+          label="Record payment"
+          kind={nextKind}
+          onPress={() =>
+            sheet.open(
+              <RecordPaymentSheet customerId={customerId} invoiceId={id} />,
+            )
+          }
         />
-        {outstanding > 0 && (
-          <Button
-            grow
-            label="Record payment"
-            kind={nextKind}
-            onPress={() =>
-              sheet.open(
-                <RecordPaymentSheet customerId={customerId} invoiceId={id} />,
-              )
-            }
-          />
-        )}
-        {canConvert && (
-          <Button
-            grow
-            label="Convert to invoice"
-            kind={nextKind}
-            onPress={() => convert(document)}
-          />
-        )}
-      </Row>
-    </ActionBar>
+      )}
+      {canConvert && (
+        <Button
+          grow
+          label="Convert to invoice"
+          kind={nextKind}
+          onPress={() => convert(document)}
+        />
+      )}
+    </MainActions>
   );
 }
