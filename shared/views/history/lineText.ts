@@ -60,7 +60,7 @@ function subjectText(line: ChangeLine, amount: string): string {
     case 'tip':
       return `${KIND_LABELS[subject]} of ${amount} (${[name, day, number].filter(Boolean).join(', ')})`;
     case 'receipt':
-      return `Receipt for ${amount} (${day})`;
+      return `${name ? `Credit note ${name}` : 'Receipt'} for ${amount} (${day})`;
     case 'statement':
       return name ? `Statement for “${name}”` : 'Statement';
     case 'order':

@@ -45,7 +45,7 @@ function invoiceLines(
       const hasRefunds = own.some(({ kind }) => kind === 'refund');
       return [
         { label: 'Invoice total', amount: invoice.total },
-        ...unlessZero('Less credited', credited),
+        ...unlessZero('Less written off', credited),
         {
           label: `Less paid to date${hasRefunds ? ', after refunds' : ''}`,
           amount: paid,
