@@ -1,5 +1,5 @@
 import { strFromU8, unzipSync } from 'fflate';
-import ICAL from 'ical.js';
+import ical from 'node-ical';
 import { Writable } from 'node:stream';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import winston from 'winston';
@@ -28,24 +28,18 @@ const statusOf = async (url: string) => (await fetch(url)).status;
 
 /** The shoots as another library reads them, soonest first. */
 async function readShoots(url: string) {
-  const calendar = ICAL.Component.fromString(await (await fetch(url)).text());
-  return calendar
-    .getAllSubcomponents('vevent')
-    .map((component) => {
-      const event = new ICAL.Event(component);
-      return {
-        id: event.uid,
-        title: event.summary,
-        place: event.location,
-        start: event.startDate.toJSDate().toISOString(),
-        end: event.endDate.toJSDate().toISOString(),
-        status: component.getFirstPropertyValue('status'),
-        alarms: component
-          .getAllSubcomponents('valarm')
-          .map((alarm) => alarm.getFirstPropertyValue('trigger'))
-          .map((trigger) => (trigger as ICAL.Duration).toSeconds() / 60 || 0),
-      };
-    })
+  const calendar = ical.sync.parseICS(await (await fetch(url)).text());
+  return Object.values(calendar)
+    .filter((each) => each?.type === 'VEVENT')
+    .map((event) => ({
+      id: event.uid,
+      title: event.summary,
+      place: event.location ?? null,
+      start: event.start.toISOString(),
+      end: event.end?.toISOString(),
+      status: event.status,
+      alarms: event.alarms?.map(({ trigger }) => trigger),
+    }))
     .sort((a, b) => a.start.localeCompare(b.start));
 }
 
@@ -98,7 +92,7 @@ test('each shoot has its title, customer, place, instant and alarms, and keeps i
     start: '2027-06-12T13:00:00.000Z',
     end: '2027-06-12T20:00:00.000Z',
     status: 'TENTATIVE',
-    alarms: [-1440, -120],
+    alarms: ['-P1D', '-PT2H'],
   });
   expect(await (await fetch(url)).text()).not.toMatch(
     /321\.99|Slow|Photography/,
@@ -114,7 +108,7 @@ test('each shoot has its title, customer, place, instant and alarms, and keeps i
       ...ahead,
       start: '2027-06-12T14:00:00.000Z',
       status: 'CONFIRMED',
-      alarms: [-45, 0],
+      alarms: ['-PT45M', 'PT0S'],
     },
   ]);
 

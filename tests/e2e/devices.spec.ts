@@ -84,12 +84,15 @@ test('a phone comes in by the QR code, and signing it out names and ends those t
   await tap(finder, 'Sign in');
   await openTab(finder, 'Customers');
 
+  const feed = await account.ok<{ url: string }>('POST', '/calendar-feed');
   await tap(page, 'Signed-in devices');
   await expect(shown(page, 'This device')).toBeVisible();
   await tap(page, 'Sign out Safari on iPhone');
   const question = dialog(page, 'Sign out Safari on iPhone?');
   await expect(question).toContainText('Chrome on Android');
   await tap(question, 'Sign out');
+  await tap(dialog(page, /^End your calendar’s address too/), 'End it');
+  await expect.poll(async () => (await fetch(feed.url)).status).toBe(404);
   await expect(button(page, /^Sign out .* on (iPhone|Android)/)).toHaveCount(0);
   for (const phone of [lost, finder]) {
     await phone.reload();

@@ -5,7 +5,6 @@ import { useConfirm } from '@/hooks/useConfirm';
 import { useCopy } from '@/hooks/useCopy';
 import { useServerAnswer } from '@/hooks/useServerAnswer';
 import { useSession } from '@/hooks/useSession';
-import { callApi } from '@/sync/callApi';
 import { isLoopback } from '@/sync/isLoopback';
 import { Button } from '../ui/Button';
 import { Column, Row } from '../ui/layout';
@@ -13,6 +12,7 @@ import { Sheet } from '../ui/Sheet';
 import { ThemedText } from '../ui/ThemedText';
 import { addressForPhones } from './addressForPhones';
 import { AwaitingServer } from './AwaitingServer';
+import { callFeed } from './callFeed';
 import { OutOfReach } from './OutOfReach';
 
 function Subscribe({ url }: { url: string }): ReactNode {
@@ -59,11 +59,7 @@ export function CalendarFeedSheet(): ReactNode {
   const attempt = useAttempt();
   const confirm = useConfirm();
   const asked = useServerAnswer(async () => {
-    const { url } = await callApi<{ url: string | null }>(
-      transport,
-      'GET',
-      '/calendar-feed',
-    );
+    const { url } = await callFeed(transport, 'GET');
     // The server may not know the address by which it is reached.
     return (
       url && (addressForPhones(url, serverUrl + new URL(url).pathname) ?? url)
@@ -80,8 +76,7 @@ export function CalendarFeedSheet(): ReactNode {
         confirm: method === 'POST' ? 'Make a new one' : 'Turn off',
         destructive: true,
       }));
-    if (agreed)
-      await callApi(transport, method, '/calendar-feed').finally(askAgain);
+    if (agreed) await callFeed(transport, method).finally(askAgain);
   }
 
   return (

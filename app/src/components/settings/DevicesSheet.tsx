@@ -2,7 +2,7 @@ import { formatInstant } from '@pbm/shared/helpers/dates/formatDate';
 import type { Device } from '@pbm/shared/model/requests/signIn';
 import type { ReactNode } from 'react';
 import { useAttempt } from '@/hooks/useAttempt';
-import { useConfirm } from '@/hooks/useConfirm';
+import { useConfirm, type Question } from '@/hooks/useConfirm';
 import { useServerAnswer } from '@/hooks/useServerAnswer';
 import { useSession } from '@/hooks/useSession';
 import { LOCALE } from '@/platform/locale';
@@ -13,6 +13,16 @@ import { layout } from '../ui/layout';
 import { Sheet } from '../ui/Sheet';
 import { ThemedText } from '../ui/ThemedText';
 import { AwaitingServer } from './AwaitingServer';
+import { callFeed } from './callFeed';
+
+const END_FEED: Question = {
+  title: 'End your calendar’s address too?',
+  message:
+    'Whoever has that device may know it, and could go on seeing your shoots. You can make a new one under Shoots in your calendar.',
+  confirm: 'End it',
+  cancel: 'Keep it',
+  destructive: true,
+};
 
 export function DevicesSheet(): ReactNode {
   const { transport } = useSession();
@@ -40,8 +50,13 @@ export function DevicesSheet(): ReactNode {
       confirm: 'Sign out',
       destructive: true,
     });
-    if (agreed)
-      await callApi(transport, 'DELETE', `/devices/${id}`).finally(askAgain);
+    if (!agreed) return;
+    await callApi(transport, 'DELETE', `/devices/${id}`).finally(askAgain);
+    // A Retry of its own, which does not sign the device out again.
+    attempt(async () => {
+      const { url } = await callFeed(transport, 'GET');
+      if (url && (await confirm(END_FEED))) await callFeed(transport, 'DELETE');
+    });
   }
 
   return (
