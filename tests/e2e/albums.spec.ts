@@ -42,7 +42,11 @@ test('check 8: a 1-day link flips its pages, offers no download and counts one v
   await choosePdf(app, await samplePdf(plainPages(4)));
   await expect(app.getByLabel('Title')).toHaveValue('Asha and Dev');
   await tap(app, 'Upload');
-  await expect(shown(app, /^Ready$/)).toBeVisible(RENDERED);
+  await expect
+    .poll(async () => (await account.sync()).changes.albums.items, RENDERED)
+    .toMatchObject([{ status: 'ready' }]);
+  // The usual poll is 30 seconds away.
+  await expect(shown(app, /^Ready$/)).toBeVisible({ timeout: 6000 });
 
   await app.getByRole('radio', { name: '1 day' }).click();
   await tap(app, 'Generate link');

@@ -7,8 +7,13 @@ import {
   stillToInvoice,
   type PricingDefaults,
 } from '../../rules/orders/orderBilling';
-import { isBooking } from '../../rules/orders/orderStatus';
-import type { BillingDocument, Order } from '../../model/records/types';
+import { isInProduction } from '../../rules/orders/orderStatus';
+import {
+  documentsByOrder,
+  openEnquiries,
+  type MoneyRecords,
+} from '../../rules/standing/customerFigures';
+import type { Order } from '../../model/records/types';
 
 export interface OrderAmount {
   order: Order;
@@ -16,7 +21,7 @@ export interface OrderAmount {
 }
 
 export interface OrdersToInvoice {
-  /** Booked orders with money still to invoice, whose shoot is near or past. */
+  /** Orders that count, with money still to invoice, whose shoot is near or past. */
   needsInvoicing: OrderAmount[];
   /** Orders from 0.1.0 whose invoices come to less than their price. */
   priceInDoubt: OrderAmount[];
@@ -25,29 +30,30 @@ export interface OrdersToInvoice {
 const INVOICING_DAYS = 30;
 
 export function ordersToInvoice(
-  orders: readonly Order[],
-  documentsOf: (orderId: string) => readonly BillingDocument[],
+  records: MoneyRecords,
   user: PricingDefaults,
   today: Day,
 ): OrdersToInvoice {
-  const open = orders.filter((order) => !isClosed(order));
+  const documentsOf = documentsByOrder(records.documents);
+  const enquiries = openEnquiries(records);
+  const open = records.orders.filter((order) => !isClosed(order));
   const withAmount = (
     some: Order[],
     amountOf: typeof stillToInvoice,
   ): OrderAmount[] =>
     some.flatMap((order) => {
-      const amount = amountOf(order, documentsOf(order.id), user);
+      const amount = amountOf(order, documentsOf.get(order.id) ?? [], user);
       return amount > 0 ? { order, amount } : [];
     });
   const horizon = addDays(today, INVOICING_DAYS);
-  const booked = open.filter(({ status }) => isBooking(status));
+  const counting = open.filter(({ id }) => !enquiries.has(id));
   return {
-    needsInvoicing: withAmount(booked, stillToInvoice)
+    needsInvoicing: withAmount(counting, stillToInvoice)
       .flatMap((each) => {
         // An order that has moved on from Booked was shot, with a date or without.
         const { status, date } = each.order;
         const day =
-          firstShootDay(each.order) ?? (status === 'booked' ? null : date);
+          firstShootDay(each.order) ?? (isInProduction(status) ? date : null);
         return day && day <= horizon ? { each, day } : [];
       })
       .sort((a, b) => compareText(a.day, b.day))

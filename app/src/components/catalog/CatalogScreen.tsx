@@ -19,7 +19,7 @@ const TABS = optionsOf(TAB_LABELS);
 
 const WHAT_GOES_HERE: Record<CatalogTab, string> = {
   service: 'The work that you sell, such as a wedding day or a portrait hour.',
-  deliverable: 'What your clients take home: albums, videos and prints.',
+  deliverable: 'What your customers take home: albums, videos and prints.',
   package: 'Services and deliverables that you sell together, at one price.',
 };
 

@@ -143,7 +143,7 @@ export function CustomersScreen(): ReactNode {
         ListHeaderComponent={
           rows.length > 0 ? (
             <Row style={layout.padded}>
-              <ThemedText variant="small" color="muted" style={layout.fill}>
+              <ThemedText variant="caption" color="muted" style={layout.fill}>
                 {joinDetails(
                   countOf(rows.length, 'customer'),
                   owed > 0 && `${format(owed)} ${figure}`,

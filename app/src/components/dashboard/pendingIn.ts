@@ -20,7 +20,8 @@ export function pendingIn(studio: Studio, today: Day): Pending {
   const orders = studio.all('orders');
   const documents = studio.all('documents');
   const catalog = studio.all('catalog');
-  const inputs = [orders, documents, catalog, studio.all('payments'), today];
+  const payments = studio.all('payments');
+  const inputs = [orders, documents, catalog, payments, today];
   const known = latest.get(user);
   if (known?.inputs.every((input, at) => input === inputs[at]))
     return known.pending;
@@ -35,12 +36,7 @@ export function pendingIn(studio: Studio, today: Day): Pending {
       },
       today,
     ),
-    ...ordersToInvoice(
-      orders,
-      (id) => studio.list('documents', 'orderId', id),
-      user,
-      today,
-    ),
+    ...ordersToInvoice({ orders, documents, payments }, user, today),
   };
   latest.set(user, { inputs, pending });
   return pending;

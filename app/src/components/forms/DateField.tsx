@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { View } from '@/platform/primitives';
 import { IconButton } from '../ui/IconButton';
 import { layout } from '../ui/layout';
@@ -24,6 +24,8 @@ export function DateField({
     field: { value, onChange },
     fieldState,
   } = useTextValue(name);
+  // While a part is being typed over, a browser's field is empty.
+  const lastWhole = useRef(value);
   return (
     <FieldFrame {...frame} error={fieldState.error?.message}>
       <View style={layout.row}>
@@ -35,7 +37,8 @@ export function DateField({
             invalid={fieldState.invalid}
             onChange={(picked) => {
               onChange(picked);
-              onMoved?.(value, picked);
+              lastWhole.current = value || lastWhole.current;
+              onMoved?.(lastWhole.current, picked);
             }}
           />
         </View>

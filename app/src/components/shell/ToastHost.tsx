@@ -7,7 +7,7 @@ import {
   StyleSheet,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { toastAtom, type Toast } from '@/atoms/overlays';
+import { sheetAtom, toastAtom, type Toast } from '@/atoms/overlays';
 import { useAtomNow } from '@/hooks/useAtomNow';
 import { useTheme } from '@/hooks/useTheme';
 import { View } from '@/platform/primitives';
@@ -35,6 +35,11 @@ export function ToastHost(): ReactNode {
   const { bottom } = useSafeAreaInsets();
   const pathname = usePathname();
   useEffect(() => () => setToast(afterItsScreen), [pathname, setToast]);
+  // A sheet rises where the toast is.
+  const sheet = useAtomNow(sheetAtom);
+  useEffect(() => {
+    if (sheet) setToast(afterItsScreen);
+  }, [sheet, setToast]);
 
   useEffect(() => {
     if (!toast) return;

@@ -19,7 +19,7 @@ interface PanelFigure {
 interface Props extends PanelFigure {
   /** Adds Billed, Paid and a bar that is full once all is paid, also what is not yet invoiced. */
   progress?: { billed: Milli; paid: Milli; toInvoice?: Milli };
-  /** Further figures, after Billed and Paid. */
+  /** Further figures, after Billed and Paid. The result then takes a line of its own. */
   figures?: readonly PanelFigure[];
   /** `PanelNote`s, and a `PanelLine`. */
   children?: ReactNode;
@@ -130,7 +130,7 @@ export function TotalsPanel({
         {figures.map((figure) => (
           <Total key={figure.label} {...figure} />
         ))}
-        <Total leads label={label} value={value} />
+        {figures.length === 0 && <Total leads label={label} value={value} />}
       </View>
       {progress && (
         <ProgressBar
@@ -140,6 +140,7 @@ export function TotalsPanel({
         />
       )}
       {children}
+      {figures.length > 0 && <PanelLine label={label} value={value} />}
     </View>
   );
 }
