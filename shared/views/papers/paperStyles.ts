@@ -37,13 +37,13 @@ header img { flex: none; }
 .business { max-width: 46%; font-size: 8.5pt; color: ${MUTED}; }
 .business p, .headline p { text-align: right; }
 
-.title { align-items: flex-end; margin-top: 24pt; padding-bottom: 13pt; border-bottom: 0.75pt solid ${INK}; }
+.title { align-items: flex-end; margin-top: 20pt; padding-bottom: 12pt; border-bottom: 0.75pt solid ${INK}; }
 h1, .amount { font-family: ${SERIF}; font-size: 28pt; font-weight: 350; line-height: 1.2; }
 .reference { display: flex; align-items: center; gap: 8pt; }
 .stamp { flex: none; padding: 0 7pt; border-radius: 7pt; border: 0.75pt solid ${INK}; font-size: 8pt; font-weight: 600; }
 .headline { flex: none; display: flex; flex-direction: column-reverse; }
 
-.parties { margin: 14pt 0 18pt; }
+.parties { margin: 14pt 0; }
 .recipient, .fact div, aside, .ways, .terms div { flex: 1; }
 .recipient .name { font-size: 11pt; }
 .facts, .reckoning { flex: none; width: 52%; }
@@ -55,11 +55,12 @@ tr, td, .sum, .sums, .panel, .pay { break-inside: avoid; }
 th, td { padding: 6pt 0 6pt 18pt; border-bottom: ${RULE}; text-align: left; vertical-align: top; }
 th { font-size: 8pt; }
 th:first-child, td:first-child { padding-left: 0; }
+.date { width: 58pt; }
 .detail { font-size: 8pt; color: ${MUTED}; }
 
-.figures { flex-direction: row-reverse; }
+.figures { flex-direction: row-reverse; gap: 40pt; }
 .sums .sum:first-child { margin-top: 6pt; }
-.sum { display: flex; justify-content: space-between; gap: 12pt; padding: 2.5pt 0; }
+.sum { display: flex; justify-content: space-between; gap: 12pt; padding: 2pt 0; }
 .sums .sum + .strong { margin-top: 3pt; padding-top: 5pt; border-top: 0.75pt solid ${INK}; }
 .sums .strong { font-size: 10pt; }
 .panel { font-size: 8.5pt; }
@@ -69,11 +70,11 @@ th:first-child, td:first-child { padding-left: 0; }
 section { margin-top: 12pt; }
 .terms { display: flex; gap: 14pt; font-size: 7.5pt; color: ${MUTED}; }
 .terms h3 { flex: none; font-size: 9pt; line-height: 1.15; color: ${INK}; }
-.pay { display: flex; align-items: flex-start; gap: 14pt; margin-top: 18pt; padding: 12pt 14pt; border-radius: 4pt; background: ${TINT}; }
+.pay { display: flex; align-items: flex-start; gap: 12pt; margin-top: 16pt; padding: 10pt 12pt 8pt; border-radius: 4pt; background: ${TINT}; }
 .pay .fact { margin: 4pt 0 0; }
 .pay a { display: block; color: ${INK}; }
 .pay a p { text-decoration: underline; }
-figure { flex: none; width: 84pt; font-size: 7.5pt; }
-figure img { display: block; width: 84pt; height: 84pt; margin-bottom: 3pt; }
+figure { flex: none; width: 80pt; font-size: 7.5pt; }
+figure img { display: block; width: 80pt; height: 80pt; margin-bottom: 3pt; }
 figure p { text-align: center; }
 `;

@@ -54,10 +54,10 @@ const PANEL = `<section class="panel"><h3>{{heading}}</h3>${typed('text')}${SUMS
 const FIGURES = `<div class="figures">
   <div class="reckoning">
     <div class="sums">${SUMS}</div>
-    {{#lastPanel}}${PANEL}{{/lastPanel}}
+    {{#panelsBeneath}}${PANEL}{{/panelsBeneath}}
   </div>
   <aside>
-    {{#otherPanels}}${PANEL}{{/otherPanels}}
+    {{#panelsBeside}}${PANEL}{{/panelsBeside}}
     {{#remarks}}<section><h3>{{label}}</h3>${typed('value')}</section>{{/remarks}}
   </aside>
 </div>`;
@@ -65,7 +65,7 @@ const FIGURES = `<div class="figures">
 const HOW_TO_PAY = `{{#pay}}
 <section class="pay">
   <div class="ways">
-    <h3>How to pay</h3>
+    <h3>How to pay {{amount}}</h3>
     ${typed('instructions')}
     {{#ways}}
     <div class="fact">
@@ -74,7 +74,7 @@ const HOW_TO_PAY = `{{#pay}}
     </div>
     {{/ways}}
   </div>
-  {{#codes}}<figure><img src="{{image}}" alt="QR code"><p class="name">{{label}}</p><p>{{amount}}</p></figure>{{/codes}}
+  {{#codes}}<figure><img src="{{image}}" alt="QR code"><p class="name">{{label}}</p></figure>{{/codes}}
 </section>
 {{/pay}}`;
 

@@ -5,6 +5,7 @@ import type { CustomerFile } from '../../rules/standing/customerFigures';
 import type { PaymentReminder } from '../history/reminder';
 import { documentPaper } from './documentPaper';
 import type { Paper, PaperContext, Papers } from './Paper';
+import { payReference } from './payReference';
 
 /** A reminder and the invoices that it lists. The reminder is a page of the file, since some apps drop a file that comes with text. */
 export function reminderPapers(
@@ -42,10 +43,7 @@ export function reminderPapers(
           'A copy of each invoice follows. If you have already paid, please ignore this reminder.',
       },
     ],
-    pay: {
-      amount: overdue,
-      number: invoices.flatMap(({ number }) => number ?? []).join(' '),
-    },
+    pay: { amount: overdue, number: payReference(invoices) },
   };
   return [cover, ...invoices.map((each) => documentPaper(context, each, file))];
 }

@@ -5,6 +5,7 @@ import { fileOf } from '../../testing/fileOf';
 import { paperText } from '../../testing/paperText';
 import { TestStudio, TODAY } from '../../testing/TestStudio';
 import { documentPaper } from './documentPaper';
+import { payReference } from './payReference';
 import { receiptPaper } from './receiptPaper';
 import { renderPapers } from './renderPapers';
 import { safeFileName } from './safeFileName';
@@ -117,9 +118,9 @@ test('typed text stays text, and nothing private is printed', async () => {
 });
 
 test.each([
-  ['wide', 1000, 100, 'width: 200pt; height: 20pt'],
-  ['square', 400, 400, 'width: 80pt; height: 80pt'],
-  ['tall', 84, 336, 'width: 21pt; height: 84pt'],
+  ['wide', 1000, 100, 'width: 190pt; height: 19pt'],
+  ['square', 400, 400, 'width: 72pt; height: 72pt'],
+  ['tall', 100, 312, 'width: 25pt; height: 78pt'],
 ])(
   'a %s logo keeps its shape within the letterhead',
   async (_, width, height, size) => {
@@ -133,6 +134,14 @@ test.each([
     ).toContain(size);
   },
 );
+
+test('a payment of many invoices has a short reference', () => {
+  const invoices = ['E', 'B', null, 'A', 'B', 'D', 'C'].map((number) => ({
+    number,
+  }));
+  expect(payReference(invoices.slice(0, 5))).toBe('A B E');
+  expect(payReference(invoices)).toBe('A B C +2');
+});
 
 test('a file name keeps its letters, and loses what a path gives a meaning to', () => {
   expect(safeFileName('Invoice INV-1, ../Zoë O’Neil: 山田 #1 😀?')).toBe(

@@ -11,7 +11,7 @@ import { splitRows } from './splitRows';
 import { typedLines } from './typedLines';
 
 /** In points. Logos of one area look equally large, whatever their shape. */
-const LOGO = { area: 6400, width: 200, height: 84 };
+const LOGO = { area: 5184, width: 190, height: 78 };
 
 const filled = <T extends Labelled>(items: T[]): T[] =>
   items.filter(({ value }) => value !== '');
@@ -84,6 +84,9 @@ function paperView(
     ...panel,
     text: typedLines(panel.text),
   }));
+  const sums = filled(paper.sums);
+  // Panels fill the room beside the sums, so that both columns end at about one height.
+  const besideSums = Math.floor((panels.length + Math.sign(sums.length)) / 2);
   return {
     ...paper,
     ...opening,
@@ -103,10 +106,9 @@ function paperView(
         ),
       })),
     })),
-    sums: filled(paper.sums),
-    // The last panel carries the sums on. The others fill the room beside them.
-    lastPanel: panels.slice(-1),
-    otherPanels: panels.slice(0, -1),
+    sums,
+    panelsBeside: panels.slice(0, besideSums),
+    panelsBeneath: panels.slice(besideSums),
     remarks: asTyped(paper.remarks),
     pay: payView(context, paper),
     terms: typedLines(paper.terms),
