@@ -34,7 +34,7 @@ async function paperSubject(
     if (!row) return undefined;
     const rows = await source.list('payments', 'customerId', row.customerId);
     const amount = amountText(source, transferTotal(transferOf(row, rows)));
-    return { ...(await rowSubject(source, row)), amount };
+    return { ...(await rowSubject(source, row)), amount, name: row.number };
   }
   const document = await source.get('documents', recordId);
   return document?.kind === subject

@@ -117,8 +117,8 @@ test('in May, taking something off March’s invoice is a credit note, and March
   const { text } = await sharePaper(page, 'Share credit note');
   expect(text).toMatch(/CN-2027-0001.*Tax at 20% \$40\.00/);
   await tap(page, /^Wedding/);
-  await expect(figure(page, 'Agreed')).toContainText('$1,200.00');
-  await expectTotals(page, '960 / 0 / 960');
+  await expect(figure(page, 'Total')).toContainText('$1,200.00');
+  await expect(figure(page, 'Outstanding')).toContainText('$960.00');
   await goBack(page);
 
   await test.step('adding to it is a new invoice', async () => {

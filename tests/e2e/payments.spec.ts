@@ -15,7 +15,7 @@ import {
 import { sharePaper } from './support/sharePaper';
 import { expect, test } from './support/test';
 
-test('check 5: a part payment leaves the rest outstanding, and too much is refused', async ({
+test('a part payment leaves the rest outstanding, and too much is refused', async ({
   page,
   account,
   signIn,
@@ -43,8 +43,10 @@ test('two taps pay the oldest invoice, and a larger transfer is split oldest fir
   signIn,
 }) => {
   const { id: orderId, customerId } = await account.order();
-  const dated = (amount: number, issueDate: string) =>
-    account.invoice(amount, { orderId, issueDate });
+  async function dated(amount: number, issueDate: string) {
+    const { id } = await account.invoice(amount, { orderId, issueDate });
+    return account.edit('documents', id, { status: 'sent' });
+  }
   const [newest, middle, oldest] = [
     await dated(900, '2026-03-01'),
     await dated(500, '2026-02-01'),
@@ -116,7 +118,7 @@ test('a payment has a receipt, and can be corrected and deleted', async ({
   await expect(shown(page, 'No payments yet')).toBeVisible();
 });
 
-test('case 6: a part-paid invoice can be edited, and what is paid beyond its new total is held', async ({
+test('a part-paid invoice can be edited, and what is paid beyond its new total is held', async ({
   page,
   account,
   signIn,
@@ -139,7 +141,7 @@ test('case 6: a part-paid invoice can be edited, and what is paid beyond its new
     .toBe('100.00');
 });
 
-test('case 7: an invoice is voided once its payment is refunded, and its rows stay listed', async ({
+test('an invoice is voided once its payment is refunded, and its rows stay listed', async ({
   page,
   account,
   signIn,
@@ -168,12 +170,13 @@ test('case 7: an invoice is voided once its payment is refunded, and its rows st
   await expect(button(page, /Void invoice/)).toHaveCount(2);
 });
 
-test("case 10: a payment is dated by the phone's day, and keeps that day in any zone", async ({
+test("a payment is dated by the phone's day, and keeps that day in any zone", async ({
   account,
   signIn,
   newPhone,
 }) => {
   const invoice = await account.invoice(1000, { issueDate: '2026-12-01' });
+  await account.edit('documents', invoice.id, { status: 'sent' });
   const phones = [];
   for (const [timezoneId, now] of [
     ['America/Los_Angeles', '2026-12-31T23:30:00-08:00'],
@@ -183,7 +186,7 @@ test("case 10: a payment is dated by the phone's day, and keeps that day in any 
     await page.clock.setSystemTime(new Date(now));
     await signIn(page);
     await openCustomer(page, 'Asha Rao');
-    await recordPayment(page, '100');
+    await recordPayment(page, String(100 + phones.length));
     await expect(page.getByRole('dialog')).toHaveCount(0);
     phones.push(page);
   }
@@ -196,7 +199,7 @@ test("case 10: a payment is dated by the phone's day, and keeps that day in any 
   }
 });
 
-test('case 11: an amount field shows how it read the text, or says why it cannot', async ({
+test('an amount field shows how it read the text, or says why it cannot', async ({
   page,
   account,
   signIn,
@@ -229,7 +232,7 @@ test('case 11: an amount field shows how it read the text, or says why it cannot
   }
 });
 
-test('case 12: yen have no decimals, and paying the rounded total settles the invoice', async ({
+test('yen have no decimals, and paying the rounded total settles the invoice', async ({
   page,
   account,
   signIn,
@@ -242,7 +245,7 @@ test('case 12: yen have no decimals, and paying the rounded total settles the in
   await expectTotals(page, '36,666 / 36,666 / 0');
 });
 
-test('case 16: a lost reply and a double tap give one payment', async ({
+test('a lost reply and a double tap give one payment', async ({
   page,
   account,
   signIn,

@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
-import type { ApiClient } from '../support/ApiClient';
+import { linesOf, type ApiClient } from '../support/ApiClient';
 import {
   button,
+  choose,
   dialog,
   expectTotals,
   field,
@@ -29,7 +30,7 @@ async function sent(account: ApiClient, amount: number, fields = {}) {
   return account.edit('documents', id, { status: 'sent' });
 }
 
-test('case 31: too much is refused, then held, and is one entry with one receipt', async ({
+test('too much is refused, then held, and is one entry with one receipt', async ({
   page,
   account,
   signIn,
@@ -49,7 +50,7 @@ test('case 31: too much is refused, then held, and is one entry with one receipt
   expect(
     (await sharePaper(page.getByRole('status'), 'Share receipt')).text,
   ).toMatch(
-    /Received from\s*Vikram Rao.*On behalf of\s*Asha Rao.*\$1,300\.00.*\$1,260\.00.*held for you\s*\$40\.00/s,
+    /\$1,300\.00.*Received from\s*Vikram Rao.*On behalf of\s*Asha Rao.*\$1,260\.00.*held for you\s*\$40\.00/s,
   );
   await expectTotals(page, '1,260 / 1,260 / 0');
   await expect(total(page, 'In credit')).toContainText('$40.00');
@@ -79,7 +80,7 @@ test('case 31: too much is refused, then held, and is one entry with one receipt
     .toEqual(['40.00', '1260.00', '40.00']);
 });
 
-test('cases 33 and 35: a typed amount stays, and one transfer is found, moved and deleted whole', async ({
+test('a typed amount stays, and one transfer is found, moved and deleted whole', async ({
   page,
   account,
   signIn,
@@ -133,7 +134,7 @@ test('cases 33 and 35: a typed amount stays, and one transfer is found, moved an
   await expectTotals(page, '2,100 / 0 / 2,100');
 });
 
-test('cases 32 and 40: a deposit is used on a later invoice, and Overdue shows only what is late', async ({
+test('a deposit is used on a later invoice, and Overdue shows only what is late', async ({
   page,
   account,
   signIn,
@@ -187,4 +188,39 @@ test('Revenue lists a transfer once, and the cash on a void invoice looks as liv
   await expect(refund()).toHaveCSS('text-decoration-line', 'none');
   await openRecord(page, 'customers', customerId);
   await expect(refund()).toHaveCSS('text-decoration-line', 'line-through');
+});
+
+test('money books its enquiry, is not recorded twice unasked, and goes back the way that it came', async ({
+  page,
+  account,
+  signIn,
+}) => {
+  const wedding = await account.order({ lines: linesOf(900) });
+  const { customerId } = wedding;
+  const portraits = await account.order({ customerId, title: 'Portraits' });
+  const invoice = await sent(account, 500, { orderId: portraits.id });
+  await signIn(page);
+
+  await openRecord(page, 'documents', invoice.id);
+  await tap(page, 'Record payment');
+  await page.getByRole('radio', { name: 'Card' }).click();
+  await tap(page, 'Someone else paid');
+  await fill(page, { 'Paid by': 'Ben Rao' });
+  await tap(page, 'Save payment');
+  await expectTotals(page, '500 / 500 / 0');
+  await choose(page, /^Refund/);
+  await expect(field(page, 'Refunded to')).toHaveValue('Ben Rao');
+  await expect(page.getByRole('radio', { name: 'Card' })).toBeChecked();
+
+  await openRecord(page, 'customers', customerId);
+  await recordPayment(page, '500');
+  await tap(dialog(page, '$500.00 is already recorded'), 'Go back');
+  await fill(page, { Amount: '200' });
+  await tap(page, 'Save payment');
+  await tap(dialog(page, 'Book “Wedding”?'), 'Book it');
+  await expect(total(page, 'Left to pay')).toContainText('$700.00');
+  for (const { id } of [wedding, portraits])
+    await expect
+      .poll(() => account.read('orders', id))
+      .toMatchObject({ status: 'booked' });
 });

@@ -25,6 +25,7 @@ test('an invoice is shared just before a reload, paid with another, part refunde
   await test.step('Share stands although the page goes within its undo time', async () => {
     await openRecord(page, 'documents', first.id);
     await tap(page, 'Share');
+    await tap(page, 'Keep its date');
     await expect(shown(page, 'Marked as sent.')).toBeVisible();
     await page.reload();
     await expect(shown(page, /^Sent$/)).toBeVisible();
@@ -62,6 +63,7 @@ test('an invoice is shared just before a reload, paid with another, part refunde
     await tap(page, 'Edit payment');
     await fill(page, { Amount: '1750', Reference: 'RAO' });
     await tap(page, 'Save payment');
+    await tap(page, 'Change the books');
     await expect(dialog(page, 'Edit payment')).toBeHidden();
     await expect
       .poll(async () => (await account.history(customerId)).totals.held)
@@ -72,6 +74,7 @@ test('an invoice is shared just before a reload, paid with another, part refunde
       shown(page, 'The $120.00 on a void invoice stays.'),
     ).toBeVisible();
     await tap(page, 'Delete');
+    await tap(page, 'Change the books');
     await expectTotals(page, '500 / 0 / 500');
   });
 });

@@ -19,6 +19,7 @@ interface Options extends Planning {
     title: string;
     message: string;
     confirm: string;
+    destructive: boolean;
   }) => Promise<boolean>;
 }
 
@@ -104,6 +105,7 @@ export function guardEndedMonths(
         'If you have filed these figures, your tax return may need correcting.',
       ].join('\n\n'),
       confirm: 'Change the books',
+      destructive: true,
     });
     const detail = `Not saved. The books of ${months} stay as they were.`;
     if (!agreed) throw new Refusal('invalid', { detail });

@@ -35,7 +35,7 @@ test.each([
   [HELD, 40_000],
   [TIP, 0],
 ] as const)(
-  'case 31: 1,300 for 1,260 is refused, until the rest is %s',
+  '1,300 for 1,260 is refused, until the rest is %s',
   async (excessTo, held) => {
     await studio.sent(1050, { taxRate: 20 });
     await expect(receive(studio, 1300)).rejects.toThrow(
@@ -57,7 +57,7 @@ test.each([
   },
 );
 
-test('case 32: a deposit is cash in its own month, and not again when it is used', async () => {
+test('a deposit is cash in its own month, and not again when it is used', async () => {
   await receive(studio, 300, { to: HELD });
   const { id } = await studio.sent(1000, {
     issueDate: '2027-05-02',
@@ -72,7 +72,7 @@ test('case 32: a deposit is cash in its own month, and not again when it is used
   );
 });
 
-test('case 33: a transfer stays one entry, also with other money between its rows', async () => {
+test('a transfer stays one entry, also with other money between its rows', async () => {
   const [first] = [await studio.sent(1000), await studio.sent(800)];
   await receive(studio, 100);
   await studio.pay(first, 7, { kind: 'tip' });
@@ -83,7 +83,7 @@ test('case 33: a transfer stays one entry, also with other money between its row
   expect(transfers()).toEqual([[1000, 500], [7]]);
 });
 
-test('case 34: a sent invoice is paid before an older draft', async () => {
+test('a sent invoice is paid before an older draft', async () => {
   await studio.draft(500, { issueDate: '2027-01-01', dueDate: '2027-01-15' });
   await studio.sent(700);
   await receive(studio, 700);

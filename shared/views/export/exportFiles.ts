@@ -59,14 +59,14 @@ function* ledgerTables(account: WholeAccount): Generator<Table> {
     { heading: 'Currency', cell: () => account.user.currency },
   ];
   const figure = (name: keyof InvoiceBalance): Column<BillingDocument> => ({
-    heading: asWords(name),
+    heading: name === 'credited' ? 'Written off' : asWords(name),
     cell: (each) => invoiceBalance(each, rows.get(each.id) ?? [])[name],
   });
 
   yield* tablesOf(
     account,
     'customers',
-    { headings: { email: 'E-mail', mergedInto: null } },
+    { headings: { mergedInto: null } },
     isUnmerged,
   );
   // Among the others, an import would take these for customers of their own.
@@ -76,7 +76,6 @@ function* ledgerTables(account: WholeAccount): Generator<Table> {
     {
       name: 'merged-customers',
       noun: 'Merged customer',
-      headings: { email: 'E-mail' },
     },
     (each) => !isUnmerged(each),
   );

@@ -27,6 +27,7 @@ const HEADINGS = [
   'Held',
   'Paid by',
   'Transfer ID',
+  'Credit note',
 ];
 
 const STATUS_LABELS = { ...ORDER_STATUS_LABELS, ...DOCUMENT_STATUS_LABELS };
@@ -40,7 +41,7 @@ function historyRow(entry: HistoryEntry, currency: string): Cell[] {
     flat.fromHeld ? HELD_MONEY_USED : KIND_LABELS[flat.kind],
     flat.number,
     flat.text,
-    status ? STATUS_LABELS[status] : flat.credited ? 'Credited' : null,
+    status ? STATUS_LABELS[status] : flat.credited ? 'Written off' : null,
     flat.dueDate,
     flat.method && flat.kind !== 'credit' && !flat.fromHeld
       ? METHOD_LABELS[flat.method]
@@ -54,6 +55,7 @@ function historyRow(entry: HistoryEntry, currency: string): Cell[] {
     held || null,
     flat.paidBy,
     flat.transferId,
+    'credited' in entry.record ? entry.record.number : null,
   ];
 }
 

@@ -35,7 +35,10 @@ function cellOf({ kind }: Field, value: unknown): Cell {
 }
 
 const headingOf = (name: string): string =>
-  asWords(name).replace(/\bid(s?)\b/i, 'ID$1');
+  asWords(name)
+    .replace('Tax id', 'Tax number')
+    .replace(/\b(e)mail/i, '$1-mail')
+    .replace(/\bid(s?)\b/i, 'ID$1');
 
 /** A field of a record, or of an object within it. */
 interface Leaf {

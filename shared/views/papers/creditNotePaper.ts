@@ -6,7 +6,7 @@ import type { BillingDocument, Payment } from '../../model/records/types';
 import { pricingSums } from '../../rules/documents/pricingSums';
 import { businessOn } from '../../rules/documents/letterhead';
 import { creditNoteLabel, creditTax } from '../../rules/payments/creditNotes';
-import { howItMoved, rowName } from '../../rules/payments/moneyWords';
+import { howItMoved } from '../../rules/payments/moneyWords';
 import type { CustomerFile } from '../../rules/standing/customerFigures';
 import { asSums } from './asSums';
 import type { Paper, PaperContext } from './Paper';
@@ -64,7 +64,7 @@ export function creditNotePaper(
       rows: [
         {
           cells: [
-            `${rowName(row)}, invoice ${numberLabel(invoice)}`,
+            `Taken off invoice ${numberLabel(invoice)}`,
             money(row.amount),
           ],
           detail: howItMoved(row),

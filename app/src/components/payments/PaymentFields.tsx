@@ -55,7 +55,7 @@ export function PaymentFields({
       <TextField
         name="reference"
         label="Reference"
-        placeholder="Optional. The client sees it."
+        placeholder="Optional. The customer sees it."
       />
     </>
   );

@@ -45,6 +45,7 @@ export function usePaymentQuestions(customerId: string): PaymentQuestions {
         message: `${lines.join('\n')}\n\nSave this one too only if the customer paid twice.`,
         confirm: 'They paid twice',
         cancel: 'Go back',
+        destructive: true,
       });
     },
 
