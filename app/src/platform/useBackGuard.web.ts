@@ -2,26 +2,21 @@ import { useEffect, useEffectEvent } from 'react';
 import type * as Native from './useBackGuard';
 
 // As on Android, the latest guard answers.
-const guards: (() => void)[] = [];
+const guards: ((event: Event) => void)[] = [];
 
 // It is added at launch, to run before the router's own listener, which would drop the screen unasked.
-window.addEventListener(
-  'popstate',
-  (event) => {
-    const guard = guards.at(-1);
-    if (!guard) return;
-    event.stopImmediatePropagation();
-    guard();
-  },
-  { capture: true },
-);
+window.addEventListener('popstate', (event) => guards.at(-1)?.(event), {
+  capture: true,
+});
 
 export const useBackGuard: typeof Native.useBackGuard = ({
   active,
   onBack,
   dirty,
+  covered,
 }) => {
   const handle = useEffectEvent(onBack);
+  const isCovered = useEffectEvent(() => covered);
 
   useEffect(() => {
     if (!active) return;
@@ -32,7 +27,10 @@ export const useBackGuard: typeof Native.useBackGuard = ({
     remember();
     // A sheet can open in the same tap as a new screen, whose address comes a moment later.
     const timer = setTimeout(remember, 100);
-    const guard = (): void => {
+    const guard = (event: Event): void => {
+      // Coming back here from a screen above is not leaving.
+      if (isCovered() || location.href === entry[1]) return;
+      event.stopImmediatePropagation();
       history.pushState(entry[0], '', entry[1]);
       handle();
     };

@@ -6,6 +6,7 @@ import { useAtomNow } from '@/hooks/useAtomNow';
 import { usePdfReadiness } from '@/platform/papers';
 import { keepAppOffline } from '@/platform/appUpdate';
 import { Reminders } from '@/reminders/Reminders';
+import { SearchShortcut } from '../customers/SearchShortcut';
 import { layout } from '../ui/layout';
 import { ScreenStack } from './ScreenStack';
 
@@ -36,6 +37,7 @@ export function StudioLayout(): ReactNode {
     <UnderSheet>
       <ScreenStack key={user.id} />
       <Reminders />
+      <SearchShortcut />
     </UnderSheet>
   );
 }
