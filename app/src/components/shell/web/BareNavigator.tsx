@@ -24,6 +24,8 @@ export const CurrentRoute = Navigator.Slot;
 
 /** `NavigationContent` throws unless it is drawn together with its navigator, so this follows nothing else. */
 function Content({ children }: { children: ReactNode }): ReactNode {
+  // Memoised, it would go on telling `useIsFocused` that the first screen is in front.
+  'use no memo';
   const { NavigationContent } = Navigator.useContext();
   return <NavigationContent>{children}</NavigationContent>;
 }
