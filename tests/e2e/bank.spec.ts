@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { monthOfPayments } from '../support/monthOfPayments';
 import { expectAccessible } from './support/expectAccessible';
-import { button, choose, dialog, fill, shown, tap } from './support/screens';
+import { button, dialog, fill, shown, tap } from './support/screens';
 import { expect, test } from './support/test';
 
 async function pick(page: Page, csv: string) {
@@ -31,7 +31,8 @@ test('a month’s fourteen payments are recorded in at most twenty taps, and nev
   );
 
   await page.getByRole('tab', { name: 'Customers' }).click();
-  await choose(page, 'Bank statement');
+  await tap(page, 'More for all customers');
+  await tap(page, /^Bank statement/);
   await pick(page, csv);
   await page.getByRole('checkbox', { name: /C MARSH/ }).click();
   await expectAccessible(page);
