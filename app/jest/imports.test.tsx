@@ -32,6 +32,8 @@ test('a picked file needs a connection, is previewed, and then is on the phone',
   await screen.findByText("You're offline.");
   await setOnline(true);
   await tap('Choose a file');
+  await screen.findByText('It looks like this');
+  await tap(/^Invoices/);
   await screen.findByText('This adds 1 customer, 1 invoice, 1 payment');
   await tap('Import');
   await screen.findByText('Zoë’s invoices.csv');

@@ -25,19 +25,20 @@ export const FILE_FIELDS = z
   .partial();
 
 /** A field of a form that holds a JSON object, such as `example`. */
-export const jsonField = <T extends z.ZodType>(
-  value: T,
+export const jsonField = <Value>(
+  value: z.ZodType<Value, Value>,
   example: string,
-): z.ZodType<Record<string, z.output<T>>> =>
+): z.ZodType<Record<string, Value>> =>
   z.preprocess(
-    (text): unknown => {
+    (text, context): unknown => {
       try {
         return JSON.parse(String(text));
       } catch {
-        return text;
+        context.addIssue(`This must be JSON, such as ${example}.`);
+        return z.NEVER;
       }
     },
-    z.record(z.string(), value, `This must be JSON, such as ${example}.`),
+    field.mapOf(value, 20_000, 'entries'),
   );
 
 const tooLarge = (): Refusal =>

@@ -1,4 +1,4 @@
-import { later, utcDay } from '@pbm/shared/helpers/dates/day';
+import { later } from '@pbm/shared/helpers/dates/day';
 import { rowsByInvoice } from '@pbm/shared/rules/standing/customerFigures';
 import { BROUGHT_FORWARD } from '@pbm/shared/model/imports/broughtForward';
 import type { FileKind } from '@pbm/shared/model/imports/ImportReport';
@@ -8,9 +8,9 @@ import type {
   User,
 } from '@pbm/shared/model/records/types';
 import type { imports } from '../db/models/imports';
-import type { ImportedLists } from './Imported';
+import { listsOf, type ImportedLists } from './Imported';
 import type { ImportMemory } from './ImportMemory';
-import { totalsChange } from './totalsChange';
+import { changeOfTotals, countCreated, totalsOf } from './summarise';
 
 // Devices hold an import's records, but not its own row. After a restore, that is worked out from them.
 
@@ -28,7 +28,11 @@ const looksMadeForPayments = (
   !rows.some(({ undated }) => undated);
 
 /** What later files need, so that they replace this one's stand-ins and do not add to them. */
-function memoryOf({ documents, payments }: ImportedLists): ImportMemory {
+function memoryOf({
+  orders,
+  documents,
+  payments,
+}: ImportedLists): ImportMemory {
   const rowsOf = rowsByInvoice(payments);
   const dated = (id: string | null): Payment[] =>
     (rowsOf.get(id) ?? []).filter(
@@ -37,7 +41,7 @@ function memoryOf({ documents, payments }: ImportedLists): ImportMemory {
   const provisional = documents.flatMap((invoice): { id: string }[] =>
     looksMadeForPayments(invoice, rowsOf.get(invoice.id) ?? [])
       ? [invoice]
-      : dated(invoice.id),
+      : [...dated(invoice.id), ...(orders.length > 0 ? [invoice] : [])],
   );
   const balanceDays: ImportMemory['balanceDays'] = {};
   for (const { customerId, date } of [
@@ -55,7 +59,8 @@ function memoryOf({ documents, payments }: ImportedLists): ImportMemory {
   };
 }
 
-function kindOf({ documents, payments }: ImportedLists): FileKind {
+function kindOf({ orders, documents, payments }: ImportedLists): FileKind {
+  if (orders.length > 0) return 'bookings';
   if (documents.length === 0)
     return payments.length > 0 ? 'payments' : 'customers';
   return documents.every((each) => each.broughtForward)
@@ -69,24 +74,19 @@ export function recoveredImport(
   records: ImportedLists,
   user: User,
 ): RecoveredImport | undefined {
-  const part = (isOwn: boolean): ImportedLists => {
-    const fits = ({ importId }: { importId: string | null }): boolean =>
-      (importId === id) === isOwn;
-    const { customers, documents, payments } = records;
-    return {
-      customers: customers.filter(fits),
-      documents: documents.filter(fits),
-      payments: payments.filter(fits),
-    };
-  };
+  const part = (isOwn: boolean): ImportedLists =>
+    listsOf((resource) =>
+      records[resource].filter(({ importId }) => (importId === id) === isOwn),
+    );
   const own = part(true);
-  const { customers, documents, payments } = own;
-  const { createdAt } = customers[0] ?? documents[0] ?? payments[0] ?? {};
+  const { customers, orders, documents, payments } = own;
+  const { createdAt } =
+    customers[0] ?? orders[0] ?? documents[0] ?? payments[0] ?? {};
   if (!createdAt) return undefined;
   // Money for a customer who was here before may have replaced some of theirs, and nothing tells what that was.
   const added = new Set(customers.map((each) => each.id));
-  const isSelfContained = [...documents, ...payments].every(({ customerId }) =>
-    added.has(customerId),
+  const isSelfContained = [...orders, ...documents, ...payments].every(
+    ({ customerId }) => added.has(customerId),
   );
   return {
     id,
@@ -94,15 +94,13 @@ export function recoveredImport(
     fileName: 'a file that came back after a restore',
     summary: {
       kind: kindOf(own),
-      created: {
-        customers: customers.length,
-        invoices: documents.length,
-        payments: payments.length,
-      },
-      totals: totalsChange(part(false), records, user, utcDay(createdAt)),
+      created: countCreated(own),
+      totals: changeOfTotals([
+        { before: totalsOf(part(false), user), after: totalsOf(records, user) },
+      ]),
       undo: isSelfContained ? 'added' : 'none',
     },
-    memory: { ...memoryOf(own), importId: id, isRecovered: true },
-    replaced: { customers: [], documents: [], payments: [] },
+    memory: memoryOf(own),
+    replaced: {},
   };
 }

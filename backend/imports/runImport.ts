@@ -1,137 +1,160 @@
-import { toInstant, type Day } from '@pbm/shared/helpers/dates/day';
-import { parseNumber } from '@pbm/shared/rules/documents/documentNumber';
 import { Refusal } from '@pbm/shared/helpers/errors/Refusal';
 import type {
+  FileLayout,
   ImportReport,
-  ImportSummary,
 } from '@pbm/shared/model/imports/ImportReport';
-import { letOthersIn } from '@pbm/shared/helpers/letOthersIn';
+import type { Change } from '@pbm/shared/model/requests/write';
+import { parseNumber } from '@pbm/shared/rules/documents/documentNumber';
+import { dequal } from 'dequal';
 import { eq } from 'drizzle-orm';
 import { imports } from '../db/models/imports';
 import { requireAccountRoom } from '../records/accountRoom';
 import { raiseCounters } from '../records/numbering';
-import { userOf } from '../records/userOf';
+import {
+  withOwnerLock,
+  withOwnerSnapshot,
+  type OpenAccount,
+} from '../records/withOwner';
 import type { Services } from '../Services';
-import { changeAccount, readImportable } from './changeAccount';
-import type { ImportedLists } from './Imported';
-import type { ImportPlan } from './plan/ImportPlan';
-import { planImport } from './plan/planImport';
-import { changesIn, replacedIn } from './plan/WorkingCopy';
+import { decideImport } from './decide/decideImport';
+import type { AccountState, Occasion } from './decide/Plan';
+import { listsOf } from './Imported';
 import type { FileContents } from './read/entries';
-import { totalsChange } from './totalsChange';
+import { changeOfTotals, countCreated, customerChanges } from './summarise';
+import type { Edit } from './WorkingCopy';
 
-function summarise(
-  plan: ImportPlan,
-  { kind }: FileContents,
-  stored: ImportedLists,
-): ImportSummary {
-  const after = {
-    documents: plan.documents.all(),
-    payments: plan.payments.all(),
-  };
-  return {
-    kind,
-    created: {
-      customers: plan.customers.added().length,
-      invoices: plan.documents.added().length,
-      payments: plan.payments.added().length,
-    },
-    totals: totalsChange(stored, after, plan.user, plan.today),
-  };
+type Report = Omit<ImportReport, keyof FileLayout>;
+
+interface Outcome {
+  report: Report;
+  changes: Change[];
+  /** What later imports and an undo need. */
+  kept: Omit<typeof imports.$inferSelect, 'ownerId' | 'fileName'>;
 }
 
-function reportOf(
-  plan: ImportPlan,
+/** An invoice's status follows from its rows, so an undo need not keep a change of that alone. */
+const onlySettles = ({ resource, before, record }: Edit): boolean =>
+  resource === 'documents' &&
+  record?.status !== 'void' &&
+  dequal(record, { ...before, status: record?.status });
+
+/** All that an import would do. It stores nothing. */
+export async function workOutImport(
+  account: AccountState,
   file: FileContents,
-  summary: ImportSummary,
-): ImportReport {
-  const { columns, samples, sheets, sheet, encoding } = file;
-  // A row that holds a payment and its tip is left out once.
-  const skipped = new Map(
-    [...file.skipped, ...plan.skipped].map((each) => [each.row, each]),
+  occasion: Occasion,
+): Promise<Outcome> {
+  const plan = await decideImport(account, file, occasion);
+  const edits = plan.records.edits();
+  const added = listsOf((name) =>
+    edits.flatMap(
+      ({ resource, before, record }) =>
+        (resource === name && !before && record) || [],
+    ),
   );
+  const replaced = listsOf((name) =>
+    edits.flatMap((edit) =>
+      edit.resource === name && edit.before && !onlySettles(edit)
+        ? edit.before
+        : [],
+    ),
+  );
+  const customers = customerChanges(plan, account.records, edits);
+  const summary = {
+    kind: file.kind,
+    created: countCreated(added),
+    totals: changeOfTotals(customers),
+  };
+  const memory = {
+    ...plan.memory.kept,
+    lines: plan.changeLines.map(({ id }) => id),
+  };
   return {
-    id: null,
-    ...summary,
-    completedCustomers: plan.customers.replaced().length,
-    skipped: [...skipped.values()].sort((a, b) => a.row - b.row),
-    notices: [...file.notices, ...plan.notices.list()],
-    columns,
-    samples,
-    sheets,
-    sheet,
-    encoding,
+    report: {
+      id: null,
+      ...summary,
+      completedCustomers: replaced.customers.length,
+      customers,
+      matchesTotalRow: file.matchesTotalRow,
+      ...plan.findings.list(file),
+    },
+    changes: [
+      ...edits,
+      ...plan.changeLines.map((record): Change => ({
+        resource: 'activity',
+        id: record.id,
+        record,
+      })),
+    ],
+    kept: { id: plan.id, createdAt: occasion.now, summary, memory, replaced },
   };
 }
 
-interface ImportOptions {
+interface ImportOptions extends Occasion {
   fileName: string;
   /** The one in which the file was read. */
   currency: string;
-  dryRun: boolean;
-  /** The user's own day. Left out, it is the day in UTC. */
-  today: Day | undefined;
+  dryRun?: boolean;
 }
 
-/** Takes what a file says into an account, or with `dryRun` only reports what that would do. */
-export const runImport = (
+/** Takes what a file says into an account, whole or not at all. With `dryRun` it only reports what that would do. */
+export async function runImport(
   services: Services,
   ownerId: string,
   file: FileContents,
-  { fileName, currency, dryRun, today }: ImportOptions,
-): Promise<ImportReport> =>
-  changeAccount(services, ownerId, async (owner) => {
+  options: ImportOptions,
+): Promise<Report> {
+  const { fileName, currency, dryRun } = options;
+  async function read({
+    tx,
+    owner,
+    records,
+  }: OpenAccount): Promise<AccountState> {
     if (owner.currency !== currency)
       throw new Refusal('currency_changed', { detail: currency });
-    const records = await readImportable(services, owner);
-    const earlier = await services.db
+    const earlier = await tx
       .select({ memory: imports.memory })
       .from(imports)
       .where(eq(imports.ownerId, ownerId));
-    const account = {
-      user: userOf(owner),
-      records,
-      memories: earlier.map(({ memory }) => memory),
-    };
-    const plan = await planImport(
-      account,
-      file,
-      toInstant(services.clock()),
-      today,
-    );
-    await letOthersIn();
-    const summary = summarise(plan, file, records);
-    await letOthersIn();
-    const report = reportOf(plan, file, summary);
-    const changes = dryRun ? [] : changesIn(plan);
-    if (changes.length === 0) return { changes, result: report };
-
     return {
-      changes,
-      result: { ...report, id: plan.id },
-      async alongside(locked) {
-        const { tx } = locked;
-        await requireAccountRoom(
-          { db: tx, id: ownerId },
-          { records: changes.length, bytes: 0 },
-        );
-        await tx.insert(imports).values({
-          ownerId,
-          id: plan.id,
-          createdAt: plan.now,
-          fileName,
-          summary,
-          memory: plan.memory,
-          replaced: replacedIn(plan),
-        });
-        const numbers = plan.documents
-          .written()
-          .flatMap(
-            ({ number }) =>
-              parseNumber(number?.toUpperCase().replace(/^#\s*/, '') ?? '') ??
-              [],
-          );
-        await raiseCounters(tx, ownerId, numbers);
+      user: records.user,
+      memories: earlier.map(({ memory }) => memory),
+      records: {
+        customers: await records.all('customers'),
+        orders: await records.all('orders'),
+        documents: await records.all('documents'),
+        payments: await records.all('payments'),
       },
     };
+  }
+  if (dryRun) {
+    const account = await withOwnerSnapshot(services, ownerId, read);
+    return (await workOutImport(account, file, options)).report;
+  }
+
+  return withOwnerLock(services, ownerId, async (locked) => {
+    const { tx, commit } = locked;
+    const { report, changes, kept } = await workOutImport(
+      await read(locked),
+      file,
+      options,
+    );
+    // An answer to skip a row is worth keeping, even if nothing else is.
+    if (changes.length + kept.memory.entries.length === 0) return report;
+    await requireAccountRoom(
+      { db: tx, id: ownerId },
+      { records: changes.length, bytes: 0 },
+    );
+    await tx.insert(imports).values({ ...kept, ownerId, fileName });
+    const numbers = changes.flatMap(
+      ({ resource, record }) =>
+        (resource === 'documents' &&
+          record?.number &&
+          parseNumber(record.number.toUpperCase().replace(/^#\s*/, ''))) ||
+        [],
+    );
+    await raiseCounters(tx, ownerId, numbers);
+    await commit(changes);
+    return { ...report, id: kept.id };
   });
+}

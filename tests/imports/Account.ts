@@ -1,108 +1,111 @@
 import { Refusal } from '@pbm/shared/helpers/errors/Refusal';
-import { customerTotals } from '@pbm/shared/views/history/customerTotals';
+import type {
+  ImportChoices,
+  ImportQuestion,
+} from '@pbm/shared/model/imports/ImportReport';
 import { newUser } from '@pbm/shared/model/records/newUser';
 import type { Change } from '@pbm/shared/model/requests/write';
-import type {
-  ImportedLists,
-  ImportedResource,
-} from '../../backend/imports/Imported';
-import type { ImportMemory } from '../../backend/imports/ImportMemory';
-import { planImport } from '../../backend/imports/plan/planImport';
-import { planUndo } from '../../backend/imports/plan/planUndo';
-import { changesIn, replacedIn } from '../../backend/imports/plan/WorkingCopy';
+import { listsOf } from '../../backend/imports/Imported';
 import { readFile } from '../../backend/imports/read/readFile';
+import { workOutImport } from '../../backend/imports/runImport';
+import { totalsOf } from '../../backend/imports/summarise';
+import { planUndo } from '../../backend/imports/undo/planUndo';
 
-const USER = newUser('', 'a@example.com', '2027-01-15T00:00:00.000Z');
+const today = '2027-01-15';
 
 /** An account in memory, which takes files and undoes them as the backend does. */
 export class Account {
-  records: ImportedLists = { customers: [], documents: [], payments: [] };
-  imports: {
-    id: string;
-    fileName: string;
-    createdAt: string;
-    replaced: ImportedLists;
-    memory: ImportMemory;
-  }[] = [];
+  user = newUser('', 'a@example.com', `${today}T00:00:00.000Z`);
+  records = listsOf(() => []);
+  imports: Awaited<ReturnType<typeof workOutImport>>['kept'][] = [];
+  /** What the user answers. At first, the likeliest option of every question. */
+  answer = (question: ImportQuestion): string | undefined =>
+    question.options[0].id;
 
-  async take(...lines: string[]) {
-    const now = new Date(
-      Date.UTC(2027, 0, 15, 0, this.imports.length),
-    ).toISOString();
+  async preview(lines: string[], choices: ImportChoices = {}) {
+    const { user, records, imports } = this;
     const bytes = Buffer.from(lines.join('\n'));
     const reading = await readFile({
       bytes,
       name: '',
-      currency: 'USD',
-      choices: {},
+      currency: user.currency,
+      today,
+      choices,
     });
     if ('error' in reading) throw Refusal.fromBody(400, reading.error);
-    const memories = this.imports.map(({ memory }) => memory);
-    const plan = await planImport(
-      { user: USER, records: this.records, memories },
-      reading.contents,
+    const now = new Date(
+      Date.UTC(2027, 0, 15, 0, imports.length),
+    ).toISOString();
+    const memories = imports.map(({ memory }) => memory);
+    return workOutImport({ user, records, memories }, reading.contents, {
+      ...choices,
       now,
-    );
-    const changes = changesIn(plan);
-    this.apply(changes);
-    if (changes.length > 0) {
-      this.imports.push({
-        id: plan.id,
-        fileName: '',
-        createdAt: now,
-        replaced: replacedIn(plan),
-        memory: plan.memory,
+      today,
+    });
+  }
+
+  /** Answers until no new question comes, and imports. */
+  async takeWith(
+    choices: ImportChoices,
+    lines: string[],
+    answer = this.answer,
+  ) {
+    const asked = new Map<string, ImportQuestion>();
+    const answers = { ...choices.answers };
+    for (;;) {
+      const { report, changes, kept } = await this.preview(lines, {
+        ...choices,
+        answers,
       });
+      const open = report.questions.filter(({ id }) => !asked.has(id));
+      for (const question of open) {
+        asked.set(question.id, question);
+        answers[question.id] = answer(question) ?? '';
+      }
+      if (open.length > 0) continue;
+      this.apply(changes);
+      if (changes.length + kept.memory.entries.length > 0)
+        this.imports.push(kept);
+      return {
+        ...report,
+        changes,
+        asked: [...asked.keys()].map((id) => id.split(':')[0]),
+        reasons: report.skipped.map(({ reason }) => reason),
+      };
     }
-    return {
-      changes,
-      reasons: [...reading.contents.skipped, ...plan.skipped].map(
-        ({ reason }) => reason,
-      ),
-    };
+  }
+
+  take(...lines: string[]) {
+    return this.takeWith({}, lines);
   }
 
   undoLast() {
     const undone = this.imports.pop();
-    if (undone)
-      this.apply(
-        planUndo({
-          undone,
-          others: this.imports,
-          records: this.records,
-          linked: new Map(),
-        }),
-      );
+    const { imports: others, records } = this;
+    if (undone) this.apply(planUndo({ undone, others, records, linked: [] }));
   }
 
   /** Billed, paid, outstanding and held, and then how much of the money has no date. */
   totals() {
-    const { documents, payments } = this.records;
-    const { billed, paid, outstanding, held } = customerTotals(
-      { documents, payments, orders: [] },
-      USER,
-      '2027-01-15',
-    );
-    const undated = payments.reduce(
+    const undated = this.records.payments.reduce(
       (sum, row) => sum + (row.undated ? row.amount : 0),
       0,
     );
-    return [billed, paid, outstanding, held, undated]
+    return [...Object.values(totalsOf(this.records, this.user)), undated]
       .map((each) => each / 1000)
       .join(' ');
   }
 
   private apply(changes: Change[]) {
-    for (const { resource, id, record } of changes) {
-      const list: { id: string }[] = this.records[resource as ImportedResource];
-      const kept = [
-        ...list.filter((each) => each.id !== id),
-        ...(record ? [record] : []),
-      ];
-      this.records = {
-        ...this.records,
-        [resource]: kept.sort((a, b) => a.id.localeCompare(b.id)),
-      };
-    }
+    this.records = listsOf((name) => {
+      const all = new Map<string, unknown>(
+        this.records[name].map((each) => [each.id, each]),
+      );
+      for (const { resource, id, record } of changes)
+        if (resource === name) all.set(id, record);
+      return [...all.keys()]
+        .sort()
+        .flatMap((id) => (all.get(id) as never) ?? []);
+    });
   }
 }

@@ -42,7 +42,6 @@ test('a preview says what the import then does, and stores nothing', async () =>
   });
   expect((await api.get('/imports')).body).toMatchObject({
     items: [{ id, fileName: 'export.csv', totals: preview.totals }],
-    progress: null,
   });
 });
 

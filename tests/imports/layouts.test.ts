@@ -22,7 +22,7 @@ test.each([
   ['zoho-payments',       '1 2 3', '1150.00 1150.00 0.00 50.00',    0,    []],
   ['zoho-contacts',       '3 1 0', '250.00 0.00 250.00 0.00',       0,    [3]],
   ['freshbooks-invoices', '2 2 1', '1134.00 1050.00 84.00 0.00',    54,   []],
-  ['freshbooks-payments', '2 1 2', '850.00 850.00 0.00 300.00',     0,    [3, 5]],
+  ['freshbooks-payments', '1 1 2', '850.00 850.00 0.00 300.00',     0,    [3, 5]],
   ['freshbooks-clients',  '2 0 0', '0.00 0.00 0.00 0.00',           0,    []],
   ['wave-transactions',   '2 2 1', '1350.00 400.00 950.00 0.00',    100,  []],
   ['wave-customers',      '2 0 0', '0.00 0.00 0.00 0.00',           0,    []],
@@ -36,7 +36,9 @@ test.each([
 ])('%s imports with its totals, and only once', async (name, created, totals, tax, leftOut) => {
   const { api } = world;
   const report = await importFile(api, layout(name));
-  expect(Object.values(report.created).join(' ')).toBe(created);
+  const { orders, ...counts } = report.created;
+  expect([orders, report.questions]).toEqual([0, []]);
+  expect(Object.values(counts).join(' ')).toBe(created);
   expect(Object.values(report.totals).join(' ')).toBe(totals);
   expect(report.skipped.map(({ row }) => row)).toEqual(leftOut);
 
@@ -89,7 +91,9 @@ test.each([
   'a FreshBooks credit counts once, and is no invoice: %s, then %s',
   async (...names) => {
     for (const name of names)
-      await importFile(world.api, layout(`freshbooks-${name}`));
+      await importFile(world.api, layout(`freshbooks-${name}`), {
+        counted: 'already',
+      });
     expect(await balances(world.api)).toEqual({
       'Harbour Hotel': '1050.00 / 1050.00 / 0.00, 100.00 held',
       'Mara Quill': '84.00 / 0.00 / 84.00',

@@ -21,7 +21,7 @@ export const imports = pgTable(
       .notNull(),
     memory: jsonb().$type<ImportMemory>().notNull(),
     /** The records that it changed or removed, as they were, for an undo. */
-    replaced: jsonb().$type<ImportedLists>().notNull(),
+    replaced: jsonb().$type<Partial<ImportedLists>>().notNull(),
   },
   (table) => [primaryKey({ columns: [table.ownerId, table.id] })],
 );

@@ -7,13 +7,14 @@ import { currencyDigits } from '@pbm/shared/helpers/money/currency';
 import type { Column } from './describeColumns';
 import { unitOf } from './headings';
 import { foreignSignTest } from './numbers';
-import { LeftOut, quoted } from './problems';
+import { LeftOut, type Findings } from '../Findings';
+import { quoted } from './problems';
 import { textOf, type Row } from './Sheet';
 import type { Spelling } from './Spelling';
 import { readYesOrNo } from './words';
 
-// Accounting formats write nothing as a dash, also after a currency sign.
-const NOTHING = /^\p{Sc}?\s*[-–—]*\s*\p{Sc}?$/u;
+// Accounting formats write 0 as a dash, also beside a currency sign. A sign alone is a blank.
+const NO_DIGITS = /^\p{Sc}?\s*[-–—]*\s*\p{Sc}?$/u;
 
 // What people and products write where there is no number.
 const NO_IDENTIFIER =
@@ -30,9 +31,24 @@ const PRECISIONS: Partial<Record<Meaning, 'price' | 'quantity'>> = {
   lineTax: 'price',
 };
 
+export interface Reading {
+  cells: CellReader;
+  findings: Findings;
+}
+
+/** Text that is too long for its field leaves the row out. */
+export function within(limit: number, label: string, text: string): string {
+  if (text.length <= limit) return text;
+  throw new LeftOut(
+    `${label} has more than ${limit.toLocaleString('en-US')} characters.`,
+  );
+}
+
 /** Reads a table's cells by what their columns mean. */
 export class CellReader {
   readonly headings: string[];
+  /** The rows that were left out for their currency. */
+  readonly foreignRows = new Set<number>();
   private readonly places = new Map<Meaning, number[]>();
   private readonly units: string[];
   private readonly spelling: Spelling;
@@ -54,6 +70,17 @@ export class CellReader {
 
   placesOf(meaning: Meaning): number[] {
     return this.places.get(meaning) ?? [];
+  }
+
+  /** A copy of the row for each column of a meaning, in which the others of that meaning are empty. */
+  oneAtATime(row: Row, meaning: Meaning): Row[] {
+    const places = this.placesOf(meaning);
+    return places.map((kept) => ({
+      ...row,
+      cells: row.cells.map((cell, at) =>
+        at !== kept && places.includes(at) ? '' : cell,
+      ),
+    }));
   }
 
   has(...meanings: Meaning[]): boolean {
@@ -78,10 +105,11 @@ export class CellReader {
   }
 
   /** Text for a field of one line. */
-  line(row: Row, meaning: Meaning): string {
-    return this.text(row, meaning).replace(/\s+/g, (gap) =>
+  line(row: Row, meaning: Meaning, limit: number = LIMITS.nameLength): string {
+    const text = this.text(row, meaning).replace(/\s+/g, (gap) =>
       /[^ ]/.test(gap) ? ' ' : gap,
     );
+    return text && within(limit, this.heading(meaning), text);
   }
 
   /** An invoice's number or a customer's ID, or empty text where the cell says that there is none. */
@@ -103,7 +131,9 @@ export class CellReader {
 
   /** Null where the cell is empty or holds no date, such as "TBD". */
   day(row: Row, meaning: Meaning): Day | null {
-    const cell = row.cells[this.placesOf(meaning)[0] ?? -1];
+    const cell = this.placesOf(meaning)
+      .map((place) => row.cells[place])
+      .find(Boolean);
     return cell ? this.spelling.day(cell, row.number) : null;
   }
 
@@ -121,7 +151,9 @@ export class CellReader {
   number(row: Row, meaning: Meaning): number | null {
     const values = this.placesOf(meaning).flatMap((place) => {
       const cell = row.cells[place];
-      if (!cell || (typeof cell === 'string' && NOTHING.test(cell))) return [];
+      if (!cell) return [];
+      if (typeof cell === 'string' && NO_DIGITS.test(cell))
+        return /[-–—]/.test(cell) && meaning !== 'quantity' ? 0 : [];
       const read = this.spelling.number(cell, row.number, PRECISIONS[meaning]);
       if (!read || !(Math.abs(read.value) < LIMITS.amount)) {
         const heading = this.headings[place] ?? '';
@@ -132,7 +164,13 @@ export class CellReader {
       // A code is surer than a sign, which may be just the spreadsheet's format.
       const code = this.text(row, 'currency');
       const unit = this.units[place] ?? '';
-      this.requireCurrency(code || read.sign || unit);
+      const sign = code || read.sign || unit;
+      if (this.isForeign(sign)) {
+        this.foreignRows.add(row.number);
+        throw new LeftOut(
+          `The amount is in ${sign}, and your account is in ${this.currency}.`,
+        );
+      }
       return IN_SMALLEST_UNIT.test(unit)
         ? read.value / 10 ** currencyDigits(this.currency)
         : read.value;
@@ -150,12 +188,5 @@ export class CellReader {
     const digits = currencyDigits(this.currency);
     const units = Number((Math.abs(value) * 10 ** digits).toPrecision(15));
     return Math.sign(value) * Math.round(units) * minorUnit(digits) || 0;
-  }
-
-  private requireCurrency(sign: string): void {
-    if (!this.isForeign(sign)) return;
-    throw new LeftOut(
-      `The amount is in ${sign}, and your account is in ${this.currency}.`,
-    );
   }
 }

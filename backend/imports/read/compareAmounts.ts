@@ -69,16 +69,14 @@ export function withAmountsCompared(
     );
   }
 
-  function meaningOf(column: Column): Meaning | undefined {
-    if (column === total && isBeforeTax(column)) return 'subtotal';
-    if (column.meaning !== 'balance') return column.meaning;
-    if (isWholePrice(column)) return 'total';
+  return columns.map((column) => {
+    if (column.chosen) return column;
+    if (column === total && isBeforeTax(column))
+      return { ...column, meaning: 'subtotal' };
+    if (column.meaning !== 'balance') return column;
+    if (isWholePrice(column)) return { ...column, meaning: 'total' };
     return total && isRunning(under(column), under(total))
-      ? undefined
-      : 'balance';
-  }
-
-  return columns.map((each) =>
-    each.chosen ? each : { ...each, meaning: meaningOf(each) },
-  );
+      ? { ...column, meaning: undefined, hint: 'running' }
+      : column;
+  });
 }

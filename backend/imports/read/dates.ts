@@ -38,7 +38,7 @@ function toDay(yearText: string, month: number, day: number): Day | null {
 }
 
 // A day is taken as it is written, whatever time or zone follows it.
-const TIME = /(?:t|,? (?:at |um )?)\d{1,2}:\d\d.*$/;
+const TIME = /(?:t|,? (?:at |um )?)\d{1,2}(?::\d\d| ?[ap]m\b).*$/;
 const YEAR_FIRST = /^(\d{4})\D{1,2}(\d{1,2})\D{1,2}(\d{1,2})\D?$/;
 const PACKED = /^((?:19|20)\d\d)(\d\d)(\d\d)$/;
 const YEAR_LAST =
@@ -91,4 +91,18 @@ export function provenOrder(texts: Iterable<string>): DateOrder | undefined {
     if (!dmy !== !mdy) proven.add(dmy ? 'dmy' : 'mdy');
   }
   return proven.size === 1 ? [...proven][0] : undefined;
+}
+
+/** The first time in a text, such as 14:00 or 2pm, as `HH:mm`. Midnight is how a bare day is often saved. */
+export function readTime(text: string): string | null {
+  const [, hours, minutes = '00', half] =
+    /(?<![\d:])([01]?\d|2[0-3])(?=:\d|\s*[ap]\.?m\b)(?::([0-5]\d))?(?::\d\d)?\s*(?:([ap])\.?m\b)?/i.exec(
+      text,
+    ) ?? [];
+  if (!hours) return null;
+  const hour = half
+    ? (Number(hours) % 12) + (/p/i.test(half) ? 12 : 0)
+    : Number(hours);
+  const time = `${String(hour).padStart(2, '0')}:${minutes}`;
+  return time === '00:00' ? null : time;
 }

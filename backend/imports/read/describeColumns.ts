@@ -38,8 +38,10 @@ const hasGaps = ({ rows }: Table, index: number): boolean =>
     .slice(0, SAMPLED_VALUES)
     .some((row) => !row.cells[index] && filledTexts(row).length > 2);
 
-const mostly = (values: string[], fits: (text: string) => unknown): boolean =>
-  values.filter(fits).length > values.length / 2;
+export const mostly = (
+  values: string[],
+  fits: (text: string) => unknown,
+): boolean => values.filter(fits).length > values.length / 2;
 
 const AMOUNT_MEANING =
   /total|tax$|discount$|^paid$|^deposit$|credited|balance$|refunded|tip|unapplied|price/i;
@@ -65,6 +67,10 @@ function meaningByValues({
   if (meaning === 'discount' && mostly(values, (text) => text.includes('%')))
     return 'discountRate';
   if (meaning === 'paid' && mostly(values, isDate)) return 'paidDate';
+  if (meaning && AMOUNT_MEANING.test(meaning) && mostly(values, isDate))
+    return /due/i.test(heading) ? 'dueDate' : undefined;
+  if (meaning === 'item' && mostly(values, (text) => /^inv\W?\d+$/i.test(text)))
+    return 'invoiceNumber';
   if (meaning === 'paid' && mostly(values, readStatus)) return 'status';
   if (meaning === 'openingBalance' && isFlag) return 'broughtForward';
   if (meaning === 'refunded' && isFlag) return undefined;

@@ -1,8 +1,7 @@
 import type { Day } from '@pbm/shared/helpers/dates/day';
 import type {
   FileKind,
-  FileLayout,
-  SkippedRow,
+  RowFindings,
 } from '@pbm/shared/model/imports/ImportReport';
 import type { Milli, MilliPercent } from '@pbm/shared/helpers/money/amount';
 import type { PaymentMethod } from '@pbm/shared/model/records/kinds';
@@ -96,17 +95,46 @@ export interface BalanceEntry {
   amount: Milli;
   /** What they have paid so far, where the file gives that too. */
   paid: Milli;
-  date: Day | null;
+  date: Day;
+}
+
+/** An amount that a row shows as paid. A list of payments may bring it again. */
+export interface ListedAmount {
+  amount: Milli;
+  day: Day | null;
+}
+
+export interface BookingEntry {
+  row: number;
+  person: Person;
+  status: 'enquiry' | 'booked' | 'cancelled';
+  /** Its invoice's. */
+  number: string;
+  title: string;
+  item: string;
+  venue: string;
+  shoot: { day: Day; time: string | null } | null;
+  /** With tax. 0 where there is none yet. */
+  price: Milli;
+  taxRate: MilliPercent | null;
+  bookedOn: Day | null;
+  dueDate: Day | null;
+  /** An unpaid deposit that has a due date. */
+  instalments: { dueDate: Day; amount: Milli }[];
+  paid: ListedAmount[];
+  method: PaymentMethod;
 }
 
 /** What a file says, before it is compared with the account. */
-export interface FileContents extends FileLayout {
+export interface FileContents extends RowFindings {
   kind: FileKind;
-  /** Everyone whom it names, also in rows that are left out. */
+  /** Those who are added even if no money of theirs is. */
   people: Person[];
   invoices: InvoiceEntry[];
   money: MoneyEntry[];
   balances: BalanceEntry[];
-  skipped: SkippedRow[];
-  notices: string[];
+  bookings: BookingEntry[];
+  /** Our own export lists the very payments that its invoices show as paid. */
+  isOwnExport: boolean;
+  matchesTotalRow: boolean | null;
 }

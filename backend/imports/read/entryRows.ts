@@ -1,5 +1,5 @@
 import { foldText } from '@pbm/shared/helpers/foldText';
-import type { CellReader } from './CellReader';
+import type { CellReader, Reading } from './CellReader';
 import type { Person } from './entries';
 import { readPerson } from './readPerson';
 import { filledTexts, textOf, type Row } from './Sheet';
@@ -20,10 +20,10 @@ export const numberOf = (cells: CellReader, row: Row): string =>
 
 /** The rows of a table without its totals, footers and the headings of its groups. */
 export function entryRows(
-  cells: CellReader,
+  { cells, findings }: Reading,
   rows: Row[],
   isContactList: boolean,
-): EntryRow[] {
+): { entries: EntryRow[]; totalRow: Row | undefined } {
   const isGrouped = !cells.has(
     'customer',
     'firstName',
@@ -36,6 +36,7 @@ export function entryRows(
   const entries: EntryRow[] = [];
   const jobOf = jobReader(cells, rows);
   let groupName = '';
+  let totalRow: Row | undefined;
 
   const isLabel = (text: string): boolean => {
     const folded = foldText(text);
@@ -64,12 +65,20 @@ export function entryRows(
     const [first = ''] = texts;
     if (!texts.some((text) => /[\p{L}\d]/u.test(text))) continue;
     if (texts.length === 1 && FOOTER.test(foldText(first))) continue;
-    if (isAnonymous(row) && texts.some(isLabel)) continue;
+    if (isAnonymous(row) && texts.some(isLabel)) {
+      totalRow = row;
+      continue;
+    }
     if (isGrouped && texts.length === 1 && textOf(row.cells[0])) {
       names.add(foldText((groupName = first)));
       continue;
     }
-    const read = readPerson(cells, row, { isContactList, groupName, jobOf });
+    const [read] = findings.attempt([row.number], () => {
+      // Rows are grouped by their number, so one that is too long must go first.
+      numberOf(cells, row);
+      return [readPerson(cells, row, { isContactList, groupName, jobOf })];
+    });
+    if (read === undefined) continue;
     // A line of text between the rows of a report is a heading, such as "31 - 60 days past due".
     if (
       !read &&
@@ -87,6 +96,7 @@ export function entryRows(
       names.add(foldText(read.name));
     }
     entries.push({ person: people.get(key) ?? null, ...row });
+    totalRow = undefined;
   }
 
   // Some reports end with their sums and no word for it.
@@ -99,6 +109,6 @@ export function entryRows(
     !cells.text(last, 'item') &&
     (isGrouped || !last.person)
   )
-    entries.pop();
-  return entries;
+    totalRow = entries.pop();
+  return { entries, totalRow };
 }

@@ -1,14 +1,7 @@
 import type { Columns } from '@pbm/shared/model/imports/columnMeanings';
 import { LIMITS } from '@pbm/shared/helpers/limits';
 import { matchHeading } from './headings';
-import {
-  filledTexts,
-  textOf,
-  tooManyRows,
-  TOP_ROWS,
-  type Row,
-  type Sheet,
-} from './Sheet';
+import { filledTexts, textOf, tooManyRows, TOP_ROWS, type Row } from './Sheet';
 
 export interface Table {
   /** Whatever stands above the headings. */
@@ -21,6 +14,7 @@ export interface Table {
 }
 
 const MOST_COLUMNS = 500;
+const HEADING_LENGTH = 150;
 
 /** The meanings that a row's cells name. Among equals, the wider row is the better one. */
 function rateRow(row: Row, chosen: Columns): number {
@@ -42,7 +36,7 @@ function nameColumns({ cells }: Row, count: number): string[] {
   const taken = new Set<string>();
   return Array.from({ length: count }, (_, index) => {
     const text =
-      textOf(cells[index]).replace(/\s+/g, ' ').slice(0, LIMITS.nameLength) ||
+      textOf(cells[index]).replace(/\s+/g, ' ').slice(0, HEADING_LENGTH) ||
       `Column ${index + 1}`;
     let heading = text;
     for (let n = 2; taken.has(heading); n++) heading = `${text} (${n})`;
@@ -63,7 +57,7 @@ function startsTable(row: Row, place: number, rows: Row[]): boolean {
   );
 }
 
-export function findTable({ rows }: Sheet, chosen: Columns = {}): Table {
+export function findTable(rows: Row[], chosen: Columns = {}): Table {
   const ratings = rateTop(rows, chosen);
   const at = ratings.indexOf(Math.max(...ratings));
   const top = rows[at] ?? { number: 0, cells: [] };

@@ -3,7 +3,6 @@ import { foldText } from '@pbm/shared/helpers/foldText';
 import type { CellReader } from './CellReader';
 import { numberOf, type EntryRow } from './entryRows';
 import { hasPrices, type InvoiceRows } from './readPrice';
-import { textOf } from './Sheet';
 
 export interface GroupedRows {
   invoices: InvoiceRows[];
@@ -62,16 +61,12 @@ export function groupInvoiceRows(
   );
 
   // Equal amounts with nothing to check them against may be a total or two lines alike.
-  const asWritten = ({ cells: all }: EntryRow): string =>
-    all.map(textOf).join();
-  const isInDoubt = (row: EntryRow, first: EntryRow): boolean =>
-    !hasPricedLines &&
-    cells.text(row, amountOf) !== '' &&
-    (!rowsAddUp || asWritten(row) === asWritten(first));
+  const isInDoubt = (row: EntryRow): boolean =>
+    !hasPricedLines && !rowsAddUp && cells.text(row, amountOf) !== '';
   for (const group of several) {
     const [first] = group;
     for (const row of group.splice(1)) {
-      if (isInDoubt(row, first)) repeats.push({ row, first });
+      if (isInDoubt(row)) repeats.push({ row, first });
       else group.push(row);
     }
   }

@@ -4,28 +4,6 @@ import type { Column } from './describeColumns';
 import type { Hint } from './headings';
 import { readRowType, readStatus } from './words';
 
-/** Quotations and expenses have names, dates and amounts too, and would pass for invoices or payments. */
-export function otherRecordsIn(columns: Column[]): string | undefined {
-  const filled = columns.filter(({ values }) => values.length > 0);
-  const isHeaded = (words: RegExp): boolean =>
-    filled.some(({ heading }) => words.test(heading));
-  if (
-    filled.some(
-      ({ meaning }) => meaning === 'invoiceNumber' || meaning === 'type',
-    )
-  )
-    return undefined;
-  if (isHeaded(/^(quot(e|ation)|estimate)[ _]?(number|no\b|#)/i))
-    return 'quotations';
-  const isPaidOut =
-    (isHeaded(/^(expense|bill)[ _](date|amount)/i) &&
-      isHeaded(/vendor|supplier|merchant|expense/i)) ||
-    (isHeaded(/^(payee|vendor|supplier|merchant)([ _]?name)?$/i) &&
-      isHeaded(/category/i) &&
-      !isHeaded(/customer|client/i));
-  return isPaidOut ? 'expenses' : undefined;
-}
-
 /** Tells from its columns what a file lists. `titles` are its name and what stands above its table. */
 export function guessKind(
   columns: Column[],

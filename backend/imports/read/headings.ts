@@ -8,8 +8,11 @@ export type Hint =
   | 'payments'
   | 'lastResort'
   | 'recordDate'
+  | 'running'
   | 'deposit'
   | 'instalment';
+
+type Synonyms = [Meaning, pattern: string, Hint?][];
 
 const WHO = '(?:customer|client|contact|buyer|billto|billing)';
 const OF = `(?:${WHO}|primary|main|home|work|business|other|mailing|postal|po)*`;
@@ -25,7 +28,7 @@ const NO_TAX = `(?:(?:ex|exc|excl|excluding|before|without)${TAX})`;
  * Where several columns could hold one meaning, the pattern that stands first here wins.
  */
 // prettier-ignore
-const SYNONYMS: [Meaning, string, Hint?][] = [
+const SYNONYMS: Synonyms = [
   ['customer', '(?:customer|client)s?(?:full|display)?names?|nameof(?:customer|client)'],
   ['customer', '(?:customer|client)s?(?:info)?'],
   ['customer', 'displayname|(?:customer|client)(?:job|project|company|contact)|bill(?:ed)?to(?:name)?|(?:invoiced?|sold|issued)to'],
@@ -118,13 +121,6 @@ const SYNONYMS: [Meaning, string, Hint?][] = [
   ['undated', 'undated'],
 ];
 
-const PATTERNS = SYNONYMS.map(([meaning, source, hint], rank) => ({
-  meaning,
-  hint,
-  rank,
-  pattern: new RegExp(`^(?:${source})$`),
-}));
-
 export interface HeadingMatch {
   meaning: Meaning;
   hint?: Hint;
@@ -141,17 +137,23 @@ const squash = (heading: string): string =>
 // "Total (USD)", "Date [dd/mm/yyyy]" and "Amount EUR" add a unit to the heading proper.
 const UNIT = /\s*(?:[([][^)\]]*[)\]]|(?: in)?[ _][A-Z]{3})\s*$/;
 
-export function matchHeading(heading: string): HeadingMatch | undefined {
-  if (heading.length > 80) return undefined;
+export function headingMatcher(
+  synonyms: Synonyms,
+): (heading: string) => HeadingMatch | undefined {
+  const patterns = synonyms.map(([meaning, source, hint], rank) => ({
+    pattern: new RegExp(`^(?:${source})$`),
+    match: { meaning, hint, rank },
+  }));
   const find = (key: string): HeadingMatch | undefined =>
-    PATTERNS.find(({ pattern }) => pattern.test(key));
-  return (
-    find(squash(heading)) ??
-    (unitOf(heading) === undefined
-      ? undefined
-      : find(squash(heading.replace(UNIT, ''))))
-  );
+    patterns.find(({ pattern }) => pattern.test(key))?.match;
+  return (heading) => {
+    if (heading.length > 80) return undefined;
+    const bare = unitOf(heading) === undefined ? '' : heading.replace(UNIT, '');
+    return find(squash(heading)) ?? find(squash(bare));
+  };
 }
+
+export const matchHeading = headingMatcher(SYNONYMS);
 
 // Among capitals, any word of three letters looks like a code: the SVC of PAYMENT_SVC is a service.
 const UNMISTAKABLE_CODE =

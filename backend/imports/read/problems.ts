@@ -1,9 +1,6 @@
 import { Refusal } from '@pbm/shared/helpers/errors/Refusal';
 import type { ImportChoices } from '@pbm/shared/model/imports/ImportReport';
 
-/** Thrown for a row that cannot be taken. The rest of the file goes on. */
-export class LeftOut extends Error {}
-
 /** The file can be read in more than one way, and `field` is the choice that settles it. */
 export const needsChoice = (
   field: keyof ImportChoices,

@@ -10,7 +10,14 @@ const attempt = (
   file: string | Uint8Array,
   choices: ImportChoices = {},
   currency = 'USD',
-) => readFile({ bytes: Buffer.from(file), name: 'export', currency, choices });
+) =>
+  readFile({
+    bytes: Buffer.from(file),
+    name: 'export',
+    today: '2027-01-15',
+    currency,
+    choices,
+  });
 
 async function read(...args: Parameters<typeof attempt>) {
   const reading = await attempt(...args);
@@ -302,7 +309,7 @@ test.each([
     'Partially paid',
     '2: It is partly paid, and the file does not say by how much.',
   ],
-  ['Green', '2: The status “Green” does not tell whether it was paid.'],
+  ['Green', '2: A question about it has no answer yet.'],
 ])('with no amount paid, the status %s decides', async (status, line) => {
   expect(
     await invoicesOf(

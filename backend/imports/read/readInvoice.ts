@@ -1,11 +1,9 @@
 import { compareText, type Day } from '@pbm/shared/helpers/dates/day';
 import type { Meaning } from '@pbm/shared/model/imports/columnMeanings';
-import { LIMITS } from '@pbm/shared/helpers/limits';
 import { AMOUNT_CEILING } from '@pbm/shared/helpers/money/amount';
 import type { InvoiceEntry } from './entries';
 import { numberOf } from './entryRows';
-import { LeftOut } from './problems';
-import { cutTo } from './Sheet';
+import { LeftOut } from '../Findings';
 import {
   areLinesAlike,
   firstOf,
@@ -17,7 +15,7 @@ import { readSettlement, statesWhatIsPaid } from './readSettlement';
 import { readMethod } from './words';
 
 function readDates(
-  { cells, notices }: InvoiceList,
+  { cells, findings }: InvoiceList,
   rows: InvoiceRows,
 ): { issueDate: Day; dueDate: Day; paidOn: Day | null } {
   const daysOf = (meaning: Meaning): Day[] =>
@@ -32,15 +30,15 @@ function readDates(
   if (!issueDate) throw new LeftOut('It has no date.');
   const [row] = rows;
   if (!due && cells.text(row, 'dueDate')) {
-    notices.add(
-      'the due date is not a date, so the invoice is due on the day of issue.',
+    findings.notice(
       row.number,
+      'the due date is not a date, so the invoice is due on the day of issue.',
     );
   }
   if (!paidOn && cells.text(row, 'paidDate')) {
-    notices.add(
-      'the date paid is not a date, so the money counts as having none.',
+    findings.notice(
       row.number,
+      'the date paid is not a date, so the money counts as having none.',
     );
   }
   return { issueDate, dueDate: due ?? issueDate, paidOn };
@@ -59,18 +57,15 @@ export function readInvoice(
   const [row] = rows;
   const person = firstOf(rows, (each) => each.person);
   if (!person) throw new LeftOut('It names no customer.');
-  const number = numberOf(cells, row);
-  if (number.length > LIMITS.nameLength)
-    throw new LeftOut('Its number is too long.');
   const price = readPrice(list, rows);
   if (Math.abs(price.total) >= AMOUNT_CEILING)
     throw new LeftOut('Its total is too large.');
   return {
     row: row.number,
     person,
-    number,
-    title: cutTo(cells.line(row, 'title'), LIMITS.nameLength),
-    notes: cutTo(cells.text(row, 'printedNotes'), LIMITS.textLength),
+    number: numberOf(cells, row),
+    title: cells.line(row, 'title'),
+    notes: cells.text(row, 'printedNotes'),
     broughtForward: cells.flag(row, 'broughtForward') ?? false,
     method: readMethod(cells.text(row, 'method')),
     isPaidStated: statesWhatIsPaid(cells),

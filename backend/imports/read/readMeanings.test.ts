@@ -8,6 +8,7 @@ async function read(...lines: string[]) {
     bytes,
     name: '',
     currency: 'USD',
+    today: '2027-01-15',
     choices: {},
   });
   if ('error' in reading) throw Refusal.fromBody(400, reading.error);
@@ -48,7 +49,7 @@ test.each([
   ['Total,Amount due,Amount paid,Amount remaining', ['900,900,300,600'], '900/300'],
   ['Amount,VAT,Paid', ['1000,200,1200', '500,100,0'], '1200/1200, 600/0'],
   ['Amount,Balance', ['100,100', '50,150', '20,170'], '100/0, 50/0, 20/0'],
-  ['Session fee,Travel,Total charged', ['900,100,1000'], '1000/0'],
+  ['Session fee,Travel,Total charged,Paid', ['900,100,1000,0'], '1000/0'],
   ['Subtotal,Discount (%)', ['1000,10'], '900/0'],
   ['Subtotal,Discount', ['1000,10%'], '900/0'],
   ['Quantity,UnitAmount,Discount', ['2,500,10'], '900/0'],
@@ -58,12 +59,12 @@ test.each([
 });
 
 test('the studio’s own e-mail in every row is not the customers’', async () => {
-  const { people } = await read(
+  const { invoices } = await read(
     'Invoice,Client,Date,Total,Supplier E-Mail',
     '1,Ada,2025-06-10,10,studio@example.com',
     '2,Bo,2025-06-10,10,studio@example.com',
   );
-  expect(people.map(({ email }) => email)).toEqual(['', '']);
+  expect(invoices.map(({ person }) => person.email)).toEqual(['', '']);
 });
 
 test('a couple in two columns is one customer', async () => {

@@ -1,11 +1,11 @@
-import { LIMITS } from '@pbm/shared/helpers/limits';
+import type { Day } from '@pbm/shared/helpers/dates/day';
 import type { Milli } from '@pbm/shared/helpers/money/amount';
 import type { CellReader } from './CellReader';
-import type { BalanceEntry, InvoiceEntry, MoneyEntry } from './entries';
+import type { BalanceEntry, InvoiceEntry, MoneyEntry, Person } from './entries';
 import type { EntryRow } from './entryRows';
-import { LeftOut, quoted } from './problems';
+import { LeftOut } from '../Findings';
+import { quoted } from './problems';
 import { statusText } from './rowStatus';
-import { cutTo } from './Sheet';
 import { readMethod, readPaymentFor, readRowType, readStatus } from './words';
 
 const PLAIN_ENTRY = {
@@ -67,12 +67,8 @@ export function readMoney(
   row: EntryRow,
   sign: 1 | -1,
 ): MoneyEntry[] {
-  const line = (meaning: 'reference' | 'number' | 'title' | 'item'): string =>
-    cutTo(cells.line(row, meaning), LIMITS.nameLength);
   const invoiceNumber = invoiceNamedBy(cells, row);
   if (!row.person && !invoiceNumber) throw new LeftOut('It names no customer.');
-  if (invoiceNumber.length > LIMITS.nameLength)
-    throw new LeftOut('Its invoice number is too long.');
   // Among invoices, these await being used, and their balance is what no invoice counts yet.
   const isAdvance =
     cells.has('balance') && /(over|pre)payment/i.test(cells.text(row, 'type'));
@@ -90,12 +86,12 @@ export function readMoney(
     date,
     undated: !date || (cells.flag(row, 'undated') ?? false),
     method: readMethod(cells.text(row, 'method')),
-    reference: line('reference') || line('number'),
+    reference: cells.line(row, 'reference') || cells.line(row, 'number'),
     // Only our own export says where money is held, and it names every invoice that was paid.
     held: cells.has('fromHeld') && !invoiceNumber,
     fromHeld: cells.flag(row, 'fromHeld') ?? false,
     credited: cells.flag(row, 'credited'),
-    title: line('title') || line('item'),
+    title: cells.line(row, 'title') || cells.line(row, 'item', Infinity),
   };
   const transfer = cells.text(row, 'transfer');
 
@@ -187,8 +183,12 @@ export function creditNoteEntries(note: InvoiceEntry): MoneyEntry[] {
   ].filter(({ amount }) => amount > 0);
 }
 
-export function readBalance(cells: CellReader, row: EntryRow): BalanceEntry[] {
-  if (!row.person) throw new LeftOut('It names no customer.');
+export function readBalance(
+  cells: CellReader,
+  row: EntryRow,
+  person: Person,
+  asOf: Day,
+): BalanceEntry[] {
   const total = cells.amount(row, 'total');
   const paid = Math.abs(cells.amount(row, 'paid') ?? 0);
   const amount = cells.has('openingBalance', 'balance')
@@ -197,13 +197,6 @@ export function readBalance(cells: CellReader, row: EntryRow): BalanceEntry[] {
       ? cells.amount(row, 'agedBalance')
       : total - paid;
   if (amount === null) return [];
-  return [
-    {
-      row: row.number,
-      person: row.person,
-      amount,
-      paid,
-      date: cells.strictDay(row, 'date'),
-    },
-  ];
+  const date = cells.strictDay(row, 'date') ?? asOf;
+  return [{ row: row.number, person, amount, paid, date }];
 }

@@ -1,9 +1,9 @@
 import { LIMITS } from '@pbm/shared/helpers/limits';
 import { emailOrEmpty } from '@pbm/shared/helpers/input/fields';
 import { foldText } from '@pbm/shared/helpers/foldText';
-import type { CellReader } from './CellReader';
+import { within, type CellReader } from './CellReader';
 import type { Job, Person } from './entries';
-import { cutTo, type Row } from './Sheet';
+import type { Row } from './Sheet';
 
 const NAME_WITH_EMAIL = /^(.*?) ?[(<]([^\s()<>]+@[^\s()<>]+)[)>]/;
 const PHONE_LABEL = /\b(?:phone|mobile|cell|work|home|fax|tel)\s*:/i;
@@ -50,7 +50,7 @@ export function readPerson(
   row: Row,
   { isContactList, groupName, jobOf }: Surroundings,
 ): Person | null {
-  const written = cutTo(cells.line(row, 'customer') || groupName, 1000);
+  const written = cells.line(row, 'customer', 1000) || groupName;
   const [pair = '', pairedName, pairedEmail = ''] =
     NAME_WITH_EMAIL.exec(written) ?? [];
   const inParts = (['firstName', 'middleName', 'lastName'] as const)
@@ -71,7 +71,7 @@ export function readPerson(
     email ||
     (isContactList ? phone : '');
   if (!fullName) return null;
-  const name = cutTo(fullName.normalize(), LIMITS.nameLength);
+  const name = within(LIMITS.nameLength, 'Its name', fullName.normalize());
 
   const others = (label: string, texts: string[], kept: string): string[] =>
     texts
@@ -79,7 +79,6 @@ export function readPerson(
       .map((text) => `${label}: ${text}`);
   const notes = [
     ...cells.texts(row, 'notes'),
-    ...others('Name', [fullName], name),
     ...others(
       'With',
       [pair && written.slice(pair.length).replace(/^[\s,;&]+/, '')],
@@ -100,8 +99,8 @@ export function readPerson(
     name,
     email,
     phone,
-    address: cutTo(address, LIMITS.textLength),
-    notes: cutTo(notes.join('\n'), LIMITS.textLength),
+    address: within(LIMITS.textLength, 'Its address', address),
+    notes: within(LIMITS.textLength, 'Its note', notes.join('\n')),
     sourceId,
     isHidden:
       cells.flag(row, 'hidden') ?? /\d{4}/.test(cells.text(row, 'hidden')),

@@ -2,18 +2,15 @@ import { linesTotal } from '@pbm/shared/rules/documents/documentTotal';
 import type { Meaning } from '@pbm/shared/model/imports/columnMeanings';
 import { LIMITS } from '@pbm/shared/helpers/limits';
 import { sumBy, type Milli } from '@pbm/shared/helpers/money/amount';
-import type { Notices } from '../Notices';
-import type { CellReader } from './CellReader';
+import type { CellReader, Reading } from './CellReader';
 import type { InvoiceEntry, LineEntry } from './entries';
 import type { EntryRow } from './entryRows';
-import { LeftOut } from './problems';
+import { LeftOut } from '../Findings';
 
 /** The rows of one invoice: a single one, or one for each of its lines. */
 export type InvoiceRows = [EntryRow, ...EntryRow[]];
 
-export interface InvoiceList {
-  cells: CellReader;
-  notices: Notices;
+export interface InvoiceList extends Reading {
   /** True where the amounts in an invoice's rows add up to it, false where each row repeats them. */
   rowsAddUp: boolean;
 }
@@ -79,7 +76,10 @@ function readLine(
   ];
 }
 
-function readTaxRate(cells: CellReader, rows: EntryRow[]): number | null {
+export function readTaxRate(
+  cells: CellReader,
+  rows: EntryRow[],
+): number | null {
   const rate = firstOf(rows, (row) => cells.percent(row, 'taxRate'));
   return rate === null ? null : Math.round(rate * 1000);
 }
@@ -152,9 +152,9 @@ export function readPrice(
       added > 0 &&
       !cells.has('tax', 'lineTax')
     ) {
-      list.notices.add(
-        'no column gives the tax, so it is taken to be the total less the subtotal.',
+      list.findings.notice(
         rows[0].number,
+        'no column gives the tax, so it is taken to be the total less the subtotal.',
       );
       tax = added;
     }

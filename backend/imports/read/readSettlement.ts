@@ -2,9 +2,10 @@ import { sumBy, type Milli } from '@pbm/shared/helpers/money/amount';
 import type { CellReader } from './CellReader';
 import type { InvoiceEntry } from './entries';
 import type { EntryRow } from './entryRows';
-import { LeftOut, quoted } from './problems';
+import { LeftOut } from '../Findings';
+import { quoted } from './problems';
 import type { InvoiceList, InvoiceRows } from './readPrice';
-import { isDepositPaid, statusText } from './rowStatus';
+import { askStatus, isDepositPaid, statusText } from './rowStatus';
 import { readRowType, readStatus, type Status } from './words';
 
 type Settlement = Pick<
@@ -27,7 +28,7 @@ const isPaidInFull = (status: Status | undefined): boolean =>
 
 /** What was paid, for a row that gives no amount paid and no balance. */
 function paidByStatus(
-  { cells }: InvoiceList,
+  { cells, findings }: InvoiceList,
   row: EntryRow,
   total: Milli,
 ): Milli {
@@ -43,17 +44,19 @@ function paidByStatus(
       'It is partly paid, and the file does not say by how much.',
     );
   }
-  if (text && !status && !cells.has('paid', 'balance')) {
-    throw new LeftOut(
-      `The status ${quoted(text)} does not tell whether it was paid.`,
-    );
-  }
-  return 0;
+  if (!text || status || cells.amount(row, 'paid') !== null) return 0;
+  const answer = askStatus(findings, row, text, [
+    ['unpaid', 'Not paid'],
+    ['paid', 'Paid in full'],
+    ['skip', 'Leave these rows out'],
+  ]);
+  if (answer === 'skip') throw new LeftOut(`Its status is ${quoted(text)}.`);
+  return answer === 'paid' ? total : 0;
 }
 
 /** A row's amount paid and balance, without those that its other cells overrule. */
 function statedAmounts(
-  { cells, notices }: InvoiceList,
+  { cells, findings }: InvoiceList,
   row: EntryRow,
   status: Status | undefined,
   total: Milli,
@@ -75,9 +78,9 @@ function statedAmounts(
     return [paid, balance];
   // Some products, and many people, never lower the amount due once it is paid.
   if (paid !== total && balance !== total) {
-    notices.add(
-      'the invoice is marked paid, so it counts as paid in full, though it shows a balance.',
+    findings.notice(
       row.number,
+      'the invoice is marked paid, so it counts as paid in full, though it shows a balance.',
     );
   }
   return [null, 0];
@@ -89,7 +92,7 @@ function settleRow(
   row: EntryRow,
   statedTotal: Milli,
 ): Settlement {
-  const { cells, notices } = list;
+  const { cells, findings } = list;
   const status = readStatus(statusText(cells, row));
   const [statedPaid, balance] = statedAmounts(list, row, status, statedTotal);
   const tip = Math.abs(cells.amount(row, 'tip') ?? 0);
@@ -103,9 +106,9 @@ function settleRow(
 
   if (status === 'void') {
     if (statedPaid)
-      notices.add(
-        'the invoice is void, so what was paid on it is not counted.',
+      findings.notice(
         row.number,
+        'the invoice is void, so what was paid on it is not counted.',
       );
     return { ...nothing, stage: 'void' };
   }
@@ -136,9 +139,9 @@ function settleRow(
   } else if (!paid) {
     paid = paidByStatus(list, row, Math.max(0, total - credited));
   } else if (status === 'paid' && paid + credited < total) {
-    notices.add(
-      'the invoice is marked paid, so it counts as paid in full, though the amount paid is less.',
+    findings.notice(
       row.number,
+      'the invoice is marked paid, so it counts as paid in full, though the amount paid is less.',
     );
     paid = total - credited;
   }

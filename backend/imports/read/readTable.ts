@@ -1,42 +1,29 @@
 import type { Day } from '@pbm/shared/helpers/dates/day';
 import type {
   FileKind,
-  FileLayout,
   ImportChoices,
 } from '@pbm/shared/model/imports/ImportReport';
 import { currencyDigits } from '@pbm/shared/helpers/money/currency';
-import { Notices } from '../Notices';
-import { CellReader } from './CellReader';
+import { Findings, LeftOut, UNANSWERED } from '../Findings';
+import { CellReader, type Reading } from './CellReader';
 import { readDay } from './dates';
 import type { FileContents } from './entries';
 import { entryRows, type EntryRow } from './entryRows';
 import type { Table } from './findTable';
 import { datesAndAmounts, type Column } from './describeColumns';
-import { LeftOutRows } from './LeftOutRows';
 import { readNumber } from './numbers';
-import { LeftOut, needsChoice, quoted } from './problems';
-import {
-  notBilling,
-  readBilling,
-  readPayments,
-  type Reading,
-} from './readBilling';
+import { needsChoice, quoted } from './problems';
+import { notBilling, readBilling, readPayments } from './readBilling';
+import { readBookings } from './readBookings';
+import type { FileToRead } from './readFile';
 import { readBalance } from './readMoney';
 import { statesWhatIsPaid } from './readSettlement';
 import { Spelling } from './Spelling';
+import { compareWithTotalRow } from './totalRow';
+import { settleUnknownAmounts } from './unknownAmounts';
 import { readRowType } from './words';
 
-const AMOUNTS = [
-  'total',
-  'subtotal',
-  'paid',
-  'balance',
-  'openingBalance',
-  'agedBalance',
-  'lineTotal',
-  'lineSubtotal',
-  'unitPrice',
-] as const;
+const AMOUNT = /^paid$|total$|balance$|^unitPrice$/i;
 
 /** In a CSV file, a row with more cells than the others has its values in the wrong columns. */
 function usualWidth({ rows, headings }: Table): number {
@@ -60,32 +47,25 @@ function asOfDay(
     : (readings.dmy ?? readings.mdy);
 }
 
+type Options = FileToRead & { kind: FileKind; isCsv: boolean };
+
 function readRows(
   reading: Reading,
   rows: EntryRow[],
-  kind: FileKind,
-  asOf: Day | null,
+  { titles }: Table,
+  { kind, today, choices }: Options,
 ): Partial<FileContents> {
-  const { cells, leftOut } = reading;
-  switch (kind) {
-    case 'invoices':
-      return readBilling(reading, rows);
-    case 'payments':
-      return { money: readPayments(reading, rows) };
-    case 'balances': {
-      const balances = leftOut.readEach(rows, (row) => readBalance(cells, row));
-      return {
-        balances: balances.map((each) => ({
-          ...each,
-          date: each.date ?? asOf,
-        })),
-      };
-    }
-    case 'customers':
-      for (const row of rows)
-        if (!row.person) leftOut.add(row, 'It has no name.');
-      return {};
-  }
+  const { cells, findings } = reading;
+  if (kind === 'invoices') return readBilling(reading, rows);
+  if (kind === 'payments') return { money: readPayments(reading, rows) };
+  if (kind === 'bookings')
+    return { bookings: readBookings(reading, rows, today) };
+  const asOf = asOfDay(titles, choices.dateOrder) ?? today;
+  const balances = findings.readEach(rows, (row) => {
+    if (!row.person) throw new LeftOut('It has no name.');
+    return kind === 'balances' ? readBalance(cells, row, row.person, asOf) : [];
+  });
+  return { balances };
 }
 
 /** Says so where a column that was not recognised could change the totals. */
@@ -121,72 +101,75 @@ function remarksOnColumns(
 export function readTable(
   table: Table,
   columns: Column[],
-  {
-    kind,
-    currency,
-    choices,
-    isCsv,
-  }: {
-    kind: FileKind;
-    currency: string;
-    choices: ImportChoices;
-    isCsv: boolean;
-  },
-): Omit<FileContents, keyof FileLayout> {
-  const spelling = new Spelling(
-    datesAndAmounts(table, columns),
-    choices,
-    currencyDigits(currency),
-  );
+  options: Options,
+): FileContents {
+  const { kind, currency, choices } = options;
+  const findings = new Findings(choices.answers);
+  const numbers = table.rows.map(({ number }) => number);
+  const isSettled = settleUnknownAmounts(columns, kind, findings, numbers);
+  const texts = datesAndAmounts(table, columns);
+  const spelling = new Spelling(texts, choices, currencyDigits(currency));
   const cells = new CellReader(columns, spelling, currency);
-  const reading = { cells, leftOut: new LeftOutRows(), notices: new Notices() };
-  for (const row of table.strayRows)
-    reading.leftOut.add(
-      row,
-      'It stands under other headings. Put its table on a sheet or in a file of its own.',
-    );
-  const width = isCsv ? usualWidth(table) : Infinity;
-  const isContactList = kind === 'customers' || kind === 'balances';
-  const rows = reading.leftOut.readEach(
-    entryRows(cells, table.rows, isContactList),
-    (row) => {
-      const type = cells.text(row, 'type');
-      if (readRowType(type) === 'other') throw new LeftOut(notBilling(type));
-      if (
-        row.cells.length > width &&
-        (!isContactList || row.cells.slice(width).some(Boolean))
-      ) {
-        throw new LeftOut(
-          'It has more cells than there are headings. One of its values may need quotation marks.',
-        );
-      }
-      return [row];
-    },
+  const reading = { cells, findings };
+  findings.skip(
+    table.strayRows.map(({ number }) => number),
+    'It stands under other headings. Put its table on a sheet or in a file of its own.',
   );
-  if (
-    !rows.some(({ person }) => person) &&
-    !cells.has('customer') &&
-    !(kind === 'payments' && cells.has('invoiceNumber'))
-  ) {
+  const width = options.isCsv ? usualWidth(table) : Infinity;
+  const isContactList = kind === 'customers' || kind === 'balances';
+  const { entries, totalRow } = entryRows(reading, table.rows, isContactList);
+  const namesNobody =
+    !cells.has('customer') && !entries.some(({ person }) => person);
+  if (namesNobody && !(kind === 'payments' && cells.has('invoiceNumber')))
     throw needsChoice(
       'columns',
       'Which column names the customer? The file needs a row of headings above its data.',
     );
-  }
-  if (kind !== 'customers' && !cells.has(...AMOUNTS)) {
+  const needsAmount = kind !== 'customers' && kind !== 'bookings';
+  if (needsAmount && !columns.some(({ meaning = '' }) => AMOUNT.test(meaning)))
     throw needsChoice('columns', 'Which column holds the amount?');
-  }
+
+  const rows = findings.readEach(entries, (row) => {
+    if (!isSettled) throw new LeftOut(UNANSWERED);
+    const type = cells.text(row, 'type');
+    if (readRowType(type) === 'other') throw new LeftOut(notBilling(type));
+    const extra = row.cells.slice(width);
+    if (extra.some((cell) => cell || !isContactList))
+      throw new LeftOut(
+        'It has more cells than there are headings. One of its values may need quotation marks.',
+      );
+    return [row];
+  });
+  const {
+    invoices = [],
+    money = [],
+    balances = [],
+    bookings = [],
+  } = readRows(reading, rows, table, options);
+  const isRead = ({ number }: EntryRow): boolean =>
+    !findings.skipped.has(number);
+  const people = rows
+    .filter(
+      (row) =>
+        (isContactList && isRead(row)) || cells.foreignRows.has(row.number),
+    )
+    .flatMap(({ person }) => person ?? []);
+  const matchesTotalRow = compareWithTotalRow(
+    reading,
+    rows.filter(isRead),
+    totalRow,
+  );
+  const found = findings.list();
   return {
     kind,
-    invoices: [],
-    money: [],
-    balances: [],
-    ...readRows(reading, rows, kind, asOfDay(table.titles, choices.dateOrder)),
-    people: [...new Set(rows.flatMap(({ person }) => person ?? []))],
-    skipped: reading.leftOut.list,
-    notices: [
-      ...remarksOnColumns(cells, columns, kind),
-      ...reading.notices.list(),
-    ],
+    people: [...new Set(people)],
+    invoices,
+    money,
+    balances,
+    bookings,
+    isOwnExport: cells.has('fromHeld'),
+    matchesTotalRow,
+    ...found,
+    notices: [...remarksOnColumns(cells, columns, kind), ...found.notices],
   };
 }

@@ -50,7 +50,8 @@ function readCell(
   if (type === 'e') return shown || '#ERROR';
   if (typeof value !== 'number') return cleanText(String(value ?? ''));
   if (typeof format === 'string' && formats.is_date(format)) {
-    return formats.format('yyyy-mm-dd', value, { date1904 });
+    const parts = [value >= 1 && 'yyyy-mm-dd', value % 1 > 0 && 'hh:mm'];
+    return formats.format(parts.filter(Boolean).join(' '), value, { date1904 });
   }
   // A sheet shows a long phone number as 4.47701E+11.
   return { value, text: /E\+/.test(shown) ? String(value) : shown.trim() };

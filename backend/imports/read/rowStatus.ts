@@ -1,4 +1,8 @@
+import { foldText } from '@pbm/shared/helpers/foldText';
+import type { Findings } from '../Findings';
+import { fingerprint } from '../ImportMemory';
 import type { CellReader } from './CellReader';
+import { quoted } from './problems';
 import type { Row } from './Sheet';
 import { readStatus, type Status } from './words';
 
@@ -32,3 +36,17 @@ export function isDepositPaid(cells: CellReader, row: Row): boolean | null {
     cells.day(row, 'depositPaid') !== null
   );
 }
+
+/** Asks once for each word that is no known status. */
+export const askStatus = <Answer extends string>(
+  findings: Findings,
+  row: Row,
+  word: string,
+  options: [Answer, string][],
+): Answer =>
+  findings.ask({
+    id: `status:${fingerprint(foldText(word))}`,
+    rows: [row.number],
+    lines: ['What does this status mean?', `In the file: ${quoted(word)}`],
+    options,
+  });

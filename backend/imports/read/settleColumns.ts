@@ -1,5 +1,6 @@
 import type { Meaning } from '@pbm/shared/model/imports/columnMeanings';
 import type { FileKind } from '@pbm/shared/model/imports/ImportReport';
+import { asBookingColumns } from './bookingColumns';
 import type { Column } from './describeColumns';
 import { readRowType } from './words';
 
@@ -13,19 +14,14 @@ const SEVERAL: readonly Meaning[] = [
   'tax',
   'lineTax',
   'agedBalance',
+  'venue',
+  'depositPaid',
+  'balancePaid',
 ];
 
-const CONTACT: readonly Meaning[] = [
-  ...([
-    'customer',
-    'firstName',
-    'middleName',
-    'lastName',
-    'partner',
-    'company',
-  ] as const),
-  ...(['email', 'phone', 'address', 'notes', 'customerId'] as const),
-];
+const CONTACT = /^(customer|partner|company|email|phone|address|notes)|Name$/;
+const OF_BOOKINGS =
+  /^(shoot|deposit|balance)|^(venue|title|item|total|taxRate|currency|date|dueDate|paid|method|status|invoiceNumber)$/;
 
 const isPart = ({ hint }: Column): boolean =>
   hint === 'deposit' || hint === 'instalment';
@@ -36,10 +32,11 @@ const isAboutPaying = ({ meaning, heading }: Column): boolean =>
 
 function fitsKind({ meaning, hint }: Column, kind: FileKind): boolean {
   if (!meaning) return false;
-  if (CONTACT.includes(meaning)) return true;
+  if (CONTACT.test(meaning)) return true;
   // In a list of invoices or payments, it is the row that was deleted.
   if (meaning === 'hidden') return kind === 'customers' || kind === 'balances';
   if (kind === 'customers') return false;
+  if (kind === 'bookings') return OF_BOOKINGS.test(meaning);
   if (kind === 'balances') {
     return meaning === 'date'
       ? hint === undefined
@@ -55,7 +52,9 @@ function fitsKind({ meaning, hint }: Column, kind: FileKind): boolean {
 export function settleColumns(described: Column[], kind: FileKind): Column[] {
   const isMemo = ({ heading, chosen }: Column): boolean =>
     !chosen && /^memo$/i.test(heading) && kind === 'customers';
-  const columns = described
+  const columns = (
+    kind === 'bookings' ? asBookingColumns(described) : described
+  )
     .map((each): Column =>
       isMemo(each) ? { ...each, meaning: 'notes' } : each,
     )

@@ -47,7 +47,9 @@ export function jobReader(
 ): (row: Row, name: string) => Job | null {
   const isSure = cells.headings.some((each) => QUICKBOOKS_HEADING.test(each));
   const parents = parentsIn(isSure ? rows : [], (row) =>
-    cells.has('customer') ? cells.line(row, 'customer') : textOf(row.cells[0]),
+    cells.has('customer')
+      ? cells.line(row, 'customer', Infinity)
+      : textOf(row.cells[0]),
   );
   return (row, name) => {
     const [, parent = parents.get(row), title = name] =

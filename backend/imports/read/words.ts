@@ -67,3 +67,11 @@ const readKnownMethod = vocabulary({
 
 export const readMethod = (text: string): PaymentMethod =>
   readKnownMethod(text) ?? 'other';
+
+export const readJobStatus = vocabulary({
+  cancelled: /cancel|^(lost|void|declined|dead|storn|abgesagt|annul|anulad)/,
+  enquiry:
+    /^([ei]nquir|lead|new|quot|proposal|pencil|provisional|tentative|prospect|follow|not booked|anfrage)/,
+  booked:
+    /book|confirm|signed|^(shot|edit|deliver|gallery|album|postpon|resched|upcoming|gebucht)/,
+});

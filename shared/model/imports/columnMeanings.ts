@@ -17,6 +17,9 @@ export const MEANING_LABELS = {
   title: 'Title',
   printedNotes: 'Notes printed on the invoice',
   date: 'Date',
+  shootDate: 'Day of the shoot',
+  shootTime: 'Time of the shoot',
+  venue: 'Venue',
   dueDate: 'Due date',
   paidDate: 'Date paid',
   status: 'Status',
@@ -29,7 +32,10 @@ export const MEANING_LABELS = {
   discount: 'Discount',
   discountRate: 'Discount, in percent',
   paid: 'Amount paid',
+  deposit: 'Deposit of a booking',
+  depositDue: 'Deposit’s due date',
   depositPaid: 'Deposit paid (yes, no or a date)',
+  balancePaid: 'Balance paid (yes, no or a date)',
   credited: 'Credited',
   balance: 'Left to pay on the invoice',
   openingBalance: 'Customer’s balance',
@@ -60,3 +66,10 @@ export const MEANINGS = Object.keys(MEANING_LABELS) as Meaning[];
 
 /** Each heading of a file with its meaning, or null where the column is not used. */
 export type Columns = Record<string, Meaning | null>;
+
+/** The headings of the sheet that the app offers to fill in. */
+// prettier-ignore
+export const BLANK_BOOKINGS = [
+  'Customer', 'E-mail', 'Phone', 'Shoot date', 'Time', 'Venue', 'Package', 'Price',
+  'Deposit', 'Deposit due', 'Deposit paid', 'Balance due date', 'Balance paid', 'Status', 'Notes',
+];

@@ -2,9 +2,11 @@ import {
   MEANING_LABELS,
   type Meaning,
 } from '@pbm/shared/model/imports/columnMeanings';
-import type {
-  FileLayout,
-  ImportChoices,
+import { ENCODING_LABELS } from '@pbm/shared/model/imports/FileChoices';
+import {
+  DEFAULT_SHOOT_TIME,
+  type FileLayout,
+  type ImportChoices,
 } from '@pbm/shared/model/imports/ImportReport';
 import { useState, type ComponentProps, type ReactNode } from 'react';
 import { SettingRow } from '../settings/SettingRow';
@@ -13,11 +15,10 @@ import { Picker } from '../ui/Picker';
 import { Section } from '../ui/Section';
 import { optionsOf } from '../ui/Segments';
 import { ThemedText } from '../ui/ThemedText';
-import { QUESTIONS, type Question } from './importWords';
+import { KIND_LABELS, QUESTIONS, type Question } from './importWords';
 
 interface Props {
   layout: FileLayout;
-  /** What was chosen, and what the file was taken to list. */
   choices: ImportChoices;
   onChoose: (choices: ImportChoices) => void;
 }
@@ -27,10 +28,18 @@ type Picking = Omit<ComponentProps<typeof Picker>, 'onClose'>;
 const UNUSED = 'unused';
 const COLUMN_LABELS = { [UNUSED]: 'Not used', ...MEANING_LABELS };
 
+const HALF_HOURS = Array.from({ length: 36 }, (_, at) => {
+  const time = `${6 + Math.floor(at / 2)}:${at % 2 ? '30' : '00'}`.padStart(
+    5,
+    '0',
+  );
+  return { value: time, label: time };
+});
+
 /** How a file was understood, with each part open to correction. */
 export function FileReading({ layout, choices, onChoose }: Props): ReactNode {
   const [picking, setPicking] = useState<Picking | null>(null);
-  const { columns, samples, sheets, sheet } = layout;
+  const { columns, samples, sheets, sheet, encoding } = layout;
 
   const settings: Picking[] = (Object.keys(QUESTIONS) as Question[]).flatMap(
     (name) =>
@@ -47,10 +56,27 @@ export function FileReading({ layout, choices, onChoose }: Props): ReactNode {
       title: 'Sheet',
       options: sheets.map((name) => ({ value: name, label: name })),
       value: sheet,
-      onPick: (value) =>
-        onChoose({ sheet: value, columns: {}, kind: undefined }),
+      onPick: (value) => onChoose({ sheet: value }),
     });
   }
+
+  if (choices.kind === 'bookings') {
+    settings.push({
+      title: 'Shoots without a time start at',
+      options: HALF_HOURS,
+      value: choices.shootTime ?? DEFAULT_SHOOT_TIME,
+      onPick: (shootTime) => onChoose({ shootTime }),
+    });
+  }
+  if (encoding && choices.kind) {
+    settings.push({
+      title: 'Encoding, if names look wrong',
+      options: optionsOf(ENCODING_LABELS),
+      value: encoding,
+      onPick: (value) => onChoose({ encoding: value }),
+    });
+  }
+  if (settings.length === 0 && !choices.kind) return null;
 
   function pickMeaning(heading: string): void {
     setPicking({
@@ -69,6 +95,13 @@ export function FileReading({ layout, choices, onChoose }: Props): ReactNode {
 
   return (
     <Section title="How it is read" hint="Tap to correct">
+      {choices.kind && (
+        <SettingRow
+          title="The file lists"
+          subtitle={KIND_LABELS[choices.kind]}
+          onPress={() => onChoose({ kind: undefined, answers: {} })}
+        />
+      )}
       {settings.map((setting) => (
         <SettingRow
           key={setting.title}
@@ -80,7 +113,7 @@ export function FileReading({ layout, choices, onChoose }: Props): ReactNode {
         />
       ))}
       {Object.entries(columns)
-        .filter(([heading]) => samples[heading])
+        .filter(([heading]) => choices.kind && samples[heading])
         .map(([heading, meaning]) => (
           <ListRow
             key={heading}

@@ -1,9 +1,12 @@
-import type { ImportChoices } from '@pbm/shared/model/imports/ImportReport';
+import { BLANK_BOOKINGS } from '@pbm/shared/model/imports/columnMeanings';
+import { toCsv } from '@pbm/shared/views/export/toCsv';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { useAttempt } from '@/hooks/useAttempt';
+import { useMoney } from '@/hooks/useMoney';
 import { useKeepAwake } from '@/platform/keepAwake';
+import { shareCsv } from '@/platform/shareFile';
 import { ActionBar } from '../ui/ActionBar';
-import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { Column, layout, Row } from '../ui/layout';
@@ -11,11 +14,10 @@ import { ProgressBar } from '../ui/ProgressBar';
 import { ScreenHeader } from '../ui/ScreenHeader';
 import { ScrollScreen } from '../ui/ScrollScreen';
 import { ThemedText } from '../ui/ThemedText';
-import { FileReading } from './FileReading';
-import { addsAnything, ImportSummary } from './ImportSummary';
-import { isQuestion, QUESTIONS } from './importWords';
+import { FilePreview } from './FilePreview';
+import { ImportSummary } from './ImportSummary';
 import { PastImports } from './PastImports';
-import { useImport, type Preview, type Progress } from './useImport';
+import { useImport, type Progress } from './useImport';
 
 function Working({ step, fraction }: Progress): ReactNode {
   useKeepAwake();
@@ -27,90 +29,63 @@ function Working({ step, fraction }: Progress): ReactNode {
   );
 }
 
-interface PreviewProps {
-  preview: Preview;
-  onChoose: (choices: ImportChoices) => void;
-}
-
-function FilePreview({ preview, onChoose }: PreviewProps): ReactNode {
-  const { file, report, refusal, choices } = preview;
-  const isAsked = refusal?.code === 'choice_needed';
-  const field = refusal?.field;
+function Welcome(): ReactNode {
+  const attempt = useAttempt();
+  const { currency } = useMoney();
+  const shareBlank = (): Promise<unknown> =>
+    shareCsv('Bookings', toCsv(BLANK_BOOKINGS, [], currency));
   return (
-    <>
-      <Column padded gap="sm">
-        <ThemedText color="muted">{file.name}</ThemedText>
-        {refusal && (
-          <Banner
-            alert
-            tone={isAsked ? 'warning' : 'danger'}
-            message={refusal.message}
-          />
-        )}
-        {isQuestion(field) &&
-          QUESTIONS[field].options.map(({ value, label }) => (
-            <Button
-              key={value}
-              kind="secondary"
-              label={label}
-              onPress={() => onChoose({ [field]: value })}
-            />
-          ))}
-      </Column>
-      {report && <ImportSummary report={report} />}
-      {preview.layout && (
-        <FileReading
-          layout={preview.layout}
-          choices={{ ...choices, kind: report?.kind ?? choices.kind }}
-          onChoose={onChoose}
-        />
-      )}
-    </>
+    <Column padded>
+      <EmptyState
+        icon="cloud-upload-outline"
+        title="Bring your history"
+        message="Choose a CSV or Excel file of customers, bookings, invoices, payments or opening balances, from another product or your own spreadsheet. If you have several, take them in that order. You see a preview first."
+      />
+      <Button
+        kind="plain"
+        label="Get a blank sheet of bookings"
+        onPress={() => attempt(shareBlank)}
+      />
+      <Button
+        kind="plain"
+        label="Match a bank statement"
+        onPress={() => router.push('/bank')}
+      />
+    </Column>
   );
 }
 
 export function ImportScreen(): ReactNode {
-  const {
-    preview,
-    done,
-    nextSheet,
-    progress,
-    chooseFile,
-    choose,
-    confirm,
-    reset,
-  } = useImport();
+  const { reading, progress, chooseFile, choose, confirm, reset } = useImport();
+  const { answers = {}, ...howItIsRead } = reading?.choices ?? {};
+  const { customers = [], questions = [] } = reading?.reply ?? {};
+  const done = reading?.reply?.id ? reading.reply : undefined;
+  const nextSheet = done?.sheets.find(
+    (name) => !reading?.sheetsDone.includes(name),
+  );
+  const hasWork = customers.length + Object.keys(answers).length > 0;
   return (
     <>
       <ScreenHeader title="Import" />
-      {/* A new reading starts at the top, where its totals or its question are. */}
+      {/* A new reading starts at the top, where its questions and totals are. */}
       <ScrollScreen
-        key={JSON.stringify([preview?.file.name, preview?.choices])}
+        key={JSON.stringify([reading?.file.name, howItIsRead, done?.id])}
       >
-        {preview && (
-          <FilePreview
-            preview={preview}
-            onChoose={progress ? () => undefined : choose}
-          />
+        {!reading && <Welcome />}
+        {reading && !done && (
+          <FilePreview reading={reading} onChoose={choose} />
         )}
-        {done && <ImportSummary report={done} />}
-        {nextSheet && !progress && (
+        {nextSheet && (
           <Column padded>
             <Button
               kind="secondary"
-              label={`Go on to the sheet “${nextSheet.name}”`}
-              onPress={nextSheet.open}
+              label={`Go on to the sheet “${nextSheet}”`}
+              onPress={() => choose({ sheet: nextSheet })}
             />
           </Column>
         )}
-        {!preview && !done && (
-          <EmptyState
-            icon="cloud-upload-outline"
-            title="Bring your history"
-            message="Choose a CSV or Excel file of customers, invoices, payments or opening balances, from another product or your own spreadsheet. If you have several, take them in that order. You see a preview first."
-          />
-        )}
-        {!preview && <PastImports key={done?.id} onUndone={reset} />}
+        {done && <ImportSummary report={done} />}
+        {(!reading || done) && <PastImports onUndone={reset} />}
       </ScrollScreen>
       <ActionBar>
         {progress ? (
@@ -119,12 +94,18 @@ export function ImportScreen(): ReactNode {
           <Row wrap style={layout.content}>
             <Button
               grow
-              kind={preview || done ? 'secondary' : 'primary'}
-              label={preview || done ? 'Choose another file' : 'Choose a file'}
+              kind={reading ? 'secondary' : 'primary'}
+              label={reading ? 'Choose another file' : 'Choose a file'}
               onPress={chooseFile}
             />
-            {preview?.report && addsAnything(preview.report) && (
-              <Button grow label="Import" onPress={confirm} />
+            {reading?.reply && !done && hasWork && (
+              <Button
+                grow
+                label={questions.length > 0 ? 'Import the rest' : 'Import'}
+                // Half down and half later look alike, so this one is never left to a default.
+                disabled={questions.some(({ id }) => id === 'counted')}
+                onPress={confirm}
+              />
             )}
             {done && (
               <Button

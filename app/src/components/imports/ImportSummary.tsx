@@ -1,5 +1,4 @@
 import { toCsv } from '@pbm/shared/views/export/toCsv';
-import { parseDecimal } from '@pbm/shared/helpers/money/amount';
 import { countOf } from '@pbm/shared/helpers/countOf';
 import type { ReactNode } from 'react';
 import { useAttempt } from '@/hooks/useAttempt';
@@ -11,25 +10,21 @@ import { ListRow } from '../ui/ListRow';
 import { Section } from '../ui/Section';
 import { ThemedText } from '../ui/ThemedText';
 import { TotalsPanel } from '../ui/TotalsPanel';
-import { describeCreated } from './importWords';
-import type { Report } from './sendImport';
-
-const ROWS_SHOWN = 30;
-
-const amount = (text: string): number => parseDecimal(text) ?? 0;
-
-export const addsAnything = (report: Report): boolean =>
-  describeCreated(report) !== '' ||
-  report.completedCustomers > 0 ||
-  amount(report.totals.billed) !== 0;
+import { CustomerChanges } from './CustomerChanges';
+import { FirstFew } from './FirstFew';
+import { amountOf, describeCreated, type Report } from './importWords';
 
 function headline(report: Report): string {
   const completed =
     report.completedCustomers > 0 &&
     `details for ${countOf(report.completedCustomers, 'customer')}`;
   const parts = [describeCreated(report), completed].filter(Boolean).join(', ');
-  if (!addsAnything(report)) return 'Nothing new to add';
-  return `${report.id ? 'Added' : 'This adds'} ${parts || 'to invoices that are here'}`;
+  if (parts) return `${report.id ? 'Added' : 'This adds'} ${parts}`;
+  if (report.customers.length > 0)
+    return `${report.id ? 'Updated' : 'This updates'} what is here`;
+  return report.questions.length > 0
+    ? 'Nothing to add until you answer'
+    : 'Nothing new to add';
 }
 
 function LeftOutRows({ report: { skipped } }: { report: Report }): ReactNode {
@@ -47,50 +42,56 @@ function LeftOutRows({ report: { skipped } }: { report: Report }): ReactNode {
   return (
     <Section
       title={`${countOf(skipped.length, 'row')} left out`}
-      action={
-        skipped.length > ROWS_SHOWN
-          ? { label: 'Share them all', onPress: () => attempt(share) }
-          : undefined
-      }
+      action={{ label: 'Share the list', onPress: () => attempt(share) }}
     >
-      {skipped.slice(0, ROWS_SHOWN).map(({ row, reason }) => (
-        <ListRow key={row} title={`Row ${row}`} subtitle={reason} />
-      ))}
+      <FirstFew rows={skipped}>
+        {({ row, reason }) => (
+          <ListRow key={row} title={`Row ${row}`} subtitle={reason} />
+        )}
+      </FirstFew>
     </Section>
   );
 }
 
 /** What an import adds, or has added: its counts, its totals, and what it leaves out. */
 export function ImportSummary({ report }: { report: Report }): ReactNode {
-  const { totals, created, notices, skipped } = report;
-  const held = amount(totals.held);
+  const { totals, customers, notices, skipped } = report;
+  const hasMoney = Object.values(totals).some(amountOf);
+  const held = amountOf(totals.held);
   return (
     <>
       <Column padded gap="sm">
         <ThemedText role="heading" variant="heading">
           {headline(report)}
         </ThemedText>
-        {created.invoices + created.payments > 0 && (
+        {hasMoney && (
           <TotalsPanel
             label="Outstanding"
-            value={amount(totals.outstanding)}
+            value={amountOf(totals.outstanding)}
             progress={{
-              billed: amount(totals.billed),
-              paid: amount(totals.paid),
+              billed: amountOf(totals.billed),
+              paid: amountOf(totals.paid),
             }}
             figures={held === 0 ? [] : [{ label: 'Held', value: held }]}
           />
         )}
-        {report.kind === 'payments' && addsAnything(report) && (
+        {hasMoney && customers.some(({ before }) => before) && (
           <ThemedText variant="small" color="muted">
-            These are the changes to your totals. A payment that an imported
-            invoice already counts as paid only gets its date.
+            These are the changes to your totals.
           </ThemedText>
+        )}
+        {report.matchesTotalRow && (
+          <Banner
+            tone="success"
+            icon="checkmark-circle-outline"
+            message="The rows add up to the file’s own total."
+          />
         )}
         {notices.map((notice) => (
           <Banner key={notice} tone="warning" message={notice} />
         ))}
       </Column>
+      <CustomerChanges customers={customers} />
       {skipped.length > 0 && <LeftOutRows report={report} />}
     </>
   );

@@ -1,15 +1,12 @@
 import { formatDay } from '@pbm/shared/helpers/dates/formatDate';
 import { Refusal } from '@pbm/shared/helpers/errors/Refusal';
-import type {
-  ImportList,
-  PastImport,
-} from '@pbm/shared/model/imports/ImportReport';
+import type { PastImport } from '@pbm/shared/model/imports/ImportReport';
 import { joinDetails } from '@pbm/shared/helpers/joinDetails';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useAttempt } from '@/hooks/useAttempt';
 import { useConfirm } from '@/hooks/useConfirm';
 import { useSession } from '@/hooks/useSession';
-import { useSyncStatus } from '@/hooks/useSyncStatus';
+import { useServerAnswer } from '@/hooks/useServerAnswer';
 import { useToast } from '@/hooks/useToast';
 import { callApi } from '@/sync/callApi';
 import { reachBackend } from '../sync/reachBackend';
@@ -27,32 +24,21 @@ const isRecovered = ({ undo }: Item): boolean =>
 /** The imports that stand, each with Undo. They are read from the backend, so none shows offline. */
 export function PastImports({ onUndone }: { onUndone: () => void }): ReactNode {
   const { transport, sync } = useSession();
-  const { online } = useSyncStatus();
   const attempt = useAttempt();
   const confirm = useConfirm();
   const toast = useToast();
-  const [items, setItems] = useState<Item[]>([]);
-  const [problem, setProblem] = useState('');
+  const { answer, problem, askAgain } = useServerAnswer(() =>
+    callApi<{ items: Item[] }>(transport, 'GET', '/imports'),
+  );
   const [undoing, setUndoing] = useState('');
   const [obstacle, setObstacle] = useState({ id: '', message: '' });
-
-  useEffect(() => {
-    if (!online) return;
-    callApi<ImportList<string>>(transport, 'GET', '/imports').then(
-      (list) => {
-        setItems(list.items);
-        setProblem('');
-      },
-      (error: Error) => setProblem(error.message),
-    );
-  }, [transport, online]);
 
   async function remove({ id }: Item): Promise<void> {
     // What was done offline counts as later work too.
     await reachBackend(sync);
     await callApi(transport, 'DELETE', `/imports/${id}`);
     await sync.syncNow();
-    setItems((all) => all.filter((each) => each.id !== id));
+    askAgain();
     toast({ message: 'The import was undone.' });
     onUndone();
   }
@@ -76,12 +62,11 @@ export function PastImports({ onUndone }: { onUndone: () => void }): ReactNode {
       .finally(() => setUndoing(''));
   }
 
-  if (problem && items.length === 0)
-    return <Section title="Imported files" empty={problem} />;
-  if (items.length === 0) return null;
+  if (problem) return <Section title="Imported files" empty={problem} />;
+  if (!answer?.items.length) return null;
   return (
     <Section title="Imported files">
-      {items.map((item) => (
+      {answer.items.map((item) => (
         <ListRow
           key={item.id}
           title={

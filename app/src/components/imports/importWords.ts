@@ -4,27 +4,33 @@ import type {
 } from '@pbm/shared/model/imports/FileChoices';
 import type {
   FileKind,
+  ImportReport,
   ImportSummary,
 } from '@pbm/shared/model/imports/ImportReport';
 import { countOf } from '@pbm/shared/helpers/countOf';
+import { parseDecimal, type Milli } from '@pbm/shared/helpers/money/amount';
 import { optionsOf, type Option } from '../ui/Segments';
 
-export type Question = 'kind' | 'dateOrder' | 'decimalMark';
+export type Report = ImportReport<string>;
+
+export const amountOf = (text = ''): Milli => parseDecimal(text) ?? 0;
+
+export const KIND_LABELS: Record<FileKind | 'bank', string> = {
+  customers: 'Customers',
+  bookings: 'Bookings',
+  invoices: 'Invoices',
+  payments: 'Payments',
+  balances: 'Opening balances',
+  bank: 'Bank statement',
+};
+
+export type Question = 'dateOrder' | 'decimalMark';
 
 /** The choices that the backend may ask for, each with its answers. */
 export const QUESTIONS: Record<
   Question,
   { title: string; options: Option<string>[] }
 > = {
-  kind: {
-    title: 'The file lists',
-    options: optionsOf<FileKind>({
-      customers: 'Customers',
-      invoices: 'Invoices',
-      payments: 'Payments',
-      balances: 'Opening balances',
-    }),
-  },
   dateOrder: {
     title: 'Dates',
     options: optionsOf<DateOrder>({
@@ -47,6 +53,7 @@ export const isQuestion = (field = ''): field is Question => field in QUESTIONS;
 export const describeCreated = ({ created }: ImportSummary<string>): string =>
   [
     created.customers && countOf(created.customers, 'customer'),
+    created.orders && countOf(created.orders, 'order'),
     created.invoices && countOf(created.invoices, 'invoice'),
     created.payments && countOf(created.payments, 'payment'),
   ]

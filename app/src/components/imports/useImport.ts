@@ -1,6 +1,8 @@
+import { localDay } from '@pbm/shared/helpers/dates/day';
 import type {
+  FileLayout,
   ImportChoices,
-  ImportList,
+  ImportQuestion,
 } from '@pbm/shared/model/imports/ImportReport';
 import {
   getDocumentAsync,
@@ -9,27 +11,30 @@ import {
 import { useEffect, useState } from 'react';
 import { useFormAttempt } from '@/hooks/useAttempt';
 import { useSession } from '@/hooks/useSession';
+import { currentTimeZone } from '@/platform/calendar';
 import { clearPickedFiles } from '@/platform/pickedFile';
-import { callApi } from '@/sync/callApi';
-import { reachBackend } from '../sync/reachBackend';
-import { sendImport, type Outcome, type Report } from './sendImport';
+import type { Report } from './importWords';
+import { sendFile, type FileAnswer } from './sendFile';
 
 export interface Progress {
   step: string;
   fraction: number;
 }
 
-export type Preview = Outcome & {
+interface Asking {
   file: DocumentPickerAsset;
   choices: ImportChoices;
-};
+  /** The open questions and those that are answered, which a reply no longer has. */
+  questions: ImportQuestion[];
+  /** A workbook's sheets that have been imported. */
+  sheetsDone: (string | null)[];
+}
+
+/** A file's preview, or once its reply has an id, its import. */
+export type Reading = Asking & FileAnswer<Report, FileLayout>;
 
 interface Import {
-  preview: Preview | null;
-  /** The import that was just made. */
-  done: Report | null;
-  /** After one sheet of a workbook, another that has not been imported yet. */
-  nextSheet: { name: string; open: () => void } | null;
+  reading: Reading | null;
   progress: Progress | null;
   chooseFile: () => void;
   choose: (choices: ImportChoices) => void;
@@ -37,110 +42,75 @@ interface Import {
   reset: () => void;
 }
 
-interface Workbook {
-  file: DocumentPickerAsset;
-  sheetsLeft: string[];
-}
-
-const POLL_MS = 700;
-
 /** Takes a file from the picker through its preview to the import. */
 export function useImport(): Import {
   const session = useSession();
   const attempt = useFormAttempt();
-  const [preview, setPreview] = useState<Preview | null>(null);
-  const [done, setDone] = useState<Report | null>(null);
-  const [workbook, setWorkbook] = useState<Workbook | null>(null);
+  const [reading, setReading] = useState<Reading | null>(null);
   const [progress, setProgress] = useState<Progress | null>(null);
   useEffect(() => clearPickedFiles, []);
 
-  /** A report that comes after the end starts nothing again. */
+  // A report that comes after the end starts nothing again.
   const advance = (step: string, fraction: number): void =>
-    setProgress(
-      (shown) =>
-        shown && { step, fraction: Math.max(shown.fraction, fraction) },
-    );
-
-  async function followStoring(): Promise<void> {
-    const list = await callApi<ImportList<string>>(
-      session.transport,
-      'GET',
-      '/imports',
-    ).catch(() => null);
-    if (list?.progress != null) advance('Storing', 0.3 + 0.6 * list.progress);
-  }
+    setProgress((shown) => shown && { step, fraction });
 
   async function send(
-    file: DocumentPickerAsset,
-    choices: ImportChoices,
+    { file, choices, questions, sheetsDone }: Asking,
     dryRun: boolean,
   ): Promise<void> {
-    // Customers who were added offline must be there to be matched.
-    await reachBackend(session.sync);
-    const onProgress = (sent: number): void =>
-      advance(
-        sent < 1 ? 'Sending the file' : 'Reading the file',
-        sent * (dryRun ? 0.6 : 0.3),
-      );
-    const timer = dryRun
-      ? undefined
-      : setInterval(() => void followStoring(), POLL_MS);
-    const outcome = await sendImport(session, {
+    const device = { today: localDay(Date.now()), timeZone: currentTimeZone() };
+    const answer = await sendFile<Report, FileLayout>(session, {
+      path: '/imports',
+      file,
+      fields: { ...choices, ...device, fileName: file.name, dryRun },
+      onProgress: (sent) =>
+        advance(sent < 1 ? 'Sending the file' : 'Reading the file', sent * 0.6),
+    });
+    const { id, sheet = null, questions: open = [] } = answer.reply ?? {};
+    if (id) {
+      advance('Bringing it to this device', 0.9);
+      await session.sync.syncNow();
+    }
+    // Each question keeps its place, so that nothing moves under the finger.
+    const all = new Map([...questions, ...open].map((each) => [each.id, each]));
+    const isOpen = new Set(open);
+    setReading({
+      ...answer,
       file,
       choices,
-      dryRun,
-      onProgress,
-    }).finally(() => clearInterval(timer));
-    if (!outcome.report?.id) {
-      setDone(null);
-      setPreview({ ...outcome, file, choices });
-      return;
-    }
-    advance('Bringing it to this device', 0.9);
-    await session.sync.syncNow();
-    const { sheets, sheet } = outcome.report;
-    const before = workbook?.file === file ? workbook.sheetsLeft : sheets;
-    setWorkbook({ file, sheetsLeft: before.filter((name) => name !== sheet) });
-    setDone(outcome.report);
-    setPreview(null);
-  }
-
-  function start(
-    file: DocumentPickerAsset,
-    choices: ImportChoices,
-    dryRun: boolean,
-  ): void {
-    attempt(() => {
-      setProgress({ step: 'Sending the file', fraction: 0 });
-      return send(file, choices, dryRun).finally(() => setProgress(null));
+      questions: [...all.values()].filter(
+        (each) => isOpen.has(each) || choices.answers?.[each.id],
+      ),
+      sheetsDone: id ? [...sheetsDone, sheet] : sheetsDone,
     });
   }
 
-  const sheet = workbook?.sheetsLeft[0];
+  const start = (asking: Asking, dryRun = true): void =>
+    attempt(() => {
+      setProgress({ step: 'Sending the file', fraction: 0 });
+      return send(asking, dryRun).finally(() => setProgress(null));
+    });
+
   return {
-    preview,
-    done,
-    nextSheet:
-      done && workbook && sheet
-        ? { name: sheet, open: () => start(workbook.file, { sheet }, true) }
-        : null,
+    reading,
     progress,
     chooseFile: () =>
       attempt(async () => {
         // Any type, since phones give CSV files half a dozen. The backend goes by the contents.
         const file = (await getDocumentAsync()).assets?.[0];
-        if (file) start(file, {}, true);
+        if (file) start({ file, choices: {}, questions: [], sheetsDone: [] });
       }),
     choose(changed) {
-      if (preview)
-        start(preview.file, { ...preview.choices, ...changed }, true);
+      if (!reading || progress) return;
+      // Nothing that was said of one sheet holds for another.
+      const choices = changed.sheet
+        ? changed
+        : { ...reading.choices, ...changed };
+      start({ ...reading, choices });
     },
     confirm() {
-      if (preview) start(preview.file, preview.choices, false);
+      if (reading) start(reading, false);
     },
-    reset() {
-      setPreview(null);
-      setDone(null);
-    },
+    reset: () => setReading(null),
   };
 }

@@ -1,0 +1,318 @@
+import { compareText } from '@pbm/shared/helpers/dates/day';
+import { groupBy } from '@pbm/shared/helpers/groupBy';
+import { LIMITS } from '@pbm/shared/helpers/limits';
+import { sumBy } from '@pbm/shared/helpers/money/amount';
+import type { BillingDocument, Payment } from '@pbm/shared/model/records/types';
+import { hasOutstanding } from '@pbm/shared/rules/documents/invoiceBalance';
+import { LeftOut, UNANSWERED } from '../Findings';
+import { fingerprint } from '../ImportMemory';
+import type { FileContents, MoneyEntry } from '../read/entries';
+import { looseNumber } from './InvoiceNumbers';
+import { listedOn, sumOf } from './listedAmounts';
+import { nameKey } from './personKeys';
+import { placeOnInvoice, sumOfKind, type Money } from './placeOnInvoice';
+import { placeUnnamed, replaceListed } from './placeUnnamed';
+import type { Plan } from './Plan';
+import { compareWithRecorded } from './samePayment';
+import { optionsAround } from './sameRecord';
+import { describeInvoice, invoicesFor, writeInvoice } from './writeInvoice';
+
+/** The entries of one customer that name one invoice. */
+type Named = [Money, ...Money[]];
+
+const SEVERAL_NUMBERS = /\d\s*(?:[,;&+]|and)\s*\S*\d/;
+
+/** An entry with its customer. A payer who is only a part of that customer is named as such. */
+function withCustomer(plan: Plan, entry: MoneyEntry): Money {
+  const { customers, numbers } = plan;
+  const { row, person, date, kind, amount } = entry;
+  // Nothing says how much each of several invoices got.
+  const namesSeveral =
+    person &&
+    SEVERAL_NUMBERS.test(entry.invoiceNumber) &&
+    !numbers.find(entry.invoiceNumber);
+  if (namesSeveral)
+    plan.findings.notice(
+      row,
+      'it names several invoices, so it goes to the customer’s oldest first.',
+    );
+  const invoiceNumber = namesSeveral ? '' : entry.invoiceNumber;
+  const key = plan.keyOf(
+    nameKey(person?.name ?? ''),
+    date,
+    kind,
+    amount,
+    invoiceNumber,
+  );
+  const billed = numbers.find(invoiceNumber)?.customerId;
+  const customerId = person ? customers.idOf(person, row, billed) : billed;
+  if (!customerId)
+    throw new LeftOut(
+      `It names no customer, and invoice ${invoiceNumber} is not here.`,
+    );
+  const paidBy = person && customers.otherNameOf(person);
+  return {
+    ...entry,
+    invoiceNumber,
+    key,
+    customerId,
+    paidBy,
+    transferId: '',
+    sent: amount,
+  };
+}
+
+/** The listed amounts that these entries replace. Only the user knows whether they are the same money. */
+function alreadyCounted(
+  plan: Plan,
+  entries: Money[],
+  listed: Payment[],
+  isOwnExport: boolean,
+): Payment[] {
+  const doubtful = entries.filter(
+    ({ kind, counted }) =>
+      !counted &&
+      listed.some((row) => row.kind === kind && row.importId !== plan.id),
+  );
+  if (isOwnExport || !doubtful[0]) return listed;
+  const [paid, shown] = [
+    sumOfKind(entries, 'payment'),
+    sumOfKind(listed, 'payment'),
+  ];
+  const isExact = [paid, paid - sumOfKind(entries, 'refund')].includes(shown);
+  const { customerId, amount } = doubtful[0];
+  const name = plan.records.get('customers', customerId)?.name;
+  const open = sumBy(
+    listed.flatMap(
+      (row) => plan.records.get('documents', row.documentId) ?? [],
+    ),
+    (each) => plan.balanceOf(each).outstanding,
+  );
+  const looksNew = !isExact && amount > shown && paid <= open;
+  const options = [
+    ['already', 'Already counted'],
+    ['new', 'New money'],
+  ] as const;
+  const answer = plan.findings.answerTo({
+    id: 'counted',
+    rows: entries.map(({ row }) => row),
+    lines: [
+      'Are these payments already counted in the amounts paid that an earlier file listed?',
+      `In the file: ${plan.money(paid)} from ${name}, for one`,
+      `Here: ${plan.money(shown)} listed as paid`,
+    ],
+    options: looksNew ? options.toReversed() : [...options],
+  });
+  if (!answer && !isExact) throw new LeftOut(UNANSWERED);
+  return answer === 'new' ? [] : listed;
+}
+
+/** Makes or raises the invoice for payments that name one which no file has listed. */
+async function invoiceFromPayments(
+  plan: Plan,
+  entries: Named,
+  current?: BillingDocument,
+): Promise<BillingDocument> {
+  const [{ row, customerId, invoiceNumber, title, date }] = entries;
+  const stillOwed = sumOf(
+    entries.filter(
+      ({ kind, credited }) => kind === 'refund' && credited === false,
+    ),
+  );
+  const settled =
+    sumOfKind(entries, 'payment') + sumOfKind(entries, 'credit') - stillOwed;
+  const days = [current?.issueDate ?? [], date ?? []].flat().sort(compareText);
+  const facts = {
+    row,
+    number: current?.number ?? invoiceNumber,
+    title:
+      current?.orderTitle ?? (title.length <= LIMITS.nameLength ? title : ''),
+    lines: [
+      {
+        description: current?.lines[0]?.description ?? title,
+        qty: 1,
+        unitPrice: 0,
+      },
+    ],
+    issueDate: days[0] ?? plan.occasion.today,
+    total: (current?.total ?? 0) + Math.max(0, settled),
+    tax: (current?.tax ?? 0) + sumBy(entries, ({ tax }) => tax),
+  };
+  const invoice = await writeInvoice(plan, customerId, facts, current);
+  plan.memory.add('provisional', invoice.id);
+  plan.findings.notice(
+    row,
+    'its invoice is not here, so one is made for what was paid. A list of invoices can complete it later.',
+  );
+  return invoice;
+}
+
+/** Where payments go whose number is not here, if the customer has invoices that they may be for. */
+function askWhere(
+  plan: Plan,
+  entries: Named,
+  invoices: BillingDocument[],
+): string {
+  const [{ invoiceNumber, person }] = entries;
+  const paid = sumOfKind(entries, 'payment');
+  const candidates = invoices.map((invoice) => ({
+    id: invoice.importId === plan.id ? `number:${invoice.number}` : invoice.id,
+    text: describeInvoice(plan, invoice),
+    isLikely: [
+      sumOf(listedOn(plan, invoice.id)),
+      plan.balanceOf(invoice).outstanding,
+      invoice.total,
+    ].includes(paid),
+  }));
+  return plan.findings.ask({
+    id: `number:${fingerprint(nameKey(person?.name ?? ''), looseNumber(invoiceNumber))}`,
+    rows: entries.map(({ row }) => row),
+    lines: [
+      `Invoice ${invoiceNumber} is not here. What was this money for?`,
+      `In the file: ${plan.money(paid)} from ${person?.name}`,
+    ],
+    options: optionsAround(candidates, [
+      ['own', 'An invoice of its own'],
+      ['held', 'Hold it for the customer'],
+    ]),
+  });
+}
+
+async function decideForCustomer(
+  plan: Plan,
+  customerId: string,
+  all: Money[],
+  isOwnExport: boolean,
+): Promise<void> {
+  const { numbers, memory } = plan;
+  const {
+    fresh,
+    listed: same,
+    spokenFor,
+  } = compareWithRecorded(plan, customerId, all);
+  // Taken now, since the undated payments of this very file would pass for listed amounts.
+  const replaceable = new Set(
+    listedOn(plan, customerId).flatMap(({ id }) =>
+      spokenFor.has(id) ? [] : id,
+    ),
+  );
+  for (const [entry, row] of same)
+    await plan.take([entry], () => replaceListed(plan, entry, [row]));
+  const listedFor = (id: string): Payment[] =>
+    listedOn(plan, id).filter((row) => replaceable.has(row.id));
+  const listedAsHeld = listedFor(customerId).filter(
+    ({ documentId }) => !documentId,
+  );
+
+  async function place(
+    entries: Named,
+    invoice: BillingDocument,
+  ): Promise<void> {
+    const listed = alreadyCounted(
+      plan,
+      entries,
+      listedFor(invoice.id),
+      isOwnExport,
+    );
+    if (listed.length === 0 && memory.isMadeFromPayments(invoice))
+      await invoiceFromPayments(plan, entries, invoice);
+    await placeOnInvoice(
+      plan,
+      invoice,
+      entries,
+      listed.length > 0 ? [...listed, ...listedAsHeld] : [],
+    );
+  }
+
+  const groups = groupBy(
+    fresh.filter((entry) => !plan.findings.isLeftOut(entry.row)),
+    ({ kind, held, invoiceNumber }) =>
+      kind === 'tip' || held ? '' : invoiceNumber.toLowerCase(),
+  );
+  const unnamed: Money[] = [];
+  const unknown: Named[] = [];
+  for (const [number, group] of groups) {
+    const invoice = numbers.find(number, customerId);
+    // A refund of more than its invoice was paid comes out of the customer's other money.
+    let paid =
+      sumOfKind(group, 'payment') +
+      (invoice ? plan.balanceOf(invoice).paid : 0);
+    const fits = groupBy(
+      group,
+      ({ kind, amount }) =>
+        number !== '' && (kind !== 'refund' || (paid -= amount) >= 0),
+    );
+    for (const entry of fits.get(false) ?? []) unnamed.push(entry);
+    const entries = fits.get(true) as Named | undefined;
+    if (entries && invoice)
+      await plan.take(entries, () =>
+        place(entries, numbers.findOwn(number, customerId) ?? invoice),
+      );
+    else if (entries) unknown.push(entries);
+  }
+
+  const possible = (
+    unknown.length > 0 ? invoicesFor(plan, customerId) : []
+  ).filter((each) => hasOutstanding(each) || listedFor(each.id).length > 0);
+  for (const entries of unknown) {
+    await plan.take(entries, async () => {
+      const answer =
+        possible.length + listedAsHeld.length > 0
+          ? askWhere(plan, entries, possible)
+          : 'own';
+      const chosen = possible.find(
+        ({ id, number }) => answer === id || answer === `number:${number}`,
+      );
+      if (chosen) {
+        await place(entries, chosen);
+        if (!chosen.broughtForward)
+          numbers.alsoCall(chosen, entries[0].invoiceNumber);
+      } else if (answer === 'own') {
+        await placeOnInvoice(
+          plan,
+          await invoiceFromPayments(plan, entries),
+          entries,
+        );
+      } else {
+        const listed = alreadyCounted(plan, entries, listedAsHeld, isOwnExport);
+        await placeUnnamed(
+          plan,
+          customerId,
+          entries.map((each) => ({ ...each, held: true })),
+          listed,
+        );
+      }
+    });
+  }
+
+  if (unnamed.length === 0) return;
+  const reachable = listedFor(customerId).filter(
+    (row) => !row.documentId || unnamed.some(({ held }) => !held),
+  );
+  const [listed] = plan.findings.attempt(
+    unnamed.map(({ row }) => row),
+    () => [alreadyCounted(plan, unnamed, reachable, isOwnExport)],
+  );
+  if (listed) await placeUnnamed(plan, customerId, unnamed, listed);
+}
+
+/** Adds a file's payments, refunds, credits and tips, one customer at a time and oldest first. */
+export async function decidePayments(
+  plan: Plan,
+  { money, isOwnExport }: FileContents,
+): Promise<void> {
+  const entries = money
+    .toSorted((a, b) => compareText(a.date ?? '', b.date ?? ''))
+    .flatMap((entry) =>
+      plan.findings.attempt([entry.row], () => [withCustomer(plan, entry)]),
+    );
+  for (const [customerId, own] of groupBy(entries, (each) => each.customerId)) {
+    for (const sum of groupBy(own, (each) =>
+      each.transfer ? `${each.transfer} ${each.date}` : each,
+    ).values()) {
+      const transfer = { transferId: plan.newId(), sent: sumOf(sum) };
+      for (const entry of sum) Object.assign(entry, transfer);
+    }
+    await decideForCustomer(plan, customerId, own, isOwnExport);
+  }
+}

@@ -1,0 +1,162 @@
+import { BLANK_BOOKINGS } from '@pbm/shared/model/imports/columnMeanings';
+import { expect, test } from 'vitest';
+import { Account } from './Account';
+
+const take = (account: Account, lines: string[], answer = account.answer) =>
+  account.takeWith({ kind: 'bookings' }, lines, answer);
+
+/** Each order as its status, and what its invoices bill and have been paid. */
+function jobs({ records: { orders, documents, payments } }: Account) {
+  return orders
+    .map(({ id, status }) => {
+      const invoices = documents.filter(
+        (each) => each.orderId === id && each.status !== 'void',
+      );
+      const amounts = invoices.map((invoice) => {
+        const rows = payments.filter(
+          ({ documentId }) => documentId === invoice.id,
+        );
+        return ` ${invoice.total / 1000}/${rows.reduce((sum, row) => sum + row.amount, 0) / 1000}`;
+      });
+      return status + amounts.join('');
+    })
+    .join(', ');
+}
+
+// prettier-ignore
+test.each([
+  ['Price,Deposit', ['900,300', '800,', '1000,25%'], 'booked 900/300, booked 800/0, booked 1000/250', ''],
+  ['Price,Deposit,Balance', ['900,300,600', '800,200,600'], 'booked 900/300, booked 800/200', ''],
+  ['Price,Deposit,Balance', ['900,300,$-', '800,200,100', '700,200,'], 'booked 900/900, booked 800/700, booked 700/200', ''],
+  ['Price,Deposit,Deposit paid,Balance', ['900,300,yes,600', '800,200,,600', '700,200,150,500'], 'booked 900/300, booked 800/0, booked 700/150', ''],
+  ['Fee,Retainer,Paid?,Balance,Paid?', ['900,300,✓,600,Y', '800,200,x,600,no', '700,200,N,500,'], 'booked 900/900, booked 800/200, booked 700/0', ''],
+  ['Total,Deposit paid,Balance paid', ['900,300,600', '800,200,-'], 'booked 900/900, booked 800/200', ''],
+  ['Price,Deposit,Paid in full', ['900,300,2026-12-01', '800,200,'], 'booked 900/900, booked 800/200', ''],
+  ['Price,Paid so far,Outstanding', ['900,300,600', '800,0,800'], 'booked 900/300, booked 800/0', ''],
+  ['Price,Deposit,Status', ['900,300,Cancelled', '800,,Cancelled', '700,100,Enquiry', '600,100,Paid', 'TBC,,Confirmed'], 'cancelled 300/300, cancelled, enquiry, booked 600/600, booked', ''],
+  ['Price,Deposit,Status', ['900,300,Deposit paid', '800,200,Awaiting deposit'], 'booked 900/300, booked 800/0', ''],
+  ['Price,Deposit,Status', ['900,300,Green', '800,,Amber'], 'booked 900/300, booked 800/0', 'status'],
+  ['Price,Deposit paid', ['900,Yes', '800,soon'], '', ''],
+  ['Price', ['900'], 'booked 900/0', 'booked'],
+  ['Kwota,Deposit', ['900,100'], 'booked 900/100', 'column'],
+])('under %s, the rows %j are %s', async (headings, rows, expected, asked) => {
+  const account = new Account();
+  const report = await take(account, [`Couple,Date,${headings}`, ...rows.map((row, at) => `C${at},2031-06-14,${row}`)]);
+  expect([jobs(account), report.asked.join()]).toEqual([expected, asked]);
+});
+
+test('an order’s status follows its day, and it asks once whether past jobs are paid', async () => {
+  const sheet = [
+    'Couple,Wedding date,Price,Deposit',
+    'A,2027-01-15,900,300',
+    'B,2026-10-17,900,300',
+    'C,2026-10-16,900,300',
+  ];
+  for (const [answer, expected] of [
+    ['paid', 'booked 900/300, shot 900/900, completed 900/900'],
+    ['booked', 'booked 900/300, shot 900/300, delivered 900/300'],
+  ]) {
+    const account = new Account();
+    expect((await take(account, sheet, () => answer)).asked).toEqual(['past']);
+    expect(jobs(account)).toBe(expected);
+    expect(
+      account.records.orders.map(({ lines }) => lines[0].delivered),
+    ).toEqual([false, false, true]);
+  }
+});
+
+test('the blank sheet, filled in, gives shoots, due dates and tax, and asks nothing', async () => {
+  const account = new Account();
+  account.user.defaultTaxRate = 20_000;
+  const { asked } = await account.takeWith(
+    { kind: 'bookings', shootTime: '13:30' },
+    [
+      BLANK_BOOKINGS.join(),
+      'Ada,ada@example.com,555,14/06/2031,2.30pm,Oak Barn,Full day,2400,500,,20/10/2026,17/05/2031,,,No flash',
+      'Bo,,,23/08/2031,,Town Hall,Half day,1200,300,01/02/2027,,,,,',
+      'Cy,,,TBC,,,Half day,1200,,,,,,,',
+    ],
+  );
+  expect(asked).toEqual([]);
+  expect(account.records).toMatchObject({
+    customers: [
+      { email: 'ada@example.com', phone: '555', notes: 'No flash' },
+      {},
+      {},
+    ],
+    orders: [
+      {
+        title: 'Full day',
+        date: '2026-10-20',
+        events: [
+          { startsAt: '2031-06-14T14:30:00.000Z', location: 'Oak Barn' },
+        ],
+      },
+      { events: [{ startsAt: '2031-08-23T13:30:00.000Z' }] },
+      { events: [] },
+    ],
+    documents: [
+      {
+        issueDate: '2026-10-20',
+        dueDate: '2031-05-17',
+        total: 2_400_000,
+        tax: 400_000,
+        taxIncluded: true,
+      },
+      {
+        issueDate: '2027-01-15',
+        dueDate: '2031-08-23',
+        status: 'sent',
+        instalments: [{ dueDate: '2027-02-01', amount: 300_000 }],
+      },
+      { dueDate: '2028-01-15' },
+    ],
+    payments: [{ date: '2026-10-20', amount: 500_000, undated: false }],
+  });
+});
+
+// prettier-ignore
+test.each([
+  ['a new price', '2031-06-14,900,300,,', '2031-06-14,950,300,,', 'changed', 'booked 950/300'],
+  ['the balance paid', '2031-06-14,900,300,,', '2031-06-14,900,300,Yes,', 'changed', 'booked 900/900'],
+  ['an enquiry that booked', '2031-06-14,900,300,,Enquiry', '2031-06-14,900,300,,Booked', 'changed', 'booked 900/300'],
+  ['a cancellation', '2031-06-14,900,300,,', '2031-06-14,900,300,,Cancelled', 'changed', 'cancelled 300/300'],
+  ['a cancellation with nothing paid', '2031-06-14,900,,,', '2031-06-14,900,,,Cancelled', 'changed', 'cancelled'],
+  ['a moved day', '2031-06-14,900,300,,', '2031-09-06,900,300,,', 'job', 'booked 900/300'],
+  ['a day at last', 'TBC,900,300,,', '2031-09-06,900,300,,', 'job', 'booked 900/300'],
+])('the same sheet with %s updates the job, and is undone exactly', async (_name, before, after, question, expected) => {
+  const account = new Account();
+  const sheet = (row: string) => ['Couple,Date,Price,Deposit,Balance paid,Status', `Ada,${row}`];
+  await take(account, sheet(before));
+  const { records } = account;
+  expect((await take(account, sheet(after))).asked).toEqual([question]);
+  expect([jobs(account), account.totals().split(' ')[3]]).toEqual([expected, '0']);
+  expect(account.records.orders[0].events.map(({ startsAt }) => startsAt.slice(0, 10))).toEqual([after.slice(0, 10)]);
+  account.undoLast();
+  expect(account.records).toEqual(records);
+});
+
+test('a booking takes the customer’s invoices in place of a new one', async () => {
+  const account = new Account();
+  await account.take(
+    'Invoice,Client,Date,Total,Paid',
+    '1,Ada,2026-02-10,300,300',
+    '2,Ada,2026-05-10,600,0',
+  );
+  await take(account, ['Couple,Date,Price,Deposit', 'Ada,2031-06-14,900,300']);
+  expect(jobs(account)).toBe('booked 300/300 600/0');
+});
+
+test('a payment on a deposit’s own day is that deposit, whatever the other payments are', async () => {
+  const account = new Account();
+  await take(account, [
+    'Couple,Date,Price,Deposit,Deposit paid',
+    'Ada,2031-06-14,900,300,2026-10-20',
+  ]);
+  const { asked } = await account.take(
+    'Client,Payment date,Amount',
+    'Ada,2026-10-20,300',
+    'Ada,2026-12-01,200',
+  );
+  expect([asked, account.totals()]).toEqual([[], '900 500 400 0 0']);
+});
