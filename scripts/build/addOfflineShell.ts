@@ -5,6 +5,9 @@ import { rootDir } from '../paths';
 import { hashFiles } from './hashFiles';
 import { listFiles } from './listFiles';
 
+// Large, and wanted by few: the papers' fonts for other scripts, and the towns of the time zone search.
+const FETCHED_WHEN_USED = /^fonts\/|\/worldPlaces-/;
+
 /** Gives a web build the service worker that lets it reopen with no connection. */
 export async function addOfflineShell(webDir: string): Promise<void> {
   const shellFiles = listFiles(webDir)
@@ -15,7 +18,7 @@ export async function addOfflineShell(webDir: string): Promise<void> {
         ? null
         : hashFiles(webDir, [file]).slice(0, 16),
     }))
-    .filter(({ url }) => !url.startsWith('fonts/'));
+    .filter(({ url }) => !FETCHED_WHEN_USED.test(url));
   await build({
     entryPoints: [join(rootDir, 'scripts/build/browser/serviceWorker.ts')],
     outdir: webDir,

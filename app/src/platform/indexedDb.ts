@@ -26,10 +26,13 @@ async function attempt<Mode extends IDBTransactionMode, T>(
   }));
   try {
     // By default a browser reports a write as done before it is on the disk.
-    const { store, done } = (await used).transaction('values', mode, {
+    const transaction = (await used).transaction('values', mode, {
       durability: 'strict',
     });
-    return (await Promise.all([job(store), done]))[0];
+    const result = Promise.all([job(transaction.store), transaction.done]);
+    // Left to commit by itself, it waits for this page. In WebKit, a page that is left just then locks out the next.
+    transaction.commit();
+    return (await result)[0];
   } catch (error) {
     if (connection === used) connection = undefined;
     (await used).close();
@@ -38,8 +41,8 @@ async function attempt<Mode extends IDBTransactionMode, T>(
 }
 
 /**
- * Runs `job` in one transaction, and once more if that fails. WebKit can lose its storage process,
- * as when an iPhone frees memory, and a connection from before then never works again.
+ * Runs `job`, which makes all its requests at once, in one transaction. It has a second try, since
+ * WebKit can lose its storage process when an iPhone frees memory, and the old connection never works again.
  */
 export const withStore = <Mode extends IDBTransactionMode, T>(
   mode: Mode,

@@ -4,7 +4,16 @@ import { getLocales } from 'expo-localization';
 
 const [{ languageTag, decimalSeparator, regionCode }] = getLocales();
 
-export const LOCALE = languageTag;
+/** A browser on Linux can report its language as "C", with which nothing can be formatted. */
+function usableLocale(): string {
+  try {
+    return Intl.getCanonicalLocales(languageTag).join();
+  } catch {
+    return 'en-US';
+  }
+}
+
+export const LOCALE = usableLocale();
 
 export const REGION = regionCode;
 
