@@ -1,12 +1,14 @@
 FROM node:22-slim AS build
 WORKDIR /source
 COPY . .
-RUN npm run build && npm pack --ignore-scripts
+RUN npm ci --ignore-scripts && npm run build
 
 FROM node:22-slim
-RUN --mount=from=build,source=/source,target=/source \
-  npm install --global /source/photographer-business-manager-*.tgz \
-  && npm cache clean --force \
+WORKDIR /opt/studio
+COPY package.json package-lock.json ./
+RUN npm ci --omit=dev --workspaces=false --ignore-scripts && npm cache clean --force
+COPY --from=build /source/dist dist
+RUN ln -s /opt/studio/dist/cli.js /usr/local/bin/photographer-business-manager \
   && install -d -m 700 -o node -g node /data /backups
 USER node
 WORKDIR /backups

@@ -10,7 +10,9 @@ services:
       HOST: 0.0.0.0
       PORT: 4300
       DATA_DIR: /data
-      PUBLIC_URL: ${PUBLIC_URL:-http://127.0.0.1:4300}
+      # With a DOMAIN, links start with it and Caddy stands in front.
+      PUBLIC_URL: ${DOMAIN:+https://}${DOMAIN:-${PUBLIC_URL:-http://127.0.0.1:4300}}
+      TRUST_PROXY: ${TRUST_PROXY:-${DOMAIN:+1}}
       DATABASE_URL: postgres://studio@db/studio
       PGPASSWORD: ${POSTGRES_PASSWORD}
     ports:
@@ -21,6 +23,21 @@ services:
     depends_on:
       db:
         condition: service_healthy
+  https:
+    image: caddy:2
+    # One with a DOMAIN, and none without.
+    scale: 0${DOMAIN:+1}
+    restart: unless-stopped
+    environment:
+      DOMAIN: ${DOMAIN:-}
+      BACKEND: app:4300
+    ports:
+      - 80:80
+      - 443:443
+      - 443:443/udp
+    volumes:
+      - ./Caddyfile:/etc/caddy/Caddyfile:ro
+      - certificates:/data
   db:
     image: postgres:17
     restart: unless-stopped
@@ -36,4 +53,5 @@ services:
 volumes:
   files:
   backups:
+  certificates:
   database:

@@ -7,7 +7,7 @@ const read = (name: string) =>
 // No image is built here, so this only checks that the files agree with each other.
 test('a backup in Docker lands in a kept folder that its user owns, where the manual looks', () => {
   const image = read('Dockerfile').split('FROM ').at(-1) ?? '';
-  const folder = /^WORKDIR (\S+)/m.exec(image)?.[1] ?? 'none';
+  const folder = /.*^WORKDIR (\S+)/ms.exec(image)?.[1] ?? 'none';
   expect(/install -d .*-o node (.*)/.exec(image)?.[1].split(' ')).toContain(
     folder,
   );
