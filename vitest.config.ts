@@ -10,6 +10,7 @@ export default defineConfig({
       '{shared,backend,app/src,app/plugins,scripts,tests}/**/*.test.ts',
     ],
     exclude: [...defaultExclude, 'tests/package/**'],
+    maxWorkers: '100%',
     // Creating an embedded database takes seconds, and longer on a busy machine.
     testTimeout: 60_000,
     hookTimeout: 120_000,

@@ -5,12 +5,14 @@ export async function runSteps(
   const failed: string[] = [];
   for (const [name, step] of Object.entries(steps)) {
     console.log(`\n▶ ${name}`);
+    const start = performance.now();
     try {
       await step();
     } catch (error) {
       console.error(error instanceof Error ? error.message : error);
       failed.push(name);
     }
+    console.log(`${name}: ${Math.round((performance.now() - start) / 1000)} s`);
   }
   if (failed.length > 0) {
     console.error(`\nFailed: ${failed.join(', ')}`);

@@ -39,7 +39,7 @@ const failedSteps = await runSteps({
       `--outputFile=${reports.vitest}`,
     ]),
   'Screens for iOS and Android': () =>
-    runTool('jest', ['--json', `--outputFile=${reports.jest}`], {
+    runTool('jest', ['--maxWorkers=100%', '--json', `--outputFile=${reports.jest}`], {
       cwd: appDir,
     }),
   'Screens in a browser': async () => {

@@ -2,7 +2,7 @@ import { runCommand, runTool } from '../runCommand';
 import { findBrowser } from './findBrowser';
 import { findProgram } from './findProgram';
 import { isRoot, mayInstall } from './mayInstall';
-import { missingPaperTools } from './missingPaperTools';
+import { missingTools } from './missingTools';
 
 const warn = (error: unknown): void => console.warn(String(error));
 
@@ -15,11 +15,12 @@ async function installWithApt(packages: string[]): Promise<void> {
   await apt('install', '--yes', '--no-install-recommends', ...packages);
 }
 
-/** Installs a browser, and what the tests of printed papers read PDFs with, where they are missing. */
+/** Installs a browser, and the other programs that tests use, where they are missing. */
 export async function installTestTools(): Promise<void> {
   const missing = [
     ...(findBrowser() ? [] : ['chromium']),
-    ...missingPaperTools(),
+    // Debian's would start a web server on port 80.
+    ...missingTools().filter((name) => name !== 'caddy'),
   ];
   if (
     missing.length > 0 &&
@@ -32,10 +33,10 @@ export async function installTestTools(): Promise<void> {
   if (!findBrowser()) {
     await runTool('playwright', ['install', 'chromium']).catch(warn);
   }
-  const lacking = missingPaperTools();
+  const lacking = missingTools();
   if (lacking.length > 0) {
     console.warn(
-      `The tests of printed papers are skipped, for want of ${lacking.join(', ')}. On macOS: brew install poppler`,
+      `This machine lacks ${lacking.join(', ')}. The tests of WebKit and Caddy are skipped without theirs. Those of papers need Poppler and qpdf (on macOS: brew install poppler qpdf).`,
     );
   }
 }
