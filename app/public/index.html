@@ -12,6 +12,7 @@
       html {
         height: 100%;
         overflow: hidden;
+        background: var(--ground);
         -webkit-text-size-adjust: 100%;
       }
       /* keepAboveKeyboard moves it. Containment makes it the frame of pickers and dialogs too. */

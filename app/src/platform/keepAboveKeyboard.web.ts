@@ -5,6 +5,7 @@ function fit(): void {
   // Pinching to zoom shrinks it too.
   const isCovered =
     scale < 1.01 && height < document.documentElement.clientHeight - 1;
+  document.body.toggleAttribute('data-keyboard', isCovered);
   document.body.style.top = isCovered ? `${offsetTop}px` : '';
   document.body.style.height = isCovered ? `${height}px` : '';
 }

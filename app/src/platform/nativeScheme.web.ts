@@ -4,7 +4,7 @@ export const applyNativeScheme: typeof Native.applyNativeScheme = (
   choice,
   ground,
 ) => {
-  document.documentElement.style.background = ground;
+  document.documentElement.style.setProperty('--ground', ground);
   document.documentElement.style.colorScheme =
     choice === 'system' ? 'light dark' : choice;
 };
