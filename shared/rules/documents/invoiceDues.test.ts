@@ -140,7 +140,7 @@ test('the last plan is offered as percentages, counted from the issue or the sho
   });
 });
 
-test('a booked order needs invoicing from 30 days before its shoot', async () => {
+test('an order that counts needs invoicing from 30 days before its shoot', async () => {
   const studio = new TestStudio();
   const make = (status, days) =>
     studio.order({
@@ -155,12 +155,13 @@ test('a booked order needs invoicing from 30 days before its shoot', async () =>
   await make('booked', 31);
   await make('enquiry', 1);
   await studio.draft(200);
-  const documents = studio.rows('documents');
+  const invoiced = await make('enquiry', 2);
+  await studio.sent(100, { orderId: invoiced.id });
   expect(
-    ordersToInvoice(studio.rows('orders'), () => documents, studio.user, TODAY)
-      .needsInvoicing,
+    ordersToInvoice(studio.records(), studio.user, TODAY).needsInvoicing,
   ).toEqual([
     { order: past, amount: 500_000 },
+    { order: invoiced, amount: 400_000 },
     { order: near, amount: 300_000 },
   ]);
 });

@@ -18,7 +18,10 @@ export const unlessZero = (label: string, amount: Milli): StandingLine[] =>
 const sumOf = (due: Standing['due']): Milli =>
   sumBy(due, ([, amount]) => amount);
 
-export const resultLine = ({ leftToPay, inCredit }: Standing): StandingLine =>
+export const resultLine = ({
+  leftToPay,
+  inCredit,
+}: Pick<Standing, 'leftToPay' | 'inCredit'>): StandingLine =>
   inCredit > 0
     ? { label: 'In credit', amount: inCredit, strong: true }
     : { label: 'Left to pay', amount: leftToPay, strong: true };
