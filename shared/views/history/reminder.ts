@@ -27,6 +27,7 @@ import {
 import { waysToPay } from '../../rules/waysToPay';
 import type { ChangeLine } from '../../writes/activity/ChangeLine';
 import type { PaperContext } from '../papers/Paper';
+import { payReference } from '../papers/payReference';
 import { customerTotals } from './customerTotals';
 
 type Person = Pick<Customer, 'name' | 'email'>;
@@ -91,9 +92,9 @@ function reminderOf(
   // No other contact is told what is owed. With no address at all, the user hands the message to the payer.
   const reader = payer.email || !file.customer.email ? payer : file.customer;
   const about = late.length > 1 ? `${late.length} invoices` : nameOf(latest);
-  const numbers = late.flatMap(({ invoice }) => invoice.number ?? []);
+  const reference = payReference(late.map(({ invoice }) => invoice));
   const howToPay = [
-    ...waysToPay(user, overdue, numbers.join(' ')),
+    ...waysToPay(user, overdue, reference),
     { label: 'How to pay', text: user.paymentInstructions },
   ].flatMap(({ label, text }) => (text ? `${label}:\n${text}` : []));
   const facts = [

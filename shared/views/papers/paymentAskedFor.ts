@@ -3,6 +3,7 @@ import { sumBy, type Milli } from '../../helpers/money/amount';
 import type { BillingDocument, Payment } from '../../model/records/types';
 import { openDues } from '../../rules/documents/invoiceDues';
 import { rowsByInvoice } from '../../rules/standing/customerFigures';
+import { payReference } from './payReference';
 
 /** What a paper asks to be paid on `invoices`: all that has fallen due, or else what falls due next. */
 export function paymentAskedFor(
@@ -20,10 +21,9 @@ export function paymentAskedFor(
   const [first = today] = dues.map(({ dueDate }) => dueDate).sort();
   const by = later(first, today);
   const asked = dues.filter(({ dueDate }) => dueDate <= by);
-  const numbers = new Set(asked.flatMap(({ invoice }) => invoice.number ?? []));
   return {
     amount: sumBy(asked, ({ left }) => left),
-    number: [...numbers].join(' '),
+    number: payReference(asked.map(({ invoice }) => invoice)),
     by,
   };
 }
