@@ -9,7 +9,7 @@ import { overdueOf } from '@pbm/shared/rules/documents/invoiceDues';
 import { KIND_LABELS, numberLabel } from '@pbm/shared/model/records/labels';
 import type { BillingDocument } from '@pbm/shared/model/records/types';
 import { joinDetails } from '@pbm/shared/helpers/joinDetails';
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useMoney } from '@/hooks/useMoney';
 import { useStudio } from '@/hooks/useStudio';
@@ -27,7 +27,6 @@ import { BadgeRow, PENDING_BADGE } from '../ui/Badge';
 import { FirstRowsFirst } from '../ui/FirstRowsFirst';
 import { IconButton } from '../ui/IconButton';
 import { Column, layout } from '../ui/layout';
-import { ListRow } from '../ui/ListRow';
 import { MenuButton } from '../ui/MenuButton';
 import { MissingRecord } from '../ui/MissingRecord';
 import { ScreenHeader } from '../ui/ScreenHeader';
@@ -41,6 +40,7 @@ import { DocumentRow } from './DocumentRow';
 import { InstalmentRows } from './InstalmentRows';
 import { LetterheadHint } from './LetterheadHint';
 import { LineRow } from './LineRow';
+import { OrderLink } from './OrderLink';
 import { PricingSums } from './PricingSums';
 import { useDocumentActions } from './useDocumentActions';
 import { useDocumentSharing } from './useDocumentSharing';
@@ -54,7 +54,7 @@ function DocumentDetail({
 }): ReactNode {
   const { share, print, isBeingSent } = useDocumentSharing(stored);
   const document = isBeingSent ? asSent(stored) : stored;
-  const { id, kind, status, customerId, orderId, total } = document;
+  const { id, kind, status, customerId, total } = document;
   const today = useToday();
   const rows = [...studio.list('payments', 'documentId', id)].sort(
     (a, b) =>
@@ -144,25 +144,7 @@ function DocumentDetail({
             studio={studio}
             billedAs={document.billTo.name}
           />
-          {document.importId ? (
-            <ListRow
-              icon="cloud-upload-outline"
-              title={document.orderTitle || 'Imported'}
-              subtitle={document.orderTitle && 'Imported'}
-            />
-          ) : (
-            <ListRow
-              icon="camera-outline"
-              title={
-                studio.get('orders', orderId ?? '')?.title ??
-                document.orderTitle
-              }
-              subtitle={orderId ? 'Order' : 'This order was deleted'}
-              onPress={
-                orderId ? () => router.push(`/orders/${orderId}`) : undefined
-              }
-            />
-          )}
+          <OrderLink document={document} studio={studio} />
         </View>
         <Section title="Lines">
           <FirstRowsFirst rows={document.lines}>
