@@ -24,7 +24,7 @@ interface RecordFormOptions<R extends Resource, Typed, Body> extends Pick<
   /** A last question before saving. */
   approve?: (body: Body, changed: Partial<Body>) => Promise<boolean>;
   /** Edits of other records that belong in the same save. Null stays in the form. */
-  alsoSave?: (body: Body) => Promise<Edit[] | null>;
+  alsoSave?: (body: Body, id: string) => Promise<Edit[] | null>;
   onSaved: (id: string) => void;
 }
 
@@ -49,7 +49,7 @@ export function useRecordForm<
 
   async function save(body: Body, changed: Partial<Body>): Promise<boolean> {
     if (approve && !(await approve(body, changed))) return false;
-    const others = options.alsoSave ? await options.alsoSave(body) : [];
+    const others = options.alsoSave ? await options.alsoSave(body, id) : [];
     if (!others) return false;
     const { needs = [], ...fields } = options.id ? changed : body;
     const edit = options.id

@@ -23,6 +23,7 @@ import {
 } from '../forms/typedValues';
 import { eventAsTyped, typedEvent } from './typedEvents';
 import { orderLineAsTyped } from './typedOrderLines';
+import { useAttachOffer } from './useAttachOffer';
 import { useMovedShoot } from './useMovedShoot';
 
 /** What the form opens with. */
@@ -53,6 +54,7 @@ export function useOrderForm(start: OrderStart): EditForm<FieldValues, object> {
   const today = useToday();
   const goBack = useGoBack();
   const askAboutDates = useMovedShoot(order);
+  const offerInvoices = useAttachOffer();
   const [newCustomerId] = useState(newId);
   const given = order ?? copy;
 
@@ -108,7 +110,8 @@ export function useOrderForm(start: OrderStart): EditForm<FieldValues, object> {
       events: given?.events.map(eventAsTyped) ?? [],
       notes: order?.notes ?? '',
     },
-    alsoSave: ({ events }) => askAboutDates(events),
+    alsoSave: (body, id) =>
+      order ? askAboutDates(body.events) : offerInvoices(body.customerId, id),
     onSaved: (id) => (order ? goBack() : router.replace(`/orders/${id}`)),
   });
 }
