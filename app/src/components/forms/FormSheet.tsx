@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { FormProvider, useFormState, type FieldValues } from 'react-hook-form';
+import { SheetFooter } from '@/platform/SheetFooter';
 import { Sheet } from '../ui/Sheet';
 import { FormKeys } from './FormKeys';
 import type { FormProps } from './FormScreen';
@@ -16,7 +17,9 @@ export function FormSheet<Typed extends FieldValues, Body>(
       <Sheet title={title} dirty={isDirty}>
         <FormKeys onSubmit={form.submit}>{children}</FormKeys>
         {summary}
-        <SubmitButton label={submitLabel} onPress={form.submit} />
+        <SheetFooter>
+          <SubmitButton label={submitLabel} onPress={form.submit} />
+        </SheetFooter>
         {after}
       </Sheet>
     </FormProvider>
