@@ -1,4 +1,4 @@
-import { useNavigation } from 'expo-router';
+import { useIsFocused, useNavigation } from 'expo-router';
 import {
   useHeaderHeight,
   usePreventRemove,
@@ -31,7 +31,12 @@ function LeaveGuard({ isSaved }: { isSaved: () => boolean }): ReactNode {
   const { isDirty } = useFormState();
   const navigation = useNavigation();
   const confirm = useConfirm();
-  useBackGuard({ active: isDirty, onBack: useGoBack(), dirty: isDirty });
+  useBackGuard({
+    active: isDirty,
+    onBack: useGoBack(),
+    dirty: isDirty,
+    covered: !useIsFocused(),
+  });
   usePreventRemove(isDirty, ({ data }) => {
     const leave = (): void => navigation.dispatch(data.action);
     if (isSaved()) leave();
