@@ -75,7 +75,12 @@ test('imports follow a merge, and an undo takes back only what is its own', asyn
   await api.ok('POST', `/customers/${old.id}/merge`, { into: kept.id });
 
   const again = await importFile(api, `${first}A-2,Pria Shah,2026-04-01,50\n`);
-  expect(again.created).toEqual({ customers: 0, invoices: 1, payments: 0 });
+  expect(again.created).toEqual({
+    customers: 0,
+    orders: 0,
+    invoices: 1,
+    payments: 0,
+  });
   expect(await api.totals(kept.id)).toBe('750.00 / 200.00 / 550.00');
 
   await api.ok('DELETE', `/imports/${payments.id}`);
@@ -93,6 +98,7 @@ test('an import whose customer has been merged cannot be undone, and is not adde
 
   expect((await importFile(api, file)).created).toEqual({
     customers: 0,
+    orders: 0,
     invoices: 0,
     payments: 0,
   });

@@ -34,7 +34,7 @@ export function otherListIn(
       ? undefined
       : 'a ledger with no invoices in it';
   }
-  if (isHeaded(/frequency/i) && has('total'))
+  if (isHeaded(/^(recurr\w+ )?frequency$/i) && has('total'))
     return 'a list of recurring invoices';
   if (
     has('invoiceNumber') ||
