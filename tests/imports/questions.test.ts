@@ -126,7 +126,7 @@ test('a row that is left out adds no customer, unless only its currency is forei
 
 test('the rows are checked against the file’s own total', async () => {
   const check = async (total: number) =>
-    (await new Account().preview([...DEPOSIT, `Total,,,${total},500`])).report;
+    (await new Account().preview([...DEPOSIT, `Total,1,,${total},500`])).report;
   expect(await check(2400)).toMatchObject({
     matchesTotalRow: true,
     notices: [],

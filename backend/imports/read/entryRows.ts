@@ -65,7 +65,13 @@ export function entryRows(
     const [first = ''] = texts;
     if (!texts.some((text) => /[\p{L}\d]/u.test(text))) continue;
     if (texts.length === 1 && FOOTER.test(foldText(first))) continue;
-    if (isAnonymous(row) && texts.some(isLabel)) {
+    // A total row may count or add up the invoice numbers too.
+    const isTotal = cells.texts(row, 'customer').some(isLabel)
+      ? !cells.text(row, 'date') &&
+        !cells.text(row, 'paidDate') &&
+        !cells.text(row, 'email')
+      : isAnonymous(row) && texts.some(isLabel);
+    if (isTotal) {
       totalRow = row;
       continue;
     }
