@@ -210,7 +210,7 @@ export class Plan {
   ): Promise<ChangeLine[]> {
     const { records, source, newId } = this;
     const { now } = this.occasion;
-    const body = { ...recordToWire(resource, values, this.digits) };
+    const body = recordToWire(resource, values, this.digits) as Write['body'];
     const updatedAt = later(now, records.get(resource, id)?.updatedAt ?? '');
     const { changes } = await planWrite(
       { source, now, newId, imported },
@@ -227,7 +227,9 @@ export class Plan {
       records.set(
         change.resource,
         change.id,
-        record && old ? { ...record, updatedAt: old.updatedAt } : record,
+        record && old && record.updatedAt !== old.updatedAt
+          ? { ...record, updatedAt: old.updatedAt }
+          : record,
       );
     }
     return lines;

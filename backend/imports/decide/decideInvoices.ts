@@ -26,24 +26,13 @@ function withKeys(plan: Plan, entry: InvoiceEntry): Keyed {
   const { number, person, issueDate, dueDate, total, title } = entry;
   const { paid, paidOn, refunded, credited, stage } = entry;
   const which = ['invoice', number.toLowerCase(), nameKey(person.name)];
-  return {
-    ...entry,
-    identity: plan.keyOf(
-      ...which,
-      ...(number ? [] : [issueDate, total, title]),
-    ),
-    key: plan.keyOf(
-      ...which,
-      issueDate,
-      dueDate,
-      paidOn,
-      total,
-      paid,
-      refunded,
-      credited,
-      stage,
-    ),
-  };
+  const identity = plan.keyOf(
+    ...which,
+    ...(number ? [] : [issueDate, total, title]),
+  );
+  const amounts = [total, paid, refunded, credited];
+  const key = plan.keyOf(which, [issueDate, dueDate, paidOn], amounts, stage);
+  return { identity, key, ...entry };
 }
 
 const describe = (

@@ -52,13 +52,13 @@ function withCustomer(plan: Plan, entry: MoneyEntry): Money {
     );
   const paidBy = person && customers.otherNameOf(person);
   return {
-    ...entry,
-    invoiceNumber,
     key,
     customerId,
     paidBy,
     transferId: '',
     sent: amount,
+    ...entry,
+    invoiceNumber,
   };
 }
 

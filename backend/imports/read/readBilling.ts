@@ -88,7 +88,7 @@ function readInvoices(reading: Reading, rows: EntryRow[]): Billing {
     findings.attempt(
       group.map(({ number }) => number),
       () => {
-        const entry = readWithRepeats({ ...reading, rowsAddUp }, group);
+        const entry = readWithRepeats({ cells, findings, rowsAddUp }, group);
         if (entry.total < 0) billing.money.push(...creditNoteEntries(entry));
         else billing.invoices.push(entry);
         return [];
