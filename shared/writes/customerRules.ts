@@ -4,7 +4,11 @@ import { Refusal } from '../helpers/errors/Refusal';
 import type { CustomerRecords } from '../rules/standing/customerFigures';
 import { carryDetails } from '../rules/people/carryDetails';
 import { checkRoom, mergeCustomers } from './merge/mergeCustomers';
-import { billToOf, withPayerFollowing } from '../rules/people/payers';
+import {
+  billToOf,
+  withPartyKept,
+  withPayerFollowing,
+} from '../rules/people/payers';
 import type { Customer } from '../model/records/types';
 import type { ResourceRules } from './ResourceRules';
 import type { WritePlan } from './WritePlan';
@@ -34,10 +38,15 @@ async function putCustomer(
 ): Promise<void> {
   const { id, updatedAt } = customer;
   plan.put('customers', { ...customer, updatedAt: later(updatedAt, plan.at) });
-  if (dequal(billToOf(customer), billToOf(before))) return;
+  const payersOf = (each: Customer): unknown => [billToOf(each), each.contacts];
+  if (dequal(payersOf(customer), payersOf(before))) return;
   for (const each of await plan.source.list('documents', 'customerId', id)) {
-    if (!each.billToFixed)
-      plan.put('documents', withPayerFollowing(each, customer));
+    const next = withPartyKept(
+      withPayerFollowing(each, customer),
+      before,
+      customer,
+    );
+    if (!dequal(next, each)) plan.put('documents', next);
   }
 }
 

@@ -54,18 +54,22 @@ test('the next invoice has the payer, reference and notes of the latest that is 
   expect(studio.read('documents', retainer.id).terms).toBe('Old terms');
 });
 
-test('a payer who is the customer is named as they are today', async () => {
-  await editor.accept(await quote({ notes: 'By phone' }));
-  await studio.update('customers', order.customerId, {
-    name: 'Ada Stone',
-    address: '2 New Street',
-    taxId: 'GB1',
-  });
-  expect(await editor.create('invoice')).toMatchObject({
-    billTo: { name: 'Ada Stone', address: '2 New Street', taxId: 'GB1' },
-    notes: 'By phone',
-  });
-});
+test.each(['customer', null])(
+  'a payer who is the customer, with the party %s, is named as they are today',
+  async (party) => {
+    (await editor.accept(await quote({ notes: 'By phone' }))).billTo.party =
+      party;
+    await studio.update('customers', order.customerId, {
+      name: 'Ada Stone',
+      address: '2 New Street',
+      taxId: 'GB1',
+    });
+    expect(await editor.create('invoice')).toMatchObject({
+      billTo: { name: 'Ada Stone', address: '2 New Street', taxId: 'GB1' },
+      notes: 'By phone',
+    });
+  },
+);
 
 test.each([undefined, { name: 'Tom Quinn' }])(
   'a quotation to %j converts to an invoice for the customer that its order has moved to',

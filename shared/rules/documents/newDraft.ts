@@ -4,7 +4,12 @@ import type { DocumentKind } from '../../model/records/kinds';
 import type { BillingDocument } from '../../model/records/types';
 import type { Pricing } from '../orders/changePrice';
 import { firstShootDay } from '../orders/firstShoot';
-import { invoicesOf, roundingAllowed, unbilled } from '../orders/orderBilling';
+import {
+  byIssue,
+  invoicesOf,
+  roundingAllowed,
+  unbilled,
+} from '../orders/orderBilling';
 import { ratedOrder, type OrderRecords } from '../orders/OrderRecords';
 import { billToOf, payerToday, type Parties } from '../people/payers';
 import {
@@ -153,6 +158,7 @@ export function draftFromQuotation(
     : total - sumBy(invoices, (each) => each.total);
   const isRest =
     left > 0 && left < total - roundingAllowed(invoices.length + 1, user);
+  const earlier = isRest ? invoices.sort(byIssue).at(-1) : quotation;
   const orderTitle = records.order?.title ?? quotation.orderTitle;
   return {
     kind: 'invoice',
@@ -161,7 +167,7 @@ export function draftFromQuotation(
     effect,
     covers: isRest ? 'rest' : 'whole',
     content: {
-      ...startingFrom(quotation, 'invoice', records, occasion),
+      ...startingFrom(earlier, 'invoice', records, occasion),
       ...(isRest
         ? balancePricing(records, orderTitle, left, taxRate)
         : { lines, discount, taxRate, taxIncluded }),

@@ -65,3 +65,18 @@ export const withPayerFollowing = (
   customer: Customer,
 ): BillingDocument =>
   document.billToFixed ? document : { ...document, billTo: billToOf(customer) };
+
+/** An older document knows its payer only by name, so the party is noted before that name changes. */
+export function withPartyKept(
+  document: BillingDocument,
+  before: Customer,
+  after: Customer,
+): BillingDocument {
+  const { billTo } = document;
+  const [party = OTHER, next] = [before, after].map((customer) =>
+    partyOf(billTo, { customer, merged: [] }),
+  );
+  return billTo.party || party === OTHER || party === next
+    ? document
+    : { ...document, billTo: { ...billTo, party } };
+}

@@ -50,8 +50,6 @@ export function totalsOn(figures: CustomerFigures, today: Day): CustomerTotals {
   };
 }
 
-export const inCredit = (totals: CustomerTotals): Milli => totals.inCredit;
-
 export const customerTotals = (
   records: MoneyRecords,
   user: PricingDefaults,

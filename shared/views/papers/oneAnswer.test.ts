@@ -134,6 +134,13 @@ const answersIn = (text: string) =>
       label === 'In credit' ? -amountIn(amount) : amountIn(amount),
   );
 
+/** A statement or receipt asks for no more than it says is left. */
+function expectFairLink(text: string) {
+  const [left = Infinity] = answersIn(text);
+  const asked = /pay\.example\S*?(\d+\.\d\d)\b/.exec(text)?.[1] ?? '0';
+  expect(amountIn(asked)).toBeLessThanOrEqual(Math.max(0, left));
+}
+
 function expectOneAnswer(studio: TestStudio, seen: Set<string>) {
   const records = studio.records();
   const { invoices, left, unagreed, leftOn } = workOut(records);
@@ -147,6 +154,7 @@ function expectOneAnswer(studio: TestStudio, seen: Set<string>) {
 
   for (const { id: orderId, status } of records.orders) {
     const text = read.statement({ orderId });
+    expectFairLink(text);
     expect(answersIn(text)).toEqual([leftOn([orderId]), leftOn([orderId])]);
     if (leftOn([orderId]) > 0) seen.add(status);
     if (text.includes('not yet used')) seen.add('held apart');
@@ -184,6 +192,7 @@ function expectOneAnswer(studio: TestStudio, seen: Set<string>) {
       rows[0].paidBy ?? (billed.length === 1 ? billed[0] : CUSTOMER);
     const isTold = payer === CUSTOMER && paid.length > 0;
     const text = read.receipt(rows);
+    expectFairLink(text);
     expect(text).toMatch(new RegExp(`(Received from|Refunded to) ${payer}`));
     expect(answersIn(text)).toEqual(
       isTold ? [leftOn(paid.map(({ id, orderId }) => orderId ?? id))] : [],
@@ -226,6 +235,7 @@ test(
             name: CUSTOMER,
             contacts: [{ name: 'Tom Quinn' }],
           });
+          await studio.settings({ payLink: 'https://pay.example/{amount}' });
           await studio.order({ lines: oneLine(1000), taxRate: 20 });
           for (const step of steps) {
             await take(studio, step).catch((error) => {

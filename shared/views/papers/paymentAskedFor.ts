@@ -10,6 +10,8 @@ export function paymentAskedFor(
   invoices: readonly BillingDocument[],
   payments: readonly Payment[],
   today: Day,
+  /** What the paper deducts as held. */
+  held: Milli = 0,
 ): { amount: Milli; number: string; by: Day } {
   const rowsOf = rowsByInvoice(payments);
   const dues = invoices.flatMap((invoice) =>
@@ -22,7 +24,7 @@ export function paymentAskedFor(
   const by = later(first, today);
   const asked = dues.filter(({ dueDate }) => dueDate <= by);
   return {
-    amount: sumBy(asked, ({ left }) => left),
+    amount: Math.max(0, sumBy(asked, ({ left }) => left) - held),
     number: payReference(asked.map(({ invoice }) => invoice)),
     by,
   };

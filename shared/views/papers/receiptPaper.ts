@@ -12,14 +12,13 @@ import type { BillingDocument, Payment } from '../../model/records/types';
 import { joinDetails } from '../../helpers/joinDetails';
 import type { Paper, PaperContext } from './Paper';
 import type { Labelled } from './PaperContent';
-import { receiptSums } from './receiptSums';
+import { receiptPay, receiptSums } from './receiptSums';
 import { asSums } from './asSums';
 import { CUSTOMER, partyOf } from '../../rules/people/payers';
 import {
   invoicesPaidBy,
   transferPayer,
 } from '../../rules/people/transferPayer';
-import { paymentAskedFor } from './paymentAskedFor';
 
 type Words = Record<'kind' | 'recipient' | 'amount', string>;
 
@@ -117,6 +116,6 @@ export function receiptPaper(
           .join('\n'),
       },
     ],
-    pay: paymentAskedFor(invoices, file.payments, today),
+    pay: receiptPay(rows, file, user, today),
   };
 }

@@ -1,3 +1,4 @@
+import type { Day } from '../../helpers/dates/day';
 import { sumBy, type Milli } from '../../helpers/money/amount';
 import { numberLabel } from '../../model/records/labels';
 import type { BillingDocument, User } from '../../model/records/types';
@@ -16,12 +17,14 @@ import {
   rowsByInvoice,
   type CustomerFile,
 } from '../../rules/standing/customerFigures';
-import { standingOf } from '../../rules/standing/standing';
+import { standingOf, type Standing } from '../../rules/standing/standing';
 import {
   closingLines,
   unlessZero,
   type StandingLine,
 } from '../history/standingLines';
+import type { PaperContent } from './PaperContent';
+import { paymentAskedFor } from './paymentAskedFor';
 
 function invoiceLines(
   invoices: readonly BillingDocument[],
@@ -61,6 +64,32 @@ function invoiceLines(
   return { lines, outstanding: sumBy(live, (each) => each.outstanding) };
 }
 
+const isFromCustomer = (rows: Transfer, file: CustomerFile): boolean =>
+  partyOf(transferPayer(rows, file), file) === CUSTOMER;
+
+function standingAround(
+  invoices: readonly BillingDocument[],
+  file: CustomerFile,
+  user: User,
+): Standing {
+  const only = invoices.map(({ id, orderId }) => orderId ?? id);
+  return standingOf(file, user, { only, forClient: true });
+}
+
+/** What a receipt goes on to ask for, less the held money that it deducts. */
+export function receiptPay(
+  rows: Transfer,
+  file: CustomerFile,
+  user: User,
+  today: Day,
+): PaperContent['pay'] {
+  const invoices = invoicesPaidBy(rows, file);
+  const held = isFromCustomer(rows, file)
+    ? standingAround(invoices, file, user).held
+    : 0;
+  return paymentAskedFor(invoices, file.payments, today, held);
+}
+
 /**
  * Where things stand after a transfer. The customer learns what is left on its invoices' orders.
  * Anyone else learns only of the invoices that they paid, and of what they gave to be held.
@@ -73,7 +102,7 @@ export function receiptSums(
   const invoices = invoicesPaidBy(rows, file);
   const { lines, outstanding } = invoiceLines(invoices, file);
   const held = heldIn(file.payments);
-  if (partyOf(transferPayer(rows, file), file) !== CUSTOMER) {
+  if (!isFromCustomer(rows, file)) {
     const given = Math.max(0, heldIn(rows));
     return [
       ...lines,
@@ -85,8 +114,7 @@ export function receiptSums(
       ? [{ label: 'Held for you', amount: held }]
       : [];
   }
-  const only = invoices.map(({ id, orderId }) => orderId ?? id);
-  const standing = standingOf(file, user, { only, forClient: true });
+  const standing = standingAround(invoices, file, user);
   return [
     ...lines,
     ...unlessZero(

@@ -78,7 +78,6 @@ export function statementPaper(
   const hasEnded = scope.to !== undefined && scope.to < today;
   const order = records.orders.find(({ id }) => id === scope.orderId);
   const { documents } = order ? recordsWithin(records, [order.id]) : records;
-  const asked = paymentAskedFor(documents, records.payments, today);
 
   return {
     business: user,
@@ -119,12 +118,9 @@ export function statementPaper(
       },
     ],
     remarks: [],
-    pay: {
-      number: asked.number,
-      amount:
-        asked.amount > 0
-          ? Math.max(0, asked.amount - standing.held)
-          : standing.leftToPay,
-    },
+    pay:
+      standing.due.length > 0
+        ? paymentAskedFor(documents, records.payments, today, standing.held)
+        : { amount: standing.leftToPay, number: '' },
   };
 }

@@ -115,7 +115,7 @@ export function documentLines(
   const statuses = versions.map(({ status }) => DOCUMENT_STATUS_LABELS[status]);
   const differences = [
     ...(isAnswered(after) ? differenceOf('status', 'text', statuses) : []),
-    ...(before.status !== 'draft'
+    ...(before.sentAt || before.status !== 'draft'
       ? paperDifferences(versions, (amount) => amountText(source, amount))
       : []),
   ];

@@ -107,6 +107,7 @@ function DocumentForm({ opened }: { opened: OpenedDraft }): ReactNode {
       <Fold
         label="Reference, tax number and terms"
         names={['reference', 'billTo.taxId', 'terms']}
+        startsOpen={draft.content.reference !== null}
       >
         <TextField
           name="reference"

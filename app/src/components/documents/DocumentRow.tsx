@@ -37,7 +37,7 @@ export function DocumentRow({
     : undefined;
   const struck = status === 'void';
   const name = showCustomer && studio.get('customers', customerId)?.name;
-  const leadsWithLeft = showCustomer && balance.outstanding > 0;
+  const leadsWithOutstanding = showCustomer && balance.outstanding > 0;
   return (
     <ListRow
       title={name || numberLabel(document)}
@@ -53,7 +53,7 @@ export function DocumentRow({
       trailing={
         <>
           <Amount
-            value={leadsWithLeft ? balance.outstanding : total}
+            value={leadsWithOutstanding ? balance.outstanding : total}
             strong
             struck={struck}
             color={struck ? 'muted' : 'text'}
@@ -67,10 +67,10 @@ export function DocumentRow({
             />
           )}
           {balance.outstanding > 0 &&
-            !(leadsWithLeft && balance.outstanding === total) && (
+            !(leadsWithOutstanding && balance.outstanding === total) && (
               <Amount
-                value={leadsWithLeft ? total : balance.outstanding}
-                prefix={leadsWithLeft ? 'Left of' : 'Left'}
+                value={leadsWithOutstanding ? total : balance.outstanding}
+                prefix={leadsWithOutstanding ? 'Outstanding of' : 'Outstanding'}
                 variant="small"
                 color="muted"
               />

@@ -33,11 +33,12 @@ import { ScreenHeader } from '../ui/ScreenHeader';
 import { ScrollScreen } from '../ui/ScrollScreen';
 import { Section } from '../ui/Section';
 import { ThemedText } from '../ui/ThemedText';
-import { PanelNote, TotalsPanel } from '../ui/TotalsPanel';
+import { TotalsPanel } from '../ui/TotalsPanel';
 import { DocumentActionBar } from './DocumentActionBar';
 import { documentBadges } from './documentBadges';
 import { DocumentRow } from './DocumentRow';
 import { InstalmentRows } from './InstalmentRows';
+import { InvoicePanel } from './InvoicePanel';
 import { LetterheadHint } from './LetterheadHint';
 import { LineRow } from './LineRow';
 import { OrderLink } from './OrderLink';
@@ -111,21 +112,12 @@ function DocumentDetail({
             />
           </View>
           {isLiveInvoice(document) ? (
-            <TotalsPanel
-              label="Outstanding"
-              value={balance.outstanding}
-              progress={{
-                billed: total - balance.credited,
-                paid: balance.paid,
-              }}
-            >
-              {overdue && overdue.amount < balance.outstanding && (
-                <PanelNote
-                  urgent
-                  text={`${format(overdue.amount)} overdue since ${formatDay(overdue.since)}`}
-                />
-              )}
-            </TotalsPanel>
+            <InvoicePanel
+              invoice={document}
+              balance={balance}
+              overdue={overdue}
+              studio={studio}
+            />
           ) : (
             status !== 'void' && <TotalsPanel label="Quoted" value={total} />
           )}
@@ -176,7 +168,7 @@ function DocumentDetail({
           </Section>
         )}
         {document.notes !== '' && (
-          <Section title="Notes for the client">
+          <Section title="Notes for the customer">
             <ThemedText style={layout.padded}>{document.notes}</ThemedText>
           </Section>
         )}

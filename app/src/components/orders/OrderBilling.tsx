@@ -37,12 +37,12 @@ export function OrderSums({ order, studio }: Props): ReactNode {
   );
 }
 
-/** What is left of an order that is paid in parts. One with a single invoice for its price has no need of it. */
+/** What is left of an order that is paid in parts, or from held money. One with a single invoice for its price has no need of it. */
 export function OrderPanel({ order, studio }: Props): ReactNode {
   const standing = standingOf(studio.recordsOf(order.customerId), studio.user, {
     only: [order.id],
   });
-  const { toInvoice, held } = standing;
+  const { outstanding, toInvoice, held } = standing;
   const invoices = invoicesOf(
     order,
     studio.list('documents', 'orderId', order.id),
@@ -50,7 +50,7 @@ export function OrderPanel({ order, studio }: Props): ReactNode {
   const isInParts =
     invoices.length > 1 ||
     invoices.some(({ instalments }) => toInvoice > 0 || instalments.length > 0);
-  if (!isInParts) return null;
+  if (!isInParts && (held === 0 || outstanding + toInvoice === 0)) return null;
   const { label, amount } = resultLine(standing);
   const figures = [
     { label: 'Still to invoice', value: toInvoice },
