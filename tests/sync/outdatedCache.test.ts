@@ -4,7 +4,7 @@ import {
 } from '@pbm/shared/model/records/rulesVersion';
 import axios from 'axios';
 import { expect, test, vi } from 'vitest';
-import { create, newJob, paymentOn } from './support/edits';
+import { create, newJob, paymentOn, update } from './support/edits';
 import { goodNetwork, TestPhone, TODAY } from './support/TestPhone';
 import { useBackend } from './support/useBackend';
 
@@ -92,4 +92,26 @@ test('an app with older rules than its server takes no records, and keeps its qu
   await phone.connect();
   expect(phone.status).toMatchObject({ needsUpdate: false, pendingCount: 0 });
   expect(phone.header(customer.id)).toEqual([1000, 500, 500]);
+});
+
+test('an updated app works out its stored figures again, without a connection', async () => {
+  const account = await backend.newAccount();
+  const lines = [{ description: 'Full day', qty: 1, unitPrice: 3240 }];
+  const { customer, order, invoice, edits } = newJob(972);
+  await (
+    await TestPhone.open(account)
+  ).save(...edits, update(order, { lines }), paymentOn(invoice, 972));
+  const phone = await TestPhone.open(account);
+  phone.network = () => Promise.reject(new Error('No connection'));
+  const leftToPay = () => phone.studio.totalsOf(customer.id, TODAY).leftToPay;
+
+  // The earlier release counted no enquiry.
+  const { values } = phone.storage;
+  for (const [key, text] of values)
+    values.set(key, text.replace('"toInvoice":2268000', '"toInvoice":0'));
+  await phone.restart();
+  expect(leftToPay()).toBe(0);
+  markAsOtherRelease(phone);
+  await phone.restart();
+  expect(leftToPay()).toBe(2_268_000);
 });
