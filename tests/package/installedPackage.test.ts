@@ -90,7 +90,7 @@ test('it serves the app with every file that the app needs offline', async () =>
 
   const worker = await (await fetch(`${url}/app/serviceWorker.js`)).text();
   const files = [...worker.matchAll(/url:"([^"]+)"/g)].map((match) => match[1]);
-  expect(files.filter((file) => file.endsWith('.ttf'))).not.toEqual([]);
+  expect(files.filter((file) => file.endsWith('.woff2'))).not.toEqual([]);
   for (const file of files) {
     const reply = await fetch(`${url}/app/${file}`, { method: 'HEAD' });
     expect(reply.status, file).toBe(200);
