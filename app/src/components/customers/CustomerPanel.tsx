@@ -1,10 +1,10 @@
 import type { CustomerTotals } from '@pbm/shared/views/history/customerTotals';
+import { resultLine } from '@pbm/shared/views/history/standingLines';
 import type { ReactNode } from 'react';
 import { useMoney } from '@/hooks/useMoney';
 import { useToday } from '@/hooks/useToday';
 import { daysLate } from '../documents/documentBadges';
 import { PanelLine, PanelNote, TotalsPanel } from '../ui/TotalsPanel';
-import { resultOf } from './LeftToPaySheet';
 
 interface Props {
   totals: CustomerTotals;
@@ -22,6 +22,7 @@ export function CustomerPanel({
   const { format } = useMoney();
   const { outstanding, toInvoice, held, unsent, overdue, overdueSince } =
     totals;
+  const result = resultLine(totals);
   return (
     <TotalsPanel label="Outstanding" value={outstanding} progress={totals}>
       {overdueSince && (
@@ -35,7 +36,11 @@ export function CustomerPanel({
         <PanelNote text={`Includes ${format(unsent)} in drafts`} />
       )}
       {toInvoice + held > 0 && (
-        <PanelLine {...resultOf(totals)} onPress={onBreakdown} />
+        <PanelLine
+          label={result.label}
+          value={result.amount}
+          onPress={onBreakdown}
+        />
       )}
     </TotalsPanel>
   );

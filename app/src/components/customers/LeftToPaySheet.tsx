@@ -6,12 +6,9 @@ import {
   invoiceBalance,
 } from '@pbm/shared/rules/documents/invoiceBalance';
 import { isClosed } from '@pbm/shared/rules/orders/orderBilling';
-import {
-  recordsWithin,
-  standingOf,
-  type Standing,
-} from '@pbm/shared/rules/standing/standing';
+import { recordsWithin, standingOf } from '@pbm/shared/rules/standing/standing';
 import { earliestDueFirst } from '@pbm/shared/views/dashboard/pendingActions';
+import { resultLine } from '@pbm/shared/views/history/standingLines';
 import { router, type Href } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -37,14 +34,6 @@ interface Figure {
 
 /** A record that a figure comes from. */
 type Source = Figure & { onPress: () => void };
-
-export const resultOf = ({
-  inCredit,
-  leftToPay,
-}: Pick<Standing, 'inCredit' | 'leftToPay'>): Figure =>
-  inCredit > 0
-    ? { label: 'In credit', value: inCredit }
-    : { label: 'Left to pay', value: leftToPay };
 
 function Part({
   sources,
@@ -85,6 +74,7 @@ export function LeftToPaySheet({
   const records = studio.recordsOf(customerId);
   const standing = standingOf(records, studio.user);
   const { outstanding, toInvoice, held } = standing;
+  const result = resultLine(standing);
 
   const opens = (href: Href) => (): void => {
     sheet.close();
@@ -115,13 +105,13 @@ export function LeftToPaySheet({
   };
 
   return (
-    <Sheet title={resultOf(standing).label}>
+    <Sheet title={result.label}>
       <Part label="Outstanding" value={outstanding} sources={invoices} />
       {toInvoice > 0 && (
         <Part label="Still to invoice" value={toInvoice} sources={orders} />
       )}
       {held > 0 && <Part label="Held" value={-held} sources={[heldMoney]} />}
-      <FigureRow strong {...resultOf(standing)} />
+      <FigureRow strong label={result.label} value={result.amount} />
       {held > 0 && (
         <ThemedText variant="small" color="muted">
           {`The history’s Balance of ${format(outstanding - held)} is outstanding, less held.`}
