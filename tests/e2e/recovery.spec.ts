@@ -80,8 +80,11 @@ test('after a lost disk, a restore on another computer gets the invoice back as 
     await expect
       .poll(() => restored.totals(customer.id))
       .toBe('1000.00 / 450.00 / 550.00');
-    await openTab(page, 'Settings');
-    await tap(page, /^Sync/);
+    const news = button(page, 'The server was restored from a backup');
+    await page.goto('/app/');
+    await news.click();
+    await expect(shown(page, /This device put back \d+ records/)).toBeVisible();
+
     await expect(
       shown(page, /INV-2027-0042 was given out again/),
     ).toBeVisible();
@@ -96,6 +99,9 @@ test('after a lost disk, a restore on another computer gets the invoice back as 
     await expect
       .poll(async () => (await restored.get(`/view/${token}`)).status)
       .toBe(200);
+    await page.goto('/app/');
+    await openTab(page, 'Settings');
+    await expect(news).toHaveCount(0);
   } finally {
     await page.close();
     await server.close();

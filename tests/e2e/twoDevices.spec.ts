@@ -231,3 +231,69 @@ test('an edit of a deleted transfer shows whole on both devices, and comes back 
     .poll(async () => (await account.history(customerId)).totals.paid)
     .toBe('700.00');
 });
+
+test('a payment that two devices recorded is received once, by the card’s main action', async ({
+  page,
+  account,
+  signIn,
+  newPhone,
+}) => {
+  const { customerId } = await account.invoice(1100);
+  const other = await newPhone();
+  for (const phone of [other, page]) {
+    await signIn(phone);
+    await openCustomer(phone, 'Asha Rao');
+    await phone.context().setOffline(true);
+    await recordPayment(phone, '1100');
+    await expectTotals(phone, '1,100 / 1,100 / 0');
+  }
+  await reconnect(other);
+  await reconnect(page);
+
+  await expect(
+    shown(page, 'Not saved. Already recorded on another device.'),
+  ).toBeVisible();
+  await tap(page, 'Review');
+  await expect(button(page, 'They paid twice')).toBeVisible();
+  await expect(button(page, /^(Correct|Retry)$/)).toHaveCount(0);
+  await tap(page, 'Discard this one');
+  await expect(shown(page, 'The server has refused nothing.')).toBeVisible();
+  expect((await account.history(customerId)).totals).toMatchObject({
+    paid: '1100.00',
+    held: '0.00',
+  });
+});
+
+test('a deposit is kept when its customer was deleted, and a customer added twice is merged', async ({
+  page,
+  account,
+  signIn,
+}) => {
+  const gone = await account.customer();
+  await signIn(page);
+  await openCustomer(page, 'Asha Rao');
+  await page.context().setOffline(true);
+  await recordPayment(page, '500');
+  await expect(field(page, 'Amount')).toHaveCount(0);
+  await account.remove('customers', gone.id);
+  await reconnect(page);
+
+  await tap(page, 'Review');
+  await page.context().setOffline(true);
+  const { id } = await account.customer({ phone: '555 0100' });
+  await tap(page, 'Correct');
+  await tap(page, 'Add Asha Rao again');
+  await expect(field(page, 'Amount')).toHaveValue(/^500/);
+  await tap(page, 'Save payment');
+  await expect(shown(page, 'The server has refused nothing.')).toBeVisible();
+  await reconnect(page);
+
+  await expect(shown(page, /each added this customer/)).toBeVisible();
+  await expectAccessible(page);
+  await tap(page, 'Merge');
+  await tap(page.getByRole('dialog'), /^Merge/);
+  await expect(shown(page, /each added this customer/)).toHaveCount(0);
+  await expect
+    .poll(async () => (await account.history(id)).totals.held)
+    .toBe('500.00');
+});

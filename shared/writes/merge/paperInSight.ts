@@ -54,5 +54,6 @@ export function sentAsPrinted({ seen }: Write, versions: Versions): Versions {
     // A payer that someone chose is an edit, where one that followed the customer is not.
     billTo: before.billToFixed ? after.billTo : paper.billTo,
   };
-  return [{ ...paper, issued: stands.issued, status: before.status }, stands];
+  const status = before.status === 'draft' ? 'sent' : before.status;
+  return [{ ...paper, issued: stands.issued, status }, stands];
 }

@@ -30,8 +30,10 @@ const LABELS: Partial<Record<string, string | null>> = {
   businessAddress: 'Address',
   businessPhone: 'Phone',
   businessEmail: 'E-mail',
-  paymentInstructions: 'How to pay',
-  payLink: 'Payment link',
+  paymentInstructions: 'Other instructions',
+  invoiceTerms: 'Terms for invoices',
+  quotationTerms: 'Terms for quotations',
+
   iban: 'IBAN',
   bic: 'BIC',
   upiId: 'UPI ID',
@@ -59,7 +61,7 @@ const VALUES: Partial<Record<string, (value: never) => string>> = {
   dueReminderLeads: describeLeads,
   timeZone: placeOfZone,
   taxIncluded: either('In the prices', 'On top'),
-  pricesIncludeTax: either('Include tax', 'Tax on top'),
+  pricesIncludeTax: either('Tax included', 'Tax on top'),
   credited: either('No longer owed', 'Owed again'),
 };
 
