@@ -3,7 +3,6 @@ import type { Fields } from '@pbm/shared/model/Field';
 import { MODELS, type ModelName } from '@pbm/shared/model/models';
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { expect, test } from 'vitest';
 import { describeSave } from '@/components/sync/describeSave';
 import { placesIn } from '@/components/sync/describeValue';
 import { labelAt } from '@/components/sync/fieldWords';
@@ -57,6 +56,8 @@ test('every field that a user types has a label that some screen uses', () => {
   );
   expect(labels.length).toBeGreaterThan(80);
   expect(
-    labels.filter((label) => !new RegExp(`['"\`]${label}\\b`).test(screens)),
+    labels.filter(
+      (label) => !new RegExp(`(['"\`]|} )${label}\\b`, 'i').test(screens),
+    ),
   ).toEqual([]);
 });

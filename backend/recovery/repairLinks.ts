@@ -1,3 +1,6 @@
+import type { Link } from '@pbm/shared/model/Field';
+import { finalLineId } from '@pbm/shared/writes/activity/ChangeLine';
+import { unlinkedIn } from '@pbm/shared/writes/activity/lastStatus';
 import type { Values } from '@pbm/shared/writes/merge/Spot';
 import { fieldsOf } from '@pbm/shared/model/models';
 import {
@@ -7,7 +10,6 @@ import {
   type Resource,
   type AnyRecord,
 } from '@pbm/shared/model/records/resources';
-import type { Change } from '@pbm/shared/model/requests/write';
 import { notFound } from '../records/applyWrite';
 import type { EndState } from './EndState';
 import type { Uploads } from './readUpload';
@@ -17,47 +19,66 @@ const WORK = RESOURCES.filter((resource) => !isTrace(resource));
 const parentsOf = (
   resource: Resource,
   record: Values,
-): { resource: Resource; id: string }[] =>
+): (Link & { resource: Resource; id: string })[] =>
   LINKS[resource].flatMap((name) => {
     const [id, link] = [record[name], fieldsOf(resource)[name]?.link];
     return typeof id === 'string' && link
-      ? { resource: link.to as Resource, id }
+      ? { ...link, resource: link.to as Resource, id }
       : [];
   });
 
-/** Takes back the deletions of the records that went with `id`. A link that was ended stays ended. */
-function spareWithin(
-  state: EndState,
-  removals: readonly Change[],
-  id: string,
-): void {
-  for (const { resource, id: childId } of removals) {
-    const child = state.stored(resource, childId);
-    if (!child || resource === 'share-links' || state.get(resource, childId))
+/** Money is only ever deleted on its own, and a link that was ended stays ended. */
+const goesWithParent = (resource: Resource, { kind }: Values): boolean =>
+  resource !== 'payments' && resource !== 'share-links' && kind !== 'invoice';
+
+/** Takes back what each deletion that lost did to other records: those that went with it, and those that it left unlinked. */
+function undoLostDeletions(state: EndState, uploads: Uploads): void {
+  const back = new Set(
+    state.clashes.flatMap(({ kind, recordId }) =>
+      kind === 'deletion' ? recordId : [],
+    ),
+  );
+  for (const { resource, id, record } of state.changes(WORK)) {
+    const stored = state.stored(resource, id);
+    if (record || !stored || !goesWithParent(resource, stored)) continue;
+    if (
+      !parentsOf(resource, stored).some(
+        (parent) => back.has(parent.id) && parent.onDelete === 'remove',
+      )
+    )
       continue;
-    if (!parentsOf(resource, child).some((parent) => parent.id === id))
-      continue;
-    state.set(resource, childId, child);
-    spareWithin(state, removals, childId);
+    state.set(resource, id, stored);
+    back.add(id);
+  }
+  for (const orderId of back) {
+    const lineId = finalLineId('deleted', orderId);
+    const lines = [
+      state.stored('activity', lineId),
+      uploads('activity', lineId),
+    ];
+    for (const { resource, id } of lines.flatMap(unlinkedIn)) {
+      const record: Values | undefined = state.get(resource, id);
+      if (record?.orderId === null)
+        state.set(resource, id, { ...record, orderId } as AnyRecord);
+    }
   }
 }
 
 /** Neither history's deletion takes a record that only the other has: what that record needs is kept, or comes back. */
 export function keepParents(state: EndState, uploads: Uploads): void {
-  const removals = state.changes().filter(({ record }) => !record);
   for (const child of WORK.toReversed()) {
     for (const record of state.all(child)) {
       for (const { resource, id } of parentsOf(child, record)) {
         if (state.get(resource, id)) continue;
-        const stored = state.stored(resource, id);
         // A deleted album's files have gone, so it cannot come back.
         const parent =
-          stored ?? (resource !== 'albums' && uploads(resource, id));
+          state.stored(resource, id) ??
+          (resource !== 'albums' && uploads(resource, id));
         if (parent) state.bringBack(resource, parent);
-        if (stored) spareWithin(state, removals, id);
       }
     }
   }
+  undoLostDeletions(state, uploads);
 }
 
 const customerOf = (record: AnyRecord): string | null =>

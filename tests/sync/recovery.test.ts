@@ -589,3 +589,13 @@ test('a credit note comes back with its number, and one that got the same since 
     { field: 'number', recordId: later.id, otherId: lost.id },
   ]);
 });
+
+test('an order whose deletion loses has its invoice again', async () => {
+  const { phone, order, invoice, restore, other } = await backedUpJob();
+  await phone.save(remove(order));
+  await restore();
+  await (await other()).save(update(order, { title: 'Party' }));
+
+  await phone.connect();
+  expect(phone.studio.get('documents', invoice.id)?.orderId).toBe(order.id);
+});

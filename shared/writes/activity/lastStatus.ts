@@ -1,14 +1,15 @@
 import type { Instant } from '../../helpers/dates/day';
 import { groupBy } from '../../helpers/groupBy';
 import { fieldsOf } from '../../model/models';
-import type { Resource } from '../../model/records/resources';
+import { RESOURCES, type Resource } from '../../model/records/resources';
 import type { Order, BillingDocument } from '../../model/records/types';
 import { furthest } from '../merge/mergeVersions';
-import type { Difference } from './ChangeLine';
+import type { Removal } from '../removal';
+import type { Difference, ChangeLine } from './ChangeLine';
 import { differenceOf } from './differences';
 
 // A deleted record can come back after a restore, from an older copy. So the line of its deletion
-// notes how far it had got, and a status never goes back.
+// notes what no copy may know: how far it had got, and what was linked to it.
 
 type Progress = Pick<Order | BillingDocument, 'status'> & {
   sentAt?: Instant | null;
@@ -29,7 +30,7 @@ export function furthestOf(
   noted: Difference[],
 ): Difference[] {
   return Array.from(
-    groupBy(noted, ({ label }) => label),
+    groupBy(noted, ({ label, item }) => item ?? label),
     ([name, values]) =>
       values.reduce((a, b) => ({
         ...a,
@@ -40,4 +41,20 @@ export function furthestOf(
 
 /** A note as the fields of its record. */
 export const lastStatusIn = (noted: Difference[]): Partial<Progress> =>
-  Object.fromEntries(noted.map(({ label, from }) => [label, from]));
+  Object.fromEntries(
+    noted.filter(({ item }) => !item).map(({ label, from }) => [label, from]),
+  );
+
+/** Notes each record that outlives its order. */
+export const unlinkedBy = ({ unlinked }: Removal): Difference[] =>
+  unlinked.flatMap(({ resource, record }) =>
+    differenceOf('unlinked', 'text', [resource], { item: record.id }),
+  );
+
+export const unlinkedIn = (
+  line?: ChangeLine,
+): { resource: Resource; id: string }[] =>
+  (line?.differences ?? []).flatMap(({ item: id, from }) => {
+    const resource = RESOURCES.find((each) => each === from);
+    return id && resource ? { resource, id } : [];
+  });

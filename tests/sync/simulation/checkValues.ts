@@ -131,6 +131,11 @@ export function checkValues(
         save.edits.some(
           (edit) => path.startsWith(edit.id) && groups.has(payerOf(edit)),
         );
+      // An invoice outlives its order.
+      const isUnlinked =
+        path.endsWith('/orderId') &&
+        valueAt(current, path) === asText(null) &&
+        !current.has(JSON.parse(value) as string);
       // A recovery lists a record that has been deleted since as a new one.
       const [id, ...spot] = path.split('/');
       const paths = [path, [derivedId(id), ...spot].join('/')];
@@ -141,6 +146,7 @@ export function checkValues(
           (value === REMOVED && mayBeRestored(journal, path)) ||
           isReplaced ||
           isPayerKept ||
+          isUnlinked ||
           isTrimmedInSight ||
           paths.some((each) => shown.has(`${each} ${merged(value)}`)) ||
           (value === REMOVED && leavesOut(notSaved, path)),

@@ -9,6 +9,9 @@ import { LEAD_SETTINGS } from '../settings/LeadTimesSheet';
 const LABELS: Partial<Record<string, string | null>> = {
   'orders.date': 'Order taken',
   'events.type': 'Event type',
+  'events.startsAt': 'Start time',
+  'events.endsAt': 'End time',
+  'packages.items': 'Item',
   'events.assignedLineIds': 'Services at this event',
   'lines.unitCost': 'Your cost',
   'lines.catalogItemId': null,
