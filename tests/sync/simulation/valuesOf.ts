@@ -33,6 +33,8 @@ export function valuesOf(
     const field = fieldsOf(resource)[name];
     if (name === 'deletedAt') values.set(id, value ? REMOVED : PRESENT);
     if (!field || field.setBy || field.steps) continue;
+    // A converted invoice takes its quotation's order.
+    if (name === 'orderId' && Reflect.get(body, 'sourceQuotationId')) continue;
     const path = `${id}/${name}`;
     const entries = field.parts?.id
       ? (value as { id: string }[]).flatMap((item) =>
