@@ -1,3 +1,4 @@
+import { groupBy } from '@pbm/shared/helpers/groupBy';
 import sharp from 'sharp';
 import type { PdfFile, Span } from './PdfFile';
 import type { PlacedImage } from './placedImages';
@@ -52,12 +53,7 @@ export async function shrinkPhotos(
   file: PdfFile,
   images: PlacedImage[],
 ): Promise<void> {
-  const byLength = new Map<number, PlacedImage[]>();
-  for (const image of images) {
-    const alike = byLength.get(image.byteLength);
-    if (alike) alike.push(image);
-    else byLength.set(image.byteLength, [image]);
-  }
+  const byLength = groupBy(images, ({ byteLength }) => byteLength);
   for (const span of file.servedJpegs()) {
     const placements = byLength.get(span.length);
     if (!placements || NEEDS_ITS_OWN_VALUES.test(dictionaryOf(file, span)))

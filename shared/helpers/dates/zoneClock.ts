@@ -1,3 +1,4 @@
+import { getOrAdd } from '../getOrAdd';
 import { DAY_MS } from './day';
 
 /**
@@ -71,12 +72,8 @@ function newClock(timeZone: string): ZoneClock {
 const clocks = new Map<string, ZoneClock>();
 
 /** Throws a RangeError for an unknown zone. */
-export function zoneClock(timeZone: string): ZoneClock {
-  const key = timeZone.toLowerCase();
-  const clock = clocks.get(key) ?? newClock(timeZone);
-  clocks.set(key, clock);
-  return clock;
-}
+export const zoneClock = (timeZone: string): ZoneClock =>
+  getOrAdd(clocks, timeZone.toLowerCase(), () => newClock(timeZone));
 
 /** Whether this is an IANA name that this device knows. Some engines also take an offset, which others cannot read. */
 export function isTimeZone(name: string): boolean {

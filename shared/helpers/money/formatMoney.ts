@@ -1,3 +1,4 @@
+import { getOrAdd } from '../getOrAdd';
 import type { Milli, MilliPercent } from './amount';
 import { currencyDigits } from './currency';
 
@@ -10,9 +11,7 @@ export function moneyFormatter(
   currency: string,
   locale: string,
 ): MoneyFormatter {
-  const key = `${currency} ${locale}`;
-  let formatter = formatters.get(key);
-  if (!formatter) {
+  return getOrAdd(formatters, `${currency} ${locale}`, () => {
     // Intl's own digits differ from ISO 4217 for some currencies.
     const digits = currencyDigits(currency);
     const format = new Intl.NumberFormat(locale, {
@@ -22,10 +21,8 @@ export function moneyFormatter(
       maximumFractionDigits: digits,
     });
     // `|| 0` keeps a negated zero from printing its sign.
-    formatter = (amount) => format.format(amount / 1000 || 0);
-    formatters.set(key, formatter);
-  }
-  return formatter;
+    return (amount) => format.format(amount / 1000 || 0);
+  });
 }
 
 export const formatRate = (rate: MilliPercent, locale: string): string =>
