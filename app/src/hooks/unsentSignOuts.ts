@@ -1,4 +1,5 @@
 import { Refusal } from '@pbm/shared/helpers/errors/Refusal';
+import { Mutex } from 'async-mutex';
 import { reportCrash } from '@/platform/crashReports';
 import { secrets } from '@/platform/secrets';
 import { callApi } from '@/sync/callApi';
@@ -42,9 +43,9 @@ async function sendAll(): Promise<void> {
   }
 }
 
-let sending = Promise.resolve();
+const sending = new Mutex();
 
 /** Nothing waits for it. What cannot be sent now stays for the next call. */
 export function sendSignOuts(): void {
-  sending = sending.then(sendAll).catch(reportCrash);
+  sending.runExclusive(sendAll).catch(reportCrash);
 }

@@ -1,4 +1,5 @@
 import type { Reminder } from '@pbm/shared/views/calendar/Reminder';
+import { Mutex } from 'async-mutex';
 import type {
   ReminderPermission,
   ReminderScheduler,
@@ -15,13 +16,13 @@ export class ReminderKeeper {
   // Empty at launch, so that everything is set again: stopping an Android app drops
   // its alarms, although they stay listed.
   private readonly scheduled = new Map<string, string>();
-  private lastJob: Promise<unknown> = Promise.resolve();
+  private readonly turns = new Mutex();
 
   constructor(private readonly scheduler: ReminderScheduler) {}
 
   /** `derive` gives the reminders to come, soonest first. Permission is asked for once there is one. */
   update(derive: () => Reminder[]): Promise<ReminderPermission> {
-    return this.inTurn(async () => {
+    return this.turns.runExclusive(async () => {
       let permission = await this.scheduler.permission();
       if (permission === 'unavailable') return permission;
       const wanted = derive().slice(0, MAX_SCHEDULED);
@@ -34,20 +35,14 @@ export class ReminderKeeper {
   }
 
   permission(): Promise<ReminderPermission> {
-    return this.inTurn(() => this.scheduler.permission());
+    return this.turns.runExclusive(() => this.scheduler.permission());
   }
 
   clear(): Promise<void> {
-    return this.inTurn(() => {
+    return this.turns.runExclusive(() => {
       this.scheduled.clear();
       return this.scheduler.clear();
     });
-  }
-
-  private inTurn<T>(job: () => Promise<T>): Promise<T> {
-    const result = this.lastJob.then(job, job);
-    this.lastJob = result;
-    return result;
   }
 
   private async keepOnly(wanted: readonly Reminder[]): Promise<void> {
