@@ -17,7 +17,6 @@ interface Job {
 
 /** Renders one album at a time. The queue itself is the database's albums in `processing`. */
 export class RenderQueue {
-  private readonly services: Services;
   private readonly timer: NodeJS.Timeout;
   private working: Promise<void> | undefined;
   private job: Job | undefined;
@@ -27,8 +26,7 @@ export class RenderQueue {
   private wanted = false;
   private closed = false;
 
-  constructor(services: Services) {
-    this.services = services;
+  constructor(private readonly services: Services) {
     this.timer = setInterval(() => this.wake(), LOOK_EVERY_MS);
     this.wake();
   }

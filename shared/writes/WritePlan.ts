@@ -17,13 +17,14 @@ import type {
 export class WritePlan {
   readonly outcome: WriteOutcome = { changes: [], editedPaths: [] };
   readonly source: RecordSource;
-  readonly context: WriteContext;
   /** When the user made this write. */
   readonly at: Instant;
   readonly digits: number;
 
-  constructor(context: WriteContext, at: Instant) {
-    this.context = context;
+  constructor(
+    readonly context: WriteContext,
+    at: Instant,
+  ) {
     this.source = context.source;
     this.at = at;
     this.digits = currencyDigits(context.source.user.currency);

@@ -17,7 +17,6 @@ function leafElement({ part }: Leaf): HTMLElement {
 
 /** The book on the stage: its size, its leaves and their turning. */
 export class Flipbook {
-  private readonly binding: Binding;
   private readonly onShow: (first: number, last: number) => void;
   private readonly book = element('book');
   private readonly leafElements: HTMLElement[];
@@ -25,8 +24,11 @@ export class Flipbook {
   private readonly draw: () => void;
 
   /** `onShow` is told the first and the last page in view. Pages count from 0. */
-  constructor(binding: Binding, startPage: number, onShow: Flipbook['onShow']) {
-    this.binding = binding;
+  constructor(
+    private readonly binding: Binding,
+    startPage: number,
+    onShow: Flipbook['onShow'],
+  ) {
     this.onShow = onShow;
     this.leafElements = binding.leaves.map(leafElement);
     const still = matchMedia('(prefers-reduced-motion: reduce)').matches;

@@ -10,16 +10,14 @@ interface ImageSource {
 
 /** Holds the images of the pages near those shown, and lets the others go. */
 export class NearbyImages {
-  private readonly source: ImageSource;
-  private readonly pageCount: number;
   private readonly held = new Map<number, string>();
   private wanted: number[] = [];
   private loading = false;
 
-  constructor(pageCount: number, source: ImageSource) {
-    this.pageCount = pageCount;
-    this.source = source;
-  }
+  constructor(
+    private readonly pageCount: number,
+    private readonly source: ImageSource,
+  ) {}
 
   moveTo(first: number, last: number): void {
     const run = (from: number, count: number): number[] =>

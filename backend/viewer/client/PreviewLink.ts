@@ -7,14 +7,15 @@ const CHECK_GAP_MS = 3000;
 /** The conversation with the backend about one link. */
 export class PreviewLink {
   private readonly address: string;
-  private readonly onEnded: () => void;
   private latest: Preview | undefined;
   private readAt = 0;
   private renewal: Promise<unknown> | undefined;
 
-  constructor(token: string, onEnded: () => void) {
+  constructor(
+    token: string,
+    private readonly onEnded: () => void,
+  ) {
     this.address = `/view/${token}`;
-    this.onEnded = onEnded;
   }
 
   /** Counts a view. */

@@ -22,18 +22,19 @@ interface RefusalOptions {
 
 /** Something that the product declines to do, with words for the user. */
 export class Refusal extends Error {
-  readonly code: ErrorCode;
   readonly status: number;
   readonly field: string | undefined;
   /** Every field at fault, so that a form can mark them all at once. */
   readonly issues: FieldIssue[];
   index: number | undefined;
 
-  constructor(code: ErrorCode, options: RefusalOptions = {}) {
+  constructor(
+    readonly code: ErrorCode,
+    options: RefusalOptions = {},
+  ) {
     const { field, detail = '', issues } = options;
     super(ERRORS[code].words.replace('{}', () => detail));
     this.name = 'Refusal';
-    this.code = code;
     this.status = ERRORS[code].status;
     this.field = field;
     this.issues = issues ?? (field ? [{ field, message: this.message }] : []);
