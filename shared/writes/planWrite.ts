@@ -131,7 +131,8 @@ async function planRecordWrite<R extends Resource>(
   if (write.op === 'create') {
     const input = parseBody(plan, CREATE_BODIES[resource], write);
     const base = { id, createdAt: updatedAt, updatedAt, ...imported };
-    const values: object = { ...DEFAULTS[resource], ...input, ...base };
+    // Not a spread, which is several times slower here: an import makes thousands.
+    const values: object = Object.assign({}, DEFAULTS[resource], input, base);
     return rules.create(plan, values as CreateInput<R>);
   }
 
