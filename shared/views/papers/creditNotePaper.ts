@@ -10,8 +10,7 @@ import { howItMoved } from '../../rules/payments/moneyWords';
 import type { CustomerFile } from '../../rules/standing/customerFigures';
 import { asSums } from './asSums';
 import type { Paper, PaperContext } from './Paper';
-import { paymentAskedFor } from './paymentAskedFor';
-import { receiptSums } from './receiptSums';
+import { receiptPay, receiptSums } from './receiptSums';
 
 /** The paper of a credit or a credited refund. It goes to its invoice's payer, under the business details of the day that it was made. */
 export function creditNotePaper(
@@ -93,6 +92,6 @@ export function creditNotePaper(
             : '',
       },
     ],
-    pay: paymentAskedFor([invoice], file.payments, today),
+    pay: receiptPay([{ ...row, paidBy: null }], file, user, today),
   };
 }
