@@ -124,7 +124,6 @@ test('in May, taking something off March’s invoice is a credit note, and March
   await test.step('adding to it is a new invoice', async () => {
     await tap(page, 'Edit');
     await tap(page, /^Invoice more/);
-    await tap(page, 'Add line');
     await fill(page, { Description: 'Extra hour', Price: '100' });
     await tap(page, 'Save');
     await tap(page, 'On top of the price');
