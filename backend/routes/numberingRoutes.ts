@@ -4,7 +4,6 @@ import {
   formatNumber,
   byNumberKind,
   parseNumber,
-  type NumberKind,
 } from '@pbm/shared/rules/documents/documentNumber';
 import { Router } from 'express';
 import { z } from 'zod';
@@ -65,7 +64,7 @@ export function numberingRoutes(services: Services): Router {
     const wanted = Object.values(parseInput(nextNumbers, bodyOf(request)));
     const { id } = ownerOf(request);
     await withOwnerLock(services, id, async ({ tx, commit }) => {
-      for (const next of wanted) if (next) await setNextNumber(tx, id, next);
+      for (const next of wanted) await setNextNumber(tx, id, next);
       await commit([]);
     });
     response.status(204).end();

@@ -128,6 +128,7 @@ test('in May, taking something off March’s invoice is a credit note, and March
     await tap(page, 'Save');
     await tap(page, 'On top of the price');
     await expectTotals(page, '120 / 0 / 120');
+    await choose(page, 'Mark as sent');
     await goBack(page);
   });
 
