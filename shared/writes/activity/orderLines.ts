@@ -3,9 +3,10 @@ import { agreedTotal } from '../../rules/orders/orderBilling';
 import { ORDER_STATUS_LABELS } from '../../model/records/labels';
 import type { Order, OrderEvent } from '../../model/records/types';
 import type { RecordSource } from '../../model/requests/write';
+import { removalOf } from '../removal';
 import type { Difference, LineFacts } from './ChangeLine';
 import { differenceOf, pairItems, type Pair } from './differences';
-import { lastStatusOf } from './lastStatus';
+import { unlinkedBy, lastStatusOf } from './lastStatus';
 import { amountText, orderSubject } from './subjects';
 
 type Versions = [before: Order, after: Order];
@@ -89,7 +90,13 @@ export async function orderLines(
   before: Order,
   after: Order | null,
 ): Promise<LineFacts[]> {
-  if (!after) return [deletedOrderLine(before)];
+  if (!after) {
+    const line = deletedOrderLine(before);
+    line.differences?.push(
+      ...unlinkedBy(await removalOf(source, 'orders', before)),
+    );
+    return [line];
+  }
 
   const versions: Versions = [before, after];
   const statuses = versions.map(({ status }) => ORDER_STATUS_LABELS[status]);
