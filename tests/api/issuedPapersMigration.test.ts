@@ -8,6 +8,7 @@ const MIGRATIONS = readdirSync(FOLDER)
   .sort()
   .map((name) => readFileSync(new URL(name, FOLDER), 'utf8'));
 const OWNER = '00000000-0000-4000-8000-000000000001';
+const ORDER = '00000000-0000-4000-8000-000000000002';
 
 const document = (number: string, sentAt: string) => `
   INSERT INTO documents VALUES ('${OWNER}', gen_random_uuid(), now(), now(), 'invoice', '${number}', 'sent',
@@ -16,7 +17,7 @@ const document = (number: string, sentAt: string) => `
     '{"name": "Asha Rao", "address": null}', true);`;
 
 test(
-  "0.1.0's sent documents keep the studio's details, and each gains its tax",
+  "0.1.0's sent documents keep the studio's details and gain their tax, and those of a moved order lead to its new customer",
   { timeout: 120_000 },
   async () => {
     const db = new PGlite();
@@ -26,8 +27,14 @@ test(
     INSERT INTO users VALUES ('${OWNER}', 'a@example.com', 'Lumen', '1 Old Street', '', '', 'GB1', '', 'USD', true, 0,
       '[]', '[]', 'system', now(), now(), '{}', 0, 0, now());
     ${document('INV-2027-0001', 'now()')}
-    ${document('INV-2027-0002', 'NULL')}`);
-    for (const sql of MIGRATIONS.slice(2)) await db.exec(sql);
+    ${document('INV-2027-0002', 'NULL')}
+    ${document('INV-2027-0003', "'2020-01-01'")}`);
+    for (const sql of MIGRATIONS.slice(2, 14)) await db.exec(sql);
+    await db.exec(`
+    UPDATE documents SET "orderId" = '${ORDER}' WHERE number = 'INV-2027-0003';
+    INSERT INTO activity ("ownerId", id, "createdAt", "updatedAt", kind, subject, "recordId", "orderId", currency)
+      VALUES ('${OWNER}', gen_random_uuid(), now(), now(), 'moved', 'order', '${ORDER}', '${ORDER}', 'USD')`);
+    for (const sql of MIGRATIONS.slice(14)) await db.exec(sql);
 
     const { rows } = await db.query(
       'SELECT tax, issued, "billTo", lines FROM documents ORDER BY number',
@@ -46,6 +53,7 @@ test(
         lines: [{ description: 'Day', contents: '' }],
       },
       { tax: 540_000, issued: null },
+      { billTo: { party: 'customer' } },
     ]);
   },
 );

@@ -36,7 +36,7 @@ async function pay(page: Page, amount: number) {
 
 async function savePayment(page: Page, label = 'Save payment') {
   await tap(page, label);
-  await expect(page.getByRole('dialog')).toBeHidden();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
 }
 
 test('one wedding reads the same in the header, the order and the statement, from enquiry to completed', async ({
@@ -276,9 +276,11 @@ test('dates follow their invoice and its shoot, and a retainer alone does not co
   await tap(page, 'Move them');
   await expect(button(page, /^INV-2026-0001/)).toContainText('Due 7 Feb 2027');
 
-  await test.step('case 28', async () => {
+  await test.step('completing warns of what is not invoiced', async () => {
     await pay(page, 500);
-    await savePayment(page);
+    await tap(page, 'Save payment');
+    // Being paid puts the draft into the books of its month, which has ended.
+    await savePayment(page, 'Change the books');
     for (const status of ['Shot', 'Editing', 'Delivered', 'Completed']) {
       await tap(page, `Advance to ${status}`);
     }

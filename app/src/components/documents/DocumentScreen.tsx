@@ -11,7 +11,6 @@ import type { BillingDocument } from '@pbm/shared/model/records/types';
 import { joinDetails } from '@pbm/shared/helpers/joinDetails';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useMoney } from '@/hooks/useMoney';
 import { useStudio } from '@/hooks/useStudio';
 import { useToday } from '@/hooks/useToday';
 import { View } from '@/platform/primitives';
@@ -72,7 +71,6 @@ function DocumentDetail({
   const edit = useEditDocument(document);
   const menu = useDocumentActions(document, studio, isConverted);
   const overdue = overdueOf(document, rows, today);
-  const { format } = useMoney();
 
   return (
     <>
