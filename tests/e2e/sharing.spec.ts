@@ -56,6 +56,42 @@ test('a draft becomes Sent only when the share sheet takes its file', async ({
   await expect(shown(page, /shared/i)).toHaveCount(1);
 });
 
+test('with no service worker the PDF maker loads by itself, and a sheet that is closed while it does shares nothing', async ({
+  page,
+  backend,
+  account,
+  reverseProxy,
+  expectError,
+}) => {
+  const { customerId } = await draftFor(account, 'Asha Rao');
+  let deliver: (() => void) | undefined;
+  reverseProxy.answer = (path) =>
+    path.endsWith('.wasm')
+      ? new Promise((pass) => (deliver = () => pass(null)))
+      : null;
+  await page.clock.install();
+  const server = { ...backend, url: reverseProxy.url };
+  await signInOnScreen(page, server, (await account.me()).email);
+  await page.getByRole('tab', { name: 'Dashboard' }).waitFor();
+  await openRecord(page, 'customers', customerId);
+  await tap(page, 'Statement');
+  await page.clock.fastForward(10_000);
+  await expect.poll(() => deliver).toBeDefined();
+
+  await tap(page, 'Share statement');
+  await expect(toast(page)).toContainText('Making the PDF…');
+  await page.keyboard.press('Escape');
+  await tap(page, 'Statement');
+  deliver?.();
+  await expect(toast(page)).toHaveCount(0);
+
+  expectError(/502/);
+  reverseProxy.answer = () => ({ status: 502, body: '' });
+  const { text } = await sharePaper(page, 'Share statement');
+  expect(text).toContain('Asha Rao');
+  await expect(shown(page, /^Statement shared/)).toHaveCount(1);
+});
+
 test.describe('installed', () => {
   test.use({ serviceWorkers: 'allow' });
 

@@ -8,7 +8,7 @@ import type {
 } from '@pbm/shared/views/papers/Paper';
 import { renderPapers } from '@pbm/shared/views/papers/renderPapers';
 import { useStore } from 'jotai';
-import { toastAtom, type Toast } from '@/atoms/overlays';
+import { sheetAtom, toastAtom, type Toast } from '@/atoms/overlays';
 import { reportEdit, type Report } from '@/components/activity/reportEdit';
 import { LOCALE } from '@/platform/locale';
 import { makePdf, printPaper, USES_WEBKIT, type Pdf } from '@/platform/papers';
@@ -25,6 +25,8 @@ export interface PaperJob {
   /** What the history says, once the file has been handed over. */
   logged?: Pick<Report, 'subject' | 'recordId'>;
   onShared?: () => void;
+  /** The share is off if the sheet that asked for it is closed during the wait. */
+  endsWithSheet?: boolean;
 }
 
 const NUMBERING: Toast = { message: 'Waiting for the server to number this…' };
@@ -93,8 +95,12 @@ export function usePapers(): Record<
 
   async function share(job: PaperJob): Promise<void> {
     const tap = ++latestTap;
+    const sheet = store.get(sheetAtom);
+    const isWanted = (): boolean =>
+      tap === latestTap &&
+      (!job.endsWithSheet || store.get(sheetAtom) === sheet);
     if (job.waitsFor?.(sync.studio())) await showing(NUMBERING, sync.syncNow());
-    if (tap !== latestTap) return;
+    if (!isWanted()) return;
     if (job.waitsFor?.(sync.studio())) {
       throw new NotSynced(
         sync.status(),
@@ -103,7 +109,7 @@ export function usePapers(): Record<
     }
     try {
       const pdf = await showing(MAKING, makePdf(layOut(job, USES_WEBKIT.pdf)));
-      if (tap === latestTap) handOver(pdf, job);
+      if (isWanted()) handOver(pdf, job);
     } catch (error) {
       if (!(error instanceof Refusal)) throw error;
       // Printing uses the device's own fonts.

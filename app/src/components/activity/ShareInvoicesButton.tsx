@@ -30,6 +30,7 @@ export function ShareInvoicesButton({
             reminderPapers(context, reminder, customerFile(studio, customerId)),
           waitsFor: numbersOf(invoices),
           onShared,
+          endsWithSheet: true,
         })
       }
     />

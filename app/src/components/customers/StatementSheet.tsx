@@ -110,6 +110,7 @@ export function StatementSheet({
     waitsFor: numbersOf(takenAlong),
     logged: { subject: 'statement', recordId: scope.orderId ?? customerId },
     onShared: sheet.close,
+    endsWithSheet: true,
   };
 
   return (
