@@ -26,15 +26,13 @@ export class PdfReader {
   /** The words that lie nearer than `margin` points to an edge. */
   wordsInMargins(margin: number) {
     const boxes = String(run('pdftotext', '-raw', '-bbox', this.path, '-'));
-    const [width, height] = /<page width="(.+?)" height="(.+?)"/
-      .exec(boxes)!
-      .slice(1)
-      .map(Number);
+    const [, width, height] =
+      /<page width="(.+?)" height="(.+?)"/.exec(boxes) ?? [];
     const word = /xMin="(.+?)" yMin="(.+?)" xMax="(.+?)" yMax="(.+?)">(.*)</g;
     return [...boxes.matchAll(word)]
       .filter(
         ([, left, top, right, bottom]) =>
-          Math.min(+left, +top, width - +right, height - +bottom) < margin,
+          Math.min(+left, +top, +width - +right, +height - +bottom) < margin,
       )
       .map((match) => match[5]);
   }
@@ -69,7 +67,7 @@ export class PdfReader {
       run('pdftotext', ...only, '-raw', '-bbox', this.path, '-'),
     );
     const word = new RegExp(`xMin="(\\S+)" yMin="(\\S+)".*>${caption}<`, 'g');
-    const [, left, top] = [...boxes.matchAll(word)].at(-1)!;
+    const [, left, top] = [...boxes.matchAll(word)].at(-1) ?? [];
     const pixels = (points: number) => `${Math.round(points * 4)}`;
     const around = ['-x', pixels(+left - 45), '-y', pixels(+top - 92)];
     const size = ['-W', pixels(118), '-H', pixels(92), '-r', pixels(72)];
