@@ -38,6 +38,8 @@ async function pick(
   await (
     await chooser
   ).setFiles({ name, mimeType: 'text/csv', buffer: Buffer.from(text) });
+  await expect(shown(page, 'What does this file list?')).toBeVisible();
+  await expect(button(page, 'Import')).toHaveCount(0);
   await tap(page, new RegExp(`^${kind}.*It looks like this`));
 }
 
@@ -61,11 +63,11 @@ test('an empty account moves in, takes a payment and prints a statement, and a s
   await pick(page, 'Invoices.csv', INVOICES);
 
   await test.step('the preview asks what is open, and takes a correction', async () => {
+    await answer(page, 'None of them');
     await expect(
       shown(page, 'Does the day or the month come first'),
     ).toBeVisible();
     await tap(page, 'Day first: 31/01');
-    await answer(page, 'None of them');
     await expect(shown(page, 'every invoice counts as unpaid')).toBeVisible();
     await tap(page, /^So far/);
     await tap(dialog(page, 'What is “So far”?'), 'Amount paid');

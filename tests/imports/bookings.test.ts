@@ -37,6 +37,9 @@ test.each([
   ['Price,Deposit,Status', ['900,300,Deposit paid', '800,200,Awaiting deposit'], 'booked 900/300, booked 800/0', ''],
   ['Price,Deposit,Status', ['900,300,Green', '800,,Amber'], 'booked 900/300, booked 800/0', 'status'],
   ['Price,Deposit paid', ['900,Yes', '800,soon'], '', ''],
+  ['Price,Deposit,Balance due', ['900,300,600', '800,200,PAID', '700,200,500'], 'booked 900/300, booked 800/800, booked 700/200', ''],
+  ['Price,Deposit,Payment 2,Payment 3', ['900,300,200,400', '800,200,100,'], 'booked 900/900, booked 800/300', ''],
+  ['Price,Deposit,Deposit paid', ['900,300,1', '800,200,0'], 'booked 900/300, booked 800/0', ''],
   ['Price', ['900'], 'booked 900/0', 'booked'],
   ['Kwota,Deposit', ['900,100'], 'booked 900/100', 'column'],
 ])('under %s, the rows %j are %s', async (headings, rows, expected, asked) => {

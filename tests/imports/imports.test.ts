@@ -126,6 +126,48 @@ test('a payment that was typed in is not imported again', async () => {
   });
 });
 
+test('a sheet of bookings books an enquiry with the deposit that was held, and an undo leaves no trace', async () => {
+  const { api } = world;
+  const { id: customerId } = await api.customer({ name: 'Ada' });
+  const order = await api.order({ customerId, status: 'enquiry' });
+  await api.create('payments', {
+    customerId,
+    amount: 300,
+    date: '2027-01-02',
+    method: 'cash',
+  });
+  const before = await api.history(customerId);
+  const sheet =
+    'Couple,Wedding date,Price,Deposit\nAda,2031-06-14,900,300\nBo,2031-06-21,800,';
+  const fields = {
+    kind: 'bookings',
+    timeZone: 'Europe/London',
+    shootTime: '14:00',
+  };
+  const { questions } = await importFile(api, sheet, {
+    ...fields,
+    dryRun: '1',
+  });
+  const answers = JSON.stringify({ [questions[0].id]: order.id });
+  const { id, created } = await importFile(api, sheet, { ...fields, answers });
+
+  expect(created.orders).toBe(1);
+  expect(await balances(api)).toEqual({
+    Ada: '900.00 / 300.00 / 600.00',
+    Bo: '800.00 / 0.00 / 800.00',
+  });
+  expect(await api.read('orders', order.id)).toMatchObject({
+    status: 'booked',
+    events: [{ startsAt: '2031-06-14T13:00:00.000Z' }],
+  });
+  expect(await listAll(api, 'activity')).not.toEqual([]);
+  expect((await undo(id)).status).toBe(204);
+  expect([
+    await api.history(customerId),
+    await listAll(api, 'activity'),
+  ]).toEqual([before, []]);
+});
+
 describe('undo', () => {
   test('puts back an opening balance and undated money, on a phone too', async () => {
     const { api } = world;

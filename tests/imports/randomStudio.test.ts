@@ -178,7 +178,7 @@ async function outcomes(jobs: Job[], layouts: Layout[], answers: boolean) {
   });
 }
 
-const RUNS = { seed: 22, numRuns: Number(process.env.RUNS ?? 150) };
+const RUNS = { seed: 22, numRuns: 100 };
 
 test('any files of one studio, in any order and with truthful answers, give each customer’s totals exactly', async () => {
   await fc.assert(

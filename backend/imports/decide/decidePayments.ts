@@ -98,7 +98,7 @@ function alreadyCounted(
     rows: entries.map(({ row }) => row),
     lines: [
       'Are these payments already counted in the amounts paid that an earlier file listed?',
-      `In the file: ${plan.money(paid)} from ${name}, for one`,
+      `In the file, for example: ${plan.money(paid)} from ${name}`,
       `Here: ${plan.money(shown)} listed as paid`,
     ],
     options: looksNew ? options.toReversed() : [...options],
@@ -232,7 +232,11 @@ async function decideForCustomer(
   const unnamed: Money[] = [];
   const unknown: Named[] = [];
   for (const [number, group] of groups) {
-    const invoice = numbers.find(number, customerId);
+    const rows = group.map(({ row }) => row);
+    const [invoice] = plan.findings.attempt(rows, () => [
+      numbers.findOwn(number, customerId) ?? null,
+    ]);
+    if (invoice === undefined) continue;
     // A refund of more than its invoice was paid comes out of the customer's other money.
     let paid =
       sumOfKind(group, 'payment') +
@@ -245,9 +249,7 @@ async function decideForCustomer(
     for (const entry of fits.get(false) ?? []) unnamed.push(entry);
     const entries = fits.get(true) as Named | undefined;
     if (entries && invoice)
-      await plan.take(entries, () =>
-        place(entries, numbers.findOwn(number, customerId) ?? invoice),
-      );
+      await plan.take(entries, () => place(entries, invoice));
     else if (entries) unknown.push(entries);
   }
 

@@ -1,14 +1,13 @@
 import type { Meaning } from '@pbm/shared/model/imports/columnMeanings';
-import { isDate } from './dates';
+import { isDate, readTime } from './dates';
 import { mostly, type Column } from './describeColumns';
 import { headingMatcher } from './headings';
 import { readNumber } from './numbers';
 
 const JOB = '(?:shoot|session|event|wedding|project|job|ceremony|service)';
-const DEPOSIT =
-  '(?:deposit|dep|retainer|advance|bookingfee|anzahlung|acompte|(?:first|1st)payment|payment1)';
+const DEPOSIT = '(?:deposit|dep|retainer|advance|bookingfee|anzahlung|acompte)';
 const REST =
-  '(?:balance|bal|final(?:payment|balance)?|remainder|rest(?:zahlung)?|(?:second|2nd)payment|payment2)';
+  '(?:balance|bal|final(?:payment|balance)?|remainder|rest(?:zahlung)?)';
 const PAID = '(?:(?:date|amount)?(?:paid|received|bezahlt)(?:on|date|yn|am)?)';
 const DUE = '(?:due(?:date|on|by)?)';
 
@@ -24,7 +23,7 @@ const matchBookingHeading = headingMatcher([
   ['depositDue', `${DEPOSIT}${DUE}`],
   ['deposit', `${DEPOSIT}(?:amount)?`],
   ['balancePaid', `(?:date)?${REST}(?:${PAID}|status)|paidinfull|fullypaid`],
-  ['dueDate', `${REST}${DUE}`],
+  ['dueDate', `${REST}(?:${DUE}|date)`],
   ['balance', `${REST}(?:amount)?`],
   ['total', `(?:total)?(?:${JOB}|package|booking)(?:price|fee|cost|total|value)|quoted?(?:price)?`],
   ['item', 'collection|coverage|paket|formule'],
@@ -42,6 +41,8 @@ function meaningOf(column: Column, isOfDeposit: boolean): Meaning | undefined {
     (meaning === 'status' && /^(is )?paid/i.test(heading));
   if (isPaidMark) return isOfDeposit ? 'depositPaid' : 'balancePaid';
   if (meaning === 'paid' && isOfDeposit) return 'depositPaid';
+  if (meaning === 'paid' && column.hint === 'instalment') return 'balancePaid';
+  if (!meaning && !isDates && mostly(values, readTime)) return 'shootTime';
   if (meaning === 'dueDate' && isAmounts) return 'balance';
   if (meaning === 'dueDate' && isOfDeposit) return 'depositDue';
   if (meaning === 'depositDue' && isAmounts) return 'deposit';

@@ -32,7 +32,7 @@ const SYNONYMS: Synonyms = [
   ['customer', '(?:customer|client)s?(?:full|display)?names?|nameof(?:customer|client)'],
   ['customer', '(?:customer|client)s?(?:info)?'],
   ['customer', 'displayname|(?:customer|client)(?:job|project|company|contact)|bill(?:ed)?to(?:name)?|(?:invoiced?|sold|issued)to'],
-  ['customer', 'contact(?:full)?name|billingname|organi[sz]ation|couples?(?:names?)?|bride(?:and)?groom|kunden?(?:name)?|clientes?|klant(?:naam)?|nomduclient|nombredelcliente'],
+  ['customer', 'contact(?:full)?name|billingname|organi[sz]ation|couples?(?:names?)?|bride(?:and)?groom|brautpaar|kunden?(?:name)?|clientes?|klant(?:naam)?|nomduclient|nombredelcliente'],
   ['customer', '(?:full)?names?|leadname|party(?:name)?|nomcomplet|nombrecompleto|nomecompleto'],
   ['customer', 'contact|payer(?:name)?|payee|paidby|receivedfrom|recipient(?:name)?|buyer(?:name)?|debtor|family|who|nom|nombre|nome|naam'],
   ['customer', '(?:brides?|(?:partner|client)1)(?:full)?(?:name)?|customerdescription'],

@@ -1,6 +1,6 @@
 import type { Day } from '@pbm/shared/helpers/dates/day';
 import type { Milli } from '@pbm/shared/helpers/money/amount';
-import { LeftOut } from '../Findings';
+import { Findings, LeftOut } from '../Findings';
 import type { CellReader, Reading } from './CellReader';
 import { readTime } from './dates';
 import type { BookingEntry, ListedAmount } from './entries';
@@ -41,13 +41,15 @@ function markedPaid(
   agreed: Milli,
 ): ListedAmount | null {
   let paid: ListedAmount | null = null;
+  let written = 0;
   for (const single of cells.oneAtATime(row, meaning)) {
     const text = cells.text(single, meaning);
-    const status = readStatus(text);
+    const status = text === '1' ? 'paid' : readStatus(text);
     if (status === 'unpaid') return null;
     if (!status && !/[\p{L}\d]/u.test(cells.identifier(single, meaning)))
       continue;
-    const amount = readNumber(text) ? cells.amount(single, meaning) : null;
+    const amount =
+      !status && readNumber(text) ? cells.amount(single, meaning) : null;
     if (amount === 0) return null;
     // A spreadsheet may save a date as its count of days, which is more than the job's price.
     const isAmount =
@@ -59,7 +61,7 @@ function markedPaid(
       );
     paid ??= { amount: agreed, day: null };
     if (day) paid.day = day;
-    else paid.amount = amount ?? paid.amount;
+    else if (amount) paid.amount = written += amount;
   }
   return paid;
 }
@@ -102,6 +104,8 @@ function statedPayments(
     ? markedPaid(sheet, row, 'depositPaid', agreed)
     : { amount: isAwaited ? 0 : agreed, day: null };
   const first = deposit?.amount ?? 0;
+  if (readStatus(cells.text(row, 'balance')) === 'paid')
+    return [deposit, { amount: price - first, day: null }];
   const rest = markedPaid(sheet, row, 'balancePaid', price - first);
   const left =
     sheet.balanceIsLeft && price > 0 ? cells.amount(row, 'balance') : null;
@@ -234,7 +238,7 @@ export function readBookings(
   today: Day,
 ): BookingEntry[] {
   const { cells, findings } = reading;
-  const balanceIsLeft = findings
+  const balanceIsLeft = new Findings()
     .readEach(cells.has('balance') ? rows : [], (row) => {
       const price = priceIn(cells, row);
       const balance = price ? cells.amount(row, 'balance') : null;

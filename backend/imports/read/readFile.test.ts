@@ -339,6 +339,10 @@ test('payments that failed, and amounts in a list of customers, are not passed o
 
 test.each<[string, () => string | Uint8Array, string]>([
   ['nothing', () => '', 'This file is empty.'],
+  ['contact cards', () => 'BEGIN:VCARD\nFN:Ada', 'This is a vCard file.'],
+  ['OFX', () => 'OFXHEADER:100\n<OFX>', 'This is an OFX file.'],
+  ['CAMT', () => '<Document><BkToCstmrStmt>', 'This is a CAMT file.'],
+  ['pages', () => '%PDF-1.7', 'This is a PDF file.'],
   [
     'an open quote',
     () => 'Name,Notes\nAda,"one\nBo,two',
@@ -373,4 +377,22 @@ test('a column that is headed as cents is read as cents', async () => {
       'Customer,Invoice number,Date,Amount (cents),Paid (in cents)\nAda,7,2026-03-14,125050,5000\n',
     ),
   ).toEqual(['7|Ada|2026-03-14|1250.5|50']);
+});
+
+test('UTF-8 is read rightly however little of it there is, and another encoding can be chosen', async () => {
+  const lastName = async (...args: Parameters<typeof read>) =>
+    (await read(...args)).people.at(-1)?.name;
+  expect(await lastName('Name\nZoë')).toBe('Zoë');
+  expect(
+    await lastName(
+      `Name,Notes\n${`Ada,${'x'.repeat(9999)}\n`.repeat(30)}Łucja,`,
+    ),
+  ).toBe('Łucja');
+  const czech = iconv.encode('Name\nJiří Dvořák', 'windows-1250');
+  expect((await read(czech)).notices).toEqual([
+    expect.stringContaining('another encoding'),
+  ]);
+  expect(await lastName(czech, { encoding: 'windows-1250' })).toBe(
+    'Jiří Dvořák',
+  );
 });

@@ -53,6 +53,8 @@ test.each([
   ['Subtotal,Discount (%)', ['1000,10'], '900/0'],
   ['Subtotal,Discount', ['1000,10%'], '900/0'],
   ['Quantity,UnitAmount,Discount', ['2,500,10'], '900/0'],
+  ['Total,Balance', ['900,$ -', '800,', '700,-'], '900/900, 800/0, 700/700'],
+  ['Total,Paid,Balance due', ['900,300,2025-07-20'], '900/300'],
   ['TOTAL_EUR', ['10'], 'row 2 left out'],
 ])('under %s, the rows %j come to %s', async (headings, rows, amounts) => {
   expect(await amountsOf(headings, rows)).toBe(amounts);
@@ -110,20 +112,17 @@ test('another table on the sheet is left out with the reason, above or below', a
   }
 });
 
+// prettier-ignore
 test.each([
-  [
-    'quotations',
-    'Quote Number,Client,Date,Total,Status',
-    'Q1,Ada,2025-06-10,10,Sent',
-  ],
-  [
-    'expenses',
-    'Date,Payee,Category,Amount,Method',
-    '2025-06-10,Lab,Prints,10,Card',
-  ],
-])(
-  'a list of %s does not pass for money owed or received',
-  async (name, ...lines) => {
-    await expect(read(...lines)).rejects.toThrow(`a list of ${name}`);
-  },
-);
+  ['a list of quotations', 'Quote Number,Client,Date,Total,Status\nQ1,Ada,2025-06-10,10,Sent'],
+  ['a list of expenses', 'Date,Payee,Category,Amount,Method\n2025-06-10,Lab,Prints,10,Card'],
+  ['a list of expenses', 'Expenses 2025\nClient,Amount,Date\nAda,10,2025-06-10'],
+  ['a list of suppliers', 'Vendor name,Email\nLab,lab@example.com'],
+  ['a price list', 'Name,SKU,Price\nAlbum,A-1,300'],
+  ['a ledger with no invoices', 'Date,Customer,Amount,Account type\n2025-06-10,Ada,10,Cash and Bank'],
+  ['a bank statement', 'Date,Name,Reference,Amount\n2025-06-10,Ada,1,10\n2025-06-11,Cafe,card,-4'],
+  ['a bank statement', 'Date,Name,Paid in,Paid out\n2025-06-10,Ada,10,'],
+  ['a bank statement', 'Date,Name,Amount,Balance\n2025-06-10,Ada,10,510\n2025-06-11,Bo,5,515\n2025-06-12,Cy,5,520'],
+])('%s does not pass for money owed or received', async (name, file) => {
+  await expect(read(file)).rejects.toThrow(name);
+});

@@ -10,7 +10,7 @@ import { readDay } from './dates';
 import type { FileContents } from './entries';
 import { entryRows, type EntryRow } from './entryRows';
 import type { Table } from './findTable';
-import { datesAndAmounts, type Column } from './describeColumns';
+import { datesAndAmounts, mostly, type Column } from './describeColumns';
 import { readNumber } from './numbers';
 import { needsChoice, quoted } from './problems';
 import { notBilling, readBilling, readPayments } from './readBilling';
@@ -89,11 +89,14 @@ function remarksOnColumns(
   return columns
     .filter(
       ({ meaning, values }) =>
-        kind === 'customers' && !meaning && values.some(isMoney),
+        !meaning &&
+        (kind === 'bookings'
+          ? mostly(values, readNumber)
+          : kind === 'customers' && values.some(isMoney)),
     )
     .map(
       ({ heading }) =>
-        `The file is read as customers only, so the amounts under ${quoted(heading)} are not imported.`,
+        `The file is read as ${kind}, and the amounts under ${quoted(heading)} are not imported.`,
     );
 }
 

@@ -79,6 +79,20 @@ export function settleColumns(described: Column[], kind: FileKind): Column[] {
   };
   const isLastResort = ({ hint }: Column): boolean => hint === 'lastResort';
 
+  // With no other day for the job, its "Booking date" is that day.
+  if (kind === 'bookings' && all('shootDate').length === 0)
+    change('date', 'shootDate', ({ heading }) => /^booking/i.test(heading));
+  // Beside "Payment 2 paid", "Payment 2" is only what was agreed.
+  if (
+    columns.some(({ heading }) =>
+      /(\d|\d\w\w payment) (paid|due)/i.test(heading),
+    )
+  )
+    change(
+      'balancePaid',
+      undefined,
+      ({ heading }) => !/paid|received/i.test(heading),
+    );
   if (has('dueDate')) change('date', undefined, isLastResort);
   if (has('subtotal')) change('total', undefined, isLastResort);
   if (has('balance')) change('paid', undefined, isPart);

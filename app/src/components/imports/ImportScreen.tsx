@@ -98,7 +98,7 @@ export function ImportScreen(): ReactNode {
               label={reading ? 'Choose another file' : 'Choose a file'}
               onPress={chooseFile}
             />
-            {reading?.reply && !done && hasWork && (
+            {reading?.reply && howItIsRead.kind && !done && hasWork && (
               <Button
                 grow
                 label={questions.length > 0 ? 'Import the rest' : 'Import'}
