@@ -60,7 +60,7 @@ test('an edit sends only what changed, so another phone’s edit of another fiel
     .toMatchObject({ name: 'Asha Iyer', phone: '222' });
 });
 
-test('case 14: search ignores case, accents, word order and punctuation, and the form spots a duplicate', async ({
+test('search ignores case, accents, word order and punctuation, and the form spots a duplicate', async ({
   page,
   account,
   signIn,
@@ -129,7 +129,7 @@ test('the list filters, sorts by amount and exports every balance', async ({
   expect(csv).toContain('Aaron');
 });
 
-test('case 2: drafts count, show apart, and stay out of the statement', async ({
+test('drafts count, show apart, and stay out of the statement', async ({
   page,
   account,
   signIn,
@@ -151,7 +151,7 @@ test('case 2: drafts count, show apart, and stay out of the statement', async ({
   await expect(figure(page, 'Closing balance')).toContainText('$1,000.00');
 });
 
-test('case 4: a statement for chosen dates, the history filter and its export', async ({
+test('a statement for chosen dates, the history filter and its export', async ({
   page,
   account,
   signIn,
@@ -184,7 +184,7 @@ test('case 4: a statement for chosen dates, the history filter and its export', 
   );
 });
 
-test('case 15: a customer with invoices is hidden, and comes back with the whole history', async ({
+test('a customer with invoices is hidden, and comes back with the whole history', async ({
   page,
   account,
   signIn,

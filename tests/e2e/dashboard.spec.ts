@@ -46,7 +46,7 @@ test('check 1: a new account has no customers, zeros, and a prompt for its first
   await expect(button(app, 'Add your first service')).toBeHidden();
 });
 
-test('cases 8 and 15: the figures follow the period, and each tile opens what adds up to it', async ({
+test('the figures follow the period, and each tile opens what adds up to it', async ({
   page,
   account,
   signIn,
@@ -150,7 +150,11 @@ test('each kind of pending action, and a booking, opens its record', async ({
     'Awaiting a reply': quotation.id,
     'Not yet delivered': order.id,
   })) {
-    await page.getByRole('group', { name }).getByRole('button').first().click();
+    await page
+      .getByRole('group', { name })
+      .getByRole('button', { name: /Asha Rao/ })
+      .first()
+      .click();
     await expect(page).toHaveURL(new RegExp(id));
     await page.goBack();
   }

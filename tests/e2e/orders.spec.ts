@@ -58,7 +58,7 @@ test('check 2: a package sets revenue and cost, and an expense comes off the pro
   await expect(figure(page, 'Profit')).toContainText('$500.00');
 });
 
-test('case 19: three prints in a package of 1,000 are shown, assigned and ticked as one, and copied to another day', async ({
+test('three prints in a package of 1,000 are shown, assigned and ticked as one, and copied to another day', async ({
   page,
   account,
   signIn,
@@ -129,6 +129,7 @@ test('case 19: three prints in a package of 1,000 are shown, assigned and ticked
   await expect(figure(page, 'Revenue')).toContainText('$900.00');
   await expect(page.getByRole('checkbox')).not.toBeChecked();
   await tap(page, /^Asha Rao/);
+  await tap(page, 'Show 2 later shoots');
   await expect(button(page, /6 Jun 2099.*Old mill/)).toBeVisible();
 });
 
@@ -205,7 +206,7 @@ test('check 7: the step to Completed warns of a line that is not delivered', asy
   ).toBeVisible();
 });
 
-test('case 9: after a retainer only the rest is invoiced, also once the order is deleted', async ({
+test('after a retainer only the rest is invoiced, also once the order is deleted', async ({
   page,
   account,
   signIn,

@@ -14,7 +14,7 @@ import { expect, test } from './support/test';
 
 test.use({ timezoneId: 'America/New_York' });
 
-test('case 39: a wedding in Rome is at 3 PM in New York and in Rome', async ({
+test('a wedding in Rome is at 3 PM in New York and in Rome', async ({
   page,
   account,
   signIn,
