@@ -68,6 +68,17 @@ test.each([
   });
 });
 
+test('an amount that cannot be read is reported, and a row of totals is not', async () => {
+  expect(
+    await send(
+      'Date,Text,Paid in\n2027-01-13,Bo,n/a\n2027-01-14,Ada,１２０\nTotal,,120',
+    ),
+  ).toMatchObject({
+    received: [{ amount: '120.00' }],
+    skipped: [{ row: 2, reason: '“n/a” is not an amount.' }],
+  });
+});
+
 test('a statement that does not say which way money went asks', async () => {
   const csv =
     'Dato,Tekst,Sum,Art\n2027-01-13,Shop 1,5.00,ud\n2027-01-14,Ada,120.50,ind';
