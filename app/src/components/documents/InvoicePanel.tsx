@@ -3,6 +3,7 @@ import type { BillingDocument } from '@pbm/shared/model/records/types';
 import type { InvoiceBalance } from '@pbm/shared/rules/documents/invoiceBalance';
 import type { Overdue } from '@pbm/shared/rules/documents/invoiceDues';
 import { standingOf } from '@pbm/shared/rules/standing/standing';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useMoney } from '@/hooks/useMoney';
 import type { Studio } from '@/sync/Studio';
@@ -42,7 +43,11 @@ export function InvoicePanel({
         />
       )}
       {leftToPay !== outstanding && (
-        <PanelLine label="Left to pay on the order" value={leftToPay} />
+        <PanelLine
+          label="Left to pay on the order"
+          value={leftToPay}
+          onPress={() => router.push(`/orders/${orderId}`)}
+        />
       )}
     </TotalsPanel>
   );
