@@ -29,10 +29,10 @@ const ALL_LETTERS = String.fromCodePoint(...Array(0x2c00).keys());
 /** Replaces a web build's whole fonts with WOFF2 files of what the app can draw, a fifteenth of the size. */
 export async function addFonts(webDir: string): Promise<void> {
   const fonts = [
-    { family: 'Signika_600SemiBold', text: ALL_LETTERS },
-    { family: 'Ionicons', text: iconsInUse() },
+    { family: 'Signika_600SemiBold', text: ALL_LETTERS, display: 'swap' },
+    { family: 'Ionicons', text: iconsInUse(), display: 'block' },
   ];
-  for (const { family, text } of fonts) {
+  for (const { family, text, display } of fonts) {
     const whole = listFiles(webDir).find((file) =>
       basename(file).startsWith(`${family}.`),
     );
@@ -45,8 +45,7 @@ export async function addFonts(webDir: string): Promise<void> {
     await writeFile(join(webDir, name), cut);
     await rm(whole);
     await addToPage(webDir, [
-      `<link rel="preload" href="/app/${name}" as="font" crossorigin>`,
-      `<style>@font-face{font-family:${family};src:url(/app/${name})}</style>`,
+      `<style>@font-face{font-family:${family};src:url(/app/${name});font-display:${display}}</style>`,
     ]);
   }
 }

@@ -39,9 +39,13 @@ const failedSteps = await runSteps({
       `--outputFile=${reports.vitest}`,
     ]),
   'Screens for iOS and Android': () =>
-    runTool('jest', ['--maxWorkers=100%', '--json', `--outputFile=${reports.jest}`], {
-      cwd: appDir,
-    }),
+    runTool(
+      'jest',
+      ['--maxWorkers=100%', '--json', `--outputFile=${reports.jest}`],
+      {
+        cwd: appDir,
+      },
+    ),
   'Screens in a browser': async () => {
     if (skipsBrowser) {
       return console.warn(

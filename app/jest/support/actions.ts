@@ -16,7 +16,7 @@ export async function tap(name: string | RegExp, role = 'button') {
 export async function type(label: string, text: string) {
   const field = await screen.findByLabelText(label);
   await act(async () => fireEvent.changeText(field, text));
-  await act(async () => fireEvent(field, 'blur'));
+  await act(async () => fireEvent(field, 'blur', { nativeEvent: {} }));
 }
 
 export const setOnline = (isConnected: boolean) =>
