@@ -15,6 +15,7 @@ const { resolve } = createRequire(import.meta.url);
 
 const BODY = '@fontsource-variable/noto-sans';
 const HEADINGS = '@fontsource-variable/source-serif-4';
+// Arabic is in Vazirmatn, since Noto draws a letter's dots apart, which scrambles text that is copied from a PDF.
 const FALLBACKS = Object.keys(devDependencies).filter(
   (name) => name.startsWith('@fontsource') && ![BODY, HEADINGS].includes(name),
 );

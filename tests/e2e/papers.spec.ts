@@ -195,7 +195,7 @@ test('Japanese, Arabic and Hebrew names are text, each in its own direction', as
   signIn,
 }) => {
   await account.ok('PATCH', '/me', { currency: 'JPY' });
-  const billTo = { name: '山田 さくら', address: 'محمد عمر Ltd\nדנה' };
+  const billTo = { name: '山田 さくら', address: 'فاطمة خديجة Ltd\nדנה' };
   const invoice = await sent(account, 250_000, { billTo });
   await signIn(page);
 
@@ -205,6 +205,6 @@ test('Japanese, Arabic and Hebrew names are text, each in its own direction', as
   expect(pdf.text).toContain('Total ¥250,000');
   // The words are read from left to right, so those of the Arabic line come last first.
   expect(pdf.text.replace(/\p{Bidi_Control}/gu, '')).toContain(
-    '山田 さくら Ltd عمر محمد דנה',
+    '山田 さくら Ltd خديجة فاطمة דנה',
   );
 });
