@@ -26,7 +26,7 @@ function toastFor(notice: SyncNotice, sync: StudioSync): Toast {
         message:
           sync.status().notSaved.length > 0
             ? 'A change was not saved, and two devices changed the same thing.'
-            : 'Two devices changed the same thing.',
+            : 'Two devices changed or added the same thing.',
         action: review,
         holds: ({ clashCount, notSaved }) => clashCount + notSaved.length > 0,
       };

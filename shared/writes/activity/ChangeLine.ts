@@ -43,13 +43,15 @@ export const newLine = (
 export const isDeletedDocument = ({ kind, subject }: ChangeLine): boolean =>
   kind === 'deleted' && (subject === 'invoice' || subject === 'quotation');
 
-/** What stays of a line once its customer is deleted: a document's number and date, an order's last status, and nothing that tells of them. */
-export const withoutCustomer = (line: ChangeLine): ChangeLine | null =>
-  isDeletedDocument(line) ||
-  (line.kind === 'deleted' &&
-    line.subject === 'order' &&
-    line.differences.length > 0)
-    ? { ...line, customerId: null, orderId: null, name: null, amount: null }
-    : line.subject === 'expense'
-      ? line
-      : null;
+/** What stays of a line once its customer is deleted: a paper's number and date, an order's last status, and nothing that tells of them. */
+export function withoutCustomer(line: ChangeLine): ChangeLine | null {
+  const { kind, subject, name, differences } = line;
+  if (subject === 'expense') return line;
+  if (kind !== 'deleted') return null;
+  const bare = { ...line, customerId: null, orderId: null, amount: null };
+  if (subject === 'credit' || subject === 'refund') return name ? bare : null;
+  return isDeletedDocument(line) ||
+    (subject === 'order' && differences.length > 0)
+    ? { ...bare, name: null }
+    : null;
+}

@@ -74,7 +74,8 @@ export function checkChangeLines(journal: Journal, backend: Snapshot): void {
         ...activity.filter(({ kind }) => kind === 'deleted'),
       ].filter(
         (each) =>
-          each.number === number &&
+          // A money row's line has its invoice's number, and its own as its name.
+          [each.number, 'name' in each && each.name].includes(number) &&
           ('recordId' in each ? each.recordId : each.id) === id,
       );
       assert.equal(holders.length, 1, `A line is doubled or lost: ${number}`);
