@@ -1,4 +1,4 @@
-import { compareText } from '../helpers/dates/day';
+import { byCreation } from '../helpers/recordOrder';
 import type { Payment } from '../model/records/types';
 import { businessOf, isCredit, taxBeside } from '../rules/payments/creditNotes';
 import type { WritePlan } from './WritePlan';
@@ -35,7 +35,7 @@ export async function retaxCredits(plan: WritePlan, id: string): Promise<void> {
 
   const credits = (await plan.source.list('payments', 'documentId', id))
     .filter(isCredit)
-    .sort((a, b) => compareText(a.createdAt + a.id, b.createdAt + b.id));
+    .sort(byCreation);
   const earlier: Payment[] = [];
   for (const row of credits) {
     const tax = taxBeside(row, earlier, invoice, plan.digits);

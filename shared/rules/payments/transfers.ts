@@ -1,4 +1,5 @@
-import { compareText } from '../../helpers/dates/day';
+import { groupBy } from '../../helpers/groupBy';
+import { byCreation } from '../../helpers/recordOrder';
 import type { Payment } from '../../model/records/types';
 
 /**
@@ -17,22 +18,14 @@ const placeInTransfer = ({ documentId, kind }: Payment): number =>
 
 /** Within a transfer: its invoices, then what is held, then the tip. */
 export const compareParts = (a: Payment, b: Payment): number =>
-  placeInTransfer(a) - placeInTransfer(b) ||
-  compareText(a.createdAt, b.createdAt) ||
-  compareText(a.id, b.id);
+  placeInTransfer(a) - placeInTransfer(b) || byCreation(a, b);
 
 /** The rows of one transfer. The first gives its date, method, reference and payer. */
 export type Transfer = [Payment, ...Payment[]];
 
 /** A row that stands alone is a transfer of its own. */
 export function groupByTransfer(rows: readonly Payment[]): Transfer[] {
-  const transfers = new Map<string, Transfer>();
-  for (const row of rows) {
-    const key = transferKey(row);
-    const transfer = transfers.get(key);
-    if (transfer) transfer.push(row);
-    else transfers.set(key, [row]);
-  }
+  const transfers = groupBy(rows, transferKey) as Map<string, Transfer>;
   return Array.from(transfers.values(), (each) => each.sort(compareParts));
 }
 

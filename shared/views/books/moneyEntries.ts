@@ -1,8 +1,8 @@
 import { datedIn, type DayRange } from '../../helpers/dates/period';
-import { compareText } from '../../helpers/dates/day';
 import { taxShare } from '../../rules/documents/documentTotal';
 import type { RowsOf } from '../../rules/documents/invoiceDues';
 import type { Milli } from '../../helpers/money/amount';
+import { byDate } from '../../helpers/recordOrder';
 import { amountPaid } from '../../rules/payments/rowFigures';
 import type { BillingDocument, Payment } from '../../model/records/types';
 
@@ -18,11 +18,6 @@ export interface InvoiceLookup {
   rowsOf: RowsOf;
 }
 
-const inPayingOrder = (a: Payment, b: Payment): number =>
-  compareText(a.date, b.date) ||
-  compareText(a.createdAt, b.createdAt) ||
-  compareText(a.id, b.id);
-
 /** Each row takes what it adds to the tax in all that is paid so far, so the rows of a paid invoice carry its tax exactly. */
 function taxByRow(
   invoice: BillingDocument,
@@ -31,7 +26,7 @@ function taxByRow(
 ): [string, Milli][] {
   let paid = 0;
   let taxSoFar = 0;
-  return [...rows].sort(inPayingOrder).map((row) => {
+  return [...rows].sort(byDate).map((row) => {
     const before = taxSoFar;
     paid += amountPaid(row);
     const share = taxShare(invoice, Math.abs(paid), digits);
@@ -51,7 +46,7 @@ export function moneyEntries(
   const rows = datedIn(payments, range).filter(
     ({ kind, undated }) => kind !== 'credit' && !undated,
   );
-  return rows.sort(inPayingOrder).map((row) => {
+  return rows.sort(byDate).map((row) => {
     const invoice = row.documentId ? invoiceOf(row.documentId) : undefined;
     if (invoice?.tax && !taxes.has(row.id)) {
       for (const [id, tax] of taxByRow(invoice, rowsOf(invoice.id), digits)) {

@@ -1,4 +1,3 @@
-import { compareText } from '../../helpers/dates/day';
 import {
   invoiceBalance,
   type InvoiceBalance,
@@ -13,6 +12,7 @@ import {
 } from '../../model/records/resources';
 import type { BillingDocument, User } from '../../model/records/types';
 import { asWords } from '../../helpers/asWords';
+import { byCreation } from '../../helpers/recordOrder';
 import {
   modelTables,
   type Column,
@@ -32,13 +32,7 @@ function tablesOf<R extends Resource>(
   layout: Partial<Layout<RecordOf[R]>> = {},
   belongs: (record: RecordOf[R]) => boolean = () => true,
 ): Table[] {
-  const records = account
-    .all(resource)
-    .filter(belongs)
-    .sort(
-      (a, b) =>
-        compareText(a.createdAt, b.createdAt) || compareText(a.id, b.id),
-    );
+  const records = account.all(resource).filter(belongs).sort(byCreation);
   const noun = asWords(MODELS[resource].noun);
   return modelTables(fieldsOf(resource), records, {
     name: resource,
