@@ -1,3 +1,4 @@
+import { getOrAdd } from '@pbm/shared/helpers/getOrAdd';
 import { groupBy } from '@pbm/shared/helpers/groupBy';
 import { sumBy, type Milli } from '@pbm/shared/helpers/money/amount';
 import { completeRecord } from '@pbm/shared/model/fillFields';
@@ -7,7 +8,6 @@ import {
   unpaidInvoices,
   type OpenInvoice,
 } from '@pbm/shared/rules/payments/unpaidInvoices';
-import { entryOf } from '../records/draft/entryOf';
 import type { Ledger } from './Clues';
 
 /** What a client is likely to send: an instalment, an invoice's rest, or their whole balance. */
@@ -38,7 +38,7 @@ export class Debts {
 
   /** The customers who owe just this much. */
   owing(amount: Milli): Set<string> {
-    return entryOf(this.byAmount, amount, () => new Set());
+    return getOrAdd(this.byAmount, amount, () => new Set());
   }
 
   /** An imported amount paid has no date, so this money may be counted in it. */
@@ -49,7 +49,7 @@ export class Debts {
   }
 
   lower(customerId: string, shares: Share[]): void {
-    const rows = entryOf(this.payments, customerId, () => []);
+    const rows = getOrAdd(this.payments, customerId, () => []);
     for (const { to, amount } of shares)
       rows.push(completeRecord('payments', { documentId: to, amount }));
     for (const amount of likelyAmounts(this.of(customerId)))

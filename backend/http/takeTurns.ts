@@ -1,8 +1,8 @@
+import { getOrAdd } from '@pbm/shared/helpers/getOrAdd';
 import { Semaphore } from 'async-mutex';
 import type { RequestHandler } from 'express';
 import { once } from 'node:events';
 import { ownerOf } from '../auth/requireSignIn';
-import { entryOf } from '../records/draft/entryOf';
 
 const AT_ONCE = 3;
 
@@ -10,7 +10,7 @@ const AT_ONCE = 3;
 export function takeTurns(): RequestHandler {
   const turns = new Map<string, Semaphore>();
   return (request, response, next) =>
-    entryOf(
+    getOrAdd(
       turns,
       ownerOf(request).id,
       () => new Semaphore(AT_ONCE),

@@ -1,3 +1,4 @@
+import { getOrAdd } from '@pbm/shared/helpers/getOrAdd';
 import {
   formatNumber,
   parseNumber,
@@ -14,7 +15,6 @@ import {
   type Counter,
   type Numbered,
 } from '../numbering';
-import { entryOf } from './entryOf';
 import type { UndoLog } from './UndoLog';
 
 /** Gives out the numbers of documents and credit notes in memory, from where the stored counters stand. */
@@ -42,7 +42,7 @@ export class DraftNumbers {
     const text =
       (await this.takeAgain(resource, earlier)) ??
       (await this.takeNext({ kind, year: Number(day.slice(0, 4)) }));
-    entryOf(this.holders, text, () => []).push(record.id);
+    getOrAdd(this.holders, text, () => []).push(record.id);
     return text;
   }
 

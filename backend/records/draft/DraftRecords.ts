@@ -1,3 +1,4 @@
+import { getOrAdd } from '@pbm/shared/helpers/getOrAdd';
 import type { Values } from '@pbm/shared/writes/merge/Spot';
 import {
   LINKS,
@@ -11,7 +12,6 @@ import type { Change, RecordSource } from '@pbm/shared/model/requests/write';
 import type { Owner } from '../../db/models/users';
 import { keyOf } from '../storeChanges';
 import { userOf } from '../userOf';
-import { entryOf } from './entryOf';
 import type { ReadCache } from './ReadCache';
 import type { UndoLog } from './UndoLog';
 
@@ -87,7 +87,7 @@ export class DraftRecords implements RecordSource {
     if (!record) return;
     for (const link of LINKS[resource]) {
       const value = `${resource}/${link}/${String((record as Values)[link])}`;
-      entryOf(this.linking, value, () => new Set()).add(key);
+      getOrAdd(this.linking, value, () => new Set()).add(key);
     }
   }
 

@@ -1,3 +1,4 @@
+import { getOrAdd } from '@pbm/shared/helpers/getOrAdd';
 import type { Values } from '@pbm/shared/writes/merge/Spot';
 import { fieldsOf } from '@pbm/shared/model/models';
 import {
@@ -9,7 +10,6 @@ import {
 } from '@pbm/shared/model/records/resources';
 import * as check from '@pbm/shared/helpers/input/fields';
 import type { AccountRecords } from '../AccountRecords';
-import { entryOf } from './entryOf';
 
 // A lone write reads a few records of a kind, and must not pay for all their neighbours.
 const READS_ALONE = 3;
@@ -39,7 +39,7 @@ export class ReadCache {
   mention(resource: Resource, id: string, values: Values): void {
     const add = (kind: Resource, each: unknown): void => {
       if (typeof each === 'string')
-        entryOf(this.mentioned, kind, () => new Set()).add(each.toLowerCase());
+        getOrAdd(this.mentioned, kind, () => new Set()).add(each.toLowerCase());
     };
     add(resource, id);
     for (const link of LINKS[resource])
@@ -87,7 +87,7 @@ export class ReadCache {
   }
 
   private answersOf(resource: Resource, key: string): Map<string, AnyRecord[]> {
-    return entryOf(this.answers, `${resource}/${key}`, () => new Map());
+    return getOrAdd(this.answers, `${resource}/${key}`, () => new Map());
   }
 
   private async read(
