@@ -1,3 +1,4 @@
+import { Mutex } from 'async-mutex';
 import { sql } from 'drizzle-orm';
 import { takeDailyBackup } from '../../backup/takeDailyBackup';
 import { reasonOf } from '../../config/CommandError';
@@ -42,14 +43,13 @@ export function startUpkeep(services: Services): { close(): Promise<void> } {
     await tidyDatabase(db).catch(report('Tidying the database'));
   };
 
-  let running = round();
-  const timer = setInterval(() => {
-    running = running.then(round);
-  }, INTERVAL_MS);
+  const turns = new Mutex();
+  void turns.runExclusive(round);
+  const timer = setInterval(() => void turns.runExclusive(round), INTERVAL_MS);
   return {
     close() {
       clearInterval(timer);
-      return running;
+      return turns.waitForUnlock();
     },
   };
 }
