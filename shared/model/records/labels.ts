@@ -1,31 +1,22 @@
-import type {
-  DocumentKind,
-  DocumentStatus,
-  OrderStatus,
-  PaymentKind,
-  PaymentMethod,
+import { asWords } from '../../helpers/asWords';
+import {
+  DOCUMENT_STATUSES,
+  ORDER_STATUSES,
+  PAYMENT_METHODS,
+  type DocumentKind,
+  type PaymentKind,
 } from './kinds';
 import type { BillingDocument } from './types';
 
-export const ORDER_STATUS_LABELS: Record<OrderStatus, string> = {
-  enquiry: 'Enquiry',
-  booked: 'Booked',
-  shot: 'Shot',
-  editing: 'Editing',
-  delivered: 'Delivered',
-  completed: 'Completed',
-  cancelled: 'Cancelled',
-};
+const labelsOf = <T extends string>(values: readonly T[]): Record<T, string> =>
+  Object.fromEntries(values.map((each) => [each, asWords(each)])) as Record<
+    T,
+    string
+  >;
 
-export const DOCUMENT_STATUS_LABELS: Record<DocumentStatus, string> = {
-  draft: 'Draft',
-  sent: 'Sent',
-  accepted: 'Accepted',
-  declined: 'Declined',
-  partially_paid: 'Partially paid',
-  paid: 'Paid',
-  void: 'Void',
-};
+export const ORDER_STATUS_LABELS = labelsOf(ORDER_STATUSES);
+export const DOCUMENT_STATUS_LABELS = labelsOf(DOCUMENT_STATUSES);
+export const METHOD_LABELS = labelsOf(PAYMENT_METHODS);
 
 export const KIND_LABELS: Record<
   DocumentKind | PaymentKind | 'order' | 'note',
@@ -39,13 +30,6 @@ export const KIND_LABELS: Record<
   credit: 'Credit note',
   tip: 'Tip',
   note: 'Note',
-};
-
-export const METHOD_LABELS: Record<PaymentMethod, string> = {
-  cash: 'Cash',
-  bank_transfer: 'Bank transfer',
-  card: 'Card',
-  other: 'Other',
 };
 
 export const numberLabel = (document: BillingDocument): string =>
