@@ -17,13 +17,10 @@ const FIRST_LOOK_ROWS = 1000;
 
 /** One account's records in the database. Every read here is scoped to that owner. */
 export class AccountRecords implements RecordSource {
-  private readonly db: Database;
-  private readonly owner: Owner;
-
-  constructor(db: Database, owner: Owner) {
-    this.db = db;
-    this.owner = owner;
-  }
+  constructor(
+    private readonly db: Database,
+    private readonly owner: Owner,
+  ) {}
 
   /** It follows the owner's row, which an earlier write of the same transaction may have changed. */
   get user(): User {

@@ -23,7 +23,6 @@ export class Draft {
   readonly db: Database;
   /** The account's row as it will stand. */
   readonly owner: Owner;
-  readonly now: Instant;
   readonly records: DraftRecords;
   readonly numbers: DraftNumbers;
   /** A job awaits this between its steps. */
@@ -36,10 +35,13 @@ export class Draft {
   private readonly ownerColumns = new Map<string, unknown>();
   private readonly steps: StoreStep[] = [];
 
-  constructor(db: Database, owner: Owner, now: Instant) {
+  constructor(
+    db: Database,
+    owner: Owner,
+    readonly now: Instant,
+  ) {
     this.db = db;
     this.owner = { ...owner };
-    this.now = now;
     this.cache = new ReadCache(new AccountRecords(db, owner));
     this.records = new DraftRecords(this.owner, this.cache, this.undo);
     this.numbers = new DraftNumbers(db, this.records, this.undo);

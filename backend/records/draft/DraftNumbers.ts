@@ -19,19 +19,16 @@ import type { UndoLog } from './UndoLog';
 
 /** Gives out the numbers of documents and credit notes in memory, from where the stored counters stand. */
 export class DraftNumbers {
-  private readonly db: Database;
-  private readonly records: RecordSource;
-  private readonly undo: UndoLog;
   private stored?: DocumentNumber[];
   private readonly highest = new Map<string, DocumentNumber>();
   /** By number, the records that got it here. They may have gone again. */
   private readonly holders = new Map<string, string[]>();
 
-  constructor(db: Database, records: RecordSource, undo: UndoLog) {
-    this.db = db;
-    this.records = records;
-    this.undo = undo;
-  }
+  constructor(
+    private readonly db: Database,
+    private readonly records: RecordSource,
+    private readonly undo: UndoLog,
+  ) {}
 
   /** The number that a record had before a restore, unless another has it by now. Otherwise the next. */
   async take(record: BillingDocument | Payment, earlier = ''): Promise<string> {

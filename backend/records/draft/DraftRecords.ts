@@ -17,19 +17,16 @@ import type { UndoLog } from './UndoLog';
 
 /** An account's records as they will stand: the stored ones, with changes laid over them. */
 export class DraftRecords implements RecordSource {
-  private readonly owner: Owner;
-  private readonly stored: ReadCache;
-  private readonly undo: UndoLog;
   private readonly changed = new Map<string, Change & { place: number }>();
   /** The changed records that have had a link's value at any time. Reads check that they still do. */
   private readonly linking = new Map<string, Set<string>>();
   private places = 0;
 
-  constructor(owner: Owner, stored: ReadCache, undo: UndoLog) {
-    this.owner = owner;
-    this.stored = stored;
-    this.undo = undo;
-  }
+  constructor(
+    private readonly owner: Owner,
+    private readonly stored: ReadCache,
+    private readonly undo: UndoLog,
+  ) {}
 
   get user(): User {
     return userOf(this.owner);

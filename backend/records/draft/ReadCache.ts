@@ -25,15 +25,12 @@ const targetOf = (resource: Resource, link: string): Resource =>
  * for the other ids that have been mentioned, so a thousand writes need only a few queries.
  */
 export class ReadCache {
-  private readonly stored: AccountRecords;
   private readonly mentioned = new Map<Resource, Set<string>>();
   /** By kind of read, then by id. */
   private readonly answers = new Map<string, Map<string, AnyRecord[]>>();
   private readonly wholes = new Map<Resource, AnyRecord[]>();
 
-  constructor(stored: AccountRecords) {
-    this.stored = stored;
-  }
+  constructor(private readonly stored: AccountRecords) {}
 
   /** Notes that this record, and those that `values` link to, may be asked for. */
   mention(resource: Resource, id: string, values: Values): void {
