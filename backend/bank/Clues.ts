@@ -1,4 +1,4 @@
-import { foldText } from '@pbm/shared/helpers/foldText';
+import { foldText, spellOut } from '@pbm/shared/helpers/foldText';
 import { groupBy } from '@pbm/shared/helpers/groupBy';
 import type {
   BillingDocument,
@@ -21,13 +21,6 @@ interface Name {
 
 /** A number is looked for in up to this many words in a row, as in `inv 2027 0042`. */
 const NUMBER_WORDS = 5;
-const WRITTEN_OUT: Record<string, string> = {
-  ä: 'ae',
-  ö: 'oe',
-  ü: 'ue',
-  ø: 'oe',
-  å: 'aa',
-};
 
 const wordsOf = (text: string): string[] =>
   foldText(text).match(/[\p{L}\p{M}]+|\d+/gu) ?? [];
@@ -35,13 +28,10 @@ const wordsOf = (text: string): string[] =>
 /** A name as a bank may write it: with Müller as MUELLER, and each of a couple who have a surname of their own. */
 function spellingsOf(name: string): string[][] {
   const lower = name.normalize().toLowerCase();
-  const spelt = lower.replace(
-    /[äöüøå]/g,
-    (letter) => WRITTEN_OUT[letter] ?? letter,
-  );
+
   const telling = (text: string): string[] =>
     wordsOf(text).filter((word) => !NOT_NAMES.has(word));
-  return [...new Set([lower, spelt])].flatMap((text) => [
+  return [...new Set([lower, spellOut(lower)])].flatMap((text) => [
     telling(text),
     ...text
       .split(/&|\+| and /)

@@ -71,18 +71,6 @@ export class AccountRecords implements RecordSource {
     );
   }
 
-  allWhere<R extends Resource>(
-    resource: R,
-    key: LinkOf<R> | 'id',
-    ids: Iterable<string | null>,
-  ): Promise<RecordOf[R][]> {
-    return this.where(
-      resource,
-      key,
-      [...ids].filter((id) => id !== null),
-    );
-  }
-
   async some<R extends Resource>(
     resource: R,
     test: (record: RecordOf[R]) => boolean,
