@@ -115,6 +115,14 @@ describe('nothing doubles', () => {
       ],
       '1500 400 1100 0 0',
     ],
+    [
+      'an invoice that was lowered after a refund',
+      [
+        ['Invoice,Client,Date,Total,Paid', 'A1,Ada,2025-01-10,900,800'],
+        [...NAMED.slice(0, 2), '2025-03-01,Ada,A1,-200'],
+      ],
+      '900 800 100 0 0',
+    ],
     ['invoices alone', [INVOICES], '1800 1300 500 0 1300'],
     ['invoices, then their payments', [INVOICES, NAMED], '1800 1300 500 0 0'],
     [

@@ -92,6 +92,17 @@ test('an answer is not asked for again: a skipped row, the same customer, and an
   expect(account.totals()).toBe('2400 650 1750 0 0');
 });
 
+test('an update names the ended month that it would change', async () => {
+  const account = new Account();
+  await account.take(...DEPOSIT);
+  const { report } = await account.preview(
+    list('Ada & Al King,201,2026-02-10,2450,500'),
+  );
+  expect(report.questions[0].text).toContain(
+    'in February 2026, which has ended, by $50.00',
+  );
+});
+
 test('an update never removes a payment', async () => {
   const account = new Account();
   await account.take(...DEPOSIT);

@@ -21,7 +21,12 @@ import {
   writeBooking,
   type Job,
 } from './writeBooking';
-import { describeBill, describeInvoice, invoicesFor } from './writeInvoice';
+import {
+  describeBill,
+  describeInvoice,
+  endedMonthWarning,
+  invoicesFor,
+} from './writeInvoice';
 
 type Keyed = BookingEntry & { key: string };
 
@@ -72,12 +77,18 @@ function compare(plan: Plan, entry: Keyed, order: Order): Job {
     more > (open > 0 ? 0 : heldBefore(plan, order.customerId)) ||
     (entry.shoot !== null &&
       !order.events.some((each) => dayOf(plan, each) === entry.shoot?.day));
+  const billed = entry.status === 'cancelled' ? sumOf(entry.paid) : entry.price;
+  const warning = endedMonthWarning(
+    plan,
+    invoices.find((each) => plan.memory.isStandIn(each)),
+    billed,
+  );
   if (hasChanged && order.status !== 'cancelled')
     return wantsUpdate(
       plan,
       entry,
       describe(plan, entry),
-      describeOrder(plan, order),
+      describeOrder(plan, order) + warning,
     )
       ? { order }
       : {};

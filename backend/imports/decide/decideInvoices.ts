@@ -15,6 +15,7 @@ import { askWhichJob, LESS_PAID, Pairs, wantsUpdate } from './sameRecord';
 import {
   describeBill,
   describeInvoice,
+  endedMonthWarning,
   invoicesFor,
   writeInvoice,
 } from './writeInvoice';
@@ -83,7 +84,8 @@ function compare(
       plan,
       entry,
       describe(plan, entry),
-      describeInvoice(plan, here),
+      describeInvoice(plan, here) +
+        endedMonthWarning(plan, here, entry.stage === 'void' ? 0 : entry.total),
       mayAdd,
     )
       ? here

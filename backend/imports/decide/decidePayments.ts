@@ -224,8 +224,26 @@ async function decideForCustomer(
     );
   }
 
+  async function placeWithout(
+    entries: Money[],
+    within: Payment[],
+  ): Promise<void> {
+    if (entries.length === 0) return;
+    const rows = entries.map(({ row }) => row);
+    const [listed] = plan.findings.attempt(rows, () => [
+      alreadyCounted(plan, entries, within, isOwnExport),
+    ]);
+    if (listed) await placeUnnamed(plan, customerId, entries, listed);
+  }
+
+  // What our own export holds goes in first, since its other rows may use that.
+  const isHeld = ({ held, kind }: Money): boolean =>
+    isOwnExport && held && kind === 'payment';
+  await placeWithout(fresh.filter(isHeld), listedAsHeld);
   const groups = groupBy(
-    fresh.filter((entry) => !plan.findings.isLeftOut(entry.row)),
+    fresh.filter(
+      (entry) => !isHeld(entry) && !plan.findings.isLeftOut(entry.row),
+    ),
     ({ kind, held, invoiceNumber }) =>
       kind === 'tip' || held ? '' : invoiceNumber.toLowerCase(),
   );
@@ -287,15 +305,10 @@ async function decideForCustomer(
     });
   }
 
-  if (unnamed.length === 0) return;
-  const reachable = listedFor(customerId).filter(
-    (row) => !row.documentId || unnamed.some(({ held }) => !held),
+  await placeWithout(
+    unnamed,
+    unnamed.every(({ held }) => held) ? listedAsHeld : listedFor(customerId),
   );
-  const [listed] = plan.findings.attempt(
-    unnamed.map(({ row }) => row),
-    () => [alreadyCounted(plan, unnamed, reachable, isOwnExport)],
-  );
-  if (listed) await placeUnnamed(plan, customerId, unnamed, listed);
 }
 
 /** Adds a file's payments, refunds, credits and tips, one customer at a time and oldest first. */

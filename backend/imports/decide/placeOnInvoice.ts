@@ -117,31 +117,36 @@ async function placeCash(
     refund.amount <= plan.balanceOf(invoice).paid;
   let excess = 0;
   for (const entry of payments) {
-    // Money that went back may have been paid again.
-    while (
-      refunds[0] &&
-      fits(refunds[0]) &&
-      entry.amount > plan.balanceOf(invoice).outstanding
-    ) {
-      await record(plan, refunds[0], invoice);
-      refunds.shift();
+    let left = entry.amount;
+    while (left > 0) {
+      const amount = Math.min(left, plan.balanceOf(invoice).outstanding);
+      // A refund that is still owed makes room for more.
+      const refund = refunds.find(
+        (each) => amount < left && !each.credited && fits(each),
+      );
+      if (refund) {
+        refunds.splice(refunds.indexOf(refund), 1);
+        await record(plan, refund, invoice);
+        continue;
+      }
+      if (amount === 0) break;
+      // Held money that this account never had counts as money with no date.
+      const lacksHeld =
+        entry.fromHeld &&
+        amount > heldIn(plan.records.list('payments', entry.customerId));
+      await record(
+        plan,
+        {
+          ...entry,
+          amount,
+          ...(lacksHeld && { fromHeld: false, undated: true }),
+        },
+        invoice,
+      );
+      left -= amount;
     }
-    const amount = Math.min(entry.amount, plan.balanceOf(invoice).outstanding);
-    // Held money that this account never had counts as money with no date.
-    const lacksHeld =
-      entry.fromHeld &&
-      amount > heldIn(plan.records.list('payments', entry.customerId));
-    await record(
-      plan,
-      {
-        ...entry,
-        amount,
-        ...(lacksHeld && { fromHeld: false, undated: true }),
-      },
-      invoice,
-    );
-    await hold(plan, entry, entry.amount - amount);
-    excess += entry.amount - amount;
+    await hold(plan, entry, left);
+    excess += left;
   }
   for (const refund of refunds) {
     const isOfExcess = refund.amount <= excess;

@@ -1,5 +1,5 @@
 import type { Day } from '@pbm/shared/helpers/dates/day';
-import { formatDay } from '@pbm/shared/helpers/dates/formatDate';
+import { formatDay, formatMonth } from '@pbm/shared/helpers/dates/formatDate';
 import type { Milli } from '@pbm/shared/helpers/money/amount';
 import type { BillingDocument } from '@pbm/shared/model/records/types';
 import { byIssue } from '@pbm/shared/rules/orders/orderBilling';
@@ -98,3 +98,16 @@ export const describeInvoice = (plan: Plan, invoice: BillingDocument): string =>
     invoice.total,
     plan.balanceOf(invoice).paid,
   );
+
+/** A last line for a question whose answer may change what an ended month has invoiced. */
+export function endedMonthWarning(
+  plan: Plan,
+  invoice: BillingDocument | undefined,
+  total: Milli,
+): string {
+  const hasEnded =
+    invoice && invoice.issueDate < plan.occasion.today.slice(0, 7);
+  return hasEnded && invoice.status !== 'draft' && invoice.total !== total
+    ? `\nUpdating changes what was invoiced in ${formatMonth(invoice.issueDate)}, which has ended, by ${plan.money(total - invoice.total)}.`
+    : '';
+}

@@ -47,7 +47,7 @@ export function PastImports({ onUndone }: { onUndone: () => void }): ReactNode {
     const added = describeCreated(item);
     const isSure = await confirm({
       title: `Undo the import of ${item.fileName}?`,
-      message: `${added && `This removes ${added}. `}${item.undo === 'added' ? 'What it changed in older records stays.' : 'What it changed is put back.'}`,
+      message: `${added && `This removes ${added}. `}${item.undo === 'added' ? 'What it changed in older records stays.' : 'What it changed is put back.'}${item.kind === 'customers' ? '' : ' The books of its months change too, also those that have ended.'}`,
       confirm: 'Undo import',
       destructive: true,
     });
