@@ -1,4 +1,5 @@
 import expo from 'eslint-config-expo/flat.js';
+import compat from 'eslint-plugin-compat';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import typescript from 'typescript-eslint';
 
@@ -147,6 +148,13 @@ export default defineConfig(
     files: ['app/src/**', 'shared/**'],
     ignores: [...tests, '**/*.web.{ts,tsx}'],
     rules: { 'no-restricted-properties': ['error', ...notInHermes] },
+  },
+  {
+    // What runs in a browser, against the phones of .browserslistrc.
+    files: ['app/src/**', 'shared/**', 'backend/viewer/client/**'],
+    ignores: tests,
+    extends: [compat.configs['flat/recommended']],
+    settings: { lintAllEsApis: true },
   },
   forbidImports('app/src/**', backend, sharedByPath, node),
   forbidImports('app/src/sync/**', backend, sharedByPath, node, reactOrExpo),
