@@ -28,7 +28,8 @@ async function store(
           table,
           [{ ...record, ownerId }],
           ['ownerId', 'id'],
-          Object.keys(record),
+          // A link's record can have its address, which is not stored.
+          Object.keys(record).filter((field) => field !== 'url'),
         )
       : sql`delete from ${table} where "ownerId" = ${ownerId} and id = ${id}`,
   );

@@ -25,6 +25,8 @@ test('a large write that release 0.2 had stored only in part is finished by the 
     JSON.parse(readFileSync(table(name), 'utf8').split('\n')[0]);
   const { ownerId, ...customer } = firstOf('customers');
   const item = firstOf('catalogItems');
+  // A new link's record has its address, which is no column.
+  const link = { ...firstOf('shareLinks'), url: '', views: 7 };
   const added = { ...customer, id: randomUUID(), name: 'Filed' };
   const pieces = [
     [{ resource: 'customers', id: added.id, record: added }],
@@ -35,6 +37,7 @@ test('a large write that release 0.2 had stored only in part is finished by the 
         record: { ...customer, name: 'Renamed' },
       },
       { resource: 'catalog', id: item.id, record: null },
+      { resource: 'share-links', id: link.id, record: link },
     ],
   ].map((changes, index) => ({
     ownerId,
@@ -57,6 +60,7 @@ test('a large write that release 0.2 had stored only in part is finished by the 
     { name: 'Renamed' },
   ]);
   expect(changes.catalog.removed).toContain(item.id);
+  expect(changes['share-links'].items.at(-1)).toMatchObject({ views: 7 });
   await api.customer();
   expect((await api.sync(cursor)).changes.customers.items).toHaveLength(1);
 });
