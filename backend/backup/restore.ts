@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { mkdir } from 'node:fs/promises';
-import { basename, dirname, join } from 'node:path';
+import { basename, dirname, join, posix } from 'node:path';
 import { extract, type ReadEntry } from 'tar';
 import type { Logger } from 'winston';
 import { CommandError, reasonOf } from '../config/CommandError';
@@ -19,10 +19,13 @@ import {
   ALBUMS_FOLDER,
   TABLES_FOLDER,
   verifyManifest,
+  MANIFEST_FILE,
   type Manifest,
 } from './manifest';
 import { migrateTables } from './migrateTables';
 import { restoresFolder, settleRestores } from './settleRestores';
+
+const PARTS = [MANIFEST_FILE, TABLES_FOLDER, ALBUMS_FOLDER];
 
 async function unpack(file: string, cwd: string): Promise<Manifest> {
   try {
@@ -33,7 +36,10 @@ async function unpack(file: string, cwd: string): Promise<Manifest> {
       cwd,
       strict: true,
       preserveOwner: false,
-      filter: (_path, entry) => (entry as ReadEntry).type === 'File',
+      // Anything else could pass for what a restore itself keeps in this folder.
+      filter: (path, entry) =>
+        (entry as ReadEntry).type === 'File' &&
+        PARTS.includes(posix.normalize(path).split('/')[0] ?? ''),
     });
     return await verifyManifest(cwd);
   } catch (error) {

@@ -1,6 +1,7 @@
 import { ALBUM_LOST } from '@pbm/shared/helpers/errors/registry';
 import { existsSync, mkdirSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { create } from 'tar';
 import { expect, onTestFinished, test } from 'vitest';
 import winston from 'winston';
 import { backUp } from '../../backend/backup/backUp';
@@ -134,3 +135,18 @@ test(
     expect(existsSync(folderOf(gone.id))).toBe(false);
   },
 );
+
+test('an archive of something else leaves the albums alone', SLOW, async () => {
+  const { site, restoreTo } = await newSite();
+  const { folder } = await withLink(site);
+  const names = ['albums', 'replaced'];
+  for (const name of names) {
+    mkdirSync(join(site.folder, 'other', name), { recursive: true });
+    writeFileSync(join(site.folder, 'other', name, '1.jpg'), 'A photo');
+  }
+  const file = join(site.folder, 'studio.tar.gz');
+  await create({ cwd: join(site.folder, 'other'), file }, names);
+
+  await expect(restoreTo(site)).rejects.toThrow('is not a backup');
+  await visit(site, async () => expect(existsSync(folder)).toBe(true));
+});
