@@ -114,6 +114,7 @@ for (const colorScheme of ['light', 'dark'] as const) {
       await check('refund');
       await tap(page, 'Close');
       await tap(page, 'Edit');
+      await tap(page, /^Correct it/);
       await check('invoice form');
       await goBack(page);
       await tap(page, 'Wedding Order');

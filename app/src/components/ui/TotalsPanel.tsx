@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useTheme } from '@/hooks/useTheme';
 import { View } from '@/platform/primitives';
-import { RADIUS, SPACE } from '@/theme/tokens';
+import { RADIUS, SPACE, TOUCH_TARGET } from '@/theme/tokens';
 import { Amount } from './Amount';
 import { Icon } from './Icon';
 import { layout, Row } from './layout';
@@ -160,6 +160,7 @@ const styles = StyleSheet.create({
   // The target keeps its full height, and takes a line's room.
   noteAction: { justifyContent: 'center', marginVertical: -PADDING },
   line: {
+    minHeight: TOUCH_TARGET,
     alignContent: 'center',
     marginTop: SPACE.xs,
     marginBottom: -PADDING,
