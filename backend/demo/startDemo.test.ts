@@ -19,6 +19,7 @@ test(
     const documents = pages.flatMap((page) => page.documents.items);
     const payments = pages.flatMap((page) => page.payments.items);
 
+    expect(pages.flatMap((page) => page.logos.items)).toHaveLength(1);
     expect(customers.length).toBeGreaterThan(30);
     expect(documents.map(({ kind, status }) => `${kind} ${status}`)).toEqual(
       expect.arrayContaining([
