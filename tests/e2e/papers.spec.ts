@@ -120,6 +120,7 @@ test('each paper is a PDF with its figures, the letterhead, and codes that pay w
     await tap(page, /^Remind/);
     const pdf = await sharePaper(page, 'Share as a PDF, with the invoice');
     expectWellMade(pdf, /Reminder \d+ \w+ \d+ with 1 invoice/);
+    expect(pdf.text).toMatch(/Less credit note CN-\d+-0001/);
     expect(pdf.pages).toEqual([
       expect.stringContaining('Overdue €60.00 Prepared for Her father'),
       expect.stringContaining(`Tax invoice ${fathers.number}`),

@@ -13,7 +13,6 @@ import {
   moneyFormatter,
   type MoneyFormatter,
 } from '../../helpers/money/formatMoney';
-import type { PaymentKind } from '../../model/records/kinds';
 import { KIND_LABELS, numberLabel } from '../../model/records/labels';
 import type {
   BillingDocument,
@@ -41,14 +40,16 @@ const paymentSums = (
       (a, b) =>
         compareText(a.date, b.date) || compareText(a.createdAt, b.createdAt),
     )
-    .flatMap(({ kind, date, amount, credited, fromHeld }) => {
-      const name = fromHeld ? 'money held for you' : kind;
-      const sum = (each: PaymentKind | typeof name): Labelled => ({
-        label: `${each === 'refund' ? 'Plus' : 'Less'} ${each}, ${formatDay(date)}`,
+    .flatMap(({ kind, date, amount, credited, fromHeld, number }) => {
+      const sum = (name: string): Labelled => ({
+        label: `${name === 'refund' ? 'Plus' : 'Less'} ${name}, ${formatDay(date)}`,
         value: money(amount),
       });
+      const creditNote = sum(number ? `credit note ${number}` : 'credit note');
+      if (kind === 'credit') return creditNote;
+      const moved = sum(fromHeld ? 'money held for you' : kind);
       // A credited refund shows as both, so that the column adds up.
-      return credited ? [sum('refund'), sum('credit')] : [sum(name)];
+      return credited ? [moved, creditNote] : moved;
     });
 
 function shootsFact(events: readonly OrderEvent[] = []): Labelled {

@@ -43,8 +43,8 @@ test('an invoice adds up from its lines to the amount due', async () => {
   const { studio, id } = await changedWedding();
   expect(paperText(papersOf(studio, id).document)).toContain(
     'Subtotal $3,000.00 Discount -$300.00 Tax at 20% $540.00 Total $3,240.00 ' +
-      'Less payment, 2 Mar 2027 $1,000.00 Plus refund, 15 Mar 2027 $400.00 Less credit, 15 Mar 2027 $400.00 ' +
-      'Less credit, 15 Mar 2027 $240.00 Outstanding $2,000.00',
+      'Less payment, 2 Mar 2027 $1,000.00 Plus refund, 15 Mar 2027 $400.00 Less credit note, 15 Mar 2027 $400.00 ' +
+      'Less credit note, 15 Mar 2027 $240.00 Outstanding $2,000.00',
   );
 });
 
