@@ -21,11 +21,12 @@ async function doubleTap(page: Page, target: Locator, ready: Locator) {
   await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 5000);
   await page.mouse.click(...spot);
   await ready.waitFor();
-  await page.mouse.click(...spot);
+  await page.mouse.down({ clickCount: 2 });
+  await page.mouse.up({ clickCount: 2 });
   await page.clock.resume();
 }
 
-test('a double tap on Advance moves an order one step', async ({
+test('a double tap on Advance moves an order one step, and selects no text', async ({
   page,
   account,
   signIn,
@@ -39,6 +40,7 @@ test('a double tap on Advance moves an order one step', async ({
     button(page, 'Advance to Booked'),
     button(page, 'Advance to Shot'),
   );
+  expect(await page.evaluate('getSelection().type')).not.toBe('Range');
   await tap(page, 'Advance to Shot');
   await tap(page, 'Dismiss');
   await expect
