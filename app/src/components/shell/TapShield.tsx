@@ -31,6 +31,8 @@ export function TapShield(): ReactNode {
         top: tap.y - REACH,
         width: 2 * REACH,
         height: 2 * REACH,
+        // A double click on an empty box would select the whole page.
+        userSelect: 'none',
       }}
     />
   );
