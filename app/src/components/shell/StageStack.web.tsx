@@ -1,4 +1,3 @@
-import type { ReactNode } from 'react';
 import { useTheme } from '@/hooks/useTheme';
 import { View } from '@/platform/primitives';
 import { layout } from '../ui/layout';
