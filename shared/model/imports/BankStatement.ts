@@ -43,6 +43,8 @@ export interface Suggestion {
   customerId: string;
   /** The invoices that the money would go to, in order. */
   documentIds: string[];
+  /** Who sent it, where that is not the customer. */
+  paidBy?: string;
   sure: boolean;
   why: string;
 }

@@ -45,6 +45,7 @@ export const suggestedEdits = (
         date,
         method: 'bank_transfer',
         reference: text,
+        paidBy: suggestion.paidBy,
       },
       choiceOf(suggestion, records),
       context,
