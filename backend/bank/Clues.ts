@@ -16,6 +16,7 @@ export interface Ledger {
 
 interface Name {
   customerId: string;
+  name: string;
   words: string[];
 }
 
@@ -64,7 +65,7 @@ function namesIn({ customers, documents, payments }: Ledger): Name[] {
     all.map((each) => [each.customerId + each.name, each]),
   );
   return [...distinct.values()].flatMap(({ customerId, name }) =>
-    spellingsOf(name).map((words) => ({ customerId, words })),
+    spellingsOf(name).map((words) => ({ customerId, name, words })),
   );
 }
 
@@ -72,8 +73,10 @@ function namesIn({ customers, documents, payments }: Ledger): Name[] {
 export class Clues {
   private readonly byLastWord: Map<string | undefined, Name[]>;
   private readonly byNumber: Map<string, BillingDocument[]>;
+  private readonly ownNames: Map<string, string>;
 
   constructor(ledger: Ledger) {
+    this.ownNames = new Map(ledger.customers.map(({ id, name }) => [id, name]));
     this.byLastWord = groupBy(namesIn(ledger), ({ words }) => words.at(-1));
     this.byNumber = groupBy(
       ledger.documents.filter(isLiveInvoice),
@@ -83,7 +86,9 @@ export class Clues {
 
   in(text: string): { named: string[]; invoices: BillingDocument[] } {
     const words = wordsOf(text);
-    const named = this.customersIn(new Set(words));
+    const named = [
+      ...new Set(this.namedBy(words).map(({ customerId }) => customerId)),
+    ];
     const invoices = new Set<BillingDocument>();
     for (let start = 0; start < words.length; start++) {
       let number = '';
@@ -98,9 +103,20 @@ export class Clues {
     return { named, invoices: [...invoices] };
   }
 
+  /** The one person of a customer's whom a text names, unless that is the customer. */
+  payerIn(text: string, customerId: string): string | undefined {
+    const [name, another] = new Set(
+      this.namedBy(wordsOf(text))
+        .filter((each) => each.customerId === customerId)
+        .map((each) => each.name),
+    );
+    return another || name === this.ownNames.get(customerId) ? undefined : name;
+  }
+
   /** A name needs its last word, and one of any others or that word's initial. */
-  private customersIn(text: Set<string>): string[] {
-    const names = [...text]
+  private namedBy(textWords: string[]): Name[] {
+    const text = new Set(textWords);
+    return [...text]
       .flatMap((word) => this.byLastWord.get(word) ?? [])
       .filter(
         ({ words }) =>
@@ -109,6 +125,5 @@ export class Clues {
             .slice(0, -1)
             .some((word) => text.has(word) || text.has(word.charAt(0))),
       );
-    return [...new Set(names.map(({ customerId }) => customerId))];
   }
 }

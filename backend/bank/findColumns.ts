@@ -39,7 +39,7 @@ export function roughValue(text: string): number | null {
 const isNumber = (text: string): boolean => roughValue(text) !== null;
 
 function mostly(sample: string[], test: (text: string) => boolean): boolean {
-  const filled = sample.filter((text) => /[\p{L}\d]/u.test(text));
+  const filled = sample.filter((text) => /[\p{L}\p{N}]/u.test(text));
   return filled.filter(test).length > filled.length * 0.6;
 }
 

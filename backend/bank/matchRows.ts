@@ -164,7 +164,10 @@ export async function matchRows(
         ),
     );
     if (isRecorded) continue;
-    row.suggestion = suggestion;
+    row.suggestion = {
+      ...suggestion,
+      paidBy: clues.payerIn(text, suggestion.customerId),
+    };
     if (suggestion.sure) debts.lower(suggestion.customerId, shares);
   }
   return matched.map(([row]) => row);

@@ -68,7 +68,10 @@ export function useBankRows(received: MatchedRow<string>[]): BankRows {
           ...row,
           method: 'bank_transfer',
           reference: row.text,
-          paidBy: null,
+          paidBy:
+            (row.suggestion?.customerId === customerId &&
+              row.suggestion.paidBy) ||
+            null,
         }}
         hint="If a fee was taken off, type what they paid. The difference becomes an expense."
         store={(...edits) =>
