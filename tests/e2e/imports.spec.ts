@@ -88,6 +88,7 @@ test('an empty account moves in, takes a payment and prints a statement, and a s
     await expectTotals(page, '1,500 / 1,200 / 300');
     await tap(page, /^HR-0412/);
     await tap(page, 'Edit');
+    await tap(page, /^Correct it/);
     await fill(page, { Notes: 'Due before its issue, as it always was' });
     await tap(page, 'Save');
     await expect(shown(page, /^Due before its issue/)).toBeVisible();

@@ -103,6 +103,17 @@ test('an update names the ended month that it would change', async () => {
   );
 });
 
+test('an update from a file without due dates keeps the one that is here', async () => {
+  const account = new Account();
+  await account.take(
+    'Client,Invoice,Date,Due date,Total',
+    'Ada & Al King,201,2026-02-10,2027-06-01,2400',
+  );
+  await account.takeWith({}, DEPOSIT, () => 'update');
+  expect(account.totals()).toBe('2400 500 1900 0 500');
+  expect(account.records.documents).toMatchObject([{ dueDate: '2027-06-01' }]);
+});
+
 test('an update never removes a payment', async () => {
   const account = new Account();
   await account.take(...DEPOSIT);

@@ -1,4 +1,4 @@
-import type { Day } from '@pbm/shared/helpers/dates/day';
+import { later, type Day } from '@pbm/shared/helpers/dates/day';
 import { formatDay, formatMonth } from '@pbm/shared/helpers/dates/formatDate';
 import type { Milli } from '@pbm/shared/helpers/money/amount';
 import type { BillingDocument } from '@pbm/shared/model/records/types';
@@ -27,17 +27,15 @@ export async function writeInvoice(
   facts: Facts,
   current?: BillingDocument,
 ): Promise<BillingDocument> {
-  const {
-    issueDate,
-    dueDate = issueDate,
-    stage = 'sent',
-    orderId,
-    instalments,
-  } = facts;
+  const { issueDate, stage = 'sent', orderId, instalments } = facts;
   const { number = '', title = '', notes = '', broughtForward = false } = facts;
   const orderTitle = title || (current?.orderTitle ?? '');
   const keepsPrice =
     current?.total === facts.total && !plan.memory.isStandIn(current);
+  // A file that gives no due date takes away neither the one that is here nor its instalments.
+  const agreed =
+    current && current.dueDate > current.issueDate ? current.dueDate : '';
+  const dueDate = facts.dueDate ?? later(agreed, issueDate);
   const values = {
     ...(!keepsPrice &&
       fitPrice(plan, {

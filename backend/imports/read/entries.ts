@@ -43,7 +43,7 @@ export interface InvoiceEntry {
   title: string;
   notes: string;
   issueDate: Day;
-  dueDate: Day;
+  dueDate: Day | null;
   stage: 'draft' | 'sent' | 'void';
   broughtForward: boolean;
   lines: LineEntry[];

@@ -17,7 +17,7 @@ import { readMethod } from './words';
 function readDates(
   { cells, findings }: InvoiceList,
   rows: InvoiceRows,
-): { issueDate: Day; dueDate: Day; paidOn: Day | null } {
+): { issueDate: Day; dueDate: Day | null; paidOn: Day | null } {
   const daysOf = (meaning: Meaning): Day[] =>
     rows.flatMap((row) => cells.day(row, meaning) ?? []).sort(compareText);
   const lastDay = (meaning: Meaning): Day | null =>
@@ -41,7 +41,7 @@ function readDates(
       'the date paid is not a date, so the money counts as having none.',
     );
   }
-  return { issueDate, dueDate: due ?? issueDate, paidOn };
+  return { issueDate, dueDate: due, paidOn };
 }
 
 /** An invoice with what was paid on it. A credit note comes out with a total below 0. */
