@@ -116,6 +116,23 @@ test('a row is not sure where its clues disagree, or it is more than is owed by 
   expect(rows[1].suggestion.documentIds).toEqual([ada.id]);
 });
 
+test('a row that names a contact, and not the customer, is paid by that contact', async () => {
+  await world.api.customer({
+    name: 'Asha Rao',
+    contacts: [{ name: 'Vikram Rao' }],
+  });
+  const rows = await match(
+    '2027-01-11,MR V RAO,100',
+    '2027-01-12,ASHA RAO,100',
+    '2027-01-13,VIKRAM RAO ASHA RAO,100',
+  );
+  expect(rows.map(({ suggestion }) => suggestion.paidBy)).toEqual([
+    'Vikram Rao',
+    undefined,
+    undefined,
+  ]);
+});
+
 test('a payment that is recorded answers for one row, also on a paid invoice or with a fee', async () => {
   const { api } = world;
   const typed = await api.payment((await owing('Ada Lind', 500)).id, 500);
