@@ -6,9 +6,10 @@ import {
   invoiceBalance,
   isLiveInvoice,
 } from '../../rules/documents/invoiceBalance';
+import { openInvoicesOf } from '../../rules/documents/openInvoicesOf';
 import { amountHeld, heldIn } from '../../rules/payments/rowFigures';
 import type { Transfer } from '../../rules/payments/transfers';
-import { CUSTOMER, partyOf } from '../../rules/people/payers';
+import { CUSTOMER, partyOf, payerKey } from '../../rules/people/payers';
 import {
   invoicesPaidBy,
   transferPayer,
@@ -76,7 +77,7 @@ function standingAround(
   return standingOf(file, user, { only, forClient: true });
 }
 
-/** What a receipt goes on to ask for, less the held money that it deducts. */
+/** What a receipt goes on to ask for on its reader's own invoices, less the held money that it deducts. */
 export function receiptPay(
   rows: Transfer,
   file: CustomerFile,
@@ -87,7 +88,9 @@ export function receiptPay(
   const held = isFromCustomer(rows, file)
     ? standingAround(invoices, file, user).held
     : 0;
-  return paymentAskedFor(invoices, file.payments, today, held);
+  const reader = payerKey(transferPayer(rows, file), file);
+  const own = openInvoicesOf({ ...file, documents: invoices }, reader);
+  return paymentAskedFor(own, file.payments, today, held);
 }
 
 /**

@@ -1,5 +1,6 @@
 import { formatDay } from '../../helpers/dates/formatDate';
-import type { MoneyRecords } from '../../rules/standing/customerFigures';
+import { openInvoicesOf } from '../../rules/documents/openInvoicesOf';
+import type { CustomerFile } from '../../rules/standing/customerFigures';
 import {
   customerStatement,
   type Period,
@@ -38,11 +39,11 @@ const titleForClient = (
     .sort(byIssue)
     .at(-1)?.orderTitle ?? order.title;
 
-/** `records` are the customer's. */
+/** It shows every payer's invoices, and asks the customer to pay only their own. */
 export function statementPaper(
   { user, locale, today }: PaperContext,
   customer: Customer,
-  records: MoneyRecords,
+  records: CustomerFile,
   scope: StatementScope,
 ): Paper {
   const money = moneyFormatter(user.currency, locale);
@@ -78,6 +79,7 @@ export function statementPaper(
   const hasEnded = scope.to !== undefined && scope.to < today;
   const order = records.orders.find(({ id }) => id === scope.orderId);
   const { documents } = order ? recordsWithin(records, [order.id]) : records;
+  const own = openInvoicesOf({ ...records, documents });
 
   return {
     business: user,
@@ -120,7 +122,7 @@ export function statementPaper(
     remarks: [],
     pay:
       standing.due.length > 0
-        ? paymentAskedFor(documents, records.payments, today, standing.held)
+        ? paymentAskedFor(own, records.payments, today, standing.held)
         : { amount: standing.leftToPay, number: '' },
   };
 }

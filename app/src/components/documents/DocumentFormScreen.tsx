@@ -1,5 +1,6 @@
 import { saveDocument } from '@pbm/shared/rules/documents/saveDocument';
 import { firstShootDay } from '@pbm/shared/rules/orders/firstShoot';
+import { withSendersKept } from '@pbm/shared/rules/people/senders';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useRef, useState, type ReactNode } from 'react';
 import { useCorrection } from '@/hooks/useCorrection';
@@ -16,6 +17,7 @@ import { Banner } from '../ui/Banner';
 import { MissingRecord } from '../ui/MissingRecord';
 import { ThemedText } from '../ui/ThemedText';
 import { BillToFields } from './BillToFields';
+import { customerFile } from './customerFile';
 import { DocumentDates } from './DocumentDates';
 import { InstalmentsEditor } from './InstalmentsEditor';
 import { LiveTotal } from './LiveTotal';
@@ -73,7 +75,9 @@ function DocumentForm({ opened }: { opened: OpenedDraft }): ReactNode {
         ask,
       });
       if (!edits) return false;
-      if (edits.length > 0 || isCorrection) await sync.save(...edits);
+      const file = rows[0] && customerFile(sync.studio(), rows[0].customerId);
+      if (edits.length > 0 || isCorrection)
+        await sync.save(...(file ? withSendersKept(edits, file) : edits));
       isCreated.current = edits.some((edit) => edit.id === id);
       return true;
     },

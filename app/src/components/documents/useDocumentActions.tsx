@@ -8,6 +8,7 @@ import { numberLabel } from '@pbm/shared/model/records/labels';
 import type { BillingDocument } from '@pbm/shared/model/records/types';
 import type { PatchBody } from '@pbm/shared/model/requests/bodies';
 import { payerToday } from '@pbm/shared/rules/people/payers';
+import { withSendersKept } from '@pbm/shared/rules/people/senders';
 import { dequal } from 'dequal';
 import { useAttempt } from '@/hooks/useAttempt';
 import { useConfirm } from '@/hooks/useConfirm';
@@ -69,7 +70,9 @@ export function useDocumentActions(
       destructive: true,
     });
     if (!agreed) return;
-    await sync.save(...voidIntoHeld(id, rows, { digits, idOf: newId }));
+    const edits = voidIntoHeld(id, rows, { digits, idOf: newId });
+    const file = customerFile(studio, document.customerId);
+    await sync.save(...withSendersKept(edits, file));
   }
 
   async function refresh(): Promise<void> {

@@ -5,6 +5,7 @@ import {
 } from '@pbm/shared/rules/orders/cancelOrder';
 import { ratedOrder } from '@pbm/shared/rules/orders/OrderRecords';
 import { heldIn } from '@pbm/shared/rules/payments/rowFigures';
+import { rowsWithSenders } from '@pbm/shared/rules/people/senders';
 import { numberLabel } from '@pbm/shared/model/records/labels';
 import type { BillingDocument, Order } from '@pbm/shared/model/records/types';
 import { useState, type ReactNode } from 'react';
@@ -15,6 +16,7 @@ import { useMoney } from '@/hooks/useMoney';
 import { useSession } from '@/hooks/useSession';
 import { useSheet } from '@/hooks/useSheet';
 import { useToday } from '@/hooks/useToday';
+import { customerFile } from '../documents/customerFile';
 import { FormSheet } from '../forms/FormSheet';
 import { SegmentField } from '../forms/SegmentField';
 import { findUnpaid, useUnpaid } from '../payments/useUnpaid';
@@ -56,7 +58,7 @@ export function CancelOrderSheet({ order }: { order: Order }): ReactNode {
   );
   const ids = unpaid.map(({ invoice }) => invoice.id);
   const [rows] = useState(() =>
-    sync.studio().list('payments', 'customerId', order.customerId),
+    rowsWithSenders(customerFile(sync.studio(), order.customerId)),
   );
   const held = heldIn(rows);
 

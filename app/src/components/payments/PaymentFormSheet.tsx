@@ -1,5 +1,6 @@
 import { shortText } from '@pbm/shared/helpers/input/fields';
 import { returnedPayment } from '@pbm/shared/rules/payments/heldEdits';
+import { rowsWithSenders } from '@pbm/shared/rules/people/senders';
 import type { Milli } from '@pbm/shared/helpers/money/amount';
 import { firstPaidOn } from '@pbm/shared/rules/payments/firstPaidOn';
 import type { PaymentKind } from '@pbm/shared/model/records/kinds';
@@ -12,6 +13,7 @@ import { useRecordForm } from '@/hooks/useRecordForm';
 import { useSession } from '@/hooks/useSession';
 import { useSheet } from '@/hooks/useSheet';
 import { useToday } from '@/hooks/useToday';
+import { customerFile } from '../documents/customerFile';
 import { FormSheet } from '../forms/FormSheet';
 import { SegmentField } from '../forms/SegmentField';
 import { amountText } from '../forms/typedValues';
@@ -60,7 +62,10 @@ export function PaymentFormSheet({
   const [rows] = useState(() => {
     const studio = sync.studio();
     const invoice = studio.get('documents', invoiceId ?? '');
-    return studio.recordsOf(invoice?.customerId ?? customerId ?? '').payments;
+    const id = invoice?.customerId ?? customerId ?? '';
+    return studio.get('customers', id)
+      ? rowsWithSenders(customerFile(studio, id))
+      : [];
   });
   const start =
     payment ?? (isRefund ? returnedPayment(rows, invoiceId) : undefined);
