@@ -1,3 +1,4 @@
+import { derivedId } from '../../helpers/derivedId';
 import { foldText } from '../../helpers/foldText';
 import type {
   BillingDocument,
@@ -43,7 +44,10 @@ export const haveSameName = (a: Named, b: Named): boolean =>
 export function partyOf(payer: Named, { customer, merged }: Parties): string {
   const { party } = payer;
   if (party === CUSTOMER || party === OTHER) return party;
-  if (party && customer.contacts.some(({ id }) => id === party)) return party;
+  // A merge gives the contacts that it carries over new ids.
+  const ids = party && [party, ...merged.map(({ id }) => derivedId(id, party))];
+  const contact = ids && customer.contacts.find(({ id }) => ids.includes(id));
+  if (contact) return contact.id;
   const isNamed = (each: Named): boolean => haveSameName(each, payer);
   if ([customer, ...merged].some(isNamed)) return CUSTOMER;
   return customer.contacts.find(isNamed)?.id ?? OTHER;
@@ -66,17 +70,21 @@ export const withPayerFollowing = (
 ): BillingDocument =>
   document.billToFixed ? document : { ...document, billTo: billToOf(customer) };
 
-/** An older document knows its payer only by name, so the party is noted before that name changes. */
+/**
+ * An older document knows its payer only by name, so the party is noted before that name changes.
+ * A payer who was `other` becomes whoever is given their name.
+ */
 export function withPartyKept(
   document: BillingDocument,
   before: Customer,
   after: Customer,
 ): BillingDocument {
   const { billTo } = document;
-  const [party = OTHER, next] = [before, after].map((customer) =>
-    partyOf(billTo, { customer, merged: [] }),
+  const [was = OTHER, is = OTHER] = [before, after].map((customer) =>
+    partyOf({ name: billTo.name }, { customer, merged: [] }),
   );
-  return billTo.party || party === OTHER || party === next
-    ? document
-    : { ...document, billTo: { ...billTo, party } };
+  const [from, party] = was === OTHER ? [OTHER, is] : [null, was];
+  return was !== is && billTo.party === from
+    ? { ...document, billTo: { ...billTo, party } }
+    : document;
 }

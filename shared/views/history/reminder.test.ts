@@ -22,6 +22,15 @@ beforeEach(async () => {
 
 const reminders = () => new PaperReader(studio).reminders();
 
+const merge = ({ id }) =>
+  studio.write({
+    op: 'update',
+    resource: 'customers',
+    id,
+    body: { mergedInto: customer.id },
+    seen: {},
+  });
+
 /** Only the backend numbers an invoice, so this does it. */
 async function late(amount: number, body = {}) {
   const invoice = await studio.sent(amount, { dueDate: '2027-03-02', ...body });
@@ -103,6 +112,31 @@ test('each payer is told only of their own invoices, at their present address or
   expect(reminders()[2].message).toContain('This was billed to Uncle Joe.');
 });
 
+test('a payer who is added as a contact later is reminded at that address', async () => {
+  await late(300, { billTo: { name: 'Uncle Joe' } });
+  await studio.update('customers', customer.id, {
+    contacts: [{ name: 'Uncle Joe', email: 'joe@example.com' }],
+  });
+  await late(100, { billTo: { name: 'Uncle Joe' } });
+  expect(reminders()).toMatchObject([
+    { to: 'joe@example.com', overdue: 400_000 },
+  ]);
+});
+
+test('a contact stays the payer through a new name and a merge', async () => {
+  const duplicate = await studio.create('customers', {
+    name: 'A. Quinn',
+    contacts: [{ name: 'Mum', email: 'mira@example.com' }],
+  });
+  const order = await studio.order({ customerId: duplicate.id });
+  await late(360, { orderId: order.id, billTo: { name: 'Mum' } });
+  await studio.update('customers', duplicate.id, {
+    contacts: [{ ...duplicate.contacts[0], name: 'Mira Quinn' }],
+  });
+  await merge(duplicate);
+  expect(reminders()).toMatchObject([{ to: 'mira@example.com' }]);
+});
+
 test.each(['customer', null])(
   'a merged duplicate’s invoice, whose party is %s, is chased at the survivor’s address',
   async (party) => {
@@ -112,13 +146,7 @@ test.each(['customer', null])(
     });
     const order = await studio.order({ customerId: duplicate.id });
     (await late(360, { orderId: order.id })).billTo.party = party;
-    await studio.write({
-      op: 'update',
-      resource: 'customers',
-      id: duplicate.id,
-      body: { mergedInto: customer.id },
-      seen: {},
-    });
+    await merge(duplicate);
     expect(reminders()).toMatchObject([
       { to: 'ada@example.com', payer: 'Ada Quinn' },
     ]);
