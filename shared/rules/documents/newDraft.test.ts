@@ -110,6 +110,19 @@ test('a quotation’s instalments carry on into the invoice for what is left, no
   });
 });
 
+test('an instalment that was invoiced is not asked for again when the price rises', async () => {
+  const instalments = [{ dueDate: '2027-03-05', amount: 1080 }];
+  await editor.convert(await quote({ instalments }), undefined, {
+    ...RETAINER,
+    instalments: [],
+  });
+  await studio.update('orders', order.id, { lines: oneLine(3500) });
+  expect(await editor.create('invoice')).toMatchObject({
+    total: 3_120_000,
+    instalments: [],
+  });
+});
+
 test('removing a line from an invoice asks about the price, and takes it off the order too', async () => {
   const invoice = await editor.create('invoice', RETAINER);
   const lines = [...invoice.lines, newLine('Travel', 100_000)];

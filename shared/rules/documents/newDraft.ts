@@ -87,7 +87,11 @@ function planCarriedOn(
 ): Partial<Pick<DocumentContent, 'instalments' | 'dueDate'>> {
   const last = quotation?.instalments.at(-1);
   if (!quotation || !last) return {};
-  let reached = Math.min(0, left - quotation.total);
+  // `left` alone would not tell, once the order's price has risen.
+  const converted = records.documents.find(
+    (each) => each.sourceQuotationId === quotation.id && isLiveInvoice(each),
+  );
+  let reached = -Math.max(converted?.total ?? 0, quotation.total - left);
   const instalments = quotation.instalments.flatMap((each) => {
     reached += each.amount;
     const amount = Math.min(each.amount, reached);
