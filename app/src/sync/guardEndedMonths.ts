@@ -9,9 +9,11 @@ import {
 } from '@pbm/shared/views/books/endedMonths';
 import { Layer } from './cache/Layer';
 import type { Records } from './cache/Records';
+import { correctedEdits } from './queue/correction';
 import { laySave, type Planning } from './queue/layWrite';
+import type { AnyEdit } from './queue/queueEdits';
 import type { Studio } from './Studio';
-import type { Edit, StudioSync } from './StudioSync';
+import type { StudioSync } from './StudioSync';
 
 interface Options extends Planning {
   locale: string;
@@ -27,25 +29,24 @@ interface Options extends Planning {
 const AFTER_EVERY_EDIT = '2999-01-01T00:00:00.000Z';
 
 /** True where the user has just dated something new in that month. Entering it late is no correction. */
-function entersLate(edits: readonly Edit[], month: Day): boolean {
+function entersLate(edits: readonly AnyEdit[], month: Day): boolean {
   const inBooks = edits.filter(isInBooks);
-  const isDatedIn = (edit: Edit): boolean => {
+  const isDatedIn = (edit: AnyEdit): boolean => {
     const { date, issueDate } = bodyOf(edit);
     return String(date ?? issueDate).startsWith(month.slice(0, 7));
   };
   return inBooks.every(({ op }) => op === 'create') && inBooks.some(isDatedIn);
 }
 
-const isInBooks = ({ resource }: Edit): boolean =>
+const isInBooks = ({ resource }: AnyEdit): boolean =>
   resource === 'documents' ||
   resource === 'payments' ||
   resource === 'expenses';
 
-const bodyOf = (edit: Edit): Record<string, unknown> =>
-  edit.op === 'delete' ? {} : edit.body;
+const bodyOf = (edit: AnyEdit): Record<string, unknown> => ({ ...edit.body });
 
 async function monthsMovedBy(
-  edits: readonly Edit[],
+  edits: readonly AnyEdit[],
   studio: Studio,
   planning: Planning,
 ): Promise<MovedMonth[]> {
@@ -81,7 +82,7 @@ export function guardEndedMonths(
   sync: StudioSync,
   options: Options,
 ): StudioSync {
-  async function approve(edits: readonly Edit[]): Promise<void> {
+  async function approve(edits: readonly AnyEdit[]): Promise<void> {
     if (!edits.some(isInBooks)) return;
     const studio = sync.studio();
     const moved = await monthsMovedBy(edits, studio, options);
@@ -111,10 +112,25 @@ export function guardEndedMonths(
     if (!agreed) throw new Refusal('invalid', { detail });
   }
 
+  /** All that a refused save would do if it were sent again, as it is or with a form's `edits`. */
+  function takenUp(
+    key: string,
+    edits?: readonly AnyEdit[],
+  ): readonly AnyEdit[] {
+    const refused = sync.status().notSaved.find((each) => each.key === key);
+    if (!refused || !edits) return edits ?? refused?.writes ?? [];
+    const source = { ...sync.studio(), wasRemoved: () => false };
+    return correctedEdits(source, { ...refused, refused, place: 0 }, edits);
+  }
+
   return {
     ...sync,
     save: (...edits) => approve(edits).then(() => sync.save(...edits)),
+    retryNotSaved: (key) =>
+      approve(takenUp(key)).then(() => sync.retryNotSaved(key)),
     correctNotSaved: (key, ...edits) =>
-      approve(edits).then(() => sync.correctNotSaved(key, ...edits)),
+      approve(takenUp(key, edits)).then(() =>
+        sync.correctNotSaved(key, ...edits),
+      ),
   };
 }
