@@ -1,5 +1,6 @@
 import { sumBy, type Milli } from '../../helpers/money/amount';
 import { currencyDigits } from '../../helpers/money/currency';
+import { byCreation } from '../../helpers/recordOrder';
 import type { BillingDocument, Payment, User } from '../../model/records/types';
 import { taxShare } from '../documents/documentTotal';
 import { amountCredited } from './rowFigures';
@@ -30,6 +31,23 @@ export const taxBeside = (
 ): Milli =>
   taxShare(invoice, sumBy([row, ...others], amountCredited), digits) -
   sumBy(others, (other) => creditTax(other, invoice, digits));
+
+/** Works out the tax of a corrected invoice's credits again, oldest first. Returns those whose tax changes. */
+export function retaxed(
+  rows: readonly Payment[],
+  invoice: BillingDocument,
+  digits: number,
+): Payment[] {
+  const earlier: Payment[] = [];
+  return rows
+    .filter(isCredit)
+    .sort(byCreation)
+    .flatMap((row) => {
+      const next = { ...row, tax: taxBeside(row, earlier, invoice, digits) };
+      earlier.push(next);
+      return next.tax === row.tax ? [] : next;
+    });
+}
 
 type Business = NonNullable<Payment['issued']>;
 
