@@ -1,6 +1,10 @@
-import { byCreation } from '../helpers/recordOrder';
 import type { Payment } from '../model/records/types';
-import { businessOf, isCredit, taxBeside } from '../rules/payments/creditNotes';
+import {
+  businessOf,
+  isCredit,
+  retaxed,
+  taxBeside,
+} from '../rules/payments/creditNotes';
 import type { WritePlan } from './WritePlan';
 
 /** `row` with the tax and the business details of its credit note. The backend adds the number. */
@@ -33,13 +37,7 @@ export async function retaxCredits(plan: WritePlan, id: string): Promise<void> {
   if (!invoice) return;
   if (invoice.total === before.total && invoice.tax === before.tax) return;
 
-  const credits = (await plan.source.list('payments', 'documentId', id))
-    .filter(isCredit)
-    .sort(byCreation);
-  const earlier: Payment[] = [];
-  for (const row of credits) {
-    const tax = taxBeside(row, earlier, invoice, plan.digits);
-    earlier.push({ ...row, tax });
-    if (tax !== row.tax) plan.put('payments', { ...row, tax });
-  }
+  const rows = await plan.source.list('payments', 'documentId', id);
+  for (const row of retaxed(rows, invoice, plan.digits))
+    plan.put('payments', row);
 }
