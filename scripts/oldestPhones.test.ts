@@ -46,13 +46,15 @@ const OLDEST = [
 /** Static members such as `URL.canParse`, which ESLint's check of browser APIs passes over. */
 function tooNewIn(code: string) {
   const { api, javascript } = compatData;
-  return [...code.matchAll(/\b([A-Z]\w+)\.(\w+)[(<]/g)]
+  return [...code.matchAll(/\b([A-Z]\w+)\.(\w+)(?=[(<])/g)]
     .filter(([, owner, member]) => {
       const entry =
         api[owner]?.[`${member}_static`] ??
         javascript.builtins[owner]?.[member];
       return OLDEST.some(([, browser, oldest]) => {
-        const support = [entry?.__compat?.support[browser]].flat().at(-1);
+        const support = [entry?.__compat?.support[browser]]
+          .flat()
+          .findLast((each) => !each?.alternative_name);
         return (
           support?.version_added === false ||
           parseFloat(support?.version_added) > parseFloat(oldest)
