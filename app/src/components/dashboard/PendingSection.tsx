@@ -63,6 +63,7 @@ export function PendingSection({ studio }: { studio: Studio }): ReactNode {
 const styles = StyleSheet.create({
   heading: {
     minHeight: TOUCH_TARGET,
+    alignContent: 'center',
     paddingLeft: SPACE.md,
     paddingRight: SPACE.sm,
   },
