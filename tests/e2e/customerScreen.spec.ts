@@ -1,3 +1,4 @@
+import type { Locator } from '@playwright/test';
 import { linesOf } from '../support/ApiClient';
 import { expectAccessible } from './support/expectAccessible';
 import {
@@ -51,13 +52,17 @@ test('three totals lead, Left to pay opens its breakdown, and a toast stays belo
     'Outstanding$600.00',
     /^Left to pay\$2,100\.00/,
   ]);
-  const toast = (await page
-    .getByRole('status')
-    .filter({ hasText: 'Payment saved' })
-    .boundingBox())!;
-  expect(toast.y).toBeGreaterThan(844 * 0.75);
-  expect(toast.y + toast.height).toBeLessThan(
-    (await button(page, 'Record payment').boundingBox())!.y,
+  const edges = (target: Locator) =>
+    target.evaluate((element) => {
+      const { top, bottom } = element.getBoundingClientRect();
+      return { top, bottom };
+    });
+  const toast = await edges(
+    page.getByRole('status').filter({ hasText: 'Payment saved' }),
+  );
+  expect(toast.top).toBeGreaterThan(844 * 0.75);
+  expect(toast.bottom).toBeLessThan(
+    (await edges(button(page, 'Record payment'))).top,
   );
   await goBack(page);
   // Well before the toast would go by itself.

@@ -63,7 +63,7 @@ test('twelve mini shoots, each with a new customer, an invoice and a payment, ta
     .toHaveLength(12);
   const { customers, orders } = (await account.sync()).changes;
   for (const [index, name] of FAMILIES.entries()) {
-    const { id } = customers.items.find((each) => each.name === name)!;
+    const id = customers.items.find((each) => each.name === name)?.id ?? '';
     expect(await account.totals(id)).toBe('150.00 / 150.00 / 0.00');
     expect(
       orders.items.filter(({ customerId }) => customerId === id),

@@ -43,7 +43,8 @@ test('prints that a package splits are one item, apart from another package’s 
 test('a copy has the same work and packages, with no id, note or delivery of the original', async () => {
   const order = await weddingWithPrints();
   const copy = copyOrder({ ...order, status: 'completed' }, randomUUID);
-  const ids = JSON.stringify(order).match(/[\da-f-]{36}/g)!;
+  const ids = JSON.stringify(order).match(/[\da-f-]{36}/g) ?? [];
+  expect(ids).toContain(order.lines[0].id);
   for (const trace of [...ids, 'gate code', '"delivered":true'])
     expect(JSON.stringify(copy)).not.toContain(trace);
   expect(copy.status).toBe('booked');
