@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import { afterAll, beforeAll, onTestFinished } from 'vitest';
 import type { StandIn } from '../../../backend/startStandIn';
 import { signIn } from '../../support/ApiClient';
@@ -18,7 +19,11 @@ export function useBackend() {
     /** Takes a backup, and returns a way to restore it. */
     async backUp() {
       const { restore, remove } = await backUp(standIn.services);
-      onTestFinished(remove);
+      onTestFinished(async () => {
+        await remove();
+        // Or each backup would also carry the accounts of every test before it.
+        await standIn.services.db.execute(sql`truncate users cascade`);
+      });
       return restore;
     },
     services: () => standIn.services,
