@@ -35,6 +35,7 @@ import { keepImports } from './keepImports';
 import { uploadsIn, readUpload } from './readUpload';
 import { keepParents } from './repairLinks';
 import { keepLastStatuses, settleChangeLines } from './settleChangeLines';
+import { settleCreditTax } from './settleCreditTax';
 import { readStartingPoints, keepStartingPoints } from './StartingPoints';
 import { takeUpload, type Recovery } from './takeUpload';
 
@@ -162,6 +163,7 @@ export async function recover(
     await pace();
   }
   settleChangeLines(state);
+  settleCreditTax(state, uploads, records.user.currency);
   await settleNumbers(draft, state);
 
   const changes = state.changes();
