@@ -1,9 +1,11 @@
 import { Refusal } from '@pbm/shared/helpers/errors/Refusal';
+import type { Customer } from '@pbm/shared/model/records/types';
 import { newClash } from '@pbm/shared/writes/merge/clashRecords';
 import {
   asDuplicate,
   idsOfOther,
   lookAlikes,
+  type AlikeSource,
 } from '@pbm/shared/writes/merge/lookAlikes';
 import type { Save, SaveResult } from '@pbm/shared/model/requests/saves';
 import type { Change } from '@pbm/shared/model/requests/write';
@@ -16,13 +18,24 @@ export interface SaveRequest extends Omit<Save, 'writes'> {
   writes: WriteRequest[];
 }
 
+/** It lists the customers once for a whole request, since a device has its own new ones in sight. */
+function sourceOfAlikes({ records }: Draft): AlikeSource {
+  let customers: Promise<Customer[]> | undefined;
+  return {
+    get: records.get.bind(records),
+    list: records.list.bind(records),
+    all: (resource) => (customers ??= records.all(resource)),
+  };
+}
+
 async function flagDuplicates(
   draft: Draft,
+  source: AlikeSource,
   arrived: Pick<WriteRequest, 'resource' | 'id'>[],
   inSight: string[],
 ): Promise<void> {
   const seen = new Set(inSight);
-  const changes = (await lookAlikes(draft.records, arrived))
+  const changes = (await lookAlikes(source, arrived))
     .filter((pair) => !idsOfOther(pair).some((id) => seen.has(id)))
     .map((pair) => newClash(asDuplicate(pair), draft.now))
     .map((record): Change => ({ resource: 'clashes', id: record.id, record }));
@@ -31,6 +44,7 @@ async function flagDuplicates(
 
 async function applySave(
   draft: Draft,
+  source: AlikeSource,
   { writes, alike }: SaveRequest,
 ): Promise<Change[]> {
   const results = await applyBatch(draft, writes);
@@ -41,7 +55,7 @@ async function applySave(
       return changes.filter(({ resource }) => resource === 'payments');
     return write.op === 'create' && changes.length > 0 ? [write] : [];
   });
-  if (alike) await flagDuplicates(draft, arrived, alike);
+  if (alike) await flagDuplicates(draft, source, arrived, alike);
   return results.flatMap(({ changes }) => changes);
 }
 
@@ -73,12 +87,13 @@ export async function applySaves(
 ): Promise<{ results: SaveResult[]; changes: Change[] }> {
   const keys = saves.map(({ key }) => key);
   const answers = await earlierAnswers(draft, keys);
+  const source = sourceOfAlikes(draft);
   const results: SaveResult[] = [];
   const changes: Change[][] = [];
   for (const save of saves) {
     if (!answers.has(save.key)) {
       try {
-        changes.push(await applySave(draft, save));
+        changes.push(await applySave(draft, source, save));
         answers.set(save.key, null);
       } catch (error) {
         if (!(error instanceof Refusal)) throw error;

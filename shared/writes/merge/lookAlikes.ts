@@ -1,3 +1,4 @@
+import type { Customer } from '../../model/records/types';
 import { isLiveInvoice } from '../../rules/documents/invoiceBalance';
 import type { RecordSource, Write } from '../../model/requests/write';
 import {
@@ -8,6 +9,10 @@ import { transferOf } from '../../rules/payments/transfers';
 import { areTwins } from '../../rules/people/findDuplicates';
 import { isUnmerged } from '../../rules/people/survivorOf';
 import type { ClashFacts } from './clashRecords';
+
+export type AlikeSource = Pick<RecordSource, 'get' | 'list'> & {
+  all(resource: 'customers'): Promise<readonly Customer[]>;
+};
 
 export interface LookAlike {
   resource: 'payments' | 'documents' | 'customers';
@@ -32,7 +37,7 @@ export const idsOfOther = ({ otherId, otherRows }: LookAlike): string[] =>
   otherRows ?? [otherId];
 
 async function likePayments(
-  source: RecordSource,
+  source: AlikeSource,
   recordId: string,
 ): Promise<LookAlike[]> {
   const row = await source.get('payments', recordId);
@@ -50,7 +55,7 @@ async function likePayments(
 }
 
 async function likeInvoices(
-  source: RecordSource,
+  source: AlikeSource,
   recordId: string,
 ): Promise<LookAlike[]> {
   const invoice = await source.get('documents', recordId);
@@ -61,7 +66,7 @@ async function likeInvoices(
 }
 
 async function likeCustomers(
-  source: RecordSource,
+  source: AlikeSource,
   recordId: string,
 ): Promise<LookAlike[]> {
   const customer = await source.get('customers', recordId);
@@ -82,7 +87,7 @@ const FINDERS: Partial<Record<string, typeof likePayments>> = {
  * transfer, another invoice of the same order, or the same customer.
  */
 export async function lookAlikes(
-  source: RecordSource,
+  source: AlikeSource,
   arrived: readonly Pick<Write, 'resource' | 'id'>[],
 ): Promise<LookAlike[]> {
   const own = new Set(arrived.map(({ id }) => id));

@@ -131,11 +131,13 @@ export function checkValues(
         save.edits.some(
           (edit) => path.startsWith(edit.id) && groups.has(payerOf(edit)),
         );
-      // An invoice outlives its order.
+      // An invoice outlives its order, and may then be deleted in turn.
       const isUnlinked =
         path.endsWith('/orderId') &&
-        valueAt(current, path) === asText(null) &&
-        !current.has(JSON.parse(value) as string);
+        (current.has(path)
+          ? current.get(path) === asText(null) &&
+            !current.has(JSON.parse(value) as string)
+          : saved.some(({ replaced }) => replaced.get(path) === asText(null)));
       // A recovery lists a record that has been deleted since as a new one.
       const [id, ...spot] = path.split('/');
       const paths = [path, [derivedId(id), ...spot].join('/')];

@@ -26,7 +26,7 @@ const LABELS: Partial<Record<string, string | null>> = {
   refreshedAt: 'Refresh details',
   taxIncluded: 'Tax',
   credited: 'After the refund, this amount is',
-  fromHeld: 'From held money',
+  fromHeld: 'Held money',
   mergedInto: 'Merged into',
   expiresAt: 'Valid until',
   revokedAt: 'Revoked',
