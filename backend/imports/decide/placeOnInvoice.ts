@@ -187,6 +187,7 @@ export async function placeOnInvoice(
     'credit',
     sumBy(refunds, (each) => (each.credited ? each.amount : 0)) - known,
   );
+  let credits = await replace('credit', sumOfKind(entries, 'credit'));
 
   const excess = await placeCash(
     plan,
@@ -202,7 +203,8 @@ export async function placeOnInvoice(
   for (const row of ofKind(own, 'refund').slice(0, 1))
     await addRow(plan, { ...row, amount: lifted - known }, 'listed');
   for (const entry of ofKind(entries, 'credit')) {
-    const replaced = await replace('credit', entry.amount);
+    const replaced = Math.min(credits, entry.amount);
+    credits -= replaced;
     // A list that gives only a balance cannot tell a credit from a payment.
     await replace(
       'payment',
