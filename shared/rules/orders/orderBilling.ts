@@ -3,6 +3,7 @@ import { netAmount, withTax, type TaxTerms } from '../documents/documentTotal';
 import { invoiceBalance, isLiveInvoice } from '../documents/invoiceBalance';
 import { minorUnit, sumBy, type Milli } from '../../helpers/money/amount';
 import { currencyDigits } from '../../helpers/money/currency';
+import { byCreation } from '../../helpers/recordOrder';
 import type {
   BillingDocument,
   Order,
@@ -26,9 +27,7 @@ export interface OrderBilling {
 }
 
 export const byIssue = (a: BillingDocument, b: BillingDocument): number =>
-  compareText(a.issueDate, b.issueDate) ||
-  compareText(a.createdAt, b.createdAt) ||
-  compareText(a.id, b.id);
+  compareText(a.issueDate, b.issueDate) || byCreation(a, b);
 
 const bills = (document: BillingDocument, order: Order): boolean =>
   document.orderId === order.id && isLiveInvoice(document);

@@ -1,4 +1,3 @@
-import { compareText } from '@pbm/shared/helpers/dates/day';
 import { formatDay } from '@pbm/shared/helpers/dates/formatDate';
 import {
   asSent,
@@ -9,6 +8,7 @@ import { overdueOf } from '@pbm/shared/rules/documents/invoiceDues';
 import { KIND_LABELS, numberLabel } from '@pbm/shared/model/records/labels';
 import type { BillingDocument } from '@pbm/shared/model/records/types';
 import { joinDetails } from '@pbm/shared/helpers/joinDetails';
+import { byDate } from '@pbm/shared/helpers/recordOrder';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useStudio } from '@/hooks/useStudio';
@@ -56,10 +56,7 @@ function DocumentDetail({
   const document = isBeingSent ? asSent(stored) : stored;
   const { id, kind, status, customerId, total } = document;
   const today = useToday();
-  const rows = [...studio.list('payments', 'documentId', id)].sort(
-    (a, b) =>
-      compareText(a.date, b.date) || compareText(a.createdAt, b.createdAt),
-  );
+  const rows = [...studio.list('payments', 'documentId', id)].sort(byDate);
   const balance = invoiceBalance(document, rows);
   const related = studio
     .list('documents', 'customerId', customerId)
