@@ -1,4 +1,5 @@
 import type { Instant } from '../../helpers/dates/day';
+import { groupBy } from '../../helpers/groupBy';
 import { isClosed } from '../orders/orderBilling';
 import type { BillingDocument, Order } from '../../model/records/types';
 import { isLiveInvoice } from './invoiceBalance';
@@ -34,37 +35,22 @@ export function openQuotations(
   documents: readonly BillingDocument[],
   orders: readonly Order[],
 ): BillingDocument[] {
-  const quoted = new Set(
-    documents.filter(isUnanswered).map(({ orderId }) => orderId),
-  );
+  const unanswered = documents.filter(isUnanswered);
+  const quoted = new Set(unanswered.map(({ orderId }) => orderId));
   const openOrders = new Map<string | null, Order>();
   for (const order of orders)
     if (quoted.has(order.id) && !isClosed(order))
       openOrders.set(order.id, order);
-
-  const unanswered: [BillingDocument, Order][] = [];
-  const invoices = new Map<Order, BillingDocument[]>();
-  for (const document of documents) {
-    const order = openOrders.get(document.orderId);
-    if (!order) continue;
-    if (isLiveInvoice(document)) {
-      const ofOrder = invoices.get(order) ?? [];
-      ofOrder.push(document);
-      invoices.set(order, ofOrder);
-    } else if (isUnanswered(document)) {
-      unanswered.push([document, order]);
-    }
-  }
-  return unanswered
-    .filter(
-      ([quotation, order]) =>
-        !invoices
-          .get(order)
-          ?.some(
-            (invoice) =>
-              wentOutAt(invoice) > wentOutAt(quotation) &&
-              !isAddition(quotation, order, invoice),
-          ),
-    )
-    .map(([quotation]) => quotation);
+  const invoices = groupBy(
+    documents.filter((each) => quoted.has(each.orderId) && isLiveInvoice(each)),
+    ({ orderId }) => orderId,
+  );
+  return unanswered.filter((quotation) => {
+    const order = openOrders.get(quotation.orderId);
+    if (!order) return false;
+    const ends = (invoice: BillingDocument): boolean =>
+      wentOutAt(invoice) > wentOutAt(quotation) &&
+      !isAddition(quotation, order, invoice);
+    return !invoices.get(order.id)?.some(ends);
+  });
 }

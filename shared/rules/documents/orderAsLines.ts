@@ -1,5 +1,7 @@
+import { groupBy } from '../../helpers/groupBy';
 import { sumBy } from '../../helpers/money/amount';
 import type { DocumentLine, OrderLine } from '../../model/records/types';
+import type { OrderItem } from '../orders/orderItems';
 import { linesTotal } from './documentTotal';
 
 /** The id of the document line that an order's line becomes. */
@@ -22,23 +24,15 @@ const contentsOf = (members: readonly OrderLine[]): string =>
 
 /** An order's lines as a client sees them: a package is one line, with its contents beneath. */
 export function orderAsLines(lines: readonly OrderLine[]): DocumentLine[] {
-  const shown = new Map<string, DocumentLine>();
-  for (const line of lines) {
-    const id = shownAs(line);
-    if (shown.has(id)) continue;
-    const { description, qty, unitPrice, fromPackage } = line;
-    if (!fromPackage) {
-      shown.set(id, { id, description, qty, unitPrice, contents: '' });
-      continue;
-    }
-    const members = lines.filter((each) => shownAs(each) === id);
-    shown.set(id, {
+  return Array.from(groupBy(lines, shownAs), ([id, members]) => {
+    const [{ description, qty, unitPrice, fromPackage }] = members as OrderItem;
+    if (!fromPackage) return { id, description, qty, unitPrice, contents: '' };
+    return {
       id,
       description: fromPackage.name,
       qty: 1,
       unitPrice: linesTotal(members),
       contents: contentsOf(members),
-    });
-  }
-  return [...shown.values()];
+    };
+  });
 }

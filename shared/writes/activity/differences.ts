@@ -1,3 +1,4 @@
+import { groupBy } from '../../helpers/groupBy';
 import type { Difference } from './ChangeLine';
 
 type Value = string | null | undefined;
@@ -33,11 +34,10 @@ export function pairItems<Item extends { id: string }>(
 ): Pair<Item>[] {
   const byId = new Map(before.map((item) => [item.id, item]));
   const kept = new Set(after.map(({ id }) => id));
-  const spare = new Map<string, Item[]>();
-  for (const item of before) {
-    if (kept.has(item.id)) continue;
-    spare.set(nameOf(item), [...(spare.get(nameOf(item)) ?? []), item]);
-  }
+  const spare = groupBy(
+    before.filter(({ id }) => !kept.has(id)),
+    nameOf,
+  );
   const pairs = after.map((item): Pair<Item> => [
     byId.get(item.id) ?? spare.get(nameOf(item))?.shift(),
     item,
