@@ -1,14 +1,7 @@
-import { compareText, type Day, type Instant } from './dates/day';
+import { byDate, type Dated } from './recordOrder';
 
 /** By the date of each item's record, and then by when it was entered. */
 export const newestFirst = <T>(
   items: readonly T[],
-  recordOf: (item: T) => { date: Day; createdAt: Instant },
-): T[] =>
-  [...items]
-    .sort(
-      (a, b) =>
-        compareText(recordOf(a).date, recordOf(b).date) ||
-        compareText(recordOf(a).createdAt, recordOf(b).createdAt),
-    )
-    .reverse();
+  recordOf: (item: T) => Dated,
+): T[] => [...items].sort((a, b) => byDate(recordOf(a), recordOf(b))).reverse();

@@ -1,4 +1,4 @@
-import { compareText } from '@pbm/shared/helpers/dates/day';
+import { oldestFirst } from '@pbm/shared/helpers/recordOrder';
 import { byStart } from '@pbm/shared/rules/orders/firstShoot';
 import { findPackages } from '@pbm/shared/rules/orders/findPackages';
 import { orderItems } from '@pbm/shared/rules/orders/orderItems';
@@ -39,10 +39,6 @@ import { catalogueOf } from './orderRecords';
 import { StatusSteps } from './StatusSteps';
 import { useAdvance } from './useAdvance';
 import { useOrderActions } from './useOrderActions';
-
-const oldestFirst = <T extends { createdAt: string }>(
-  records: readonly T[],
-): T[] => [...records].sort((a, b) => compareText(a.createdAt, b.createdAt));
 
 function OrderDetail({
   order,
