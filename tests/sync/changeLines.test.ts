@@ -1,4 +1,4 @@
-import { inOrder } from '@pbm/shared/views/history/inOrder';
+import { oldestFirst } from '@pbm/shared/helpers/recordOrder';
 import { lineText } from '@pbm/shared/views/history/lineText';
 import { numberGaps } from '@pbm/shared/views/books/numberGaps';
 import { describe, expect, test } from 'vitest';
@@ -19,7 +19,7 @@ import { useBackend } from './support/useBackend';
 const backend = useBackend();
 const READER = { locale: 'en-US', timeZone: 'UTC' };
 
-const linesOn = ({ studio }: TestPhone) => inOrder(studio.all('activity'));
+const linesOn = ({ studio }: TestPhone) => oldestFirst(studio.all('activity'));
 const textsOn = (phone: TestPhone) =>
   linesOn(phone).map((line) => lineText(line, READER));
 const kindsOn = (phone: TestPhone) =>
@@ -61,7 +61,7 @@ test('the lines that a phone shows offline are the backend’s, and explain the 
 
   await phone.connect();
   const stored = await readBackend(account.transport);
-  expect(inOrder(stored.activity)).toEqual(offline);
+  expect(oldestFirst(stored.activity)).toEqual(offline);
   expect(
     await callApi(
       account.transport,
@@ -158,7 +158,7 @@ describe('after a restore', () => {
     const bo = create('customers', { name: 'Bo' });
     await (await other()).save(bo, update(order, { customerId: bo.id }));
     await phone.connect();
-    const own = inOrder(phone.studio.list('activity', 'customerId', bo.id));
+    const own = oldestFirst(phone.studio.list('activity', 'customerId', bo.id));
     expect(own.map(({ kind }) => kind)).toEqual(['edited', 'moved']);
   });
 });

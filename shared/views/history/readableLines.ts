@@ -1,10 +1,10 @@
 import { dequal } from 'dequal';
 import { groupBy } from '../../helpers/groupBy';
 import { parseDecimal, sumBy } from '../../helpers/money/amount';
+import { oldestFirst } from '../../helpers/recordOrder';
 import { ORDER_STATUS_LABELS } from '../../model/records/labels';
 import type { ChangeLine, Difference } from '../../writes/activity/ChangeLine';
 import { differenceOf } from '../../writes/activity/differences';
-import { inOrder } from './inOrder';
 
 const amountLabel = ({ subject, number }: ChangeLine): string =>
   subject === 'tip' ? 'tip' : number ? `amount on ${number}` : 'amount held';
@@ -51,7 +51,7 @@ export const readableLines = (
   lines: readonly ChangeLine[],
   concerns: (line: ChangeLine) => boolean = () => true,
 ): ChangeLine[] =>
-  [...groupBy(inOrder(lines), saveOf).values()]
+  [...groupBy(oldestFirst(lines), saveOf).values()]
     .filter((parts) => parts.some(concerns))
     .flatMap(asOneLine);
 
