@@ -1,6 +1,7 @@
 import { compareText } from '@pbm/shared/helpers/dates/day';
 import { letterheadOf } from '@pbm/shared/rules/documents/letterhead';
 import { Refusal } from '@pbm/shared/helpers/errors/Refusal';
+import { getOrAdd } from '@pbm/shared/helpers/getOrAdd';
 import { trimmedUnseen } from '@pbm/shared/writes/merge/trimmedUnseen';
 import { amountHeld, heldIn } from '@pbm/shared/rules/payments/rowFigures';
 import type {
@@ -13,7 +14,6 @@ import { priced } from '@pbm/shared/writes/documentRules';
 import { settleInvoice } from '@pbm/shared/writes/settleInvoice';
 import type { WritePlan } from '@pbm/shared/writes/WritePlan';
 import { dequal } from 'dequal';
-import { entryOf } from '../records/draft/entryOf';
 import type { EndState } from './EndState';
 import { followParents } from './repairLinks';
 
@@ -87,7 +87,7 @@ class MoneyCheck {
       .flatMap(({ id }) => state.stored('payments', id) ?? []);
     for (const row of [...state.all('payments'), ...replaced]) {
       for (const id of [row.documentId, row.customerId, row.transferId])
-        if (id) entryOf(this.versions, id, () => []).push(row);
+        if (id) getOrAdd(this.versions, id, () => []).push(row);
     }
   }
 

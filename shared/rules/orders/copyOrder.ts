@@ -1,3 +1,4 @@
+import { getOrAdd } from '../../helpers/getOrAdd';
 import type { Order } from '../../model/records/types';
 import { isBooking } from './orderStatus';
 
@@ -11,11 +12,7 @@ export type OrderCopy = Pick<
 /** What a new order takes from another: the same work at the same price, with none of it done. Notes are about the other job, and stay there. */
 export function copyOrder(order: Order, newId: () => string): OrderCopy {
   const ids = new Map<string, string>();
-  function renamed(id: string): string {
-    const next = ids.get(id) ?? newId();
-    ids.set(id, next);
-    return next;
-  }
+  const renamed = (id: string): string => getOrAdd(ids, id, newId);
   return {
     title: order.title,
     discount: order.discount,

@@ -1,3 +1,4 @@
+import { groupBy } from '@pbm/shared/helpers/groupBy';
 import {
   hasItems,
   pathOf,
@@ -12,7 +13,6 @@ import {
 } from '@pbm/shared/helpers/money/amount';
 import { joinDetails } from '@pbm/shared/helpers/joinDetails';
 import type { Write } from '@pbm/shared/model/requests/write';
-import { getOrAdd } from '@/sync/getOrAdd';
 import type { NotSaved } from '@/sync/StudioSync';
 import {
   within,
@@ -34,11 +34,10 @@ const VERBS: Record<Write['op'], string> = {
 
 /** `writes` with the new rows of each transfer as one write, at the amount that the client sent. */
 function withWholeTransfers(writes: readonly Write[]): Write[] {
-  const groups = new Map<unknown, Write[]>();
-  for (const write of writes) {
-    const transferId = write.op === 'create' && write.body.transferId;
-    getOrAdd(groups, transferId || write, () => []).push(write);
-  }
+  const groups = groupBy(
+    writes,
+    (write) => (write.op === 'create' && write.body.transferId) || write,
+  );
   return Array.from(groups.values()).flatMap(([first, ...rest]) => {
     if (!first || rest.length === 0) return first ?? [];
     const total = sumBy(

@@ -1,5 +1,6 @@
 import { revenueIn } from '@pbm/shared/views/dashboard/cashFlow';
 import type { DayRange } from '@pbm/shared/helpers/dates/period';
+import { getOrAdd } from '@pbm/shared/helpers/getOrAdd';
 import type { Milli } from '@pbm/shared/helpers/money/amount';
 import type {
   LinkOf,
@@ -8,7 +9,6 @@ import type {
 } from '@pbm/shared/model/records/resources';
 import type { User } from '@pbm/shared/model/records/types';
 import type { Change } from '@pbm/shared/model/requests/write';
-import { getOrAdd } from '../getOrAdd';
 import { RecordIndex } from './RecordIndex';
 import { recordKey, type Records } from './Records';
 

@@ -1,10 +1,10 @@
+import { getOrAdd } from '@pbm/shared/helpers/getOrAdd';
 import type {
   AnyRecord,
   LinkOf,
   RecordOf,
   Resource,
 } from '@pbm/shared/model/records/resources';
-import { getOrAdd } from '../getOrAdd';
 import { linkedId } from './Records';
 
 type Link = LinkOf<Resource>;

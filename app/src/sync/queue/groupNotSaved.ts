@@ -1,5 +1,5 @@
 import { compareText } from '@pbm/shared/helpers/dates/day';
-import { getOrAdd } from '../getOrAdd';
+import { getOrAdd } from '@pbm/shared/helpers/getOrAdd';
 import type { NotSaved } from '../StudioSync';
 import { foldEdits } from './foldEdits';
 import { isStuck, type QueuedSave } from './QueuedSave';

@@ -9,13 +9,13 @@ import { isUnmerged } from '@pbm/shared/rules/people/survivorOf';
 import type { Customer } from '@pbm/shared/model/records/types';
 import { CustomerSearch } from '@pbm/shared/views/search/CustomerSearch';
 import { foldText } from '@pbm/shared/helpers/foldText';
+import { getOrAdd } from '@pbm/shared/helpers/getOrAdd';
 import { SearchKey } from '@pbm/shared/views/search/SearchKey';
 import {
   figuresOf,
   moneyRecordsOf,
   type FigureSource,
 } from '../cache/figuresOf';
-import { getOrAdd } from '../getOrAdd';
 import type {
   CustomerQuery,
   CustomerRow,

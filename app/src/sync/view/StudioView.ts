@@ -1,3 +1,4 @@
+import { getOrAdd } from '@pbm/shared/helpers/getOrAdd';
 import { dequal } from 'dequal';
 import {
   LINKS,
@@ -13,7 +14,6 @@ import { changesFigures } from '../cache/figuresOf';
 import { Layer } from '../cache/Layer';
 import { linkedId } from '../cache/Records';
 import type { Replica } from '../cache/Replica';
-import { getOrAdd } from '../getOrAdd';
 import type { Studio } from '../Studio';
 import { CustomerList } from './CustomerList';
 
