@@ -4,6 +4,7 @@ import type { Day } from '@pbm/shared/helpers/dates/day';
 import { formatMonth } from '@pbm/shared/helpers/dates/formatDate';
 import dayjs from 'dayjs';
 import { useMemo, useState, type ReactNode } from 'react';
+import { useDeviceSwitch } from '@/hooks/useDeviceSwitch';
 import { useSheet } from '@/hooks/useSheet';
 import { useStudio } from '@/hooks/useStudio';
 import { useToday } from '@/hooks/useToday';
@@ -18,14 +19,13 @@ import { MonthGrid } from './MonthGrid';
 import { MonthSheet } from './MonthSheet';
 import { ShootRow } from './ShootRow';
 import { Stepper } from './Stepper';
-import { useHideCancelled } from './useHideCancelled';
 
 export function CalendarScreen(): ReactNode {
   const studio = useStudio();
   const today = useToday();
   const sheet = useSheet();
   const [picked, setPicked] = useState<Day | null>(null);
-  const [hideCancelled, setHideCancelled] = useHideCancelled();
+  const [hideCancelled, setHideCancelled] = useDeviceSwitch('hide-cancelled');
   const [turnedTo, turnTo] = useState<Day | null>(null);
 
   const orders = studio.all('orders');

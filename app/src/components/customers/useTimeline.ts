@@ -1,12 +1,9 @@
 import type { TimelineEntry } from '@pbm/shared/views/history/joinTransfers';
 import { timelineOf } from '@pbm/shared/views/history/timeline';
 import type { Customer } from '@pbm/shared/model/records/types';
-import { useSetAtom } from 'jotai';
 import { useMemo, useState } from 'react';
-import { changesHiddenAtom } from '@/atoms/changesHidden';
 import { useAfterPaint } from '@/hooks/useAfterPaint';
-import { useAtomNow } from '@/hooks/useAtomNow';
-import { useAttempt } from '@/hooks/useAttempt';
+import { useDeviceSwitch } from '@/hooks/useDeviceSwitch';
 import { useMoney } from '@/hooks/useMoney';
 import { useToday } from '@/hooks/useToday';
 import { thisReader } from '@/platform/calendar';
@@ -35,12 +32,10 @@ export function useTimeline(
   studio: Studio,
 ): Timeline {
   const today = useToday();
-  const attempt = useAttempt();
   const { digits, format } = useMoney();
   const [query, setQuery] = useState<string | null>(null);
   const [isUnfolded, setUnfolded] = useState(false);
-  const hidden = useAtomNow(changesHiddenAtom);
-  const setHidden = useSetAtom(changesHiddenAtom);
+  const [hidden, setHidden] = useDeviceSwitch('changesHidden');
 
   const lines = studio.list('activity', 'customerId', customer.id);
   const typed = query?.trim() ?? '';
@@ -74,7 +69,7 @@ export function useTimeline(
     query,
     setQuery,
     changesHidden: lines.length > 0 ? hidden : null,
-    toggleChanges: () => attempt(() => setHidden(!hidden)),
+    toggleChanges: () => setHidden(!hidden),
     showAllShoots: () => setUnfolded(true),
   };
 }
