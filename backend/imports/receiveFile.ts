@@ -1,4 +1,3 @@
-import { invalid, Refusal } from '@pbm/shared/helpers/errors/Refusal';
 import * as field from '@pbm/shared/helpers/input/fields';
 import { parseInput } from '@pbm/shared/helpers/input/parseInput';
 import { LIMITS } from '@pbm/shared/helpers/limits';
@@ -7,9 +6,8 @@ import {
   DECIMAL_MARKS,
 } from '@pbm/shared/model/imports/FileChoices';
 import type { Request, Response } from 'express';
-import multer from 'multer';
-import { promisify } from 'node:util';
 import { z } from 'zod';
+import { receiveUpload, tooLarge } from '../files/receiveUpload';
 import { bodyOf } from '../routes/requestInput';
 
 const FIELD_BYTES = LIMITS.bodyBytes;
@@ -41,26 +39,6 @@ export const jsonField = <Value>(
     field.mapOf(value, 20_000, 'entries'),
   );
 
-const tooLarge = (): Refusal =>
-  new Refusal('too_large', {
-    detail: `${LIMITS.importBytes / 1024 / 1024} MB`,
-  });
-
-const noFile = (): Refusal =>
-  invalid('file', 'Send the file as the multipart field "file".');
-
-const receive = promisify(
-  multer({
-    defParamCharset: 'utf8',
-    limits: {
-      fileSize: LIMITS.importBytes,
-      files: 1,
-      fields: 20,
-      fieldSize: FIELD_BYTES,
-    },
-  }).single('file'),
-);
-
 /** The request's file, and the fields beside it in the form or the query string. */
 export async function receiveFile<T extends z.ZodObject>(
   request: Request,
@@ -68,16 +46,16 @@ export async function receiveFile<T extends z.ZodObject>(
   schema: T,
 ): Promise<{ bytes: Buffer; name: string; fields: z.output<T> }> {
   if (Number(request.get('Content-Length')) > LIMITS.importBytes + FIELD_BYTES)
-    throw tooLarge();
-  if (request.destroyed) throw noFile();
-  await receive(request, response).catch((error: unknown) => {
-    if (!(error instanceof multer.MulterError)) throw noFile();
-    if (error.code === 'LIMIT_FIELD_VALUE')
-      throw invalid(error.field ?? '', 'This field is too long.');
-    throw error.code === 'LIMIT_FILE_SIZE' ? tooLarge() : noFile();
+    throw tooLarge(LIMITS.importBytes);
+  const file = await receiveUpload(request, response, {
+    defParamCharset: 'utf8',
+    limits: {
+      fileSize: LIMITS.importBytes,
+      files: 1,
+      fields: 20,
+      fieldSize: FIELD_BYTES,
+    },
   });
-  const { file } = request;
-  if (!file) throw noFile();
   const given = Object.entries({ ...request.query, ...bodyOf(request) }).filter(
     ([, value]) => value !== '',
   );
