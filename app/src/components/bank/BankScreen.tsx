@@ -1,14 +1,14 @@
 import { joinDetails } from '@pbm/shared/helpers/joinDetails';
 import type { BankChoices } from '@pbm/shared/model/imports/BankStatement';
 import { ENCODING_LABELS } from '@pbm/shared/model/imports/FileChoices';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { isQuestion, QUESTIONS } from '../imports/importWords';
 import { ActionBar } from '../ui/ActionBar';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { Column } from '../ui/layout';
-import { Picker } from '../ui/Picker';
+import { PickerButton } from '../ui/PickerButton';
 import { ScreenHeader } from '../ui/ScreenHeader';
 import { ScrollScreen } from '../ui/ScrollScreen';
 import { optionsOf } from '../ui/Segments';
@@ -55,7 +55,6 @@ function Corrections({
   reading: { reply, choices },
   onChoose,
 }: Props): ReactNode {
-  const [isPicking, setPicking] = useState(false);
   return (
     <Column padded gap="xs">
       {choices.moneyIn && (
@@ -76,19 +75,15 @@ function Corrections({
           />
         ))}
       {reply?.encoding && (
-        <Button
+        <PickerButton
           kind="plain"
           label="Names look wrong"
-          onPress={() => setPicking(true)}
-        />
-      )}
-      {isPicking && (
-        <Picker
-          title="The file’s letters"
-          options={optionsOf(ENCODING_LABELS)}
-          value={reply?.encoding ?? undefined}
-          onPick={(encoding) => onChoose({ encoding })}
-          onClose={() => setPicking(false)}
+          picker={() => ({
+            title: 'The file’s letters',
+            options: optionsOf(ENCODING_LABELS),
+            value: reply.encoding ?? undefined,
+            onPick: (encoding) => onChoose({ encoding }),
+          })}
         />
       )}
     </Column>

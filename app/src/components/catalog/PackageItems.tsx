@@ -1,15 +1,15 @@
 import { sumBy } from '@pbm/shared/helpers/money/amount';
 import type { CatalogItem } from '@pbm/shared/model/records/types';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useFieldArray, useFormState, useWatch } from 'react-hook-form';
 import { useMoney } from '@/hooks/useMoney';
 import { PickerField } from '../forms/PickerField';
 import { TextField } from '../forms/TextField';
 import { readQuantity } from '../forms/typedValues';
 import { Banner } from '../ui/Banner';
-import { Button } from '../ui/Button';
 import { FigureRow } from '../ui/FigureRow';
-import { Picker, type PickerOption } from '../ui/Picker';
+import type { PickerOption } from '../ui/Picker';
+import { PickerButton } from '../ui/PickerButton';
 import { inCatalogOrder } from './inCatalogOrder';
 import { RemovableRow } from './RemovableRow';
 
@@ -27,7 +27,6 @@ export function PackageItems({
   const { fields, append, remove } = useFieldArray<Values>({ name: 'items' });
   const items = useWatch<Values, 'items'>({ name: 'items' });
   const { errors } = useFormState<Values>({ name: 'items' });
-  const [picking, setPicking] = useState(false);
 
   const included = new Set(items.map(({ catalogItemId }) => catalogItemId));
   const options = inCatalogOrder(catalog)
@@ -71,29 +70,23 @@ export function PackageItems({
         </RemovableRow>
       ))}
       {problem ? <Banner alert tone="danger" message={problem} /> : null}
-      <Button
+      <PickerButton
         label="Add an item"
         icon="add"
         kind="secondary"
-        onPress={() => setPicking(true)}
+        picker={() => ({
+          title: 'Add an item',
+          options: optionsFor(),
+          empty:
+            options.length > 0
+              ? 'Everything on offer is in this package. For more of one item, raise its quantity.'
+              : 'Add services or deliverables to the catalogue first.',
+          onPick: (catalogItemId) =>
+            append({ catalogItemId, qty: '1' }, { shouldFocus: false }),
+        })}
       />
       {items.length > 0 && (
         <FigureRow label="Sold separately" value={separately} />
-      )}
-      {picking && (
-        <Picker
-          title="Add an item"
-          options={optionsFor()}
-          empty={
-            options.length > 0
-              ? 'Everything on offer is in this package. For more of one item, raise its quantity.'
-              : 'Add services or deliverables to the catalogue first.'
-          }
-          onClose={() => setPicking(false)}
-          onPick={(catalogItemId) =>
-            append({ catalogItemId, qty: '1' }, { shouldFocus: false })
-          }
-        />
       )}
     </>
   );

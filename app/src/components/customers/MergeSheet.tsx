@@ -7,9 +7,9 @@ import { View } from '@/platform/primitives';
 import type { Studio } from '@/sync/Studio';
 import { SPACE } from '@/theme/tokens';
 import { Avatar } from '../ui/Avatar';
-import { Button } from '../ui/Button';
 import { ListRow } from '../ui/ListRow';
-import { Picker, type PickerOption } from '../ui/Picker';
+import type { PickerOption } from '../ui/Picker';
+import { PickerButton } from '../ui/PickerButton';
 import { Sheet } from '../ui/Sheet';
 import { ThemedText } from '../ui/ThemedText';
 import { customerOptions, detailsOf } from './customerOptions';
@@ -35,7 +35,6 @@ function ChooseDuplicate({
   onChoose: (id: string) => void;
 }): ReactNode {
   const today = useToday();
-  const [isPicking, setPicking] = useState(false);
   const likely = likelyDuplicates(studio, customer);
   const others = (search?: string): PickerOption[] =>
     customerOptions(studio, today, search).filter(
@@ -60,22 +59,18 @@ function ChooseDuplicate({
           ))}
         </View>
       )}
-      <Button
+      <PickerButton
         kind="secondary"
         icon="search-outline"
         label={likely.length > 0 ? 'Choose someone else' : 'Choose a customer'}
-        onPress={() => setPicking(true)}
+        picker={() => ({
+          title: 'Merge with',
+          options: others(),
+          find: others,
+          empty: 'No other customer fits.',
+          onPick: onChoose,
+        })}
       />
-      {isPicking && (
-        <Picker
-          title="Merge with"
-          options={others()}
-          find={others}
-          empty="No other customer fits."
-          onPick={onChoose}
-          onClose={() => setPicking(false)}
-        />
-      )}
     </>
   );
 }

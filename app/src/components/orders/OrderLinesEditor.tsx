@@ -15,7 +15,7 @@ import { LineFields } from '../documents/LineFields';
 import { FieldPages, PER_PAGE } from '../forms/FieldPages';
 import { Button } from '../ui/Button';
 import { Row } from '../ui/layout';
-import { Picker } from '../ui/Picker';
+import { PickerButton } from '../ui/PickerButton';
 import { PackageCard } from './PackageCard';
 import {
   blankOrderLine,
@@ -55,7 +55,6 @@ function linesFor(
 export function OrderLinesEditor({ studio }: { studio: Studio }): ReactNode {
   const { digits, format } = useMoney();
   const lines = useFieldArray<{ lines: TypedOrderLine[] }>({ name: 'lines' });
-  const [picking, setPicking] = useState(false);
   const [opened, setOpened] = useState<string[]>([]);
 
   const options = [studio.all('packages'), studio.all('catalog')].flatMap(
@@ -109,13 +108,25 @@ export function OrderLinesEditor({ studio }: { studio: Studio }): ReactNode {
         {fieldsAt}
       </FieldPages>
       <Row wrap>
-        <Button
+        <PickerButton
           grow
           small
           kind="secondary"
           icon="albums-outline"
           label="From catalogue"
-          onPress={() => setPicking(true)}
+          picker={() => ({
+            title: 'Catalogue',
+            options,
+            empty:
+              'Add your services, deliverables and packages under Settings, Catalogue.',
+            onPick: (id) =>
+              lines.append(
+                linesFor(studio, id, digits).map((line) =>
+                  orderLineAsTyped(line, digits),
+                ),
+                { shouldFocus: false },
+              ),
+          })}
         />
         <Button
           grow
@@ -130,22 +141,6 @@ export function OrderLinesEditor({ studio }: { studio: Studio }): ReactNode {
           }
         />
       </Row>
-      {picking && (
-        <Picker
-          title="Catalogue"
-          options={options}
-          empty="Add your services, deliverables and packages under Settings, Catalogue."
-          onClose={() => setPicking(false)}
-          onPick={(id) =>
-            lines.append(
-              linesFor(studio, id, digits).map((line) =>
-                orderLineAsTyped(line, digits),
-              ),
-              { shouldFocus: false },
-            )
-          }
-        />
-      )}
     </>
   );
 }

@@ -8,11 +8,10 @@ import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
 import { useStudio } from '@/hooks/useStudio';
 import type { Studio } from '@/sync/Studio';
 import { SPACE } from '@/theme/tokens';
-import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { IconButton } from '../ui/IconButton';
 import { Column, layout, Row } from '../ui/layout';
-import { Picker } from '../ui/Picker';
+import { PickerButton } from '../ui/PickerButton';
 import { RecordList } from '../ui/RecordList';
 import { ScreenHeader } from '../ui/ScreenHeader';
 import { SearchBox } from '../ui/SearchBox';
@@ -49,7 +48,6 @@ function findOrders(
 export function OrdersScreen(): ReactNode {
   const studio = useStudio();
   const [filter, setFilter] = useState<Filter>('all');
-  const [picking, setPicking] = useState(false);
   const [typed, setTyped] = useState('');
   const search = useDeferredValue(typed);
   const unsorted = studio.all('orders');
@@ -81,24 +79,20 @@ export function OrdersScreen(): ReactNode {
           onEnter={openFirst}
         />
         <Row>
-          <Button
+          <PickerButton
             small
             kind="secondary"
             icon="filter"
             label={`Status: ${FILTERS[filter]}`}
-            onPress={() => setPicking(true)}
+            picker={() => ({
+              title: 'Status',
+              options: optionsOf(FILTERS),
+              value: filter,
+              onPick: (picked) => setFilter(picked as Filter),
+            })}
           />
         </Row>
       </Column>
-      {picking && (
-        <Picker
-          title="Status"
-          options={optionsOf(FILTERS)}
-          value={filter}
-          onPick={(picked) => setFilter(picked as Filter)}
-          onClose={() => setPicking(false)}
-        />
-      )}
       <RecordList
         data={findOrders(studio, orders, filter, search)}
         topKey={`${filter} ${search}`}

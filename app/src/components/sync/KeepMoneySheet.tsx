@@ -9,7 +9,8 @@ import type { NotSaved } from '@/sync/StudioSync';
 import { customerOptions } from '../customers/customerOptions';
 import { RecordPaymentSheet } from '../payments/RecordPaymentSheet';
 import { Button } from '../ui/Button';
-import { Picker, type PickerOption } from '../ui/Picker';
+import type { PickerOption } from '../ui/Picker';
+import { PickerButton } from '../ui/PickerButton';
 import { Sheet } from '../ui/Sheet';
 import { ThemedText } from '../ui/ThemedText';
 import { Correcting } from './Correcting';
@@ -28,7 +29,6 @@ export function KeepMoneySheet({ notSaved, received }: Props): ReactNode {
   const [customerId, setCustomerId] = useState(
     () => customerOfRow(sync.studio(), row)?.id,
   );
-  const [isPicking, setPicking] = useState(false);
 
   if (customerId) {
     return (
@@ -59,21 +59,17 @@ export function KeepMoneySheet({ notSaved, received }: Props): ReactNode {
           )
         }
       />
-      <Button
+      <PickerButton
         kind="secondary"
         label="Choose another customer"
-        onPress={() => setPicking(true)}
+        picker={() => ({
+          title: 'Customer',
+          options: options(),
+          find: options,
+          empty: 'You have no other customer.',
+          onPick: setCustomerId,
+        })}
       />
-      {isPicking && (
-        <Picker
-          title="Customer"
-          options={options()}
-          find={options}
-          empty="You have no other customer."
-          onPick={setCustomerId}
-          onClose={() => setPicking(false)}
-        />
-      )}
     </Sheet>
   );
 }
