@@ -9,8 +9,8 @@ import { callApi, Unreachable } from '@/sync/callApi';
 import { OFFLINE } from '@/sync/failureWords';
 
 import { RADIUS } from '@/theme/tokens';
+import { Arrows } from '../ui/Arrows';
 import { Banner } from '../ui/Banner';
-import { IconButton } from '../ui/IconButton';
 import { Column, layout, Row } from '../ui/layout';
 import { ThemedText } from '../ui/ThemedText';
 import { openUpload } from './openUpload';
@@ -92,21 +92,11 @@ export function AlbumPages({ album }: { album: Album }): ReactNode {
       <PageImage key={page} album={album} page={page} />
       {count > 1 && (
         <Row style={styles.turns}>
-          <IconButton
-            icon="chevron-back"
-            label="Previous page"
-            repeatable
-            onPress={() => turn(-1)}
-          />
-          <ThemedText variant="small" color="muted">
-            Page {page} of {count}
-          </ThemedText>
-          <IconButton
-            icon="chevron-forward"
-            label="Next page"
-            repeatable
-            onPress={() => turn(1)}
-          />
+          <Arrows unit="page" onStep={turn}>
+            <ThemedText variant="small" color="muted">
+              Page {page} of {count}
+            </ThemedText>
+          </Arrows>
         </Row>
       )}
     </Column>

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { SPACE } from '@/theme/tokens';
+import { Arrows } from '../ui/Arrows';
 import { IconButton } from '../ui/IconButton';
 import { layout, Row } from '../ui/layout';
 import { ThemedText } from '../ui/ThemedText';
@@ -37,18 +38,7 @@ export const Stepper = ({
         onPress={onChoose}
       />
     )}
-    <IconButton
-      repeatable
-      icon="chevron-back"
-      label={`Previous ${unit}`}
-      onPress={() => onStep(-1)}
-    />
-    <IconButton
-      repeatable
-      icon="chevron-forward"
-      label={`Next ${unit}`}
-      onPress={() => onStep(1)}
-    />
+    <Arrows unit={unit} onStep={onStep} />
   </Row>
 );
 

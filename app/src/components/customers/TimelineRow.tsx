@@ -132,12 +132,7 @@ export function TimelineRow({
             }
           />
           {onAccount && (
-            <Amount
-              value={balance}
-              prefix="Balance"
-              variant="caption"
-              color="muted"
-            />
+            <Amount value={balance} prefix="Balance" variant="caption" />
           )}
         </>
       }

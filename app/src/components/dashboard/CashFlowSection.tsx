@@ -103,13 +103,11 @@ export function CashFlowSection({ studio, period, range }: Props): ReactNode {
               prefix={`Best ${step}`}
               value={extremes.best}
               variant="caption"
-              color="muted"
             />
             <Amount
               prefix={`Worst ${step}`}
               value={extremes.worst}
               variant="caption"
-              color="muted"
             />
           </Row>
         )}

@@ -59,20 +59,13 @@ export function DocumentRow({
             color={struck ? 'muted' : 'text'}
           />
           {balance.credited > 0 && balance.paid > 0 && (
-            <Amount
-              value={balance.paid}
-              prefix="Paid"
-              variant="small"
-              color="muted"
-            />
+            <Amount value={balance.paid} prefix="Paid" />
           )}
           {balance.outstanding > 0 &&
             !(leadsWithOutstanding && balance.outstanding === total) && (
               <Amount
                 value={leadsWithOutstanding ? total : balance.outstanding}
                 prefix={leadsWithOutstanding ? 'Outstanding of' : 'Outstanding'}
-                variant="small"
-                color="muted"
               />
             )}
         </>

@@ -35,12 +35,7 @@ export function InstalmentRows({
               <>
                 <Amount value={due.amount} />
                 {due.left > 0 && due.left < due.amount && (
-                  <Amount
-                    value={due.left}
-                    prefix="Left"
-                    variant="small"
-                    color="muted"
-                  />
+                  <Amount value={due.left} prefix="Left" />
                 )}
               </>
             }

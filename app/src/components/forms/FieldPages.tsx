@@ -1,7 +1,7 @@
 import { Fragment, useState, type ReactNode } from 'react';
 import { useFormState } from 'react-hook-form';
+import { Arrows } from '../ui/Arrows';
 import { FirstRowsFirst } from '../ui/FirstRowsFirst';
-import { IconButton } from '../ui/IconButton';
 import { layout, Row } from '../ui/layout';
 import { ThemedText } from '../ui/ThemedText';
 
@@ -36,6 +36,7 @@ function usePage(name: string, count: number): [number, (to: number) => void] {
 /** A list in a form, a page at a time, since every field on show slows opening and typing. */
 export function FieldPages({ name, items, children }: Props): ReactNode {
   const [page, turnTo] = usePage(name, items.length);
+  const pages = Math.ceil(items.length / PER_PAGE);
   const from = page * PER_PAGE;
   const shown = items.slice(from, from + PER_PAGE);
   const to = from + shown.length;
@@ -46,19 +47,9 @@ export function FieldPages({ name, items, children }: Props): ReactNode {
           <ThemedText aria-live="polite" color="muted" style={layout.fill}>
             {`${from + 1} to ${to} of ${items.length} ${name}`}
           </ThemedText>
-          <IconButton
-            repeatable
-            icon="chevron-back"
-            label={`Previous ${name}`}
-            onPress={() =>
-              turnTo(page > 0 ? page - 1 : pageOf(items.length - 1))
-            }
-          />
-          <IconButton
-            repeatable
-            icon="chevron-forward"
-            label={`Next ${name}`}
-            onPress={() => turnTo(to < items.length ? page + 1 : 0)}
+          <Arrows
+            unit={name}
+            onStep={(steps) => turnTo((page + steps + pages) % pages)}
           />
         </Row>
       )}

@@ -36,7 +36,6 @@ function Figures({ before, after }: Report['customers'][number]): ReactNode {
           {before && before[name] !== after[name] && (
             <Amount
               variant="caption"
-              color="muted"
               prefix="was"
               value={amountOf(before[name])}
             />

@@ -6,14 +6,20 @@ import { ThemedText, type ThemedTextProps } from './ThemedText';
 
 interface Props extends ThemedTextProps {
   value: Milli;
-  /** Words before the figure, such as "Balance". */
+  /** Words before a lesser figure, such as "Balance". It is then small and grey. */
   prefix?: string;
 }
+
+const LESSER = { variant: 'small', color: 'muted' } as const;
 
 export function Amount({ value, prefix, style, ...props }: Props): ReactNode {
   const text = useMoney().format(value);
   return (
-    <ThemedText {...props} style={[styles.amount, style]}>
+    <ThemedText
+      {...(prefix && LESSER)}
+      {...props}
+      style={[styles.amount, style]}
+    >
       {prefix ? `${prefix} ${text}` : text}
     </ThemedText>
   );
