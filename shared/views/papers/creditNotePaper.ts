@@ -10,6 +10,7 @@ import { howItMoved } from '../../rules/payments/moneyWords';
 import type { CustomerFile } from '../../rules/standing/customerFigures';
 import { asSums } from './asSums';
 import type { Paper, PaperContext } from './Paper';
+import { invoiceFacts, panelsAsOf, withdrawnRemark } from './paperParts';
 import { receiptPay, receiptSums } from './receiptSums';
 
 /** The paper of a credit or a credited refund. It goes to its invoice's payer, under the business details of the day that it was made. */
@@ -44,11 +45,7 @@ export function creditNotePaper(
     recipient: invoice.billTo,
     facts: [
       { label: 'Issued', value: date },
-      { label: 'For', value: invoice.orderTitle },
-      {
-        label: 'Invoice',
-        value: `${numberLabel(invoice)} of ${formatDay(invoice.issueDate)}`,
-      },
+      ...invoiceFacts(invoice),
       { label: 'Your reference', value: invoice.reference ?? '' },
     ],
     headline: {
@@ -79,19 +76,8 @@ export function creditNotePaper(
       ),
       money,
     ),
-    panels:
-      standing.length > 0
-        ? [{ heading: `As of ${formatDay(today)}`, sums: standing }]
-        : [],
-    remarks: [
-      {
-        label: 'Void',
-        value:
-          invoice.status === 'void'
-            ? `Invoice ${numberLabel(invoice)} has since been withdrawn.`
-            : '',
-      },
-    ],
+    panels: panelsAsOf(today, standing),
+    remarks: [withdrawnRemark([invoice])],
     pay: receiptPay([{ ...row, paidBy: null }], file, user, today),
   };
 }

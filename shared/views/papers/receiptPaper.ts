@@ -11,7 +11,6 @@ import { numberLabel } from '../../model/records/labels';
 import type { BillingDocument, Payment } from '../../model/records/types';
 import { joinDetails } from '../../helpers/joinDetails';
 import type { Paper, PaperContext } from './Paper';
-import type { Labelled } from './PaperContent';
 import { receiptPay, receiptSums } from './receiptSums';
 import { asSums } from './asSums';
 import { CUSTOMER, partyOf } from '../../rules/people/payers';
@@ -19,6 +18,7 @@ import {
   invoicesPaidBy,
   transferPayer,
 } from '../../rules/people/transferPayer';
+import { invoiceFacts, panelsAsOf, withdrawnRemark } from './paperParts';
 
 type Words = Record<'kind' | 'recipient' | 'amount', string>;
 
@@ -45,14 +45,6 @@ function partName(row: Payment, invoice?: BillingDocument): string {
   return row.kind === 'refund' ? 'Refund of money held for you' : rowName(row);
 }
 
-const invoiceFacts = (invoice: BillingDocument): Labelled[] => [
-  { label: 'For', value: invoice.orderTitle },
-  {
-    label: 'Invoice',
-    value: `${numberLabel(invoice)} of ${formatDay(invoice.issueDate)}`,
-  },
-];
-
 /** Proof of one transfer, with its invoices as they stand today. */
 export function receiptPaper(
   context: PaperContext,
@@ -72,8 +64,6 @@ export function receiptPaper(
   const [invoice] = invoices;
   const isSingle = invoice !== undefined && invoices.length === 1;
   const recipient = transferPayer(rows, file);
-  const sums = asSums(receiptSums(rows, file, user), money);
-  const withdrawn = invoices.filter(({ status }) => status === 'void');
 
   return {
     business: user,
@@ -104,18 +94,8 @@ export function receiptPaper(
       })),
     },
     sums: [],
-    panels:
-      sums.length > 0 ? [{ heading: `As of ${formatDay(today)}`, sums }] : [],
-    remarks: [
-      {
-        label: 'Void',
-        value: withdrawn
-          .map(
-            (each) => `Invoice ${numberLabel(each)} has since been withdrawn.`,
-          )
-          .join('\n'),
-      },
-    ],
+    panels: panelsAsOf(today, asSums(receiptSums(rows, file, user), money)),
+    remarks: [withdrawnRemark(invoices)],
     pay: receiptPay(rows, file, user, today),
   };
 }

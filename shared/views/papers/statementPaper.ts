@@ -21,6 +21,7 @@ import { asSums } from './asSums';
 import { billToOf } from '../../rules/people/payers';
 import { byIssue } from '../../rules/orders/orderBilling';
 import { recordsWithin } from '../../rules/standing/standing';
+import { panelsAsOf } from './paperParts';
 import { paymentAskedFor } from './paymentAskedFor';
 
 function describePeriod({ from, to }: Period): string {
@@ -113,12 +114,7 @@ export function statementPaper(
       { label: 'Less paid', value: money(sumBy(lines, ({ paid }) => paid)) },
       { ...closingSum, strong: true },
     ],
-    panels: [
-      {
-        heading: `As of ${formatDay(today)}`,
-        sums: asSums(standingByDate(standing, today), money),
-      },
-    ],
+    panels: panelsAsOf(today, asSums(standingByDate(standing, today), money)),
     remarks: [],
     pay:
       standing.due.length > 0
