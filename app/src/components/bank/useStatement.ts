@@ -73,11 +73,10 @@ export function useStatement(): Statement {
     const file = store.get(bankFileAtom);
     store.set(bankFileAtom, null);
     if (file) start(file, {});
+    return file !== null;
   });
-  useEffect(() => {
-    takeHandedFile();
-    return clearPickedFiles;
-  }, []);
+  // Import, which is still open beneath, needs a file that it handed over, and clears it itself.
+  useEffect(() => (takeHandedFile() ? undefined : clearPickedFiles), []);
 
   return {
     reading,
