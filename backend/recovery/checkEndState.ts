@@ -72,16 +72,14 @@ const CAREFUL_ROUNDS = 10;
 
 /** The money rows of an end state. An uploaded change to one is left out, newest first, until the rest fit. */
 class MoneyCheck {
-  private readonly state: EndState;
-  private readonly plan: WritePlan;
-  private readonly atOnce: number;
   /** By invoice, customer and transfer: their rows, both as stored and as uploaded. */
   private readonly versions = new Map<string, Payment[]>();
 
-  constructor(state: EndState, plan: WritePlan, atOnce: number) {
-    this.atOnce = atOnce;
-    this.state = state;
-    this.plan = plan;
+  constructor(
+    private readonly state: EndState,
+    private readonly plan: WritePlan,
+    private readonly atOnce: number,
+  ) {
     const replaced = state
       .changes(['payments'])
       .flatMap(({ id }) => state.stored('payments', id) ?? []);

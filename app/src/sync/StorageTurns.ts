@@ -4,14 +4,12 @@ import type { Tabs } from './KeyValueStorage';
 /** Lets one job at a time use an account's storage, among this tab's and the others'. No job waits for the network. */
 export class StorageTurns {
   closed = false;
-  private readonly prefix: string;
-  private readonly tabs: Tabs | undefined;
   private readonly mutex = new Mutex();
 
-  constructor(prefix: string, tabs: Tabs | undefined) {
-    this.prefix = prefix;
-    this.tabs = tabs;
-  }
+  constructor(
+    private readonly prefix: string,
+    private readonly tabs: Tabs | undefined,
+  ) {}
 
   read<T>(job: () => Promise<T>): Promise<T> {
     return this.mutex.runExclusive(() => {

@@ -53,7 +53,6 @@ const standInEmails = (people: Person[]): Set<string> =>
 export class CustomerMatcher {
   /** False for a file of customers, in which each row is meant to be one. */
   asks = true;
-  private readonly plan: Plan;
   private readonly matches = new Map<Person, Match>();
   /** By id, and by the fingerprint of a person in this file. */
   private readonly cards = new Map<string | undefined, Card>();
@@ -64,8 +63,10 @@ export class CustomerMatcher {
   private readonly standIns: Set<string>;
   private findParts?: (name: string) => Card[];
 
-  constructor(plan: Plan, people: Person[]) {
-    this.plan = plan;
+  constructor(
+    private readonly plan: Plan,
+    people: Person[],
+  ) {
     this.standIns = standInEmails(people);
     this.namesInFile = new Set(people.map(({ name }) => nameKey(name)));
     this.here = plan.records.list('customers').map((each) => ({ ...each }));

@@ -8,13 +8,11 @@ export const looseNumber = (number: string): string =>
 
 /** Finds invoices by number, and numbers those that came without one. */
 export class InvoiceNumbers {
-  private readonly plan: Plan;
   private readonly ids = new Map<string, string>();
   private readonly looseIds = new Map<string, string>();
   private readonly serials = { BF: 1, IMP: 1 };
 
-  constructor(plan: Plan) {
-    this.plan = plan;
+  constructor(private readonly plan: Plan) {
     for (const [number, id] of plan.memory.otherNumbers) {
       const customerId = plan.records.get('documents', id)?.customerId;
       if (customerId) this.looseIds.set(customerId + looseNumber(number), id);

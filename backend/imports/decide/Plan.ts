@@ -58,7 +58,6 @@ export interface Entry {
 export class Plan {
   readonly id = randomUUID();
   readonly user: User;
-  readonly occasion: Occasion;
   readonly digits: number;
   readonly money: (amount: Milli) => string;
   readonly records: WorkingCopy;
@@ -74,11 +73,10 @@ export class Plan {
 
   constructor(
     { user, records, memories }: AccountState,
-    occasion: Occasion,
+    readonly occasion: Occasion,
     people: Person[],
   ) {
     this.user = user;
-    this.occasion = occasion;
     this.digits = currencyDigits(user.currency);
     this.money = moneyFormatter(user.currency, 'en-US');
     this.records = new WorkingCopy(records);

@@ -12,10 +12,11 @@ export const LESS_PAID =
 export class Pairs<E, R> {
   readonly found = new Map<E, R>();
   readonly free: Set<R>;
-  private readonly entries: E[];
 
-  constructor(entries: E[], records: R[]) {
-    this.entries = entries;
+  constructor(
+    private readonly entries: E[],
+    records: R[],
+  ) {
     this.free = new Set(records);
   }
 

@@ -51,17 +51,17 @@ export class CellReader {
   readonly foreignRows = new Set<number>();
   private readonly places = new Map<Meaning, number[]>();
   private readonly units: string[];
-  private readonly spelling: Spelling;
-  private readonly currency: string;
   private readonly isForeign: (sign: string) => boolean;
 
-  constructor(columns: Column[], spelling: Spelling, currency: string) {
+  constructor(
+    columns: Column[],
+    private readonly spelling: Spelling,
+    private readonly currency: string,
+  ) {
     this.headings = columns.map(({ heading }) => heading);
     this.units = this.headings.map(
       (heading) => /\p{Sc}/u.exec(heading)?.[0] ?? unitOf(heading) ?? '',
     );
-    this.spelling = spelling;
-    this.currency = currency;
     this.isForeign = foreignSignTest(currency);
     columns.forEach(({ meaning }, index) => {
       if (meaning) this.places.set(meaning, [...this.placesOf(meaning), index]);

@@ -26,14 +26,13 @@ export class Spelling {
   /** Whether some amount plainly has three decimals or more, and whether some has none at all. */
   private readonly hasLongFractions: boolean;
   private readonly hasWholeAmounts: boolean;
-  private readonly digits: number;
   private readonly days = new Map<string, Day | null>();
 
   /** `digits` is how many decimals the currency has. */
   constructor(
     { dates, amounts }: { dates: string[]; amounts: string[] },
     choices: FileChoices,
-    digits: number,
+    private readonly digits: number,
   ) {
     this.dateOrder = choices.dateOrder ?? provenOrder(dates);
     this.decimalMark = choices.decimalMark ?? provenMark(amounts);
@@ -44,7 +43,6 @@ export class Spelling {
     this.hasWholeAmounts = amounts.some((text) =>
       /^[^\d.,]*\d+[^\d.,]*$/.test(text),
     );
-    this.digits = digits;
   }
 
   day(cell: Cell, row: number): Day | null {

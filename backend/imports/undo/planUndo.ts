@@ -48,11 +48,9 @@ const NAMED_AT_MOST = 5;
 /** The later work that stands in an undo's way, in words. */
 class Obstacles {
   private readonly found = new Set<string>();
-  private readonly state: UndoState;
   private readonly names: Map<string, string>;
 
-  constructor(state: UndoState) {
-    this.state = state;
+  constructor(private readonly state: UndoState) {
     const { customers, documents } = state.records;
     this.names = new Map([
       ...customers.map(({ id, name }) => [id, name] as const),

@@ -37,22 +37,21 @@ export class PersonKey {
 
 /** All that finds one customer. Each part is prepared when a search first needs it, and then kept. */
 export class SearchKey {
-  readonly customer: Customer;
   readonly own: PersonKey;
   readonly contacts: PersonKey[];
-  private readonly records: () => MoneyRecords;
   private recordText: string | undefined;
   /** The people's texts and then the clues. It is unset until the records have been read. */
   private whole: string | undefined;
   private cluesAt = 0;
 
-  constructor(customer: Customer, records: () => MoneyRecords) {
-    this.customer = customer;
+  constructor(
+    readonly customer: Customer,
+    private readonly records: () => MoneyRecords,
+  ) {
     this.own = new PersonKey(customer);
     this.contacts = customer.contacts.map(
       (contact) => new PersonKey(contact, contact.role),
     );
-    this.records = records;
   }
 
   /** The key of the same customer with other details. Their records need not be read again. */

@@ -22,15 +22,11 @@ import { valueAsSent } from './valueAsSent';
 
 /** Works out how much of one update stands against what others have done to its record, and keeps what lost. */
 export class PatchMerge {
-  private readonly plan: WritePlan;
-  private readonly write: Write;
-  private readonly current: Values;
-
-  constructor(plan: WritePlan, write: Write, current: Values) {
-    this.plan = plan;
-    this.write = write;
-    this.current = current;
-  }
+  constructor(
+    private readonly plan: WritePlan,
+    private readonly write: Write,
+    private readonly current: Values,
+  ) {}
 
   /** The fields to set, or null when there is none. */
   async standing(patch: Values): Promise<Values | null> {

@@ -53,12 +53,13 @@ function splitIntoParts(text: string): string[] {
 
 /** The replica in storage. */
 export class CacheStore {
-  private readonly storage: KeyValueStorage;
   private readonly manifestKey: string;
   private readonly bucketPrefix: string;
 
-  constructor(storage: KeyValueStorage, prefix: string) {
-    this.storage = storage;
+  constructor(
+    private readonly storage: KeyValueStorage,
+    prefix: string,
+  ) {
     this.manifestKey = `${prefix}manifest`;
     this.bucketPrefix = `${prefix}bucket/`;
   }

@@ -14,16 +14,13 @@ import { recordKey, type Records } from './Records';
 
 /** Changes laid by id over other records, which stay as they are. */
 export class Layer implements Records {
-  base: Records;
   readonly changes = new Map<string, Change>();
   changedUser: User | undefined;
   private readonly index = new RecordIndex();
   /** So that listing thousands of records builds no key for each. */
   private readonly changedIds = new Map<Resource, Set<string>>();
 
-  constructor(base: Records) {
-    this.base = base;
-  }
+  constructor(public base: Records) {}
 
   get user(): User {
     return this.changedUser ?? this.base.user;

@@ -29,7 +29,6 @@ const SEARCHES_BEFORE_PARSING = 16;
 
 /** What the backend last said. Stored text is parsed when it is first needed. */
 export class Replica implements Records {
-  user: User;
   readonly bucketCount: number;
   /** Part of the cache could not be read, so everything must be pulled again. */
   damaged = false;
@@ -46,13 +45,12 @@ export class Replica implements Records {
 
   /** `reading` is for a cache of another shape, whose stored figures are then passed over. */
   constructor(
-    user: User,
+    public user: User,
     bucketCount = 1,
     stored: StoredBucket[] = [],
     reading?: Reading,
   ) {
     this.reading = reading;
-    this.user = user;
     this.bucketCount = bucketCount;
     this.storedRevenue = reading ? [] : stored.map(({ revenue }) => revenue);
     stored.forEach(({ shelves, lines, figures, removed }, bucket) => {

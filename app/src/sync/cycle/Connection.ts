@@ -3,14 +3,15 @@ import { isLoopback } from '../isLoopback';
 
 /** Whether the server is within reach. The device's word counts only until the server has answered. */
 export class Connection {
-  private hasNetwork: boolean;
   private hasAnswered = false;
   private reports = 0;
   private readonly isLocal: boolean;
 
-  constructor(serverUrl: string, hasNetwork: boolean) {
+  constructor(
+    serverUrl: string,
+    private hasNetwork: boolean,
+  ) {
     this.isLocal = isLoopback(serverUrl);
-    this.hasNetwork = hasNetwork;
   }
 
   get online(): boolean {

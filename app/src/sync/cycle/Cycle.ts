@@ -16,11 +16,8 @@ const isRestored = (error: unknown): boolean =>
 /** Push, then pull. It keeps no progress that a crash could not work out again. */
 export class Cycle {
   download: Download | null = null;
-  private readonly parts: CycleParts;
 
-  constructor(parts: CycleParts) {
-    this.parts = parts;
-  }
+  constructor(private readonly parts: CycleParts) {}
 
   async run(): Promise<void> {
     try {

@@ -11,13 +11,10 @@ const LONGEST_DELAY_MS = 5 * 60_000;
 
 /** Runs one cycle at a time, and tries again after a failure, ever later. */
 export class CycleRunner {
-  readonly connection: Connection;
   signInEnded = false;
   needsUpdate = false;
   failures = 0;
   private lastFailure: string | null = null;
-  private readonly parts: CycleParts;
-  private readonly cycle: () => Promise<void>;
   private running: Promise<void> | null = null;
   private wanted = false;
   private insisted = false;
@@ -25,14 +22,10 @@ export class CycleRunner {
   private stopTimer = (): void => {};
 
   constructor(
-    parts: CycleParts,
-    cycle: () => Promise<void>,
-    connection: Connection,
-  ) {
-    this.parts = parts;
-    this.cycle = cycle;
-    this.connection = connection;
-  }
+    private readonly parts: CycleParts,
+    private readonly cycle: () => Promise<void>,
+    readonly connection: Connection,
+  ) {}
 
   get syncing(): boolean {
     return this.running !== null;

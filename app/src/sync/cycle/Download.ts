@@ -35,13 +35,11 @@ async function fetchPage(
 
 /** Gathers a pull's pages, so that they land together. After a failure it goes on where it stopped. */
 export class Download {
-  readonly since: string | null;
   readonly changes = new Map<string, Change>();
   total: number | null = null;
   private cursor: string | null;
 
-  constructor(since: string | null) {
-    this.since = since;
+  constructor(readonly since: string | null) {
     this.cursor = since;
   }
 

@@ -28,7 +28,6 @@ const takesNoWrites = (error: unknown): error is Unreachable =>
 export class Upload {
   /** A failure that lets the pull go ahead. The cycle is then tried again soon. */
   fault: Error | undefined;
-  private readonly parts: CycleParts;
   private readonly waiting: QueuedSave[];
   private next = 0;
   private mostWrites = WRITES_PER_REQUEST;
@@ -39,8 +38,7 @@ export class Upload {
   /** The keys of the saves that the user has yet to be told of. */
   private readonly listed = new Set<string>();
 
-  constructor(parts: CycleParts) {
-    this.parts = parts;
+  constructor(private readonly parts: CycleParts) {
     this.waiting = parts.local.pending().filter(isWaiting);
     this.cursor = parts.local.newestCursor();
   }

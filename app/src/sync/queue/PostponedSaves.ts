@@ -4,18 +4,14 @@ import type { Edit, PostponedSave, StudioSync } from '../StudioSync';
 
 /** Saves that can still be undone. They are noted in storage, so that an app that ends meanwhile makes them at its next start. */
 export class PostponedSaves {
-  private readonly storage: KeyValueStorage;
   private readonly prefix: string;
-  private readonly save: StudioSync['save'];
 
   constructor(
-    storage: KeyValueStorage,
+    private readonly storage: KeyValueStorage,
     prefix: string,
-    save: StudioSync['save'],
+    private readonly save: StudioSync['save'],
   ) {
-    this.storage = storage;
     this.prefix = `${prefix}postponed/`;
-    this.save = save;
   }
 
   add(id: string, edits: Edit[]): PostponedSave {

@@ -27,13 +27,14 @@ const saveIn = ({ format, save }: Stored): QueuedSave[] =>
 export class QueueStore {
   /** What the last load found in format 1, for `upgradeQueue`. */
   format1: Format1Change[] = [];
-  private readonly storage: KeyValueStorage;
   private readonly prefix: string;
   private saves = new Map<string, QueuedSave>();
   private lastPlace = 0;
 
-  constructor(storage: KeyValueStorage, prefix: string) {
-    this.storage = storage;
+  constructor(
+    private readonly storage: KeyValueStorage,
+    prefix: string,
+  ) {
     this.prefix = `${prefix}queue/`;
   }
 

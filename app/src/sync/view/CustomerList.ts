@@ -57,7 +57,6 @@ function placeOf(entry: Entry, sorted: readonly Entry[]): number {
 
 /** The customers in name order with their totals. A change recomputes only its own customer. */
 export class CustomerList {
-  private readonly source: Source;
   private readonly figures: Map<string, CustomerFigures>;
   private readonly totals = new Map<string, CustomerTotals>();
   private readonly entries = new Map<string, Entry>();
@@ -66,8 +65,10 @@ export class CustomerList {
   private sorted: Entry[] | null = null;
   private today: Day = '';
 
-  constructor(source: Source, storedFigures: Map<string, CustomerFigures>) {
-    this.source = source;
+  constructor(
+    private readonly source: Source,
+    storedFigures: Map<string, CustomerFigures>,
+  ) {
     this.figures = storedFigures;
     this.withoutFigures = storedFigures.size > 0 ? new Set() : null;
   }

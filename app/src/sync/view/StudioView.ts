@@ -19,15 +19,13 @@ import { CustomerList } from './CustomerList';
 
 /** The replica under the queue's overlay, with each answer kept until a change touches it. */
 export class StudioView {
-  readonly replica: Replica;
   overlay: Layer;
   user: User;
   private readonly lists = new Map<string, readonly AnyRecord[]>();
   private readonly histories = new Map<string, CustomerRecords>();
   private readonly customers: CustomerList;
 
-  constructor(replica: Replica) {
-    this.replica = replica;
+  constructor(readonly replica: Replica) {
     this.overlay = new Layer(replica);
     this.user = replica.user;
     this.customers = new CustomerList(this, replica.storedFigures);
