@@ -1,5 +1,6 @@
 import type { ShareLink } from '@pbm/shared/model/records/types';
 import { countOf } from '@pbm/shared/helpers/countOf';
+import { updateOf } from '@pbm/shared/model/requests/RecordEdit';
 import { useAttempt } from './useAttempt';
 import { useConfirm } from './useConfirm';
 import { useSession } from './useSession';
@@ -19,12 +20,7 @@ export function useResumeLinks(): (links: readonly ShareLink[]) => void {
     });
     if (!agreed) return;
     for (const { id } of links) {
-      await sync.save({
-        op: 'update',
-        resource: 'share-links',
-        id,
-        body: { paused: false },
-      });
+      await sync.save(updateOf('share-links', id, { paused: false }));
     }
   }
 

@@ -29,6 +29,20 @@ export type RecordEdit = {
       };
 }[Resource];
 
+export const updateOf = <R extends Resource>(
+  resource: R,
+  id: string,
+  body: PatchBody<R>,
+  opened?: RecordOf[R],
+): RecordEdit =>
+  ({
+    op: 'update',
+    resource,
+    id,
+    body,
+    ...(opened && { opened }),
+  }) as RecordEdit;
+
 /** The update that gives a record `values`, naming only those that differ. None, if none does. */
 export function updatesTo<R extends Resource>(
   resource: R,
@@ -41,7 +55,5 @@ export function updatesTo<R extends Resource>(
   );
   if (changed.length === 0) return [];
   const body = recordToWire(resource, Object.fromEntries(changed), digits);
-  return [
-    { op: 'update', resource, id: opened.id, body, opened } as RecordEdit,
-  ];
+  return [updateOf(resource, opened.id, body as PatchBody<R>, opened)];
 }

@@ -17,7 +17,7 @@ import {
   type OrderRecords,
 } from '../orders/OrderRecords';
 import type { BillingDocument, DocumentLine } from '../../model/records/types';
-import type { RecordEdit } from '../../model/requests/RecordEdit';
+import { updateOf, type RecordEdit } from '../../model/requests/RecordEdit';
 import { orderAsLines } from './orderAsLines';
 import { asBooked } from '../orders/bookEnquiries';
 
@@ -119,10 +119,5 @@ export const acceptQuotation = (
         asBooked(orderWithQuotation(records, quotation, effect)),
       )
     : []),
-  {
-    op: 'update',
-    resource: 'documents',
-    id: quotation.id,
-    body: { status: 'accepted' },
-  },
+  updateOf('documents', quotation.id, { status: 'accepted' }),
 ];

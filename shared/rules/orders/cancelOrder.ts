@@ -6,7 +6,7 @@ import { createRow, type EditContext } from '../payments/rowEdits';
 import { heldIn } from '../payments/rowFigures';
 import type { Payment } from '../../model/records/types';
 import { recordToWire } from '../../model/records/wire';
-import type { RecordEdit } from '../../model/requests/RecordEdit';
+import { updateOf, type RecordEdit } from '../../model/requests/RecordEdit';
 import type { RatedOrder } from './changePrice';
 
 export const INVOICE_FATES = ['void', 'credit', 'keep'] as const;
@@ -32,9 +32,7 @@ function settleInvoices(
   return invoices.flatMap(({ id, outstanding, fate }): RecordEdit[] => {
     if (fate === 'keep') return [];
     if (fate === 'void') {
-      return [
-        { op: 'update', resource: 'documents', id, body: { status: 'void' } },
-      ];
+      return [updateOf('documents', id, { status: 'void' })];
     }
     return [
       createRow(idOf(id), {
@@ -71,12 +69,8 @@ function settleHeld(
   ];
 }
 
-export const cancelEdit = (id: string): RecordEdit => ({
-  op: 'update',
-  resource: 'orders',
-  id,
-  body: { status: 'cancelled' },
-});
+export const cancelEdit = (id: string): RecordEdit =>
+  updateOf('orders', id, { status: 'cancelled' });
 
 /** Cancels an order and settles its money, as one save. */
 export const cancelOrder = (

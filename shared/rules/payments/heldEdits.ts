@@ -2,7 +2,7 @@ import { compareText, type Day } from '../../helpers/dates/day';
 import { sumBy, toDecimal, type Milli } from '../../helpers/money/amount';
 import { derivedId } from '../../helpers/derivedId';
 import type { Payment } from '../../model/records/types';
-import type { RecordEdit } from '../../model/requests/RecordEdit';
+import { updateOf, type RecordEdit } from '../../model/requests/RecordEdit';
 import { createRow, deleteRow, updateRow, type EditContext } from './rowEdits';
 import { amountPaid, heldIn } from './rowFigures';
 
@@ -136,11 +136,9 @@ export function voidIntoHeld(
   );
   return [
     ...moveToHeld(rows, paid, context),
-    {
-      op: 'update',
-      resource: 'documents',
-      id,
-      body: { status: 'void', ...(paid > 0 && { paidBeforeVoid }) },
-    },
+    updateOf('documents', id, {
+      status: 'void',
+      ...(paid > 0 && { paidBeforeVoid }),
+    }),
   ];
 }

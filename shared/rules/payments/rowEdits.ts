@@ -1,6 +1,6 @@
 import type { Payment } from '../../model/records/types';
 import type { CreateBody, PatchBody } from '../../model/requests/bodies';
-import type { RecordEdit } from '../../model/requests/RecordEdit';
+import { updateOf, type RecordEdit } from '../../model/requests/RecordEdit';
 
 export interface EditContext {
   /** The currency's decimals. */
@@ -17,13 +17,7 @@ export const createRow = (
 export const updateRow = (
   opened: Payment,
   body: PatchBody<'payments'>,
-): RecordEdit => ({
-  resource: 'payments',
-  op: 'update',
-  id: opened.id,
-  body,
-  opened,
-});
+): RecordEdit => updateOf('payments', opened.id, body, opened);
 
 export const deleteRow = ({ id }: Payment): RecordEdit => ({
   resource: 'payments',

@@ -1,10 +1,10 @@
 import { toInstant } from '@pbm/shared/helpers/dates/day';
 import type { ShareLink } from '@pbm/shared/model/records/types';
+import { updateOf } from '@pbm/shared/model/requests/RecordEdit';
 import type { ReactNode } from 'react';
 import { useAttempt } from '@/hooks/useAttempt';
-import { useConfirm } from '@/hooks/useConfirm';
 import { useCopy } from '@/hooks/useCopy';
-import { useSession } from '@/hooks/useSession';
+import { useSave } from '@/hooks/useSave';
 import { CAN_SHARE_LINKS, shareLink } from '@/platform/linkSharing';
 import { Button } from '../ui/Button';
 import { Row } from '../ui/layout';
@@ -15,26 +15,18 @@ interface Props {
 }
 
 export function LinkActions({ link, albumTitle }: Props): ReactNode {
-  const { sync } = useSession();
+  const save = useSave();
   const attempt = useAttempt();
-  const confirm = useConfirm();
   const copy = useCopy();
 
-  async function revoke(): Promise<void> {
-    const agreed = await confirm({
+  function revoke(): void {
+    const revokedAt = toInstant(Date.now());
+    save(updateOf('share-links', link.id, { revokedAt }), {
       title: 'Revoke this link?',
       message:
         'It stops working for everyone who has it. You can generate another.',
       confirm: 'Revoke',
       destructive: true,
-    });
-    if (!agreed) return;
-    const body = { revokedAt: toInstant(Date.now()) };
-    await sync.save({
-      op: 'update',
-      resource: 'share-links',
-      id: link.id,
-      body,
     });
   }
 
@@ -58,13 +50,7 @@ export function LinkActions({ link, albumTitle }: Props): ReactNode {
           onPress={() => attempt(() => shareLink(albumTitle, link.url))}
         />
       )}
-      <Button
-        label="Revoke"
-        kind="danger"
-        small
-        grow
-        onPress={() => attempt(revoke)}
-      />
+      <Button label="Revoke" kind="danger" small grow onPress={revoke} />
     </Row>
   );
 }

@@ -1,7 +1,7 @@
 import type { Customer } from '@pbm/shared/model/records/types';
+import { updateOf } from '@pbm/shared/model/requests/RecordEdit';
 import type { ReactNode } from 'react';
-import { useAttempt } from '@/hooks/useAttempt';
-import { useSession } from '@/hooks/useSession';
+import { useSave } from '@/hooks/useSave';
 import { useSheet } from '@/hooks/useSheet';
 import { useToday } from '@/hooks/useToday';
 import type { Studio } from '@/sync/Studio';
@@ -21,17 +21,11 @@ export function CustomerSummary({
   studio: Studio;
 }): ReactNode {
   const { id } = customer;
-  const { sync } = useSession();
-  const attempt = useAttempt();
+  const save = useSave();
   const sheet = useSheet();
   const totals = studio.totalsOf(id, useToday());
-  const restore = (): Promise<void> =>
-    sync.save({
-      op: 'update',
-      resource: 'customers',
-      id,
-      body: { deletedAt: null },
-    });
+  const restore = (): void =>
+    save(updateOf('customers', id, { deletedAt: null }));
 
   return (
     <>
@@ -40,7 +34,7 @@ export function CustomerSummary({
           tone="muted"
           icon="eye-off-outline"
           message="This customer is hidden."
-          action={{ label: 'Restore', onPress: () => attempt(restore) }}
+          action={{ label: 'Restore', onPress: restore }}
         />
       )}
       <ClashBanner id={id} studio={studio} />

@@ -2,6 +2,7 @@ import { customerTotals } from '@pbm/shared/views/history/customerTotals';
 import type { Customer } from '@pbm/shared/model/records/types';
 import { countOf } from '@pbm/shared/helpers/countOf';
 import { joinDetails } from '@pbm/shared/helpers/joinDetails';
+import { updateOf } from '@pbm/shared/model/requests/RecordEdit';
 import { useState, type ReactNode } from 'react';
 import { useAttempt } from '@/hooks/useAttempt';
 import { useMoney } from '@/hooks/useMoney';
@@ -47,12 +48,7 @@ export function MergePreview({
   );
 
   async function merge(): Promise<void> {
-    await sync.save({
-      op: 'update',
-      resource: 'customers',
-      id: merged.id,
-      body: { mergedInto: kept.id },
-    });
+    await sync.save(updateOf('customers', merged.id, { mergedInto: kept.id }));
     sheet.close();
     toast({ message: `Merged into ${kept.name}` });
   }

@@ -1,5 +1,4 @@
 import { compareText } from '@pbm/shared/helpers/dates/day';
-import { formatDay } from '@pbm/shared/helpers/dates/formatDate';
 import {
   customerStatement,
   type Period,
@@ -22,6 +21,7 @@ import { LetterheadHint } from '../documents/LetterheadHint';
 import { DateField } from '../forms/DateField';
 import { FieldRow } from '../forms/FieldFrame';
 import { PickerField } from '../forms/PickerField';
+import { orderOption } from '../orders/orderRecords';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { Checkbox } from '../ui/Checkbox';
@@ -78,11 +78,7 @@ export function StatementSheet({
   const statement = customerStatement(records, scope, studio.user);
   const orders = [...records.orders]
     .sort((a, b) => compareText(b.date, a.date))
-    .map(({ id, title, date }) => ({
-      value: id,
-      label: title,
-      detail: formatDay(date),
-    }));
+    .map(orderOption);
   const { unsent } = studio.totalsOf(customerId, today);
   const theirOwn = studio.get('customers', customerId)
     ? openInvoicesOf(customerFile(studio, customerId))

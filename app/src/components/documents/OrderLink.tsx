@@ -1,16 +1,13 @@
-import { formatDay } from '@pbm/shared/helpers/dates/formatDate';
 import { joinDetails } from '@pbm/shared/helpers/joinDetails';
 import type { BillingDocument } from '@pbm/shared/model/records/types';
+import { updateOf } from '@pbm/shared/model/requests/RecordEdit';
 import { router } from 'expo-router';
-import { useState, type ReactNode } from 'react';
-import { useAttempt } from '@/hooks/useAttempt';
-import { useConfirm } from '@/hooks/useConfirm';
-import { useSession } from '@/hooks/useSession';
+import type { ReactNode } from 'react';
+import { useSave } from '@/hooks/useSave';
 import type { Studio } from '@/sync/Studio';
-import { attachEdit } from '../orders/useAttachOffer';
-import { Button } from '../ui/Button';
+import { orderOption } from '../orders/orderRecords';
 import { ListRow } from '../ui/ListRow';
-import { Picker } from '../ui/Picker';
+import { PickerButton } from '../ui/PickerButton';
 
 interface Props {
   document: BillingDocument;
@@ -21,20 +18,15 @@ interface Props {
 export function OrderLink({ document, studio }: Props): ReactNode {
   const { id, kind, status, customerId, orderId, orderTitle, importId } =
     document;
-  const { sync } = useSession();
-  const attempt = useAttempt();
-  const confirm = useConfirm();
-  const [isPicking, setPicking] = useState(false);
+  const save = useSave();
 
-  async function attach(to: string): Promise<void> {
-    const isSure = await confirm({
+  const attach = (to: string): void =>
+    save(updateOf('documents', id, { orderId: to }), {
       title: `Attach it to ${studio.get('orders', to)?.title}?`,
       message:
         'It then counts towards that order’s price, and cannot be moved again.',
       confirm: 'Attach',
     });
-    if (isSure) await sync.save(attachEdit(id, to));
-  }
 
   if (orderId) {
     return (
@@ -47,38 +39,28 @@ export function OrderLink({ document, studio }: Props): ReactNode {
     );
   }
   return (
-    <>
-      <ListRow
-        icon={importId ? 'cloud-upload-outline' : 'camera-outline'}
-        title={orderTitle || 'No order'}
-        subtitle={importId ? 'Imported' : 'This order was deleted'}
-        trailing={
-          kind === 'invoice' &&
-          status !== 'void' && (
-            <Button
-              small
-              kind="plain"
-              label="Attach to an order"
-              onPress={() => setPicking(true)}
-            />
-          )
-        }
-      />
-      {isPicking && (
-        <Picker
-          title="Attach to an order"
-          options={studio
-            .list('orders', 'customerId', customerId)
-            .map((order) => ({
-              value: order.id,
-              label: order.title,
-              detail: formatDay(order.date),
-            }))}
-          empty="Add an order for this customer first."
-          onPick={(to) => attempt(() => attach(to))}
-          onClose={() => setPicking(false)}
-        />
-      )}
-    </>
+    <ListRow
+      icon={importId ? 'cloud-upload-outline' : 'camera-outline'}
+      title={orderTitle || 'No order'}
+      subtitle={importId ? 'Imported' : 'This order was deleted'}
+      trailing={
+        kind === 'invoice' &&
+        status !== 'void' && (
+          <PickerButton
+            small
+            kind="plain"
+            label="Attach to an order"
+            picker={() => ({
+              title: 'Attach to an order',
+              options: studio
+                .list('orders', 'customerId', customerId)
+                .map(orderOption),
+              empty: 'Add an order for this customer first.',
+              onPick: attach,
+            })}
+          />
+        )
+      }
+    />
   );
 }

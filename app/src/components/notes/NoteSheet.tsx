@@ -1,4 +1,3 @@
-import { formatDay } from '@pbm/shared/helpers/dates/formatDate';
 import type { Note } from '@pbm/shared/model/records/types';
 import { requiredText } from '@pbm/shared/helpers/input/fields';
 import type { ReactNode } from 'react';
@@ -15,6 +14,7 @@ import { PickerField } from '../forms/PickerField';
 import { TextField } from '../forms/TextField';
 import { Button } from '../ui/Button';
 import { typedDay } from '../forms/typedValues';
+import { orderOption } from '../orders/orderRecords';
 
 const schema = z.object({
   text: requiredText('Text'),
@@ -50,11 +50,7 @@ export function NoteSheet({
   });
   const orderOptions = [
     { value: '', label: 'None' },
-    ...orders.map(({ id, title, date }) => ({
-      value: id,
-      label: title,
-      detail: formatDay(date),
-    })),
+    ...orders.map(orderOption),
   ];
 
   return (

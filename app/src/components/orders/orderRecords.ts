@@ -1,3 +1,4 @@
+import { formatDay } from '@pbm/shared/helpers/dates/formatDate';
 import type { Catalogue } from '@pbm/shared/rules/orders/findPackages';
 import {
   orderBilling,
@@ -7,6 +8,7 @@ import type { OrderRecords } from '@pbm/shared/rules/orders/OrderRecords';
 import type { Order } from '@pbm/shared/model/records/types';
 import { newId } from '@/platform/newId';
 import type { Studio } from '@/sync/Studio';
+import type { PickerOption } from '../ui/Picker';
 
 export const catalogueOf = (studio: Studio): Catalogue => ({
   packages: studio.all('packages'),
@@ -19,6 +21,12 @@ export const orderRecords = (studio: Studio, order: Order): OrderRecords => ({
   documents: studio.list('documents', 'orderId', order.id),
   catalogue: catalogueOf(studio),
   newId,
+});
+
+export const orderOption = ({ id, title, date }: Order): PickerOption => ({
+  value: id,
+  label: title,
+  detail: formatDay(date),
 });
 
 export function billingOf(studio: Studio, order: Order): OrderBilling {

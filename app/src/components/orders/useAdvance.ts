@@ -2,6 +2,7 @@ import { nextStatus } from '@pbm/shared/rules/orders/orderStatus';
 import { ORDER_STEPS, type OrderStatus } from '@pbm/shared/model/records/kinds';
 import { ORDER_STATUS_LABELS } from '@pbm/shared/model/records/labels';
 import type { Order } from '@pbm/shared/model/records/types';
+import { updateOf } from '@pbm/shared/model/requests/RecordEdit';
 import { useAttempt } from '@/hooks/useAttempt';
 import { useSession } from '@/hooks/useSession';
 import { useUndoableStep, useWaitingKey } from '@/hooks/useUndoableStep';
@@ -42,9 +43,7 @@ export function useAdvance(order: Order, studio: Studio): Advance {
         takeUndoably({
           key: keyOf(step),
           message: `Advanced to ${ORDER_STATUS_LABELS[step]}.`,
-          edits: [
-            { op: 'update', resource: 'orders', id, body: { status: step } },
-          ],
+          edits: [updateOf('orders', id, { status: step })],
           isOvertaken,
         });
       }),

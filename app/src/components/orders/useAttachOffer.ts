@@ -1,4 +1,5 @@
 import { formatDay } from '@pbm/shared/helpers/dates/formatDate';
+import { updateOf } from '@pbm/shared/model/requests/RecordEdit';
 import { hasOutstanding } from '@pbm/shared/rules/documents/invoiceBalance';
 import { byIssue } from '@pbm/shared/rules/orders/orderBilling';
 import { useMoney } from '@/hooks/useMoney';
@@ -8,13 +9,6 @@ import type { Edit } from '@/sync/StudioSync';
 
 /** A customer with many old invoices is asked about the latest only. */
 const MOST_OFFERED = 3;
-
-export const attachEdit = (id: string, orderId: string): Edit => ({
-  op: 'update',
-  resource: 'documents',
-  id,
-  body: { orderId },
-});
 
 /** Offers a new order its customer's unpaid invoices that have none. Resolves to null to keep editing. */
 export function useAttachOffer(): (
@@ -43,7 +37,7 @@ export function useAttachOffer(): (
         cancel: 'Keep editing',
       });
       if (choice === null) return null;
-      if (choice === 0) edits.push(attachEdit(id, orderId));
+      if (choice === 0) edits.push(updateOf('documents', id, { orderId }));
     }
     return edits;
   };

@@ -3,14 +3,13 @@ import { heldIn } from '@pbm/shared/rules/payments/rowFigures';
 import type { DocumentKind } from '@pbm/shared/model/records/kinds';
 import type { Order } from '@pbm/shared/model/records/types';
 import { recordToWire } from '@pbm/shared/model/records/wire';
-import type { PatchBody } from '@pbm/shared/model/requests/bodies';
+import { updateOf } from '@pbm/shared/model/requests/RecordEdit';
 import type { OrderItem } from '@pbm/shared/rules/orders/orderItems';
 import { router } from 'expo-router';
-import { useAttempt } from '@/hooks/useAttempt';
-import { useConfirm } from '@/hooks/useConfirm';
 import { useDelete } from '@/hooks/useDelete';
 import { useGoBack } from '@/hooks/useGoBack';
 import { useMoney } from '@/hooks/useMoney';
+import { useSave } from '@/hooks/useSave';
 import { useSession } from '@/hooks/useSession';
 import { useSheet } from '@/hooks/useSheet';
 import type { Studio } from '@/sync/Studio';
@@ -32,48 +31,43 @@ export function useOrderActions(order: Order, studio: Studio): OrderActions {
   const { id, lines } = order;
   const { sync } = useSession();
   const { digits } = useMoney();
-  const attempt = useAttempt();
-  const confirm = useConfirm();
+  const save = useSave();
   const remove = useDelete();
   const goBack = useGoBack();
   const sheet = useSheet();
   const { createDocument } = useQuotationActions(studio);
   const { outstanding } = billingOf(studio, order);
 
-  const update = (body: PatchBody<'orders'>): Promise<void> =>
-    sync.save({ op: 'update', resource: 'orders', id, body, opened: order });
-
-  function setDelivered(item: OrderItem, delivered: boolean): Promise<void> {
+  function setDelivered(item: OrderItem, delivered: boolean): void {
     const ticked = lines.map((line) =>
       item.some((each) => each.id === line.id) ? { ...line, delivered } : line,
     );
-    return update(recordToWire('orders', { lines: ticked }, digits));
+    const body = recordToWire('orders', { lines: ticked }, digits);
+    save(updateOf('orders', id, body, order));
   }
 
-  async function cancel(): Promise<void> {
+  function cancel(): void {
     const held = heldIn(
       studio.list('payments', 'customerId', order.customerId),
     );
     if (outstanding > 0 || held > 0)
       return sheet.open(<CancelOrderSheet order={order} />);
-    const agreed = await confirm({
+    save(cancelEdit(id), {
       title: 'Cancel this order?',
       message: CANCEL_IS_FINAL,
       confirm: 'Cancel order',
       cancel: 'Keep it',
       destructive: true,
     });
-    if (agreed) await sync.save(cancelEdit(id));
   }
 
   return {
     edit: () => router.push({ pathname: '/orders/form', params: { id } }),
     copy: () =>
       router.push({ pathname: '/orders/form', params: { copyOf: id } }),
-    setDelivered: (item, delivered) =>
-      attempt(() => setDelivered(item, delivered)),
+    setDelivered,
     createDocument: (kind) => createDocument(order, kind),
-    cancel: () => attempt(cancel),
+    cancel,
     remove: () =>
       remove({
         resource: 'orders',

@@ -1,8 +1,8 @@
 import type { Milli } from '@pbm/shared/helpers/money/amount';
 import { withBookings } from '@pbm/shared/rules/orders/bookEnquiries';
 import { payFromHeld } from '@pbm/shared/rules/payments/heldEdits';
-import { useAttempt } from '@/hooks/useAttempt';
 import { useMoney } from '@/hooks/useMoney';
+import { useSave } from '@/hooks/useSave';
 import { useSession } from '@/hooks/useSession';
 import { useToday } from '@/hooks/useToday';
 import { newId } from '@/platform/newId';
@@ -11,14 +11,12 @@ export function usePayFromHeld(): (invoiceId: string, amount: Milli) => void {
   const { sync } = useSession();
   const { digits } = useMoney();
   const today = useToday();
-  const attempt = useAttempt();
+  const save = useSave();
   const context = { digits, idOf: () => newId() };
   return (invoiceId, amount) => {
     const studio = sync.studio();
     const { customerId = '' } = studio.get('documents', invoiceId) ?? {};
     const use = payFromHeld(invoiceId, amount, today, context);
-    attempt(() =>
-      sync.save(...withBookings([use], studio.recordsOf(customerId))),
-    );
+    save(withBookings([use], studio.recordsOf(customerId)));
   };
 }

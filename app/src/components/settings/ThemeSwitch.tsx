@@ -1,8 +1,7 @@
 import type { ThemeChoice } from '@pbm/shared/model/records/kinds';
 import type { User } from '@pbm/shared/model/records/types';
 import type { ReactNode } from 'react';
-import { useAttempt } from '@/hooks/useAttempt';
-import { useSession } from '@/hooks/useSession';
+import { useSave } from '@/hooks/useSave';
 import { View } from '@/platform/primitives';
 import { layout } from '../ui/layout';
 import { optionsOf, Segments } from '../ui/Segments';
@@ -14,10 +13,9 @@ const OPTIONS = optionsOf<ThemeChoice>({
 });
 
 export function ThemeSwitch({ user }: { user: User }): ReactNode {
-  const { sync } = useSession();
-  const attempt = useAttempt();
-  const save = (theme: ThemeChoice): Promise<void> =>
-    sync.save({ op: 'update', resource: 'me', id: user.id, body: { theme } });
+  const save = useSave();
+  const choose = (theme: ThemeChoice): void =>
+    save({ op: 'update', resource: 'me', id: user.id, body: { theme } });
   return (
     <View style={layout.padded}>
       <Segments
@@ -25,7 +23,7 @@ export function ThemeSwitch({ user }: { user: User }): ReactNode {
         label="Theme"
         options={OPTIONS}
         value={user.theme}
-        onChange={(theme) => attempt(() => save(theme))}
+        onChange={choose}
       />
     </View>
   );
