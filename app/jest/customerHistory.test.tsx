@@ -108,7 +108,8 @@ test('reopened offline, it shows the history and the waiting change, and sends i
   expect(screen.getByRole('tab', { name: /^Payments/ })).toHaveTextContent(
     'Payments2',
   );
-  expect(screen.getByText('Pending sync')).toBeOnTheScreen();
+  // The payment, and the order that it booked.
+  expect(screen.getAllByText('Pending sync')).toHaveLength(2);
   expect(await account.totals(customerId)).toBe('1100.00 / 400.00 / 700.00');
 
   await setOnline(true);
