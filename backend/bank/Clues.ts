@@ -6,7 +6,7 @@ import type {
   Payment,
 } from '@pbm/shared/model/records/types';
 import { isLiveInvoice } from '@pbm/shared/rules/documents/invoiceBalance';
-import { NOT_NAMES } from './bankWords';
+import { LEGAL_FORM, NO_NAME } from './bankWords';
 
 export interface Ledger {
   customers: readonly Customer[];
@@ -26,12 +26,26 @@ const NUMBER_WORDS = 5;
 const wordsOf = (text: string): string[] =>
   foldText(text).match(/[\p{L}\p{M}]+|\d+/gu) ?? [];
 
+/** Letters that stand alone, unlike those of a transaction's id or of S/O for a standing order. */
+const initialsIn = (text: string): string[] =>
+  foldText(text)
+    .replace(/\b[a-z]\/[a-z]\b/g, '')
+    .split(/[^\p{L}\d]+/u)
+    .filter(({ length }) => length === 1);
+
+/** A firm's legal form counts only where its name has no second word. */
+function telling(name: string): string[] {
+  const words = wordsOf(name).filter((word) => !NO_NAME.test(word));
+  const own = words.filter((word) => !LEGAL_FORM.test(word));
+  return own.length === 1
+    ? [...words.filter((word) => LEGAL_FORM.test(word)), ...own]
+    : own;
+}
+
 /** A name as a bank may write it: with Müller as MUELLER, and each of a couple who have a surname of their own. */
 function spellingsOf(name: string): string[][] {
   const lower = name.normalize().toLowerCase();
 
-  const telling = (text: string): string[] =>
-    wordsOf(text).filter((word) => !NOT_NAMES.has(word));
   return [...new Set([lower, spellOut(lower)])].flatMap((text) => [
     telling(text),
     ...text
@@ -84,10 +98,19 @@ export class Clues {
     );
   }
 
-  in(text: string): { named: string[]; invoices: BillingDocument[] } {
+  in(text: string): {
+    named: string[];
+    isOneWord: boolean;
+    invoices: BillingDocument[];
+  } {
     const words = wordsOf(text);
+    const names = this.namedBy(text);
+    const full = names.filter((name) => name.words.length > 1);
+    const isOneWord = full.length === 0;
     const named = [
-      ...new Set(this.namedBy(words).map(({ customerId }) => customerId)),
+      ...new Set(
+        (isOneWord ? names : full).map(({ customerId }) => customerId),
+      ),
     ];
     const invoices = new Set<BillingDocument>();
     for (let start = 0; start < words.length; start++) {
@@ -100,13 +123,13 @@ export class Clues {
             invoices.add(invoice);
       }
     }
-    return { named, invoices: [...invoices] };
+    return { named, isOneWord, invoices: [...invoices] };
   }
 
   /** The one person of a customer's whom a text names, unless that is the customer. */
   payerIn(text: string, customerId: string): string | undefined {
     const [name, another] = new Set(
-      this.namedBy(wordsOf(text))
+      this.namedBy(text)
         .filter((each) => each.customerId === customerId)
         .map((each) => each.name),
     );
@@ -114,8 +137,8 @@ export class Clues {
   }
 
   /** A name needs its last word, and one of any others or that word's initial. */
-  private namedBy(textWords: string[]): Name[] {
-    const text = new Set(textWords);
+  private namedBy(written: string): Name[] {
+    const [text, initials] = [new Set(wordsOf(written)), initialsIn(written)];
     return [...text]
       .flatMap((word) => this.byLastWord.get(word) ?? [])
       .filter(
@@ -123,7 +146,9 @@ export class Clues {
           words.length === 1 ||
           words
             .slice(0, -1)
-            .some((word) => text.has(word) || text.has(word.charAt(0))),
+            .some(
+              (word) => text.has(word) || initials.includes(word.charAt(0)),
+            ),
       );
   }
 }

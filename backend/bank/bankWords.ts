@@ -14,11 +14,11 @@ export const ASIDE =
 
 export const MARK_IN = /^(credit|cr|crdt|c|in|haben|h|bij|\+)$/;
 export const MARK_OUT = /^(debit|dr|dbit|db|d|out|soll|s|af|-)$/;
-export const NEVER_ARRIVED = /^(failed|declined|denied|reverted|cancell?ed)$/;
+export const NEVER_ARRIVED =
+  /^(pending|failed|declined|denied|reverted|cancell?ed)$/;
 
-/** They are in many names, and so tell none apart. */
-export const NOT_NAMES = new Set(
-  'and und et mr mrs ms miss mx dr prof herr frau mme the ltd limited llc llp plc inc co gmbh ag bv sarl pty pvt'.split(
-    ' ',
-  ),
-);
+// These are in many names, and so tell none apart.
+export const NO_NAME =
+  /^(and|und|et|mr|mrs|ms|miss|mx|dr|prof|herr|frau|mme|the)$/;
+export const LEGAL_FORM =
+  /^(ltd|limited|llc|llp|plc|inc|co|gmbh|ag|bv|sarl|pty|pvt)$/;

@@ -150,7 +150,11 @@ export function findColumns(
         cells.some((cell, other) => other !== index && isNumber(textOf(cell))),
     ),
   );
-  const counts = datedBy.map(({ length }) => length);
+  const counts = datedBy.map((rows, index) => {
+    const texts = new Set(rows.map(({ cells }) => textOf(cells[index])));
+    // A sort code such as 20-11-34 reads as a day, so any other column comes first.
+    return /^\d\d-\d\d-\d\d$/.test([...texts].join()) ? 0.5 : rows.length;
+  });
   const dateIndex = counts.indexOf(Math.max(...counts));
   const dated = datedBy[dateIndex] ?? [];
   if (!dated[0])

@@ -33,7 +33,7 @@ const asReference = (text: string): string =>
 /** Who a row points to, and any reason not to be sure. */
 function pointsTo(
   amount: Milli,
-  { named, invoices }: Found,
+  { named, isOneWord, invoices }: Found,
   debts: Debts,
 ): { customerId?: string; doubt?: string } {
   const owing = debts.owing(amount);
@@ -54,6 +54,8 @@ function pointsTo(
   const customerId = named.find((id) => owing.has(id));
   if (!customerId)
     return { customerId: named[0], doubt: 'Only the name matches' };
+  if (isOneWord)
+    return { customerId, doubt: 'One word of a name may be anyone’s' };
   return {
     customerId,
     doubt: named.length > 1 ? 'The name also fits another customer' : undefined,

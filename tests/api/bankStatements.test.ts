@@ -55,6 +55,14 @@ test.each([
     'Datum,Naam,Af Bij,Bedrag\n20270113,Shop,Af,"5,00"\n20270114,Ada,Bij,"120,50"',
   ],
   [
+    'a sort code that reads as a day',
+    'Sort Code,Date,Text,Amount\n20-11-34,13/01/2027,Shop,-5.00\n20-11-34,14/01/2027,Ada,120.50',
+  ],
+  [
+    'a row that is still pending',
+    'Date,Text,Paid in\n2027-01-14,Ada,120.50\n2027-01-15,PENDING,9.00',
+  ],
+  [
     'CR and DR',
     'Date,Text,Amount\n13 Jan 2027,Shop,5.00 DR\n14 Jan 2027,Ada,120.50 CR',
   ],
@@ -130,6 +138,26 @@ test('a row that names a contact, and not the customer, is paid by that contact'
     'Vikram Rao',
     undefined,
     undefined,
+  ]);
+});
+
+test('one word of a name, or a stray letter for its initial, makes no row sure', async () => {
+  await owing('Mrs Smith', 300);
+  await owing('Owen Pike', 600);
+  await owing('Acme Ltd', 700);
+  const rows = await match(
+    '2027-01-14,WH SMITH REFUND,300',
+    '2027-01-14,tx_09o4Z JANET PIKE,600',
+    '2027-01-14,S/O JANET PIKE,600',
+    '2027-01-15,PIKE/O,600',
+    '2027-01-15,ACME LTD,700',
+  );
+  expect(rows.map(({ suggestion }) => suggestion?.sure)).toEqual([
+    false,
+    false,
+    false,
+    true,
+    true,
   ]);
 });
 
