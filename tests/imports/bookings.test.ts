@@ -40,6 +40,16 @@ test.each([
   ['Price,Deposit,Balance due', ['900,300,600', '800,200,PAID', '700,200,500'], 'booked 900/300, booked 800/800, booked 700/200', ''],
   ['Price,Deposit,Payment 2,Payment 3', ['900,300,200,400', '800,200,100,'], 'booked 900/900, booked 800/300', ''],
   ['Price,Deposit,Deposit paid', ['900,300,1', '800,200,0'], 'booked 900/300, booked 800/0', ''],
+  ['Price,Deposit,Balance,Status', ['900,300,0,Cancelled', '800,-,-,Enquiry', '700,200,0,Booked'], 'cancelled 300/300, enquiry, booked 700/700', ''],
+  ['Price,Retainer,Status', ['900,300,Awaiting retainer'], 'booked 900/0', ''],
+  ['Package price,Extras,Total,Deposit,Balance', ['900,100,1000,300,700'], 'booked 1000/300', ''],
+  ['Fee,Retainer,Date paid', ['900,300,2026-11-03', '800,200,'], 'booked 900/300, booked 800/0', 'column'],
+  ['Price,Deposit paid,Date paid,Balance', ['900,300,2026-11-03,600'], 'booked 900/300', ''],
+  ['Price,Deposit,Paid?,2nd payment,Paid?,Final payment,Paid?', ['900,100,Y,300,Y,500,Y', '900,100,Y,300,Y,500,N', '900,100,Y,300,,500,', '900,100,N,300,,500,'], 'booked 900/900, booked 900/400, booked 900/100, booked 900/0', ''],
+  ['Price,Deposit,Payment 2,Payment 2 paid,Payment 3,Payment 3 paid', ['900,100,300,yes,500,', '900,100,300,yes,500,no', '900,100,300,yes,500,yes'], 'booked 900/400, booked 900/400, booked 900/900', ''],
+  ['Price,Deposit,2nd payment,Final payment', ['900,100,300,500', '900,100,300,'], 'booked 900/900, booked 900/400', ''],
+  ['Price,Deposit,Payment 2,Payment 3,Paid', ['900,100,300,200,600'], 'booked 900/600', ''],
+  ['Price,Deposit,Balance,Balance paid', ['900,200,0,700', '900,200,700,300'], 'booked 900/900', ''],
   ['Price', ['900'], 'booked 900/0', 'booked'],
   ['Kwota,Deposit', ['900,100'], 'booked 900/100', 'column'],
 ])('under %s, the rows %j are %s', async (headings, rows, expected, asked) => {
@@ -148,6 +158,86 @@ test('a booking takes the customer’s invoices in place of a new one', async ()
   );
   await take(account, ['Couple,Date,Price,Deposit', 'Ada,2031-06-14,900,300']);
   expect(jobs(account)).toBe('booked 300/300 600/0');
+});
+
+test('a past job is asked about unless something tells of its balance', async () => {
+  const asked = async (heading: string, past: string, other: string) =>
+    (
+      await take(new Account(), [
+        `Couple,Date,Price,Deposit,${heading}`,
+        `A,2026-05-16,900,300,${past}`,
+        `B,2031-06-14,900,300,${other}`,
+      ])
+    ).asked;
+  expect(await asked('Status', 'Completed', 'Deposit paid')).toEqual(['past']);
+  expect(await asked('Balance', '', '100')).toEqual(['past']);
+  expect(await asked('Balance', '600', '100')).toEqual([]);
+  expect(await asked('Balance', 'PAID', '600')).toEqual([]);
+});
+
+test('a month’s heading is no customer, and a shoot does not start at its end', async () => {
+  const account = new Account();
+  const { skipped } = await take(account, [
+    'Couple,Wedding,Time,Price,Deposit',
+    'June,,,,',
+    'A,2031-06-14,2-10pm,900,300',
+    'B,2031-06-15,2pm - 10pm,900,300',
+  ]);
+  expect(skipped).toMatchObject([{ row: 2 }]);
+  expect(
+    account.records.orders.map(({ events }) => events[0].startsAt),
+  ).toEqual(['2031-06-14T12:00:00.000Z', '2031-06-15T14:00:00.000Z']);
+});
+
+test('a finished job whose day is corrected in the sheet is asked about', async () => {
+  const account = new Account();
+  const sheet = (day: string) => [
+    'Couple,Date,Price,Paid',
+    `Ada,${day},900,900`,
+    'Bo,2026-07-04,800,800',
+  ];
+  await take(account, sheet('2026-06-13'));
+  expect((await take(account, sheet('2026-06-14'))).asked).toEqual(['job']);
+  expect(account.totals()).toBe('1700 1700 0 0 1700');
+});
+
+const INVOICES = 'Invoice,Client,Date,Total,Paid';
+const DEPOSIT = '1,Ada,2026-02-10,300,300';
+const booking = (paid: number) => [
+  'Couple,Date,Price,Paid',
+  `Ada,2031-06-14,900,${paid}`,
+];
+
+test.each([
+  [900, [DEPOSIT, '2,Ada,2026-05-10,600,600']],
+  [300, [DEPOSIT, '2,Ada,2026-05-10,600,0']],
+  [300, ['2,Ada,2026-05-10,600,0', DEPOSIT]],
+])(
+  'a booking with %d paid counts once when it was billed as %j',
+  async (paid, rows) => {
+    const account = new Account();
+    await take(account, booking(paid));
+    const [{ records }, totals] = [account, account.totals()];
+    const unanswered = await account.preview([INVOICES, ...rows]);
+    expect(unanswered.changes).toEqual([]);
+    await account.take(INVOICES, ...rows);
+    expect(account.totals()).toBe(totals);
+    expect(jobs(account).split(' ').sort()).toEqual([
+      '300/300',
+      `600/${paid - 300}`,
+      'booked',
+    ]);
+    account.undoLast();
+    expect(account.records).toEqual(records);
+  },
+);
+
+test('what a booking paid beyond its invoices is used by the one that comes later', async () => {
+  const account = new Account();
+  await account.take(INVOICES, DEPOSIT);
+  await take(account, booking(900));
+  await account.take(INVOICES, DEPOSIT, '2,Ada,2026-05-10,600,600');
+  expect(account.totals()).toBe('900 900 0 0 900');
 });
 
 test('a payment on a deposit’s own day is that deposit, whatever the other payments are', async () => {

@@ -127,15 +127,13 @@ function chooseJob(
       invoices.length === loose.length,
   });
   const candidates = [
-    ...[...free]
-      .filter(({ status }) => status === 'enquiry' || status === 'booked')
-      .map((order): Candidate & Job => ({
-        id: order.id,
-        text: describeOrder(plan, order),
-        order,
-        isLikely:
-          order.events.length === 0 || priceOf(plan, order) === entry.price,
-      })),
+    ...[...free].map((order): Candidate & Job => ({
+      id: order.id,
+      text: describeOrder(plan, order),
+      order,
+      isLikely:
+        order.events.length === 0 || priceOf(plan, order) === entry.price,
+    })),
     ...loose.map((each) => offer(each.id, describeInvoice(plan, each), [each])),
   ];
   if (loose.length > 1)
@@ -153,6 +151,12 @@ export async function decideBookings(
   all: BookingEntry[],
 ): Promise<void> {
   const keyed = all.map((entry) => withKey(plan, entry));
+  // Where a sheet comes again, a job that it has lost may be there under a corrected day.
+  const comesAgain = keyed.some((entry) => plan.wasSeen(entry));
+  const mayHaveMoved = ({ status, importId }: Order): boolean =>
+    status === 'enquiry' ||
+    status === 'booked' ||
+    (comesAgain && importId !== null && status !== 'cancelled');
   for (const [customerId, entries] of plan.byCustomer(
     keyed,
     ({ person, row }) => plan.customers.idOf(person, row),
@@ -186,13 +190,14 @@ export async function decideBookings(
         isOnItsDay,
       );
 
+    const open = new Set([...free].filter(mayHaveMoved));
     for (const entry of entries) {
       await plan.take([entry], async () => {
         if (plan.wasSeen(entry)) throw new LeftOut(HERE_ALREADY);
         const same = found.get(entry);
         const job = same
           ? compare(plan, entry, same)
-          : chooseJob(plan, entry, customerId, free);
+          : chooseJob(plan, entry, customerId, open);
         await writeBooking(plan, customerId, entry, job);
       });
     }

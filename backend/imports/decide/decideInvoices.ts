@@ -1,4 +1,6 @@
 import { compareText } from '@pbm/shared/helpers/dates/day';
+import { groupBy } from '@pbm/shared/helpers/groupBy';
+import { sumBy } from '@pbm/shared/helpers/money/amount';
 import type { BillingDocument, Payment } from '@pbm/shared/model/records/types';
 import { isLiveInvoice } from '@pbm/shared/rules/documents/invoiceBalance';
 import { HERE_ALREADY, LeftOut } from '../Findings';
@@ -8,12 +10,15 @@ import {
   awaitingInvoices,
   claimHeld,
   payAsShown,
+  rowsOf,
+  takeFrom,
 } from './listedAmounts';
 import { nameKey } from './personKeys';
+import { ofKind } from './placeOnInvoice';
 import type { Plan } from './Plan';
-import { askWhichJob, LESS_PAID, Pairs, wantsUpdate } from './sameRecord';
+import { LESS_PAID, Pairs, wantsUpdate } from './sameRecord';
+import { chooseStandIns, describeEntry } from './standIns';
 import {
-  describeBill,
   describeInvoice,
   endedMonthWarning,
   invoicesFor,
@@ -36,25 +41,16 @@ function withKeys(plan: Plan, entry: InvoiceEntry): Keyed {
   return { identity, key, ...entry };
 }
 
-const describe = (
-  plan: Plan,
-  { number, issueDate, total, paid, refunded, stage }: InvoiceEntry,
-): string =>
-  describeBill(
-    plan,
-    `Invoice ${number}`.trim(),
-    issueDate,
-    total,
-    paid - refunded,
-  ) + (stage === 'sent' ? '' : `, ${stage}`);
-
-function hasRoomFor(
+function requireRoom(
   plan: Plan,
   entry: InvoiceEntry,
   invoice: BillingDocument,
-): boolean {
+): void {
   const { paid, credited } = plan.balanceOf(invoice);
-  return entry.stage === 'void' ? paid === 0 : paid + credited <= entry.total;
+  if (entry.stage === 'void' ? paid > 0 : paid + credited > entry.total)
+    throw new LeftOut(
+      `More was paid on invoice ${invoice.number} than this row bills.`,
+    );
 }
 
 /** The invoice that the entry is to be written over, or undefined where it is one more. */
@@ -63,10 +59,7 @@ function compare(
   entry: Keyed,
   here: BillingDocument,
 ): BillingDocument | undefined {
-  if (!hasRoomFor(plan, entry, here))
-    throw new LeftOut(
-      `More was paid on invoice ${here.number} than this row bills.`,
-    );
+  requireRoom(plan, entry, here);
   if (entry.number && plan.memory.isMadeFromPayments(here)) return here;
   const { paid, credited } = plan.balanceOf(here);
   const more =
@@ -83,7 +76,7 @@ function compare(
     return wantsUpdate(
       plan,
       entry,
-      describe(plan, entry),
+      describeEntry(plan, entry),
       describeInvoice(plan, here) +
         endedMonthWarning(plan, here, entry.stage === 'void' ? 0 : entry.total),
       mayAdd,
@@ -94,31 +87,6 @@ function compare(
   if (more < 0 && entry.isPaidStated)
     plan.findings.notice(entry.row, LESS_PAID);
   throw new LeftOut(HERE_ALREADY);
-}
-
-/** An invoice that was made from payments or from a booking may be this very one. */
-function chooseStandIn(
-  plan: Plan,
-  entry: Keyed,
-  standIns: Set<BillingDocument>,
-): BillingDocument | undefined {
-  const candidates = [...standIns]
-    .filter((each) => entry.stage !== 'void' && hasRoomFor(plan, entry, each))
-    .map((invoice) => ({
-      invoice,
-      id: invoice.id,
-      text: describeInvoice(plan, invoice),
-      isLikely: [entry.total, entry.paid].includes(invoice.total),
-    }));
-  const chosen = askWhichJob(
-    plan,
-    entry,
-    () => describe(plan, entry),
-    candidates,
-  )?.invoice;
-  if (chosen) standIns.delete(chosen);
-  if (chosen?.number) plan.numbers.alsoCall(chosen, chosen.number);
-  return chosen;
 }
 
 /** Adds the rows that bring an invoice from how it stands to how its entry has it. */
@@ -224,27 +192,57 @@ export async function decideInvoices(
     if (awaiting.length > 0)
       entries.sort((a, b) => compareText(a.issueDate, b.issueDate));
 
-    for (const entry of entries) {
-      await plan.take([entry], async () => {
-        const same = found.get(entry);
-        if (
-          plan.wasSeen(entry) ||
-          (!same && memory.has('entries', entry.identity))
-        )
-          throw new LeftOut(same ? HERE_ALREADY : 'It was imported before.');
-        numbers.findOwn(entry.number, customerId);
-        const current = same
-          ? compare(plan, entry, same)
-          : chooseStandIn(plan, entry, standIns);
-        const title = entry.title || customers.jobOf(entry.person);
-        const invoice = await writeInvoice(
-          plan,
-          customerId,
-          { ...entry, title },
-          current,
-        );
-        await settle(plan, invoice, entry, awaiting);
-        if (current) memory.complete(current);
+    const cameBefore = (entry: Keyed): boolean =>
+      plan.wasSeen(entry) ||
+      (!found.has(entry) && memory.has('entries', entry.identity));
+    const chosen = chooseStandIns(
+      plan,
+      entries.filter((each) => !found.has(each) && !cameBefore(each)),
+      standIns,
+    );
+    const factsOf = (entry: Keyed): Keyed => ({
+      ...entry,
+      title: entry.title || customers.jobOf(entry.person),
+    });
+
+    const jobs = groupBy(
+      entries.filter(({ row }) => !plan.findings.isLeftOut(row)),
+      (entry) => chosen.get(entry) ?? entry,
+    );
+    for (const job of jobs.values()) {
+      await plan.take(job, async () => {
+        for (const [at, entry] of job.entries()) {
+          const [same, standIn] = [found.get(entry), chosen.get(entry)];
+          if (cameBefore(entry))
+            throw new LeftOut(same ? HERE_ALREADY : 'It was imported before.');
+          numbers.findOwn(entry.number, customerId);
+          // Of a job's invoices the last is written over its stand-in, and the others take their money from it.
+          const later = job.slice(at + 1);
+          const replaced = later.length === 0 ? standIn : undefined;
+          if (replaced) requireRoom(plan, entry, replaced);
+          const current = same ? compare(plan, entry, same) : replaced;
+          const orderId = current ? undefined : standIn?.orderId;
+          const invoice = await writeInvoice(
+            plan,
+            customerId,
+            { ...factsOf(entry), orderId },
+            current,
+          );
+          if (standIn && !replaced) {
+            const spare =
+              plan.balanceOf(standIn).paid - sumBy(later, ({ total }) => total);
+            const share = Math.min(entry.total, Math.max(entry.paid, spare));
+            await takeFrom(
+              plan,
+              ofKind(rowsOf(plan, standIn.id), 'payment'),
+              share,
+              invoice,
+            );
+          }
+          await settle(plan, invoice, entry, awaiting);
+          if (replaced?.number) numbers.alsoCall(replaced, replaced.number);
+          if (current) memory.complete(current);
+        }
       });
     }
   }

@@ -132,7 +132,10 @@ export async function payAsShown(
       plan,
       { ...row, amount: left },
       'listed',
-      ...(invoices.length > 0 ? [] : (['provisional'] as const)),
+      // An order's further invoices may still come.
+      ...(invoices.every(({ orderId }) => orderId)
+        ? (['provisional'] as const)
+        : []),
     );
   }
 }

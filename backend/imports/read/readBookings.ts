@@ -1,5 +1,6 @@
 import type { Day } from '@pbm/shared/helpers/dates/day';
 import type { Milli } from '@pbm/shared/helpers/money/amount';
+import { sumBy } from '@pbm/shared/helpers/money/amount';
 import { Findings, LeftOut } from '../Findings';
 import type { CellReader, Reading } from './CellReader';
 import { readTime } from './dates';
@@ -10,6 +11,7 @@ import { quoted } from './problems';
 import { readTaxRate } from './readPrice';
 import { withoutRepeats } from './repeatedRows';
 import { askStatus } from './rowStatus';
+import { filledTexts } from './Sheet';
 import { readJobStatus, readMethod, readStatus } from './words';
 
 interface Bookings extends Reading {
@@ -18,6 +20,12 @@ interface Bookings extends Reading {
   balanceIsLeft: boolean;
   saysIfPaid: boolean;
 }
+
+// "2-10pm" does not say in which half of the day it starts.
+const OPEN_START =
+  /^([1-9]|1[0-2])([:.]\d\d)?\s*(-|–|to|till|until)[\s\d:.]+[ap]\.?m/i;
+const DEPOSIT_AWAITED =
+  /^(awaiting|no) (deposit|retainer|booking fee)|^(deposit|retainer|booking fee) (due|unpaid|not)|^(un|not )paid/i;
 
 /** 0 where it is still open, as "TBC" says. */
 const priceIn = (cells: CellReader, row: EntryRow): Milli =>
@@ -37,7 +45,7 @@ function depositOf({ cells }: Reading, row: EntryRow): Milli {
 function markedPaid(
   { cells }: Reading,
   row: EntryRow,
-  meaning: 'depositPaid' | 'balancePaid',
+  meaning: 'depositPaid' | 'instalmentPaid' | 'balancePaid',
   agreed: Milli,
 ): ListedAmount | null {
   let paid: ListedAmount | null = null;
@@ -66,6 +74,45 @@ function markedPaid(
   return paid;
 }
 
+/** The payments between deposit and balance that came. Each has its Paid columns to its right. */
+function instalmentsPaid(reading: Reading, row: EntryRow): ListedAmount[] {
+  const { cells } = reading;
+  const starts = cells.placesOf('instalment');
+  const places = [...starts, ...cells.placesOf('instalmentPaid')];
+  return starts.flatMap((start, nth) => {
+    const end = starts[nth + 1] ?? Infinity;
+    const own = {
+      ...row,
+      cells: row.cells.map((cell, at) =>
+        places.includes(at) && (at < start || at >= end) ? '' : cell,
+      ),
+    };
+    const agreed = cells.identifier(own, 'instalment')
+      ? cells.amount(own, 'instalment')
+      : 0;
+    return markedPaid(reading, own, 'instalmentPaid', agreed ?? 0) ?? [];
+  });
+}
+
+const statusWords = (cells: CellReader, row: EntryRow): string[] => [
+  cells.text(row, 'status'),
+  cells.text(row, 'secondStatus'),
+];
+
+const unbookedAs = (
+  cells: CellReader,
+  row: EntryRow,
+): 'cancelled' | 'enquiry' | undefined =>
+  (['cancelled', 'enquiry'] as const).find((status) =>
+    statusWords(cells, row).map(readJobStatus).includes(status),
+  );
+
+/** Nothing is owed for a job that is not booked, so its balance of 0 does not say that it was paid. */
+function balanceIn(cells: CellReader, row: EntryRow): Milli | null {
+  const balance = priceIn(cells, row) > 0 ? cells.amount(row, 'balance') : null;
+  return balance === 0 && unbookedAs(cells, row) ? null : balance;
+}
+
 function readShoot(
   { cells, findings }: Reading,
   row: EntryRow,
@@ -78,8 +125,9 @@ function readShoot(
   if (!day)
     findings.notice(row.number, 'it has no day, so its order has no shoot.');
   const written = cells.text(row, 'shootTime');
-  const time =
-    readTime(written.replace(/(?<=\d)[.h](?=\d\d)/, ':')) ?? readTime(text);
+  const time = OPEN_START.test(written)
+    ? null
+    : (readTime(written.replace(/(?<=\d)[.h](?=\d\d)/, ':')) ?? readTime(text));
   if (day && !time && /\d/.test(written))
     findings.notice(
       row.number,
@@ -93,29 +141,30 @@ function statedPayments(
   sheet: Bookings,
   row: EntryRow,
   price: Milli,
-): [deposit: ListedAmount | null, rest: ListedAmount | null] {
+): [early: ListedAmount[], rest: ListedAmount | null] {
   const { cells } = sheet;
   const agreed = depositOf(sheet, row);
-  const isAwaited =
-    /^(awaiting|no) deposit|^deposit (due|unpaid|not)|^(un|not )paid/i.test(
-      cells.text(row, 'status'),
-    );
+  const isAwaited = DEPOSIT_AWAITED.test(cells.text(row, 'status'));
   const deposit = cells.has('depositPaid')
     ? markedPaid(sheet, row, 'depositPaid', agreed)
     : { amount: isAwaited ? 0 : agreed, day: null };
-  const first = deposit?.amount ?? 0;
+  const early = [deposit ?? [], instalmentsPaid(sheet, row)].flat();
+  const first = sumBy(early, ({ amount }) => amount);
   if (readStatus(cells.text(row, 'balance')) === 'paid')
-    return [deposit, { amount: price - first, day: null }];
+    return [early, { amount: price - first, day: null }];
   const rest = markedPaid(sheet, row, 'balancePaid', price - first);
-  const left =
-    sheet.balanceIsLeft && price > 0 ? cells.amount(row, 'balance') : null;
+  const left = sheet.balanceIsLeft ? balanceIn(cells, row) : null;
   if (left !== null && left > price)
     throw new LeftOut(`${cells.heading('balance')} is more than its price.`);
   const isSettled = rest !== null && first + rest.amount >= price;
   const paid = left === null ? cells.amount(row, 'paid') : price - left;
-  if (paid === null || isSettled) return [deposit, rest];
+  if (paid === null || isSettled) return [early, rest];
+  if ((rest || early.length > 1) && first + (rest?.amount ?? 0) > paid)
+    throw new LeftOut(
+      'What is paid and what is left do not add up to its price.',
+    );
   return [
-    deposit && { ...deposit, amount: Math.min(first, paid) },
+    early.map((each) => ({ ...each, amount: Math.min(each.amount, paid) })),
     {
       amount: paid - first,
       day: (first ? rest : (rest ?? deposit))?.day ?? null,
@@ -151,15 +200,15 @@ function readStanding(
       ],
     });
   }
-  const words = [cells.text(row, 'status'), cells.text(row, 'secondStatus')];
-  const jobs = words.map(readJobStatus);
-  if (jobs.includes('cancelled')) return 'cancelled';
-  if (jobs.includes('enquiry')) return 'enquiry';
+  const words = statusWords(cells, row);
+  const unbooked = unbookedAs(cells, row);
+  if (unbooked) return unbooked;
   if (/^booked/i.test(cells.heading('status')))
     return cells.flag(row, 'status') === false ? 'enquiry' : 'booked';
   if (words.map(readStatus).includes('paid')) return 'paid';
   const [word] = words;
-  if (!word || hasMoney || jobs[0] || readStatus(word)) return 'booked';
+  if (!word || hasMoney || readJobStatus(word) || readStatus(word))
+    return 'booked';
   return askStatus(findings, row, word, [
     ['booked', 'Booked'],
     ['paid', 'Paid in full'],
@@ -171,20 +220,27 @@ function readStanding(
 function readBooking(sheet: Bookings, row: EntryRow): BookingEntry {
   const { cells, findings } = sheet;
   if (!row.person) throw new LeftOut('It names no customer.');
+  // Months and years often head their rows, in the column of names.
+  if (filledTexts(row).length === 1 && cells.headings.length > 1)
+    throw new LeftOut('It has nothing but a name or a heading.');
   const price = priceIn(cells, row);
   if (price < 0) throw new LeftOut('Its price is below 0.');
   const shoot = readShoot(sheet, row);
-  const [deposit, stated] = statedPayments(sheet, row, price);
-  const first = deposit?.amount ?? 0;
+  const [early, stated] = statedPayments(sheet, row, price);
+  const first = sumBy(early, ({ amount }) => amount);
   let standing = readStanding(sheet, row, first > 0 || stated !== null);
   const isPast = shoot !== null && shoot.day < sheet.today;
-  if (standing === 'booked' && isPast && price > first && !sheet.saysIfPaid) {
+  const isSaid =
+    sheet.saysIfPaid ||
+    stated !== null ||
+    /paid/i.test(cells.text(row, 'status'));
+  if (standing === 'booked' && isPast && price > first && !isSaid) {
     standing = findings.ask({
       id: 'past',
       rows: [row.number],
       lines: [
         'Are the jobs whose day has passed paid in full?',
-        'No column says whether a balance was paid.',
+        'Nothing says whether their balance was paid.',
       ],
       options: [
         ['paid', 'Paid in full'],
@@ -197,7 +253,7 @@ function readBooking(sheet: Bookings, row: EntryRow): BookingEntry {
       ? { amount: price - first, day: stated?.day ?? null }
       : stated;
   const isPartlyPaid =
-    (deposit && cells.has('depositPaid')) ||
+    (early.length > 0 && cells.has('depositPaid')) ||
     readStatus(cells.text(row, 'status')) === 'partlyPaid';
   if (isPartlyPaid && !first && !rest)
     throw new LeftOut(
@@ -226,7 +282,7 @@ function readBooking(sheet: Bookings, row: EntryRow): BookingEntry {
     instalments: depositDue
       ? [{ dueDate: depositDue, amount: depositOf(sheet, row) }]
       : [],
-    paid: [deposit ?? [], rest ?? []].flat().filter(({ amount }) => amount > 0),
+    paid: [early, rest ?? []].flat().filter(({ amount }) => amount > 0),
     method: readMethod(cells.text(row, 'method')),
   };
 }
@@ -241,18 +297,22 @@ export function readBookings(
   const balanceIsLeft = new Findings()
     .readEach(cells.has('balance') ? rows : [], (row) => {
       const price = priceIn(cells, row);
-      const balance = price ? cells.amount(row, 'balance') : null;
+      const balance = balanceIn(cells, row);
       if (balance === null) return [];
       const deposit =
         depositOf(reading, row) ||
         markedPaid(reading, row, 'depositPaid', 0)?.amount;
-      return [balance + (deposit ?? 0) !== price];
+      const between = price - balance - (deposit ?? 0);
+      return [between !== 0 && between !== cells.amount(row, 'instalment')];
     })
     .includes(true);
   const saysIfPaid =
-    balanceIsLeft ||
-    cells.has('paid', 'balancePaid') ||
-    rows.some((row) => /paid/i.test(cells.text(row, 'status')));
+    cells.has('paid', 'balancePaid', 'instalmentPaid') ||
+    rows.some((row) =>
+      [...statusWords(cells, row), cells.text(row, 'balance')]
+        .map(readStatus)
+        .includes('paid'),
+    );
   const sheet = { ...reading, today, balanceIsLeft, saysIfPaid };
   return findings.readEach(withoutRepeats(findings, rows), (row) => [
     readBooking(sheet, row),

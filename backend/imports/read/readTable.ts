@@ -5,6 +5,7 @@ import type {
 } from '@pbm/shared/model/imports/ImportReport';
 import { currencyDigits } from '@pbm/shared/helpers/money/currency';
 import { Findings, LeftOut, UNANSWERED } from '../Findings';
+import { settlePaidMarks } from './bookingColumns';
 import { CellReader, type Reading } from './CellReader';
 import { readDay } from './dates';
 import type { FileContents } from './entries';
@@ -109,7 +110,9 @@ export function readTable(
   const { kind, currency, choices } = options;
   const findings = new Findings(choices.answers);
   const numbers = table.rows.map(({ number }) => number);
-  const isSettled = settleUnknownAmounts(columns, kind, findings, numbers);
+  const isSettled =
+    settleUnknownAmounts(columns, kind, findings, numbers) &&
+    settlePaidMarks(columns, findings, numbers);
   const texts = datesAndAmounts(table, columns);
   const spelling = new Spelling(texts, choices, currencyDigits(currency));
   const cells = new CellReader(columns, spelling, currency);

@@ -16,12 +16,14 @@ const SEVERAL: readonly Meaning[] = [
   'agedBalance',
   'venue',
   'depositPaid',
+  'instalment',
+  'instalmentPaid',
   'balancePaid',
 ];
 
 const CONTACT = /^(customer|partner|company|email|phone|address|notes)|Name$/;
 const OF_BOOKINGS =
-  /^(shoot|deposit|balance)|^(venue|title|item|total|taxRate|currency|date|dueDate|paid|method|status|invoiceNumber)$/;
+  /^(shoot|deposit|instalment|balance)|^(venue|title|item|total|taxRate|currency|date|dueDate|paid|method|status|invoiceNumber)$/;
 
 const isPart = ({ hint }: Column): boolean =>
   hint === 'deposit' || hint === 'instalment';
@@ -82,17 +84,11 @@ export function settleColumns(described: Column[], kind: FileKind): Column[] {
   // With no other day for the job, its "Booking date" is that day.
   if (kind === 'bookings' && all('shootDate').length === 0)
     change('date', 'shootDate', ({ heading }) => /^booking/i.test(heading));
-  // Beside "Payment 2 paid", "Payment 2" is only what was agreed.
-  if (
-    columns.some(({ heading }) =>
-      /(\d|\d\w\w payment) (paid|due)/i.test(heading),
-    )
-  )
-    change(
-      'balancePaid',
-      undefined,
-      ({ heading }) => !/paid|received/i.test(heading),
-    );
+  // A total has the extras that a package's price lacks.
+  const isTotal = ({ heading, values }: Column): boolean =>
+    /total/i.test(heading) && values.length > 0;
+  if (kind === 'bookings' && all('total').some(isTotal))
+    change('total', undefined, (each) => !isTotal(each));
   if (has('dueDate')) change('date', undefined, isLastResort);
   if (has('subtotal')) change('total', undefined, isLastResort);
   if (has('balance')) change('paid', undefined, isPart);

@@ -35,6 +35,8 @@ export const MEANING_LABELS = {
   deposit: 'Deposit of a booking',
   depositDue: 'Deposit’s due date',
   depositPaid: 'Deposit paid (yes, no or a date)',
+  instalment: 'Further payment, as agreed',
+  instalmentPaid: 'Further payment paid (yes, no or a date)',
   balancePaid: 'Balance paid (yes, no or a date)',
   credited: 'Credited',
   balance: 'Left to pay on the invoice',
