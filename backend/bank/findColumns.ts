@@ -164,9 +164,10 @@ export function findColumns(
 
   // Rows without a date, such as an opening balance, may stand between the headings and the first that has one.
   const above = top.slice(0, top.indexOf(dated[0]));
-  const headingAt = above.findLastIndex(
-    (row) => filledTexts(row).length > 1 && !filledTexts(row).some(isNumber),
-  );
+  const wordCounts = above
+    .map(filledTexts)
+    .map((texts) => (texts.some(isNumber) ? 0 : texts.length));
+  const headingAt = wordCounts.lastIndexOf(Math.max(2, ...wordCounts));
   const columns = headingsOf(above[headingAt], width).map(
     (heading, index): Column => {
       const sample = dated.map(({ cells }) => textOf(cells[index]));

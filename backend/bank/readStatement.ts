@@ -74,7 +74,9 @@ function readRows(
   /** A reason where the row is left out, and nothing where it is not money in. */
   function readRow(row: Row): BankRow | string | undefined {
     const written = textAt(row, rule.column);
-    if (!/\d/.test(written)) return undefined;
+    // A total has no date, and money out leaves this cell empty or with a dash.
+    if (!/\p{N}/u.test(textAt(row, dates)) || !/[\p{L}\p{N}]/u.test(written))
+      return undefined;
     const figure = spelling.number(
       row.cells[rule.column.index] ?? '',
       row.number,
@@ -82,7 +84,7 @@ function readRows(
     if (!figure) return `${quoted(written)} is not an amount.`;
     if (figure.value === 0 || !rule.isIn(figure.value, row)) return undefined;
     const date = spelling.day(textAt(row, dates), row.number);
-    if (!date) return 'It has no date.';
+    if (!date) return `${quoted(textAt(row, dates))} is not a date.`;
     const foreign = [figure.sign, textAt(row, currencies), headingSign].find(
       isForeign,
     );
