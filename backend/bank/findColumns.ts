@@ -166,7 +166,9 @@ export function findColumns(
   const above = top.slice(0, top.indexOf(dated[0]));
   const wordCounts = above
     .map(filledTexts)
-    .map((texts) => (texts.some(isNumber) ? 0 : texts.length));
+    .map((texts) =>
+      texts.some(isNumber) || texts.some(isDay) ? 0 : texts.length,
+    );
   const headingAt = wordCounts.lastIndexOf(Math.max(2, ...wordCounts));
   const columns = headingsOf(above[headingAt], width).map(
     (heading, index): Column => {
