@@ -10,7 +10,7 @@ const entered = (fields: object) => ({
   ...fields,
 });
 
-test('case 39: the time that is typed is the chosen zone’s', () => {
+test('the time that is typed is the chosen zone’s', () => {
   const typed = entered({ startsAt: '15:00', timeZone: 'Europe/Rome' });
   const event = typedEvent.parse(typed);
   expect(event.startsAt).toBe('2027-06-12T13:00:00.000Z');

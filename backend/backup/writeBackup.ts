@@ -48,7 +48,7 @@ export const writeBackup = ({
       withAlbums,
     });
 
-    const draft = `${file}.partial`;
+    const partial = `${file}.partial`;
     try {
       await pipeline(
         // Most of a large backup is photographs, which do not compress.
@@ -61,11 +61,11 @@ export const writeBackup = ({
           },
           paths,
         ),
-        createWriteStream(draft, { mode: 0o600, flush: true }),
+        createWriteStream(partial, { mode: 0o600, flush: true }),
       );
-      await rename(draft, file);
+      await rename(partial, file);
       syncPath(dirname(file));
     } finally {
-      await rm(draft, { force: true });
+      await rm(partial, { force: true });
     }
   });

@@ -8,14 +8,17 @@ const KEY_BYTES = 32;
 
 // A link appears whole and never replaces a file, so two backends that start at once agree.
 async function createKey(path: string): Promise<void> {
-  const draft = `${path}.${randomUUID()}`;
-  await writeFile(draft, randomBytes(KEY_BYTES), { mode: 0o600, flush: true });
+  const partial = `${path}.${randomUUID()}`;
+  await writeFile(partial, randomBytes(KEY_BYTES), {
+    mode: 0o600,
+    flush: true,
+  });
   try {
-    await link(draft, path);
+    await link(partial, path);
   } catch (error) {
     if (!existsSync(path)) throw error;
   } finally {
-    await rm(draft);
+    await rm(partial);
   }
 }
 

@@ -1,6 +1,6 @@
 import { Refusal } from '@pbm/shared/helpers/errors/Refusal';
-import { draftWrite, type WriteRequest, type WriteResult } from './applyWrite';
-import type { Draft } from './draft/Draft';
+import { addWrite, type WriteRequest, type WriteResult } from './applyWrite';
+import type { Changeset } from './changeset/Changeset';
 
 /** Runs `job` on each write in turn. A refusal says which write it was. */
 export async function forEachWrite<Given, Result>(
@@ -17,14 +17,14 @@ export async function forEachWrite<Given, Result>(
   return results;
 }
 
-/** Drafts all of `writes`, or none. After a refusal the draft can go on. */
+/** Adds all of `writes`, or none. After a refusal the changeset can go on. */
 export const applyBatch = (
-  draft: Draft,
+  changeset: Changeset,
   writes: readonly WriteRequest[],
 ): Promise<WriteResult[]> =>
-  draft.allOrNothing(() =>
+  changeset.allOrNothing(() =>
     forEachWrite(writes, async (write) => {
-      await draft.pace();
-      return draftWrite(draft, write);
+      await changeset.pace();
+      return addWrite(changeset, write);
     }),
   );

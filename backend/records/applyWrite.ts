@@ -15,8 +15,8 @@ import { randomToken } from '../auth/signIns';
 import type { Services } from '../Services';
 import { requireKnownCursor } from '../sync/cursor';
 import { requireAccountRoom } from './accountRoom';
-import type { Draft } from './draft/Draft';
-import { withDraft, type Stored } from './draft/withDraft';
+import type { Changeset } from './changeset/Changeset';
+import { withChangeset, type Stored } from './changeset/withChangeset';
 import { keyOf } from './storeChanges';
 
 export interface WriteRequest extends Omit<Write, 'updatedAt'> {
@@ -43,17 +43,17 @@ export const justAfter = (instant: Instant): Instant =>
   toInstant(Date.parse(instant) + 1);
 
 async function findTarget(
-  draft: Draft,
+  changeset: Changeset,
   { resource, id }: WriteRequest,
 ): Promise<Target | undefined> {
-  const editTimes = draft.editTimesOf({ resource, id });
+  const editTimes = changeset.editTimesOf({ resource, id });
   if (!editTimes || resource === 'me') return editTimes && { editTimes };
-  return { editTimes, record: await draft.records.get(resource, id) };
+  return { editTimes, record: await changeset.records.get(resource, id) };
 }
 
 /** Fills in what only the backend can give a new record. */
 async function completeRecord(
-  { numbers }: Draft,
+  { numbers }: Changeset,
   change: Change,
   { seen }: WriteRequest,
 ): Promise<void> {
@@ -69,7 +69,7 @@ async function completeRecord(
 
 /** The time of a write that brings none: late enough to win. */
 async function timeAfterEdits(
-  { owner, records }: Draft,
+  { owner, records }: Changeset,
   { resource, op }: WriteRequest,
   record: AnyRecord | undefined,
   earliest: Instant,
@@ -84,16 +84,16 @@ async function timeAfterEdits(
 }
 
 async function writeTarget(
-  draft: Draft,
+  changeset: Changeset,
   request: WriteRequest,
   { record, editTimes }: Target,
 ): Promise<Change[]> {
-  const { owner, records: source, now } = draft;
+  const { owner, records: source, now } = changeset;
   const { resource } = request;
   const lastWriteAt = later(now, justAfter(owner.lastWriteAt));
   const updatedAt =
     request.updatedAt ??
-    (await timeAfterEdits(draft, request, record, lastWriteAt));
+    (await timeAfterEdits(changeset, request, record, lastWriteAt));
 
   const { changes, user, editedPaths } = await planWrite(
     { source, now, newId: randomUUID, editTimes },
@@ -105,18 +105,19 @@ async function writeTarget(
   if (request.op !== 'delete' && !(resource === 'share-links' && record)) {
     const bytes = Buffer.byteLength(JSON.stringify(changes));
     const account = {
-      db: draft.db,
+      db: changeset.db,
       id: owner.id,
       unstored: () => source.changes(),
     };
     await requireAccountRoom(account, { records: changes.length, bytes });
   }
-  for (const change of changes) await completeRecord(draft, change, request);
+  for (const change of changes)
+    await completeRecord(changeset, change, request);
   const times = { ...editTimes };
   for (const path of editedPaths) {
     times[path] = later(times[path] ?? record?.createdAt ?? '', updatedAt);
   }
-  draft.apply(
+  changeset.apply(
     changes.map((each) =>
       keyOf(each) === keyOf(request) ? { ...each, editTimes: times } : each,
     ),
@@ -127,18 +128,18 @@ async function writeTarget(
   return changes;
 }
 
-/** The one path of every create, update and delete: repeat check, merge, rules, draft. */
-export async function draftWrite(
-  draft: Draft,
+/** The one path of every create, update and delete: repeat check, merge, rules, changeset. */
+export async function addWrite(
+  changeset: Changeset,
   request: WriteRequest,
 ): Promise<WriteResult> {
   const { resource, id, op } = request;
-  const target = await findTarget(draft, request);
+  const target = await findTarget(changeset, request);
   if (target && op === 'create') return { record: target.record, changes: [] };
   if (!target && op !== 'create' && resource !== 'me') throw notFound(resource);
 
   const changes = await writeTarget(
-    draft,
+    changeset,
     request,
     target ?? { editTimes: {} },
   );
@@ -153,22 +154,22 @@ export async function draftWrite(
 
 export interface Writing {
   ownerId: string;
-  /** Every write that the job may put into the draft. */
+  /** Every write that the job may put into the changeset. */
   writes: readonly WriteRequest[];
   /** The writer's sync cursor, if it keeps one. */
   cursor?: string;
 }
 
-/** Runs a job that drafts writes, and stores what it drafted. */
+/** Runs a job that adds writes to a changeset, and stores it. */
 export const applyWrites = <T>(
   services: Pick<Services, 'db' | 'clock'>,
   { ownerId, writes, cursor }: Writing,
-  job: (draft: Draft) => Promise<T>,
+  job: (changeset: Changeset) => Promise<T>,
 ): Promise<Stored<T>> =>
-  withDraft(services, ownerId, async (draft) => {
-    if (cursor) await requireKnownCursor(draft.db, draft.owner, cursor);
-    await draft.prepare(writes);
-    return job(draft);
+  withChangeset(services, ownerId, async (changeset) => {
+    if (cursor) await requireKnownCursor(changeset.db, changeset.owner, cursor);
+    await changeset.prepare(writes);
+    return job(changeset);
   });
 
 /** One write, in a transaction of its own. */
@@ -178,6 +179,6 @@ export const applyWrite = (
   write: WriteRequest,
   cursor?: string,
 ): Promise<Stored<WriteResult>> =>
-  applyWrites(services, { ownerId, writes: [write], cursor }, (draft) =>
-    draftWrite(draft, write),
+  applyWrites(services, { ownerId, writes: [write], cursor }, (changeset) =>
+    addWrite(changeset, write),
   );

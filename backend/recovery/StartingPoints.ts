@@ -7,7 +7,7 @@ import { changeLog } from '../db/models/changeLog';
 import { startingPoints } from '../db/models/startingPoints';
 import { rowsAsJson } from '../db/rowsAsJson';
 import { upsertRows } from '../db/upsertRows';
-import type { Draft } from '../records/draft/Draft';
+import type { Changeset } from '../records/changeset/Changeset';
 import { keyOf } from '../records/storeChanges';
 import type { OpenAccount } from '../records/withOwner';
 import type { Sequence } from '../sync/cursor';
@@ -76,7 +76,7 @@ export interface StartingPoints {
 }
 
 export async function readStartingPoints(
-  { db, owner }: Draft,
+  { db, owner }: Changeset,
   device: User,
   lastSeen: Sequence,
   uploaded: Named[],

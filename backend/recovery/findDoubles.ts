@@ -8,7 +8,7 @@ import {
 import type { ClashFacts } from '@pbm/shared/writes/merge/clashRecords';
 import { asDuplicate, lookAlikes } from '@pbm/shared/writes/merge/lookAlikes';
 import type { RecordSource } from '@pbm/shared/model/requests/write';
-import type { Draft } from '../records/draft/Draft';
+import type { Changeset } from '../records/changeset/Changeset';
 import type { EndState } from './EndState';
 import type { Recovery } from './takeUpload';
 
@@ -16,7 +16,7 @@ const NUMBERED = ['documents', 'payments'] as const;
 
 /** No number that has come back is given again. A credit from before credit notes gets one, by date. */
 export async function settleNumbers(
-  { numbers, records }: Draft,
+  { numbers, records }: Changeset,
   state: EndState,
 ): Promise<void> {
   for (const { number } of NUMBERED.flatMap((each) => state.added(each))) {

@@ -2,12 +2,12 @@ import { eq } from 'drizzle-orm';
 import { imports } from '../db/models/imports';
 import { IMPORTED_RESOURCES } from '../imports/Imported';
 import { recoveredImport } from '../imports/recoveredImport';
-import type { Draft } from '../records/draft/Draft';
+import type { Changeset } from '../records/changeset/Changeset';
 import type { EndState } from './EndState';
 
 /** Lists again each import that the backup lacks, and whose records have come back. */
 export async function keepImports(
-  draft: Draft,
+  changeset: Changeset,
   state: EndState,
 ): Promise<void> {
   const ids = new Set(
@@ -16,8 +16,8 @@ export async function keepImports(
     ),
   );
   if (ids.size === 0) return;
-  const ownerId = draft.owner.id;
-  const listed = await draft.db
+  const ownerId = changeset.owner.id;
+  const listed = await changeset.db
     .select({ id: imports.id })
     .from(imports)
     .where(eq(imports.ownerId, ownerId));
@@ -30,10 +30,10 @@ export async function keepImports(
     payments: state.all('payments'),
   };
   for (const id of ids) {
-    await draft.pace();
-    const row = recoveredImport(id, records, draft.records.user);
+    await changeset.pace();
+    const row = recoveredImport(id, records, changeset.records.user);
     if (!row) continue;
-    draft.alsoStore(async ({ tx }) => {
+    changeset.alsoStore(async ({ tx }) => {
       await tx.insert(imports).values({ ...row, ownerId });
     });
   }

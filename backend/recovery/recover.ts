@@ -23,7 +23,7 @@ import type { Change } from '@pbm/shared/model/requests/write';
 import { WritePlan } from '@pbm/shared/writes/WritePlan';
 import { randomUUID } from 'node:crypto';
 import { ownerFolder } from '../media/albumFiles';
-import type { Draft } from '../records/draft/Draft';
+import type { Changeset } from '../records/changeset/Changeset';
 import { requireAccountRoom } from '../records/accountRoom';
 import { bytesOf } from '../records/storeChanges';
 import { isKnownHead, type Head } from '../sync/cursor';
@@ -44,7 +44,7 @@ const MOST_UNREADABLE = 200;
 
 /** Takes the uploaded records that can be read, and returns them. The rest are left out. */
 async function takeUploads(
-  { pace, owner }: Draft,
+  { pace, owner }: Changeset,
   recovery: Recovery,
   { records }: RecoveryRequest,
   device: User,
@@ -96,14 +96,17 @@ async function mergeSettings(
   return { ...merged, email, createdAt, restores, currency };
 }
 
-async function keepClashes(draft: Draft, facts: ClashFacts[]): Promise<void> {
-  const { now, records } = draft;
+async function keepClashes(
+  changeset: Changeset,
+  facts: ClashFacts[],
+): Promise<void> {
+  const { now, records } = changeset;
   for (const each of facts.filter(({ resource }) => resource !== 'clashes')) {
     const clash = newClash(each, now);
-    draft.apply([{ resource: 'clashes', id: clash.id, record: clash }]);
+    changeset.apply([{ resource: 'clashes', id: clash.id, record: clash }]);
     const line = await lostValueLine(records, clash);
     if (line && !(await records.get('activity', line.id)))
-      draft.apply([{ resource: 'activity', id: line.id, record: line }]);
+      changeset.apply([{ resource: 'activity', id: line.id, record: line }]);
   }
 }
 
@@ -128,19 +131,19 @@ function growthOf(state: EndState): { records: number; bytes: number } {
  * numbers included, and merged with whatever has been done since. It is safe to repeat.
  */
 export async function recover(
-  draft: Draft,
+  changeset: Changeset,
   lastSeen: Head,
   request: RecoveryRequest,
   dataDir: string,
 ): Promise<RecoveryReply & { changes: Change[] }> {
-  const { db, owner, records, now, pace } = draft;
+  const { db, owner, records, now, pace } = changeset;
   // The device is merely behind: the backup holds all that it saw.
   if (await isKnownHead(db, owner, lastSeen))
     return { putBack: 0, leftOut: [], changes: [] };
 
   const device = readUpload('me', owner.id, request.user) as User;
   const points = await readStartingPoints(
-    draft,
+    changeset,
     device,
     lastSeen.sequence,
     request.records,
@@ -149,9 +152,10 @@ export async function recover(
   const context = { source: records, now, newId: randomUUID };
   const albums = ownerFolder(dataDir, owner.id);
   const recovery = { db, state, points, context, albums };
-  if (!points.isSettled) draft.apply([], await mergeSettings(recovery, device));
+  if (!points.isSettled)
+    changeset.apply([], await mergeSettings(recovery, device));
 
-  const taken = await takeUploads(draft, recovery, request, device);
+  const taken = await takeUploads(changeset, recovery, request, device);
   const uploads = uploadsIn(taken);
   // What is left out is as it was stored again, which may in turn need a parent or follow a merge.
   for (let round = 0, fits = false; !fits; round++) {
@@ -164,13 +168,13 @@ export async function recover(
   }
   settleChangeLines(state);
   settleCreditTax(state, uploads, records.user.currency);
-  await settleNumbers(draft, state);
+  await settleNumbers(changeset, state);
 
   const changes = state.changes();
   await requireAccountRoom({ db, id: owner.id }, growthOf(state));
-  draft.apply(changes);
-  await keepImports(draft, state);
-  await keepClashes(draft, [
+  changeset.apply(changes);
+  await keepImports(changeset, state);
+  await keepClashes(changeset, [
     ...state.clashes.filter(
       ({ recordId, field }) => !state.isLeftOut(recordId, field),
     ),
@@ -178,7 +182,7 @@ export async function recover(
     ...(await enteredTwice(recovery, records)),
   ]);
   if (!points.isSettled) {
-    draft.alsoStore((account) =>
+    changeset.alsoStore((account) =>
       keepStartingPoints(account, points.history, lastSeen.sequence, [
         { resource: 'me', id: owner.id, record: device },
         ...taken.filter(({ id }) => !state.isLeftOut(id)),

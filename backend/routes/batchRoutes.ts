@@ -16,8 +16,8 @@ import {
   type WriteRequest,
   type WriteResult,
 } from '../records/applyWrite';
-import type { Draft } from '../records/draft/Draft';
-import type { Stored } from '../records/draft/withDraft';
+import type { Changeset } from '../records/changeset/Changeset';
+import type { Stored } from '../records/changeset/withChangeset';
 import { userOf } from '../records/userOf';
 import type { Services } from '../Services';
 import { applySaves } from '../sync/applySaves';
@@ -85,7 +85,7 @@ export function batchRoutes(services: Services, hooks: RemovalHooks): Router {
     request: Request,
     response: Response,
     writes: WriteRequest[],
-    job: (draft: Draft) => Promise<T>,
+    job: (changeset: Changeset) => Promise<T>,
   ): Promise<Stored<T>> {
     const ownerId = ownerOf(request).id;
     const cursor = request.get(CURSOR_HEADER);
@@ -116,7 +116,7 @@ export function batchRoutes(services: Services, hooks: RemovalHooks): Router {
       request,
       response,
       writes,
-      (draft) => applyBatchOnce(draft, writes),
+      (changeset) => applyBatchOnce(changeset, writes),
     );
     const changes = results.flatMap((each) => each.changes);
     await removeAlbumFiles(hooks, ownerOf(request).id, changes);
@@ -131,8 +131,8 @@ export function batchRoutes(services: Services, hooks: RemovalHooks): Router {
   router.post('/sync', async (request, response) => {
     const { saves } = parseInput(savesBody, bodyOf(request));
     const writes = saves.flatMap((each) => each.writes);
-    const { result } = await store(request, response, writes, (draft) =>
-      applySaves(draft, saves),
+    const { result } = await store(request, response, writes, (changeset) =>
+      applySaves(changeset, saves),
     );
     const { results, changes } = result;
     await removeAlbumFiles(hooks, ownerOf(request).id, changes);
@@ -141,8 +141,8 @@ export function batchRoutes(services: Services, hooks: RemovalHooks): Router {
 
   router.post('/sync/lost-edits', async (request, response) => {
     const { id, lost } = parseInput(lostEditBody, bodyOf(request));
-    await store(request, response, [], (draft) =>
-      keepLostEdit(draft, id, lost),
+    await store(request, response, [], (changeset) =>
+      keepLostEdit(changeset, id, lost),
     );
     response.json({ id });
   });

@@ -8,7 +8,7 @@ import { z } from 'zod';
 import { ownerOf } from '../auth/requireSignIn';
 import {
   applyWrites,
-  draftWrite,
+  addWrite,
   notFound,
   type WriteRequest,
 } from '../records/applyWrite';
@@ -35,9 +35,12 @@ export function mergeRoutes(services: Services): Router {
     const { owner, result: survivor } = await applyWrites(
       services,
       { ownerId: ownerOf(request).id, writes: [merge] },
-      async (draft) => {
-        const { record } = await draftWrite(draft, merge);
-        return draft.records.get('customers', survivorIdOf(record as Customer));
+      async (changeset) => {
+        const { record } = await addWrite(changeset, merge);
+        return changeset.records.get(
+          'customers',
+          survivorIdOf(record as Customer),
+        );
       },
     );
     if (!survivor) throw notFound('customers');

@@ -7,7 +7,7 @@ import { Router } from 'express';
 import { z } from 'zod';
 import { ownerOf } from '../auth/requireSignIn';
 import { jsonBodyUpTo } from '../http/jsonBody';
-import { withDraft } from '../records/draft/withDraft';
+import { withChangeset } from '../records/changeset/withChangeset';
 import { recover } from '../recovery/recover';
 import type { Services } from '../Services';
 import { parseCursor } from '../sync/cursor';
@@ -41,8 +41,8 @@ export const recoveryRoutes = (
       const cursor = parseCursor(upload.cursor);
       if (!cursor) throw invalid('cursor', 'Give the cursor of the last sync.');
       const { id } = ownerOf(request);
-      const { result } = await withDraft(services, id, (draft) =>
-        recover(draft, cursor.head, upload, services.settings.dataDir),
+      const { result } = await withChangeset(services, id, (changeset) =>
+        recover(changeset, cursor.head, upload, services.settings.dataDir),
       );
       const { changes, ...reply } = result;
       await removeAlbumFiles(hooks, id, changes);

@@ -2,7 +2,7 @@ import { toInstant } from '@pbm/shared/helpers/dates/day';
 import type { ErrorBody } from '@pbm/shared/helpers/errors/Refusal';
 import { and, eq, inArray, lt } from 'drizzle-orm';
 import { answeredSaves } from '../db/models/answeredSaves';
-import type { Draft } from '../records/draft/Draft';
+import type { Changeset } from '../records/changeset/Changeset';
 import type { LockedAccount } from '../records/withOwner';
 
 // A repeat after this still doubles no record, but may be shown as a clash with itself.
@@ -12,7 +12,7 @@ const KEPT_MS = 90 * 24 * 3_600_000;
 export type Answers = Map<string, ErrorBody | null>;
 
 export async function earlierAnswers(
-  { db, owner }: Draft,
+  { db, owner }: Changeset,
   keys: string[],
 ): Promise<Answers> {
   const { ownerId, key, error } = answeredSaves;
@@ -41,7 +41,7 @@ async function storeAnswers(
   await tx.insert(answeredSaves).values(rows).onConflictDoNothing();
 }
 
-export function rememberAnswers(draft: Draft, answers: Answers): void {
+export function rememberAnswers(changeset: Changeset, answers: Answers): void {
   if (answers.size > 0)
-    draft.alsoStore((account) => storeAnswers(account, answers));
+    changeset.alsoStore((account) => storeAnswers(account, answers));
 }

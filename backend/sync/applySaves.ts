@@ -11,7 +11,7 @@ import type { Save, SaveResult } from '@pbm/shared/model/requests/saves';
 import type { Change } from '@pbm/shared/model/requests/write';
 import { applyBatch } from '../records/applyBatch';
 import type { WriteRequest } from '../records/applyWrite';
-import type { Draft } from '../records/draft/Draft';
+import type { Changeset } from '../records/changeset/Changeset';
 import { earlierAnswers, rememberAnswers } from './answers';
 
 export interface SaveRequest extends Omit<Save, 'writes'> {
@@ -19,7 +19,7 @@ export interface SaveRequest extends Omit<Save, 'writes'> {
 }
 
 /** It lists the customers once for a whole request, since a device has its own new ones in sight. */
-function sourceOfAlikes({ records }: Draft): AlikeSource {
+function sourceOfAlikes({ records }: Changeset): AlikeSource {
   let customers: Promise<Customer[]> | undefined;
   return {
     get: records.get.bind(records),
@@ -29,7 +29,7 @@ function sourceOfAlikes({ records }: Draft): AlikeSource {
 }
 
 async function flagDuplicates(
-  draft: Draft,
+  changeset: Changeset,
   source: AlikeSource,
   arrived: Pick<WriteRequest, 'resource' | 'id'>[],
   inSight: string[],
@@ -37,17 +37,17 @@ async function flagDuplicates(
   const seen = new Set(inSight);
   const changes = (await lookAlikes(source, arrived))
     .filter((pair) => !idsOfOther(pair).some((id) => seen.has(id)))
-    .map((pair) => newClash(asDuplicate(pair), draft.now))
+    .map((pair) => newClash(asDuplicate(pair), changeset.now))
     .map((record): Change => ({ resource: 'clashes', id: record.id, record }));
-  draft.apply(changes);
+  changeset.apply(changes);
 }
 
 async function applySave(
-  draft: Draft,
+  changeset: Changeset,
   source: AlikeSource,
   { writes, alike }: SaveRequest,
 ): Promise<Change[]> {
-  const results = await applyBatch(draft, writes);
+  const results = await applyBatch(changeset, writes);
   const arrived = writes.flatMap((write, at): (WriteRequest | Change)[] => {
     const changes = results[at]?.changes ?? [];
     // Two devices that each added a customer may each have recorded their deposit too.
@@ -55,12 +55,12 @@ async function applySave(
       return changes.filter(({ resource }) => resource === 'payments');
     return write.op === 'create' && changes.length > 0 ? [write] : [];
   });
-  if (alike) await flagDuplicates(draft, source, arrived, alike);
+  if (alike) await flagDuplicates(changeset, source, arrived, alike);
   return results.flatMap(({ changes }) => changes);
 }
 
 async function numbersOf(
-  { records }: Draft,
+  { records }: Changeset,
   { writes }: SaveRequest,
 ): Promise<SaveResult> {
   const numbers: Record<string, string> = {};
@@ -82,18 +82,18 @@ async function numbersOf(
  * that it got before, even a refusal: accepted now, it would come after the saves that followed it.
  */
 export async function applySaves(
-  draft: Draft,
+  changeset: Changeset,
   saves: readonly SaveRequest[],
 ): Promise<{ results: SaveResult[]; changes: Change[] }> {
   const keys = saves.map(({ key }) => key);
-  const answers = await earlierAnswers(draft, keys);
-  const source = sourceOfAlikes(draft);
+  const answers = await earlierAnswers(changeset, keys);
+  const source = sourceOfAlikes(changeset);
   const results: SaveResult[] = [];
   const changes: Change[][] = [];
   for (const save of saves) {
     if (!answers.has(save.key)) {
       try {
-        changes.push(await applySave(draft, source, save));
+        changes.push(await applySave(changeset, source, save));
         answers.set(save.key, null);
       } catch (error) {
         if (!(error instanceof Refusal)) throw error;
@@ -101,8 +101,8 @@ export async function applySaves(
       }
     }
     const error = answers.get(save.key);
-    results.push(error ? { error } : await numbersOf(draft, save));
+    results.push(error ? { error } : await numbersOf(changeset, save));
   }
-  rememberAnswers(draft, answers);
+  rememberAnswers(changeset, answers);
   return { results, changes: changes.flat() };
 }

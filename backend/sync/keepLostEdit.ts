@@ -1,30 +1,30 @@
 import { newClash } from '@pbm/shared/writes/merge/clashRecords';
 import type { LostEdit } from '@pbm/shared/model/requests/LostEdit';
 import { requireAccountRoom } from '../records/accountRoom';
-import type { Draft } from '../records/draft/Draft';
+import type { Changeset } from '../records/changeset/Changeset';
 
 /** Keeps a device's lost edit as the clash `id`, unless the account has ever had that clash. */
 export async function keepLostEdit(
-  draft: Draft,
+  changeset: Changeset,
   id: string,
   lost: LostEdit,
 ): Promise<void> {
   const named = { resource: 'clashes', id } as const;
-  await draft.prepare([{ ...named, body: {} }]);
-  if (draft.editTimesOf(named)) return;
+  await changeset.prepare([{ ...named, body: {} }]);
+  if (changeset.editTimesOf(named)) return;
   const { resource, id: recordId } = lost.write;
   const values = { lost, kept: null };
   const clash = newClash(
     { kind: 'edit', resource, recordId, values },
-    draft.now,
+    changeset.now,
   );
   await requireAccountRoom(
     {
-      db: draft.db,
-      id: draft.owner.id,
-      unstored: () => draft.records.changes(),
+      db: changeset.db,
+      id: changeset.owner.id,
+      unstored: () => changeset.records.changes(),
     },
     { records: 1, bytes: Buffer.byteLength(JSON.stringify(clash)) },
   );
-  draft.apply([{ ...named, record: { ...clash, id } }]);
+  changeset.apply([{ ...named, record: { ...clash, id } }]);
 }

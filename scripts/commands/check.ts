@@ -9,6 +9,7 @@ await runSteps({
   'Route types': () => runExpo(['customize', 'tsconfig.json']),
   Format: () => runTool('prettier', ['--check', '.']),
   Lint: () => runTool('eslint', ['--max-warnings', '0', '.']),
+  'Unused code': () => runTool('knip', ['--no-config-hints']),
   'Types of shared': checkTypes('shared'),
   'Types of the backend': checkTypes('backend'),
   'Types of the album viewer': checkTypes('backend/viewer/client'),

@@ -1,5 +1,8 @@
 import type { EnteredPricing } from '../rules/documents/composeDocument';
-import { draftOf, type DocumentDraft } from '../rules/documents/documentDraft';
+import {
+  compositionOf,
+  type Composition,
+} from '../rules/documents/composition';
 import {
   acceptQuotation,
   type PriceEffect,
@@ -15,15 +18,15 @@ import type { DocumentKind } from '../model/records/kinds';
 import type { BillingDocument, DocumentLine } from '../model/records/types';
 import { TODAY, type TestStudio } from './TestStudio';
 import {
-  draftForOrder,
-  draftFromQuotation,
+  compositionForOrder,
+  compositionFromQuotation,
   type Occasion,
-} from '../rules/documents/newDraft';
+} from '../rules/documents/newComposition';
 import { fileOf } from './fileOf';
 
 type Typing =
   | Partial<EnteredDocument>
-  | ((draft: DocumentDraft) => Partial<EnteredDocument>);
+  | ((composition: Composition) => Partial<EnteredDocument>);
 type Answers = Partial<Record<SaveQuestion['about'], boolean>>;
 
 let ids = 0;
@@ -94,7 +97,7 @@ export class DocumentEditor {
     answers: Answers = {},
   ): Promise<BillingDocument> {
     return this.save(
-      draftForOrder(this.records(), kind, this.occasion()),
+      compositionForOrder(this.records(), kind, this.occasion()),
       typing,
       answers,
     );
@@ -106,7 +109,7 @@ export class DocumentEditor {
     answers: Answers = {},
   ): Promise<BillingDocument> {
     return this.save(
-      draftOf(this.studio.read('documents', id)),
+      compositionOf(this.studio.read('documents', id)),
       typing,
       answers,
     );
@@ -126,19 +129,24 @@ export class DocumentEditor {
     typing: Typing = {},
   ): Promise<BillingDocument> {
     return this.save(
-      draftFromQuotation(this.records(), quotation, effect, this.occasion()),
+      compositionFromQuotation(
+        this.records(),
+        quotation,
+        effect,
+        this.occasion(),
+      ),
       typing,
       {},
     );
   }
 
   private async save(
-    draft: DocumentDraft,
+    composition: Composition,
     typing: Typing,
     answers: Answers,
   ): Promise<BillingDocument> {
-    const { content, existing } = draft;
-    const typed = typeof typing === 'function' ? typing(draft) : typing;
+    const { content, existing } = composition;
+    const typed = typeof typing === 'function' ? typing(composition) : typing;
     const id = newId();
     const rows = await this.studio.list(
       'payments',
@@ -155,7 +163,7 @@ export class DocumentEditor {
     };
     const edits = await saveDocument(
       this.records(),
-      draft,
+      composition,
       { ...content, ...typed },
       { id, rows, ask },
     );

@@ -27,7 +27,7 @@ test('check 4: a quotation converts once, until its invoice is voided', async ()
   expect(studio.header()).toEqual([1100, 0, 1100]);
 });
 
-test('case 3: a void invoice is not overdue, and is final', async () => {
+test('a void invoice is not overdue, and is final', async () => {
   const invoice = await studio.sent(800, { dueDate: '2027-03-02' });
   await edit(invoice, { status: 'void' });
   await edit(invoice, { status: 'void' });
@@ -38,7 +38,7 @@ test('case 3: a void invoice is not overdue, and is final', async () => {
   });
 });
 
-test('case 5: the discount comes off before tax', async () => {
+test('the discount comes off before tax', async () => {
   expect((await studio.draft(3000, { discount: 300, taxRate: 20 })).total).toBe(
     3_240_000,
   );
@@ -47,7 +47,7 @@ test('case 5: the discount comes off before tax', async () => {
   ).toBe(1_190_000);
 });
 
-test('case 6: a part-paid invoice can be edited, but not below what is paid', async () => {
+test('a part-paid invoice can be edited, but not below what is paid', async () => {
   const invoice = await studio.sent(1000);
   await studio.pay(invoice, 400);
   expect((await edit(invoice, { lines: oneLine(1200) })).status).toBe(
@@ -60,7 +60,7 @@ test('case 6: a part-paid invoice can be edited, but not below what is paid', as
   expect((await edit(invoice, { lines: oneLine(400) })).status).toBe('paid');
 });
 
-test('case 7: a part-paid invoice is voided only after a refund, and its rows stay', async () => {
+test('a part-paid invoice is voided only after a refund, and its rows stay', async () => {
   const invoice = await studio.sent(1000);
   const payment = await studio.pay(invoice, 400);
   await expect(edit(invoice, { status: 'void' })).rejects.toMatchObject({

@@ -23,7 +23,7 @@ test('check 5: 400 of 1,100 leaves 700, and 800 more is refused', async () => {
   expect(studio.header()).toEqual([1100, 400, 700]);
 });
 
-test('case 1: an invoice that was edited down is settled by its new total', async () => {
+test('an invoice that was edited down is settled by its new total', async () => {
   const invoice = await studio.sent(3250);
   await studio.update('documents', invoice.id, { lines: oneLine('97.50') });
   await studio.pay(invoice, '97.50');
@@ -31,7 +31,7 @@ test('case 1: an invoice that was edited down is settled by its new total', asyn
   expect(statusOf(invoice)).toBe('paid');
 });
 
-test('case 8: a called-off wedding is credited, then partly refunded', async () => {
+test('a called-off wedding is credited, then partly refunded', async () => {
   const invoice = await studio.sent(3000);
   await studio.pay(invoice, 1000, { date: '2027-03-05' });
   await studio.pay(invoice, 2000, { kind: 'credit', method: undefined });
@@ -48,7 +48,7 @@ test('case 8: a called-off wedding is credited, then partly refunded', async () 
   ]);
 });
 
-test('case 12: a yen total is rounded once, and paying it settles it', async () => {
+test('a yen total is rounded once, and paying it settles it', async () => {
   await studio.settings({ currency: 'JPY' });
   const invoice = await studio.sent(33_333, { taxRate: 10 });
   expect(invoice.total).toBe(36_666_000);
@@ -57,7 +57,7 @@ test('case 12: a yen total is rounded once, and paying it settles it', async () 
   expect(statusOf(invoice)).toBe('paid');
 });
 
-test('case 21: a draft is raised to 1,500 and paid in full', async () => {
+test('a draft is raised to 1,500 and paid in full', async () => {
   const invoice = await studio.draft(1000);
   await studio.update('documents', invoice.id, { lines: oneLine(1500) });
   await studio.pay(invoice, 1500);

@@ -20,7 +20,7 @@ async function orderWithNoteAndExpense() {
 }
 
 describe('the currency', () => {
-  test('case 13: a change keeps face values, and a sent invoice locks it', async () => {
+  test('a change keeps face values, and a sent invoice locks it', async () => {
     const service = await studio.create('catalog', {
       type: 'service',
       name: 'Portraits',
@@ -53,7 +53,7 @@ describe('the currency', () => {
 });
 
 describe('deleting', () => {
-  test('case 15: a customer with invoices is hidden, and restored whole', async () => {
+  test('a customer with invoices is hidden, and restored whole', async () => {
     const invoice = await studio.sent(2000);
     await studio.pay(invoice, 1500);
     const history = studio.history();

@@ -54,7 +54,7 @@ test('an order without lines has no agreed total, and one without a rate has non
   });
 });
 
-test('case 30: overdue and reminders follow each instalment', async () => {
+test('overdue and reminders follow each instalment', async () => {
   const { api } = world;
   const { id, customerId } = await api.invoice(3600, {
     dueDate: '2027-08-10',

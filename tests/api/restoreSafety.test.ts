@@ -51,7 +51,7 @@ const withLink = (site: Site) =>
     return { token: api.token, email, link, folder };
   });
 
-test('case 48: a restore revives no sign-in and no link', SLOW, async () => {
+test('a restore revives no sign-in and no link', SLOW, async () => {
   const { site, backUp, restoreTo } = await newSite();
   const { token, email, link } = await withLink(site);
   await backUp();

@@ -35,7 +35,7 @@ async function activityOf(account: ApiClient, customerId: string) {
 
 const CHANGE = /(edited: |deleted$|shared$)/;
 
-test('case 38: an edit and two deletions made offline show at once, once, and move nothing', async ({
+test('an edit and two deletions made offline show at once, once, and move nothing', async ({
   page,
   account,
   signIn,
@@ -93,7 +93,7 @@ test('case 38: an edit and two deletions made offline show at once, once, and mo
 const overdueRows = (page: Page) =>
   button(page.getByRole('group', { name: 'Overdue invoices' }), /overdue/);
 
-test('case 40: the overdue list leads with who and how much, and a reminder takes two taps', async ({
+test('the overdue list leads with who and how much, and a reminder takes two taps', async ({
   page,
   account,
   signIn,

@@ -114,7 +114,7 @@ for (const [shape, pages, counters] of [
   });
 }
 
-test('case 18: after 15 minutes the pages still turn and load, and the view counts once', async ({
+test('after 15 minutes the pages still turn and load, and the view counts once', async ({
   page,
   account,
   clock,

@@ -64,7 +64,7 @@ test('a desk keeps the list beside a history, which is a table', async ({
 
   await button(page, /^Asha Rao/).press('Enter');
   await expect(page.getByTestId('table-head')).toHaveText(
-    'DateDetailsBilledPaidBalance',
+    'DateDetailsBilledReceivedBalance',
   );
   await expect(
     button(
@@ -73,7 +73,7 @@ test('a desk keeps the list beside a history, which is a table', async ({
     ),
   ).toBeVisible();
   await expect(
-    button(page, /^3 Feb .* Paid \$300.00 Balance \$2,200.00$/),
+    button(page, /^3 Feb .* Received \$300.00 Balance \$2,200.00$/),
   ).toBeVisible();
   await expect(button(page, /^Asha Rao/)).toHaveAttribute(
     'aria-current',

@@ -44,7 +44,7 @@ test('check 10: a customer added offline shows as pending, and syncs on reconnec
   ]);
 });
 
-test('case 20: of two payments made offline, one stands and the other is listed as not saved', async ({
+test('of two payments made offline, one stands and the other is listed as not saved', async ({
   page,
   account,
   signIn,
@@ -78,7 +78,7 @@ test('case 20: of two payments made offline, one stands and the other is listed 
   await expect(shown(second, 'The server has refused nothing.')).toBeVisible();
 });
 
-test('case 21: an invoice made, edited and paid offline arrives whole an hour later', async ({
+test('an invoice made, edited and paid offline arrives whole an hour later', async ({
   page,
   account,
   signIn,

@@ -19,10 +19,10 @@ export async function databaseTemplate(): Promise<Blob> {
     const dump = await database.dumpDataDir('none');
     await database.close();
     // Renamed into place, since several test files may be here at once.
-    const draft = `${file}.${randomUUID()}`;
+    const partial = `${file}.${randomUUID()}`;
     await mkdir(dirname(file), { recursive: true });
-    await writeFile(draft, Buffer.from(await dump.arrayBuffer()));
-    await rename(draft, file);
+    await writeFile(partial, Buffer.from(await dump.arrayBuffer()));
+    await rename(partial, file);
   }
   return new Blob([await readFile(file)]);
 }

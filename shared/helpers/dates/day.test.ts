@@ -4,7 +4,7 @@ import { formatDay } from './formatDate';
 
 afterEach(() => vi.unstubAllEnvs());
 
-test('case 10: a day recorded in one zone reads the same in another', () => {
+test('a day recorded in one zone reads the same in another', () => {
   vi.stubEnv('TZ', 'America/Los_Angeles');
   const inLosAngeles = localDay('2026-12-31T23:30:00-08:00');
   vi.stubEnv('TZ', 'Pacific/Auckland');

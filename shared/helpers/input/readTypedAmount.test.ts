@@ -17,16 +17,13 @@ test.each([
   ['$1,250', 1_250_000],
   ['1,23,456.50', 123_456_500],
   ['.5', 500],
-])('case 11: %s is read', (text, amount) => {
+])('%s is read', (text, amount) => {
   expect(readTypedAmount(text, US)).toEqual({ amount });
 });
 
-test.each(['12,3,4', '-5', '1e3', '12.345'])(
-  'case 11: %s gets a message',
-  (text) => {
-    expect(readTypedAmount(text, US)).toEqual(message);
-  },
-);
+test.each(['12,3,4', '-5', '1e3', '12.345'])('%s gets a message', (text) => {
+  expect(readTypedAmount(text, US)).toEqual(message);
+});
 
 test.each([
   ['1.250', 1_250_000],

@@ -18,12 +18,12 @@ import {
 import { toolsOf, type OrderRecords } from '../orders/OrderRecords';
 import type { DocumentLine } from '../../model/records/types';
 import {
-  orderOfDraft,
+  orderAfter,
   partPricing,
   withOrder,
-  type DocumentDraft,
-  type DraftRecords,
-} from './documentDraft';
+  type Composition,
+  type ComposingRecords,
+} from './composition';
 import { lineTotal, netAmount, priceOf, withTax } from './documentTotal';
 import { withQuantity } from './orderAsLines';
 
@@ -50,7 +50,7 @@ export interface Composed {
 
 const isFirstOfOrder = (
   { order, documents }: OrderRecords,
-  { kind, existing }: DocumentDraft,
+  { kind, existing }: Composition,
 ): boolean =>
   [
     ...invoicesOf(order, documents),
@@ -59,8 +59,8 @@ const isFirstOfOrder = (
 
 /** Whether lines added to this draft are typed before tax, as its order's are, although its own include it. */
 export const addsBeforeTax = (
-  records: DraftRecords,
-  { kind, content, effect }: DocumentDraft,
+  records: ComposingRecords,
+  { kind, content, effect }: Composition,
 ): boolean =>
   kind === 'invoice' &&
   content.taxIncluded &&
@@ -88,15 +88,17 @@ function withTaxIn(
 }
 
 function partAmount(
-  records: DraftRecords,
+  records: ComposingRecords,
   order: RatedOrder | null,
-  draft: DocumentDraft,
+  composition: Composition,
   part: Share,
   taxRate: MilliPercent,
 ): Milli {
   const { digits } = toolsOf(records);
   const whole =
-    draft.covers === 'rest' && order ? order : { ...draft.content, taxRate };
+    composition.covers === 'rest' && order
+      ? order
+      : { ...composition.content, taxRate };
   const amount = amountOf(part, priceOf(whole, digits).total, digits);
   if (!order || 'amount' in part) return amount;
   // Two halves of an odd price are each rounded up, so the last gives way.
@@ -108,19 +110,19 @@ function partAmount(
 
 /** What the entered prices come to, for the editor's live total and for its save alike. */
 export function composePricing(
-  records: DraftRecords,
-  draft: DocumentDraft,
+  records: ComposingRecords,
+  composition: Composition,
   { lines, discount, taxRate, part }: EnteredPricing,
 ): Composed {
-  const { content } = draft;
+  const { content } = composition;
   const found = withOrder(records);
-  let order = found && orderOfDraft(found, draft);
+  let order = found && orderAfter(found, composition);
   if (found && order && taxRate !== content.taxRate) {
-    if (isFirstOfOrder(found, draft)) order = { ...order, taxRate };
+    if (isFirstOfOrder(found, composition)) order = { ...order, taxRate };
   }
   const terms = { taxRate, taxIncluded: content.taxIncluded };
   if (part) {
-    const amount = partAmount(records, order, draft, part, taxRate);
+    const amount = partAmount(records, order, composition, part, taxRate);
     const pricing = partPricing(part, amount, taxRate);
     return { pricing, order, added: { ...pricing, lines: [] } };
   }
@@ -129,7 +131,11 @@ export function composePricing(
   const isAdded = ({ id }: DocumentLine): boolean => !opened.has(id);
   const pricing = { lines, discount, ...terms };
   const added = { lines: lines.filter(isAdded), discount: 0, ...terms };
-  if (!order || !addsBeforeTax(records, draft) || haveSameTax(order, terms)) {
+  if (
+    !order ||
+    !addsBeforeTax(records, composition) ||
+    haveSameTax(order, terms)
+  ) {
     return { pricing, order, added };
   }
   const { digits } = toolsOf(records);

@@ -35,7 +35,7 @@ async function wedding(paid = 1500) {
 const planned = ({ instalments }) =>
   instalments.map(({ dueDate, amount }) => [dueDate, amount / 1000]);
 
-test('case 30: only what has fallen due and is not covered is overdue', async () => {
+test('only what has fallen due and is not covered is overdue', async () => {
   const { studio, invoice, rows } = await wedding();
   expect(invoiceBalance(invoice, rows).outstanding).toBe(2_100_000);
   expect(overdueOf(invoice, rows, '2027-03-01')).toBeNull();

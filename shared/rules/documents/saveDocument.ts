@@ -17,9 +17,9 @@ import {
 import {
   withOrder,
   type DocumentContent,
-  type DocumentDraft,
-  type DraftRecords,
-} from './documentDraft';
+  type Composition,
+  type ComposingRecords,
+} from './composition';
 import { DUE_TOO_EARLY, isDueTooEarly } from './documentDates';
 import { parseNumber } from './documentNumber';
 import { priceOf } from './documentTotal';
@@ -60,7 +60,7 @@ function yearQuestion(
 
 /** Refuses what the rules would, so that nobody answers questions about a document that cannot be saved. */
 function checkedContent(
-  { kind, existing }: DocumentDraft,
+  { kind, existing }: Composition,
   entered: EnteredDocument,
   pricing: Pricing,
   digits: number,
@@ -101,16 +101,16 @@ function checkedContent(
  * Null when the user goes back to the editor.
  */
 export async function saveDocument(
-  records: DraftRecords,
-  draft: DocumentDraft,
+  records: ComposingRecords,
+  composition: Composition,
   entered: EnteredDocument,
   { id, rows, ask }: SaveOptions,
 ): Promise<RecordEdit[] | null> {
-  const { kind, existing, quotation } = draft;
+  const { kind, existing, quotation } = composition;
   const { digits } = toolsOf(records);
-  const composed = composePricing(records, draft, entered);
+  const composed = composePricing(records, composition, entered);
   const { total, ...content } = checkedContent(
-    draft,
+    composition,
     entered,
     composed.pricing,
     digits,
@@ -136,7 +136,7 @@ export async function saveDocument(
     order.status !== 'cancelled'
   ) {
     const isPart = entered.part !== undefined;
-    order = await settlePrice(found, draft, composed, order, isPart, ask);
+    order = await settlePrice(found, composition, composed, order, isPart, ask);
     if (!order) return null;
   }
   if (order && quotation) order = asBooked(order);

@@ -11,7 +11,7 @@ import { invoicesOf, unbilled } from '../orders/orderBilling';
 import { toolsOf, type OrderRecords } from '../orders/OrderRecords';
 import type { DocumentLine } from '../../model/records/types';
 import type { Composed } from './composeDocument';
-import type { DocumentDraft } from './documentDraft';
+import type { Composition } from './composition';
 import { priceOf } from './documentTotal';
 import { shownAs } from './orderAsLines';
 import type { Ask } from './SaveQuestion';
@@ -37,7 +37,7 @@ function lowered(
 /** The order's price once the user has said what this invoice does to it. Null to keep editing. */
 export async function settlePrice(
   records: OrderRecords,
-  draft: DocumentDraft,
+  composition: Composition,
   { pricing, added }: Composed,
   start: RatedOrder,
   isPart: boolean,
@@ -47,19 +47,19 @@ export async function settlePrice(
   const totalOf = (priced: Pricing | RatedOrder): Milli =>
     priceOf(priced, tools.digits).total;
   const others = records.documents.filter(
-    ({ id }) => id !== draft.existing?.id,
+    ({ id }) => id !== composition.existing?.id,
   );
   // A rate that the order has taken too is no change of price.
   const opened =
     start.taxRate === pricing.taxRate
-      ? { ...draft.content, taxRate: pricing.taxRate }
-      : draft.content;
+      ? { ...composition.content, taxRate: pricing.taxRate }
+      : composition.content;
   const mirrorsOrder =
     !isPart &&
     invoicesOf(start, others).length === 0 &&
     opened.taxIncluded === start.taxIncluded &&
     totalOf(opened) === totalOf(start) &&
-    draft.content.lines.every(({ id }) =>
+    composition.content.lines.every(({ id }) =>
       start.lines.some((line) => id === shownAs(line)),
     );
   const total = totalOf(pricing);
@@ -79,7 +79,7 @@ export async function settlePrice(
     else
       isWithinPrice =
         removed.length === 0 ||
-        (!draft.existing && removed.length === opened.lines.length);
+        (!composition.existing && removed.length === opened.lines.length);
   }
 
   const fall = totalOf(opened) + totalOf(order) - totalOf(start) - total;
@@ -95,7 +95,7 @@ export async function settlePrice(
   }
 
   const excess = -unbilled(order, others, records.user, total);
-  if (excess > 0 && total > (draft.existing?.total ?? 0)) {
+  if (excess > 0 && total > (composition.existing?.total ?? 0)) {
     const rises = await ask({ about: 'over', amount: excess });
     if (rises === null) return null;
     if (rises) {

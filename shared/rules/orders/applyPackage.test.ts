@@ -57,14 +57,14 @@ test('check 2: a package of 700 with a 50 expense makes 500', async () => {
   expect(orderFigures(order, [expense], [], studio.user).profit).toBe(500_000);
 });
 
-test('case 19: a line is split when its share does not divide', () => {
+test('a line is split when its share does not divide', () => {
   expect(linesOf(1_000_000, [{ price: 100_000, qty: 3 }])).toMatchObject([
     { qty: 2, unitPrice: 333_330 },
     { qty: 1, unitPrice: 333_340 },
   ]);
 });
 
-test('case 19: free items share the price by quantity', () => {
+test('free items share the price by quantity', () => {
   expect(
     linesOf(90_000, [
       { price: 0, qty: 1 },

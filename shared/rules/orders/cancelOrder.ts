@@ -1,5 +1,5 @@
 import type { Day } from '../../helpers/dates/day';
-import { partPricing } from '../documents/documentDraft';
+import { partPricing } from '../documents/composition';
 import { toDecimal, type Milli } from '../../helpers/money/amount';
 import { payFromHeld, refundHeld } from '../payments/heldEdits';
 import { createRow, type EditContext } from '../payments/rowEdits';

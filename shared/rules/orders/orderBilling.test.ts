@@ -29,7 +29,7 @@ const atPrice =
   (unitPrice) =>
   ({ content }) => ({ lines: [{ ...content.lines[0], unitPrice }] });
 
-test('case 22: two paid parts leave the third to invoice', async () => {
+test('two paid parts leave the third to invoice', async () => {
   const { studio, editor } = await orderOf(3000, { taxRate: 20 });
   for (const amount of [1080, 1260]) {
     await studio.pay(
@@ -48,7 +48,7 @@ test('case 22: two paid parts leave the third to invoice', async () => {
   });
 });
 
-test("case 23: the first quotation's rate becomes the order's", async () => {
+test("the first quotation's rate becomes the order's", async () => {
   const { editor } = await orderOf(3000, { discount: 300, taxRate: 0 });
   await editor.create('quotation', { taxRate: 20_000 });
   await editor.create('invoice', partOf({ amount: 1_080_000 }));
@@ -60,7 +60,7 @@ test("case 23: the first quotation's rate becomes the order's", async () => {
   });
 });
 
-test("case 24: an accepted quotation's discount lowers the balance", async () => {
+test("an accepted quotation's discount lowers the balance", async () => {
   const { editor } = await orderOf(3000, {}, { defaultTaxRate: 20 });
   const quotation = await editor.create('quotation', { discount: 300_000 });
   expect(differsFromOrder(editor.records(), quotation)).toBe(true);
@@ -70,7 +70,7 @@ test("case 24: an accepted quotation's discount lowers the balance", async () =>
   expect((await editor.convert(accepted)).total).toBe(2_160_000);
 });
 
-test('case 25: parts add up to the cent', async () => {
+test('parts add up to the cent', async () => {
   const quarter = (await orderOf(2000, { taxRate: 8.875 })).editor;
   expect(
     (await quarter.create('invoice', partOf({ percent: 25_000 }))).total,
@@ -83,7 +83,7 @@ test('case 25: parts add up to the cent', async () => {
   expect(halves.billing().invoiced).toBe(2_973_810);
 });
 
-test('case 26: an addition is invoiced at its own price, and added once', async () => {
+test('an addition is invoiced at its own price, and added once', async () => {
   const { studio, editor } = await orderOf(3000, { taxRate: 20 });
   await editor.create('invoice');
   const quotation = await editor.create('quotation', {
@@ -117,7 +117,7 @@ test('an addition at another rate raises the price by its own total', async () =
 
 describe('a line added to a retainer', () => {
   test.each([
-    ['case 27: on top of the price', 0, true, 1_000_000, 2_100_000],
+    ['on top of the price', 0, true, 1_000_000, 2_100_000],
     ['within the price', 0, false, 1_000_000, 2_000_000],
     ['is taxed as its order is', 20, true, 1_020_000, 2_700_000],
   ])('%s', async (_, taxRate, added, total, toInvoice) => {
@@ -138,7 +138,7 @@ describe('a line added to a retainer', () => {
   });
 });
 
-test('case 29: prices that include tax', async () => {
+test('prices that include tax', async () => {
   const { studio, order, editor } = await orderOf(
     '9.99',
     { taxRate: 20 },

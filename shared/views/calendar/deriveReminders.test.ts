@@ -83,7 +83,7 @@ test('a moved shoot keeps its ids, and a cancelled one has none', async () => {
   expect(derive(studio)).toEqual([]);
 });
 
-test('case 3: paying or voiding an invoice ends its reminder', async () => {
+test('paying or voiding an invoice ends its reminder', async () => {
   const studio = new TestStudio();
   const [paid, voided] = [await studio.sent(800), await studio.sent(800)];
   await studio.pay(paid, 300);
@@ -121,7 +121,7 @@ test('a quotation reminds until it is answered or its order is cancelled or dele
   expect(derive(studio)).toMatchObject([{ targetType: 'invoice_due' }]);
 });
 
-test('case 39: a wedding at 15:00 in Rome is reminded at 13:00 there, wherever the phone is', async () => {
+test('a wedding at 15:00 in Rome is reminded at 13:00 there, wherever the phone is', async () => {
   const studio = new TestStudio();
   await studio.order({
     events: [

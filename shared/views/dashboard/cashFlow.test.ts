@@ -24,7 +24,7 @@ const outstanding = (studio: TestStudio) =>
 const march = periodRange('month', TODAY);
 const year = periodRange('year', TODAY);
 
-test('case 8: a credit moves no cash, and a refund moves it out in its own month', async () => {
+test('a credit moves no cash, and a refund moves it out in its own month', async () => {
   const studio = new TestStudio();
   const invoice = await studio.sent(3000);
   await studio.pay(invoice, 1000, { date: '2027-03-10' });
@@ -44,7 +44,7 @@ test('case 8: a credit moves no cash, and a refund moves it out in its own month
 });
 
 test.each(['America/Los_Angeles', 'Pacific/Auckland'])(
-  'case 10: a payment stays in the year in which it was recorded, read in %s',
+  'a payment stays in the year in which it was recorded, read in %s',
   async (readIn) => {
     const studio = new TestStudio();
     const invoice = await studio.sent(1000);
@@ -65,7 +65,7 @@ test.each(['America/Los_Angeles', 'Pacific/Auckland'])(
   },
 );
 
-test('case 15: a hidden customer still counts', async () => {
+test('a hidden customer still counts', async () => {
   const studio = new TestStudio();
   const invoice = await studio.sent(2000);
   await studio.pay(invoice, 1500);

@@ -33,7 +33,7 @@ const events = (...days: number[]) =>
     startsAt: new Date(`${addDays(TODAY, day)}T12:00`).toISOString(),
   }));
 
-test('case 3: a void invoice is no pending action', async () => {
+test('a void invoice is no pending action', async () => {
   const studio = new TestStudio();
   const late = await studio.sent(800, due(-1));
   const later = await studio.sent(800, due(20));

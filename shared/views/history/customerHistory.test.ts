@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { TestStudio, TODAY } from '../../testing/TestStudio';
 
-test('case 2: drafts count as billed, but are neither overdue nor on a statement', async () => {
+test('drafts count as billed, but are neither overdue nor on a statement', async () => {
   const studio = new TestStudio();
   const dueDate = '2027-03-14';
   await studio.sent(1000, { dueDate });
@@ -23,7 +23,7 @@ test('an invoice due today is not overdue', async () => {
   expect(studio.totals()).toMatchObject({ overdue: 0, overdueSince: null });
 });
 
-test('case 4: a statement opens with what was owed before it, and includes both its days', async () => {
+test('a statement opens with what was owed before it, and includes both its days', async () => {
   const studio = new TestStudio();
   const invoice = await studio.sent(3000, { issueDate: '2026-11-01' });
   await studio.pay(invoice, 1000, { date: '2026-11-05' });

@@ -18,7 +18,7 @@ const receipts = () =>
     new PaperReader(studio).receipt(rows),
   );
 
-test('case 22: with every invoice paid, neither paper says that nothing is left', async () => {
+test('with every invoice paid, neither paper says that nothing is left', async () => {
   await studio.order({ status: 'booked', lines: oneLine(3000), taxRate: 20 });
   await studio.sent(900);
   await studio.sent(1050);
@@ -35,7 +35,7 @@ test('case 22: with every invoice paid, neither paper says that nothing is left'
   expect(receipts()[0]).toContain('Left to pay $1,260.00');
 });
 
-test('case 31: one line names its tip, and one receipt is for all that was sent', async () => {
+test('one line names its tip, and one receipt is for all that was sent', async () => {
   await studio.sent(1260);
   await receive(studio, 1300, { excessTo: TIP });
   expect(statement()).toMatch(
@@ -48,7 +48,7 @@ test('case 31: one line names its tip, and one receipt is for all that was sent'
   ]);
 });
 
-test('case 33: a transfer over two invoices is one line and one receipt', async () => {
+test('a transfer over two invoices is one line and one receipt', async () => {
   await studio.sent(1000);
   await studio.sent(800);
   await receive(studio, 1500);
@@ -60,7 +60,7 @@ test('case 33: a transfer over two invoices is one line and one receipt', async 
   ]);
 });
 
-test('case 36: the cash on a void invoice is listed, and moves no balance', async () => {
+test('the cash on a void invoice is listed, and moves no balance', async () => {
   const invoice = await studio.sent(600, { issueDate: '2027-02-01' });
   await studio.pay(invoice, 600, { date: '2027-02-10' });
   await studio.pay(invoice, 600, {

@@ -62,7 +62,7 @@ test('a statement adds up from its opening balance, also with no entries', async
   expect(
     paperText(papersOf(studio, id, { from: '2027-03-02' }).statement),
   ).toContain(
-    'Brought forward $3,240.00 Billed -$640.00 Less paid $600.00 Closing balance $2,000.00',
+    'Brought forward $3,240.00 Billed -$640.00 Less received $600.00 Closing balance $2,000.00',
   );
   expect(
     paperText(papersOf(studio, id, { from: '2027-04-01' }).statement),

@@ -103,7 +103,7 @@ export function statementPaper(
         { heading: 'Date', style: 'date' },
         { heading: 'Details', style: 'text' },
         { heading: 'Billed', style: 'figure' },
-        { heading: 'Paid', style: 'figure' },
+        { heading: 'Received', style: 'figure' },
         { heading: 'Balance', style: 'figure' },
       ],
       rows,
@@ -111,7 +111,10 @@ export function statementPaper(
     sums: [
       { label: 'Brought forward', value: scope.from ? asBalance(opening) : '' },
       { label: 'Billed', value: money(sumBy(lines, ({ billed }) => billed)) },
-      { label: 'Less paid', value: money(sumBy(lines, ({ paid }) => paid)) },
+      {
+        label: 'Less received',
+        value: money(sumBy(lines, ({ paid }) => paid)),
+      },
       { ...closingSum, strong: true },
     ],
     panels: panelsAsOf(today, asSums(standingByDate(standing, today), money)),

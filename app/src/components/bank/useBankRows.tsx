@@ -64,7 +64,7 @@ export function useBankRows(received: MatchedRow<string>[]): BankRows {
     sheet.open(
       <RecordPaymentSheet
         customerId={customerId}
-        draft={{
+        prefill={{
           ...row,
           method: 'bank_transfer',
           reference: row.text,

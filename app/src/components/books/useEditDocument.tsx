@@ -7,7 +7,7 @@ import { router } from 'expo-router';
 import { useSession } from '@/hooks/useSession';
 import { useSheet } from '@/hooks/useSheet';
 import { useToday } from '@/hooks/useToday';
-import type { DocumentParams } from '../documents/openDraft';
+import type { DocumentParams } from '../documents/openComposition';
 import { PaymentFormSheet } from '../payments/PaymentFormSheet';
 import { MenuSheet, type MenuItem } from '../ui/MenuSheet';
 import { ThemedText } from '../ui/ThemedText';

@@ -8,7 +8,7 @@ import { Amount } from '../ui/Amount';
 import type { TableColumns } from '../ui/Table';
 import type { ThemedTextProps } from '../ui/ThemedText';
 
-const FIGURES = ['Billed', 'Paid', 'Balance'];
+const FIGURES = ['Billed', 'Received', 'Balance'];
 const NARROWEST = 84;
 // Of a digit in the small size, with a little to spare.
 const CHARACTER_WIDTH = 8.5;
@@ -25,7 +25,7 @@ export function historyColumns(
   return { figures: FIGURES, figureWidth: Math.max(NARROWEST, needed) };
 }
 
-/** An entry under Billed, Paid and Balance. Each cell names its column, since a row is read as one button. */
+/** An entry under Billed, Received and Balance. Each cell names its column, since a row is read as one button. */
 export function historyCells(
   entry: TimelineEntry,
   format: MoneyFormatter,
@@ -42,7 +42,8 @@ export function historyCells(
   );
   return [
     billed !== 0 && cell('Billed', billed),
-    paid !== 0 && cell('Paid', paid, { color: paid > 0 ? 'success' : 'text' }),
+    paid !== 0 &&
+      cell('Received', paid, { color: paid > 0 ? 'success' : 'text' }),
     cell('Balance', entry.balance, { strong: true }),
   ];
 }

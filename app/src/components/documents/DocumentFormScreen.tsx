@@ -22,35 +22,38 @@ import { DocumentDates } from './DocumentDates';
 import { InstalmentsEditor } from './InstalmentsEditor';
 import { LiveTotal } from './LiveTotal';
 import {
-  openDraft,
+  openComposition,
   withLatestDocuments,
   type DocumentParams,
-  type OpenedDraft,
-} from './openDraft';
+  type OpenedComposition,
+} from './openComposition';
 import { PricingFields } from './PricingFields';
 import { documentAsTyped, documentSchema } from './typedDocument';
 import { useLivePrice } from './useLivePrice';
 import { useSaveQuestions } from './useSaveQuestions';
 
-const DocumentTotal = (opened: OpenedDraft): ReactNode => (
+const DocumentTotal = (opened: OpenedComposition): ReactNode => (
   <LiveTotal price={useLivePrice(opened)} />
 );
 
-function noticeOf({ draft, records: { order } }: OpenedDraft): string | null {
-  if (draft.covers === 'rest') {
+function noticeOf({
+  composition,
+  records: { order },
+}: OpenedComposition): string | null {
+  if (composition.covers === 'rest') {
     return 'This order has been invoiced before, so only what is left is filled in.';
   }
-  if (draft.quotation && order?.status === 'enquiry') {
+  if (composition.quotation && order?.status === 'enquiry') {
     return 'Saving this invoice also books the order.';
   }
-  return draft.content.lines.length === 0 && order?.lines.length
+  return composition.content.lines.length === 0 && order?.lines.length
     ? "All of this order's price is invoiced already."
     : null;
 }
 
-function DocumentForm({ opened }: { opened: OpenedDraft }): ReactNode {
-  const { draft, records, customer } = opened;
-  const { kind, existing } = draft;
+function DocumentForm({ opened }: { opened: OpenedComposition }): ReactNode {
+  const { composition, records, customer } = opened;
+  const { kind, existing } = composition;
   const { sync } = useSession();
   const { digits } = useMoney();
   const goBack = useGoBack();
@@ -63,13 +66,13 @@ function DocumentForm({ opened }: { opened: OpenedDraft }): ReactNode {
   const anchors = { today: useToday(), shoot };
 
   const form = useEditForm({
-    schema: documentSchema(digits, anchors, draft.content.billTo),
-    defaults: documentAsTyped(draft, digits),
+    schema: documentSchema(digits, anchors, composition.content.billTo),
+    defaults: documentAsTyped(composition, digits),
     async save(entered) {
       const studio = sync.studio();
       const latest = withLatestDocuments(studio, records);
       const rows = studio.list('payments', 'documentId', existing?.id ?? id);
-      const edits = await saveDocument(latest, draft, entered, {
+      const edits = await saveDocument(latest, composition, entered, {
         id,
         rows,
         ask,
@@ -96,7 +99,7 @@ function DocumentForm({ opened }: { opened: OpenedDraft }): ReactNode {
       form={form}
       summary={<DocumentTotal {...opened} />}
     >
-      <ThemedText variant="heading">{draft.orderTitle}</ThemedText>
+      <ThemedText variant="heading">{composition.orderTitle}</ThemedText>
       {notice && <Banner tone="brand" message={notice} />}
       <PricingFields {...opened} />
       <DocumentDates kind={kind} />
@@ -111,7 +114,7 @@ function DocumentForm({ opened }: { opened: OpenedDraft }): ReactNode {
       <Fold
         label="Reference, tax number and terms"
         names={['reference', 'billTo.taxId', 'terms']}
-        startsOpen={draft.content.reference !== null}
+        startsOpen={composition.content.reference !== null}
       >
         <TextField
           name="reference"
@@ -134,7 +137,9 @@ export function DocumentFormScreen(): ReactNode {
   const params = useLocalSearchParams<DocumentParams>();
   const { sync } = useSession();
   const today = useToday();
-  const [opened] = useState(() => openDraft(sync.studio(), params, today));
+  const [opened] = useState(() =>
+    openComposition(sync.studio(), params, today),
+  );
   return opened ? (
     <DocumentForm opened={opened} />
   ) : (

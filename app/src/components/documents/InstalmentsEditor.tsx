@@ -1,6 +1,6 @@
 import { addDays, later } from '@pbm/shared/helpers/dates/day';
 import { amountOf } from '@pbm/shared/rules/documents/composeDocument';
-import { DAYS_UNTIL_DUE } from '@pbm/shared/rules/documents/documentDraft';
+import { DAYS_UNTIL_DUE } from '@pbm/shared/rules/documents/composition';
 import {
   dayOf,
   lastWithInstalments,
@@ -18,7 +18,7 @@ import { DateField } from '../forms/DateField';
 import { Button } from '../ui/Button';
 import { ThemedText } from '../ui/ThemedText';
 import { InstalmentFields } from './InstalmentFields';
-import type { OpenedDraft } from './openDraft';
+import type { OpenedComposition } from './openComposition';
 import type { TypedDocument } from './typedDocument';
 import {
   blankInstalment,
@@ -55,7 +55,7 @@ export function InstalmentsEditor({
   opened,
   anchors,
 }: {
-  opened: OpenedDraft;
+  opened: OpenedComposition;
   anchors: Anchors;
 }): ReactNode {
   const { sync } = useSession();
@@ -67,7 +67,7 @@ export function InstalmentsEditor({
   const [isLastPlan, setIsLastPlan] = useState(false);
   const total = useLivePrice(opened)?.total ?? 0;
   const rest = useRest(total);
-  const isInvoice = opened.draft.kind === 'invoice';
+  const isInvoice = opened.composition.kind === 'invoice';
 
   function start(): void {
     const last = lastPlan(sync.studio(), digits);

@@ -1,6 +1,6 @@
 import { addDays } from '@pbm/shared/helpers/dates/day';
 import { addsBeforeTax } from '@pbm/shared/rules/documents/composeDocument';
-import { DAYS_UNTIL_DUE } from '@pbm/shared/rules/documents/documentDraft';
+import { DAYS_UNTIL_DUE } from '@pbm/shared/rules/documents/composition';
 import type { ReactNode } from 'react';
 import { useFieldArray, useFormContext, useWatch } from 'react-hook-form';
 import { useMoney } from '@/hooks/useMoney';
@@ -11,21 +11,21 @@ import { TextField } from '../forms/TextField';
 import { Button } from '../ui/Button';
 import { optionsOf, Segments } from '../ui/Segments';
 import { LineFields } from './LineFields';
-import type { OpenedDraft } from './openDraft';
+import type { OpenedComposition } from './openComposition';
 import { blankDocumentLine, type TypedDocument } from './typedDocument';
 import { instalmentAsTyped } from './typedInstalments';
 
-function Lines({ records, draft }: OpenedDraft): ReactNode {
+function Lines({ records, composition }: OpenedComposition): ReactNode {
   const { fields, append, remove } = useFieldArray<
     TypedDocument,
     'lines',
     'key'
   >({ name: 'lines', keyName: 'key' });
-  const { lines: opened, taxIncluded, taxRate } = draft.content;
+  const { lines: opened, taxIncluded, taxRate } = composition.content;
   function priceLabel(id?: string): string | undefined {
     if (!taxIncluded || taxRate === 0) return undefined;
     const isNew = !opened.some((line) => line.id === id);
-    return isNew && addsBeforeTax(records, draft)
+    return isNew && addsBeforeTax(records, composition)
       ? 'Price before tax'
       : 'Price with tax';
   }
@@ -52,8 +52,8 @@ function Lines({ records, draft }: OpenedDraft): ReactNode {
 }
 
 /** What a document charges: its lines, or for a new invoice a part of the price. */
-export function PricingFields(opened: OpenedDraft): ReactNode {
-  const { covers, content } = opened.draft;
+export function PricingFields(opened: OpenedComposition): ReactNode {
+  const { covers, content } = opened.composition;
   const { digits } = useMoney();
   const { getValues, setValue } = useFormContext<TypedDocument>();
   const scope = useWatch<TypedDocument, 'scope'>({ name: 'scope' });

@@ -1,5 +1,5 @@
 import type { EnteredPricing } from '@pbm/shared/rules/documents/composeDocument';
-import type { DocumentDraft } from '@pbm/shared/rules/documents/documentDraft';
+import type { Composition } from '@pbm/shared/rules/documents/composition';
 import type { EnteredDocument } from '@pbm/shared/rules/documents/saveDocument';
 import { parseDecimal } from '@pbm/shared/helpers/money/amount';
 import {
@@ -73,7 +73,7 @@ export const billToAsTyped = ({
 });
 
 export function documentAsTyped(
-  { content, covers, orderTitle }: DocumentDraft,
+  { content, covers, orderTitle }: Composition,
   digits: number,
 ): TypedDocument {
   const { lines, discount, billTo } = content;

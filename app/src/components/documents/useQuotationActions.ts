@@ -1,7 +1,7 @@
 import { formatDay } from '@pbm/shared/helpers/dates/formatDate';
 import type { DocumentKind } from '@pbm/shared/model/records/kinds';
 import type { BillingDocument, Order } from '@pbm/shared/model/records/types';
-import { withOrder } from '@pbm/shared/rules/documents/documentDraft';
+import { withOrder } from '@pbm/shared/rules/documents/composition';
 import {
   acceptQuotation,
   contradictedQuotation,
@@ -20,7 +20,7 @@ import { useToday } from '@/hooks/useToday';
 import { useDialog } from '@/platform/dialog';
 import type { Studio } from '@/sync/Studio';
 import { orderRecords } from '../orders/orderRecords';
-import { recordsAround, type DocumentParams } from './openDraft';
+import { recordsAround, type DocumentParams } from './openComposition';
 
 interface QuotationActions {
   accept: (quotation: BillingDocument) => void;

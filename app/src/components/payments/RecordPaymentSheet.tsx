@@ -47,7 +47,7 @@ interface Props {
   /** The transfer to correct. */
   stored?: Transfer;
   /** What a new payment starts with, such as one that was not saved. */
-  draft?: TransferDetails & Pick<Payment, 'amount'>;
+  prefill?: TransferDetails & Pick<Payment, 'amount'>;
   hint?: string;
   /** In place of the plain save, for a caller that adds to it. */
   store?: (...edits: RecordEdit[]) => Promise<void>;
@@ -65,7 +65,7 @@ export function RecordPaymentSheet({
   invoiceId,
   orderId,
   stored,
-  draft,
+  prefill,
   hint,
   store,
 }: Props): ReactNode {
@@ -89,7 +89,7 @@ export function RecordPaymentSheet({
   );
   const start = stored
     ? { ...stored[0], amount: transferTotal(stored) }
-    : draft;
+    : prefill;
 
   function suggestionFor(to: string): string {
     const open = unpaid.find(

@@ -35,7 +35,7 @@ export function KeepMoneySheet({ notSaved, received }: Props): ReactNode {
       <Correcting saveKey={notSaved.key}>
         <RecordPaymentSheet
           customerId={customerId}
-          draft={{ ...row, amount: moneyMovedBy(received).cash }}
+          prefill={{ ...row, amount: moneyMovedBy(received).cash }}
         />
       </Correcting>
     );

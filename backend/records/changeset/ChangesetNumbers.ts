@@ -18,7 +18,7 @@ import {
 import type { UndoLog } from './UndoLog';
 
 /** Gives out the numbers of documents and credit notes in memory, from where the stored counters stand. */
-export class DraftNumbers {
+export class ChangesetNumbers {
   private stored?: DocumentNumber[];
   private readonly highest = new Map<string, DocumentNumber>();
   /** By number, the records that got it here. They may have gone again. */

@@ -14,13 +14,13 @@ import { ratedOrder, type OrderRecords } from '../orders/OrderRecords';
 import { billToOf, payerToday, type Parties } from '../people/payers';
 import {
   DAYS_UNTIL_DUE,
-  orderOfDraft,
+  orderAfter,
   partPricing,
   withOrder,
   type DocumentContent,
-  type DocumentDraft,
-  type DraftRecords,
-} from './documentDraft';
+  type Composition,
+  type ComposingRecords,
+} from './composition';
 import { isLiveInvoice } from './invoiceBalance';
 import { savedTerms } from './letterhead';
 import { orderAsLines } from './orderAsLines';
@@ -36,7 +36,7 @@ export interface Occasion {
 const startingFrom = (
   earlier: BillingDocument | undefined,
   kind: DocumentKind,
-  { user }: DraftRecords,
+  { user }: ComposingRecords,
   { parties, today }: Occasion,
 ): Omit<DocumentContent, keyof Pricing> => ({
   issueDate: today,
@@ -51,7 +51,7 @@ const startingFrom = (
 });
 
 const balancePricing = (
-  { newId }: DraftRecords,
+  { newId }: ComposingRecords,
   orderTitle: string,
   left: Milli,
   taxRate: number,
@@ -65,7 +65,7 @@ const balancePricing = (
 /** When the rest of a quotation's plan falls due: ahead of the shoot, if the instalments leave room. */
 function dueAfter(
   lastInstalment: Day,
-  { order }: DraftRecords,
+  { order }: ComposingRecords,
   today: Day,
 ): Day {
   const days = DAYS_UNTIL_DUE.invoice;
@@ -82,7 +82,7 @@ function dueAfter(
 function planCarriedOn(
   quotation: BillingDocument | undefined,
   left: Milli,
-  records: DraftRecords,
+  records: ComposingRecords,
   today: Day,
 ): Partial<Pick<DocumentContent, 'instalments' | 'dueDate'>> {
   const last = quotation?.instalments.at(-1);
@@ -103,11 +103,11 @@ function planCarriedOn(
 }
 
 /** A new document for an order. An invoice carries on from the one before, and bills only what is left. */
-export function draftForOrder(
+export function compositionForOrder(
   records: OrderRecords,
   kind: DocumentKind,
   occasion: Occasion,
-): DocumentDraft {
+): Composition {
   const { documents, user } = records;
   const order = ratedOrder(records);
   const { title: orderTitle, discount, taxRate, taxIncluded } = order;
@@ -147,18 +147,18 @@ export function draftForOrder(
 }
 
 /** The invoice for a quotation. Where some of its price is invoiced already, it bills only what is left. */
-export function draftFromQuotation(
-  records: DraftRecords,
+export function compositionFromQuotation(
+  records: ComposingRecords,
   quotation: BillingDocument,
   effect: PriceEffect | undefined,
   occasion: Occasion,
-): DocumentDraft {
+): Composition {
   const { documents, user } = records;
   const { lines, discount, taxRate, taxIncluded, total } = quotation;
   const found = withOrder(records);
   const invoices = documents.filter(isLiveInvoice);
   const left = found
-    ? unbilled(orderOfDraft(found, { quotation, effect }), documents, user)
+    ? unbilled(orderAfter(found, { quotation, effect }), documents, user)
     : total - sumBy(invoices, (each) => each.total);
   const isRest =
     left > 0 && left < total - roundingAllowed(invoices.length + 1, user);

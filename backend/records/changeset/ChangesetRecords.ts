@@ -16,7 +16,7 @@ import type { ReadCache } from './ReadCache';
 import type { UndoLog } from './UndoLog';
 
 /** An account's records as they will stand: the stored ones, with changes laid over them. */
-export class DraftRecords implements RecordSource {
+export class ChangesetRecords implements RecordSource {
   private readonly changed = new Map<string, Change & { place: number }>();
   /** The changed records that have had a link's value at any time. Reads check that they still do. */
   private readonly linking = new Map<string, Set<string>>();

@@ -9,8 +9,8 @@ import { AccountRecords } from '../AccountRecords';
 import { raiseCounters } from '../numbering';
 import { keyOf, type LoggedChange } from '../storeChanges';
 import type { LockedAccount } from '../withOwner';
-import { DraftNumbers } from './DraftNumbers';
-import { DraftRecords } from './DraftRecords';
+import { ChangesetNumbers } from './ChangesetNumbers';
+import { ChangesetRecords } from './ChangesetRecords';
 import { ReadCache } from './ReadCache';
 import { UndoLog } from './UndoLog';
 
@@ -18,13 +18,13 @@ type Named = Pick<Write, 'resource' | 'id'>;
 export type StoreStep = (account: LockedAccount) => Promise<void>;
 
 /** All that one request does to an account, held in memory until it is stored in one go. */
-export class Draft {
-  /** For reading only. It does not show what the draft holds. */
+export class Changeset {
+  /** For reading only. It does not show what the changeset holds. */
   readonly db: Database;
   /** The account's row as it will stand. */
   readonly owner: Owner;
-  readonly records: DraftRecords;
-  readonly numbers: DraftNumbers;
+  readonly records: ChangesetRecords;
+  readonly numbers: ChangesetNumbers;
   /** A job awaits this between its steps. */
   readonly pace = pacer();
   private readonly undo = new UndoLog();
@@ -43,8 +43,8 @@ export class Draft {
     this.db = db;
     this.owner = { ...owner };
     this.cache = new ReadCache(new AccountRecords(db, owner));
-    this.records = new DraftRecords(this.owner, this.cache, this.undo);
-    this.numbers = new DraftNumbers(db, this.records, this.undo);
+    this.records = new ChangesetRecords(this.owner, this.cache, this.undo);
+    this.numbers = new ChangesetNumbers(db, this.records, this.undo);
   }
 
   /** Reads what the change log knows of the records that these writes name. */
@@ -99,7 +99,7 @@ export class Draft {
     return this.undo.allOrNothing(job);
   }
 
-  /** Adds something other than records to the transaction that stores the draft. */
+  /** Adds something other than records to the transaction that stores the changeset. */
   alsoStore(step: StoreStep): void {
     this.steps.push(step);
   }

@@ -19,7 +19,7 @@ export type DocumentContent = Pricing &
   >;
 
 /** What the editor opens with. */
-export interface DocumentDraft {
+export interface Composition {
   kind: DocumentKind;
   orderTitle: string;
   content: DocumentContent;
@@ -32,12 +32,12 @@ export interface DocumentDraft {
   covers?: 'whole' | 'rest';
 }
 
-export interface DraftRecords extends Omit<OrderRecords, 'order'> {
+export interface ComposingRecords extends Omit<OrderRecords, 'order'> {
   /** Left out once the order is deleted. `documents` are then those that share its title. */
   order?: OrderRecords['order'];
 }
 
-export const withOrder = (records: DraftRecords): OrderRecords | null =>
+export const withOrder = (records: ComposingRecords): OrderRecords | null =>
   records.order ? { ...records, order: records.order } : null;
 
 export const DAYS_UNTIL_DUE: Record<DocumentKind, number> = {
@@ -57,16 +57,16 @@ export const partPricing = (
   taxIncluded: true,
 });
 
-/** The order as the draft will leave it, before anything is typed. */
-export const orderOfDraft = (
+/** The order as the document will leave it, before anything is typed. */
+export const orderAfter = (
   records: OrderRecords,
-  { quotation, effect }: Pick<DocumentDraft, 'quotation' | 'effect'>,
+  { quotation, effect }: Pick<Composition, 'quotation' | 'effect'>,
 ): RatedOrder =>
   quotation
     ? orderWithQuotation(records, quotation, effect)
     : ratedOrder(records);
 
-export const draftOf = (existing: BillingDocument): DocumentDraft => ({
+export const compositionOf = (existing: BillingDocument): Composition => ({
   kind: existing.kind,
   orderTitle: existing.orderTitle,
   content: existing,

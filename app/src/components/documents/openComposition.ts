@@ -1,17 +1,17 @@
 import type { Day } from '@pbm/shared/helpers/dates/day';
 import {
-  draftOf,
-  type DocumentDraft,
-  type DraftRecords,
-} from '@pbm/shared/rules/documents/documentDraft';
+  compositionOf,
+  type Composition,
+  type ComposingRecords,
+} from '@pbm/shared/rules/documents/composition';
 import type {
   BillingDocument,
   Customer,
 } from '@pbm/shared/model/records/types';
 import {
-  draftForOrder,
-  draftFromQuotation,
-} from '@pbm/shared/rules/documents/newDraft';
+  compositionForOrder,
+  compositionFromQuotation,
+} from '@pbm/shared/rules/documents/newComposition';
 import { newId } from '@/platform/newId';
 import type { Studio } from '@/sync/Studio';
 import { catalogueOf, orderRecords } from '../orders/orderRecords';
@@ -22,9 +22,9 @@ export type DocumentParams = Partial<
   Record<'id' | 'quotationId' | 'effect' | 'orderId' | 'kind', string>
 >;
 
-export interface OpenedDraft {
-  draft: DocumentDraft;
-  records: DraftRecords;
+export interface OpenedComposition {
+  composition: Composition;
+  records: ComposingRecords;
   /** Missing while a refused save is corrected whose customer has gone. */
   customer?: Customer;
 }
@@ -32,7 +32,7 @@ export interface OpenedDraft {
 export function recordsAround(
   studio: Studio,
   { orderId, customerId, orderTitle }: BillingDocument,
-): DraftRecords {
+): ComposingRecords {
   const order = studio.get('orders', orderId ?? '');
   if (order) return orderRecords(studio, order);
   // Once an order is deleted, its title is all that ties its documents together.
@@ -47,23 +47,23 @@ export function recordsAround(
   };
 }
 
-export function openDraft(
+export function openComposition(
   studio: Studio,
   { id, quotationId, effect, orderId = '', kind }: DocumentParams,
   today: Day,
-): OpenedDraft | undefined {
+): OpenedComposition | undefined {
   const document = studio.get('documents', id ?? quotationId ?? '');
   if (document) {
     const records = recordsAround(studio, document);
     const customer = studio.get('customers', document.customerId);
-    if (id) return { draft: draftOf(document), records, customer };
+    if (id) return { composition: compositionOf(document), records, customer };
     const parties = customerFile(studio, document.customerId);
     const known = effect === 'replace' || effect === 'add' ? effect : undefined;
-    const draft = draftFromQuotation(records, document, known, {
+    const composition = compositionFromQuotation(records, document, known, {
       parties,
       today,
     });
-    return { draft, records, customer };
+    return { composition, records, customer };
   }
 
   const order = studio.get('orders', orderId);
@@ -71,15 +71,15 @@ export function openDraft(
   const records = orderRecords(studio, order);
   const parties = customerFile(studio, order.customerId);
   const wanted = kind === 'quotation' ? kind : 'invoice';
-  const draft = draftForOrder(records, wanted, { parties, today });
-  return { draft, records, customer: parties.customer };
+  const composition = compositionForOrder(records, wanted, { parties, today });
+  return { composition, records, customer: parties.customer };
 }
 
 /** With any invoice that another device has made since the editor opened, so that billing twice asks first. */
 export const withLatestDocuments = (
   studio: Studio,
-  records: DraftRecords,
-): DraftRecords =>
+  records: ComposingRecords,
+): ComposingRecords =>
   records.order
     ? {
         ...records,

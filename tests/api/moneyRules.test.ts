@@ -87,7 +87,7 @@ test('check 5: a payment moves the status and the balance, and cannot pass it', 
   expect(await statusOf(id)).toBe('sent');
 });
 
-test('case 1: a sent invoice is edited down and paid', async () => {
+test('a sent invoice is edited down and paid', async () => {
   const { api } = world;
   const { id, customerId } = await sentInvoice(3250);
   await api.edit('documents', id, { lines: linesOf('97.50') });
@@ -96,7 +96,7 @@ test('case 1: a sent invoice is edited down and paid', async () => {
   expect(await statusOf(id)).toBe('paid');
 });
 
-test('case 2: drafts count as unsent, quotations not at all', async () => {
+test('drafts count as unsent, quotations not at all', async () => {
   const { api } = world;
   const { orderId, customerId } = await sentInvoice(1000, {
     dueDate: '2027-01-14',
@@ -118,7 +118,7 @@ test('case 2: drafts count as unsent, quotations not at all', async () => {
   ).toBe('1000.00');
 });
 
-test('case 3: void invoices keep their numbers and remind of nothing', async () => {
+test('void invoices keep their numbers and remind of nothing', async () => {
   const { api } = world;
   const late = await sentInvoice(800, { dueDate: '2027-01-11' });
   const { orderId, customerId } = late;
@@ -133,7 +133,7 @@ test('case 3: void invoices keep their numbers and remind of nothing', async () 
   expect((await api.invoice(1, { orderId })).number).toBe('INV-2027-0003');
 });
 
-test('case 4: a statement opens with what came before its period', async () => {
+test('a statement opens with what came before its period', async () => {
   const { api } = world;
   const { id, customerId } = await sentInvoice(3000, {
     issueDate: '2026-11-01',
@@ -153,7 +153,7 @@ test('case 4: a statement opens with what came before its period', async () => {
   );
 });
 
-test('case 5: the discount comes off before tax', async () => {
+test('the discount comes off before tax', async () => {
   const { api } = world;
   expect((await api.invoice(3000, { discount: 300, taxRate: 20 })).total).toBe(
     '3240.00',
@@ -163,7 +163,7 @@ test('case 5: the discount comes off before tax', async () => {
   );
 });
 
-test('case 6: an invoice cannot be edited below what is paid', async () => {
+test('an invoice cannot be edited below what is paid', async () => {
   const { api } = world;
   const { id, customerId } = await sentInvoice(1000);
   const editTo = (amount: number) =>
@@ -175,7 +175,7 @@ test('case 6: an invoice cannot be edited below what is paid', async () => {
   expect((await editTo(400)).body.status).toBe('paid');
 });
 
-test('case 7: a paid invoice is voided only after its refund', async () => {
+test('a paid invoice is voided only after its refund', async () => {
   const { api } = world;
   const { id, customerId } = await sentInvoice(1000);
   await api.payment(id, 400);
@@ -192,7 +192,7 @@ test('case 7: a paid invoice is voided only after its refund', async () => {
   );
 });
 
-test('case 8: a called-off wedding is credited, then partly refunded', async () => {
+test('a called-off wedding is credited, then partly refunded', async () => {
   const { api } = world;
   const { id, customerId } = await sentInvoice(3000);
   await api.payment(id, 1000, { date: '2027-03-05' });
@@ -209,7 +209,7 @@ test('case 8: a called-off wedding is credited, then partly refunded', async () 
 test.each([
   ['2026-12-31', '2026-12-31T23:30:00-08:00'],
   ['2027-01-01', '2027-01-01T00:30:00+13:00'],
-])('case 10: a payment dated %s keeps its day', async (date, updatedAt) => {
+])('a payment dated %s keeps its day', async (date, updatedAt) => {
   const { api } = world;
   const { id } = await api.payment((await api.invoice(100)).id, 100, {
     date,
@@ -221,7 +221,7 @@ test.each([
   });
 });
 
-test('case 12: yen have no decimals', async () => {
+test('yen have no decimals', async () => {
   const { api } = world;
   await api.ok('PATCH', '/me', { currency: 'jpy' });
   const { id, total } = await api.invoice(33333, { taxRate: 10 });
@@ -233,7 +233,7 @@ test('case 12: yen have no decimals', async () => {
   expect(await statusOf(id)).toBe('paid');
 });
 
-test('case 13: the currency keeps face values, and locks once an invoice is sent', async () => {
+test('the currency keeps face values, and locks once an invoice is sent', async () => {
   const { api } = world;
   const { id } = await api.create('catalog', {
     type: 'service',
@@ -252,7 +252,7 @@ test('case 13: the currency keeps face values, and locks once an invoice is sent
   );
 });
 
-test('case 15: a customer with invoices is hidden, and comes back whole', async () => {
+test('a customer with invoices is hidden, and comes back whole', async () => {
   const { api } = world;
   const { id, customerId } = await sentInvoice(2000);
   await api.payment(id, 1500);
@@ -268,7 +268,7 @@ test('case 15: a customer with invoices is hidden, and comes back whole', async 
   expect(await api.history(customerId)).toEqual(before);
 });
 
-test('case 16: a payment sent again, even at the same moment, is one payment', async () => {
+test('a payment sent again, even at the same moment, is one payment', async () => {
   const { api } = world;
   const { id, customerId } = await sentInvoice(1100);
   const body = paymentBody(id, 400, { id: randomUUID() });
@@ -281,7 +281,7 @@ test('case 16: a payment sent again, even at the same moment, is one payment', a
   expect(await api.totals(customerId)).toBe('1100.00 / 400.00 / 700.00');
 });
 
-test('case 17: sixty lines and any script come back as typed', async () => {
+test('sixty lines and any script come back as typed', async () => {
   const { api } = world;
   const name = 'דנה 山田 <b>&Co';
   const order = await api.order({
@@ -300,7 +300,7 @@ test('case 17: sixty lines and any script come back as typed', async () => {
   });
 });
 
-test('case 20: of two payments that do not both fit, one stands', async () => {
+test('of two payments that do not both fit, one stands', async () => {
   const { api } = world;
   const { id, customerId } = await sentInvoice(1100);
   const pay = () => outcome(api.post('/payments', paymentBody(id, 700)));
@@ -311,7 +311,7 @@ test('case 20: of two payments that do not both fit, one stands', async () => {
   expect(await api.totals(customerId)).toBe('1100.00 / 700.00 / 400.00');
 });
 
-test('case 21: changes queued an hour ago apply in their order', async () => {
+test('changes queued an hour ago apply in their order', async () => {
   const { api } = world;
   const { id, customerId } = await api.invoice(1000, {
     updatedAt: '2027-01-15T11:00:00Z',
