@@ -1,7 +1,6 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { createRequire } from 'node:module';
-import { dirname, join } from 'node:path';
+import { join } from 'node:path';
 import { rootDir } from './paths';
 
 export interface CommandOptions {
@@ -29,13 +28,14 @@ export async function runCommand(
 }
 
 const tools = {
-  eslint: ['eslint', 'bin/eslint.js'],
-  expo: ['expo', 'bin/cli'],
-  jest: ['jest', 'bin/jest.js'],
-  playwright: ['@playwright/test', 'cli.js'],
-  prettier: ['prettier', 'bin/prettier.cjs'],
-  tsc: ['typescript', 'bin/tsc'],
-  vitest: ['vitest', 'vitest.mjs'],
+  eslint: 'eslint/bin/eslint.js',
+  expo: 'expo/bin/cli',
+  jest: 'jest/bin/jest.js',
+  knip: 'knip/bin/knip.js',
+  playwright: '@playwright/test/cli.js',
+  prettier: 'prettier/bin/prettier.cjs',
+  tsc: 'typescript/bin/tsc',
+  vitest: 'vitest/vitest.mjs',
 } as const;
 
 /** Runs an installed tool by its script, which needs no shell on any system. */
@@ -44,13 +44,6 @@ export function runTool(
   args: string[],
   options?: CommandOptions,
 ): Promise<void> {
-  const [name, script] = tools[tool];
-  const manifest = createRequire(import.meta.url).resolve(
-    `${name}/package.json`,
-  );
-  return runCommand(
-    process.execPath,
-    [join(dirname(manifest), script), ...args],
-    options,
-  );
+  const script = join(rootDir, 'node_modules', tools[tool]);
+  return runCommand(process.execPath, [script, ...args], options);
 }
