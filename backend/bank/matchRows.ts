@@ -63,7 +63,7 @@ function pointsTo(
 }
 
 function suggest(
-  amount: Milli,
+  { amount, date }: BankRow,
   found: Found,
   debts: Debts,
 ): (Suggestion & { shares: Share[] }) | undefined {
@@ -88,6 +88,12 @@ function suggest(
     doubt,
     excess > 0 && 'It is more than is outstanding',
     isByNumber && numbered.length === 0 && 'The invoice that it names is paid',
+    !isByNumber &&
+      open.some(
+        ({ invoice }) =>
+          invoice.id === shares[0]?.to && invoice.issueDate > date,
+      ) &&
+      'It came before the invoice',
     debts.mayHaveCounted(customerId, amount) &&
       'It may be part of an imported amount paid',
   ].find(Boolean);
@@ -154,7 +160,7 @@ export async function matchRows(
     await pace();
     if (row.recordedAs) continue;
     const found = clues.in(text);
-    const best = suggest(row.amount, found, debts);
+    const best = suggest(row, found, debts);
     if (!best) continue;
     const { shares, ...suggestion } = best;
     const isRecorded = answer(

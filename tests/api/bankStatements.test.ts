@@ -161,6 +161,13 @@ test('one word of a name, or a stray letter for its initial, makes no row sure',
   ]);
 });
 
+test('a repeat client’s older payment is not sure for their new invoice', async () => {
+  await owing('Ada Lind', 150);
+  expect(await match('2026-10-03,A LIND,150')).toMatchObject([
+    { suggestion: { sure: false, why: 'It came before the invoice' } },
+  ]);
+});
+
 test('a payment that is recorded answers for one row, also on a paid invoice or with a fee', async () => {
   const { api } = world;
   const typed = await api.payment((await owing('Ada Lind', 500)).id, 500);

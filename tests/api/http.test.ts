@@ -40,7 +40,7 @@ test('security headers are set, without those that break plain http', async () =
   expect(status).toBe(200);
   expect(headers.get('X-Content-Type-Options')).toBe('nosniff');
   expect(headers.get('Content-Security-Policy')).toContain(
-    "script-src 'self';",
+    "script-src 'self' 'wasm-unsafe-eval';",
   );
   expect(headers.get('Content-Security-Policy')).not.toContain(
     'upgrade-insecure-requests',

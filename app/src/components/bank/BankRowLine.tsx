@@ -26,7 +26,10 @@ export function BankRowLine({
   onPress,
 }: Props): ReactNode {
   const { recordedAs, suggestion, text } = row;
-  const whose = recordedAs ? studio.get('payments', recordedAs) : suggestion;
+  const payment = studio.get('payments', recordedAs ?? '');
+  // A payment that only has the row's amount may be someone else's, so the row can still be given out.
+  const isSavedFromRow = payment?.reference === text;
+  const whose = recordedAs ? payment : suggestion;
   const customer = whose && studio.get('customers', whose.customerId);
   const numbers = suggestion?.documentIds
     .map((id) => studio.get('documents', id)?.number)
@@ -58,7 +61,7 @@ export function BankRowLine({
                   ? { label: `For ${numbers}`, tone: 'brand' }
                   : { label: suggestion.why, tone: 'warning' }),
           ]}
-          onPress={recordedAs ? undefined : onPress}
+          onPress={isSavedFromRow ? undefined : onPress}
         />
       </View>
     </View>
