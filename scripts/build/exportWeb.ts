@@ -6,25 +6,27 @@ import { addFonts } from './addFonts';
 import { addManifest } from './addManifest';
 import { addOfflineShell } from './addOfflineShell';
 import { addPdfMaker } from './addPdfMaker';
+import { inlineStyles } from './inlineStyles';
 
 /** Replaces `outputDir` with the app's web build, and leaves it alone if the build fails. */
 export async function exportWeb(
   outputDir: string,
   expoArgs: string[] = [],
 ): Promise<void> {
-  const draftDir = await mkdtemp(join(tmpdir(), 'pbm-web-'));
+  const buildDir = await mkdtemp(join(tmpdir(), 'pbm-web-'));
   try {
     await runExpo(
-      ['export', '--platform', 'web', '--output-dir', draftDir, ...expoArgs],
+      ['export', '--platform', 'web', '--output-dir', buildDir, ...expoArgs],
       { WEB_BASE_URL: '/app' },
     );
-    await addFonts(draftDir);
-    await addManifest(draftDir);
-    await addPdfMaker(draftDir);
-    await addOfflineShell(draftDir);
+    await inlineStyles(buildDir);
+    await addFonts(buildDir);
+    await addManifest(buildDir);
+    await addPdfMaker(buildDir);
+    await addOfflineShell(buildDir);
     await rm(outputDir, { recursive: true, force: true });
-    await cp(draftDir, outputDir, { recursive: true });
+    await cp(buildDir, outputDir, { recursive: true });
   } finally {
-    await rm(draftDir, { recursive: true, force: true });
+    await rm(buildDir, { recursive: true, force: true });
   }
 }
