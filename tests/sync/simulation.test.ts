@@ -49,7 +49,7 @@ test.each([
   [
     'lists are replaced whole',
     replacingLists,
-    /^Gone unseen: \S+\/(lines|events|contacts)\//,
+    /^Gone unseen: \S+\/(lines|events|contacts|instalments)\//,
   ],
   ['change lines are lost', losingLines, /^A line is doubled or lost/],
 ])('the check notices when %s', async (_fault, damage, complaint) => {
