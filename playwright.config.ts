@@ -1,6 +1,8 @@
 import { defineConfig } from '@playwright/test';
 import { browserOptions } from './scripts/testing/browserOptions';
 
+const { args = [], ...browser } = browserOptions();
+
 export default defineConfig({
   testDir: 'tests/e2e',
   testMatch: '**/*.spec.ts',
@@ -12,7 +14,8 @@ export default defineConfig({
   timeout: 90_000,
   expect: { timeout: 15_000 },
   use: {
-    launchOptions: browserOptions(),
+    // Without a GPU, Chromium would emulate one, which costs more than drawing plainly.
+    launchOptions: { ...browser, args: [...args, '--disable-gpu'] },
     viewport: { width: 390, height: 844 },
     locale: 'en-US',
     timezoneId: 'UTC',

@@ -56,7 +56,7 @@ test('of two payments made offline, one stands and the other is listed as not sa
     await signIn(phone);
     await openCustomer(phone, 'Asha Rao');
     await phone.context().setOffline(true);
-    await recordPayment(phone, '700');
+    await recordPayment(phone, phone === page ? '700' : '650');
     await expect(button(phone, /^Payment.*Pending sync/)).toBeVisible();
   }
   for (const phone of [page, second]) {
@@ -71,7 +71,7 @@ test('of two payments made offline, one stands and the other is listed as not sa
   await expect(
     shown(second, 'more than the $400.00 outstanding'),
   ).toBeVisible();
-  await expect(shown(second, /Amount: \$700\.00/)).toBeVisible();
+  await expect(shown(second, /Amount: \$650\.00/)).toBeVisible();
   await expect(shown(second, /^Asha Rao · Wedding · INV-/)).toBeVisible();
   await tap(second, 'Discard');
   await tap(dialog(second, 'Discard this for good?'), 'Discard');
