@@ -11,7 +11,7 @@ export default defineConfig({
   workers: '100%',
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
-  timeout: 240_000,
+  timeout: 150_000,
   expect: { timeout: 15_000 },
   use: {
     // Without a GPU, Chromium would emulate one, which costs more than drawing plainly.
