@@ -5,7 +5,6 @@ import {
   choose,
   dialog,
   expectTotals,
-  field,
   fill,
   goBack,
   openCustomer,
