@@ -111,6 +111,18 @@ test.each(['/customers', '/sync', '/batch', '/recovery', '/auth/code'])(
   },
 );
 
+test('a body with a great many different field names is refused', async () => {
+  const pairs = Array.from(
+    { length: 150_000 },
+    (_, n) => `{"a${n}":0,"b${n}":0}`,
+  );
+  const { body } = await world.api.post(
+    '/recovery',
+    `{"records":[${pairs.join()}]}`,
+  );
+  expect(body.error?.message).toContain('200,000 different field names');
+});
+
 test('brackets, commas and quotes inside a text count for nothing', async () => {
   const notes = `\\"${'[{,'.repeat(100)}\\`;
   expect(await world.api.customer({ notes })).toMatchObject({ notes });
