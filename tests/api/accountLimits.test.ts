@@ -65,3 +65,22 @@ test("one account's burst waits its turn, and another account does not wait behi
   }
   expect(await Promise.all(burst)).toEqual(Array(12).fill('200'));
 });
+
+test('answers that stall on their way do not lock the account out', async () => {
+  const { api, backend } = world;
+  const listener = await listen('127.0.0.1', 0);
+  onTestFinished(listener.close);
+  listener.serve(
+    express()
+      .use(requireSignIn(backend.services), takeTurns())
+      .get('/stalled', (_request, response) => void response.write('['))
+      .get('/quick', (_request, response) => response.json({})),
+  );
+  const headers = { authorization: `Bearer ${api.token}` };
+  for (let n = 0; n < 3; n++) {
+    const { body } = await fetch(`${listener.url}/stalled`, { headers });
+    onTestFinished(() => body.cancel());
+  }
+  const again = new ApiClient(listener.url, api.token);
+  expect(await outcome(again.get('/quick'))).toBe('200');
+});
