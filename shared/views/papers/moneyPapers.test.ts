@@ -35,6 +35,16 @@ test('with every invoice paid, neither paper says that nothing is left', async (
   expect(receipts()[0]).toContain('Left to pay $1,260.00');
 });
 
+test('a statement asks to be paid only what has been invoiced', async () => {
+  const asked = () =>
+    new PaperReader(studio, ({ pay }) => String(pay.amount)).statement();
+  await studio.order({ status: 'booked', lines: oneLine(3000) });
+  await studio.sent(900);
+  expect(asked()).toBe('900000');
+  await receive(studio, 900);
+  expect(asked()).toBe('0');
+});
+
 test('one line names its tip, and one receipt is for all that was sent', async () => {
   await studio.sent(1260);
   await receive(studio, 1300, { excessTo: TIP });

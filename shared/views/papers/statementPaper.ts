@@ -119,9 +119,6 @@ export function statementPaper(
     ],
     panels: panelsAsOf(today, asSums(standingByDate(standing, today), money)),
     remarks: [],
-    pay:
-      standing.due.length > 0
-        ? paymentAskedFor(own, records.payments, today, standing.held)
-        : { amount: standing.leftToPay, number: '' },
+    pay: paymentAskedFor(own, records.payments, today, standing.held),
   };
 }
