@@ -245,6 +245,22 @@ test('an ended period lists what has corrected it since, and no everyday change'
   ]);
 });
 
+test('a draft that was sent after its month ended has corrected it, and an invoice entered late has not', async () => {
+  const studio = new TestStudio();
+  await studio.sent(500, inJanuary);
+  const draft = await studio.draft(1000, inJanuary);
+  draft.createdAt = '2027-01-10T09:00:00.000Z';
+  await studio.update('documents', draft.id, { status: 'sent' });
+
+  const corrected = ([from, to]: readonly string[]) =>
+    correctionsOf(sourceOf(studio), { from, to }, { digits: 2, dayOf: utcDay });
+  expect([JANUARY, FEBRUARY, MARCH].map(corrected)).toMatchObject([
+    [{ recordId: draft.id, differences: [{ from: 'Draft', to: 'Sent' }] }],
+    [],
+    [],
+  ]);
+});
+
 test('a tax name that starts like a formula stays text in the headings', async () => {
   const studio = new TestStudio();
   await studio.settings({ taxName: '=1+1' });

@@ -1,6 +1,10 @@
+import type { Day } from '../../helpers/dates/day';
 import type { DayRange } from '../../helpers/dates/period';
 import { PAYMENT_KINDS } from '../../model/records/kinds';
-import type { ChangeLine } from '../../writes/activity/ChangeLine';
+import { DOCUMENT_STATUS_LABELS } from '../../model/records/labels';
+import { newLine, type ChangeLine } from '../../writes/activity/ChangeLine';
+import { differenceOf } from '../../writes/activity/differences';
+import { documentSubject } from '../../writes/activity/subjects';
 import { readableLines } from '../history/readableLines';
 import { voidedOn, type BookSource, type BookTerms } from './BookRecords';
 
@@ -25,6 +29,34 @@ const daysOf = ({ date, differences }: ChangeLine): (string | null)[] => [
   ),
 ];
 
+/** A draft of the period that was sent after its end adds to it. Sending stores no line, so one is made here. */
+function draftsSentLate(
+  source: BookSource,
+  lastDay: Day,
+  { dayOf }: BookTerms,
+): ChangeLine[] {
+  const { draft, sent } = DOCUMENT_STATUS_LABELS;
+  const differences = differenceOf('status', 'text', [draft, sent]);
+  return source.all('documents').flatMap((each) => {
+    const { id, kind, issueDate, createdAt, sentAt } = each;
+    if (
+      kind !== 'invoice' ||
+      issueDate > lastDay ||
+      !sentAt ||
+      sentAt < lastDay
+    )
+      return [];
+    if (dayOf(sentAt) <= lastDay || dayOf(createdAt) > lastDay) return [];
+    const facts = { ...documentSubject(source, each), differences };
+    return newLine(
+      { ...facts, kind: 'edited' },
+      id,
+      sentAt,
+      source.user.currency,
+    );
+  });
+}
+
 /** The change lines that have corrected a period since it ended, oldest first. */
 export function correctionsOf(
   source: BookSource,
@@ -44,7 +76,8 @@ export function correctionsOf(
   return readableLines(
     source
       .all('activity')
-      .filter((line) => movesAFigure(line) && terms.dayOf(line.createdAt) > to),
+      .filter((line) => movesAFigure(line) && terms.dayOf(line.createdAt) > to)
+      .concat(draftsSentLate(source, to, terms)),
     (line) =>
       daysOf(line).some((day) => day && day >= from && day <= to) &&
       !isPartOfVoiding(line),

@@ -9,7 +9,9 @@ import type {
 import type { RecordSource } from '../../model/requests/write';
 import type { Subject } from './ChangeLine';
 
-export const amountText = ({ user }: RecordSource, amount: Milli): string =>
+type Account = Pick<RecordSource, 'user'>;
+
+export const amountText = ({ user }: Account, amount: Milli): string =>
   toDecimal(amount, currencyDigits(user.currency));
 
 export const customerSubject = (customer: Customer): Subject => ({
@@ -28,7 +30,7 @@ export const orderSubject = ({ id, customerId, title }: Order): Subject => ({
 });
 
 export const documentSubject = (
-  source: RecordSource,
+  source: Account,
   document: BillingDocument,
 ): Subject => ({
   subject: document.kind,

@@ -7,7 +7,7 @@ import { useSession } from '@/hooks/useSession';
 import { useToday } from '@/hooks/useToday';
 import { useDialog } from '@/platform/dialog';
 
-/** Before a draft invoice of an ended month is first shared, offers to date it today. Resolves to false if the user backs out. */
+/** Before a draft invoice of an ended month is first sent, offers to date it today. Resolves to false if the user backs out. */
 export function useDateToday(): (
   document: BillingDocument,
 ) => Promise<boolean> {

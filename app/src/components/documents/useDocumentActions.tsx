@@ -21,6 +21,7 @@ import { useDialog } from '@/platform/dialog';
 import { newId } from '@/platform/newId';
 import type { Studio } from '@/sync/Studio';
 import type { Edit } from '@/sync/StudioSync';
+import { useDateToday } from '../books/useDateToday';
 import { PaymentFormSheet } from '../payments/PaymentFormSheet';
 import type { MenuItem } from '../ui/MenuSheet';
 import { useQuotationActions } from './useQuotationActions';
@@ -44,6 +45,7 @@ export function useDocumentActions(
   const remove = useDelete();
   const goBack = useGoBack();
   const sheet = useSheet();
+  const dateToday = useDateToday();
   const { accept } = useQuotationActions(studio);
   const rows = studio.list('payments', 'documentId', id);
   const { paid, outstanding } = invoiceBalance(document, rows);
@@ -58,6 +60,10 @@ export function useDocumentActions(
   });
   const setStatus = (wanted: DocumentStatus): void =>
     attempt(() => sync.save(update({ status: wanted })));
+
+  async function markAsSent(): Promise<void> {
+    if (await dateToday(document)) setStatus('sent');
+  }
 
   async function makeVoid(): Promise<void> {
     const agreed = await confirm({
@@ -101,7 +107,7 @@ export function useDocumentActions(
       !isVoid && {
         label: 'Mark as sent',
         icon: 'paper-plane-outline',
-        onPress: () => setStatus('sent'),
+        onPress: () => attempt(markAsSent),
       },
     openQuotation &&
       status !== 'accepted' && {
