@@ -138,6 +138,9 @@ test('an empty account moves in, takes a payment and prints a statement, and a s
     await tap(other.getByRole('dialog'), 'Undo import');
     await expect(button(other, 'Undo')).toHaveCount(1);
     await tap(other, 'Undo');
+    await expect(other.getByRole('dialog')).toContainText(
+      'The books of April 2025',
+    );
     await tap(other.getByRole('dialog'), 'Undo import');
     await expect(shown(other, /cannot be undone.*HR-0412/)).toBeVisible();
     await goBack(other);

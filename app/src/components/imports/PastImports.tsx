@@ -1,4 +1,4 @@
-import { formatDay } from '@pbm/shared/helpers/dates/formatDate';
+import { formatDay, formatMonth } from '@pbm/shared/helpers/dates/formatDate';
 import { Refusal } from '@pbm/shared/helpers/errors/Refusal';
 import type { PastImport } from '@pbm/shared/model/imports/ImportReport';
 import { joinDetails } from '@pbm/shared/helpers/joinDetails';
@@ -9,6 +9,7 @@ import { useSession } from '@/hooks/useSession';
 import { useServerAnswer } from '@/hooks/useServerAnswer';
 import { useToast } from '@/hooks/useToast';
 import { callApi } from '@/sync/callApi';
+import type { Studio } from '@/sync/Studio';
 import { reachBackend } from '../sync/reachBackend';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
@@ -20,6 +21,18 @@ type Item = PastImport<string>;
 
 const isRecovered = ({ undo }: Item): boolean =>
   undo === 'added' || undo === 'none';
+
+function booksWarning({ id, kind }: Item, studio: Studio): string {
+  if (kind === 'customers') return '';
+  const days = [...studio.all('documents'), ...studio.all('payments')]
+    .filter(({ importId }) => importId === id)
+    .map((each) => ('date' in each ? each.date : each.issueDate))
+    .sort();
+  const ends = new Set(
+    [...days.slice(0, 1), ...days.slice(-1)].map(formatMonth),
+  );
+  return ` The books of ${[...ends].join(' to ') || 'its months'} change too, even if you have filed them.`;
+}
 
 /** The imports that stand, each with Undo. They are read from the backend, so none shows offline. */
 export function PastImports({ onUndone }: { onUndone: () => void }): ReactNode {
@@ -47,7 +60,7 @@ export function PastImports({ onUndone }: { onUndone: () => void }): ReactNode {
     const added = describeCreated(item);
     const isSure = await confirm({
       title: `Undo the import of ${item.fileName}?`,
-      message: `${added && `This removes ${added}. `}${item.undo === 'added' ? 'What it changed in older records stays.' : 'What it changed is put back.'}${item.kind === 'customers' ? '' : ' The books of its months change too, also those that have ended.'}`,
+      message: `${added && `This removes ${added}. `}${item.undo === 'added' ? 'What it changed in older records stays.' : 'What it changed is put back.'}${booksWarning(item, sync.studio())}`,
       confirm: 'Undo import',
       destructive: true,
     });
