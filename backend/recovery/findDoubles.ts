@@ -6,8 +6,11 @@ import {
   awaitsNumber,
 } from '@pbm/shared/rules/payments/creditNotes';
 import type { ClashFacts } from '@pbm/shared/writes/merge/clashRecords';
-import { asDuplicate, lookAlikes } from '@pbm/shared/writes/merge/lookAlikes';
-import type { RecordSource } from '@pbm/shared/model/requests/write';
+import {
+  asDuplicate,
+  lookAlikes,
+  type AlikeSource,
+} from '@pbm/shared/writes/merge/lookAlikes';
 import type { Changeset } from '../records/changeset/Changeset';
 import type { EndState } from './EndState';
 import type { Recovery } from './takeUpload';
@@ -57,9 +60,15 @@ export const numbersGivenTwice = (state: EndState): ClashFacts[] =>
 /** What may have been entered again by hand since the restore. `records` already hold the recovery. */
 export async function enteredTwice(
   { state, points }: Recovery,
-  records: RecordSource,
+  { records, pace }: Changeset,
 ): Promise<ClashFacts[]> {
-  const pairs = await lookAlikes(records, points.madeSince);
+  const customers = state.added('customers');
+  const source: AlikeSource = {
+    get: (resource, id) => pace().then(() => records.get(resource, id)),
+    list: records.list.bind(records),
+    all: () => Promise.resolve(customers),
+  };
+  const pairs = await lookAlikes(source, points.madeSince);
   return pairs
     .filter(({ resource, otherId }) => !state.stored(resource, otherId))
     .map(asDuplicate);

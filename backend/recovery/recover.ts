@@ -160,6 +160,7 @@ export async function recover(
   // What is left out is as it was stored again, which may in turn need a parent or follow a merge.
   for (let round = 0, fits = false; !fits; round++) {
     keepParents(state, uploads);
+    await pace();
     keepLastStatuses(state, uploads);
     if (round === 0) followMerges(state, uploads);
     await pace();
@@ -169,6 +170,7 @@ export async function recover(
   settleChangeLines(state);
   settleCreditTax(state, uploads, records.user.currency);
   await settleNumbers(changeset, state);
+  await pace();
 
   const changes = state.changes();
   await requireAccountRoom({ db, id: owner.id }, growthOf(state));
@@ -179,7 +181,7 @@ export async function recover(
       ({ recordId, field }) => !state.isLeftOut(recordId, field),
     ),
     ...numbersGivenTwice(state),
-    ...(await enteredTwice(recovery, records)),
+    ...(await enteredTwice(recovery, changeset)),
   ]);
   if (!points.isSettled) {
     changeset.alsoStore((account) =>

@@ -5,7 +5,6 @@ import type { Values } from '@pbm/shared/writes/merge/Spot';
 import { fieldsOf } from '@pbm/shared/model/models';
 import {
   isTrace,
-  LINKS,
   RESOURCES,
   type Resource,
   type AnyRecord,
@@ -16,16 +15,15 @@ import type { Uploads } from './readUpload';
 
 const WORK = RESOURCES.filter((resource) => !isTrace(resource));
 
-const parentsOf = (
+const linksOf = (
   resource: Resource,
-  record: Values,
-): (Link & { resource: Resource; id: string })[] =>
-  LINKS[resource].flatMap((name) => {
-    const [id, link] = [record[name], fieldsOf(resource)[name]?.link];
-    return typeof id === 'string' && link
-      ? { ...link, resource: link.to as Resource, id }
-      : [];
-  });
+): (Link & { name: string; to: Resource })[] =>
+  Object.entries(fieldsOf(resource)).flatMap(([name, { link }]) =>
+    link ? { ...link, name, to: link.to as Resource } : [],
+  );
+
+const idIn = (record: Values, link: string): string | null =>
+  record[link] as string | null;
 
 /** Money is only ever deleted on its own, and a link that was ended stays ended. */
 const goesWithParent = (resource: Resource, { kind }: Values): boolean =>
@@ -42,8 +40,9 @@ function undoLostDeletions(state: EndState, uploads: Uploads): void {
     const stored = state.stored(resource, id);
     if (record || !stored || !goesWithParent(resource, stored)) continue;
     if (
-      !parentsOf(resource, stored).some(
-        (parent) => back.has(parent.id) && parent.onDelete === 'remove',
+      !linksOf(resource).some(
+        ({ name, onDelete }) =>
+          onDelete === 'remove' && back.has(idIn(stored, name) ?? ''),
       )
     )
       continue;
@@ -67,9 +66,11 @@ function undoLostDeletions(state: EndState, uploads: Uploads): void {
 /** Neither history's deletion takes a record that only the other has: what that record needs is kept, or comes back. */
 export function keepParents(state: EndState, uploads: Uploads): void {
   for (const child of WORK.toReversed()) {
+    const links = linksOf(child);
     for (const record of state.all(child)) {
-      for (const { resource, id } of parentsOf(child, record)) {
-        if (state.get(resource, id)) continue;
+      for (const { name, to: resource } of links) {
+        const id = idIn(record, name);
+        if (!id || state.get(resource, id)) continue;
         // A deleted album's files have gone, so it cannot come back.
         const parent =
           state.stored(resource, id) ??
@@ -91,8 +92,11 @@ const customerOf = (record: AnyRecord): string | null =>
 /** Leaves out an uploaded record that lacks what it belongs to. The rest follow a merge, and an order's move. */
 export function followParents(state: EndState): void {
   for (const resource of WORK) {
+    const links = linksOf(resource);
     for (const record of state.all(resource)) {
-      for (const { resource: to, id } of parentsOf(resource, record)) {
+      for (const { name, to } of links) {
+        const id = idIn(record, name);
+        if (!id) continue;
         const parent = state.get(to, id);
         if (!parent) {
           state.leaveOut(resource, record.id, notFound(to));
