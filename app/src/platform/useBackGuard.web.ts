@@ -26,7 +26,9 @@ export const useBackGuard: typeof Native.useBackGuard = ({
     };
     remember();
     // A sheet can open in the same tap as a new screen, whose address comes a moment later.
-    const timer = setTimeout(remember, 100);
+    const timer = setTimeout(() => {
+      if (!isCovered()) remember();
+    }, 100);
     const guard = (event: Event): void => {
       // Coming back here from a screen above is not leaving.
       if (isCovered() || location.href === entry[1]) return;
