@@ -4,7 +4,7 @@ import { expectAccessible } from './support/expectAccessible';
 import { button, dialog, fill, shown, tap } from './support/screens';
 import { expect, test } from './support/test';
 
-async function pick(page: Page, csv: string) {
+async function pick(page: Page, csv: string | Buffer) {
   const chooser = page.waitForEvent('filechooser');
   await tap(page, /^Choose (a|another) file$/);
   await (
@@ -81,4 +81,26 @@ test('the device remembers which way a bank writes money in', async ({
   await expect(page.getByRole('checkbox')).toHaveAccessibleName(
     'Record Bo ind',
   );
+});
+
+test('a statement’s names follow the encoding that is picked', async ({
+  app: page,
+}) => {
+  const inWindows1250 = Buffer.from(
+    'Date;Description;Amount\n2026-12-14;\xa3ucja W\xeagrzyn;500.00\n2026-12-15;Fee;-5.00',
+    'latin1',
+  );
+  await page.getByRole('tab', { name: 'Customers' }).click();
+  await tap(page, 'More for all customers');
+  await tap(page, /^Bank statement/);
+  await pick(page, inWindows1250);
+
+  for (const [encoding, name] of [
+    ['Western European', '£ucja Wêgrzyn'],
+    ['Central European', 'Łucja Węgrzyn'],
+  ]) {
+    await tap(page, 'Names look wrong');
+    await tap(page.getByRole('dialog'), encoding);
+    await expect(shown(page, name)).toBeVisible();
+  }
 });

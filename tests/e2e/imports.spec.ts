@@ -254,3 +254,29 @@ test('an imported invoice is attached to its order, which then counts once', asy
   });
   expect((await account.history(customerId)).totals.leftToPay).toBe('2100.00');
 });
+
+test('the names in the preview follow the encoding that is picked', async ({
+  app: page,
+  account,
+}) => {
+  const inWindows1250 = Buffer.from(
+    'Name;Phone\n\xa3ucja W\xeagrzyn;600 100 200',
+    'latin1',
+  );
+  await openTab(page, 'Customers');
+  await tap(page, 'Import from a file');
+  await pick(page, 'Clients.csv', inWindows1250, 'Customers');
+
+  for (const [encoding, name] of [
+    ['Western European', '£ucja Wêgrzyn'],
+    ['Central European', 'Łucja Węgrzyn'],
+  ]) {
+    await tap(page, /^Encoding/);
+    await tap(page.getByRole('dialog'), encoding);
+    await expect(page.getByText(name).first()).toBeVisible();
+  }
+  await confirm(page);
+  expect(await listAll(account, 'customers')).toMatchObject([
+    { name: 'Łucja Węgrzyn' },
+  ]);
+});
