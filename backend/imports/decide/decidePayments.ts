@@ -1,24 +1,18 @@
 import { compareText } from '@pbm/shared/helpers/dates/day';
 import { groupBy } from '@pbm/shared/helpers/groupBy';
-import { LIMITS } from '@pbm/shared/helpers/limits';
-import { sumBy } from '@pbm/shared/helpers/money/amount';
 import type { BillingDocument, Payment } from '@pbm/shared/model/records/types';
 import { hasOutstanding } from '@pbm/shared/rules/documents/invoiceBalance';
-import { LeftOut, UNANSWERED } from '../Findings';
-import { fingerprint } from '../ImportMemory';
+import { LeftOut } from '../Findings';
 import type { FileContents, MoneyEntry } from '../read/entries';
-import { looseNumber } from './InvoiceNumbers';
+import { alreadyCounted } from './alreadyCounted';
 import { listedOn, sumOf } from './listedAmounts';
+import { askWhere, invoiceFromPayments, type Named } from './missingInvoice';
 import { nameKey } from './personKeys';
 import { placeOnInvoice, sumOfKind, type Money } from './placeOnInvoice';
 import { placeUnnamed, replaceListed } from './placeUnnamed';
 import type { Plan } from './Plan';
 import { compareWithRecorded } from './samePayment';
-import { optionsAround } from './sameRecord';
-import { describeInvoice, invoicesFor, writeInvoice } from './writeInvoice';
-
-/** The entries of one customer that name one invoice. */
-type Named = [Money, ...Money[]];
+import { invoicesFor } from './writeInvoice';
 
 const SEVERAL_NUMBERS = /\d\s*(?:[,;&+]|and)\s*\S*\d/;
 
@@ -60,122 +54,6 @@ function withCustomer(plan: Plan, entry: MoneyEntry): Money {
     ...entry,
     invoiceNumber,
   };
-}
-
-/** The listed amounts that these entries replace. Only the user knows whether they are the same money. */
-function alreadyCounted(
-  plan: Plan,
-  entries: Money[],
-  listed: Payment[],
-  isOwnExport: boolean,
-): Payment[] {
-  const doubtful = entries.filter(
-    ({ kind, counted }) =>
-      !counted &&
-      listed.some((row) => row.kind === kind && row.importId !== plan.id),
-  );
-  if (isOwnExport || !doubtful[0]) return listed;
-  const [paid, shown] = [
-    sumOfKind(entries, 'payment'),
-    sumOfKind(listed, 'payment'),
-  ];
-  const isExact = [paid, paid - sumOfKind(entries, 'refund')].includes(shown);
-  const { customerId, amount } = doubtful[0];
-  const name = plan.records.get('customers', customerId)?.name;
-  const open = sumBy(
-    listed.flatMap(
-      (row) => plan.records.get('documents', row.documentId) ?? [],
-    ),
-    (each) => plan.balanceOf(each).outstanding,
-  );
-  const looksNew = !isExact && amount > shown && paid <= open;
-  const options = [
-    ['already', 'Already counted'],
-    ['new', 'New money'],
-  ] as const;
-  const answer = plan.findings.answerTo({
-    id: 'counted',
-    rows: entries.map(({ row }) => row),
-    lines: [
-      'Are these payments already counted in the amounts paid that an earlier file listed?',
-      `In the file, for example: ${plan.money(paid)} from ${name}`,
-      `Here: ${plan.money(shown)} listed as paid`,
-    ],
-    options: looksNew ? options.toReversed() : [...options],
-  });
-  if (!answer && !isExact) throw new LeftOut(UNANSWERED);
-  return answer === 'new' ? [] : listed;
-}
-
-/** Makes or raises the invoice for payments that name one which no file has listed. */
-async function invoiceFromPayments(
-  plan: Plan,
-  entries: Named,
-  current?: BillingDocument,
-): Promise<BillingDocument> {
-  const [{ row, customerId, invoiceNumber, title, date }] = entries;
-  const stillOwed = sumOf(
-    entries.filter(
-      ({ kind, credited }) => kind === 'refund' && credited === false,
-    ),
-  );
-  const settled =
-    sumOfKind(entries, 'payment') + sumOfKind(entries, 'credit') - stillOwed;
-  const days = [current?.issueDate ?? [], date ?? []].flat().sort(compareText);
-  const facts = {
-    row,
-    number: current?.number ?? invoiceNumber,
-    title:
-      current?.orderTitle ?? (title.length <= LIMITS.nameLength ? title : ''),
-    lines: [
-      {
-        description: current?.lines[0]?.description ?? title,
-        qty: 1,
-        unitPrice: 0,
-      },
-    ],
-    issueDate: days[0] ?? plan.occasion.today,
-    total: (current?.total ?? 0) + Math.max(0, settled),
-    tax: (current?.tax ?? 0) + sumBy(entries, ({ tax }) => tax),
-  };
-  const invoice = await writeInvoice(plan, customerId, facts, current);
-  plan.memory.add('provisional', invoice.id);
-  plan.findings.notice(
-    row,
-    'its invoice is not here, so one is made for what was paid. A list of invoices can complete it later.',
-  );
-  return invoice;
-}
-
-/** Where payments go whose number is not here, if the customer has invoices that they may be for. */
-function askWhere(
-  plan: Plan,
-  entries: Named,
-  invoices: BillingDocument[],
-): string {
-  const [{ invoiceNumber, person }] = entries;
-  const paid = sumOfKind(entries, 'payment');
-  const candidates = invoices.map((invoice) => ({
-    id: invoice.importId === plan.id ? `number:${invoice.number}` : invoice.id,
-    text: describeInvoice(plan, invoice),
-    isLikely: [
-      sumOf(listedOn(plan, invoice.id)),
-      plan.balanceOf(invoice).outstanding,
-      invoice.total,
-    ].includes(paid),
-  }));
-  return plan.findings.ask({
-    id: `number:${fingerprint(nameKey(person?.name ?? ''), looseNumber(invoiceNumber))}`,
-    rows: entries.map(({ row }) => row),
-    lines: [
-      `Invoice ${invoiceNumber} is not here. What was this money for?`,
-      `In the file: ${plan.money(paid)} from ${person?.name}`,
-    ],
-    options: optionsAround(candidates, [
-      ['own', 'An invoice of its own'],
-      ['held', 'Hold it for the customer'],
-    ]),
-  });
 }
 
 async function decideForCustomer(
