@@ -45,7 +45,6 @@ function telling(name: string): string[] {
 /** A name as a bank may write it: with Müller as MUELLER, and each of a couple who have a surname of their own. */
 function spellingsOf(name: string): string[][] {
   const lower = name.normalize().toLowerCase();
-
   return [...new Set([lower, spellOut(lower)])].flatMap((text) => [
     telling(text),
     ...text
@@ -99,6 +98,7 @@ export class Clues {
   }
 
   in(text: string): {
+    names: Name[];
     named: string[];
     isOneWord: boolean;
     invoices: BillingDocument[];
@@ -123,13 +123,13 @@ export class Clues {
             invoices.add(invoice);
       }
     }
-    return { named, isOneWord, invoices: [...invoices] };
+    return { names, named, isOneWord, invoices: [...invoices] };
   }
 
   /** The one person of a customer's whom a text names, unless that is the customer. */
-  payerIn(text: string, customerId: string): string | undefined {
+  payerAmong(names: Name[], customerId: string): string | undefined {
     const [name, another] = new Set(
-      this.namedBy(text)
+      names
         .filter((each) => each.customerId === customerId)
         .map((each) => each.name),
     );

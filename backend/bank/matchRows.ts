@@ -174,7 +174,7 @@ export async function matchRows(
     if (isRecorded) continue;
     row.suggestion = {
       ...suggestion,
-      paidBy: clues.payerIn(text, suggestion.customerId),
+      paidBy: clues.payerAmong(found.names, suggestion.customerId),
     };
     if (suggestion.sure) debts.lower(suggestion.customerId, shares);
   }
