@@ -1,6 +1,7 @@
 import { compareText, type Day } from '../../helpers/dates/day';
 import { isLiveInvoice } from '../../rules/documents/invoiceBalance';
 import type { Milli } from '../../helpers/money/amount';
+import { byCreation } from '../../helpers/recordOrder';
 import {
   agreedTotal,
   type PricingDefaults,
@@ -69,7 +70,7 @@ const byDayAndKind = (a: HistoryEntry, b: HistoryEntry): number =>
   compareText(a.date, b.date) || PLACE_IN_DAY[a.kind] - PLACE_IN_DAY[b.kind];
 
 /** Within a day and a kind, by creation. The rows of one transfer stay together, at the place of the first. */
-function byCreation(
+function withinDayAndKind(
   payments: readonly Payment[],
 ): (a: HistoryEntry, b: HistoryEntry) => number {
   const leaders = new Map<object, Payment>();
@@ -83,8 +84,7 @@ function byCreation(
     const second = leaders.get(b.record) ?? b.record;
     return first === second && isMoneyEntry(a) && isMoneyEntry(b)
       ? compareParts(a.record, b.record)
-      : compareText(first.createdAt, second.createdAt) ||
-          compareText(first.id, second.id);
+      : byCreation(first, second);
   };
 }
 
@@ -143,7 +143,7 @@ export function customerHistory(
     entries.push(entry('note', note, null, note.date, 0, 0));
   }
 
-  const tieBreak = byCreation(records.payments);
+  const tieBreak = withinDayAndKind(records.payments);
   const history = entries.sort((a, b) => byDayAndKind(a, b) || tieBreak(a, b));
   let balance = 0;
   for (const each of history) each.balance = balance += each.change;

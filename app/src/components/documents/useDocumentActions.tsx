@@ -7,6 +7,7 @@ import type { DocumentStatus } from '@pbm/shared/model/records/kinds';
 import { numberLabel } from '@pbm/shared/model/records/labels';
 import type { BillingDocument } from '@pbm/shared/model/records/types';
 import type { PatchBody } from '@pbm/shared/model/requests/bodies';
+import { updateOf } from '@pbm/shared/model/requests/RecordEdit';
 import { payerToday } from '@pbm/shared/rules/people/payers';
 import { withSendersKept } from '@pbm/shared/rules/people/senders';
 import { dequal } from 'dequal';
@@ -52,12 +53,8 @@ export function useDocumentActions(
   const isVoid = status === 'void';
   const openQuotation = kind === 'quotation' && !isVoid && !isConverted;
 
-  const update = (body: PatchBody<'documents'>): Edit => ({
-    op: 'update',
-    resource: 'documents',
-    id,
-    body,
-  });
+  const update = (body: PatchBody<'documents'>): Edit =>
+    updateOf('documents', id, body);
   const setStatus = (wanted: DocumentStatus): void =>
     attempt(() => sync.save(update({ status: wanted })));
 

@@ -1,5 +1,6 @@
 import { documentPaper } from '@pbm/shared/views/papers/documentPaper';
 import type { BillingDocument } from '@pbm/shared/model/records/types';
+import { updateOf } from '@pbm/shared/model/requests/RecordEdit';
 import { useAttempt } from '@/hooks/useAttempt';
 import { numbersOf, usePapers, type PaperJob } from '@/hooks/usePapers';
 import { useIsStepWaiting, useUndoableStep } from '@/hooks/useUndoableStep';
@@ -42,7 +43,7 @@ export function useDocumentSharing(document: BillingDocument): DocumentSharing {
       key,
       message: 'Marked as sent.',
       edits: [
-        { op: 'update', resource: 'documents', id, body: { status: 'sent' } },
+        updateOf('documents', id, { status: 'sent' }),
         reportEdit({ kind: 'shared', ...logged }),
       ],
     });

@@ -36,7 +36,6 @@ const LABELS: Partial<Record<string, string | null>> = {
   paymentInstructions: 'Other instructions',
   invoiceTerms: 'Terms for invoices',
   quotationTerms: 'Terms for quotations',
-
   iban: 'IBAN',
   bic: 'BIC',
   upiId: 'UPI ID',
