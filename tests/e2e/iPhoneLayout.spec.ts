@@ -60,14 +60,15 @@ test('a covered screen is hidden where content-visibility is unknown, as before 
   account,
   signIn,
 }) => {
-  await page.route('**/*.css', async (route) => {
+  await page.route('**/app/', async (route) => {
     const response = await route.fetch();
-    const css = await response.text();
-    const body = css.replaceAll('content-visibility', 'unknown-property');
+    const html = await response.text();
+    const body = html.replaceAll('content-visibility', 'unknown-property');
     await route.fulfill({ response, body });
   });
   await account.invoice(1000);
   await signIn(page);
+  expect(await page.content()).toContain('unknown-property');
   await expect(shown(page, /^Revenue collected$/)).toBeVisible();
   await openCustomer(page, 'Asha Rao');
   await expect(button(page, 'Record payment')).toBeVisible();
