@@ -5,7 +5,7 @@ import { shareAsync } from 'expo-sharing';
 import { goTo, newAccount, signInAs, tap, type } from './support/actions';
 import { pickDate } from './support/pickDate';
 
-async function openComposition() {
+async function openDraft() {
   const account = await newAccount();
   const invoice = await account.invoice(1000, { taxRate: 10 });
   await signInAs(account);
@@ -15,7 +15,7 @@ async function openComposition() {
 }
 
 test('sharing a draft opens its PDF in the share sheet and marks it Sent', async () => {
-  const { stored } = await openComposition();
+  const { stored } = await openDraft();
 
   await tap('Share');
 
@@ -34,7 +34,7 @@ test('sharing a draft opens its PDF in the share sheet and marks it Sent', async
 });
 
 test('a preview that is closed, and a share that is undone, leave a draft', async () => {
-  const { stored } = await openComposition();
+  const { stored } = await openDraft();
   jest.mocked(printAsync).mockRejectedValueOnce(
     Object.assign(new Error('Printing did not complete'), {
       code: 'ERR_PRINT_INCOMPLETE',
@@ -54,7 +54,7 @@ test('a preview that is closed, and a share that is undone, leave a draft', asyn
 });
 
 test('a draft stays a draft when its PDF cannot be made', async () => {
-  const { stored } = await openComposition();
+  const { stored } = await openDraft();
   jest
     .mocked(printToFileAsync)
     .mockRejectedValueOnce(new Error('No space left'));
@@ -67,7 +67,7 @@ test('a draft stays a draft when its PDF cannot be made', async () => {
 });
 
 test('the system picker sets a day, with no shift at either end of it', async () => {
-  const { stored } = await openComposition();
+  const { stored } = await openDraft();
   await tap('Edit');
 
   await pickDate('Issue date', new Date(2027, 2, 1, 0, 10));

@@ -106,3 +106,16 @@ test('a stepper counts each tap once, and a finger that scrolls or slides off pr
   await expect(button(page, /^Client 10/)).not.toBeInViewport();
   await expect(page).toHaveURL(/customers$/);
 });
+
+test('a picker that a finger opens shows no focus ring until a key is pressed', async ({
+  app: page,
+  account,
+}) => {
+  const { id } = await account.customer();
+  await page.goto(`/app/orders/form?customerId=${id}`);
+  await button(page, /^Customer:/).tap();
+  const focused = dialog(page, 'Customer').locator('button:focus');
+  await expect(focused).toHaveCSS('outline-style', 'none');
+  await page.keyboard.press('Tab');
+  await expect(focused).toHaveCSS('outline-style', 'auto');
+});

@@ -329,7 +329,7 @@ test('any files keep the rules of money, add nothing a second time, and are undo
         expect(account.records).toEqual(state);
       }
     }),
-    { seed: 12, numRuns: 150 },
+    { seed: 12, numRuns: 300 },
   );
 }, 600_000);
 

@@ -178,7 +178,7 @@ async function outcomes(jobs: Job[], layouts: Layout[], answers: boolean) {
   });
 }
 
-const RUNS = { seed: 22, numRuns: 100 };
+const RUNS = { seed: 22, numRuns: 150 };
 
 test('any files of one studio, in any order and with truthful answers, give each customer’s totals exactly', async () => {
   await fc.assert(
